@@ -1,0 +1,55 @@
+import {findAmbiguousIndexes, findLongestIncreasingSubsequence} from './order.js';
+
+const hasTime = (finding) => finding.completeness !== 'missed' && typeof finding.traineeSec === 'number';
+
+// When two orders explain the times equally well, the blame goes to a step that is already partial or doubtful.
+const getOrderPriority = (finding) => (finding.completeness === 'done' ? 2 : 0) + (finding.needsReview ? 0 : 1);
+
+function analyzeOrder(findings) {
+  const timedIndexes = [...findings.keys()].filter((index) => hasTime(findings[index]));
+  const times = timedIndexes.map((index) => findings[index].traineeSec);
+  const priorities = timedIndexes.map((index) => getOrderPriority(findings[index]));
+  const toStepIndexes = (positions) => positions.map((position) => timedIndexes[position]);
+  return {
+    orderedIndexes: toStepIndexes(findLongestIncreasingSubsequence(times, priorities)),
+    ambiguousIndexes: toStepIndexes(findAmbiguousIndexes(times)),
+  };
+}
+
+function describeOrder(index, {findings, steps, orderedIndexes}) {
+  const {traineeSec} = findings[index];
+  const formatStep = (stepIndex) => `step ${stepIndex + 1}, “${steps[stepIndex].title}”`;
+  const overtakingIndex = orderedIndexes.findLast((other) => other > index && findings[other].traineeSec < traineeSec);
+  if (overtakingIndex !== undefined) {
+    return `This came too late: after ${formatStep(overtakingIndex)}.`;
+  }
+  const overtakenIndex = orderedIndexes.find((other) => other < index && findings[other].traineeSec > traineeSec);
+  return `This came too early: before ${formatStep(overtakenIndex)}.`;
+}
+
+/**
+ * Adds `verdict` to each finding. A step outside the longest increasing subsequence of `traineeSec` is `out_of_order`,
+ * unless it is `partly`. An ambiguous order, or a critical step that is not `done`, sets `needsReview`.
+ *
+ * @param {{completeness: 'done'|'partly'|'missed', traineeSec: ?number, comment: string, needsReview: boolean}[]} findings
+ * @param {{title: string, isCritical?: boolean}[]} steps One per finding, in the order of the SOP.
+ */
+export function createVerdicts(findings, steps) {
+  if (findings.length !== steps.length) {
+    throw new RangeError(`findings.length ${findings.length} does not match steps.length ${steps.length}`);
+  }
+  const {orderedIndexes, ambiguousIndexes} = analyzeOrder(findings);
+  return findings.map((finding, index) => {
+    const isMisordered = hasTime(finding) && !orderedIndexes.includes(index);
+    const verdict = isMisordered && finding.completeness === 'done' ? 'out_of_order' : finding.completeness;
+    const isCriticalFailure = Boolean(steps[index].isCritical) && verdict !== 'done';
+    return {
+      ...finding,
+      verdict,
+      comment: isMisordered
+        ? `${describeOrder(index, {findings, steps, orderedIndexes})} ${finding.comment}`
+        : finding.comment,
+      needsReview: finding.needsReview || isCriticalFailure || ambiguousIndexes.includes(index),
+    };
+  });
+}
