@@ -1,0 +1,69 @@
+/* eslint-env browser */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {del, get, keys, set} from 'idb-keyval';
+import {createBrowserCamera, createBrowserCompressor} from './browserMedia';
+import {createCommonServices} from './createCommonServices';
+import {createStoredFiles, sendWithFetch} from './createStoredFiles';
+import {listSampleVideos} from './listSampleVideos';
+
+function subscribeToConnectivity(listener) {
+  const notify = () => listener(navigator.onLine);
+  const eventNames = ['online', 'offline'];
+  eventNames.forEach((eventName) => window.addEventListener(eventName, notify));
+  notify();
+  return () => eventNames.forEach((eventName) => window.removeEventListener(eventName, notify));
+}
+
+function saveDownload(uri, fileName) {
+  Object.assign(document.createElement('a'), {href: uri, download: fileName}).click();
+}
+
+/**
+ * Device services for the browser preview. Files are kept in IndexedDB, so they survive a reload. Shared files and
+ * saved videos become downloads; a PDF is downloaded as its HTML. `?link=URL` sets the link that launched the app.
+ */
+export function createBrowserPlatform({sendRequest = sendWithFetch} = {}) {
+  const {controls, ...services} = createCommonServices({initialUrl: new URLSearchParams(location.search).get('link')});
+  const store = {get, set, keys, delete: del};
+  const createUri = (_name, bytes) => URL.createObjectURL(new Blob([bytes]));
+  const files = createStoredFiles({store, sendRequest, createUri});
+  const sampleVideos = listSampleVideos();
+  const {Preview, chooseVideo} = createBrowserCamera({store, sampleVideos});
+
+  return {
+    ...services,
+    storage: AsyncStorage,
+    files,
+    camera: {Preview},
+    compressor: createBrowserCompressor({store}),
+    connectivity: {subscribe: subscribeToConnectivity},
+    device: {getLanguageTag: () => navigator.language},
+    cameraRoll: {
+      async saveVideo(name) {
+        await services.cameraRoll.saveVideo(name);
+        saveDownload(await files.getUri(name), 'recording.mp4');
+      },
+    },
+    clipboard: {
+      async setString(text) {
+        await services.clipboard.setString(text);
+        // An automated browser has no clipboard permission, and reads `outputs.copiedTexts` instead.
+        await navigator.clipboard.writeText(text).catch(console.warn);
+      },
+    },
+    pdf: {
+      async create(document) {
+        await services.pdf.create(document);
+        return URL.createObjectURL(new Blob([document.html], {type: 'text/html'}));
+      },
+    },
+    share: {
+      ...services.share,
+      async shareFile(file) {
+        await services.share.shareFile(file);
+        saveDownload(file.uri, `${file.title ?? 'Stepwright'}.${file.mimeType === 'text/csv' ? 'csv' : 'html'}`);
+      },
+    },
+    controls: {...controls, sampleVideos, chooseVideo},
+  };
+}

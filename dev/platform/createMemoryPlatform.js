@@ -1,0 +1,85 @@
+import React, {useEffect, useEffectEvent} from 'react';
+import {View} from 'react-native';
+import {createCommonServices} from './createCommonServices';
+import {createEmitter} from './createEmitter';
+import {createSimulatedRecording} from './createSimulatedRecording';
+import {createStoredFiles, sendWithFetch} from './createStoredFiles';
+import {createVideoBytes, readDurationSec} from './memoryVideo';
+
+function createMemoryCamera(bytesByName) {
+  const controller = {
+    hasTorch: true,
+    canPause: true,
+    startRecording: async ({name, maxDurationSec}) =>
+      createSimulatedRecording({
+        maxDurationSec,
+        writeFile: (durationSec) => bytesByName.set(name, createVideoBytes({durationSec})),
+      }),
+  };
+
+  function Preview({isActive, onReady, style}) {
+    const reportReady = useEffectEvent(() => onReady(controller));
+    useEffect(() => {
+      if (isActive) {
+        reportReady();
+      }
+    }, [isActive]);
+    return <View style={style} testID="camera-preview" />;
+  }
+
+  return {Preview};
+}
+
+function createMemoryCompressor(bytesByName) {
+  return {
+    probe: async (name) => ({durationSec: readDurationSec(bytesByName.get(name))}),
+    createThumbnail: async ({targetName}) => bytesByName.set(targetName, Uint8Array.of(0xff, 0xd8, 0xff, 0xd9)),
+
+    /** The output is the first half of the source. */
+    async compress({sourceName, targetName, onProgress}) {
+      const source = bytesByName.get(sourceName);
+      bytesByName.set(targetName, source.slice(0, Math.ceil(source.length / 2)));
+      onProgress?.(1);
+    },
+  };
+}
+
+/**
+ * Device services for Jest. `sendRequest({method, url, headers, body, signal})` carries file transfers and resolves
+ * with `{status, headers, body}`.
+ */
+export function createMemoryPlatform({sendRequest = sendWithFetch, initialUrl, languageTag = 'en-US'} = {}) {
+  const {controls, ...services} = createCommonServices({initialUrl});
+  const valuesByKey = new Map();
+  const bytesByName = new Map();
+  const onlineEmitter = createEmitter();
+  let isOnline = true;
+
+  return {
+    ...services,
+    storage: {
+      getItem: async (key) => valuesByKey.get(key) ?? null,
+      setItem: async (key, value) => valuesByKey.set(key, value),
+      removeItem: async (key) => valuesByKey.delete(key),
+    },
+    files: createStoredFiles({store: bytesByName, sendRequest, createUri: (name) => `memory://${name}`}),
+    camera: createMemoryCamera(bytesByName),
+    compressor: createMemoryCompressor(bytesByName),
+    connectivity: {
+      subscribe(listener) {
+        listener(isOnline);
+        return onlineEmitter.subscribe(listener);
+      },
+    },
+    device: {getLanguageTag: () => languageTag},
+    controls: {
+      ...controls,
+      writeFile: (name, bytes) => bytesByName.set(name, bytes),
+      readFile: (name) => bytesByName.get(name),
+      setOnline(value) {
+        isOnline = value;
+        onlineEmitter.emit(value);
+      },
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import {cancelOnAbort, throwIfAborted} from './abort';
+
+const PROBE_TIMEOUT_MS = 15000;
+
+// 2 Mbit/s keeps 20 minutes near 320 MB. The library reads `bitrate` only in manual mode.
+const COMPRESSION_OPTIONS = {compressionMethod: 'manual', maxSize: 1280, bitrate: 2000000, progressDivider: 2};
+
+/** Video compression and inspection on react-native-compressor, whose module is `library`. */
+export function createCompressor({library, fileSystem}) {
+  const {Video} = library;
+
+  return {
+    /** Writes `targetName`, unless the library declines to compress. The source is never modified. */
+    async compress({sourceName, targetName, onProgress, signal}) {
+      const sourceUrl = fileSystem.getFileUrl(sourceName);
+      let cancellationId;
+      const options = {...COMPRESSION_OPTIONS, getCancellationId: (id) => (cancellationId = id)};
+
+      await Video.activateBackgroundTask();
+      try {
+        throwIfAborted(signal);
+        const output = await cancelOnAbort(Video.compress(sourceUrl, options, onProgress), signal, () =>
+          Video.cancelCompression(cancellationId),
+        );
+        if (!output.endsWith(sourceName)) {
+          await fileSystem.moveFromPath(output, targetName);
+        }
+      } finally {
+        await Video.deactivateBackgroundTask();
+      }
+    },
+
+    /** Rejects unless `name` has a readable video track. */
+    probe(name) {
+      return new Promise((resolve, reject) => {
+        // On iOS the library's promise never settles for a file without a video track.
+        const timer = setTimeout(
+          () => reject(new Error(`no video metadata within ${PROBE_TIMEOUT_MS} ms`)),
+          PROBE_TIMEOUT_MS,
+        );
+        library
+          .getVideoMetaData(fileSystem.getFileUrl(name))
+          .then(({duration}) => resolve({durationSec: duration}), reject)
+          .finally(() => clearTimeout(timer));
+      });
+    },
+
+    async createThumbnail({sourceName, targetName}) {
+      const {path} = await library.createVideoThumbnail(fileSystem.getFileUrl(sourceName));
+      await fileSystem.moveFromPath(path, targetName);
+    },
+  };
+}

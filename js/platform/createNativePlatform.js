@@ -1,0 +1,57 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {CameraRoll} from '@react-native-camera-roll/camera-roll';
+import Clipboard from '@react-native-clipboard/clipboard';
+import NetInfo from '@react-native-community/netinfo';
+import * as firebase from '@react-native-firebase/app';
+import * as crashlyticsLibrary from '@react-native-firebase/crashlytics';
+import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
+import {AppState, Linking, Platform} from 'react-native';
+import blobUtil from 'react-native-blob-util';
+import * as compressorLibrary from 'react-native-compressor';
+import {generatePDF} from 'react-native-html-to-pdf';
+import {KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardProvider} from 'react-native-keyboard-controller';
+import * as permissionsLibrary from 'react-native-permissions';
+import Share from 'react-native-share';
+import * as cameraLibrary from 'react-native-vision-camera';
+import {createAppState} from './appState';
+import {createCamera} from './camera';
+import {createCameraRoll} from './cameraRoll';
+import {createCompressor} from './compressor';
+import {createConnectivity} from './connectivity';
+import {createCrashReports} from './crashReports';
+import {createFiles} from './files';
+import {createFileSystem} from './fileSystem';
+import {createLinks} from './links';
+import {createPdf} from './pdf';
+import {createPermissions} from './permissions';
+import {createShare} from './share';
+
+/** Creates the phone's device services. This is the only module that imports libraries that need a phone. */
+export function createNativePlatform({apiUrl}) {
+  const system = {os: Platform.OS, osVersion: Platform.Version};
+  const fileSystem = createFileSystem({blobUtil, ...system});
+
+  return {
+    crashReports: createCrashReports({firebase, crashlyticsLibrary, errorUtils: global.ErrorUtils}),
+    storage: AsyncStorage,
+    files: createFiles({blobUtil, fileSystem}),
+    camera: createCamera({library: cameraLibrary, fileSystem, ...system}),
+    compressor: createCompressor({library: compressorLibrary, fileSystem}),
+    cameraRoll: createCameraRoll({CameraRoll, permissionsLibrary, fileSystem, ...system}),
+    permissions: createPermissions({library: permissionsLibrary, ...system}),
+    share: createShare({Share}),
+    pdf: createPdf({generatePDF}),
+    clipboard: {setString: async (text) => Clipboard.setString(text)},
+    connectivity: createConnectivity({NetInfo, apiUrl}),
+    appState: createAppState({AppState}),
+    keepAwake: {activate: activateKeepAwakeAsync, deactivate: deactivateKeepAwake},
+    keyboard: {
+      Provider: KeyboardProvider,
+      AwareScrollView: KeyboardAwareScrollView,
+      AvoidingView: KeyboardAvoidingView,
+    },
+    device: {getLanguageTag: () => Intl.DateTimeFormat().resolvedOptions().locale},
+    links: createLinks({Linking}),
+    billing: {isAvailable: false},
+  };
+}
