@@ -2,6 +2,8 @@ import {fromByteArray} from 'base64-js';
 import {throwIfAborted} from '../../js/platform/abort';
 import {withImageCache} from '../../js/platform/imageCache';
 
+const FREE_BYTES = 8e9;
+
 const toBytes = (body) => (typeof body === 'string' ? new TextEncoder().encode(body) : body);
 const toText = (body) => (typeof body === 'string' ? body : new TextDecoder().decode(body));
 
@@ -23,7 +25,7 @@ export async function sendWithFetch({method, url, headers, body, signal}) {
 
 /**
  * The files service (js/platform/files.js) on `store`, which maps names to Uint8Arrays with the `get`, `set`,
- * `delete` and `keys` of a Map, each optionally asynchronous.
+ * `delete` and `keys` of a Map, each optionally asynchronous. It adds `readBytes` and `writeBytes` for simulators.
  */
 export function createStoredFiles({store, sendRequest, createUri}) {
   async function readFile(name) {
@@ -38,6 +40,9 @@ export function createStoredFiles({store, sendRequest, createUri}) {
 
   return withImageCache({
     list,
+    readBytes: readFile,
+    writeBytes: async (name, bytes) => store.set(name, bytes),
+    getFreeBytes: async () => FREE_BYTES,
     getUri: async (name) => createUri(name, await store.get(name)),
     getSize: async (name) => (await store.get(name))?.length ?? null,
     readDataUri: async (name, mimeType = 'image/jpeg') =>

@@ -68,6 +68,12 @@ export function createFiles({blobUtil, fileSystem}) {
       return (await fs.exists(getPath(name))) ? Number((await fs.stat(getPath(name))).size) : null;
     },
 
+    async getFreeBytes() {
+      // iOS reports `free`; Android reports `internal_free`, as a string.
+      const space = await fs.df();
+      return Number(space.free ?? space.internal_free);
+    },
+
     async list(directory) {
       const entries = (await fs.exists(getPath(directory))) ? await fs.ls(getPath(directory)) : [];
       return entries.map((entry) => `${directory}/${entry}`);
