@@ -1,0 +1,4 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [['module:react-native-dotenv', {allowlist: ['API_URL'], quiet: true}], 'react-native-worklets/plugin'],
+};

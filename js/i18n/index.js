@@ -1,0 +1,3 @@
+export * from './createLocale';
+export * from './formatDuration';
+export * from './LocaleContext';

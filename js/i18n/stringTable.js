@@ -1,0 +1,24 @@
+import assessments from './strings/assessments';
+import auth from './strings/auth';
+import common from './strings/common';
+import errors from './strings/errors';
+import glasses from './strings/glasses';
+import library from './strings/library';
+import plan from './strings/plan';
+import recording from './strings/recording';
+import settings from './strings/settings';
+import sops from './strings/sops';
+import uploads from './strings/uploads';
+
+const SECTIONS = {assessments, auth, common, errors, glasses, library, plan, recording, settings, sops, uploads};
+
+/** Each language under its own name. The first is the fallback. */
+export const LANGUAGE_NAMES = {en: 'English', fr: 'Français', es: 'Español'};
+
+function collectSections(language) {
+  return Object.fromEntries(Object.entries(SECTIONS).map(([name, section]) => [name, section[language]]));
+}
+
+export const STRING_TABLE = Object.fromEntries(
+  Object.keys(LANGUAGE_NAMES).map((language) => [language, collectSections(language)]),
+);
