@@ -1,0 +1,98 @@
+import {retryOperation} from '../async';
+import {GlassesError} from '../GlassesError';
+
+const HTTP_PORT = 8089;
+const HEALTH_TIMEOUT_MS = 2_000;
+// The first requests fail while iOS shows its Local Network prompt.
+const HEALTH_ATTEMPT_COUNT = 15;
+const HEALTH_INTERVAL_MS = 1_000;
+// The glasses generate missing thumbnails during a listing.
+const REQUEST_TIMEOUT_MS = 60_000;
+const DEFAULT_SEGMENT_BYTES = 16 * 1024 * 1024;
+const BUTTON_RECORDING_PREFIX = 'local_video_';
+
+/**
+ * Waits for the glasses' HTTP server and returns a client for it. Requests use `wifi`, not the backend's HTTP client,
+ * so they carry no token and their status cannot end the user's session.
+ */
+export async function openFileClient({wifi, address}) {
+  const baseUrl = `http://${address}:${HTTP_PORT}`;
+
+  async function sendRequest(path, {method = 'GET', body, timeoutMs = REQUEST_TIMEOUT_MS} = {}) {
+    const response = await wifi.request({method, url: baseUrl + path, body, timeoutMs}).catch((error) => {
+      throw new GlassesError('hotspot_unreachable', `${method} ${path} failed: ${error.message}`, {cause: error});
+    });
+    if (response.status !== 200) {
+      // Firmware 2.x has no /api/v3 routes, and firmware after 3.5 may have retired them.
+      const code = response.status === 404 ? 'firmware_unsupported' : 'no_response';
+      throw new GlassesError(code, `${method} ${path} returned status ${response.status}`);
+    }
+    return response.body.data;
+  }
+
+  const checkHealth = () => sendRequest('/api/health', {timeoutMs: HEALTH_TIMEOUT_MS});
+
+  // /api/sync is read-only, and the only route that returns durations.
+  async function listFiles() {
+    const {captures} = await sendRequest('/api/sync?client_id=stepwright&last_sync_time=0&include_thumbnails=true');
+    return captures.map(parseCapture).sort((first, second) => second.capturedAtMs - first.capturedAtMs);
+  }
+
+  async function fetchStorage() {
+    const status = await sendRequest('/api/status');
+    return {freeBytes: status.available_space, totalBytes: status.total_space};
+  }
+
+  async function fetchEtag(file) {
+    const {captures} = await sendRequest(`/api/v3/manifest?capture_id=${encodeURIComponent(file.fileId)}`);
+    const entry = captures.flatMap((capture) => capture.files).find(({name}) => name === file.name);
+    if (!entry) {
+      throw new GlassesError('file_missing', `the manifest does not list fileId ${file.fileId}`);
+    }
+    return entry.etag;
+  }
+
+  function downloadRange(file, {startOffset, etag, ...options}) {
+    const lastOffset = Math.min(startOffset + segmentBytes, file.sizeBytes) - 1;
+    return wifi.download({
+      url: `${baseUrl}/api/download?file=${encodeURIComponent(file.name)}`,
+      headers: {Range: `bytes=${startOffset}-${lastOffset}`, 'If-Range': etag},
+      ...options,
+    });
+  }
+
+  async function deleteFiles(files) {
+    const body = {files: files.map((file) => file.name)};
+    const {results} = await sendRequest('/api/delete-files', {method: 'POST', body});
+    const deletedNames = new Set(results.filter((result) => result.success).map((result) => result.file));
+    return {
+      deletedFiles: files.filter((file) => deletedNames.has(file.name)),
+      failedFiles: files.filter((file) => !deletedNames.has(file.name)),
+    };
+  }
+
+  await retryOperation(checkHealth, {
+    attemptCount: HEALTH_ATTEMPT_COUNT,
+    intervalMs: HEALTH_INTERVAL_MS,
+    isRetryable: (error) => error.code === 'hotspot_unreachable',
+  });
+  const capabilities = await sendRequest('/api/v3/capabilities');
+  const segmentBytes = capabilities.recommended_segment_bytes ?? DEFAULT_SEGMENT_BYTES;
+
+  return {checkHealth, listFiles, fetchStorage, fetchEtag, downloadRange, deleteFiles};
+}
+
+function parseCapture(capture) {
+  const primaryFile = capture.files.find((file) => file.role === 'primary') ?? capture.files[0];
+  return {
+    fileId: capture.capture_id,
+    name: primaryFile.name,
+    isVideo: capture.type === 'video',
+    sizeBytes: primaryFile.size,
+    durationSec: capture.duration ? capture.duration / 1000 : null,
+    // The glasses insert line breaks in Base64, which a data URI does not allow.
+    previewUri: capture.thumbnail_data ? `data:image/jpeg;base64,${capture.thumbnail_data.replace(/\s/g, '')}` : null,
+    capturedAtMs: capture.timestamp,
+    recordingId: capture.request_id ?? capture.capture_id.replace(/^VID_/, BUTTON_RECORDING_PREFIX),
+  };
+}
