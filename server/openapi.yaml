@@ -1,0 +1,1441 @@
+openapi: 3.1.0
+info:
+  title: Stepwright API
+  version: 1.0.0
+  description: |
+    A resource is returned bare; a list is `{items, nextCursor}`. Every error is an `Error`.
+    401 means only that the session token is missing or invalid, and 403 is never sent.
+    Another user's resource, and a revoked or expired invite, upload token or media URL, is 404.
+    JSON bodies are limited to 1 MB. Text with NUL or a lone surrogate is refused with 400.
+    Media URLs are signed, support Range, and are valid for 6 to 12 hours; fetch the resource again for new ones.
+    Their path is stable, so it can serve as a cache key. docs/api.md lists the rate limits.
+servers:
+  - url: /
+security:
+  - sessionToken: []
+
+paths:
+  /health:
+    get:
+      operationId: getHealth
+      security: []
+      responses:
+        '200':
+          description: The database answers.
+          content:
+            application/json:
+              schema: {type: object, required: [status], properties: {status: {const: ok}}}
+        default: {$ref: '#/components/responses/Error'}
+
+  /auth/link:
+    post:
+      operationId: requestSignInLink
+      summary: Mails a link and an 8-digit code, valid once for 15 minutes. Also starts sign-up and password reset.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [email]
+              properties:
+                email: {$ref: '#/components/schemas/EmailInput'}
+                language: {$ref: '#/components/schemas/Language'}
+      responses:
+        '202': {description: The mail was sent.}
+        default: {$ref: '#/components/responses/Error'}
+  /auth/verify:
+    post:
+      operationId: verifySignIn
+      summary: Exchanges a code or link token for a session, creating the account if needed. 400 `invalid_code`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              oneOf:
+                - type: object
+                  additionalProperties: false
+                  required: [email, code]
+                  properties:
+                    email: {$ref: '#/components/schemas/EmailInput'}
+                    code: {type: string, maxLength: 32, description: Spaces and hyphens are ignored.}
+                - type: object
+                  additionalProperties: false
+                  required: [linkToken]
+                  properties:
+                    linkToken: {type: string, maxLength: 128}
+      responses:
+        '200': {$ref: '#/components/responses/Session'}
+        default: {$ref: '#/components/responses/Error'}
+  /auth/login:
+    post:
+      operationId: signIn
+      summary: 400 `invalid_credentials`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [email, password]
+              properties:
+                email: {$ref: '#/components/schemas/EmailInput'}
+                password: {type: string, maxLength: 200}
+      responses:
+        '200': {$ref: '#/components/responses/Session'}
+        default: {$ref: '#/components/responses/Error'}
+  /auth/logout:
+    post:
+      operationId: signOut
+      responses:
+        '204': {description: The session token is revoked.}
+        default: {$ref: '#/components/responses/Error'}
+
+  /me:
+    get:
+      operationId: getCurrentUser
+      responses:
+        '200': {$ref: '#/components/responses/User'}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateCurrentUser
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              minProperties: 1
+              properties:
+                displayName: {$ref: '#/components/schemas/PersonName'}
+                language: {$ref: '#/components/schemas/Language'}
+      responses:
+        '200': {$ref: '#/components/responses/User'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteCurrentUser
+      summary: Deletes the account with its SOPs, assessments and files. Attempts made as a trainee stay with their manager.
+      responses:
+        '204': {description: Deleted.}
+        default: {$ref: '#/components/responses/Error'}
+  /me/password:
+    put:
+      operationId: setPassword
+      summary: Sets, changes or resets the password, and revokes the other sessions.
+      description: |
+        `currentPassword` may be omitted when the account has no password, or when this session came from
+        `/auth/verify` less than 15 minutes ago. Otherwise 400 `current_password_required` or `invalid_credentials`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [password]
+              properties:
+                password: {type: string, minLength: 8, maxLength: 200}
+                currentPassword: {type: string, maxLength: 200}
+      responses:
+        '200': {$ref: '#/components/responses/User'}
+        default: {$ref: '#/components/responses/Error'}
+
+  /plan/receipt:
+    post:
+      operationId: submitReceipt
+      summary: 400 `invalid_receipt`, `purchase_pending` or `purchase_revoked`; 409 `purchase_in_use`; 503 `store_unavailable`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/Receipt'}
+      responses:
+        '200': {$ref: '#/components/responses/User'}
+        default: {$ref: '#/components/responses/Error'}
+  /plan/apple-notifications:
+    post:
+      operationId: receiveAppleNotification
+      summary: App Store Server Notifications V2.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [signedPayload]
+              properties:
+                signedPayload: {type: string, maxLength: 65536}
+      responses:
+        '204': {description: Acknowledged.}
+        default: {$ref: '#/components/responses/Error'}
+
+  /sops:
+    get:
+      operationId: listSops
+      summary: The user's SOPs, newest first.
+      parameters:
+        - name: q
+          in: query
+          allowReserved: true
+          allowEmptyValue: true
+          description: Word prefixes to find in titles, steps and tools. Case and accents are ignored.
+          schema: {type: string, maxLength: 200}
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items: {type: array, items: {$ref: '#/components/schemas/SopSummary'}}
+                  nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createSop
+      summary: Idempotent by `id`. 402 `sop_limit_reached`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [id, title]
+              properties:
+                id: {$ref: '#/components/schemas/Id'}
+                title: {$ref: '#/components/schemas/SopTitle'}
+                description: {$ref: '#/components/schemas/SopDescription'}
+                markerSecs: {$ref: '#/components/schemas/MarkerSecs'}
+      responses:
+        '201': {$ref: '#/components/responses/Sop'}
+        default: {$ref: '#/components/responses/Error'}
+  /sops/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getSop
+      responses:
+        '200': {$ref: '#/components/responses/Sop'}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateSop
+      summary: Saves a revision with the same steps. 409 `stale_revision` when `baseRevision` is not current.
+      description: Before the first revision only `title` and `description` can change (409 `sop_not_ready`).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              minProperties: 1
+              properties:
+                baseRevision: {$ref: '#/components/schemas/RevisionNumber'}
+                title: {$ref: '#/components/schemas/SopTitle'}
+                description: {$ref: '#/components/schemas/SopDescription'}
+                purpose: {$ref: '#/components/schemas/SopPurpose'}
+                tools: {$ref: '#/components/schemas/SopTools'}
+      responses:
+        '200': {$ref: '#/components/responses/Sop'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteSop
+      summary: Deletes the SOP with its revisions, assessments, attempts, uploads and files.
+      responses:
+        '204': {description: Deleted.}
+        default: {$ref: '#/components/responses/Error'}
+  /sops/{id}/steps:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    put:
+      operationId: saveSopSteps
+      summary: Saves one revision. 409 `stale_revision` (with `revision`), `sop_processing` or `sop_not_ready`.
+      description: Omitted SOP fields keep their value. A failed SOP that has a video becomes `ready`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [baseRevision, steps]
+              properties:
+                baseRevision: {$ref: '#/components/schemas/RevisionNumber'}
+                title: {$ref: '#/components/schemas/SopTitle'}
+                description: {$ref: '#/components/schemas/SopDescription'}
+                purpose: {$ref: '#/components/schemas/SopPurpose'}
+                tools: {$ref: '#/components/schemas/SopTools'}
+                steps: {type: array, minItems: 1, maxItems: 60, items: {$ref: '#/components/schemas/StepInput'}}
+      responses:
+        '200': {$ref: '#/components/responses/Sop'}
+        default: {$ref: '#/components/responses/Error'}
+  /sops/{id}/frames:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: listSopFrames
+      summary: The frames, about 3 s apart, that a step's `imageSec` can select. Never paged.
+      responses:
+        '200':
+          description: All frames, in time order.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items: {type: array, items: {$ref: '#/components/schemas/Frame'}}
+                  nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        default: {$ref: '#/components/responses/Error'}
+  /sops/{id}/review:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: reviewSop
+      summary: Marks the current revision as reviewed and clears its steps' `needsReview`. Later edits stay reviewed.
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/RevisionPrecondition'}
+      responses:
+        '200': {$ref: '#/components/responses/Sop'}
+        default: {$ref: '#/components/responses/Error'}
+  /sops/{id}/regenerate:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: regenerateSop
+      summary: Regenerates the steps, or retries a failed SOP. 409 `video_missing` when the video must be uploaded again.
+      responses:
+        '202': {$ref: '#/components/responses/Sop'}
+        default: {$ref: '#/components/responses/Error'}
+  /sops/{id}/revisions:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: listSopRevisions
+      summary: Newest first.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items: {type: array, items: {$ref: '#/components/schemas/RevisionSummary'}}
+                  nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        default: {$ref: '#/components/responses/Error'}
+  /sops/{id}/revisions/{revision}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+      - $ref: '#/components/parameters/Revision'
+    get:
+      operationId: getSopRevision
+      responses:
+        '200':
+          description: The revision. Step ids are stable, so two revisions can be compared by id.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Revision'}
+        default: {$ref: '#/components/responses/Error'}
+  /sops/{id}/revisions/{revision}/restore:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+      - $ref: '#/components/parameters/Revision'
+    post:
+      operationId: restoreSopRevision
+      summary: Copies the revision, with its review status, to a new revision.
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/RevisionPrecondition'}
+      responses:
+        '200': {$ref: '#/components/responses/Sop'}
+        default: {$ref: '#/components/responses/Error'}
+  /sops/{id}/share:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: shareSop
+      summary: Returns the link, creating it if there is none. 409 `sop_not_ready` before the first revision.
+      responses:
+        '200': {$ref: '#/components/responses/Link'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: stopSharingSop
+      responses:
+        '204': {description: The link and its media URLs are revoked.}
+        default: {$ref: '#/components/responses/Error'}
+  /sops/{id}/share/rotate:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: rotateSopLink
+      summary: Revokes the link and creates a new one.
+      responses:
+        '200': {$ref: '#/components/responses/Link'}
+        default: {$ref: '#/components/responses/Error'}
+
+  /uploads:
+    post:
+      operationId: createUpload
+      summary: Idempotent by `id`. 413 `video_too_large` above 524,288,000 bytes; 429 `too_many_uploads` above 20 open ones.
+      description: |
+        Use the session token for an SOP and the attempt's `uploadToken` for an attempt.
+        A new `id` replaces the parent's unfinished or rejected upload, which is how a refused recording is retried.
+        409 `video_exists` when the parent's video has been received in full.
+        An upload that receives nothing for 7 days is deleted; after its 404, create it again.
+      security: [{sessionToken: []}, {uploadToken: []}]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [id, kind, parentId, sizeBytes]
+              properties:
+                id: {$ref: '#/components/schemas/Id'}
+                kind: {type: string, enum: [sop, attempt]}
+                parentId: {$ref: '#/components/schemas/Id'}
+                sizeBytes: {type: integer, minimum: 1}
+      responses:
+        '201': {$ref: '#/components/responses/Upload'}
+        default: {$ref: '#/components/responses/Error'}
+  /uploads/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getUpload
+      security: [{sessionToken: []}, {uploadToken: []}]
+      responses:
+        '200': {$ref: '#/components/responses/Upload'}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: appendUploadChunk
+      summary: Appends a chunk. 409 `offset_mismatch` with `offset`; 413 `chunk_too_large` past `sizeBytes`.
+      description: A chunk is stored whole or not at all; 1 to 8 MB is a good size. The last byte enqueues the job.
+      security: [{sessionToken: []}, {uploadToken: []}]
+      parameters:
+        - {name: Upload-Offset, in: header, required: true, schema: {type: integer, minimum: 0}}
+      requestBody:
+        required: true
+        content:
+          application/octet-stream:
+            schema: {type: string, format: binary}
+      responses:
+        '200': {$ref: '#/components/responses/Upload'}
+        default: {$ref: '#/components/responses/Error'}
+
+  /assessments:
+    get:
+      operationId: listAssessments
+      summary: Ordered by SOP (newest first), then newest first, so the items of one SOP are adjacent.
+      parameters:
+        - {name: toReview, in: query, description: Only those with an attempt to review., schema: {type: boolean}}
+        - {name: sopId, in: query, schema: {$ref: '#/components/schemas/Id'}}
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor, groups, toReviewCount]
+                properties:
+                  items: {type: array, items: {$ref: '#/components/schemas/Assessment'}}
+                  nextCursor: {$ref: '#/components/schemas/NextCursor'}
+                  groups:
+                    type: array
+                    description: One for each SOP on this page, in order.
+                    items: {$ref: '#/components/schemas/AssessmentGroup'}
+                  toReviewCount: {type: integer, description: Assessments of the account with an attempt to review.}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createAssessment
+      summary: Idempotent by `id`, when given. 402 `pro_plan_required`; 409 `sop_not_ready`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [sopId, traineeName]
+              properties:
+                id: {$ref: '#/components/schemas/Id'}
+                sopId: {$ref: '#/components/schemas/Id'}
+                traineeName: {$ref: '#/components/schemas/PersonName'}
+                passMark: {$ref: '#/components/schemas/PassMark'}
+      responses:
+        '201': {$ref: '#/components/responses/Assessment'}
+        default: {$ref: '#/components/responses/Error'}
+  /assessment-batches:
+    post:
+      operationId: createAssessments
+      summary: Creates one assessment for each trainee, all or none. Idempotent by each `id`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [sopId, trainees]
+              properties:
+                sopId: {$ref: '#/components/schemas/Id'}
+                passMark: {$ref: '#/components/schemas/PassMark'}
+                trainees:
+                  type: array
+                  minItems: 1
+                  maxItems: 100
+                  items:
+                    type: object
+                    additionalProperties: false
+                    required: [traineeName]
+                    properties:
+                      id: {$ref: '#/components/schemas/Id'}
+                      traineeName: {$ref: '#/components/schemas/PersonName'}
+      responses:
+        '201':
+          description: The assessments, in the order of `trainees`.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items: {type: array, items: {$ref: '#/components/schemas/Assessment'}}
+                  nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        default: {$ref: '#/components/responses/Error'}
+  /assessments/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getAssessment
+      responses:
+        '200': {$ref: '#/components/responses/Assessment'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteAssessment
+      responses:
+        '204': {description: Deleted with its attempts and their files.}
+        default: {$ref: '#/components/responses/Error'}
+  /assessments/{id}/invite:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: renewInvite
+      summary: Revokes the invite, if any, and creates a new one.
+      responses:
+        '200': {$ref: '#/components/responses/Assessment'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: revokeInvite
+      responses:
+        '204': {description: 'The invite, its upload tokens and its media URLs are revoked.'}
+        default: {$ref: '#/components/responses/Error'}
+  /trainees:
+    get:
+      operationId: listTrainees
+      summary: Up to 50 distinct trainee names, most recently invited first. Never paged.
+      parameters:
+        - name: q
+          in: query
+          allowReserved: true
+          allowEmptyValue: true
+          description: Part of a name.
+          schema: {type: string, maxLength: 80}
+      responses:
+        '200':
+          description: Suggestions.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      additionalProperties: false
+                      required: [traineeName]
+                      properties: {traineeName: {type: string}}
+                  nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        default: {$ref: '#/components/responses/Error'}
+  /reports/skills-matrix:
+    get:
+      operationId: getSkillsMatrix
+      summary: Trainees by SOPs, paged by trainee in name order. Names that differ only in case are one trainee.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SkillsMatrix'}
+        default: {$ref: '#/components/responses/Error'}
+  /reports/results.csv:
+    get:
+      operationId: exportResults
+      summary: One row for each attempt, and one for each assessment without an attempt. UTF-8 with BOM.
+      responses:
+        '200':
+          description: The export.
+          content:
+            text/csv:
+              schema: {type: string}
+        default: {$ref: '#/components/responses/Error'}
+
+  /invites/{token}:
+    parameters:
+      - {name: token, in: path, required: true, schema: {type: string}}
+    get:
+      operationId: getInvite
+      summary: What the trainee sees, signed in or not. Poll it for status and feedback.
+      security: []
+      responses:
+        '200':
+          description: The invite.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Invite'}
+        default: {$ref: '#/components/responses/Error'}
+
+  /attempts:
+    get:
+      operationId: listOwnAttempts
+      summary: The attempts that the user recorded as a trainee, newest first.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items: {type: array, items: {$ref: '#/components/schemas/OwnAttempt'}}
+                  nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createAttempt
+      summary: Idempotent by `id`. 402 `pro_plan_required` (the assessment creator's plan); 409 `attempt_limit_reached`.
+      description: The session token is optional; with it, the attempt is listed among the user's own.
+      security: [{}, {sessionToken: []}]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [id, inviteToken, revision]
+              properties:
+                id: {$ref: '#/components/schemas/Id'}
+                inviteToken: {type: string, maxLength: 128}
+                revision: {$ref: '#/components/schemas/RevisionNumber'}
+                markerSecs: {$ref: '#/components/schemas/MarkerSecs'}
+      responses:
+        '201':
+          description: The attempt, and the bearer token for its upload.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - $ref: '#/components/schemas/AttemptSummary'
+                  - type: object
+                    required: [uploadToken]
+                    properties: {uploadToken: {type: string}}
+        default: {$ref: '#/components/responses/Error'}
+  /attempts/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getAttempt
+      summary: For the assessment's creator, and for the signed-in trainee who recorded it.
+      responses:
+        '200': {$ref: '#/components/responses/Attempt'}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateAttempt
+      summary: Sets the note or changes some verdicts; score and summary follow. 409 `attempt_not_scored` for verdicts.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              minProperties: 1
+              properties:
+                managerNote: {type: [string, 'null'], maxLength: 2000}
+                verdicts: {$ref: '#/components/schemas/VerdictInputs'}
+      responses:
+        '200': {$ref: '#/components/responses/Attempt'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteAttempt
+      responses:
+        '204': {description: Deleted with its files.}
+        default: {$ref: '#/components/responses/Error'}
+  /attempts/{id}/confirm:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: confirmAttempt
+      summary: Records the manager's review. 409 `attempt_not_scored`.
+      responses:
+        '200': {$ref: '#/components/responses/Attempt'}
+        default: {$ref: '#/components/responses/Error'}
+  /attempts/{id}/manual-score:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: scoreAttemptManually
+      summary: Scores and confirms a failed attempt, given one verdict for each step. 409 `attempt_not_failed`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [verdicts]
+              properties:
+                verdicts: {$ref: '#/components/schemas/VerdictInputs'}
+      responses:
+        '200': {$ref: '#/components/responses/Attempt'}
+        default: {$ref: '#/components/responses/Error'}
+  /attempts/{id}/retry:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: retryAttempt
+      summary: Runs the analysis of a failed attempt again. 409 `attempt_not_failed` or `video_missing`.
+      responses:
+        '202': {$ref: '#/components/responses/Attempt'}
+        default: {$ref: '#/components/responses/Error'}
+  /attempts/{id}/share:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: shareAttempt
+      summary: Returns the result link, creating it if there is none. 409 `attempt_not_scored`.
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                includeMedia:
+                  type: boolean
+                  description: Whether the link shows both videos and their frames. A new link starts with false.
+      responses:
+        '200': {$ref: '#/components/responses/Link'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: stopSharingAttempt
+      responses:
+        '204': {description: The link and its media URLs are revoked.}
+        default: {$ref: '#/components/responses/Error'}
+  /attempts/{id}/share/rotate:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: rotateAttemptLink
+      summary: Revokes the result link and creates a new one with the same `includeMedia`.
+      responses:
+        '200': {$ref: '#/components/responses/Link'}
+        default: {$ref: '#/components/responses/Error'}
+
+components:
+  securitySchemes:
+    sessionToken: {type: http, scheme: bearer, description: Expires after 30 days without use.}
+    uploadToken: {type: http, scheme: bearer, description: Authorizes one attempt's upload while its invite is valid.}
+
+  parameters:
+    Id: {name: id, in: path, required: true, schema: {$ref: '#/components/schemas/Id'}}
+    Revision: {name: revision, in: path, required: true, schema: {$ref: '#/components/schemas/RevisionNumber'}}
+    Cursor:
+      name: cursor
+      in: query
+      description: The previous page's `nextCursor`.
+      schema: {type: string, maxLength: 1000}
+    Limit: {name: limit, in: query, schema: {type: integer, minimum: 1, maximum: 100, default: 30}}
+
+  responses:
+    Error:
+      description: An error. 429 and 503 carry `Retry-After`.
+      content: {application/json: {schema: {$ref: '#/components/schemas/Error'}}}
+    Session:
+      description: A new session.
+      content: {application/json: {schema: {$ref: '#/components/schemas/Session'}}}
+    User:
+      description: The signed-in user.
+      content: {application/json: {schema: {$ref: '#/components/schemas/User'}}}
+    Sop:
+      description: The SOP with its current revision.
+      content: {application/json: {schema: {$ref: '#/components/schemas/Sop'}}}
+    Link:
+      description: The link.
+      content: {application/json: {schema: {$ref: '#/components/schemas/Link'}}}
+    Upload:
+      description: The upload.
+      content: {application/json: {schema: {$ref: '#/components/schemas/Upload'}}}
+    Assessment:
+      description: The assessment.
+      content: {application/json: {schema: {$ref: '#/components/schemas/Assessment'}}}
+    Attempt:
+      description: The attempt.
+      content: {application/json: {schema: {$ref: '#/components/schemas/Attempt'}}}
+
+  schemas:
+    ErrorCode:
+      type: string
+      enum:
+        # 400
+        - invalid_request
+        - invalid_credentials
+        - invalid_code
+        - current_password_required
+        - invalid_receipt
+        - purchase_pending
+        - purchase_revoked
+        # 401
+        - unauthenticated
+        # 402
+        - sop_limit_reached
+        - pro_plan_required
+        # 404, 405
+        - not_found
+        - method_not_allowed
+        # 409
+        - id_conflict
+        - stale_revision
+        - sop_not_ready
+        - sop_processing
+        - offset_mismatch
+        - video_exists
+        - video_missing
+        - attempt_limit_reached
+        - attempt_not_scored
+        - attempt_not_failed
+        - purchase_in_use
+        # 413, 415, 416
+        - body_too_large
+        - chunk_too_large
+        - video_too_large
+        - unsupported_media_type
+        - range_not_satisfiable
+        # 429
+        - rate_limited
+        - too_many_uploads
+        # 500, 503, 507
+        - internal_error
+        - service_unavailable
+        - mail_unavailable
+        - store_unavailable
+        - storage_full
+    FailureCode:
+      description: Why an upload was rejected, or an SOP or attempt failed.
+      type: [string, 'null']
+      enum:
+        - not_a_video
+        - video_unsupported
+        - video_too_short
+        - video_too_long
+        - video_too_large
+        - upload_expired
+        - generation_failed
+        - comparison_failed
+        - processing_failed
+        - pro_plan_required
+        - video_too_dark
+        - video_unrelated
+        - video_unusable
+        - video_is_reference
+        - null
+    Error:
+      type: object
+      additionalProperties: false
+      required: [code, message]
+      properties:
+        code: {$ref: '#/components/schemas/ErrorCode'}
+        message: {type: string, description: Technical; clients show their own text for `code`.}
+        offset: {type: integer, description: 'With `offset_mismatch`: the stored offset.'}
+        revision: {type: integer, description: 'With `stale_revision`: the current revision.'}
+        retryAfterSec: {type: integer, description: With `rate_limited`.}
+
+    Id:
+      type: string
+      description: A UUID.
+      pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$'
+    Timestamp: {type: string, format: date-time}
+    NullableTimestamp: {type: [string, 'null'], format: date-time}
+    NullableString: {type: [string, 'null']}
+    NullableSeconds: {type: [number, 'null'], minimum: 0, maximum: 3600}
+    NextCursor: {type: [string, 'null']}
+    Language: {type: string, enum: [en, fr, es]}
+    EmailInput: {type: string, maxLength: 254, description: Trimmed and case-insensitive.}
+    PersonName: {type: string, minLength: 1, maxLength: 80, pattern: '\S'}
+    PassMark: {type: integer, minimum: 0, maximum: 100, description: 70 when omitted.}
+    RevisionNumber: {type: integer, minimum: 0, maximum: 1000000, description: 0 before the first steps exist.}
+    MarkerSecs: {type: array, maxItems: 500, items: {type: number, minimum: 0, maximum: 3600}}
+    SopTitle: {type: string, minLength: 3, maxLength: 80, pattern: '\S[\s\S]+\S'}
+    SopDescription: {type: [string, 'null'], maxLength: 2000}
+    SopPurpose: {type: string, maxLength: 2000}
+    SopTools: {type: array, maxItems: 50, items: {type: string, minLength: 1, maxLength: 100, pattern: '\S'}}
+    SopStatus: {type: string, enum: [uploading, processing, ready, failed]}
+    AttemptStatus: {type: string, enum: [uploading, processing, scored, failed]}
+    ProcessingPhase:
+      description: Null unless the status is `processing`.
+      type: [string, 'null']
+      enum: [queued, converting, transcribing, analyzing, null]
+    Progress: {type: [number, 'null'], minimum: 0, maximum: 1, description: Of all phases together.}
+    NarrationStatus: {type: [string, 'null'], enum: [understood, absent, unintelligible, unavailable, null]}
+    Verdict: {type: string, enum: [done, partly, missed, out_of_order]}
+    RevisionPrecondition:
+      type: object
+      additionalProperties: false
+      properties:
+        baseRevision: {$ref: '#/components/schemas/RevisionNumber'}
+    Link:
+      type: object
+      additionalProperties: false
+      required: [url]
+      properties:
+        url: {type: string}
+
+    User:
+      type: object
+      additionalProperties: false
+      required: [id, email, displayName, language, plan, sopCount, sopLimit, hasPassword, createdAt]
+      properties:
+        id: {type: string, description: Also the `appAccountToken` and `obfuscatedAccountId` of a purchase.}
+        email: {type: string}
+        displayName: {type: string, description: Empty until the user sets it.}
+        language: {$ref: '#/components/schemas/Language'}
+        plan: {type: string, enum: [free, pro]}
+        sopCount: {type: integer}
+        sopLimit: {type: [integer, 'null'], description: '5 on the free plan, null on pro.'}
+        hasPassword: {type: boolean}
+        createdAt: {$ref: '#/components/schemas/Timestamp'}
+    Session:
+      type: object
+      additionalProperties: false
+      required: [token, user]
+      properties:
+        token: {type: string}
+        user: {$ref: '#/components/schemas/User'}
+    Receipt:
+      oneOf:
+        - type: object
+          additionalProperties: false
+          required: [platform, signedTransaction]
+          properties:
+            platform: {const: ios}
+            signedTransaction: {type: string, maxLength: 32768}
+        - type: object
+          additionalProperties: false
+          required: [platform, purchaseJson, signature]
+          properties:
+            platform: {const: android}
+            purchaseJson: {type: string, maxLength: 8192}
+            signature: {type: string, maxLength: 2048}
+
+    SopSummary:
+      type: object
+      required:
+        [
+          id,
+          title,
+          description,
+          status,
+          phase,
+          progress,
+          errorCode,
+          errorMessage,
+          canRetry,
+          thumbnailUrl,
+          durationSec,
+          stepCount,
+          revision,
+          reviewedAt,
+          shareEnabled,
+          createdAt,
+          updatedAt,
+        ]
+      properties:
+        id: {type: string}
+        title: {type: string}
+        description: {$ref: '#/components/schemas/NullableString'}
+        status: {$ref: '#/components/schemas/SopStatus'}
+        phase: {$ref: '#/components/schemas/ProcessingPhase'}
+        progress: {$ref: '#/components/schemas/Progress'}
+        errorCode: {$ref: '#/components/schemas/FailureCode'}
+        errorMessage: {type: [string, 'null'], description: English text for `errorCode`.}
+        canRetry: {type: boolean, description: The SOP failed and the server has its video.}
+        thumbnailUrl: {$ref: '#/components/schemas/NullableString'}
+        durationSec: {type: [integer, 'null']}
+        stepCount: {type: integer}
+        revision: {$ref: '#/components/schemas/RevisionNumber'}
+        reviewedAt: {type: [string, 'null'], format: date-time, description: Null while the text is an AI draft.}
+        shareEnabled: {type: boolean}
+        createdAt: {$ref: '#/components/schemas/Timestamp'}
+        updatedAt: {$ref: '#/components/schemas/Timestamp'}
+    Sop:
+      allOf:
+        - $ref: '#/components/schemas/SopSummary'
+        - type: object
+          required:
+            [
+              ownerId,
+              videoAssetId,
+              videoUrl,
+              purpose,
+              tools,
+              steps,
+              captions,
+              captionsUrl,
+              narrationStatus,
+              reviewedBy,
+              shareToken,
+              shareUrl,
+            ]
+          properties:
+            ownerId: {type: string}
+            videoAssetId: {$ref: '#/components/schemas/NullableString'}
+            videoUrl: {$ref: '#/components/schemas/NullableString'}
+            purpose: {type: string}
+            tools: {type: array, items: {type: string}}
+            steps: {type: array, items: {$ref: '#/components/schemas/Step'}}
+            captions: {type: array, items: {$ref: '#/components/schemas/Caption'}}
+            captionsUrl: {type: [string, 'null'], description: The captions as WebVTT; null when there are none.}
+            narrationStatus: {$ref: '#/components/schemas/NarrationStatus'}
+            reviewedBy: {type: [string, 'null'], description: The reviewer's display name; may be empty.}
+            shareToken: {$ref: '#/components/schemas/NullableString'}
+            shareUrl: {$ref: '#/components/schemas/NullableString'}
+    Step:
+      type: object
+      additionalProperties: false
+      required: [id, index, title, detail, caution, startSec, endSec, imageSec, imageUrl, isCritical, needsReview]
+      properties:
+        id: {type: string, description: Stable across saves and restores; a regeneration creates new ids.}
+        index: {type: integer, description: Zero-based.}
+        title: {type: string}
+        detail: {type: string}
+        caution: {$ref: '#/components/schemas/NullableString'}
+        startSec: {$ref: '#/components/schemas/NullableSeconds'}
+        endSec: {$ref: '#/components/schemas/NullableSeconds'}
+        imageSec: {$ref: '#/components/schemas/NullableSeconds'}
+        imageUrl: {type: [string, 'null'], description: The frame nearest to `imageSec`.}
+        isCritical: {type: boolean}
+        needsReview: {type: boolean}
+    StepInput:
+      type: object
+      description: A `Step` can be sent back as it is; `index` and `imageUrl` are ignored.
+      additionalProperties: false
+      required: [title]
+      properties:
+        id: {$ref: '#/components/schemas/Id'}
+        title: {type: string, minLength: 1, maxLength: 200, pattern: '\S'}
+        detail: {type: string, maxLength: 4000}
+        caution: {type: [string, 'null'], maxLength: 1000}
+        startSec: {$ref: '#/components/schemas/NullableSeconds'}
+        endSec: {$ref: '#/components/schemas/NullableSeconds'}
+        imageSec: {$ref: '#/components/schemas/NullableSeconds'}
+        isCritical: {type: boolean}
+        needsReview: {type: boolean}
+        index: {type: integer}
+        imageUrl: {$ref: '#/components/schemas/NullableString'}
+    Caption:
+      type: object
+      additionalProperties: false
+      required: [startSec, endSec, text]
+      properties:
+        startSec: {type: number}
+        endSec: {type: number}
+        text: {type: string}
+    Frame:
+      type: object
+      additionalProperties: false
+      required: [timeSec, url]
+      properties:
+        timeSec: {type: number}
+        url: {type: string}
+    RevisionSummary:
+      type: object
+      required: [revision, source, restoredFrom, title, stepCount, reviewedAt, reviewedBy, createdAt]
+      properties:
+        revision: {type: integer}
+        source: {type: string, enum: [generated, edited, restored]}
+        restoredFrom: {type: [integer, 'null']}
+        title: {type: string}
+        stepCount: {type: integer}
+        reviewedAt: {$ref: '#/components/schemas/NullableTimestamp'}
+        reviewedBy: {$ref: '#/components/schemas/NullableString'}
+        createdAt: {$ref: '#/components/schemas/Timestamp'}
+    Revision:
+      allOf:
+        - $ref: '#/components/schemas/RevisionSummary'
+        - type: object
+          required: [description, purpose, tools, steps]
+          properties:
+            description: {$ref: '#/components/schemas/NullableString'}
+            purpose: {type: string}
+            tools: {type: array, items: {type: string}}
+            steps: {type: array, items: {$ref: '#/components/schemas/Step'}}
+
+    Upload:
+      type: object
+      additionalProperties: false
+      required: [id, offset, status]
+      properties:
+        id: {type: string}
+        offset: {type: integer}
+        status:
+          type: string
+          enum: [receiving, received, stored, rejected]
+          description: Keep the local file until `stored`, which means probed, converted and saved.
+        errorCode: {$ref: '#/components/schemas/FailureCode'}
+
+    Assessment:
+      type: object
+      additionalProperties: false
+      required:
+        [
+          id,
+          sopId,
+          sopTitle,
+          creatorId,
+          traineeName,
+          passMark,
+          inviteToken,
+          inviteUrl,
+          attempts,
+          attemptLimit,
+          createdAt,
+        ]
+      properties:
+        id: {type: string}
+        sopId: {type: string}
+        sopTitle: {type: string}
+        creatorId: {type: string}
+        traineeName: {type: string}
+        passMark: {type: integer}
+        inviteToken: {type: [string, 'null'], description: Null when revoked.}
+        inviteUrl: {$ref: '#/components/schemas/NullableString'}
+        attempts: {type: array, description: Newest first., items: {$ref: '#/components/schemas/AttemptSummary'}}
+        attemptLimit: {type: integer}
+        createdAt: {$ref: '#/components/schemas/Timestamp'}
+    AssessmentGroup:
+      type: object
+      additionalProperties: false
+      required: [sopId, sopTitle, thumbnailUrl, assessmentCount, passedCount, toReviewCount, mostMissedStep]
+      properties:
+        sopId: {type: string}
+        sopTitle: {type: string}
+        thumbnailUrl: {$ref: '#/components/schemas/NullableString'}
+        assessmentCount: {type: integer}
+        passedCount: {type: integer, description: Assessments with a passed attempt.}
+        toReviewCount: {type: integer, description: Assessments with an attempt to review.}
+        mostMissedStep:
+          type: [object, 'null']
+          description: Among the steps of the current revision.
+          additionalProperties: false
+          required: [stepId, index, title, missedCount]
+          properties:
+            stepId: {type: string}
+            index: {type: integer, description: Zero-based.}
+            title: {type: string}
+            missedCount: {type: integer}
+    SkillsMatrix:
+      type: object
+      additionalProperties: false
+      required: [sops, items, nextCursor]
+      properties:
+        sops:
+          type: array
+          description: The SOPs that this page's cells refer to, in title order.
+          items:
+            type: object
+            additionalProperties: false
+            required: [id, title]
+            properties: {id: {type: string}, title: {type: string}}
+        items:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [traineeName, cells]
+            properties:
+              traineeName: {type: string}
+              cells:
+                type: array
+                description: One for each SOP that the trainee was invited to.
+                items:
+                  type: object
+                  additionalProperties: false
+                  required: [sopId, assessmentId, attempt]
+                  properties:
+                    sopId: {type: string}
+                    assessmentId: {type: string}
+                    attempt:
+                      description: The latest scored attempt, otherwise the latest attempt, otherwise null.
+                      oneOf: [{$ref: '#/components/schemas/AttemptSummary'}, {type: 'null'}]
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+
+    AttemptSummary:
+      type: object
+      required:
+        [
+          id,
+          assessmentId,
+          number,
+          revision,
+          status,
+          phase,
+          progress,
+          errorCode,
+          score,
+          passed,
+          needsReview,
+          toReview,
+          reviewedAt,
+          criticalMissCount,
+          createdAt,
+        ]
+      properties:
+        id: {type: string}
+        assessmentId: {type: string}
+        number: {type: integer, description: 1 for the assessment's first attempt.}
+        revision: {type: integer}
+        status: {$ref: '#/components/schemas/AttemptStatus'}
+        phase: {$ref: '#/components/schemas/ProcessingPhase'}
+        progress: {$ref: '#/components/schemas/Progress'}
+        errorCode: {$ref: '#/components/schemas/FailureCode'}
+        score: {type: [integer, 'null']}
+        passed: {type: [boolean, 'null']}
+        needsReview: {type: boolean, description: 'Unconfirmed, with a doubtful verdict or a critical step not done.'}
+        toReview: {type: boolean, description: Scored and not yet confirmed.}
+        reviewedAt: {type: [string, 'null'], format: date-time, description: When the manager confirmed the result.}
+        criticalMissCount: {type: integer, description: Critical steps whose verdict is not `done`.}
+        createdAt: {$ref: '#/components/schemas/Timestamp'}
+    OwnAttempt:
+      allOf:
+        - $ref: '#/components/schemas/AttemptSummary'
+        - type: object
+          required: [sopTitle, traineeName, passMark, inviteToken]
+          properties:
+            sopTitle: {type: string}
+            traineeName: {type: string}
+            passMark: {type: integer}
+            inviteToken: {type: [string, 'null'], description: 'The invite used, while it is valid.'}
+    Attempt:
+      allOf:
+        - $ref: '#/components/schemas/AttemptSummary'
+        - type: object
+          required:
+            [
+              viewerRole,
+              sopId,
+              sopTitle,
+              traineeName,
+              passMark,
+              summary,
+              managerNote,
+              reviewedBy,
+              originalScore,
+              isScoredManually,
+              canRetry,
+              narrationStatus,
+              videoUrl,
+              durationSec,
+              referenceVideoUrl,
+              referenceDurationSec,
+              steps,
+              verdicts,
+              shareToken,
+              shareUrl,
+              includeMedia,
+            ]
+          properties:
+            viewerRole:
+              type: string
+              enum: [manager, trainee]
+              description: |
+                A trainee can change nothing, gets no share link, sees the note once the result is confirmed,
+                and sees the expert's media while the invite is valid.
+            sopId: {type: string}
+            sopTitle: {type: string, description: The title of the attempt's revision.}
+            traineeName: {type: string}
+            passMark: {type: integer}
+            summary: {$ref: '#/components/schemas/NullableString'}
+            managerNote: {$ref: '#/components/schemas/NullableString'}
+            reviewedBy: {$ref: '#/components/schemas/NullableString'}
+            originalScore: {type: [integer, 'null'], description: The analyzer's score before any change.}
+            isScoredManually: {type: boolean}
+            canRetry: {type: boolean, description: The attempt failed and the server has its video.}
+            narrationStatus: {$ref: '#/components/schemas/NarrationStatus'}
+            videoUrl: {$ref: '#/components/schemas/NullableString'}
+            durationSec: {type: [integer, 'null']}
+            referenceVideoUrl: {$ref: '#/components/schemas/NullableString'}
+            referenceDurationSec: {type: [integer, 'null']}
+            steps: {type: array, description: Of the attempt's revision., items: {$ref: '#/components/schemas/Step'}}
+            verdicts:
+              type: array
+              description: In step order; empty unless scored.
+              items: {$ref: '#/components/schemas/StepVerdict'}
+            shareToken: {$ref: '#/components/schemas/NullableString'}
+            shareUrl: {$ref: '#/components/schemas/NullableString'}
+            includeMedia: {type: boolean}
+    StepVerdict:
+      type: object
+      additionalProperties: false
+      required:
+        [stepId, verdict, comment, originalVerdict, originalComment, traineeSec, traineeEndSec, needsReview, evidence]
+      properties:
+        stepId: {type: string}
+        verdict: {$ref: '#/components/schemas/Verdict'}
+        comment: {type: string}
+        originalVerdict:
+          description: The analyzer's verdict; null when scored manually.
+          type: [string, 'null']
+          enum: [done, partly, missed, out_of_order, null]
+        originalComment: {$ref: '#/components/schemas/NullableString'}
+        traineeSec: {$ref: '#/components/schemas/NullableSeconds'}
+        traineeEndSec: {$ref: '#/components/schemas/NullableSeconds'}
+        needsReview: {type: boolean, description: False once the manager sets this verdict or confirms the result.}
+        evidence:
+          type: object
+          additionalProperties: false
+          required: [basis, quote, referenceFrameSec, referenceFrameUrl, traineeFrameSec, traineeFrameUrl]
+          properties:
+            basis: {type: string, enum: [said_and_seen, said_only, seen_only, declined, none]}
+            quote: {$ref: '#/components/schemas/NullableString'}
+            referenceFrameSec: {$ref: '#/components/schemas/NullableSeconds'}
+            referenceFrameUrl: {$ref: '#/components/schemas/NullableString'}
+            traineeFrameSec: {$ref: '#/components/schemas/NullableSeconds'}
+            traineeFrameUrl: {$ref: '#/components/schemas/NullableString'}
+    VerdictInputs:
+      type: array
+      minItems: 1
+      maxItems: 60
+      items:
+        type: object
+        additionalProperties: false
+        required: [stepId, verdict]
+        properties:
+          stepId: {$ref: '#/components/schemas/Id'}
+          verdict: {$ref: '#/components/schemas/Verdict'}
+          comment:
+            type: string
+            maxLength: 1000
+            description: When omitted, a changed verdict has no comment and the original verdict has its own.
+
+    Invite:
+      type: object
+      additionalProperties: false
+      required:
+        [
+          assessmentId,
+          traineeName,
+          managerName,
+          passMark,
+          title,
+          description,
+          purpose,
+          tools,
+          revision,
+          reviewedAt,
+          steps,
+          captions,
+          captionsUrl,
+          videoUrl,
+          thumbnailUrl,
+          durationSec,
+          attempts,
+          attemptLimit,
+          remainingAttemptCount,
+          isScoringAvailable,
+        ]
+      properties:
+        assessmentId: {type: string}
+        traineeName: {type: string}
+        managerName: {type: string, description: Display name of who will see the video; may be empty.}
+        passMark: {type: integer}
+        title: {type: string}
+        description: {$ref: '#/components/schemas/NullableString'}
+        purpose: {type: string}
+        tools: {type: array, items: {type: string}}
+        revision: {type: integer}
+        reviewedAt: {$ref: '#/components/schemas/NullableTimestamp'}
+        steps: {type: array, items: {$ref: '#/components/schemas/Step'}}
+        captions: {type: array, items: {$ref: '#/components/schemas/Caption'}}
+        captionsUrl: {type: [string, 'null'], description: The captions as WebVTT; null when there are none.}
+        videoUrl: {type: string}
+        thumbnailUrl: {type: string}
+        durationSec: {type: integer}
+        attempts: {type: array, description: Newest first., items: {$ref: '#/components/schemas/InviteAttempt'}}
+        attemptLimit: {type: integer, description: '5. Failed attempts do not count, up to 20 attempts in all.'}
+        remainingAttemptCount: {type: integer}
+        isScoringAvailable: {type: boolean, description: False while the assessment's creator is on the free plan.}
+    InviteAttempt:
+      allOf:
+        - $ref: '#/components/schemas/AttemptSummary'
+        - type: object
+          required: [summary, managerNote, feedback]
+          properties:
+            summary: {$ref: '#/components/schemas/NullableString'}
+            managerNote: {type: [string, 'null'], description: Null until the result is confirmed.}
+            feedback:
+              type: array
+              description: In the step order of the attempt's revision; empty unless scored.
+              items:
+                type: object
+                additionalProperties: false
+                required: [stepId, index, title, isCritical, verdict, comment]
+                properties:
+                  stepId: {type: string}
+                  index: {type: integer}
+                  title: {type: string}
+                  isCritical: {type: boolean}
+                  verdict: {$ref: '#/components/schemas/Verdict'}
+                  comment: {type: string}
