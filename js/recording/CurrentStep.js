@@ -1,0 +1,55 @@
+import {ScrollView, View} from 'react-native';
+import {Banner, Column, Text} from '../components';
+import {useLocale} from '../i18n';
+import {createStyles, RADIUS, SPACING} from '../theme';
+import {RecorderButton} from './RecorderButton';
+
+/** The step that a trainee is performing. With `onPrevious`, it has a button that goes back one step. */
+export function CurrentStep({steps, index, onPrevious}) {
+  const styles = useStyles();
+  const {getText} = useLocale();
+  const {title, detail, caution} = steps[index];
+  return (
+    <View aria-live="polite" style={styles.card}>
+      <ScrollView key={index} tabIndex={0} contentContainerStyle={styles.content}>
+        <Column>
+          <Text variant="label" color="primary">
+            {getText('recording.stepPosition', {position: index + 1, count: steps.length})}
+          </Text>
+          <Text variant="barTitle" color="onMedia">
+            {title}
+          </Text>
+        </Column>
+        {caution ? <Banner icon="alert" message={caution} /> : null}
+        {detail ? (
+          <Text variant="small" color="onMedia">
+            {detail}
+          </Text>
+        ) : null}
+      </ScrollView>
+      {onPrevious && index > 0 && (
+        <RecorderButton
+          icon="undo"
+          background="mediaControl"
+          label={getText('recording.previousStep')}
+          onPress={onPrevious}
+          style={styles.previous}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    maxHeight: 220,
+    marginHorizontal: SPACING.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.mediaOverlay,
+    overflow: 'hidden',
+  },
+  content: {gap: SPACING.sm, padding: SPACING.md},
+  previous: {margin: SPACING.sm, marginLeft: 0},
+}));

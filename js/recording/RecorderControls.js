@@ -1,0 +1,139 @@
+import {ActivityIndicator, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Icon, Row, Text, Touchable} from '../components';
+import {useLocale} from '../i18n';
+import {createStyles, RADIUS, SPACING, TARGET_SIZE, useTheme} from '../theme';
+
+const SHUTTER_SIZE = 80;
+
+/**
+ * The recorder's bottom panel. `status` is idle, starting, recording, paused or stopping. Pause and Next step are
+ * shown only with their handlers, and Record is disabled without `onStart`. `children` go above the buttons.
+ */
+export function RecorderControls(props) {
+  const {status, onStart, onStop, onPause, onResume, onNextStep, markerCount = 0, hint, children} = props;
+  const styles = useStyles();
+  const {getText} = useLocale();
+  const {bottom} = useSafeAreaInsets();
+  const isPaused = status === 'paused';
+  const isStarted = isPaused || status === 'recording';
+
+  return (
+    <View style={[styles.panel, {paddingBottom: bottom + SPACING.lg}]}>
+      {children}
+      <Row aria-live="polite" style={styles.hint}>
+        <Icon name={isPaused ? 'pause-circle-outline' : 'microphone-outline'} size={18} color="onMedia" />
+        <Text variant="small" color="onMedia" isCentered maxFontSizeMultiplier={1.5} style={styles.hintText}>
+          {isPaused ? getText('recording.paused') : (hint ?? getText('recording.tipNarrate'))}
+        </Text>
+      </Row>
+      <View style={styles.buttons}>
+        <View style={styles.slot}>
+          {isStarted && onPause && (
+            <SideButton
+              icon={isPaused ? 'play' : 'pause'}
+              label={getText(isPaused ? 'recording.resume' : 'recording.pause')}
+              onPress={isPaused ? onResume : onPause}
+            />
+          )}
+        </View>
+        <View style={styles.slot}>
+          <Shutter status={status} isStarted={isStarted} onPress={isStarted ? onStop : onStart} />
+        </View>
+        <View style={styles.slot}>
+          {isStarted && onNextStep && (
+            <SideButton
+              icon="flag-outline"
+              label={getText('recording.nextStep')}
+              count={markerCount}
+              onPress={onNextStep}
+            />
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const SHUTTER_LABEL_KEYS = {
+  idle: 'recording.record',
+  starting: 'recording.starting',
+  recording: 'recording.stop',
+  paused: 'recording.stop',
+  stopping: 'recording.saving',
+};
+
+function Shutter({status, isStarted, onPress}) {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const {getText} = useLocale();
+  const isBusy = status === 'starting' || status === 'stopping';
+  return (
+    <LabelledButton
+      label={getText(SHUTTER_LABEL_KEYS[status])}
+      aria-busy={isBusy}
+      isDisabled={isBusy || !onPress}
+      onPress={onPress}
+    >
+      <View style={styles.shutter}>
+        {isBusy ? (
+          <ActivityIndicator aria-hidden color={colors.onMedia} />
+        ) : (
+          <View style={isStarted ? styles.stopShape : styles.recordShape} />
+        )}
+      </View>
+    </LabelledButton>
+  );
+}
+
+function SideButton({icon, count = 0, ...buttonProps}) {
+  const styles = useStyles();
+  return (
+    <LabelledButton {...buttonProps}>
+      <View style={styles.sideCircle}>
+        <Icon name={icon} size={28} color="onMedia" />
+        {count > 0 && (
+          <View style={styles.count}>
+            <Text variant="caption" color="onAction" maxFontSizeMultiplier={1}>
+              {count}
+            </Text>
+          </View>
+        )}
+      </View>
+    </LabelledButton>
+  );
+}
+
+function LabelledButton({label, children, ...touchableProps}) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} style={styles.labelledButton} {...touchableProps}>
+      {children}
+      <Text variant="label" color="onMedia" isCentered maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const CIRCLE = {alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill};
+
+const useStyles = createStyles((colors) => ({
+  panel: {flexShrink: 1, gap: SPACING.md, paddingTop: SPACING.lg, backgroundColor: colors.mediaOverlay},
+  hint: {justifyContent: 'center', paddingHorizontal: SPACING.lg},
+  hintText: {flexShrink: 1},
+  buttons: {flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: 400, paddingHorizontal: SPACING.sm},
+  slot: {flex: 1},
+  labelledButton: {alignItems: 'center', gap: SPACING.xs},
+  shutter: {...CIRCLE, width: SHUTTER_SIZE, height: SHUTTER_SIZE, borderWidth: 4, borderColor: colors.onMedia},
+  recordShape: {...CIRCLE, width: 62, height: 62, backgroundColor: colors.recording},
+  stopShape: {width: 32, height: 32, borderRadius: 8, backgroundColor: colors.recording},
+  sideCircle: {
+    ...CIRCLE,
+    width: TARGET_SIZE.large,
+    height: TARGET_SIZE.large,
+    marginVertical: (SHUTTER_SIZE - TARGET_SIZE.large) / 2,
+    backgroundColor: colors.mediaControl,
+  },
+  count: {...CIRCLE, position: 'absolute', top: -2, right: -2, width: 24, height: 24, backgroundColor: colors.action},
+}));
