@@ -1,0 +1,37 @@
+import {readWordList} from '../text/readWordList.js';
+import {getStem} from '../text/tokens.js';
+
+const readList = (name) => readWordList(new URL(`wordLists/${name}.txt`, import.meta.url));
+const createSet = (text) => new Set(text.split(' '));
+
+export const TOOLS = new Set(readList('tools'));
+export const POSSIBLE_TOOLS = new Set(readList('possibleTools'));
+export const NON_TOOLS = new Set(readList('nonTools'));
+export const NON_ACTION_VERBS = new Set(readList('nonActionVerbs'));
+export const LIGHT_VERBS = new Set(readList('lightVerbs'));
+export const HAZARD_STEMS = new Set(readList('hazards').map(getStem));
+export const WEAK_HAZARD_STEMS = new Set(readList('weakHazards').map(getStem));
+
+export const DETERMINERS = createSet(
+  'a an the this that these those my your our his her its their some any each every both another all',
+);
+export const OBJECT_PRONOUNS = createSet('it them this that these those everything one him');
+export const AGENT_PRONOUNS = createSet('i we you');
+export const OTHER_SUBJECTS = createSet('it they that this which who he she there');
+export const PARTICLES = createSet('up down on off in out back over away together apart aside through around');
+export const PREPOSITIONS = createSet(
+  'of to in into on onto at by for from with without about over under through around across along against above below behind between inside outside near beside underneath beneath toward towards past using like',
+);
+export const SUBORDINATORS = createSet(
+  'if when whenever once after before until till because since while as unless where whether although though',
+);
+export const FINITE_AUXILIARIES = createSet(
+  'is are was were has have had will would can could should may might must does did am',
+);
+export const NEGATIONS = createSet('not never no');
+export const CONNECTIVES = createSet(
+  'and but so then now next first second third finally lastly last okay ok alright right well afterwards yeah um uh',
+);
+export const ADVERBS = createSet(
+  'just also always simply still again really even now then first next kind sort of both all um uh please',
+);
