@@ -8,6 +8,7 @@ const FIXED_COLORS = {
   backdrop: 'rgba(6, 16, 16, 0.55)',
   media: '#060D0D',
   mediaOverlay: 'rgba(10, 22, 22, 0.78)',
+  mediaControl: 'rgba(255, 255, 255, 0.16)',
   onMedia: '#FFFFFF',
 };
 

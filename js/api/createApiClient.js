@@ -1,0 +1,44 @@
+import axios from 'axios';
+import {expireSession, selectToken} from '../auth/sessionSlice';
+import {ApiError} from './ApiError';
+import {setIsReachable} from './connectionSlice';
+
+const REQUEST_TIMEOUT_MS = 20_000;
+const SESSION_REJECTED_STATUSES = [401, 403];
+
+/**
+ * Returns the axios instance for the backend. It adds the session token, unless the request sets its own
+ * Authorization header (`false` sends none), and rejects with an ApiError.
+ */
+export function createApiClient({apiUrl, store, httpAdapter}) {
+  const api = axios.create({baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, adapter: httpAdapter});
+
+  api.interceptors.request.use((config) => {
+    const token = selectToken(store.getState());
+    if (token && !config.headers.has('Authorization')) {
+      config.headers.set('Authorization', `Bearer ${token}`);
+    }
+    return config;
+  });
+
+  function handleResponse(response) {
+    store.dispatch(setIsReachable(true));
+    return response;
+  }
+
+  function handleError(error) {
+    if (!axios.isAxiosError(error) || axios.isCancel(error)) {
+      throw error;
+    }
+    const {response, config} = error;
+    store.dispatch(setIsReachable(Boolean(response)));
+    const authorization = config.headers.get('Authorization');
+    if (authorization && SESSION_REJECTED_STATUSES.includes(response?.status)) {
+      store.dispatch(expireSession(authorization.replace('Bearer ', '')));
+    }
+    throw new ApiError({status: response?.status, body: response?.data});
+  }
+
+  api.interceptors.response.use(handleResponse, handleError);
+  return api;
+}

@@ -1,0 +1,68 @@
+import {hashKey} from '@tanstack/react-query';
+
+const INDEX_KEY = 'offlineCache.v1';
+const IMAGE_DIRECTORY = 'images';
+
+const getEntryKey = (queryHash) => `${INDEX_KEY}.${queryHash}`;
+
+/**
+ * Stores the data of queries that have `meta: {isAvailableOffline: true}`, and restores it when they are next used.
+ * Each query has its own storage entry, because Android cannot read an entry above 2 MB.
+ */
+export function createOfflineCache({queryClient, platform: {storage, files, crashReports}}) {
+  let pendingOperation = Promise.resolve();
+
+  // Operations run in order, so that a write never lands after the `clear` that follows it.
+  function enqueueOperation(operation) {
+    pendingOperation = pendingOperation.then(operation).catch(crashReports.recordError);
+    return pendingOperation;
+  }
+
+  async function readIndex() {
+    return JSON.parse(await storage.getItem(INDEX_KEY)) ?? [];
+  }
+
+  async function writeEntry(queryHash, data) {
+    const queryHashes = await readIndex();
+    if (!queryHashes.includes(queryHash)) {
+      await storage.setItem(INDEX_KEY, JSON.stringify([...queryHashes, queryHash]));
+    }
+    await storage.setItem(getEntryKey(queryHash), JSON.stringify(data));
+  }
+
+  async function restoreEntry(query) {
+    const data = JSON.parse(await storage.getItem(getEntryKey(query.queryHash)));
+    const isCurrent = queryClient.getQueryCache().get(query.queryHash) === query;
+    if (data && isCurrent && query.state.data === undefined) {
+      queryClient.setQueryData(query.queryKey, data, {updatedAt: 0});
+    }
+  }
+
+  function handleCacheEvent({type, action, query}) {
+    if (!query.meta?.isAvailableOffline) {
+      return;
+    }
+    if (type === 'added') {
+      enqueueOperation(() => restoreEntry(query));
+    } else if (action?.type === 'success') {
+      const {data} = query.state;
+      enqueueOperation(() => writeEntry(query.queryHash, data));
+    } else if (action?.type === 'error' && action.error.status === 404) {
+      removeEntry(query.queryKey);
+    }
+  }
+
+  function removeEntry(queryKey) {
+    return enqueueOperation(() => storage.removeItem(getEntryKey(hashKey(queryKey))));
+  }
+
+  function clearEntries() {
+    return enqueueOperation(async () => {
+      await Promise.all((await readIndex()).map((queryHash) => storage.removeItem(getEntryKey(queryHash))));
+      await storage.removeItem(INDEX_KEY);
+      await files.remove(IMAGE_DIRECTORY);
+    });
+  }
+
+  return {start: () => queryClient.getQueryCache().subscribe(handleCacheEvent), removeEntry, clearEntries};
+}

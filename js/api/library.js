@@ -1,0 +1,4 @@
+/** @returns {Promise<{items: import('./schema').SopSummary[], nextCursor: string | null}>} */
+export async function fetchSopPage(api, {query, cursor, signal}) {
+  return (await api.get('/sops', {params: {q: query || undefined, cursor}, signal})).data;
+}

@@ -1,0 +1,43 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+/**
+ * `isResettingPassword` lasts from "Forgot your password?" until the new password is saved.
+ * `isSetupPending` is true while a new account is asked for its name and password.
+ */
+const INITIAL_STATE = {token: null, user: null, isExpired: false, isResettingPassword: false, isSetupPending: false};
+
+const sessionSlice = createSlice({
+  name: 'session',
+  initialState: INITIAL_STATE,
+  reducers: {
+    restoreSession: (state, {payload}) => ({...state, ...payload, isExpired: false}),
+    startSession(state, {payload: {token, user}}) {
+      const isSetupPending = state.isResettingPassword || !user.displayName;
+      return {...state, token, user, isExpired: false, isSetupPending};
+    },
+    endSession: () => INITIAL_STATE,
+    /** The payload is the token that the server rejected. A late rejection of a previous token is ignored. */
+    expireSession: (state, {payload}) => (payload === state.token ? {...INITIAL_STATE, isExpired: true} : state),
+    setUser(state, {payload}) {
+      if (payload.id === state.user?.id) {
+        state.user = payload;
+      }
+    },
+    setIsResettingPassword(state, {payload}) {
+      state.isResettingPassword = payload;
+    },
+    completeSetup: (state) => ({...state, isResettingPassword: false, isSetupPending: false}),
+  },
+  selectors: {
+    selectSession: (state) => state,
+    selectToken: (state) => state.token,
+    selectUser: (state) => state.user,
+    selectUserId: (state) => state.user?.id ?? null,
+    selectIsSetupPending: (state) => state.isSetupPending,
+  },
+});
+
+export const sessionReducer = sessionSlice.reducer;
+export const {restoreSession, startSession, endSession, expireSession, setUser, setIsResettingPassword, completeSetup} =
+  sessionSlice.actions;
+export const {selectSession, selectToken, selectUser, selectUserId, selectIsSetupPending} = sessionSlice.selectors;

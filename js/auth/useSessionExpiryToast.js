@@ -1,0 +1,15 @@
+import {useEffect} from 'react';
+import {useSelector} from 'react-redux';
+import {showToast} from '../components';
+import {useLocale} from '../i18n';
+import {selectSession} from './sessionSlice';
+
+export function useSessionExpiryToast() {
+  const {getText} = useLocale();
+  const isExpired = useSelector((state) => selectSession(state).isExpired);
+  useEffect(() => {
+    if (isExpired) {
+      showToast(getText('errors.unauthenticated'), 'info');
+    }
+  }, [isExpired, getText]);
+}

@@ -1,0 +1,20 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {AssessmentsScreen} from '../assessments/AssessmentsScreen';
+import {LibraryScreen} from '../library/LibraryScreen';
+import {SettingsScreen} from '../settings/SettingsScreen';
+import {TabBar} from './TabBar';
+
+const Tabs = createBottomTabNavigator();
+const SCREEN_OPTIONS = {headerShown: false};
+
+const renderTabBar = (tabBarProps) => <TabBar {...tabBarProps} />;
+
+export function HomeTabs() {
+  return (
+    <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+      <Tabs.Screen name="Library" component={LibraryScreen} />
+      <Tabs.Screen name="Assessments" component={AssessmentsScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}

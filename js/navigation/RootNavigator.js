@@ -1,0 +1,55 @@
+import {NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
+import {createStackNavigator} from '@react-navigation/stack';
+import {useMemo, useState} from 'react';
+import {useSelector} from 'react-redux';
+import {selectIsSetupPending, selectUserId} from '../auth/sessionSlice';
+import {useSessionExpiryToast} from '../auth/useSessionExpiryToast';
+import {useUserRefresh} from '../auth/useUser';
+import {useLanguageSync} from '../settings/useLanguageSync';
+import {useTheme} from '../theme';
+import {createNavigationTheme} from '../theme/libraryThemes';
+import {ROUTES} from './routes';
+import {useIncomingLinks} from './useIncomingLinks';
+
+const Stack = createStackNavigator();
+const SCREEN_OPTIONS = {headerShown: false, cardStyle: {flex: 1}};
+const DOCUMENT_TITLE = {enabled: false};
+
+function getAccess(userId, isSetupPending) {
+  if (userId === null) {
+    return 'signedOut';
+  }
+  return isSetupPending ? 'setup' : 'signedIn';
+}
+
+export function RootNavigator() {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  const userId = useSelector(selectUserId);
+  const access = getAccess(userId, useSelector(selectIsSetupPending));
+  useIncomingLinks(navigationRef, isReady);
+  useSessionExpiryToast();
+  useUserRefresh();
+  useLanguageSync();
+
+  const routes = [access, 'everyone'].flatMap((level) => ROUTES.filter((route) => route.access === level));
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={() => setIsReady(true)}
+    >
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        {/* A new key closes every screen, including those that are open to everyone. */}
+        <Stack.Group navigationKey={`${access}:${userId}`}>
+          {routes.map(({name, component, options}) => (
+            <Stack.Screen key={name} name={name} component={component} options={options} />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

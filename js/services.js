@@ -1,0 +1,52 @@
+import {createApiClient} from './api/createApiClient';
+import {createOfflineCache} from './api/createOfflineCache';
+import {createQueryClient} from './api/createQueryClient';
+import {monitorConnection} from './api/monitorConnection';
+import {restoreSession, selectSession, selectUserId} from './auth/sessionSlice';
+import {restorePreferences, selectPreferences} from './settings/preferencesSlice';
+import {createStore, observeStore} from './store';
+
+const PERSISTED_SLICES = [
+  {storageKey: 'session.v1', selectState: selectSession, restoreState: restoreSession},
+  {storageKey: 'preferences.v1', selectState: selectPreferences, restoreState: restorePreferences},
+];
+
+/**
+ * Creates everything that lives outside the component tree.
+ * `httpAdapter` replaces axios's transport; the phone's entry point passes none.
+ */
+export function createServices({platform, apiUrl, httpAdapter}) {
+  const store = createStore();
+  const queryClient = createQueryClient();
+  const api = createApiClient({apiUrl, store, httpAdapter});
+  const offlineCache = createOfflineCache({queryClient, platform});
+  const stopFunctions = [];
+
+  async function persistSlice({storageKey, selectState, restoreState}) {
+    store.dispatch(restoreState(JSON.parse(await platform.storage.getItem(storageKey))));
+    return observeStore(store, selectState, (state) =>
+      platform.storage.setItem(storageKey, JSON.stringify(state)).catch(platform.crashReports.recordError),
+    );
+  }
+
+  function clearAccountData() {
+    queryClient.clear();
+    offlineCache.clearEntries();
+  }
+
+  async function start() {
+    stopFunctions.push(...(await Promise.all(PERSISTED_SLICES.map(persistSlice))));
+    stopFunctions.push(
+      observeStore(store, selectUserId, clearAccountData),
+      offlineCache.start(),
+      monitorConnection({api, store, queryClient, platform}),
+    );
+  }
+
+  function stop() {
+    stopFunctions.splice(0).forEach((stopFunction) => stopFunction());
+    queryClient.clear();
+  }
+
+  return {platform, store, queryClient, api, offlineCache, start, stop};
+}

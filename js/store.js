@@ -1,0 +1,22 @@
+import {configureStore} from '@reduxjs/toolkit';
+import {connectionReducer} from './api/connectionSlice';
+import {sessionReducer} from './auth/sessionSlice';
+import {preferencesReducer} from './settings/preferencesSlice';
+
+export function createStore() {
+  return configureStore({
+    reducer: {connection: connectionReducer, preferences: preferencesReducer, session: sessionReducer},
+  });
+}
+
+/** Calls `listener(value, previousValue)` whenever the selected value changes. Returns the unsubscribe function. */
+export function observeStore(store, selectValue, listener) {
+  let value = selectValue(store.getState());
+  return store.subscribe(() => {
+    const previousValue = value;
+    value = selectValue(store.getState());
+    if (value !== previousValue) {
+      listener(value, previousValue);
+    }
+  });
+}
