@@ -1,0 +1,108 @@
+// The JSON Lines protocol of bin/analyze.js; docs/analysis.md describes it.
+import path from 'node:path';
+import Ajv from 'ajv';
+import {AnalysisError} from './AnalysisError.js';
+import {VIDEO_FILE} from './files.js';
+import {OutageError} from './OutageError.js';
+import {createRecording} from './recording.js';
+import {createObjectSchema} from './schemas.js';
+
+const ajv = new Ajv();
+
+const STRING_SCHEMA = {type: 'string'};
+const SECONDS_SCHEMA = {type: 'number', minimum: 0};
+const SEGMENT_SCHEMA = createObjectSchema({startSec: SECONDS_SCHEMA, endSec: SECONDS_SCHEMA, text: STRING_SCHEMA});
+const RECORDING_SCHEMA = {
+  anyOf: [
+    createObjectSchema({videoPath: STRING_SCHEMA}),
+    createObjectSchema({durationSec: SECONDS_SCHEMA, transcript: {type: 'array', items: SEGMENT_SCHEMA}}),
+  ],
+};
+const REQUEST_SCHEMAS = {
+  transcribeVideo: createObjectSchema({videoPath: STRING_SCHEMA}),
+  generateSop: createObjectSchema({title: STRING_SCHEMA, recording: RECORDING_SCHEMA}),
+  compareAttempt: createObjectSchema({
+    steps: {type: 'array', minItems: 1, items: createObjectSchema({title: STRING_SCHEMA})},
+    reference: RECORDING_SCHEMA,
+    attempt: RECORDING_SCHEMA,
+  }),
+};
+const STEP_DEFAULTS = {detail: '', caution: null, startSec: null, endSec: null, isCritical: false};
+
+function parseRequest(line) {
+  try {
+    return JSON.parse(line) ?? {};
+  } catch (error) {
+    throw new AnalysisError('invalid_request', `request is not JSON: ${error.message}`);
+  }
+}
+
+function validateRequest(request) {
+  if (!Object.hasOwn(REQUEST_SCHEMAS, request.operation)) {
+    const names = Object.keys(REQUEST_SCHEMAS).join(', ');
+    throw new AnalysisError('invalid_request', `operation ${request.operation} is not one of ${names}`);
+  }
+  if (!ajv.validate(REQUEST_SCHEMAS[request.operation], request)) {
+    throw new AnalysisError('invalid_request', ajv.errorsText(ajv.errors, {dataVar: 'request'}));
+  }
+}
+
+function getErrorCode(error) {
+  if (error instanceof AnalysisError) {
+    return error.code;
+  }
+  return error instanceof OutageError ? 'model_server_unavailable' : 'internal_error';
+}
+
+/** Returns a function from a request line to its response. Each video is ingested once, into `workDirectory`. */
+export function createRequestHandler({analysis, workDirectory}) {
+  const recordingsByPath = new Map();
+
+  async function ingestRecording(inputPath, outputDirectory) {
+    const {recording} = await analysis.ingestVideo({inputPath, outputDirectory});
+    const videoPath = path.join(outputDirectory, VIDEO_FILE);
+    const needsTranscript = analysis.needsTranscript(recording);
+    return {...(needsTranscript ? await analysis.transcribeRecording({recording, videoPath}) : recording), videoPath};
+  }
+
+  async function loadRecording({videoPath, durationSec, transcript, markerSecs = []}) {
+    if (videoPath === undefined) {
+      return createRecording({durationSec, transcript, markerSecs});
+    }
+    if (!recordingsByPath.has(videoPath)) {
+      const outputDirectory = path.join(workDirectory, String(recordingsByPath.size));
+      recordingsByPath.set(videoPath, await ingestRecording(videoPath, outputDirectory));
+    }
+    return {...recordingsByPath.get(videoPath), markerSecs};
+  }
+
+  const operations = {
+    transcribeVideo: ({videoPath}) => analysis.transcribeVideo({videoPath}),
+
+    async generateSop({title, description, recording: source}) {
+      const recording = await loadRecording(source);
+      const sop = await analysis.generateSop({title, description, recording});
+      return {sop, narrationStatus: recording.narrationStatus};
+    },
+
+    async compareAttempt({steps, reference, attempt}) {
+      return analysis.compareAttempt({
+        steps: steps.map((step) => ({...STEP_DEFAULTS, ...step})),
+        reference: await loadRecording(reference),
+        attempt: await loadRecording(attempt),
+      });
+    },
+  };
+
+  return async function handleRequest(line) {
+    let id = null;
+    try {
+      const request = parseRequest(line);
+      id = request.id ?? null;
+      validateRequest(request);
+      return {id, ...(await operations[request.operation](request))};
+    } catch (error) {
+      return {id, error: {code: getErrorCode(error), message: error.message}};
+    }
+  };
+}

@@ -1,0 +1,62 @@
+import {cleanEnv, makeValidator, str, url} from 'envalid';
+import {findSpeechModel} from './speech/modelDownload.js';
+
+const MIN_CONTEXT_TOKENS = 4096;
+
+function createIntegerValidator(minimum) {
+  return makeValidator((text) => {
+    if (!Number.isInteger(Number(text)) || Number(text) < minimum) {
+      throw new Error(`expected an integer of at least ${minimum}, got "${text}"`);
+    }
+    return Number(text);
+  });
+}
+
+const VALIDATORS = {
+  ANALYSIS_THREAD_COUNT: createIntegerValidator(1)({default: undefined}),
+  TRANSCRIPTION_SERVER_URL: url({default: undefined}),
+  TRANSCRIPTION_MODEL: str({default: undefined, requiredWhen: (values) => values.TRANSCRIPTION_SERVER_URL}),
+  TRANSCRIPTION_API_KEY: str({default: undefined}),
+  TRANSCRIPTION_LANGUAGE: str({default: undefined}),
+  ANALYZER_SERVER_URL: url({default: undefined}),
+  ANALYZER_MODEL: str({default: undefined, requiredWhen: (values) => values.ANALYZER_SERVER_URL}),
+  ANALYZER_API_KEY: str({default: undefined}),
+  ANALYZER_CONTEXT_TOKENS: createIntegerValidator(MIN_CONTEXT_TOKENS)({default: MIN_CONTEXT_TOKENS}),
+  ANALYZER_IMAGES_PER_REQUEST: createIntegerValidator(1)({default: 4}),
+};
+
+function throwOnErrors({errors}) {
+  const descriptions = Object.entries(errors).map(([name, error]) =>
+    error.name === 'EnvMissingError' ? `${name} is required` : `${name}: ${error.message}`,
+  );
+  if (descriptions.length > 0) {
+    throw new Error(`invalid settings: ${descriptions.join('; ')}`);
+  }
+}
+
+/** Returns the settings of `createAnalysisService`. An empty variable counts as unset. */
+export function readAnalysisSettings(environment) {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const values = cleanEnv(variables, VALIDATORS, {reporter: throwOnErrors});
+  return {
+    speechModelDirectory: findSpeechModel({environment}),
+    threadCount: values.ANALYSIS_THREAD_COUNT,
+    transcriptionServer: values.TRANSCRIPTION_SERVER_URL && {
+      url: values.TRANSCRIPTION_SERVER_URL,
+      model: values.TRANSCRIPTION_MODEL,
+      apiKey: values.TRANSCRIPTION_API_KEY,
+      language: values.TRANSCRIPTION_LANGUAGE,
+    },
+    analyzerServer: values.ANALYZER_SERVER_URL && {
+      url: values.ANALYZER_SERVER_URL,
+      model: values.ANALYZER_MODEL,
+      apiKey: values.ANALYZER_API_KEY,
+      contextTokens: values.ANALYZER_CONTEXT_TOKENS,
+      imagesPerRequest: values.ANALYZER_IMAGES_PER_REQUEST,
+    },
+  };
+}
+
+export function hasTranscriber(settings) {
+  return Boolean(settings.transcriptionServer || settings.speechModelDirectory);
+}

@@ -1,0 +1,41 @@
+import {SAMPLE_RATE} from '../../media/audio.js';
+import {findSoundRanges, groupRanges} from './soundRanges.js';
+
+/** Long enough for the recognizer to adapt to the speaker, short enough to keep every core busy. */
+const MAX_CHUNK_SEC = 30;
+
+/** @typedef {import('./soundRanges.js').Range[]} Chunk Ranges that one recognizer hears back to back. */
+
+export function countSamples(chunk) {
+  return chunk.reduce((sampleCount, {start, end}) => sampleCount + end - start, 0);
+}
+
+/** @returns {Chunk[]} */
+export function planChunks(samples) {
+  const ranges = findSoundRanges(samples, MAX_CHUNK_SEC);
+  return groupRanges(ranges, (chunk) => countSamples(chunk) > MAX_CHUNK_SEC * SAMPLE_RATE);
+}
+
+export function joinChunkSamples(samples, chunk) {
+  const joinedSamples = new Int16Array(countSamples(chunk));
+  let offset = 0;
+  for (const {start, end} of chunk) {
+    joinedSamples.set(samples.subarray(start, end), offset);
+    offset += end - start;
+  }
+  return joinedSamples;
+}
+
+/** Converts the times of `word` from the joined samples of `chunk` to the video, within the range of its midpoint. */
+export function restoreWordTimes(word, chunk) {
+  const midpoint = ((word.startSec + word.endSec) / 2) * SAMPLE_RATE;
+  const rangeIndex = Math.max(
+    0,
+    chunk.findLastIndex((_, index) => countSamples(chunk.slice(0, index)) <= midpoint),
+  );
+  const {start, end} = chunk[rangeIndex];
+  const shift = start - countSamples(chunk.slice(0, rangeIndex));
+  const toVideoSec = (timeSec) =>
+    Number((Math.max(start, Math.min(end, timeSec * SAMPLE_RATE + shift)) / SAMPLE_RATE).toFixed(2));
+  return {...word, startSec: toVideoSec(word.startSec), endSec: toVideoSec(word.endSec)};
+}

@@ -1,0 +1,86 @@
+import pLimit from 'p-limit';
+import {SAMPLE_RATE} from '../../media/audio.js';
+import * as vosk from './libvosk.js';
+
+/** Vosk looks for the end of an utterance once a call. */
+const SAMPLES_PER_CALL = 0.2 * SAMPLE_RATE;
+/** A recognizer caches the part of the search graph that it has expanded: it gets faster, and larger, with use. */
+const MAX_SAMPLES_PER_RECOGNIZER = 10 * 60 * SAMPLE_RATE;
+
+async function decodeSamples(recognizer, samples) {
+  const results = [];
+  for (let offset = 0; offset < samples.length; offset += SAMPLES_PER_CALL) {
+    const slice = samples.subarray(offset, offset + SAMPLES_PER_CALL);
+    const status = await vosk.acceptSamples(recognizer.handle, slice, slice.length);
+    if (status < 0) {
+      throw new Error(`vosk_recognizer_accept_waveform_s returned ${status} at sample ${offset}`);
+    }
+    if (status === 1) {
+      results.push(await vosk.getResult(recognizer.handle));
+    }
+  }
+  results.push(await vosk.getFinalResult(recognizer.handle));
+  // Vosk counts time from the first sample that the recognizer ever received.
+  const originSec = recognizer.sampleCount / SAMPLE_RATE;
+  recognizer.sampleCount += samples.length;
+  return results
+    .flatMap((result) => JSON.parse(result).result ?? [])
+    .map(({word, start, end, conf}) => ({
+      text: word,
+      startSec: start - originSec,
+      endSec: end - originSec,
+      confidence: conf,
+    }));
+}
+
+/** Loads a Vosk model once, and shares it between at most `threadCount` recognizers. */
+export async function createRecognizerPool({modelDirectory, threadCount}) {
+  const model = await vosk.loadModel(modelDirectory);
+  if (!model) {
+    throw new Error(`SPEECH_MODEL_DIRECTORY ${modelDirectory} does not hold a Vosk model`);
+  }
+  const limit = pLimit(threadCount);
+  const idleRecognizers = [];
+  const pendingTasks = new Set();
+
+  async function createRecognizer() {
+    const handle = await vosk.createRecognizer(model, SAMPLE_RATE);
+    if (!handle) {
+      throw new Error(`vosk_recognizer_new failed for the model in ${modelDirectory}`);
+    }
+    vosk.setWordTimes(handle, 1);
+    return {handle, sampleCount: 0};
+  }
+
+  async function runRecognizer(samples, signal) {
+    signal?.throwIfAborted();
+    const recognizer = idleRecognizers.pop() ?? (await createRecognizer());
+    let isReusable = false;
+    try {
+      const words = await decodeSamples(recognizer, samples);
+      isReusable = recognizer.sampleCount < MAX_SAMPLES_PER_RECOGNIZER;
+      return words;
+    } finally {
+      if (isReusable) {
+        idleRecognizers.push(recognizer);
+      } else {
+        await vosk.freeRecognizer(recognizer.handle);
+      }
+    }
+  }
+
+  return {
+    /** Resolves to the words in `samples`, timed from the first sample. */
+    recognizeWords(samples, {signal} = {}) {
+      const task = limit(runRecognizer, samples, signal).finally(() => pendingTasks.delete(task));
+      pendingTasks.add(task);
+      return task;
+    },
+
+    async close() {
+      await Promise.allSettled(pendingTasks);
+      await Promise.all(idleRecognizers.splice(0).map(({handle}) => vosk.freeRecognizer(handle)));
+      await vosk.freeModel(model);
+    },
+  };
+}

@@ -1,0 +1,87 @@
+// The rules that the output of every analyzer must meet.
+import Ajv from 'ajv';
+import {InvalidOutputError} from './InvalidOutputError.js';
+import {createObjectSchema} from './schemas.js';
+
+export const MAX_STEP_COUNT = 60;
+export const MAX_TOOL_COUNT = 50;
+/** Analyzers may round a time up. */
+export const TIME_TOLERANCE_SEC = 0.5;
+
+const ajv = new Ajv({allowUnionTypes: true});
+
+/** PostgreSQL cannot store U+0000. */
+const createTextSchema = (maxLength) => ({type: 'string', maxLength, pattern: '^[^\\u0000]*$'});
+const createNameSchema = (maxLength) => ({allOf: [createTextSchema(maxLength), {type: 'string', pattern: '\\S'}]});
+const allowNull = (schema) => ({...schema, type: [schema.type, 'null']});
+const TIME_SCHEMA = {type: 'number', minimum: 0};
+
+const matchesSopSchema = ajv.compile(
+  createObjectSchema({
+    purpose: createTextSchema(1000),
+    tools: {type: 'array', maxItems: MAX_TOOL_COUNT, items: createNameSchema(80)},
+    steps: {
+      type: 'array',
+      minItems: 1,
+      maxItems: MAX_STEP_COUNT,
+      items: createObjectSchema({
+        title: createNameSchema(120),
+        detail: createTextSchema(2000),
+        caution: allowNull(createTextSchema(500)),
+        startSec: TIME_SCHEMA,
+        endSec: TIME_SCHEMA,
+        needsReview: {type: 'boolean'},
+      }),
+    },
+  }),
+);
+
+const matchesFindingsSchema = ajv.compile({
+  type: 'array',
+  items: createObjectSchema({
+    completeness: {enum: ['done', 'partly', 'missed']},
+    traineeSec: allowNull(TIME_SCHEMA),
+    traineeEndSec: allowNull(TIME_SCHEMA),
+    comment: createNameSchema(2000),
+    needsReview: {type: 'boolean'},
+    evidence: createObjectSchema({
+      basis: {enum: ['said_and_seen', 'said_only', 'seen_only', 'declined', 'none']},
+      quote: {type: ['string', 'null']},
+    }),
+  }),
+});
+
+function assertSchema(matchesSchema, value, name) {
+  if (!matchesSchema(value)) {
+    throw new InvalidOutputError(ajv.errorsText(matchesSchema.errors, {dataVar: name}));
+  }
+}
+
+function assertWithinVideo(name, timeSec, durationSec) {
+  if (timeSec > durationSec + TIME_TOLERANCE_SEC) {
+    throw new InvalidOutputError(`${name} ${timeSec} is past durationSec ${durationSec}`);
+  }
+}
+
+/** @throws {InvalidOutputError} */
+export function validateSop(sop, durationSec) {
+  assertSchema(matchesSopSchema, sop, 'sop');
+  sop.steps.forEach(({startSec, endSec}, index) => {
+    assertWithinVideo(`steps[${index}].endSec`, endSec, durationSec);
+    if (startSec >= Math.min(endSec, durationSec)) {
+      throw new InvalidOutputError(`steps[${index}] is empty: startSec ${startSec}, endSec ${endSec}`);
+    }
+  });
+}
+
+/** @throws {InvalidOutputError} */
+export function validateFindings(findings, stepCount, durationSec) {
+  assertSchema(matchesFindingsSchema, findings, 'findings');
+  if (findings.length !== stepCount) {
+    throw new InvalidOutputError(`got ${findings.length} findings for ${stepCount} steps`);
+  }
+  findings.forEach(({traineeSec, traineeEndSec}, index) => {
+    assertWithinVideo(`findings[${index}].traineeSec`, traineeSec, durationSec);
+    assertWithinVideo(`findings[${index}].traineeEndSec`, traineeEndSec, durationSec);
+  });
+}

@@ -1,0 +1,29 @@
+import Piscina from 'piscina';
+import {AnalysisError} from './AnalysisError.js';
+
+/** Runs the tasks of workerTasks.js off the event loop. Threads start on demand and keep their models loaded. */
+export function createWorkerPool({threadCount}) {
+  const pool = new Piscina({
+    filename: new URL('./workerTasks.js', import.meta.url).href,
+    minThreads: 0,
+    maxThreads: threadCount,
+    idleTimeout: Infinity,
+    atomics: 'disabled',
+  });
+
+  return {
+    threadCount,
+
+    async runTask(name, input, {signal} = {}) {
+      // Tasks are short. Piscina would abort one by ending its thread, and the loaded models with it.
+      signal?.throwIfAborted();
+      const {output, analysisError} = await pool.run(input, {name});
+      if (analysisError) {
+        throw new AnalysisError(analysisError.code, analysisError.message);
+      }
+      return output;
+    },
+
+    close: () => pool.close(),
+  };
+}

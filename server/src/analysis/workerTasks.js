@@ -1,0 +1,46 @@
+// The entry point of the analysis threads. Each export is a task; see workerPool.js.
+import {AnalysisError} from './AnalysisError.js';
+import {attachFrameSampler} from './vision/frameSampler.js';
+import {createLazyLoader} from './lazyLoader.js';
+
+const getFrameEmbedder = createLazyLoader(async () => (await import('./vision/frameEmbedder.js')).loadFrameEmbedder());
+const importGeneration = () => import('./generation/index.js');
+const importComparison = () => import('./comparison/index.js');
+
+/** Returns an `AnalysisError` as data, because its class and code do not survive the trip between threads. */
+function defineTask(runTask) {
+  return async (input) => {
+    try {
+      return {output: await runTask(input)};
+    } catch (error) {
+      if (error instanceof AnalysisError) {
+        return {analysisError: {code: error.code, message: error.message}};
+      }
+      throw error;
+    }
+  };
+}
+
+async function embedFrameFiles(frameFiles) {
+  return (await getFrameEmbedder())(frameFiles);
+}
+
+export const loadModels = defineTask(async () => {
+  await Promise.all([getFrameEmbedder(), importGeneration(), importComparison()]);
+});
+
+export const embedFrames = defineTask(embedFrameFiles);
+
+export const generateSop = defineTask(async ({title, description, recording}) => {
+  const generation = await importGeneration();
+  return generation.generateSop({title, description, recording: attachFrameSampler(recording, embedFrameFiles)});
+});
+
+export const compareAttempt = defineTask(async ({steps, reference, attempt}) => {
+  const comparison = await importComparison();
+  return comparison.compareAttempt({
+    steps,
+    reference: attachFrameSampler(reference, embedFrameFiles),
+    attempt: attachFrameSampler(attempt, embedFrameFiles),
+  });
+});
