@@ -1,17 +1,12 @@
 import {fromByteArray, toByteArray} from 'base64-js';
-import {BleErrorCode, BleManager, State} from 'react-native-ble-plx';
 
 const CONNECT_TIMEOUT_MS = 30_000;
 
-const STATE_NAMES = {
-  [State.PoweredOn]: 'on',
-  [State.PoweredOff]: 'off',
-  [State.Unauthorized]: 'unauthorized',
-  [State.Unsupported]: 'unsupported',
-};
+const STATE_NAMES = {PoweredOn: 'on', PoweredOff: 'off', Unauthorized: 'unauthorized', Unsupported: 'unsupported'};
 
-/** A BLE central that exchanges bytes with one service of a peripheral. */
-export function createBluetooth() {
+/** A BLE central on react-native-ble-plx, whose module is `library`. It exchanges bytes with one GATT service. */
+export function createBluetooth({library}) {
+  const {BleErrorCode, BleManager} = library;
   let manager = null;
 
   // iOS shows its permission prompt when the manager is created.

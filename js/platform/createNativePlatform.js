@@ -6,6 +6,7 @@ import * as firebase from '@react-native-firebase/app';
 import * as crashlyticsLibrary from '@react-native-firebase/crashlytics';
 import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
 import {AppState, Linking, Platform} from 'react-native';
+import * as bleLibrary from 'react-native-ble-plx';
 import blobUtil from 'react-native-blob-util';
 import * as compressorLibrary from 'react-native-compressor';
 import {generatePDF} from 'react-native-html-to-pdf';
@@ -13,7 +14,9 @@ import {KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardProvider} from 'r
 import * as permissionsLibrary from 'react-native-permissions';
 import Share from 'react-native-share';
 import * as cameraLibrary from 'react-native-vision-camera';
+import WifiManager from 'react-native-wifi-reborn';
 import {createAppState} from './appState';
+import {createBluetooth} from './bluetooth';
 import {createCamera} from './camera';
 import {createCameraRoll} from './cameraRoll';
 import {createCompressor} from './compressor';
@@ -25,16 +28,20 @@ import {createLinks} from './links';
 import {createPdf} from './pdf';
 import {createPermissions} from './permissions';
 import {createShare} from './share';
+import {createWifi} from './wifi';
 
 /** Creates the phone's device services. This is the only module that imports libraries that need a phone. */
 export function createNativePlatform({apiUrl}) {
   const system = {os: Platform.OS, osVersion: Platform.Version};
   const fileSystem = createFileSystem({blobUtil, ...system});
+  const files = createFiles({blobUtil, fileSystem});
 
   return {
     crashReports: createCrashReports({firebase, crashlyticsLibrary, errorUtils: global.ErrorUtils}),
     storage: AsyncStorage,
-    files: createFiles({blobUtil, fileSystem}),
+    files,
+    bluetooth: createBluetooth({library: bleLibrary}),
+    wifi: createWifi({WifiManager, files, ...system}),
     camera: createCamera({library: cameraLibrary, fileSystem, ...system}),
     compressor: createCompressor({library: compressorLibrary, fileSystem}),
     cameraRoll: createCameraRoll({CameraRoll, permissionsLibrary, fileSystem, ...system}),

@@ -8,8 +8,11 @@ const HEALTH_ATTEMPT_COUNT = 15;
 const HEALTH_INTERVAL_MS = 1_000;
 // The glasses generate missing thumbnails during a listing.
 const REQUEST_TIMEOUT_MS = 60_000;
-const DEFAULT_SEGMENT_BYTES = 16 * 1024 * 1024;
+const DOWNLOAD_IDLE_TIMEOUT_MS = 20_000;
+// A broken transfer loses the segment in flight, so segments are smaller than the 16 MiB that the glasses recommend.
+const MAX_SEGMENT_BYTES = 4 * 1024 * 1024;
 const BUTTON_RECORDING_PREFIX = 'local_video_';
+const ERROR_CODES_BY_DOWNLOAD_STATUS = {403: 'camera_busy', 404: 'file_missing', 409: 'file_missing'};
 
 /**
  * Waits for the glasses' HTTP server and returns a client for it. Requests use `wifi`, not the backend's HTTP client,
@@ -52,13 +55,26 @@ export async function openFileClient({wifi, address}) {
     return entry.etag;
   }
 
-  function downloadRange(file, {startOffset, etag, ...options}) {
-    const lastOffset = Math.min(startOffset + segmentBytes, file.sizeBytes) - 1;
-    return wifi.download({
-      url: `${baseUrl}/api/download?file=${encodeURIComponent(file.name)}`,
-      headers: {Range: `bytes=${startOffset}-${lastOffset}`, 'If-Range': etag},
-      ...options,
-    });
+  /** Appends the segment at `offset` to the local file `name`. If `etag` is stale, the whole file replaces it. */
+  async function downloadSegment(file, {offset, etag, name, onProgress, signal}) {
+    const range = `bytes=${offset}-${Math.min(offset + segmentBytes, file.sizeBytes) - 1}`;
+    const {status} = await wifi
+      .download({
+        url: `${baseUrl}/api/download?file=${encodeURIComponent(file.name)}`,
+        headers: {Range: range, 'If-Range': etag},
+        name,
+        append: true,
+        timeoutMs: DOWNLOAD_IDLE_TIMEOUT_MS,
+        onProgress,
+        signal,
+      })
+      .catch((error) => {
+        throw new GlassesError('transfer_interrupted', `range ${range} failed: ${error.message}`, {cause: error});
+      });
+    if (status !== 200 && status !== 206) {
+      const code = ERROR_CODES_BY_DOWNLOAD_STATUS[status] ?? 'no_response';
+      throw new GlassesError(code, `range ${range} of fileId ${file.fileId} returned status ${status}`);
+    }
   }
 
   async function deleteFiles(files) {
@@ -77,9 +93,9 @@ export async function openFileClient({wifi, address}) {
     isRetryable: (error) => error.code === 'hotspot_unreachable',
   });
   const capabilities = await sendRequest('/api/v3/capabilities');
-  const segmentBytes = capabilities.recommended_segment_bytes ?? DEFAULT_SEGMENT_BYTES;
+  const segmentBytes = Math.min(capabilities.recommended_segment_bytes ?? Infinity, MAX_SEGMENT_BYTES);
 
-  return {checkHealth, listFiles, fetchStorage, fetchEtag, downloadRange, deleteFiles};
+  return {checkHealth, listFiles, fetchStorage, fetchEtag, downloadSegment, deleteFiles};
 }
 
 function parseCapture(capture) {
