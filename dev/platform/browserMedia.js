@@ -1,5 +1,5 @@
 /* eslint-env browser */
-import React, {useEffect, useEffectEvent, useSyncExternalStore} from 'react';
+import {useEffect, useEffectEvent, useSyncExternalStore} from 'react';
 import {View} from 'react-native';
 import {createEmitter} from './createEmitter';
 import {createSimulatedRecording} from './createSimulatedRecording';

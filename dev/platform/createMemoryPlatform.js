@@ -1,4 +1,4 @@
-import React, {useEffect, useEffectEvent} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {View} from 'react-native';
 import {createCommonServices} from './createCommonServices';
 import {createEmitter} from './createEmitter';

@@ -1,4 +1,4 @@
-import React, {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 
 const BIT_RATE = 2500000;
 // vision-camera's pauseRecording rejects on earlier versions.
