@@ -1,0 +1,3 @@
+export * from './createQrPath';
+export * from './LinkPanel';
+export * from './ShareSheet';

@@ -1,0 +1,81 @@
+import {useMemo, useRef} from 'react';
+import {View} from 'react-native';
+import {formatDuration, useLocale} from '../../i18n';
+import {createStyles, RADIUS, SPACING, TARGET_SIZE} from '../../theme';
+import {createSegments} from './intervals';
+import {usePlaybackState} from './playback';
+
+const SEEK_INCREMENTS_SEC = {increment: 5, decrement: -5};
+const ACCESSIBILITY_ACTIONS = Object.keys(SEEK_INCREMENTS_SEC).map((name) => ({name}));
+
+const clampRatio = (ratio) => Math.min(1, Math.max(0, ratio));
+
+/** The seek bar, with one segment for each step. */
+export function Timeline({playback, steps, durationSec}) {
+  const styles = useStyles();
+  const {getText} = useLocale();
+  const bounds = useRef({left: 0, width: 1});
+  const segments = useMemo(() => createSegments(steps, durationSec), [steps, durationSec]);
+  const wholeSec = usePlaybackState(playback, (state) => Math.floor(state.timeSec));
+
+  function seekToRatio(ratio) {
+    playback.seekTo(clampRatio(ratio) * durationSec);
+  }
+
+  // On Android, locationX is unreliable once the touch leaves the view, so moves use pageX.
+  function handleMove({nativeEvent}) {
+    seekToRatio((nativeEvent.pageX - bounds.current.left) / bounds.current.width);
+  }
+
+  function handleGrant(event) {
+    bounds.current.left = event.nativeEvent.pageX - event.nativeEvent.locationX;
+    handleMove(event);
+  }
+
+  return (
+    <View
+      accessible
+      role="slider"
+      aria-label={getText('sops.video.position')}
+      aria-valuemin={0}
+      aria-valuemax={Math.ceil(durationSec)}
+      aria-valuenow={wholeSec}
+      aria-valuetext={formatDuration(wholeSec)}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={({nativeEvent}) =>
+        seekToRatio((wholeSec + SEEK_INCREMENTS_SEC[nativeEvent.actionName]) / durationSec)
+      }
+      onLayout={({nativeEvent}) => (bounds.current.width = nativeEvent.layout.width)}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={handleGrant}
+      onResponderMove={handleMove}
+      style={styles.target}
+    >
+      <View style={styles.track}>
+        {segments.map((segment) => (
+          <Segment key={segment.startSec} playback={playback} {...segment} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function Segment({playback, startSec, endSec}) {
+  const styles = useStyles();
+  const ratio = usePlaybackState(playback, ({timeSec}) => clampRatio((timeSec - startSec) / (endSec - startSec)));
+  return (
+    <View style={[styles.segment, {flex: endSec - startSec}]}>
+      <View style={styles.remainder} />
+      <View style={[styles.fill, {width: `${100 * ratio}%`}]} />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  target: {height: TARGET_SIZE.regular, justifyContent: 'flex-end', marginHorizontal: SPACING.md},
+  track: {flexDirection: 'row', gap: 2, marginBottom: SPACING.md, pointerEvents: 'none'},
+  segment: {height: 5, borderRadius: RADIUS.pill, overflow: 'hidden'},
+  remainder: {height: '100%', backgroundColor: colors.onMedia, opacity: 0.5},
+  fill: {position: 'absolute', height: '100%', backgroundColor: colors.accent},
+}));

@@ -1,0 +1,109 @@
+import {useId} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
+import {formatDuration, useLocale} from '../../i18n';
+import {SPACING, TARGET_SIZE, useTheme} from '../../theme';
+import {Icon} from '../Icon';
+import {IconButton} from '../IconButton';
+import {Row} from '../Stack';
+import {Text} from '../Text';
+import {formatClip} from './intervals';
+import {usePlaybackState} from './playback';
+import {Timeline} from './Timeline';
+
+/** With `isClipOnly` the timeline gives way to the looping interval, a mute button and larger targets. */
+export function VideoControls({
+  playback,
+  steps,
+  durationSec,
+  hasCaptions,
+  isClipOnly,
+  isFullScreen,
+  onToggleFullScreen,
+}) {
+  const {getText} = useLocale();
+  const isPlaying = usePlaybackState(playback, (state) => state.isPlaying);
+  const isMuted = usePlaybackState(playback, (state) => state.isMuted);
+  const isCaptionVisible = usePlaybackState(playback, (state) => state.isCaptionVisible);
+  const buttonProps = {color: 'onMedia', size: isClipOnly ? TARGET_SIZE.large : TARGET_SIZE.regular};
+  return (
+    <View>
+      <Scrim />
+      <View style={[styles.buttons, !isClipOnly && styles.aboveTimeline]}>
+        <IconButton
+          icon={isPlaying ? 'pause' : 'play'}
+          label={getText(isPlaying ? 'sops.video.pause' : 'sops.video.play')}
+          onPress={playback.togglePlaying}
+          {...buttonProps}
+        />
+        <TimeLabel playback={playback} durationSec={durationSec} isClipOnly={isClipOnly} />
+        {hasCaptions && (
+          <IconButton
+            icon={isCaptionVisible ? 'closed-caption' : 'closed-caption-outline'}
+            label={getText(isCaptionVisible ? 'sops.video.hideCaptions' : 'sops.video.showCaptions')}
+            onPress={playback.toggleCaptions}
+            {...buttonProps}
+          />
+        )}
+        {isClipOnly ? (
+          <IconButton
+            icon={isMuted ? 'volume-off' : 'volume-high'}
+            label={getText(isMuted ? 'sops.video.unmute' : 'sops.video.mute')}
+            onPress={playback.toggleMuted}
+            {...buttonProps}
+          />
+        ) : (
+          <IconButton
+            icon={isFullScreen ? 'fullscreen-exit' : 'fullscreen'}
+            label={getText(isFullScreen ? 'sops.video.exitFullScreen' : 'sops.video.fullScreen')}
+            onPress={onToggleFullScreen}
+            {...buttonProps}
+          />
+        )}
+      </View>
+      {!isClipOnly && <Timeline playback={playback} steps={steps} durationSec={durationSec} />}
+    </View>
+  );
+}
+
+function TimeLabel({playback, durationSec, isClipOnly}) {
+  const isLooping = usePlaybackState(playback, (state) => state.clip !== null);
+  const label = usePlaybackState(playback, ({clip, timeSec}) =>
+    isClipOnly && clip ? formatClip(clip) : `${formatDuration(timeSec)} / ${formatDuration(durationSec)}`,
+  );
+  return (
+    <Row gap="xs" isFlexible style={styles.time}>
+      {isLooping && <Icon name="repeat" size={16} color="onMedia" />}
+      <Text variant="caption" color="onMedia" maxFontSizeMultiplier={1.3} style={styles.digits}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+function Scrim() {
+  const {colors} = useTheme();
+  const gradientId = useId();
+  return (
+    <View aria-hidden style={styles.scrim}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={colors.media} stopOpacity={0} />
+            <Stop offset="0.35" stopColor={colors.media} stopOpacity={0.55} />
+            <Stop offset="1" stopColor={colors.media} stopOpacity={0.8} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {position: 'absolute', top: -SPACING.sm, right: 0, bottom: 0, left: 0, pointerEvents: 'none'},
+  buttons: {flexDirection: 'row', alignItems: 'center', zIndex: 1, pointerEvents: 'box-none'},
+  aboveTimeline: {marginBottom: -SPACING.xl},
+  time: {pointerEvents: 'none'},
+  digits: {flexShrink: 1, fontVariant: ['tabular-nums']},
+});

@@ -1,0 +1,61 @@
+import {ActivityIndicator, View} from 'react-native';
+import {useLocale} from '../../i18n';
+import {createStyles, RADIUS, SPACING, useTheme} from '../../theme';
+import {Button} from '../Button';
+import {Icon} from '../Icon';
+import {Text} from '../Text';
+
+/** Says why the video is not playing. Offline, it leaves the poster uncovered. */
+export function VideoStatus({isOffline, hasFailed, onRetry}) {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const {getText} = useLocale();
+  if (isOffline) {
+    return (
+      <View style={styles.notice}>
+        <Icon name="cloud-off-outline" size={16} color="onMedia" />
+        <Text variant="caption" color="onMedia" maxFontSizeMultiplier={1.4} style={styles.noticeText}>
+          {getText('sops.video.offline')}
+        </Text>
+      </View>
+    );
+  }
+  if (hasFailed) {
+    return (
+      <View style={[styles.layer, styles.failure]}>
+        <Text role="alert" variant="label" color="onMedia" maxFontSizeMultiplier={1.4} isCentered>
+          {getText('sops.video.failed')}
+        </Text>
+        <Button label={getText('sops.video.reload')} icon="refresh" size="compact" onPress={onRetry} />
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.layer, styles.loading]}>
+      <View style={styles.spinner}>
+        <ActivityIndicator aria-label={getText('sops.video.loading')} color={colors.onMedia} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  layer: {position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, alignItems: 'center', justifyContent: 'center'},
+  loading: {pointerEvents: 'none'},
+  spinner: {padding: SPACING.md, borderRadius: RADIUS.pill, backgroundColor: colors.mediaOverlay},
+  failure: {gap: SPACING.md, padding: SPACING.md, backgroundColor: colors.mediaOverlay},
+  notice: {
+    position: 'absolute',
+    top: SPACING.sm,
+    left: SPACING.sm,
+    maxWidth: '90%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.mediaOverlay,
+  },
+  noticeText: {flexShrink: 1},
+}));

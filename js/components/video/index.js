@@ -1,0 +1,3 @@
+export * from './intervals';
+export * from './playback';
+export * from './VideoPlayer';

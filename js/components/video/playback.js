@@ -1,0 +1,67 @@
+import EventEmitter from 'eventemitter3';
+import {useState, useSyncExternalStore} from 'react';
+
+/**
+ * The state of one player, kept outside React so that the playback time re-renders only its subscribers.
+ * `clip` (`{startSec, endSec}` or null) is the interval that loops.
+ */
+export function createPlayback({clip = null, timeSec = clip?.startSec ?? 0, isPlaying = false} = {}) {
+  const emitter = new EventEmitter();
+  let state = {timeSec, isPlaying, clip, isMuted: false, isCaptionVisible: false};
+
+  function updateState(changes) {
+    state = {...state, ...changes};
+    emitter.emit('change');
+  }
+
+  function addListener(eventName, listener) {
+    emitter.on(eventName, listener);
+    return () => emitter.off(eventName, listener);
+  }
+
+  function moveTo(targetSec, changes) {
+    updateState({timeSec: targetSec, ...changes});
+    emitter.emit('seek', targetSec);
+  }
+
+  /** Seeking outside the clip ends the loop. */
+  function seekTo(targetSec) {
+    const isInsideClip = state.clip && targetSec >= state.clip.startSec && targetSec < state.clip.endSec;
+    moveTo(targetSec, {clip: isInsideClip ? state.clip : null});
+  }
+
+  function reportProgress(currentSec) {
+    if (state.clip && currentSec >= state.clip.endSec) {
+      moveTo(state.clip.startSec);
+    } else {
+      updateState({timeSec: currentSec});
+    }
+  }
+
+  return {
+    getState: () => state,
+    subscribe: (listener) => addListener('change', listener),
+    subscribeToSeeks: (listener) => addListener('seek', listener),
+    play: () => updateState({isPlaying: true}),
+    pause: () => updateState({isPlaying: false}),
+    togglePlaying: () => updateState({isPlaying: !state.isPlaying}),
+    toggleMuted: () => updateState({isMuted: !state.isMuted}),
+    toggleCaptions: () => updateState({isCaptionVisible: !state.isCaptionVisible}),
+    seekTo,
+    playFrom: (targetSec) => moveTo(targetSec, {clip: null, isPlaying: true}),
+    /** Moves to the start of `nextClip` and loops it, without changing whether the video plays. */
+    setClip: (nextClip) => moveTo(nextClip.startSec, {clip: nextClip}),
+    reportProgress,
+    reportEnd: () => (state.clip ? moveTo(state.clip.startSec) : moveTo(0, {isPlaying: false})),
+  };
+}
+
+/** Returns the component's playback. `initialState` is `{timeSec, isPlaying, clip}`, each optional. */
+export function usePlayback(initialState) {
+  return useState(() => createPlayback(initialState))[0];
+}
+
+/** Re-renders when the result of `selectValue(state)` changes by identity. */
+export function usePlaybackState(playback, selectValue) {
+  return useSyncExternalStore(playback.subscribe, () => selectValue(playback.getState()));
+}
