@@ -4,7 +4,7 @@ import {ApiError} from './ApiError';
 import {setIsReachable} from './connectionSlice';
 
 const REQUEST_TIMEOUT_MS = 20_000;
-const SESSION_REJECTED_STATUSES = [401, 403];
+export const SESSION_REJECTED_STATUSES = [401, 403];
 
 /**
  * Returns the axios instance for the backend. It adds the session token, unless the request sets its own

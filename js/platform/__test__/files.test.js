@@ -49,7 +49,7 @@ describe('uploadRange', () => {
     const controller = new AbortController();
     respond.mockImplementation(() => new Promise(() => Promise.resolve().then(() => controller.abort())));
 
-    await expect(files.uploadRange({...RANGE, signal: controller.signal})).rejects.toThrow('canceled');
+    await expect(files.uploadRange({...RANGE, signal: controller.signal})).rejects.toThrow('aborted');
 
     expect([...blobUtil.contentsByPath.keys()]).toEqual(['/documents/videos/a.mp4']);
   });

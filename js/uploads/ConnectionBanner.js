@@ -1,0 +1,16 @@
+import {useIsOffline} from '../api/connectionSlice';
+import {Banner} from '../components';
+import {useLocale} from '../i18n';
+
+/** Shown while requests get no response, whatever the system reports about the network. */
+export function ConnectionBanner({isFullWidth = true}) {
+  const {getText} = useLocale();
+  return useIsOffline() ? (
+    <Banner
+      isAlert
+      isFullWidth={isFullWidth}
+      icon="cloud-off-outline"
+      message={getText('uploads.waitingForConnection')}
+    />
+  ) : null;
+}
