@@ -1,0 +1,16 @@
+import {useConfirm} from '../components';
+import {useLocale} from '../i18n';
+
+/** Returns a function that asks before a recording is deleted, and resolves to true when the user confirms. */
+export function useConfirmDiscard() {
+  const confirmAction = useConfirm();
+  const {getText} = useLocale();
+  return ({cancelLabel = getText('recording.keep')} = {}) =>
+    confirmAction({
+      title: getText('recording.discardTitle'),
+      message: getText('recording.discardMessage'),
+      confirmLabel: getText('common.discard'),
+      cancelLabel,
+      isDestructive: true,
+    });
+}

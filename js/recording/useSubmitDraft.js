@@ -1,0 +1,18 @@
+import {useNavigation} from '@react-navigation/native';
+import {useServices} from '../ServicesContext';
+
+/** Returns a function that queues `draft` with `details` and leaves its form: to the Library, or back to the invite. */
+export function useSubmitDraft(draft) {
+  const navigation = useNavigation();
+  const {uploadQueue, platform} = useServices();
+
+  return function submitDraft(details) {
+    // The queue has the upload at once, and writes it to storage again at each later stage.
+    uploadQueue.submitDraft(draft.id, details).catch(platform.crashReports.recordError);
+    if (draft.kind === 'sop') {
+      navigation.popTo('Home', {screen: 'Library'});
+    } else {
+      navigation.goBack();
+    }
+  };
+}

@@ -1,0 +1,52 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+import {Button, Chip, MenuSheet} from '../components';
+import {useLocale} from '../i18n';
+import {SopCard} from '../library/SopCard';
+import {useFileUri} from '../platform/useFileUri';
+import {describeUpload} from './describeUpload';
+import {getThumbnailName} from './fileNames';
+import {useUploadActions} from './useUploadActions';
+
+/** A recording that the server has not stored yet. It alone subscribes to the upload's progress. */
+export function UploadCard({upload}) {
+  const {id, status, hasThumbnail, durationSec} = upload;
+  const navigation = useNavigation();
+  const locale = useLocale();
+  const progress = useSelector((state) => state.uploads.progressById[id]);
+  const thumbnailUri = useFileUri(hasThumbnail ? getThumbnailName(id) : null);
+  const actions = useUploadActions(upload);
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+
+  const {chip, subtitle, fraction} = describeUpload(upload, progress, locale);
+  const title = upload.title.trim() || locale.getText('uploads.untitled');
+  const openDraft = () => navigation.navigate('RecordingDetails', {draftId: id});
+  const openMenu = () => setIsMenuVisible(true);
+  const renderButton = ({label, onPress, isDestructive}) => (
+    <Button
+      key={label}
+      label={label}
+      onPress={onPress}
+      size="compact"
+      variant={isDestructive ? 'dangerText' : 'text'}
+    />
+  );
+
+  return (
+    <>
+      <SopCard
+        title={title}
+        subtitle={subtitle}
+        thumbnail={{uri: thumbnailUri}}
+        durationSec={durationSec}
+        progress={fraction}
+        onPress={status === 'draft' ? openDraft : openMenu}
+        actions={status === 'failed' ? actions.map(renderButton) : null}
+      >
+        <Chip {...chip} />
+      </SopCard>
+      <MenuSheet isVisible={isMenuVisible} onClose={() => setIsMenuVisible(false)} title={title} items={actions} />
+    </>
+  );
+}

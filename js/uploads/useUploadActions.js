@@ -1,0 +1,42 @@
+import {showToast} from '../components';
+import {useLocale} from '../i18n';
+import {useConfirmDiscard} from '../recording/useConfirmDiscard';
+import {useServices} from '../ServicesContext';
+
+/** What the user can do with a queued or failed upload, as MenuSheet items. */
+export function useUploadActions({id, status, errorCode}) {
+  const {getText} = useLocale();
+  const {uploadQueue, platform} = useServices();
+  const confirmDiscard = useConfirmDiscard();
+  const {recordError} = platform.crashReports;
+
+  async function saveToCameraRoll() {
+    try {
+      await uploadQueue.saveToCameraRoll(id);
+      showToast(getText('uploads.savedToCameraRoll'));
+    } catch {
+      // With add-only access, iOS rejects even after it has saved the video.
+      showToast(getText('uploads.cameraRollFailed'), 'error');
+    }
+  }
+
+  async function discardUpload() {
+    if (await confirmDiscard()) {
+      uploadQueue.cancel(id).catch(recordError);
+    }
+  }
+
+  return [
+    errorCode !== 'file_missing' && {
+      icon: 'download-outline',
+      label: getText('uploads.saveToCameraRoll'),
+      onPress: saveToCameraRoll,
+    },
+    {icon: 'delete-outline', label: getText('common.discard'), onPress: discardUpload, isDestructive: true},
+    status === 'failed' && {
+      icon: 'refresh',
+      label: getText('common.retry'),
+      onPress: () => uploadQueue.retry(id).catch(recordError),
+    },
+  ].filter(Boolean);
+}
