@@ -22,7 +22,7 @@ export function generateSop({title, description, recording}) {
   const markerSecs = cleanMarkers(recording.markerSecs, durationSec);
   const words = listWords(transcript).filter((word) => word.startSec < durationSec);
   const sentences = splitSentences(words, markerSecs).map(createSentence);
-  const intervals = segmentRecording(sentences, {durationSec, frames, markerSecs});
+  const intervals = segmentRecording(sentences, {title, durationSec, frames, markerSecs});
   return {
     purpose: writePurpose({title, description}),
     tools: listTools(sentences),

@@ -20,7 +20,7 @@ export const AGENT_PRONOUNS = createSet('i we you');
 export const OTHER_SUBJECTS = createSet('it they that this which who he she there');
 export const PARTICLES = createSet('up down on off in out back over away together apart aside through around');
 export const PREPOSITIONS = createSet(
-  'of to in into on onto at by for from with without about over under through around across along against above below behind between inside outside near beside underneath beneath toward towards past using like',
+  'of to in into on onto round at by for from with without about over under through around across along against above below behind between inside outside near beside underneath beneath toward towards past using like',
 );
 export const SUBORDINATORS = createSet(
   'if when whenever once after before until till because since while as unless where whether although though',
@@ -32,6 +32,17 @@ export const NEGATIONS = createSet('not never no');
 export const CONNECTIVES = createSet(
   'and but so then now next first second third finally lastly last okay ok alright right well afterwards yeah um uh',
 );
-export const ADVERBS = createSet(
-  'just also always simply still again really even now then first next kind sort of both all um uh please',
-);
+export const ADVERBS = createSet('just also always simply still again really even now then first next please upside');
+
+export function getSingular(text) {
+  return text
+    .replace(/knives$/, 'knife')
+    .replace(/(ch|sh|x|ss)es$/, '$1')
+    .replace(/(..[^aeiou])ies$/, '$1y')
+    .replace(/([^s])s$/, '$1');
+}
+
+/** Tells whether a list of singular nouns holds `text`, which may be a plural. */
+export function isListed(nouns, text) {
+  return nouns.has(text) || nouns.has(getSingular(text));
+}

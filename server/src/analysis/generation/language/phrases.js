@@ -1,173 +1,28 @@
 import {findActionVerb} from '../../text/verbs.js';
-import {
-  AGENT_PRONOUNS,
-  CONNECTIVES,
-  DETERMINERS,
-  FINITE_AUXILIARIES,
-  LIGHT_VERBS,
-  NON_ACTION_VERBS,
-  OBJECT_PRONOUNS,
-  PARTICLES,
-  SUBORDINATORS,
-} from '../lexicon.js';
+import {LIGHT_VERBS, OBJECT_PRONOUNS, PARTICLES} from '../lexicon.js';
 import {joinWords} from '../transcript/words.js';
-import {findNounPhraseEnd, isAdverb, isContentWord} from './wordClasses.js';
+import {findActions} from './actions.js';
+import {getComplement, getFrontedObject, getObject, getSubject} from './complements.js';
 
 /**
  * An action in the imperative: its verb, then its complement.
  * @typedef {object} Phrase
  * @property {string} verb
+ * @property {import('../transcript/words.js').Word} verbWord The word that the verb was read from.
  * @property {import('../transcript/words.js').Word[]} complement
  * @property {string} form An action's form, or 'implied' for "the cap comes off".
- * @property {number} startSec
- * @property {number} verbConfidence
  */
 
-const CLAUSE_OPENERS = new Set([
-  'so',
-  'but',
-  'then',
-  'which',
-  'otherwise',
-  'okay',
-  'ok',
-  'alright',
-  'they',
-  'what',
-  'not',
-  'making',
-]);
-const CHECK_VERBS = new Set(['make', 'check', 'confirm', 'verify', 'ensure']);
-const PASSIVE_AUXILIARY = /^(gets?|(should|must|can|will) be|(needs?|has|have) to be)$/;
-const VERBS_BY_MOTION = {
-  'come off': 'take',
-  'come out': 'take',
-  'go in': 'put',
-  'go into': 'put',
-  'go on': 'put',
-  'go onto': 'put',
-  'go back': 'put',
-  'go over': 'put',
-  'go under': 'put',
-};
-
-function isClauseEnd(words, index, action) {
-  const {text} = words[index];
-  const isFirst = index === action.index + 1;
-  if (SUBORDINATORS.has(text)) {
-    return !isFirst;
-  }
-  if (CHECK_VERBS.has(action.verb)) {
-    return CLAUSE_OPENERS.has(text) && !['not', 'they'].includes(text);
-  }
-  const startsNewSubject =
-    !isFirst && ['it', 'that', 'this', 'there'].includes(text) && FINITE_AUXILIARIES.has(words[index + 1]?.text);
-  const startsPurpose =
-    text === 'to' &&
-    index > action.index + 2 &&
-    (findActionVerb(words[index + 1]?.text)?.form === 'base' || NON_ACTION_VERBS.has(words[index + 1]?.text));
-  return (
-    CLAUSE_OPENERS.has(text) ||
-    AGENT_PRONOUNS.has(text) ||
-    FINITE_AUXILIARIES.has(text) ||
-    startsNewSubject ||
-    startsPurpose
-  );
-}
-
-function getComplement(words, action, nextAction) {
-  const limit = nextAction?.index ?? words.length;
-  let endIndex = action.index + 1;
-  while (endIndex < limit && !words[endIndex - 1].punctuation && !isClauseEnd(words, endIndex, action)) {
-    endIndex += 1;
-  }
-  return words.slice(action.index + 1, endIndex);
-}
-
-/** Returns the noun phrase that is the direct object of a complement; empty for a pronoun or no object. */
-export function getObject(complement) {
-  const startIndex = PARTICLES.has(complement[0]?.text) ? 1 : 0;
-  const object = complement.slice(startIndex, findNounPhraseEnd(complement, startIndex));
-  return object.some(({text}) => isContentWord(text)) ? object : [];
-}
+const VERBS_BY_MOTION = [
+  [/^comes? (right |straight )?(off|out)\b/, 'take'],
+  [/^go(es)? (right |straight )?(in|into|on|onto|back|over|under)\b/, 'put'],
+];
 
 export function hasPronounObject({complement}) {
   return OBJECT_PRONOUNS.has(complement[0]?.text) && getObject(complement).length === 0;
 }
 
-/** "Take the filter and rinse it" → "rinse the filter". */
-function resolvePronoun(phrase, previousPhrase) {
-  const object = previousPhrase && hasPronounObject(phrase) ? getObject(previousPhrase.complement) : [];
-  return object.length > 0 ? {...phrase, complement: [...object, ...phrase.complement.slice(1)]} : phrase;
-}
-
-/** "Give the jar a good shake" → "shake the jar". "Have a look" needs no rule, since "have" is no action. */
-function replaceLightVerb(phrase) {
-  const articleIndex = phrase.complement.findIndex(({text}, index) => index > 0 && /^an?$/.test(text));
-  if (phrase.verb !== 'give' || articleIndex < 0) {
-    return phrase;
-  }
-  const endIndex = phrase.complement.findIndex(
-    ({text}, index) => index > articleIndex && findActionVerb(text)?.form === 'base',
-  );
-  if (endIndex < 0 || endIndex > articleIndex + 3) {
-    return phrase;
-  }
-  return {
-    ...phrase,
-    verb: phrase.complement[endIndex].text,
-    complement: phrase.complement.toSpliced(articleIndex, endIndex - articleIndex + 1),
-  };
-}
-
-/** Reads a sentence whose subject is the thing acted on: "the cap comes off", "the cuff gets wrapped around the arm". */
-function findImpliedPhrase(words) {
-  const startIndex = words.findIndex(({text}) => !CONNECTIVES.has(text) && !isAdverb(text));
-  const subjectEndIndex = findNounPhraseEnd(words, Math.max(0, startIndex));
-  const subject = words.slice(Math.max(0, startIndex), subjectEndIndex);
-  if (!subject.some(({text}) => isContentWord(text)) || subject.at(-1).punctuation) {
-    return null;
-  }
-  const rest = words.slice(subjectEndIndex).filter(({text}) => !isAdverb(text));
-  const createPhrase = (verb, index) => ({
-    verb,
-    complement: [...subject, ...getComplement(rest, {verb, index})],
-    form: 'implied',
-    startSec: subject[0].startSec,
-    verbConfidence: rest[index].confidence,
-  });
-  const motionVerb =
-    VERBS_BY_MOTION[
-      joinWords(rest.slice(0, 2))
-        .replace(/^goes/, 'go')
-        .replace(/^comes/, 'come')
-    ];
-  if (motionVerb) {
-    return createPhrase(motionVerb, 0);
-  }
-  const participleIndex = rest.findIndex(({text}, index) => index > 0 && findActionVerb(text)?.form === 'past');
-  const isPassive = participleIndex > 0 && PASSIVE_AUXILIARY.test(joinWords(rest.slice(0, participleIndex)));
-  return isPassive ? createPhrase(findActionVerb(rest[participleIndex].text).base, participleIndex) : null;
-}
-
-/** @returns {Phrase[]} What the sentence tells the reader to do, in order. */
-export function listPhrases(words, actions) {
-  const phrases = [];
-  actions.forEach((action, index) => {
-    const {startSec, confidence} = words[action.index];
-    const phrase = {
-      verb: action.verb,
-      complement: getComplement(words, action, actions[index + 1]),
-      form: action.form,
-      startSec,
-      verbConfidence: confidence,
-    };
-    phrases.push(resolvePronoun(replaceLightVerb(phrase), phrases.at(-1)));
-  });
-  return phrases.length > 0 ? phrases : [findImpliedPhrase(words)].filter(Boolean);
-}
-
-/** Tells whether a phrase only prepares or accompanies an action. "Take off" and "pick up" differ: the first is work. */
+/** Tells whether a phrase only prepares or accompanies an action. "Take the cap off" is work; "take the cap" is not. */
 export function isLightPhrase({verb, complement}) {
   const hasDirection = complement.some(({text}) => /^(off|out|apart|down)$/.test(text));
   return LIGHT_VERBS.has(verb) && !(hasDirection && /^(take|get|let|work)$/.test(verb));
@@ -177,6 +32,87 @@ export function isCheckPhrase({verb, complement}) {
   return verb === 'ensure' || (verb === 'make' && /^(sure|certain)$/.test(complement[0]?.text));
 }
 
-export function hasDeterminer({complement}) {
-  return complement.slice(0, 2).some(({text}) => DETERMINERS.has(text));
+/** "Take the filter and rinse it" → "rinse the filter"; "the lid we lift off" → "lift the lid off". */
+function completeObject(phrase, antecedent) {
+  if (antecedent.length === 0 || getObject(phrase.complement).length > 0) {
+    return phrase;
+  }
+  return {...phrase, complement: [...antecedent, ...phrase.complement.slice(hasPronounObject(phrase) ? 1 : 0)]};
+}
+
+/** "Give the jar a good shake" → "shake the jar". */
+function replaceLightVerb(phrase) {
+  const {verb, complement} = phrase;
+  const articleIndex = complement.findIndex(({text}, index) => index > 0 && /^an?$/.test(text));
+  const nounIndex = complement.findIndex(
+    ({text}, index) => index > articleIndex && findActionVerb(text)?.form === 'base',
+  );
+  if (verb !== 'give' || articleIndex < 0 || nounIndex < 0 || nounIndex > articleIndex + 3) {
+    return phrase;
+  }
+  return {
+    ...phrase,
+    verb: complement[nounIndex].text,
+    complement: complement.toSpliced(articleIndex, nounIndex - articleIndex + 1),
+  };
+}
+
+/** Returns the verb that the word at `index` implies when a thing is its subject. */
+function getImpliedVerb(words, index) {
+  const text = joinWords(words.slice(index, index + 3));
+  const verb = findActionVerb(words[index].text);
+  if (verb?.form === 'gerund' && /^needs?$/.test(words[index - 1].text)) {
+    return verb.base;
+  }
+  const isMotion =
+    verb?.form === 'present' && /^(lift|slide|pull|pop|snap|clip|screw|unscrew|twist|slot|drop|plug)$/.test(verb.base);
+  if (isMotion && words.slice(index + 1, index + 3).some((word) => PARTICLES.has(word.text))) {
+    return verb.base;
+  }
+  return VERBS_BY_MOTION.find(([pattern]) => pattern.test(text))?.[1];
+}
+
+/** Reads a sentence whose subject is the thing acted on: "the cap comes off", "the tray needs emptying". */
+function listImpliedPhrases(words) {
+  const index = words.findIndex((_, wordIndex) => wordIndex > 0 && getImpliedVerb(words, wordIndex));
+  const subject =
+    index < 0 || /\b(not|never|should|can|will|if|when)\b/.test(joinWords(words.slice(0, index)))
+      ? []
+      : getSubject(words, index);
+  if (subject.length === 0) {
+    return [];
+  }
+  const verb = getImpliedVerb(words, index);
+  return [
+    {verb, verbWord: words[index], complement: [...subject, ...getComplement(words, {verb, index})], form: 'implied'},
+  ];
+}
+
+function getAntecedent(words, action, phrase, previousPhrase) {
+  if (!previousPhrase) {
+    return getFrontedObject(words, action.index);
+  }
+  return hasPronounObject(phrase) ? getObject(previousPhrase.complement) : [];
+}
+
+/** @returns {Phrase[]} What a sentence tells the reader to do, in order. */
+export function listPhrases(words) {
+  const actions = findActions(words);
+  const phrases = [];
+  actions.forEach((action, index) => {
+    const nextAction = actions[index + 1];
+    const nextSubject = nextAction?.form === 'passive' ? getSubject(words, nextAction.index) : [];
+    const complement = getComplement(
+      words,
+      action,
+      nextSubject.length > 0 ? words.indexOf(nextSubject[0]) : nextAction?.index,
+    );
+    const phrase = {verb: action.verb, verbWord: words[action.index], complement, form: action.form};
+    phrases.push(
+      action.form === 'passive'
+        ? {...phrase, complement: [...getSubject(words, action.index), ...complement]}
+        : completeObject(replaceLightVerb(phrase), getAntecedent(words, action, phrase, phrases.at(-1))),
+    );
+  });
+  return phrases.length > 0 ? phrases : listImpliedPhrases(words);
 }

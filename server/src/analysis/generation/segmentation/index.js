@@ -1,4 +1,4 @@
-import {segmentInstructions} from './instructions.js';
+import {hasInstructions, segmentInstructions} from './instructions.js';
 import {findPictureChanges} from './picture.js';
 
 const MAX_STEP_COUNT = 60;
@@ -36,12 +36,14 @@ function limitIntervalCount(intervals) {
   return limited;
 }
 
-function findIntervals(sentences, {durationSec, frames, markerSecs}) {
+function findIntervals(sentences, {title, durationSec, frames, markerSecs}) {
   const video = {startSec: 0, endSec: durationSec};
   if (markerSecs.length > 0) {
     return splitInterval(video, markerSecs);
   }
-  const narrated = segmentInstructions(sentences, durationSec).filter((interval) => getDuration(interval) > 0);
+  const narrated = hasInstructions(sentences)
+    ? segmentInstructions(sentences, {title, durationSec}).filter((interval) => getDuration(interval) > 0)
+    : [];
   return narrated.length > 0 ? narrated : splitInterval(video, findPictureChanges(frames, video));
 }
 

@@ -1,6 +1,5 @@
-import {findActions} from '../language/actions.js';
 import {listPhrases} from '../language/phrases.js';
-import {scoreCaution} from '../language/sentenceKinds.js';
+import {scoreCaution} from '../language/cautions.js';
 import {isContentWord} from '../language/wordClasses.js';
 import {DETERMINERS, FINITE_AUXILIARIES} from '../lexicon.js';
 import {joinWords} from './words.js';
@@ -16,7 +15,7 @@ import {joinWords} from './words.js';
  */
 
 const SENTENCE_PAUSE_SEC = 0.55;
-const MAX_HESITATION_SEC = 2.5;
+const MAX_HESITATION_SEC = 2;
 const MIN_CLAUSE_WORD_COUNT = 5;
 const MAX_SENTENCE_WORD_COUNT = 45;
 const UNFINISHED_ENDINGS = new Set([
@@ -99,12 +98,12 @@ function isSentenceBoundary(words, index, {wordCount, isPunctuated, markerSecs})
 
 /** @returns {Sentence} */
 export function createSentence(words) {
-  const text = joinWords(words);
+  const phrases = listPhrases(words);
   return {
     words,
-    text,
-    phrases: listPhrases(words, findActions(words)),
-    cautionScore: scoreCaution(text),
+    text: joinWords(words),
+    phrases,
+    cautionScore: scoreCaution(words, phrases),
     startSec: words[0].startSec,
     endSec: words.at(-1).endSec,
   };

@@ -12,6 +12,7 @@ import {splitWords} from '../../text/tokens.js';
  */
 
 const FILLERS = new Set(['um', 'uh', 'er', 'erm', 'ah', 'hmm', 'mm-hmm', 'huh', 'unk']);
+const STAMMERED_WORDS = new Set(['the', 'a', 'and', 'i', 'we', 'you', 'to', 'so', 'this', 'your', 'my']);
 const ABBREVIATION_PATTERN = /^(approx|e\.g|i\.e|etc|vs|mr|mrs|dr)\.$/i;
 
 /** Spreads the tokens of an utterance evenly over its duration, for transcribers that give no word times. */
@@ -40,10 +41,28 @@ function expandToken({text: token, startSec, endSec, confidence = 1}) {
   }));
 }
 
+/** Drops a stammered word: "the the nut". Other repeats stay, since "zero zero five" is a value. */
+function removeRepetitions(words) {
+  return words.filter(
+    ({text, punctuation}, index) => punctuation || text !== words[index + 1]?.text || !STAMMERED_WORDS.has(text),
+  );
+}
+
+/** Drops "kind of" in "just kind of push it", but not in "this kind of seal". */
+function removeHedges(words) {
+  const isHedgeAt = (index) =>
+    /^(kind|sort)$/.test(words[index]?.text) &&
+    words[index + 1]?.text === 'of' &&
+    !/^(a|the|this|that|any|some|what|same|right|wrong|different)$/.test(words[index - 1]?.text);
+  return words.filter((_, index) => !isHedgeAt(index) && !isHedgeAt(index - 1));
+}
+
 /** @returns {Word[]} The words of all utterances, without fillers such as "um". */
 export function listWords(transcript) {
   return transcript.flatMap((utterance) => {
-    const words = (utterance.words ?? estimateTokenTimes(utterance)).flatMap(expandToken);
+    const words = removeHedges(
+      removeRepetitions((utterance.words ?? estimateTokenTimes(utterance)).flatMap(expandToken)),
+    );
     return words.map((word, index) => ({...word, endsUtterance: index === words.length - 1}));
   });
 }

@@ -11,7 +11,7 @@ const MIN_TITLE_WORD_CONFIDENCE = 0.7;
 const MIN_MEAN_CONFIDENCE = 0.88;
 
 function isDoubtful(phrase, sentences) {
-  const titleConfidences = [phrase.verbConfidence, ...phrase.complement.map((word) => word.confidence)];
+  const titleConfidences = [phrase.verbWord.confidence, ...phrase.complement.map((word) => word.confidence)];
   const meanConfidence = getMean(sentences.flatMap(({words}) => words.map((word) => word.confidence)));
   const isVague = phrase.complement.length === 0 || hasPronounObject(phrase) || !findActionVerb(phrase.verb);
   return isVague || Math.min(...titleConfidences) < MIN_TITLE_WORD_CONFIDENCE || meanConfidence < MIN_MEAN_CONFIDENCE;
@@ -23,7 +23,7 @@ export function writeStep({interval, sentences, frames, index}) {
   const cautions = sentences.filter((sentence) => sentence.cautionScore > 0);
   const details = sentences.filter((sentence) => sentence.cautionScore === 0 || sentence.phrases.includes(phrase));
   return {
-    title: phrase ? writeTitle(phrase) : `Step ${index + 1}`,
+    title: phrase ? writeTitle(phrase, sentences) : `Step ${index + 1}`,
     detail: writeParagraph(details, MAX_DETAIL_LENGTH),
     caution: writeParagraph(cautions, MAX_CAUTION_LENGTH) || null,
     startSec: interval.startSec,

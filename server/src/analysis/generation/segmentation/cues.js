@@ -1,0 +1,67 @@
+import {getContentStems} from '../../text/tokens.js';
+import {findActionVerb} from '../../text/verbs.js';
+import {getObject} from '../language/complements.js';
+import {hasPronounObject, isCheckPhrase, isLightPhrase} from '../language/phrases.js';
+import {hasSequenceCue, isClosing, isIntroduction, isToolList} from '../language/sentenceKinds.js';
+import {sumWeights} from '../statistics.js';
+
+// All scores are log-odds.
+const NO_ACTION_SCORE = -2;
+const SCORES_BY_FORM = {announced: 2.3, imperative: 1.8, past: 1.5, passive: 1.5, implied: 1.3, purpose: 0.3};
+
+function scorePhrase(phrase) {
+  return sumWeights([
+    [true, SCORES_BY_FORM[phrase.form]],
+    [getObject(phrase.complement).length === 0, -1],
+    [hasPronounObject(phrase), -0.7],
+    [isLightPhrase(phrase), -1],
+    [isCheckPhrase(phrase), -1],
+    [!findActionVerb(phrase.verb), -0.7],
+  ]);
+}
+
+/** Scores how clearly a sentence states a piece of work. */
+export function scoreAction({phrases}) {
+  return Math.max(NO_ACTION_SCORE, ...phrases.map(scorePhrase));
+}
+
+/** Scores, from its wording alone, whether a sentence opens a step or continues one. */
+export function scoreOpening(sentence) {
+  const {text, phrases, cautionScore} = sentence;
+  const hasCue = hasSequenceCue(text);
+  return sumWeights([
+    [true, scoreAction(sentence)],
+    [hasCue, 2],
+    [/^then\b/.test(text), -1],
+    [!hasCue && phrases.length > 0 && /^and\b/.test(text), -1.5],
+    [/^(it|that|this|they|these|there|if|but|because|or|no|not|just|only)\b/.test(text), -1],
+    [cautionScore > 0, -2.5],
+  ]);
+}
+
+/** Scores whether a sentence talks about the job before it starts, rather than being part of a step. */
+export function scoreIntroduction(sentence, index, title) {
+  const titleStems = new Set(getContentStems(title));
+  const sharedStems = new Set(getContentStems(sentence.text).filter((stem) => titleStems.has(stem)));
+  return sumWeights([
+    [true, -0.5],
+    [index === 0, 2],
+    [isIntroduction(sentence.text), 4],
+    [isToolList(sentence.text), 3],
+    [sharedStems.size >= 2, 1],
+    [/\b(because|every|important)\b/.test(sentence.text), 1],
+    [/\b(first|start|begin)\b/.test(sentence.text), -1],
+  ]);
+}
+
+/** Scores whether a sentence belongs to the remarks after the job. */
+export function scoreClosing(sentence, isLast) {
+  return sumWeights([
+    [true, -1],
+    [isLast, 2],
+    [isClosing(sentence.text), 4],
+    [/^(and|so)\b/.test(sentence.text), 0.5],
+    [/\b(finally|lastly|last)\b/.test(sentence.text), -2],
+    [sentence.cautionScore > 0, -3],
+  ]);
+}
