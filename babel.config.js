@@ -1,4 +1,11 @@
-module.exports = {
+module.exports = (api) => ({
   presets: ['module:@react-native/babel-preset'],
-  plugins: [['module:react-native-dotenv', {allowlist: ['API_URL'], quiet: true}], 'react-native-worklets/plugin'],
-};
+  plugins: [
+    // A release bundle fails to build without API_URL.
+    [
+      'module:react-native-dotenv',
+      {allowlist: ['API_URL', 'SIMULATE_GLASSES'], allowUndefined: !api.env('production'), quiet: true},
+    ],
+    'react-native-worklets/plugin',
+  ],
+});

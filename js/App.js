@@ -10,7 +10,7 @@ import {createStyles} from './theme';
  * `startup` is the promise of `services.start()`. The entry point starts the services once, because Android can
  * mount this component again while they keep running.
  */
-export function App({services, startup, safeAreaMetrics}) {
+export function App({services, startup, navigationRef, safeAreaMetrics}) {
   const [isStarted, setIsStarted] = useState(false);
 
   useEffect(() => {
@@ -20,7 +20,7 @@ export function App({services, startup, safeAreaMetrics}) {
   return (
     <Providers services={services} safeAreaMetrics={safeAreaMetrics}>
       <ErrorBoundary onError={services.platform.crashReports.recordError}>
-        {isStarted ? <RootNavigator /> : <LaunchScreen />}
+        {isStarted ? <RootNavigator navigationRef={navigationRef} /> : <LaunchScreen />}
       </ErrorBoundary>
     </Providers>
   );

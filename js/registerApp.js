@@ -1,3 +1,4 @@
+import {createNavigationContainerRef} from '@react-navigation/native';
 import {AppRegistry} from 'react-native';
 import appConfig from '../app.json';
 import {App} from './App';
@@ -7,7 +8,8 @@ import {createServices} from './services';
 export function registerApp(serviceOptions) {
   const services = createServices(serviceOptions);
   const startup = services.start();
-  const Root = () => <App services={services} startup={startup} />;
+  const navigationRef = createNavigationContainerRef();
+  const Root = () => <App services={services} startup={startup} navigationRef={navigationRef} />;
   AppRegistry.registerComponent(appConfig.name, () => Root);
-  return services;
+  return {services, navigationRef};
 }

@@ -3,8 +3,10 @@ import {createOfflineCache} from './api/createOfflineCache';
 import {createQueryClient} from './api/createQueryClient';
 import {monitorConnection} from './api/monitorConnection';
 import {restoreSession, selectSession, selectUserId} from './auth/sessionSlice';
+import {createGlassesService} from './glasses/createGlassesService';
 import {restorePreferences, selectPreferences} from './settings/preferencesSlice';
 import {createStore, observeStore} from './store';
+import {createUploadQueue} from './uploads/createUploadQueue';
 
 const PERSISTED_SLICES = [
   {storageKey: 'session.v1', selectState: selectSession, restoreState: restoreSession},
@@ -20,6 +22,8 @@ export function createServices({platform, apiUrl, httpAdapter}) {
   const queryClient = createQueryClient();
   const api = createApiClient({apiUrl, store, httpAdapter});
   const offlineCache = createOfflineCache({queryClient, platform});
+  const uploadQueue = createUploadQueue({store, api, platform, queryClient});
+  const glasses = createGlassesService({platform, store, uploadQueue});
   const stopFunctions = [];
 
   async function persistSlice({storageKey, selectState, restoreState}) {
@@ -40,7 +44,11 @@ export function createServices({platform, apiUrl, httpAdapter}) {
       observeStore(store, selectUserId, clearAccountData),
       offlineCache.start(),
       monitorConnection({api, store, queryClient, platform}),
+      uploadQueue.stop,
+      glasses.stop,
     );
+    await uploadQueue.start();
+    await glasses.start();
   }
 
   function stop() {
@@ -48,5 +56,5 @@ export function createServices({platform, apiUrl, httpAdapter}) {
     queryClient.clear();
   }
 
-  return {platform, store, queryClient, api, offlineCache, start, stop};
+  return {platform, store, queryClient, api, offlineCache, uploadQueue, glasses, start, stop};
 }

@@ -1,11 +1,19 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {connectionReducer} from './api/connectionSlice';
 import {sessionReducer} from './auth/sessionSlice';
+import {glassesReducer} from './glasses/glassesSlice';
 import {preferencesReducer} from './settings/preferencesSlice';
+import {uploadsReducer} from './uploads/uploadsSlice';
 
 export function createStore() {
   return configureStore({
-    reducer: {connection: connectionReducer, preferences: preferencesReducer, session: sessionReducer},
+    reducer: {
+      connection: connectionReducer,
+      preferences: preferencesReducer,
+      session: sessionReducer,
+      uploads: uploadsReducer,
+      glasses: glassesReducer,
+    },
   });
 }
 

@@ -26,9 +26,45 @@
       textarea {
         outline: none;
       }
+      #dev-panel {
+        position: fixed;
+        inset: 0 0 0 auto;
+        width: 250px;
+        padding: 8px;
+        overflow: auto;
+        color: #e8f1f1;
+        color-scheme: dark;
+        font: 13px Inter-Regular;
+      }
+      #dev-panel fieldset {
+        display: grid;
+        gap: 6px;
+        min-width: 0;
+        margin-bottom: 8px;
+        border: 1px solid #2b4040;
+        border-radius: 8px;
+      }
+      #dev-panel label {
+        display: flex;
+        align-items: center;
+        justify-content: space-between;
+      }
+      #dev-panel select,
+      #dev-panel label input {
+        max-width: 120px;
+      }
+      #dev-panel fieldset > input {
+        min-width: 0;
+      }
+      @media (max-width: 1020px) {
+        #dev-panel {
+          display: none;
+        }
+      }
     </style>
   </head>
   <body>
     <div id="root"></div>
+    <aside id="dev-panel" aria-label="Dev panel"></aside>
   </body>
 </html>

@@ -44,6 +44,7 @@ module.exports = (_environment, {mode}) => ({
   },
   plugins: [
     new HtmlWebpackPlugin({template: 'web/index.html'}),
+    new webpack.EnvironmentPlugin({API_URL: 'http://127.0.0.1:3000'}),
     new webpack.DefinePlugin({
       __DEV__: mode !== 'production',
       'process.env.JEST_WORKER_ID': 'undefined',

@@ -3,10 +3,24 @@ import {Image, View} from 'react-native';
 import {createStyles, RADIUS, SPACING} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
+import {useCachedImage} from './useCachedImage';
 
-/** A video's picture with an optional `badge` (a time), or an icon while there is no picture. Size it with `style`. */
-export function Thumbnail({uri, badge, badgeIcon, placeholderIcon = 'video-outline', resizeMode = 'cover', style}) {
+/**
+ * A video's picture with an optional `badge` (a time), or an icon while there is no picture. Size it with `style`.
+ * With `isCached`, the media URL in `uri` is copied to the phone, so that it also shows offline.
+ */
+export function Thumbnail({
+  uri: sourceUri,
+  isCached = false,
+  badge,
+  badgeIcon,
+  placeholderIcon = 'video-outline',
+  resizeMode = 'cover',
+  style,
+}) {
   const styles = useStyles();
+  const cachedUri = useCachedImage(isCached ? sourceUri : null);
+  const uri = isCached ? cachedUri : sourceUri;
   const [failedUri, setFailedUri] = useState(null);
   return (
     <View style={[styles.frame, style]}>

@@ -28,3 +28,4 @@ export * from './TitleBar';
 export * from './ToastHost';
 export * from './Touchable';
 export * from './useDiscardGuard';
+export * from './useCachedImage';

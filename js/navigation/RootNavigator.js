@@ -1,10 +1,11 @@
-import {NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
+import {NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {selectIsSetupPending, selectUserId} from '../auth/sessionSlice';
 import {useSessionExpiryToast} from '../auth/useSessionExpiryToast';
 import {useUserRefresh} from '../auth/useUser';
+import {RecoveredDraftPrompt} from '../recording/RecoveredDraftPrompt';
 import {useLanguageSync} from '../settings/useLanguageSync';
 import {useTheme} from '../theme';
 import {createNavigationTheme} from '../theme/libraryThemes';
@@ -22,10 +23,9 @@ function getAccess(userId, isSetupPending) {
   return isSetupPending ? 'setup' : 'signedIn';
 }
 
-export function RootNavigator() {
+export function RootNavigator({navigationRef}) {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
-  const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   const userId = useSelector(selectUserId);
   const access = getAccess(userId, useSelector(selectIsSetupPending));
@@ -50,6 +50,7 @@ export function RootNavigator() {
           ))}
         </Stack.Group>
       </Stack.Navigator>
+      {isReady && <RecoveredDraftPrompt />}
     </NavigationContainer>
   );
 }

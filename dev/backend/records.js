@@ -1,0 +1,121 @@
+import uuid from 'react-native-uuid';
+
+const CANNED_STEP_TITLES = ['Clean the seal', 'Add the powder', 'Start the pump', 'Rinse the basket'];
+const CANNED_VERDICTS = ['done', 'done', 'partly', 'missed'];
+const STEP_DURATION_SEC = 7;
+
+const createFields = (names, value) => Object.fromEntries(names.map((name) => [name, value]));
+const getTimestamp = () => new Date().toISOString();
+
+export function createUserRecord({plan = 'free', ...fields} = {}) {
+  const sopLimit = plan === 'free' ? 5 : null;
+  return {
+    id: uuid.v4(),
+    email: 'author@example.com',
+    displayName: 'Demo Author',
+    language: 'en',
+    plan,
+    sopCount: 0,
+    sopLimit,
+    hasPassword: true,
+    createdAt: getTimestamp(),
+    ...fields,
+  };
+}
+
+export function createStepRecord(fields, index) {
+  const emptyFields = createFields(['caution', 'startSec', 'endSec', 'imageSec', 'imageUrl'], null);
+  return {id: uuid.v4(), detail: '', isCritical: false, needsReview: false, ...emptyFields, ...fields, index};
+}
+
+/** Returns the fields that generation adds to an SOP. */
+export function createGeneratedFields(revision = 1) {
+  const steps = CANNED_STEP_TITLES.map((title, index) =>
+    createStepRecord({title, startSec: index * STEP_DURATION_SEC, endSec: (index + 1) * STEP_DURATION_SEC}, index),
+  );
+  return {
+    status: 'ready',
+    revision,
+    steps,
+    stepCount: steps.length,
+    durationSec: steps.length * STEP_DURATION_SEC,
+    narrationStatus: 'understood',
+  };
+}
+
+export function createSopRecord(fields) {
+  return {
+    id: uuid.v4(),
+    title: 'Clean the coffee machine',
+    status: 'uploading',
+    purpose: '',
+    ...createFields(['tools', 'steps', 'captions'], []),
+    ...createFields(['stepCount', 'revision'], 0),
+    ...createFields(['canRetry', 'shareEnabled'], false),
+    ...createFields(['createdAt', 'updatedAt'], getTimestamp()),
+    ...createFields(['description', 'phase', 'progress', 'errorCode', 'errorMessage', 'durationSec'], null),
+    ...createFields(['thumbnailUrl', 'videoAssetId', 'videoUrl', 'narrationStatus'], null),
+    ...createFields(['reviewedAt', 'reviewedBy', 'shareToken', 'shareUrl'], null),
+    ...fields,
+  };
+}
+
+export function createAssessmentRecord(sop, {id = uuid.v4(), traineeName, passMark = 70}) {
+  const inviteToken = uuid.v4().slice(0, 21);
+  const inviteUrl = `https://example.com/i/${inviteToken}`;
+  return {
+    id,
+    sopId: sop.id,
+    sopTitle: sop.title,
+    creatorId: sop.ownerId,
+    traineeName,
+    passMark,
+    inviteToken,
+    inviteUrl,
+    attempts: [],
+    attemptLimit: 5,
+    createdAt: getTimestamp(),
+  };
+}
+
+export function createAttemptRecord({id, assessment, sop}) {
+  const {sopId, sopTitle, traineeName, passMark} = assessment;
+  return {
+    id,
+    assessmentId: assessment.id,
+    number: assessment.attempts.length + 1,
+    revision: sop.revision,
+    status: 'uploading',
+    viewerRole: 'manager',
+    sopId,
+    sopTitle,
+    traineeName,
+    passMark,
+    steps: sop.steps,
+    verdicts: [],
+    criticalMissCount: 0,
+    createdAt: getTimestamp(),
+    ...createFields(['needsReview', 'toReview', 'isScoredManually', 'canRetry', 'includeMedia'], false),
+    ...createFields(['phase', 'progress', 'errorCode', 'score', 'originalScore', 'passed', 'summary'], null),
+    ...createFields(['videoUrl', 'durationSec', 'referenceVideoUrl', 'referenceDurationSec', 'narrationStatus'], null),
+    ...createFields(['managerNote', 'reviewedAt', 'reviewedBy', 'shareToken', 'shareUrl'], null),
+  };
+}
+
+/** Returns the fields that scoring adds to an attempt. */
+export function createScoredFields({steps, passMark}) {
+  const score = 63;
+  const frameFields = createFields(
+    ['referenceFrameSec', 'referenceFrameUrl', 'traineeFrameSec', 'traineeFrameUrl'],
+    null,
+  );
+  const verdicts = steps.map((step, index) => ({
+    stepId: step.id,
+    ...createFields(['verdict', 'originalVerdict'], CANNED_VERDICTS[index % CANNED_VERDICTS.length]),
+    ...createFields(['comment', 'originalComment'], 'A canned verdict of the in-memory backend.'),
+    ...createFields(['traineeSec', 'traineeEndSec'], null),
+    needsReview: false,
+    evidence: {basis: 'none', quote: null, ...frameFields},
+  }));
+  return {status: 'scored', score, originalScore: score, passed: score >= passMark, toReview: true, verdicts};
+}

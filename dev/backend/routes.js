@@ -1,0 +1,181 @@
+import {
+  createAssessmentRecord,
+  createAttemptRecord,
+  createGeneratedFields,
+  createScoredFields,
+  createSopRecord,
+  createStepRecord,
+} from './records';
+
+export const SESSION_TOKEN = 'in-memory-session-token';
+
+const NO_CONTENT = {status: 204};
+const createPage = (items) => ({items, nextCursor: null});
+
+export function createErrorReply(status, code, fields) {
+  return {status, body: {code, message: `in-memory backend returned ${code}`, ...fields}};
+}
+
+/** Returns a handler that passes `handleRecord` the record with the path's id, or replies 404. */
+function withRecord(records, handleRecord) {
+  return (request) => {
+    const record = records.get(request.params.id);
+    return record ? handleRecord(record, request) : createErrorReply(404, 'not_found');
+  };
+}
+
+export function createAccountRoutes({user, sops}) {
+  const describeUser = () => ({...user, sopCount: sops.size});
+  const startSession = () => ({body: {token: SESSION_TOKEN, user: describeUser()}});
+  function updateUser(fields) {
+    Object.assign(user, fields);
+    return {body: describeUser()};
+  }
+  return {
+    'GET /health': () => ({body: {status: 'ok'}}),
+    'POST /auth/link': () => ({status: 202}),
+    'POST /auth/verify': startSession,
+    'POST /auth/login': startSession,
+    'POST /auth/logout': () => NO_CONTENT,
+    'GET /me': () => ({body: describeUser()}),
+    'PATCH /me': ({body}) => updateUser(body),
+    'DELETE /me': () => NO_CONTENT,
+    'PUT /me/password': () => updateUser({hasPassword: true}),
+  };
+}
+
+export function createSopRoutes({user, sops, assessments}) {
+  function saveRevision(sop, {body: {baseRevision = sop.revision, steps = sop.steps, ...fields}}) {
+    if (baseRevision !== sop.revision) {
+      return createErrorReply(409, 'stale_revision', {revision: sop.revision});
+    }
+    return {
+      body: Object.assign(sop, fields, {
+        steps: steps.map(createStepRecord),
+        stepCount: steps.length,
+        revision: sop.revision + 1,
+      }),
+    };
+  }
+
+  function setShareToken(sop, shareToken) {
+    Object.assign(sop, {
+      shareToken,
+      shareEnabled: shareToken !== null,
+      shareUrl: shareToken && `https://example.com/s/${shareToken}`,
+    });
+    return shareToken ? {body: {url: sop.shareUrl}} : NO_CONTENT;
+  }
+
+  return {
+    'GET /sops': ({query: {q = ''}}) => ({
+      body: createPage([...sops.values()].reverse().filter((sop) => sop.title.toLowerCase().includes(q.toLowerCase()))),
+    }),
+    'POST /sops': ({body: {id, title, description = null}}) => {
+      if (!sops.has(id) && sops.size >= (user.sopLimit ?? Infinity)) {
+        return createErrorReply(402, 'sop_limit_reached');
+      }
+      sops.set(id, sops.get(id) ?? createSopRecord({id, title, description, ownerId: user.id}));
+      return {status: 201, body: sops.get(id)};
+    },
+    'GET /sops/:id': withRecord(sops, (sop) => ({body: sop})),
+    'PATCH /sops/:id': withRecord(sops, saveRevision),
+    'PUT /sops/:id/steps': withRecord(sops, saveRevision),
+    'POST /sops/:id/regenerate': withRecord(sops, (sop) => ({
+      status: 202,
+      body: Object.assign(sop, createGeneratedFields(sop.revision + 1), {errorCode: null, canRetry: false}),
+    })),
+    'POST /sops/:id/share': withRecord(sops, (sop) => setShareToken(sop, sop.shareToken ?? sop.id.slice(0, 21))),
+    'DELETE /sops/:id/share': withRecord(sops, (sop) => setShareToken(sop, null)),
+    'DELETE /sops/:id': withRecord(sops, ({id}) => {
+      sops.delete(id);
+      assessments.forEach((assessment) => assessment.sopId === id && assessments.delete(assessment.id));
+      return NO_CONTENT;
+    }),
+  };
+}
+
+export function createUploadRoutes({sops, attempts, uploads}) {
+  const describeUpload = ({id, offset, sizeBytes}) => ({
+    id,
+    offset,
+    status: offset < sizeBytes ? 'receiving' : 'stored',
+  });
+
+  function completeParent({kind, parentId}) {
+    const parent = (kind === 'sop' ? sops : attempts).get(parentId);
+    Object.assign(parent, kind === 'sop' ? createGeneratedFields() : createScoredFields(parent));
+  }
+
+  return {
+    'POST /uploads': ({body}) => {
+      uploads.set(body.id, uploads.get(body.id) ?? {...body, offset: 0});
+      return {status: 201, body: describeUpload(uploads.get(body.id))};
+    },
+    'GET /uploads/:id': withRecord(uploads, (upload) => ({body: describeUpload(upload)})),
+    'PUT /uploads/:id': withRecord(uploads, (upload, {headers, body}) => {
+      if (Number(headers['Upload-Offset']) !== upload.offset) {
+        return createErrorReply(409, 'offset_mismatch', {offset: upload.offset});
+      }
+      upload.offset += body.length;
+      if (upload.offset === upload.sizeBytes) {
+        completeParent(upload);
+      }
+      return {body: describeUpload(upload)};
+    }),
+  };
+}
+
+export function createAssessmentRoutes({user, sops, assessments, attempts}) {
+  function describeGroup(sopId) {
+    const items = [...assessments.values()].filter((assessment) => assessment.sopId === sopId);
+    const countWith = (field) => items.filter((item) => item.attempts.some((attempt) => attempt[field])).length;
+    return {
+      sopId,
+      sopTitle: items[0].sopTitle,
+      thumbnailUrl: null,
+      assessmentCount: items.length,
+      passedCount: countWith('passed'),
+      toReviewCount: countWith('toReview'),
+      mostMissedStep: null,
+    };
+  }
+
+  return {
+    'GET /assessments': () => {
+      const items = [...assessments.values()];
+      const groups = [...new Set(items.map((item) => item.sopId))].map(describeGroup);
+      return {
+        body: {
+          ...createPage(items),
+          groups,
+          toReviewCount: groups.reduce((sum, group) => sum + group.toReviewCount, 0),
+        },
+      };
+    },
+    'POST /assessments': ({body}) => {
+      if (user.plan !== 'pro') {
+        return createErrorReply(402, 'pro_plan_required');
+      }
+      const assessment = createAssessmentRecord(sops.get(body.sopId), body);
+      assessments.set(assessment.id, assessment);
+      return {status: 201, body: assessment};
+    },
+    'GET /attempts': () => ({body: createPage([])}),
+    'POST /attempts': ({body: {id, inviteToken}}) => {
+      const assessment = [...assessments.values()].find((item) => item.inviteToken === inviteToken);
+      if (!assessment) {
+        return createErrorReply(404, 'not_found');
+      }
+      if (!attempts.has(id)) {
+        attempts.set(id, createAttemptRecord({id, assessment, sop: sops.get(assessment.sopId)}));
+        assessment.attempts.unshift(attempts.get(id));
+      }
+      return {status: 201, body: {...attempts.get(id), uploadToken: 'in-memory-upload-token'}};
+    },
+    'GET /attempts/:id': withRecord(attempts, (attempt) => ({body: attempt})),
+    'PATCH /attempts/:id': withRecord(attempts, (attempt, {body: {managerNote = attempt.managerNote}}) => ({
+      body: Object.assign(attempt, {managerNote}),
+    })),
+  };
+}

@@ -1,0 +1,47 @@
+import {createDemoClient, createSampleAttempt, createSampleSop} from './demoClient.mjs';
+
+export const TEST_PASSWORD = 'stepwright-demo';
+export const TEST_LOGINS = {
+  pro: {email: 'pro@example.com', displayName: 'Demo Manager'},
+  free: {email: 'free@example.com', displayName: 'Demo Author'},
+};
+
+const TRAINEE_TAKES = {
+  faithful: {traineeName: 'Trainee 04', sampleName: 'water-filter-faithful'},
+  stepOmitted: {traineeName: 'Trainee 07', sampleName: 'water-filter-step-omitted'},
+  stepMoved: {traineeName: 'Trainee 11', sampleName: 'water-filter-step-moved'},
+  unrelated: {traineeName: 'Trainee 15', sampleName: 'flat-tire'},
+};
+
+async function createAccount(server, plan) {
+  const {email, displayName} = TEST_LOGINS[plan];
+  const anonymousClient = createDemoClient(server.url);
+  await anonymousClient.post('/auth/link', {email});
+  const [code] = server.mails.findLast((mail) => mail.to === email).text.match(/^\d{8}$/m);
+  const {token} = await anonymousClient.post('/auth/verify', {email, code});
+  await server.knex('users').where({email}).update({plan});
+
+  const client = createDemoClient(server.url, token);
+  await client.patch('/me', {displayName});
+  return {client, user: {...(await client.put('/me/password', {password: TEST_PASSWORD})), token}};
+}
+
+/** Creates the test logins, and sends the sample videos through the real pipeline. */
+export async function seedDemoData(server) {
+  const {client, user} = await createAccount(server, 'pro');
+  const freeAccount = await createAccount(server, 'free');
+  const sops = {
+    flatTire: await createSampleSop(client, 'flat-tire'),
+    coffeeMachine: await createSampleSop(client, 'coffee-machine'),
+    waterFilter: await createSampleSop(client, 'water-filter'),
+  };
+  const {url: shareUrl} = await client.post(`/sops/${sops.waterFilter.id}/share`);
+
+  const attempts = {};
+  for (const [name, {traineeName, sampleName}] of Object.entries(TRAINEE_TAKES)) {
+    const assessment = await client.post('/assessments', {sopId: sops.waterFilter.id, traineeName, passMark: 85});
+    attempts[name] = await createSampleAttempt(client, assessment, sampleName);
+  }
+  const openAssessment = await client.post('/assessments', {sopId: sops.coffeeMachine.id, traineeName: 'Trainee 02'});
+  return {client, user, freeUser: freeAccount.user, sops, shareUrl, attempts, openAssessment};
+}

@@ -1,0 +1,50 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
+import {memo} from 'react';
+import {regenerateSop} from '../api/sops';
+import {Button, Chip, showToast} from '../components';
+import {useLocale} from '../i18n';
+import {useServices} from '../ServicesContext';
+import {describeSop} from './describeSop';
+import {SopCard} from './SopCard';
+import {SopStatusChip} from './SopStatusChip';
+
+/** The card of an SOP that the server has. */
+export const LibraryCard = memo(({sop}) => {
+  const navigation = useNavigation();
+  const locale = useLocale();
+  return (
+    <SopCard
+      title={sop.title}
+      subtitle={describeSop(sop, locale)}
+      thumbnail={{uri: sop.thumbnailUrl, isCached: true}}
+      durationSec={sop.durationSec}
+      progress={sop.status === 'processing' ? (sop.progress ?? 0) : null}
+      onPress={() => navigation.navigate('SopDetail', {sopId: sop.id})}
+      actions={sop.canRetry && <RetryButton sopId={sop.id} />}
+    >
+      <SopStatusChip status={sop.status} />
+      {sop.shareEnabled && <Chip label={locale.getText('library.shared')} icon="link-variant" />}
+    </SopCard>
+  );
+});
+
+function RetryButton({sopId}) {
+  const {getText, getErrorText} = useLocale();
+  const {api, queryClient} = useServices();
+  const retry = useMutation({
+    mutationFn: () => regenerateSop(api, sopId),
+    onSuccess: () => queryClient.invalidateQueries(),
+    onError: (error) => showToast(getErrorText(error), 'error'),
+  });
+  return (
+    <Button
+      label={getText('common.retry')}
+      icon="refresh"
+      variant="text"
+      size="compact"
+      isLoading={retry.isPending}
+      onPress={() => retry.mutate()}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import {useMutation} from '@tanstack/react-query';
+import {StyleSheet} from 'react-native';
+import {useDispatch} from 'react-redux';
+import {deleteUser} from '../api/account';
+import {endSession} from '../auth/sessionSlice';
+import {useUser} from '../auth/useUser';
+import {Button, Card, ErrorBanner, Icon, Row, Screen, showToast, Text, TitleBar, useConfirm} from '../components';
+import {useLocale} from '../i18n';
+import {useServices} from '../ServicesContext';
+import {SPACING} from '../theme';
+import {useUnsentCount} from '../uploads/useUploads';
+
+export function DeleteAccountScreen() {
+  const {getText} = useLocale();
+  const {api, uploadQueue} = useServices();
+  const dispatch = useDispatch();
+  const confirmAction = useConfirm();
+  const user = useUser();
+  const unsentCount = useUnsentCount();
+
+  const deletion = useMutation({
+    async mutationFn(userId) {
+      await deleteUser(api);
+      dispatch(endSession());
+      showToast(getText('settings.accountDeleted'));
+      await uploadQueue.discardForAccount(userId);
+    },
+  });
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirmAction({
+      title: getText('settings.deleteTitle'),
+      message: getText('settings.deleteMessage', {email: user.email}),
+      confirmLabel: getText('settings.deleteForever'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      deletion.mutate(user.id);
+    }
+  }
+
+  const losses = [
+    user?.sopCount > 0 && {
+      icon: 'book-open-variant-outline',
+      text: getText('settings.lossSops', {count: user.sopCount}),
+    },
+    {icon: 'clipboard-check-outline', text: getText('settings.lossAssessments')},
+    {icon: 'link-variant-off', text: getText('settings.lossLinks')},
+    unsentCount > 0 && {icon: 'cloud-off-outline', text: getText('settings.lossUnsent', {count: unsentCount})},
+  ].filter(Boolean);
+
+  return (
+    <Screen
+      header={<TitleBar title={getText('settings.deleteAccount')} />}
+      footer={
+        <Button
+          label={getText('settings.deleteMyAccount')}
+          icon="trash-can-outline"
+          variant="danger"
+          isLoading={deletion.isPending}
+          onPress={confirmDeletion}
+        />
+      }
+    >
+      <Text variant="heading">{getText('settings.lossTitle')}</Text>
+      <Card style={styles.losses}>
+        {losses.map(({icon, text}) => (
+          <Row key={icon} gap="md">
+            <Icon name={icon} color="error" />
+            <Text style={styles.lossText}>{text}</Text>
+          </Row>
+        ))}
+      </Card>
+      <Text variant="small" color="secondaryText">
+        {getText('settings.lossAdvice')}
+      </Text>
+      <ErrorBanner error={deletion.error} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({losses: {gap: SPACING.lg}, lossText: {flex: 1}});

@@ -1,0 +1,24 @@
+import {useForm} from 'react-hook-form';
+import {updateUser} from '../api/account';
+import {NameField} from '../auth/accountFields';
+import {useUser} from '../auth/useUser';
+import {useLocale} from '../i18n';
+import {useServices} from '../ServicesContext';
+import {AccountForm} from './AccountForm';
+
+export function NameScreen() {
+  const {getText} = useLocale();
+  const {api} = useServices();
+  const user = useUser();
+  const form = useForm({defaultValues: {displayName: user?.displayName}});
+  return (
+    <AccountForm
+      title={getText('settings.changeName')}
+      form={form}
+      saveValues={({displayName}) => updateUser(api, {displayName: displayName.trim()})}
+      successMessage={getText('settings.nameSaved')}
+    >
+      <NameField control={form.control} />
+    </AccountForm>
+  );
+}
