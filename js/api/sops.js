@@ -1,0 +1,59 @@
+/** @typedef {import('./schema').Sop} Sop */
+
+/** @returns {Promise<Sop>} */
+export async function fetchSop(api, sopId) {
+  return (await api.get(`/sops/${sopId}`)).data;
+}
+
+/** @returns {Promise<Sop>} Rejects with `stale_revision` when `body.baseRevision` is not the current revision. */
+export async function saveSop(api, sopId, body) {
+  return (await api.put(`/sops/${sopId}/steps`, body)).data;
+}
+
+export async function deleteSop(api, sopId) {
+  await api.delete(`/sops/${sopId}`);
+}
+
+/** @returns {Promise<Sop>} */
+export async function reviewSop(api, sopId, baseRevision) {
+  return (await api.post(`/sops/${sopId}/review`, {baseRevision})).data;
+}
+
+/** @returns {Promise<Sop>} */
+export async function regenerateSop(api, sopId) {
+  return (await api.post(`/sops/${sopId}/regenerate`)).data;
+}
+
+/** @returns {Promise<import('./schema').Frame[]>} */
+export async function fetchFrames(api, sopId) {
+  return (await api.get(`/sops/${sopId}/frames`)).data.items;
+}
+
+/** @returns {Promise<{items: import('./schema').RevisionSummary[], nextCursor: string | null}>} */
+export async function fetchRevisionPage(api, sopId, cursor) {
+  return (await api.get(`/sops/${sopId}/revisions`, {params: {cursor}})).data;
+}
+
+/** @returns {Promise<import('./schema').Revision>} */
+export async function fetchRevision(api, sopId, revision) {
+  return (await api.get(`/sops/${sopId}/revisions/${revision}`)).data;
+}
+
+/** @returns {Promise<Sop>} */
+export async function restoreRevision(api, sopId, revision, baseRevision) {
+  return (await api.post(`/sops/${sopId}/revisions/${revision}/restore`, {baseRevision})).data;
+}
+
+/** @returns {Promise<string>} The URL of the link. */
+export async function shareSop(api, sopId) {
+  return (await api.post(`/sops/${sopId}/share`)).data.url;
+}
+
+/** @returns {Promise<string>} The URL of the new link. */
+export async function rotateSopLink(api, sopId) {
+  return (await api.post(`/sops/${sopId}/share/rotate`)).data.url;
+}
+
+export async function stopSharingSop(api, sopId) {
+  await api.delete(`/sops/${sopId}/share`);
+}

@@ -1,0 +1,85 @@
+import uuid from 'react-native-uuid';
+
+/**
+ * The editable part of an SOP. Optional text is '' rather than null, and `tools` holds one tool on each line.
+ * @typedef {{title: string, description: string, purpose: string, tools: string, steps: DraftStep[]}} Content
+ * @typedef {Omit<import('../../api/schema').Step, 'index'>} DraftStep
+ */
+
+export const DETAIL_FIELDS = ['title', 'description', 'purpose', 'tools'];
+export const STEP_TEXT_FIELDS = ['title', 'detail', 'caution'];
+export const STEP_FIELDS = [...STEP_TEXT_FIELDS, 'startSec', 'endSec', 'imageSec', 'isCritical', 'needsReview'];
+
+/** @returns {Content} The content of an SOP or of a revision. */
+export function createContent({title, description, purpose, tools, steps}) {
+  return {
+    title,
+    description: description ?? '',
+    purpose,
+    tools: tools.join('\n'),
+    steps: steps.map(({index, ...step}) => ({...step, caution: step.caution ?? ''})),
+  };
+}
+
+/** @returns {DraftStep} */
+export function createStep() {
+  return {
+    id: uuid.v4(),
+    title: '',
+    detail: '',
+    caution: '',
+    startSec: null,
+    endSec: null,
+    imageSec: null,
+    imageUrl: null,
+    isCritical: false,
+    needsReview: false,
+  };
+}
+
+export function parseTools(text) {
+  return [...new Set(text.split('\n').map((line) => line.trim()))].filter(Boolean);
+}
+
+export function createSaveRequest({baseRevision, content}) {
+  return {
+    baseRevision,
+    title: content.title.trim(),
+    description: content.description.trim() || null,
+    purpose: content.purpose.trim(),
+    tools: parseTools(content.tools),
+    steps: content.steps.map(({imageUrl, ...step}) => ({
+      ...step,
+      title: step.title.trim(),
+      detail: step.detail.trim(),
+      caution: step.caution.trim() || null,
+    })),
+  };
+}
+
+export function listChangedFields(fields, first, second) {
+  return fields.filter((field) => first[field] !== second[field]);
+}
+
+export function isSameStep(first, second) {
+  return first.id === second.id && listChangedFields(STEP_FIELDS, first, second).length === 0;
+}
+
+export function isSameContent(first, second) {
+  return (
+    listChangedFields(DETAIL_FIELDS, first, second).length === 0 &&
+    first.steps.length === second.steps.length &&
+    first.steps.every((step, index) => isSameStep(step, second.steps[index]))
+  );
+}
+
+export function indexById(steps) {
+  return new Map(steps.map((step) => [step.id, step]));
+}
+
+/** Returns true when the steps that both lists contain are in a different order. */
+export function isReordered(firstSteps, secondSteps) {
+  const [firstById, secondById] = [firstSteps, secondSteps].map(indexById);
+  const commonSteps = secondSteps.filter(({id}) => firstById.has(id));
+  return firstSteps.filter(({id}) => secondById.has(id)).some(({id}, index) => id !== commonSteps[index].id);
+}

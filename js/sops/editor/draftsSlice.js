@@ -1,0 +1,129 @@
+import {createSelector, createSlice} from '@reduxjs/toolkit';
+import {endSession, startSession} from '../../auth/sessionSlice';
+import {createContent, isSameContent, STEP_TEXT_FIELDS} from './content';
+import {mergeContent} from './mergeContent';
+import {mergeSteps, splitStep} from './stepOperations';
+
+/**
+ * The editor's state for each SOP id. Drafts with changes are stored, so they outlive the process and an expired
+ * session. Signing out, or signing in as another user, removes them.
+ * @typedef {object} Draft
+ * @property {string} ownerId
+ * @property {number} baseRevision
+ * @property {import('./content').Content} base The content of `baseRevision`.
+ * @property {import('./content').Content} content
+ * @property {{kind: 'deleted' | 'merged' | 'split', steps: object[]} | null} undo Lasts until the next edit.
+ * @property {boolean} isValidated True after a save was refused for invalid fields, which then show their errors.
+ */
+
+function filterDrafts(drafts, isKept) {
+  return Object.fromEntries(Object.entries(drafts).filter(([, draft]) => isKept(draft)));
+}
+
+function hasChanges(draft) {
+  return !isSameContent(draft.base, draft.content);
+}
+
+/** Returns a reducer that applies `editSteps(steps, index, payload)`, where `index` is that of `payload.stepId`. */
+function createStepReducer(editSteps, undoKind) {
+  return (drafts, {payload}) => {
+    const draft = drafts[payload.sopId];
+    const {steps} = draft.content;
+    const index = steps.findIndex(({id}) => id === payload.stepId);
+    // A merge with a newer revision can remove the step that an open screen is editing.
+    if (index !== -1) {
+      draft.undo = undoKind ? {kind: undoKind, steps: [...steps]} : null;
+      editSteps(steps, index, payload);
+    }
+  };
+}
+
+const draftsSlice = createSlice({
+  name: 'sopDrafts',
+  initialState: {},
+  reducers: {
+    restoreSopDrafts: (drafts, {payload}) => payload ?? drafts,
+    /** Starts a draft of `sop`, or moves the draft's changes since `ancestor` (by default its base) onto `sop`. */
+    rebaseDraft(drafts, {payload: {sop, ancestor}}) {
+      const draft = drafts[sop.id];
+      if (draft && sop.revision < draft.baseRevision) {
+        return;
+      }
+      const base = createContent(sop);
+      const content = draft ? mergeContent(ancestor ?? draft.base, draft.content, base) : base;
+      drafts[sop.id] = {
+        ownerId: sop.ownerId,
+        baseRevision: sop.revision,
+        base,
+        content,
+        undo: null,
+        isValidated: false,
+      };
+    },
+    discardChanges(drafts, {payload: {sopId}}) {
+      Object.assign(drafts[sopId], {content: drafts[sopId].base, undo: null, isValidated: false});
+    },
+    removeDraft(drafts, {payload: {sopId}}) {
+      delete drafts[sopId];
+    },
+    markValidated(drafts, {payload: {sopId}}) {
+      drafts[sopId].isValidated = true;
+    },
+    updateDetails(drafts, {payload: {sopId, changes}}) {
+      Object.assign(drafts[sopId].content, changes);
+    },
+    insertStep(drafts, {payload: {sopId, step, index}}) {
+      drafts[sopId].content.steps.splice(index, 0, step);
+      drafts[sopId].undo = null;
+    },
+    /** Editing the text of a step settles its wording flag. */
+    updateStep: createStepReducer((steps, index, {changes}) => {
+      const isTextChange = STEP_TEXT_FIELDS.some((field) => field in changes);
+      Object.assign(steps[index], isTextChange && {needsReview: false}, changes);
+    }),
+    moveStep: createStepReducer((steps, index, {targetIndex}) =>
+      steps.splice(targetIndex, 0, ...steps.splice(index, 1)),
+    ),
+    deleteStep: createStepReducer((steps, index) => steps.splice(index, 1), 'deleted'),
+    mergeWithNextStep: createStepReducer(
+      (steps, index) => steps.splice(index, 2, mergeSteps(steps[index], steps[index + 1])),
+      'merged',
+    ),
+    splitStepAtTime: createStepReducer(
+      (steps, index, options) => steps.splice(index, 1, ...splitStep(steps[index], options)),
+      'split',
+    ),
+    undoEdit(drafts, {payload: {sopId}}) {
+      const draft = drafts[sopId];
+      draft.content.steps = draft.undo?.steps ?? draft.content.steps;
+      draft.undo = null;
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(endSession, () => ({}))
+      .addCase(startSession, (drafts, {payload}) => filterDrafts(drafts, ({ownerId}) => ownerId === payload.user.id)),
+  selectors: {
+    selectDraft: (drafts, sopId) => drafts[sopId],
+    selectHasChanges: (drafts, sopId) => sopId in drafts && hasChanges(drafts[sopId]),
+    selectChangedSopDrafts: createSelector([(drafts) => drafts], (drafts) => filterDrafts(drafts, hasChanges)),
+  },
+});
+
+export const sopDraftsReducer = draftsSlice.reducer;
+export const {
+  restoreSopDrafts,
+  rebaseDraft,
+  discardChanges,
+  removeDraft,
+  markValidated,
+  updateDetails,
+  insertStep,
+  updateStep,
+  moveStep,
+  deleteStep,
+  mergeWithNextStep,
+  splitStepAtTime,
+  undoEdit,
+} = draftsSlice.actions;
+export const {selectDraft, selectHasChanges, selectChangedSopDrafts} = draftsSlice.selectors;

@@ -1,0 +1,48 @@
+import {DETAIL_FIELDS, indexById, isReordered, isSameStep, listChangedFields, STEP_FIELDS} from './content';
+
+// Fields that are only valid together.
+const LINKED_FIELDS = {startSec: ['endSec'], endSec: ['startSec'], imageSec: ['imageUrl']};
+
+function mergeFields(fields, base, local, remote) {
+  const changedFields = listChangedFields(fields, base, local).flatMap((field) => [
+    field,
+    ...(LINKED_FIELDS[field] ?? []),
+  ]);
+  return {...remote, ...Object.fromEntries(changedFields.map((field) => [field, local[field]]))};
+}
+
+/** Returns the merged step, or null when one side deleted it and the other did not change it. */
+function mergeStep(base, local, remote) {
+  if (!base) {
+    return local ?? remote;
+  }
+  if (local && remote) {
+    return mergeFields(STEP_FIELDS, base, local, remote);
+  }
+  const remainingStep = local ?? remote;
+  return isSameStep(base, remainingStep) ? null : remainingStep;
+}
+
+/** Returns the ids of `primarySteps`, with each id that only `secondarySteps` has inserted after its predecessor. */
+function mergeOrder(primarySteps, secondarySteps) {
+  const ids = primarySteps.map(({id}) => id);
+  secondarySteps.forEach(({id}, index) => {
+    if (!ids.includes(id)) {
+      ids.splice(ids.indexOf(secondarySteps[index - 1]?.id) + 1, 0, id);
+    }
+  });
+  return ids;
+}
+
+/**
+ * Three-way merge of the `local` and `remote` descendants of the content `base`.
+ * Where both changed a field, `local` wins: the remote value is still in the history, and the local one is not.
+ */
+export function mergeContent(base, local, remote) {
+  const [baseById, localById, remoteById] = [base.steps, local.steps, remote.steps].map(indexById);
+  const ids = isReordered(base.steps, local.steps)
+    ? mergeOrder(local.steps, remote.steps)
+    : mergeOrder(remote.steps, local.steps);
+  const steps = ids.map((id) => mergeStep(baseById.get(id), localById.get(id), remoteById.get(id))).filter(Boolean);
+  return {...mergeFields(DETAIL_FIELDS, base, local, remote), steps};
+}

@@ -1,0 +1,78 @@
+import {getClip} from '../../components/video/intervals';
+
+const MIN_CLIP_SEC = 0.5;
+const DEFAULT_CLIP_SEC = 5;
+// Matches a sentence with its trailing whitespace. A period inside a number such as 2.5 does not end one.
+const SENTENCE_PATTERN = /[\s\S]+?(?:[.!?]\s+|\n+|$)/g;
+
+/** Returns the times of `step` when it starts at `timeSec`. Its end moves only if the clip would be empty. */
+export function moveStart({endSec}, timeSec, durationSec) {
+  const startSec = Math.min(timeSec, durationSec - MIN_CLIP_SEC);
+  const isEndValid = endSec !== null && endSec - startSec >= MIN_CLIP_SEC;
+  return {startSec, endSec: isEndValid ? endSec : Math.min(startSec + DEFAULT_CLIP_SEC, durationSec)};
+}
+
+/** Returns the times of `step` when it ends at `timeSec`. Its start moves only if the clip would be empty. */
+export function moveEnd({startSec}, timeSec, durationSec) {
+  const endSec = Math.min(Math.max(timeSec, MIN_CLIP_SEC), durationSec);
+  const isStartValid = startSec !== null && endSec - startSec >= MIN_CLIP_SEC;
+  return {startSec: isStartValid ? startSec : Math.max(endSec - DEFAULT_CLIP_SEC, 0), endSec};
+}
+
+export function canSplitStep(step, timeSec) {
+  return getClip(step) !== null && timeSec - step.startSec >= MIN_CLIP_SEC && step.endSec - timeSec >= MIN_CLIP_SEC;
+}
+
+export function findNearestFrameIndex(frames, timeSec) {
+  const distances = frames.map((frame) => Math.abs(frame.timeSec - timeSec));
+  return distances.indexOf(Math.min(...distances));
+}
+
+/** Returns the image fields for a clip: its own image if that is inside it, or else the frame nearest its middle. */
+export function chooseImage({startSec, endSec, imageSec, imageUrl}, frames) {
+  if (imageSec !== null && imageSec >= startSec && imageSec <= endSec) {
+    return {imageSec, imageUrl};
+  }
+  const middleSec = (startSec + endSec) / 2;
+  return {imageSec: middleSec, imageUrl: frames[findNearestFrameIndex(frames, middleSec)]?.url ?? null};
+}
+
+/**
+ * Returns two steps that meet at `timeSec`. The sentences of the detail are divided in proportion to time.
+ * Both keep the caution, and the second, which repeats the title, is flagged for wording.
+ */
+export function splitStep(step, {timeSec, newId, frames}) {
+  const sentences = step.detail.match(SENTENCE_PATTERN) ?? [];
+  const ratio = (timeSec - step.startSec) / (step.endSec - step.startSec);
+  const firstCount = Math.max(1, Math.round(ratio * sentences.length));
+  return [
+    {...step, endSec: timeSec, detail: sentences.slice(0, firstCount).join('').trim()},
+    {...step, id: newId, startSec: timeSec, detail: sentences.slice(firstCount).join('').trim(), needsReview: true},
+  ].map((part) => ({...part, ...chooseImage(part, frames)}));
+}
+
+function joinTexts(texts) {
+  return [...new Set(texts.map((text) => text.trim()))].filter(Boolean).join('\n');
+}
+
+/** Returns one step with the text of both. The second title moves into the detail unless either already says it. */
+export function mergeSteps(first, second) {
+  const clips = [first, second].map(getClip).filter(Boolean);
+  const title = first.title || second.title;
+  const isTitleRepeated = [title, second.detail].some((text) =>
+    text.toLowerCase().includes(second.title.toLowerCase()),
+  );
+  const {imageSec, imageUrl} = first.imageSec === null ? second : first;
+  return {
+    id: first.id,
+    title,
+    detail: joinTexts([first.detail, isTitleRepeated ? '' : second.title, second.detail]),
+    caution: joinTexts([first.caution, second.caution]),
+    startSec: clips.length > 0 ? Math.min(...clips.map((clip) => clip.startSec)) : null,
+    endSec: clips.length > 0 ? Math.max(...clips.map((clip) => clip.endSec)) : null,
+    imageSec,
+    imageUrl,
+    isCritical: first.isCritical || second.isCritical,
+    needsReview: first.needsReview || second.needsReview,
+  };
+}
