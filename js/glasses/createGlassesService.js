@@ -60,6 +60,7 @@ export function createGlassesService({platform, store, uploadQueue}) {
     startRecording: recorder.startRecording,
     stopRecording: recorder.stopRecording,
     addMarker: recorder.addMarker,
+    removeLastMarker: recorder.removeLastMarker,
     dismissRecording: recorder.dismissRecording,
     retainHotspot: hotspot.retainHotspot,
     ...fileManager,

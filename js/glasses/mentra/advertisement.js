@@ -1,4 +1,3 @@
-/* eslint-disable no-bitwise -- the advertisement has a bit field */
 const FIRST_GENERATION_NAME = /^(mentra_live_|XyBLE_|XyBT_|Xy_A$)/i;
 const SECOND_GENERATION_NAME = /^MentraLive2_/i;
 const COMPANY_ID = 0xb822;
@@ -22,7 +21,7 @@ export function parseAdvertisement({id, name, manufacturerData}) {
   const isSecure = pairing?.isSecure ?? false;
   return {
     id,
-    name: name ?? 'Mentra Live',
+    name: name?.replace(/_/g, ' ') ?? 'Mentra Live',
     isSupported: pairing?.model ? pairing.model === FIRST_GENERATION_MODEL : hasSupportedName,
     isSecure,
     isPairable: !isSecure || pairing.isInPairingMode,

@@ -88,7 +88,13 @@ export function createFileManager({hotspot, connections, files, uploadQueue, sto
     return result;
   }
 
-  return {listFiles, importFile, importRecording, deleteFiles};
+  return {
+    listFiles,
+    importFile,
+    importRecording,
+    deleteFiles,
+    getDownloadedBytes: (file) => getDownloadedBytes(file, files),
+  };
 }
 
 function isCaptureOf(file, {recordingId, startedAtMs}) {

@@ -102,6 +102,10 @@ export function createRecordingController({driver, connections, store}) {
     updateRecording({markerSecs: [...markerSecs, (Date.now() - startedAtMs) / 1000]});
   }
 
+  function removeLastMarker() {
+    updateRecording({markerSecs: getRecording().markerSecs.slice(0, -1)});
+  }
+
   driver.events.on('recordingStarted', ({recordingId}) => adoptRecording({recordingId, startedAtMs: Date.now()}));
   driver.events.on('recordingStopped', ({recordingId}) => finishRecording('stopped', recordingId));
   driver.events.on('recordingFailed', ({recordingId}) => {
@@ -119,6 +123,7 @@ export function createRecordingController({driver, connections, store}) {
     startRecording,
     stopRecording,
     addMarker,
+    removeLastMarker,
     dismissRecording,
     synchronizeRecording,
     stop: () => clearTimeout(buttonQueryTimer),

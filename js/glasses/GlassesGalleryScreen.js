@@ -1,0 +1,132 @@
+import {useState} from 'react';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Banner, Button, Card, EmptyState, IconButton, Screen, SkeletonBlock, TitleBar} from '../components';
+import {useLocale} from '../i18n';
+import {useServices} from '../ServicesContext';
+import {SPACING} from '../theme';
+import {GalleryTile} from './GalleryTile';
+import {GlassesIllustration} from './GlassesIllustration';
+import {ImportProgress} from './ImportProgress';
+import {ProblemState} from './ProblemState';
+import {useGlassesFiles} from './useGlassesFiles';
+import {useImport} from './useImport';
+
+const SKELETON_TILE_COUNT = 4;
+
+export function GlassesGalleryScreen({navigation, route}) {
+  const {target} = route.params;
+  const {getText} = useLocale();
+  const {glasses} = useServices();
+  const {listing, problemCode, isFetching, refetch, updateFiles} = useGlassesFiles();
+  const {currentImport, startImport, cancelImport, retryImport} = useImport();
+  const [selectedFile, setSelectedFile] = useState(null);
+  const videos = listing?.files.filter((file) => file.isVideo);
+  const hasGrid = !currentImport && videos?.length > 0;
+
+  function importVideo(file) {
+    setSelectedFile(file);
+    startImport((options) => glasses.importFile(file, {target, ...options}));
+  }
+
+  async function returnToGrid() {
+    cancelImport();
+    const downloadedBytes = await glasses.getDownloadedBytes(selectedFile);
+    updateFiles((files) =>
+      files.map((file) => (file.fileId === selectedFile.fileId ? {...file, downloadedBytes} : file)),
+    );
+  }
+
+  function renderContent() {
+    if (currentImport?.problemCode) {
+      const dismissal = {label: getText('glasses.backToGallery'), onPress: returnToGrid};
+      return <ProblemState code={currentImport.problemCode} onRetry={retryImport} dismissal={dismissal} />;
+    }
+    if (currentImport) {
+      const {progress} = currentImport;
+      return <ImportProgress progress={progress} previewUri={selectedFile.previewUri} onCancel={returnToGrid} />;
+    }
+    if (problemCode) {
+      return <ProblemState code={problemCode} onRetry={refetch} />;
+    }
+    if (!videos) {
+      return <GallerySkeleton />;
+    }
+    return hasGrid ? (
+      <VideoGrid videos={videos} onSelect={importVideo} />
+    ) : (
+      <EmptyState
+        illustration={<GlassesIllustration />}
+        title={getText('glasses.galleryEmptyTitle')}
+        message={getText('glasses.galleryEmptyMessage')}
+      >
+        <Button
+          icon="record-circle-outline"
+          label={getText('glasses.recordTitle')}
+          onPress={() => navigation.replace('GlassesRecorder', {target})}
+        />
+      </EmptyState>
+    );
+  }
+
+  const refreshButton = videos && !currentImport && (
+    <IconButton icon="refresh" label={getText('glasses.refresh')} isDisabled={isFetching} onPress={refetch} />
+  );
+  return (
+    <Screen header={<TitleBar title={getText('glasses.gallery')} actions={refreshButton} />} isScrollable={!hasGrid}>
+      {renderContent()}
+    </Screen>
+  );
+}
+
+function VideoGrid({videos, onSelect}) {
+  const {getText} = useLocale();
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <FlatList
+      data={videos}
+      numColumns={2}
+      keyExtractor={(file) => file.fileId}
+      ListHeaderComponent={
+        <Banner icon="wifi" tone="info" message={getText('glasses.hotspotNote')} style={styles.note} />
+      }
+      renderItem={({item}) => (
+        <View style={styles.cell}>
+          <GalleryTile file={item} onPress={() => onSelect(item)} />
+        </View>
+      )}
+      contentContainerStyle={[styles.list, {paddingBottom: bottom + SPACING.lg}]}
+    />
+  );
+}
+
+function GallerySkeleton() {
+  const {getText} = useLocale();
+  return (
+    <View accessible role="progressbar" aria-label={getText('glasses.joining')} style={styles.skeleton}>
+      <Banner icon="wifi" tone="info" message={getText('glasses.joining')} style={styles.note} />
+      <View style={styles.skeletonGrid}>
+        {Array.from({length: SKELETON_TILE_COUNT}, (_value, index) => (
+          <View key={index} style={styles.cell}>
+            <Card style={styles.skeletonTile}>
+              <SkeletonBlock height={120} />
+              <SkeletonBlock width="50%" />
+              <SkeletonBlock width="75%" />
+            </Card>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const CELL_PADDING = SPACING.md / 2;
+
+const styles = StyleSheet.create({
+  list: {padding: SPACING.lg - CELL_PADDING},
+  note: {margin: CELL_PADDING},
+  cell: {width: '50%', padding: CELL_PADDING},
+  skeleton: {margin: -CELL_PADDING},
+  skeletonGrid: {flexDirection: 'row', flexWrap: 'wrap'},
+  skeletonTile: {gap: SPACING.sm, padding: CELL_PADDING, paddingBottom: SPACING.md},
+});

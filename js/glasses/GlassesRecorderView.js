@@ -1,0 +1,123 @@
+import {useNavigation} from '@react-navigation/native';
+import {useCallback} from 'react';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Banner, Button, Column, FocusedStatusBar, Row, Text} from '../components';
+import {useLocale} from '../i18n';
+import {CurrentStep} from '../recording/CurrentStep';
+import {MAX_STEP_COUNT} from '../recording/limits';
+import {RecorderButton} from '../recording/RecorderButton';
+import {RecorderControls} from '../recording/RecorderControls';
+import {RecorderTimer} from '../recording/RecorderTimer';
+import {useServices} from '../ServicesContext';
+import {createStyles, SPACING, TARGET_SIZE} from '../theme';
+import {ConnectionChip, isBatteryLow} from './ConnectionChip';
+import {GlassesIllustration} from './GlassesIllustration';
+import {getProblemTexts} from './problems';
+import {getRecordingTexts} from './recordingTexts';
+
+const MIN_HEIGHT_WITH_ILLUSTRATION = 700;
+
+/** The recorder before and during a recording. `state` is the store's glasses state; `recording` may be null. */
+export function GlassesRecorderView({state, target, recording, problemCode, onStart, onStop}) {
+  const styles = useStyles();
+  const {getText} = useLocale();
+  const navigation = useNavigation();
+  const {top} = useSafeAreaInsets();
+  const {glasses} = useServices();
+  const status = recording?.status ?? 'idle';
+  const isRunning = status === 'recording' || status === 'stopping';
+  const startedAtMs = isRunning ? recording.startedAtMs : null;
+  const getElapsedSec = useCallback(() => (startedAtMs ? (Date.now() - startedAtMs) / 1000 : 0), [startedAtMs]);
+  const markerCount = recording?.markerSecs.length ?? 0;
+  const hasSteps = target.kind === 'attempt';
+  const hasNextStep = markerCount + 1 < (hasSteps ? target.steps.length : MAX_STEP_COUNT);
+  const isConnected = state.connectionStatus === 'connected';
+
+  return (
+    <View style={styles.screen}>
+      <FocusedStatusBar />
+      <Row style={[styles.bar, {paddingTop: top + SPACING.sm}]}>
+        <RecorderButton
+          icon="close"
+          background="mediaControl"
+          label={getText('common.close')}
+          onPress={() => navigation.goBack()}
+        />
+        <RecorderTimer getElapsedSec={getElapsedSec} isRunning={status === 'recording'} />
+        <View style={styles.barSpacer} />
+      </Row>
+      <ScrollView tabIndex={0} style={styles.body} contentContainerStyle={styles.bodyContent}>
+        <Status state={state} recording={isRunning ? recording : null} problemCode={problemCode} isCompact={hasSteps} />
+        {hasSteps && <CurrentStep steps={target.steps} index={markerCount} onPrevious={glasses.removeLastMarker} />}
+      </ScrollView>
+      <RecorderControls
+        status={status}
+        hint={getText('glasses.recordingHint')}
+        markerCount={markerCount}
+        onStart={status === 'idle' ? onStart : undefined}
+        onStop={isConnected ? onStop : undefined}
+        onNextStep={hasNextStep ? glasses.addMarker : undefined}
+      />
+    </View>
+  );
+}
+
+// `isCompact` leaves the space to a trainee's current step, unless the connection needs attention.
+function Status({state, recording, problemCode, isCompact}) {
+  const styles = useStyles();
+  const locale = useLocale();
+  const {getText} = locale;
+  const {height} = useWindowDimensions();
+  const {glasses} = useServices();
+  const isConnected = state.connectionStatus === 'connected';
+  const problem = problemCode && getProblemTexts(problemCode, getText);
+  const {title, message} = recording
+    ? getRecordingTexts(recording, locale)
+    : {title: getText('glasses.readyTitle'), message: getText('glasses.readyMessage')};
+
+  return (
+    <Column gap="md" style={styles.status}>
+      {height >= MIN_HEIGHT_WITH_ILLUSTRATION && (
+        <GlassesIllustration width={isCompact ? 150 : 240} isRecording={recording !== null} isDimmed={!isConnected} />
+      )}
+      <ConnectionChip style={styles.chip} />
+      {(!isCompact || !isConnected) && (
+        <Column aria-live="polite" gap="xs">
+          <Text variant="heading" isCentered>
+            {title}
+          </Text>
+          <Text color="secondaryText" isCentered>
+            {message}
+          </Text>
+        </Column>
+      )}
+      {!isConnected && (
+        <Button
+          icon="refresh"
+          variant="outline"
+          label={getText('common.retry')}
+          isLoading={state.connectionStatus === 'connecting'}
+          onPress={() => glasses.reconnect()}
+        />
+      )}
+      {problem && (
+        <Banner isAlert tone="error" message={problem.title} detail={problem.message} style={styles.banner} />
+      )}
+      {isBatteryLow(state.deviceStatus) && (
+        <Banner isAlert icon="battery-low" message={getText('glasses.batteryWarning')} style={styles.banner} />
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: {flex: 1, backgroundColor: colors.surface},
+  bar: {justifyContent: 'space-between', paddingHorizontal: SPACING.md},
+  barSpacer: {width: TARGET_SIZE.large},
+  body: {flex: 1},
+  bodyContent: {flexGrow: 1, justifyContent: 'center', gap: SPACING.lg, paddingVertical: SPACING.md},
+  status: {alignItems: 'center', paddingHorizontal: SPACING.xl},
+  chip: {alignSelf: 'center'},
+  banner: {alignSelf: 'stretch'},
+}));

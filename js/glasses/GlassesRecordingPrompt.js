@@ -1,0 +1,74 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import {selectUserId} from '../auth/sessionSlice';
+import {Button, Card, Column, IconBadge, Row, Text} from '../components';
+import {useLocale} from '../i18n';
+import {useServices} from '../ServicesContext';
+import {SPACING} from '../theme';
+import {selectGlasses} from './glassesSlice';
+import {getProblemTexts} from './problems';
+import {getRecordingTexts} from './recordingTexts';
+
+/**
+ * Offers a glasses recording that is still running or has not been imported. It shows the recordings that this user
+ * started, or with `inviteToken` those of that invite.
+ */
+export function GlassesRecordingPrompt({inviteToken, style}) {
+  const locale = useLocale();
+  const {getText} = locale;
+  const navigation = useNavigation();
+  const {glasses} = useServices();
+  const userId = useSelector(selectUserId);
+  const recording = useSelector((state) => selectGlasses(state).recording);
+  const isOwned = inviteToken ? recording?.target.inviteToken === inviteToken : recording?.userId === userId;
+  if (!isOwned) {
+    return null;
+  }
+
+  const {status, target, wasInterrupted} = recording;
+  const isStopped = status === 'stopped';
+  const hasFailed = status === 'failed';
+  const {title, message} = hasFailed
+    ? getProblemTexts('recording_failed', getText)
+    : getRecordingTexts(recording, locale);
+
+  return (
+    <Card style={[styles.card, style]}>
+      <Row gap="md" style={styles.summary}>
+        <IconBadge icon="glasses" tone={wasInterrupted || hasFailed ? 'warning' : 'info'} size={44} />
+        <Column isFlexible>
+          <Text variant="title">{title}</Text>
+          <Text variant="small" color="secondaryText">
+            {message}
+          </Text>
+        </Column>
+      </Row>
+      <Row isWrapping style={styles.actions}>
+        {(isStopped || hasFailed || wasInterrupted) && (
+          <Button
+            size="compact"
+            variant="text"
+            label={getText(hasFailed ? 'common.dismiss' : 'glasses.leaveOnGlasses')}
+            onPress={glasses.dismissRecording}
+          />
+        )}
+        {!hasFailed && (
+          <Button
+            size="compact"
+            label={getText(isStopped ? 'glasses.import' : 'glasses.openRecorder')}
+            onPress={() => navigation.navigate('GlassesRecorder', {target, shouldImport: isStopped})}
+            style={styles.mainAction}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: SPACING.md},
+  summary: {alignItems: 'flex-start'},
+  actions: {justifyContent: 'flex-end'},
+  mainAction: {paddingHorizontal: SPACING.xl},
+});

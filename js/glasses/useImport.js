@@ -1,0 +1,48 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useRef, useState} from 'react';
+import {usePlatform} from '../platform/PlatformContext';
+import {useKeepAwake} from '../platform/useKeepAwake';
+import {getProblemCode} from './problems';
+
+/**
+ * Runs one import at a time, and opens the details screen of its draft. Leaving the screen cancels the import.
+ *
+ * `startImport(runImport)` takes `({onProgress, signal}) => Promise<draftId>`. `currentImport` is null or
+ * `{runImport, progress, problemCode}`.
+ */
+export function useImport() {
+  const navigation = useNavigation();
+  const {crashReports} = usePlatform();
+  const [currentImport, setCurrentImport] = useState(null);
+  const abortControllerRef = useRef(null);
+  useKeepAwake(currentImport !== null && !currentImport.problemCode);
+
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
+
+  async function startImport(runImport) {
+    abortControllerRef.current?.abort();
+    abortControllerRef.current = new AbortController();
+    const {signal} = abortControllerRef.current;
+    const updateImport = (fields) => !signal.aborted && setCurrentImport({runImport, ...fields});
+    updateImport({progress: null});
+    try {
+      const draftId = await runImport({signal, onProgress: (progress) => updateImport({progress})});
+      if (!signal.aborted) {
+        navigation.replace('RecordingDetails', {draftId});
+      }
+    } catch (error) {
+      const problemCode = getProblemCode(error);
+      if (problemCode === 'unknown' && !signal.aborted) {
+        crashReports.recordError(error);
+      }
+      updateImport({problemCode});
+    }
+  }
+
+  function cancelImport() {
+    abortControllerRef.current.abort();
+    setCurrentImport(null);
+  }
+
+  return {currentImport, startImport, cancelImport, retryImport: () => startImport(currentImport.runImport)};
+}
