@@ -1,0 +1,21 @@
+import {IntlMessageFormat} from 'intl-messageformat';
+import {en} from './en.js';
+import {es} from './es.js';
+import {fr} from './fr.js';
+
+/** ICU messages by language. The first language is the default. */
+export const MESSAGES = {en, fr, es};
+export const LANGUAGES = Object.keys(MESSAGES);
+
+/** Returns `translate(key, values)`, which gives plain text and throws for an unknown key. */
+export function createTranslator(language) {
+  const formats = new Map(
+    Object.entries(MESSAGES[language]).map(([key, message]) => [key, new IntlMessageFormat(message, language)]),
+  );
+  return function translate(key, values) {
+    if (!formats.has(key)) {
+      throw new Error(`Message key ${key} is missing for language ${language}`);
+    }
+    return formats.get(key).format(values);
+  };
+}

@@ -1,0 +1,73 @@
+import {showState} from '../dom.js';
+import {getDraftVideo} from './draftStore.js';
+
+function getDownloadName(draft, video) {
+  return draft.fileName ?? `stepwright-attempt.${video.type.includes('mp4') ? 'mp4' : 'webm'}`;
+}
+
+/** Shows the message for `failureCode` in `panel`, or the panel's first message for a code that has none. */
+function showFailure(panel, failureCode) {
+  const messages = [...panel.querySelectorAll('[data-failure]')];
+  const matchingMessage = messages.find((message) => message.dataset.failure === failureCode) ?? messages[0];
+  for (const message of messages) {
+    message.hidden = !failureCode || message !== matchingMessage;
+  }
+  if (failureCode) {
+    matchingMessage.scrollIntoView({block: 'center'});
+  }
+}
+
+/** Switches the invite page between the states idle, draft, uploading, waiting and received. */
+export function createSubmissionView(root) {
+  const task = root.querySelector('.invite-task');
+  const preview = document.getElementById('draft-preview');
+  const downloadLink = document.getElementById('draft-download');
+  const storageWarning = document.getElementById('draft-not-persisted');
+  const percentFormat = new Intl.NumberFormat(document.documentElement.lang, {style: 'percent'});
+
+  function setState(state) {
+    const previousState = root.dataset.state;
+    if (previousState === state) {
+      return;
+    }
+    root.dataset.state = state;
+    preview.pause();
+    showState(task.querySelectorAll('[data-states]'), state);
+    // The button that had the focus is now hidden. Focusing the new heading also announces it.
+    if (state === 'draft' || previousState === 'draft') {
+      task.querySelector('section:not([hidden]) h2[tabindex]')?.focus();
+    }
+  }
+
+  return {
+    showIdle(failureCode = null) {
+      setState('idle');
+      storageWarning.hidden = true;
+      showFailure(document.getElementById('start'), failureCode);
+    },
+
+    showDraft(draft, failureCode = null) {
+      const video = getDraftVideo(draft);
+      URL.revokeObjectURL(preview.src);
+      preview.src = URL.createObjectURL(video);
+      downloadLink.href = preview.src;
+      downloadLink.download = getDownloadName(draft, video);
+      document.getElementById('draft-interrupted').hidden = draft.status !== 'recording';
+      setState('draft');
+      showFailure(document.getElementById('draft'), failureCode);
+    },
+
+    showProgress(fraction) {
+      document.getElementById('upload-progress').value = fraction;
+      document.getElementById('upload-percentage').textContent = percentFormat.format(fraction);
+      setState('uploading');
+    },
+
+    showWaiting: () => setState('waiting'),
+    showReceived: () => setState('received'),
+
+    showStorageWarning() {
+      storageWarning.hidden = false;
+    },
+  };
+}

@@ -1,0 +1,90 @@
+import {bindActions, showOnlyIndex} from './dom.js';
+import {createVideoController, readClip} from './videoController.js';
+import {createWakeLock} from './wakeLock.js';
+
+/** Shows one step at a time in `dialog`, with its clip looping. */
+export function createStepPlayer(dialog, renewUrl) {
+  const video = dialog.querySelector('video');
+  const steps = dialog.querySelectorAll('.player-step');
+  const getButton = (action) => dialog.querySelector(`[data-action="${action}"]`);
+  const controller = createVideoController(video, renewUrl);
+  const wakeLock = createWakeLock();
+  let stepIndex = 0;
+  let isPaused = matchMedia('(prefers-reduced-motion: reduce)').matches;
+
+  function updatePlayback() {
+    const hasClip = readClip(steps[stepIndex]) !== null;
+    getButton('toggle-pause').setAttribute('aria-pressed', isPaused);
+    getButton('toggle-pause').disabled = !hasClip;
+    if (hasClip && !isPaused) {
+      controller.play();
+    } else {
+      controller.pause();
+    }
+  }
+
+  function showStep(index) {
+    stepIndex = index;
+    const isLastStep = index === steps.length - 1;
+    showOnlyIndex(steps, index);
+    dialog.querySelector('.player-position').textContent = steps[index].dataset.position;
+    dialog.querySelectorAll('.player-progress span').forEach((segment, segmentIndex) => {
+      segment.classList.toggle('reached', segmentIndex <= index);
+    });
+    dialog.querySelector('[data-label="next"]').hidden = isLastStep;
+    dialog.querySelector('[data-label="finish"]').hidden = !isLastStep;
+    dialog.querySelector('.player-body').scrollTop = 0;
+    getButton('previous-step').disabled = index === 0;
+    controller.setClip(readClip(steps[index]));
+    updatePlayback();
+  }
+
+  function moveBy(offset) {
+    if (steps[stepIndex + offset]) {
+      showStep(stepIndex + offset);
+    }
+  }
+
+  function advance() {
+    if (stepIndex < steps.length - 1) {
+      moveBy(1);
+    } else {
+      stepIndex = 0;
+      dialog.close();
+    }
+  }
+
+  bindActions(dialog, {
+    close: () => dialog.close(),
+    'previous-step': () => moveBy(-1),
+    'next-step': advance,
+    'toggle-pause'() {
+      isPaused = !isPaused;
+      updatePlayback();
+    },
+    'toggle-sound'(button) {
+      video.muted = !video.muted;
+      button.setAttribute('aria-pressed', !video.muted);
+    },
+  });
+  document.addEventListener('keydown', ({key}) => {
+    const offset = {ArrowLeft: -1, ArrowRight: 1}[key];
+    if (dialog.open && offset) {
+      moveBy(offset);
+    }
+  });
+  dialog.addEventListener('close', () => {
+    controller.pause();
+    wakeLock.release();
+  });
+
+  return {
+    /** Opens at the step where the player was last closed. */
+    open() {
+      video.preload = 'auto';
+      showStep(stepIndex);
+      dialog.showModal();
+      wakeLock.acquire();
+    },
+  };
+}

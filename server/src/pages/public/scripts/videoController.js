@@ -1,0 +1,120 @@
+/** Reads `data-start-sec` and `data-end-sec`. Returns null for a step that has no time in the video. */
+export function readClip({dataset}) {
+  if (dataset.startSec === '') {
+    return null;
+  }
+  const startSec = Number(dataset.startSec);
+  const endSec = Number(dataset.endSec);
+  return {startSec, endSec: endSec > startSec ? endSec : Infinity};
+}
+
+/**
+ * Seeks and loops `video`. When its URL expires, playback continues from the same position with a renewed URL.
+ * Any other failure shows the `.video-error` element beside the video.
+ */
+export function createVideoController(video, renewUrl) {
+  const errorPanel = video.parentElement.querySelector('.video-error');
+  let loopedClip = null;
+  let frameRequestId = null;
+  // `video.paused` does not tell whether playback was requested while the source was failing.
+  let isPlaybackRequested = false;
+
+  function play() {
+    isPlaybackRequested = true;
+    // The promise rejects when playback is superseded or blocked, or with the failure that `recover` handles.
+    video.play().catch(() => {});
+  }
+
+  function pause() {
+    isPlaybackRequested = false;
+    video.pause();
+  }
+
+  function reload(url) {
+    const {currentTime} = video;
+    errorPanel.hidden = true;
+    video.src = url;
+    video.load();
+    video.currentTime = currentTime;
+    if (isPlaybackRequested) {
+      play();
+    }
+  }
+
+  async function recover() {
+    const url = await renewUrl(video.src);
+    if (url === video.src) {
+      errorPanel.hidden = false;
+    } else {
+      reload(url);
+    }
+  }
+
+  function retry() {
+    if (!errorPanel.hidden) {
+      reload(video.src);
+    }
+  }
+
+  function restartFinishedClip() {
+    if (loopedClip && (video.ended || video.currentTime >= loopedClip.endSec)) {
+      video.currentTime = loopedClip.startSec;
+    }
+  }
+
+  // `timeupdate` fires about four times a second, which would show the start of the next step.
+  function checkEachFrame() {
+    cancelAnimationFrame(frameRequestId);
+    if (loopedClip && !video.paused) {
+      restartFinishedClip();
+      frameRequestId = requestAnimationFrame(checkEachFrame);
+    }
+  }
+
+  video.addEventListener('play', () => {
+    isPlaybackRequested = true;
+    checkEachFrame();
+  });
+  video.addEventListener('pause', () => {
+    isPlaybackRequested &&= Boolean(video.error);
+  });
+  video.addEventListener('timeupdate', () => {
+    // Animation frames stop while the tab is hidden.
+    if (document.hidden) {
+      restartFinishedClip();
+    }
+  });
+  video.addEventListener('ended', () => {
+    if (loopedClip && loopedClip.startSec < video.duration) {
+      restartFinishedClip();
+      play();
+    }
+  });
+  video.addEventListener('error', recover);
+  errorPanel.querySelector('button').addEventListener('click', retry);
+  window.addEventListener('online', retry);
+  if (video.error) {
+    recover();
+  }
+
+  function seek(timeSec) {
+    video.currentTime = timeSec;
+    retry();
+  }
+
+  return {
+    play,
+    pause,
+    seek,
+    /** Seeks to `clip` and repeats it during playback. A null `clip` pauses and hides the video. */
+    setClip(clip) {
+      loopedClip = clip;
+      video.parentElement.hidden = !clip;
+      if (clip) {
+        seek(clip.startSec);
+      } else {
+        pause();
+      }
+    },
+  };
+}
