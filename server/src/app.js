@@ -1,0 +1,57 @@
+import express from 'express';
+import helmet from 'helmet';
+import {createAssessmentsRouter} from './assessments/routes.js';
+import {createAttemptsRouter} from './attempts/routes.js';
+import {identifyCaller} from './auth/identifyCaller.js';
+import {createAuthRouter} from './auth/routes.js';
+import {handleError, handleUnknownRoute} from './http/errorHandler.js';
+import {createRequestValidation} from './http/validation.js';
+import {createRequestLogger} from './logger.js';
+import {createPagesRouter} from './pages/index.js';
+import {createPlansRouter} from './plans/routes.js';
+import {createSopsRouter} from './sops/routes.js';
+import {createUploadsRouter} from './uploads/routes.js';
+import {createUsersRouter} from './users/routes.js';
+import {createMediaRouter} from './videos/routes.js';
+
+function disableCaching(request, response, next) {
+  response.set('Cache-Control', 'no-store');
+  next();
+}
+
+/**
+ * @param dependencies From `createDependencies`.
+ * @param {{validateResponses?: boolean}} [options] With `validateResponses`, a response that breaks openapi.yaml is a 500.
+ */
+export function createApp(dependencies, {validateResponses = false} = {}) {
+  const {config, knex, logger} = dependencies;
+  const app = express();
+  app.set('trust proxy', config.trustedProxies);
+  app.set('etag', false);
+  app.use(createRequestLogger(logger));
+  app.use(helmet());
+
+  // Link pages and media are not part of openapi.yaml.
+  app.use(createMediaRouter(dependencies));
+  app.use(createPagesRouter(dependencies));
+
+  app.use(disableCaching);
+  app.use(identifyCaller(dependencies));
+  app.use(createRequestValidation({validateResponses}));
+
+  app.get('/health', async (request, response) => {
+    await knex.raw('select 1');
+    response.json({status: 'ok'});
+  });
+  app.use(createAuthRouter(dependencies));
+  app.use(createUsersRouter(dependencies));
+  app.use(createPlansRouter(dependencies));
+  app.use(createSopsRouter(dependencies));
+  app.use(createUploadsRouter(dependencies));
+  app.use(createAssessmentsRouter(dependencies));
+  app.use(createAttemptsRouter(dependencies));
+
+  app.use(handleUnknownRoute);
+  app.use(handleError);
+  return app;
+}

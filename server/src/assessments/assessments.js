@@ -1,0 +1,80 @@
+import {randomUUID} from 'node:crypto';
+import {createLinkToken} from '../auth/tokens.js';
+import {ApiError, requireFound} from '../errors.js';
+import {lockOwnedSop} from '../sops/queries.js';
+import {requireSteps} from '../sops/sops.js';
+import {requireProPlan} from '../users/planLimits.js';
+
+const DEFAULT_PASS_MARK = 70;
+
+function normalizeName(name) {
+  return name.trim().replace(/\s+/g, ' ');
+}
+
+/** Names with the same key are one trainee in suggestions and in the skills matrix. */
+export function getTraineeKey(name) {
+  return normalizeName(name).normalize('NFC').toLowerCase();
+}
+
+/** Assessment rows with their SOP's current title. */
+export function selectAssessments(knex) {
+  return knex('assessments')
+    .join('sops', 'sops.id', 'assessments.sopId')
+    .select('assessments.*', 'sops.title as sopTitle', 'sops.videoId as sopVideoId');
+}
+
+export async function getOwnedAssessment(knex, creatorId, id) {
+  return requireFound(
+    await selectAssessments(knex).where({'assessments.id': id, creatorId}).first(),
+    `assessment ${id}`,
+  );
+}
+
+/** Creates one assessment for each trainee, skipping ids that were created before. Returns all their rows, in order. */
+export function createAssessments(knex, creator, {sopId, passMark = DEFAULT_PASS_MARK, trainees}) {
+  requireProPlan(creator.plan);
+  return knex.transaction(async (transaction) => {
+    const sop = await lockOwnedSop(transaction, creator.id, sopId);
+    requireSteps(sop);
+    const newRows = trainees.map(({id = randomUUID(), traineeName}) => ({
+      id: id.toLowerCase(),
+      sopId,
+      sopSequence: sop.sequence,
+      creatorId: creator.id,
+      traineeName: normalizeName(traineeName),
+      traineeKey: getTraineeKey(traineeName),
+      passMark,
+      inviteToken: createLinkToken(),
+    }));
+    await transaction('assessments').insert(newRows).onConflict('id').ignore();
+
+    const ids = newRows.map((row) => row.id);
+    const storedRows = await selectAssessments(transaction).where({sopId}).whereIn('assessments.id', ids);
+    if (storedRows.length < ids.length) {
+      throw new ApiError('id_conflict', 'an id is repeated, or is in use by another assessment');
+    }
+    return ids.map((id) => storedRows.find((row) => row.id === id));
+  });
+}
+
+/** Replaces the invite token; null revokes the invite. */
+export async function setInviteToken(knex, creatorId, id, inviteToken) {
+  requireFound(await knex('assessments').where({id, creatorId}).update({inviteToken}), `assessment ${id}`);
+}
+
+export async function deleteAssessment(knex, creatorId, id) {
+  requireFound(await knex('assessments').where({id, creatorId}).delete(), `assessment ${id}`);
+}
+
+export async function listTraineeNames(knex, creatorId, searchText = '') {
+  const {rows} = await knex.raw(
+    `select trainee_name from assessments join (
+       select (array_agg(id order by sequence desc))[1] as id from assessments
+       where creator_id = ? and strpos(trainee_key, ?) > 0
+       group by trainee_key order by max(sequence) desc limit 50
+     ) latest using (id)
+     order by sequence desc`,
+    [creatorId, getTraineeKey(searchText)],
+  );
+  return rows;
+}

@@ -1,0 +1,23 @@
+import {ATTEMPT_LIMIT} from '../attempts/attemptLimits.js';
+import {listAttemptsByAssessment} from '../attempts/queries.js';
+import {serializeAttemptSummary} from '../attempts/views.js';
+import {formatTimestamp} from '../database/rows.js';
+
+/** The OpenAPI `Assessment` of each row of `selectAssessments`. */
+export async function describeAssessments({config, knex}, assessments) {
+  const assessmentIds = assessments.map((assessment) => assessment.id);
+  const attemptsByAssessment = await listAttemptsByAssessment(knex, assessmentIds);
+  return assessments.map(({id, sopId, sopTitle, creatorId, traineeName, passMark, inviteToken, createdAt}) => ({
+    id,
+    sopId,
+    sopTitle,
+    creatorId,
+    traineeName,
+    passMark,
+    inviteToken,
+    inviteUrl: inviteToken && `${config.publicUrl}/i/${inviteToken}`,
+    attempts: (attemptsByAssessment.get(id) ?? []).map(serializeAttemptSummary),
+    attemptLimit: ATTEMPT_LIMIT,
+    createdAt: formatTimestamp(createdAt),
+  }));
+}

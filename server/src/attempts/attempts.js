@@ -1,0 +1,97 @@
+import {findInvitedAssessment} from '../assessments/invites.js';
+import {createLinkToken} from '../auth/tokens.js';
+import {ApiError, requireFound} from '../errors.js';
+import {canRetryProcessing, startProcessing} from '../jobs/processingState.js';
+import {requireProPlan} from '../users/planLimits.js';
+import {ATTEMPT_LIMIT, countRemainingAttempts} from './attemptLimits.js';
+import {lockOwnedAttempt} from './queries.js';
+
+/** Throws `attempt_not_scored` or `attempt_not_failed` unless the attempt has `expectedStatus`. */
+export function requireStatus({id, status}, expectedStatus) {
+  if (status !== expectedStatus) {
+    const code = expectedStatus === 'scored' ? 'attempt_not_scored' : 'attempt_not_failed';
+    throw new ApiError(code, `attempt ${id} has status "${status}", expected "${expectedStatus}"`);
+  }
+}
+
+/** Locks the SOP and then the assessment, the order in which a deletion does. Returns the assessment and the SOP. */
+async function lockInvite(transaction, inviteToken) {
+  const assessment = requireFound(await findInvitedAssessment(transaction, inviteToken), 'invite');
+  const sop = await transaction('sops').where({id: assessment.sopId}).forKeyShare().first('revision');
+  requireFound(await transaction('assessments').where({inviteToken}).forNoKeyUpdate().first('id'), 'invite');
+  return {assessment, sop};
+}
+
+/** Returns the new attempt, or the one that this assessment already has with `id`. */
+export function createAttempt(knex, {id, inviteToken, revision, markerSecs = []}, traineeUserId = null) {
+  return knex.transaction(async (transaction) => {
+    const {assessment, sop} = await lockInvite(transaction, inviteToken);
+    const attempts = await transaction('attempts').where({assessmentId: assessment.id});
+    const repeatedAttempt = attempts.find((attempt) => attempt.id === id.toLowerCase());
+    if (repeatedAttempt) {
+      return repeatedAttempt;
+    }
+    requireProPlan(assessment.plan);
+    if (revision < 1 || revision > sop.revision) {
+      throw new ApiError('invalid_request', `revision ${revision} is not between 1 and ${sop.revision}`);
+    }
+    if (countRemainingAttempts(attempts) === 0) {
+      throw new ApiError('attempt_limit_reached', `the assessment has used its ${ATTEMPT_LIMIT} attempts`);
+    }
+    const [attempt] = await transaction('attempts')
+      .insert({
+        id,
+        assessmentId: assessment.id,
+        ownerId: assessment.creatorId,
+        sopId: assessment.sopId,
+        revision,
+        number: Math.max(0, ...attempts.map((earlierAttempt) => earlierAttempt.number)) + 1,
+        inviteToken,
+        traineeUserId,
+        markerSecs: JSON.stringify(markerSecs.toSorted((first, second) => first - second)),
+      })
+      .onConflict('id')
+      .ignore()
+      .returning('*');
+    if (!attempt) {
+      throw new ApiError('id_conflict', `id ${id} is already in use`);
+    }
+    return attempt;
+  });
+}
+
+/** Does nothing when the attempt is already processing. */
+export async function retryAttempt(knex, manager, id) {
+  await knex.transaction(async (transaction) => {
+    const attempt = await lockOwnedAttempt(transaction, manager.id, id);
+    if (attempt.status === 'processing') {
+      return;
+    }
+    requireProPlan(manager.plan);
+    requireStatus(attempt, 'failed');
+    if (!canRetryProcessing(attempt)) {
+      throw new ApiError('video_missing', `attempt ${id} has no stored video`);
+    }
+    await startProcessing(transaction, 'attempt', attempt);
+  });
+}
+
+/** Returns the share token. With `shouldRotate` it is always a new one. */
+export function shareAttempt(knex, ownerId, id, {includeMedia, shouldRotate = false}) {
+  return knex.transaction(async (transaction) => {
+    const attempt = await lockOwnedAttempt(transaction, ownerId, id);
+    requireStatus(attempt, 'scored');
+    const shareToken = shouldRotate || !attempt.shareToken ? createLinkToken() : attempt.shareToken;
+    await transaction('attempts').where({id}).update({shareToken, includeMedia});
+    return shareToken;
+  });
+}
+
+export async function stopSharingAttempt(knex, ownerId, id) {
+  const updatedCount = await knex('attempts').where({id, ownerId}).update({shareToken: null, includeMedia: false});
+  requireFound(updatedCount, `attempt ${id}`);
+}
+
+export async function deleteAttempt(knex, ownerId, id) {
+  requireFound(await knex('attempts').where({id, ownerId}).delete(), `attempt ${id}`);
+}

@@ -1,0 +1,26 @@
+import {computeScore} from '../analysis/comparison/score.js';
+import {writeSummary} from '../analysis/comparison/summary.js';
+import {IDLE_PROCESSING_COLUMNS} from '../jobs/processingState.js';
+import {listVerdicts} from './queries.js';
+
+/** Derives the locked attempt's outcome from its stored verdicts, and sets it to `scored`. Returns the score. */
+export async function saveOutcome(transaction, attempt, steps) {
+  const verdicts = await listVerdicts(transaction, attempt.id, steps);
+  const {passMark} = await transaction('assessments').where({id: attempt.assessmentId}).first('passMark');
+  const score = computeScore(verdicts.map(({verdict}) => verdict));
+  const criticalMissCount = steps.filter((step, index) => step.isCritical && verdicts[index].verdict !== 'done').length;
+  const hasDoubt = criticalMissCount > 0 || verdicts.some((verdict) => verdict.needsReview);
+  await transaction('attempts')
+    .where({id: attempt.id})
+    .update({
+      ...IDLE_PROCESSING_COLUMNS,
+      status: 'scored',
+      score,
+      passed: score >= passMark,
+      summary: writeSummary(steps, verdicts),
+      criticalMissCount,
+      needsReview: hasDoubt && !attempt.reviewedAt,
+      updatedAt: transaction.fn.now(),
+    });
+  return score;
+}

@@ -1,0 +1,75 @@
+import {resolve} from 'node:path';
+import {cleanEnv, host, makeValidator, str, url} from 'envalid';
+import {readAnalysisSettings} from './analysis/settings.js';
+import {readStoreSettings} from './plans/settings.js';
+
+const MIN_SECRET_LENGTH = 32;
+
+const secret = makeValidator((value) => {
+  if (value.length < MIN_SECRET_LENGTH) {
+    throw new Error(`must have at least ${MIN_SECRET_LENGTH} characters; generate one with "openssl rand -hex 32"`);
+  }
+  return value;
+});
+
+const integerBetween = (min, max) =>
+  makeValidator((value) => {
+    if (!/^\d+$/.test(value) || Number(value) < min || Number(value) > max) {
+      throw new Error(`must be an integer from ${min} to ${max}, got "${value}"`);
+    }
+    return Number(value);
+  });
+
+const SETTINGS = {
+  DATABASE_URL: str(),
+  DATABASE_POOL_SIZE: integerBetween(2, 500)({default: 10}),
+  HOST: host({default: '127.0.0.1'}),
+  PORT: integerBetween(0, 65535)({default: 3000}),
+  PUBLIC_URL: url(),
+  SIGNING_SECRET: secret(),
+  SMTP_URL: url(),
+  MAIL_FROM: str(),
+  MEDIA_DIRECTORY: str(),
+  // Addresses or subnets of the reverse proxies whose X-Forwarded-For is believed, in Express's notation.
+  TRUSTED_PROXIES: str({default: 'loopback'}),
+  WORKER_CONCURRENCY: integerBetween(1, 64)({default: 2}),
+  LOG_LEVEL: str({choices: ['debug', 'info', 'warn', 'error', 'silent'], default: 'info'}),
+  APPLE_TEAM_ID: str({default: ''}),
+  ANDROID_CERTIFICATE_FINGERPRINTS: str({default: ''}),
+};
+
+function throwOnInvalidSettings({errors}) {
+  const problems = Object.entries(errors).map(
+    ([name, error]) => `${name}: ${error.name === 'EnvMissingError' ? 'is required' : error.message}`,
+  );
+  if (problems.length > 0) {
+    throw new Error(`Invalid settings:\n${problems.join('\n')}`);
+  }
+}
+
+function splitList(text) {
+  return text.split(/[\s,]+/).filter(Boolean);
+}
+
+/** Validates the environment variables. Throws an Error that names each missing or invalid one. */
+export function readConfig(environment) {
+  const settings = cleanEnv(environment, SETTINGS, {reporter: throwOnInvalidSettings});
+  return {
+    databaseUrl: settings.DATABASE_URL,
+    databasePoolSize: settings.DATABASE_POOL_SIZE,
+    host: settings.HOST,
+    port: settings.PORT,
+    publicUrl: settings.PUBLIC_URL.replace(/\/+$/, ''),
+    signingSecret: settings.SIGNING_SECRET,
+    smtpUrl: settings.SMTP_URL,
+    mailFrom: settings.MAIL_FROM,
+    mediaDirectory: resolve(settings.MEDIA_DIRECTORY),
+    trustedProxies: splitList(settings.TRUSTED_PROXIES),
+    workerConcurrency: settings.WORKER_CONCURRENCY,
+    logLevel: settings.LOG_LEVEL,
+    appleTeamId: settings.APPLE_TEAM_ID,
+    androidCertificateFingerprints: splitList(settings.ANDROID_CERTIFICATE_FINGERPRINTS),
+    analysis: readAnalysisSettings(environment),
+    stores: readStoreSettings(environment),
+  };
+}

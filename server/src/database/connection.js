@@ -1,0 +1,40 @@
+import createKnex from 'knex';
+
+export const CONNECTION_TIMEOUT_MS = 10_000;
+
+const toSnakeCase = (name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+const toCamelCase = (name) => name.replace(/_([a-z])/g, (_match, letter) => letter.toUpperCase());
+
+function renameColumns(rows) {
+  if (typeof rows[0] !== 'object' || rows[0] === null) {
+    return rows;
+  }
+  const names = Object.keys(rows[0]).map((column) => [column, toCamelCase(column)]);
+  return rows.map((row) => Object.fromEntries(names.map(([column, name]) => [name, row[column]])));
+}
+
+/** `result` is a list of rows, one row, a row count, or the driver's result of a raw query. */
+function renameResultColumns(result) {
+  if (Array.isArray(result)) {
+    return renameColumns(result);
+  }
+  if (Array.isArray(result?.rows)) {
+    return {...result, rows: renameColumns(result.rows)};
+  }
+  return renameColumns([result])[0];
+}
+
+/** A Knex instance that maps camelCase identifiers to snake_case, and result columns back. */
+export function createDatabase(databaseUrl, {poolSize = 10, logger} = {}) {
+  return createKnex({
+    client: 'pg',
+    connection: {connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, keepAlive: true},
+    pool: {min: 0, max: poolSize},
+    acquireConnectionTimeout: CONNECTION_TIMEOUT_MS,
+    // Keeps bound values, such as tokens, out of error messages.
+    compileSqlOnError: false,
+    wrapIdentifier: (name, quote) => quote(toSnakeCase(name)),
+    postProcessResponse: renameResultColumns,
+    log: logger && {warn: (message) => logger.warn(message), error: (message) => logger.error(message)},
+  });
+}

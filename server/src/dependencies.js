@@ -1,0 +1,25 @@
+import {createDatabase} from './database/connection.js';
+import {createRateLimiter} from './http/rateLimiter.js';
+import {createLogger} from './logger.js';
+import {createMailer} from './mail/mailer.js';
+import {createDirectoryStorage} from './storage/directoryStorage.js';
+
+/** The services that routes and jobs receive. `overrides` replace or add to them; the worker also needs `analysis`. */
+export function createDependencies(config, overrides = {}) {
+  const logger = overrides.logger ?? createLogger(config.logLevel);
+  const knex = overrides.knex ?? createDatabase(config.databaseUrl, {poolSize: config.databasePoolSize, logger});
+  return {
+    config,
+    logger,
+    knex,
+    storage: createDirectoryStorage(config.mediaDirectory),
+    mailer: createMailer(config),
+    rateLimiter: createRateLimiter(knex),
+    ...overrides,
+  };
+}
+
+export async function closeDependencies({knex, analysis}) {
+  await analysis?.close();
+  await knex.destroy();
+}

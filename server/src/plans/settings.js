@@ -1,0 +1,3 @@
+export function readStoreSettings(_environment) {
+  return {};
+}

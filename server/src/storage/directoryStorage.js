@@ -1,0 +1,62 @@
+import {randomUUID} from 'node:crypto';
+import {createWriteStream} from 'node:fs';
+import {mkdir, open, rename, rm, stat} from 'node:fs/promises';
+import {dirname, join} from 'node:path';
+import {pipeline} from 'node:stream/promises';
+import {deleteStaleEntries, ignoreMissingFile} from './staleEntries.js';
+
+/**
+ * Media storage. A key is a relative path with forward slashes.
+ * @typedef {object} Storage
+ * @property {(key: string, source: AsyncIterable<Buffer>) => Promise<void>} write Stores all of `source` or nothing.
+ * @property {(key: string, range?: {start: number, end: number}) => Promise<import('node:stream').Readable>} read
+ *   `end` is inclusive. Rejects when the key is missing.
+ * @property {(key: string) => Promise<number|null>} getSize Null when the key is missing.
+ * @property {(key: string) => Promise<void>} delete
+ * @property {(prefix: string) => Promise<void>} deletePrefix Deletes every key that starts with `${prefix}/`.
+ * @property {(cutoffDate: Date) => Promise<void>} deleteIncompleteWrites Removes what killed processes left behind.
+ */
+
+const KEY_PATTERN = /^[\w-]+(\/[\w-]+)*(\.\w+)?$/;
+
+/** @returns {Storage} */
+export function createDirectoryStorage(rootDirectory) {
+  const temporaryDirectory = join(rootDirectory, '.incomplete');
+
+  function getPath(key) {
+    if (!KEY_PATTERN.test(key)) {
+      throw new Error(`storage key "${key}" does not match ${KEY_PATTERN}`);
+    }
+    return join(rootDirectory, key);
+  }
+
+  return {
+    async write(key, source) {
+      const path = getPath(key);
+      const temporaryPath = join(temporaryDirectory, randomUUID());
+      await mkdir(temporaryDirectory, {recursive: true});
+      try {
+        await pipeline(source, createWriteStream(temporaryPath, {flush: true}));
+        await mkdir(dirname(path), {recursive: true});
+        await rename(temporaryPath, path);
+      } catch (error) {
+        await rm(temporaryPath, {force: true});
+        throw error;
+      }
+    },
+
+    async read(key, range) {
+      const file = await open(getPath(key));
+      return file.createReadStream(range);
+    },
+
+    async getSize(key) {
+      const stats = await stat(getPath(key)).catch(ignoreMissingFile);
+      return stats?.size ?? null;
+    },
+
+    delete: async (key) => rm(getPath(key), {force: true}),
+    deletePrefix: async (prefix) => rm(getPath(prefix), {recursive: true, force: true}),
+    deleteIncompleteWrites: (cutoffDate) => deleteStaleEntries(temporaryDirectory, cutoffDate),
+  };
+}

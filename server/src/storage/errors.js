@@ -1,0 +1,3 @@
+export function isStorageFull(error) {
+  return error.code === 'ENOSPC' || error.code === 'EDQUOT';
+}

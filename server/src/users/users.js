@@ -1,0 +1,37 @@
+import {formatTimestamp} from '../database/rows.js';
+import {requireFound} from '../errors.js';
+import {getSopLimit} from './planLimits.js';
+
+export async function findOrCreateUser(knex, {email, language}) {
+  await knex('users').insert({email, language}).onConflict('email').ignore();
+  return knex('users').where({email}).first();
+}
+
+/** The OpenAPI `User`. */
+export async function describeUser(knex, userId) {
+  const sopCount = knex.raw('(select count(*)::int from sops where owner_id = users.id) as sop_count');
+  const user = requireFound(await knex('users').where({id: userId}).first('*', sopCount), `user ${userId}`);
+  return {
+    id: user.id,
+    email: user.email,
+    displayName: user.displayName,
+    language: user.language,
+    plan: user.plan,
+    sopCount: user.sopCount,
+    sopLimit: getSopLimit(user.plan),
+    hasPassword: user.passwordHash !== null,
+    createdAt: formatTimestamp(user.createdAt),
+  };
+}
+
+export async function updateUser(knex, userId, {displayName, language}) {
+  await knex('users').where({id: userId}).update({displayName: displayName?.trim(), language});
+}
+
+/** Foreign keys delete the user's other rows, and a trigger on `uploads` enqueues the deletion of the files. */
+export async function deleteUser(knex, {id, email}) {
+  await knex.transaction(async (transaction) => {
+    await transaction('signInCodes').where({email}).delete();
+    await transaction('users').where({id}).delete();
+  });
+}

@@ -1,0 +1,17 @@
+import {randomUUID} from 'node:crypto';
+import {
+  createDatabaseIfMissing,
+  getDevDatabaseUrl,
+  replaceDatabaseName,
+  runMaintenanceStatement,
+} from '../../dev/database.js';
+
+/** Creates an empty database on the server that `DATABASE_URL` names, or on the local one. */
+export async function createTemporaryDatabase() {
+  const name = `stepwright_test_${randomUUID().replaceAll('-', '')}`;
+  const databaseUrl = replaceDatabaseName(getDevDatabaseUrl(), name);
+  await createDatabaseIfMissing(databaseUrl);
+  // Test data need not survive a power cut.
+  await runMaintenanceStatement(databaseUrl, `alter database ${name} set synchronous_commit = off`);
+  return {databaseUrl, drop: () => runMaintenanceStatement(databaseUrl, `drop database ${name} with (force)`)};
+}
