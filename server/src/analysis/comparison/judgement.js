@@ -1,0 +1,69 @@
+// Turns the evidence for one step into its completeness, and decides whether a person must check it.
+
+// Margins and log odds are natural logarithms.
+const MIN_SAID_MARGIN = 2;
+const MIN_SEEN_MARGIN = 2.5;
+const MIN_MISSED_MARGIN = 2;
+const MIN_SAID_MATCH = 0.2;
+const MIN_CERTAIN_MATCH = 0.8;
+const PARTLY_LOG_ODDS = -0.5;
+const POSSIBLY_PARTLY_LOG_ODDS = -2;
+// People do more than they say. A step that is clearly seen is less likely to be partial than its words suggest.
+const CLEAR_SIGHTING_LOG_ODDS = -2;
+
+function judgeDeclined({location, sighting}) {
+  return {
+    completeness: 'missed',
+    basis: 'declined',
+    needsReview: location.margin < MIN_SAID_MARGIN || Boolean(sighting?.isClear),
+  };
+}
+
+function judgeClaimed({location, account, coverage, sighting}, sources) {
+  const partialLogOdds = coverage.partialLogOdds + (sighting?.isClear ? CLEAR_SIGHTING_LOG_ODDS : 0);
+  const isPartial = account.decline !== null || partialLogOdds > PARTLY_LOG_ODDS;
+  const isSeen = Boolean(sighting?.isSeen);
+  const isCertain = location.margin >= MIN_SAID_MARGIN && (isSeen || account.match >= MIN_CERTAIN_MATCH);
+  return {
+    completeness: isPartial ? 'partly' : 'done',
+    basis: isSeen ? 'said_and_seen' : 'said_only',
+    needsReview:
+      !isCertain || isPartial || partialLogOdds > POSSIBLY_PARTLY_LOG_ODDS || (sources.hasPicture && !isSeen),
+  };
+}
+
+function judgeUnspoken({location, sighting}, sources) {
+  // A trainee who narrates the other steps and is silent on this one is believed only on a good match of the picture.
+  const isShown = sighting !== null && (sighting.isSeen || !sources.usesNarration);
+  if (isShown) {
+    const isCertain = sighting.isSeen && location.margin >= MIN_SEEN_MARGIN && !sources.hasNarration;
+    return {completeness: 'done', basis: 'seen_only', needsReview: !isCertain};
+  }
+  // The picture alone is weak evidence that something did not happen.
+  const isCertain =
+    location.startSec === null &&
+    location.margin >= MIN_MISSED_MARGIN &&
+    sources.usesNarration &&
+    sources.usesPicture === sources.hasPicture;
+  return {completeness: 'missed', basis: 'none', needsReview: !isCertain};
+}
+
+function judgeEvidence(evidence, sources) {
+  const {account} = evidence;
+  if (account.isDeclined) {
+    return judgeDeclined(evidence);
+  }
+  const isClaimed = account.claims.length > 0 && account.match >= MIN_SAID_MATCH;
+  return isClaimed ? judgeClaimed(evidence, sources) : judgeUnspoken(evidence, sources);
+}
+
+/**
+ * @param {{location: object, account: object, coverage: ?object, sighting: ?object}} evidence
+ * @param {{hasNarration: boolean, usesNarration: boolean, hasPicture: boolean, usesPicture: boolean}} sources
+ *   What the attempt has, and what of it is about this procedure.
+ * @returns {{completeness: string, basis: string, needsReview: boolean}}
+ */
+export function judgeStep(evidence, sources) {
+  const judgement = judgeEvidence(evidence, sources);
+  return {...judgement, needsReview: judgement.needsReview || evidence.account.isDoubtful};
+}

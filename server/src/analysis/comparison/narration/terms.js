@@ -1,0 +1,88 @@
+import {readWordList} from '../../text/readWordList.js';
+import {getStem, isStopWord, splitWords} from '../../text/tokens.js';
+import {findActionVerb} from '../../text/verbs.js';
+import {computeSum} from '../statistics.js';
+import {compareWords, getRarity} from './wordVectors.js';
+
+const SYNONYM_SIMILARITY = 0.6;
+const MIN_VECTOR_SIMILARITY = 0.35;
+const VECTOR_WEIGHT = 0.8;
+const PARTICLE_WEIGHT = 0.5;
+
+// Particles tell "take it out" from "put it back", so they are terms although they are stop words elsewhere.
+const PARTICLES = new Set(['off', 'out', 'back', 'on', 'in', 'up', 'down']);
+const PREPOSITIONS = new Set(['on', 'in']);
+const WORDS_BEFORE_PARTICLE = new Set(['back', 'it', 'them', 'is', 'are', 'go', 'goes', 'going']);
+const WORDS_AFTER_PARTICLE = new Set([undefined, 'and', 'now', 'again', 'then', 'with', 'so', 'first', 'until']);
+
+const readEntries = (name) => readWordList(new URL(`wordLists/${name}.txt`, import.meta.url));
+const getStems = (words) => words.trim().split(' ').map(getStem);
+
+function indexPairs(groupPairs) {
+  const partnersByStem = new Map();
+  for (const [stems, partners] of groupPairs) {
+    for (const stem of stems) {
+      partnersByStem.set(stem, new Set([...(partnersByStem.get(stem) ?? []), ...partners]));
+    }
+  }
+  return partnersByStem;
+}
+
+const SYNONYMS = indexPairs(readEntries('synonyms').map((entry) => [getStems(entry), getStems(entry)]));
+const OPPOSITES = indexPairs(
+  readEntries('opposites')
+    .map((entry) => entry.split('/').map(getStems))
+    .flatMap(([first, second]) => [
+      [first, second],
+      [second, first],
+    ]),
+);
+
+function isParticle(words, index) {
+  if (!PREPOSITIONS.has(words[index])) {
+    return PARTICLES.has(words[index]);
+  }
+  const previousWord = words[index - 1];
+  return (
+    WORDS_BEFORE_PARTICLE.has(previousWord) ||
+    WORDS_AFTER_PARTICLE.has(words[index + 1]) ||
+    Boolean(findActionVerb(previousWord))
+  );
+}
+
+/** Returns the distinct stems that carry the meaning of `text`: content words and verb particles. */
+export function extractTerms(text) {
+  const words = splitWords(text).map((word) => word.replace(/'s$/, ''));
+  return [...new Set(words.filter((word, index) => !isStopWord(word) || isParticle(words, index)).map(getStem))];
+}
+
+/** Returns how much a match of `term` says, from 0 to 1. */
+export function getTermWeight(term) {
+  return PARTICLES.has(term) ? PARTICLE_WEIGHT : getRarity(term);
+}
+
+export function areOpposites(firstTerm, secondTerm) {
+  return OPPOSITES.get(firstTerm)?.has(secondTerm) ?? false;
+}
+
+/** Returns 1 for equal terms, less for synonyms and related words, and 0 for opposites and unrelated words. */
+export function compareTerms(firstTerm, secondTerm) {
+  if (firstTerm === secondTerm) {
+    return 1;
+  }
+  if (SYNONYMS.get(firstTerm)?.has(secondTerm)) {
+    return SYNONYM_SIMILARITY;
+  }
+  if (areOpposites(firstTerm, secondTerm) || PARTICLES.has(firstTerm) || PARTICLES.has(secondTerm)) {
+    return 0;
+  }
+  const excess = compareWords(firstTerm, secondTerm) - MIN_VECTOR_SIMILARITY;
+  return (VECTOR_WEIGHT * Math.max(0, excess)) / (1 - MIN_VECTOR_SIMILARITY);
+}
+
+/** Returns the weighted share of `terms`, from 0 to 1, that have a counterpart in `otherTerms`. */
+export function measureOverlap(terms, otherTerms) {
+  const matchTerm = (term) => Math.max(0, ...otherTerms.map((otherTerm) => compareTerms(term, otherTerm)));
+  const matchedWeight = computeSum(terms.map((term) => getTermWeight(term) * matchTerm(term)));
+  return terms.length === 0 ? 0 : matchedWeight / computeSum(terms.map(getTermWeight));
+}

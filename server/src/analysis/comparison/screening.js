@@ -1,0 +1,47 @@
+// Decides whether an attempt can be scored at all, and which of its narration and picture can be used.
+import {AnalysisError} from '../AnalysisError.js';
+import {isCopyOfReference} from './copyDetection.js';
+import {measureRelevance} from './narration/relevance.js';
+import {hasActivity, measureSceneSimilarity} from './picture/scene.js';
+import {computeQuantile} from './statistics.js';
+
+const MIN_BRIGHTNESS = 0.08;
+const MIN_SCENE_SIMILARITY = 0.38;
+const MIN_RELEVANCE = 0.24;
+
+function isDark({frames}) {
+  const brightnesses = frames.map(({brightness}) => brightness);
+  return frames.length > 0 && computeQuantile(brightnesses, 0.75) < MIN_BRIGHTNESS;
+}
+
+/**
+ * @returns {Promise<{usesNarration: boolean, usesPicture: boolean}>} At least one is true.
+ * @throws {AnalysisError} video_is_reference, video_too_dark, video_unusable or video_unrelated.
+ */
+export async function screenAttempt({reference, attempt, profiles, statements}) {
+  if (await isCopyOfReference(reference, attempt)) {
+    throw new AnalysisError(
+      'video_is_reference',
+      'the speech or the frames of the attempt equal those of the reference',
+    );
+  }
+  // Some work is done in the dark. Then the expert's video is dark too.
+  if (isDark(attempt) && !isDark(reference)) {
+    throw new AnalysisError('video_too_dark', `brightness is below ${MIN_BRIGHTNESS} in most frames of the attempt`);
+  }
+  const canComparePicture = hasActivity(reference.frames) && hasActivity(attempt.frames);
+  if (statements.length === 0 && !canComparePicture) {
+    const message = `narrationStatus is ${attempt.narrationStatus}, and the frames show no activity to compare`;
+    throw new AnalysisError('video_unusable', message);
+  }
+  const sceneSimilarity = canComparePicture ? measureSceneSimilarity(reference.frames, attempt.frames) : 0;
+  const relevance = measureRelevance(statements, profiles);
+  if (relevance < MIN_RELEVANCE && sceneSimilarity < MIN_SCENE_SIMILARITY) {
+    throw new AnalysisError(
+      'video_unrelated',
+      `relevance ${relevance.toFixed(2)} is below ${MIN_RELEVANCE}, ` +
+        `and sceneSimilarity ${sceneSimilarity.toFixed(2)} is below ${MIN_SCENE_SIMILARITY}`,
+    );
+  }
+  return {usesNarration: relevance >= MIN_RELEVANCE, usesPicture: sceneSimilarity >= MIN_SCENE_SIMILARITY};
+}
