@@ -9,7 +9,7 @@ export function useConfirmDiscard() {
     confirmAction({
       title: getText('recording.discardTitle'),
       message: getText('recording.discardMessage'),
-      confirmLabel: getText('common.discard'),
+      confirmLabel: getText('recording.deleteVideo'),
       cancelLabel,
       isDestructive: true,
     });

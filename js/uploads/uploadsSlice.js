@@ -43,6 +43,9 @@ const slice = createSlice({
       if (state.byId[id]) {
         Object.assign(state.byId[id], changes);
       }
+      if (changes.status) {
+        delete state.progressById[id];
+      }
     },
     removeUpload(state, {payload: id}) {
       delete state.byId[id];

@@ -65,6 +65,7 @@ export default {
     titleHint: 'For example: Replace the water filter',
     submitAudience: 'The person who invited you will see this video and its score.',
     submitOffline: 'No connection? It’s sent when you’re back online.',
+    deleteVideo: 'Delete the video',
   },
   fr: {
     newSop: 'Nouvelle procédure',
@@ -132,6 +133,7 @@ export default {
     titleHint: 'Par exemple : Remplacer le filtre à eau',
     submitAudience: 'La personne qui vous a invité verra cette vidéo et sa note.',
     submitOffline: 'Pas de connexion ? Elle sera envoyée dès son retour.',
+    deleteVideo: 'Effacer la vidéo',
   },
   es: {
     newSop: 'Nuevo procedimiento',
@@ -199,5 +201,6 @@ export default {
     titleHint: 'Por ejemplo: Cambiar el filtro de agua',
     submitAudience: 'La persona que te invitó verá este vídeo y su puntuación.',
     submitOffline: '¿Sin conexión? Se enviará cuando vuelva.',
+    deleteVideo: 'Borrar el vídeo',
   },
 };

@@ -1,0 +1,171 @@
+import {endSession, selectSession} from '../../auth/sessionSlice';
+import {createError} from './createUploadServer';
+import {
+  ATTEMPT_TARGET,
+  failRequest,
+  flushQueue,
+  interceptOnce,
+  settleQueue,
+  setUpQueue,
+  stallRequest,
+} from './setUpQueue';
+
+async function setUpStalledUpload(recordingOptions) {
+  const context = await setUpQueue();
+  interceptOnce(context.server, {method: 'PUT'}, stallRequest);
+  const recording = await context.submitRecording(recordingOptions);
+  await flushQueue();
+  return {...context, ...recording};
+}
+
+describe('sign-out', () => {
+  test("sends nothing of one account's recording while another is signed in", async () => {
+    const {store, server, signIn} = await setUpStalledUpload();
+    server.requests.length = 0;
+
+    store.dispatch(endSession());
+    signIn('user-2');
+    await settleQueue();
+
+    expect(server.requests).toEqual([]);
+  });
+
+  test('completes the upload when its owner signs in again', async () => {
+    const {store, signIn, id, compressed, hasStoredVideo} = await setUpStalledUpload();
+    store.dispatch(endSession());
+    await settleQueue();
+
+    signIn('user-1');
+    await settleQueue();
+
+    expect(hasStoredVideo(id, compressed)).toBe(true);
+  });
+
+  test.each([401, 403])('a %i for a chunk expires the session and keeps the upload queued', async (status) => {
+    const {queue, store, server, submitRecording} = await setUpQueue();
+    interceptOnce(server, {method: 'PUT'}, () => createError(status, 'unauthenticated'));
+
+    const {id} = await submitRecording();
+    await settleQueue();
+
+    expect(selectSession(store.getState())).toMatchObject({token: null, isExpired: true});
+    expect(queue.getUpload(id).status).toBe('queued');
+  });
+});
+
+describe('attempts', () => {
+  test("a signed-out trainee's attempt is uploaded with its upload token", async () => {
+    const {server, submitRecording, hasStoredVideo} = await setUpQueue({userId: null});
+
+    const {id, compressed} = await submitRecording({target: ATTEMPT_TARGET});
+    await settleQueue();
+
+    expect(server.parents.get(id)).toMatchObject({inviteToken: 'invite-1', revision: 3});
+    expect(hasStoredVideo(id, compressed)).toBe(true);
+  });
+
+  test("a signed-in trainee's attempt is created with the session token", async () => {
+    const {server, token, submitRecording} = await setUpQueue();
+
+    const {id} = await submitRecording({target: ATTEMPT_TARGET});
+    await settleQueue();
+
+    expect(server.parents.get(id).token).toBe(token);
+  });
+
+  test('an attempt recorded while signed out does not join the account that signs in next', async () => {
+    const {queue, server, signIn, recordDraft} = await setUpQueue({userId: null});
+    const {id} = await recordDraft({target: ATTEMPT_TARGET});
+
+    signIn('user-2');
+    await queue.submitDraft(id);
+    await settleQueue();
+
+    expect(server.parents.get(id).token).toBeUndefined();
+  });
+
+  test('an expired upload token is replaced', async () => {
+    const {server, id, compressed, restartApp, hasStoredVideo} = await setUpStalledUpload({target: ATTEMPT_TARGET});
+    server.uploadToken = 'upload-token-2';
+
+    await restartApp();
+    await settleQueue();
+
+    expect(hasStoredVideo(id, compressed)).toBe(true);
+  });
+});
+
+describe('refusals', () => {
+  test.each([
+    ['sop_limit_reached', {kind: 'sop'}, createError(402, 'sop_limit_reached')],
+    ['attempt_limit_reached', ATTEMPT_TARGET, createError(409, 'attempt_limit_reached')],
+    ['invite_unavailable', ATTEMPT_TARGET, createError(404, 'not_found')],
+  ])('%s fails the upload and keeps the recording', async (errorCode, target, response) => {
+    const {queue, server, submitRecording, listFiles} = await setUpQueue();
+    server.intercept = () => response;
+
+    const {id, fileName} = await submitRecording({target});
+    await settleQueue();
+
+    expect(queue.getUpload(id)).toMatchObject({status: 'failed', errorCode});
+    expect(await listFiles()).toContain(fileName);
+  });
+
+  test('an SOP deleted on another device is not created again without Retry', async () => {
+    const {server, id, restartApp} = await setUpStalledUpload();
+    server.parents.clear();
+    server.uploads.clear();
+
+    const {queue} = await restartApp();
+    await settleQueue();
+
+    expect(queue.getUpload(id).errorCode).toBe('sop_deleted');
+    expect(server.parents.size).toBe(0);
+  });
+
+  test('a recording whose file has disappeared fails with file_missing', async () => {
+    const {queue, platform, recordDraft} = await setUpQueue();
+    const {id, fileName} = await recordDraft();
+    await platform.files.remove(fileName);
+
+    await queue.submitDraft(id, {title: 'Replace the filter'});
+    await settleQueue();
+
+    expect(queue.getUpload(id).errorCode).toBe('file_missing');
+  });
+});
+
+describe('deletion', () => {
+  test('discard aborts the transfer and deletes the files', async () => {
+    const {queue, server, id, listFiles} = await setUpStalledUpload();
+
+    await queue.discard(id);
+    await settleQueue();
+
+    expect(server.jobCount).toBe(0);
+    expect(await listFiles()).toEqual([]);
+  });
+
+  test('cancel while offline deletes the SOP from the server when the connection returns', async () => {
+    const {queue, server, id} = await setUpStalledUpload();
+    interceptOnce(server, {method: 'DELETE'}, failRequest);
+
+    await queue.cancel(id);
+    await settleQueue();
+
+    expect(server.parents.size).toBe(0);
+    expect(queue.getUpload(id)).toBeUndefined();
+  });
+
+  test("discardForAccount keeps other accounts' recordings", async () => {
+    const {queue, signIn, recordDraft} = await setUpQueue();
+    const first = await recordDraft();
+    signIn('user-2');
+    const second = await recordDraft();
+
+    await queue.discardForAccount('user-2');
+
+    expect(queue.getUpload(first.id)).toBeDefined();
+    expect(queue.getUpload(second.id)).toBeUndefined();
+  });
+});
