@@ -23,6 +23,7 @@ const ERROR_CODES_BY_JOIN_ERROR = {
 export function createHotspotManager({driver, connections, wifi, permissions, uploadQueue, store}) {
   const serialize = pLimit(1);
   let retainCount = 0;
+  let operationCount = 0;
   let fileClient = null;
   let resumeUploads = null;
   let keepAliveTimer = null;
@@ -43,6 +44,11 @@ export function createHotspotManager({driver, connections, wifi, permissions, up
     }
   }
 
+  // A running operation may be saturating the link, and reports its own network errors.
+  function checkHealth() {
+    fileClient.checkHealth().catch(() => serialize(() => operationCount === 0 && closeHotspot()));
+  }
+
   async function openHotspot() {
     const connection = connections.getConnection();
     const permission = await permissions.check('location');
@@ -59,7 +65,7 @@ export function createHotspotManager({driver, connections, wifi, permissions, up
       await closeHotspot();
       throw error;
     }
-    keepAliveTimer = setInterval(() => fileClient.checkHealth().catch(ignoreError), KEEP_ALIVE_INTERVAL_MS);
+    keepAliveTimer = setInterval(checkHealth, KEEP_ALIVE_INTERVAL_MS);
     return fileClient;
   }
 
@@ -91,6 +97,7 @@ export function createHotspotManager({driver, connections, wifi, permissions, up
   /** Calls `operation(fileClient)` on the hotspot, and leaves afterwards unless something else retains it. */
   async function runOnHotspot(operation) {
     const release = retainHotspot();
+    operationCount += 1;
     try {
       return await operation(await serialize(() => fileClient ?? openHotspot()));
     } catch (error) {
@@ -99,6 +106,7 @@ export function createHotspotManager({driver, connections, wifi, permissions, up
       }
       throw error;
     } finally {
+      operationCount -= 1;
       release();
     }
   }

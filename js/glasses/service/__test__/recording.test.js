@@ -1,0 +1,165 @@
+import {
+  advanceTime,
+  createImportOptions,
+  restartService,
+  runUntilSettled,
+  SOP_OWNER,
+  startPairedService,
+} from '../../../../dev/testing/glassesHelpers';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+async function openRecorder(initialState) {
+  const context = await startPairedService({initialState});
+  context.service.attachRecorder(SOP_OWNER);
+  await advanceTime(0);
+  return context;
+}
+
+async function recordFor(durationMs) {
+  const context = await openRecorder();
+  await runUntilSettled(context.service.startRecording());
+  await advanceTime(durationMs);
+  return context;
+}
+
+async function importRecording({service, uploadQueue}) {
+  await runUntilSettled(service.importRecording(createImportOptions()));
+  return uploadQueue.drafts.at(-1);
+}
+
+test('imports a recording that the phone starts and stops, with its markers', async () => {
+  const context = await recordFor(10_000);
+  context.service.addMarker();
+  await advanceTime(20_000);
+
+  await runUntilSettled(context.service.stopRecording());
+  const draft = await importRecording(context);
+
+  expect(draft).toMatchObject({durationSec: expect.closeTo(30, 0), markerSecs: [expect.closeTo(10, 0)]});
+  expect(context.getState().recording).toBeNull();
+});
+
+test('wakes sleeping glasses to start', async () => {
+  const {service, controls} = await openRecorder();
+  await advanceTime(20_000);
+
+  await runUntilSettled(service.startRecording());
+
+  expect(controls.getState().isRecording).toBe(true);
+});
+
+test('starts one recording when an acknowledgement is lost', async () => {
+  const {service, controls, getState} = await openRecorder();
+  controls.setState({lostMessageTypes: ['msg_ack']});
+
+  await runUntilSettled(service.startRecording());
+  await advanceTime(10_000);
+
+  expect(controls.executedMessages.filter(({type}) => type === 'start_video_recording')).toHaveLength(1);
+  expect(getState().recording.status).toBe('recording');
+});
+
+test.each([
+  ['battery_low', {batteryPercent: 8}],
+  ['storage_full', {isStorageFull: true}],
+])('fails to start with %s', async (code, initialState) => {
+  const {service, getState} = await openRecorder(initialState);
+
+  await expect(runUntilSettled(service.startRecording())).rejects.toMatchObject({code});
+  expect(getState().recording).toBeNull();
+});
+
+test.each([
+  ['the button is pressed', (controls) => controls.pressButton('short')],
+  ['the battery runs low', (controls) => controls.setBatteryPercent(10)],
+  ['20 minutes have passed', () => advanceTime(20 * 60_000)],
+])('stops when %s', async (_condition, causeStop) => {
+  const {controls, getState} = await recordFor(10_000);
+
+  await causeStop(controls);
+  await advanceTime(2_000);
+
+  expect(getState().recording).toMatchObject({status: 'stopped', wasInterrupted: false});
+});
+
+test('stops after a button press whose stop notification is lost', async () => {
+  const {controls, getState} = await recordFor(10_000);
+  controls.setState({lostMessageTypes: ['recording_stopped']});
+
+  controls.pressButton('short');
+  await advanceTime(4_000);
+
+  expect(getState().recording.status).toBe('stopped');
+});
+
+test('imports a recording that the button starts', async () => {
+  const context = await openRecorder();
+
+  context.controls.pressButton('long');
+  await advanceTime(13_000);
+  await runUntilSettled(context.service.stopRecording());
+
+  expect((await importRecording(context)).durationSec).toBeCloseTo(12, 0);
+});
+
+test('adopts a recording that was running before the recorder opened', async () => {
+  const {service, controls, getState} = await startPairedService();
+  controls.pressButton('long');
+  await advanceTime(60_000);
+  expect(getState().recording).toBeNull();
+
+  service.attachRecorder(SOP_OWNER);
+  await advanceTime(0);
+
+  expect(getState().recording.startedAtMs).toBe(controls.getState().activeRecording.startedAtMs);
+});
+
+test('reports a recording that fails its integrity check', async () => {
+  const {controls, getState} = await recordFor(10_000);
+
+  controls.corruptRecording();
+  await advanceTime(1_000);
+
+  expect(getState().recording.status).toBe('failed');
+});
+
+test('continues a recording that outlasts a disconnection', async () => {
+  const {controls, getState} = await recordFor(10_000);
+  controls.setInRange(false);
+  await advanceTime(5_000);
+  expect(getState().recording).toMatchObject({status: 'recording', wasInterrupted: true});
+
+  controls.setInRange(true);
+  await advanceTime(10_000);
+
+  expect(getState().recording).toMatchObject({status: 'recording', wasInterrupted: false});
+});
+
+test('imports the captured part after a disconnection and an app restart', async () => {
+  const firstRun = await recordFor(42_000);
+  firstRun.controls.setInRange(false);
+  firstRun.controls.pressButton('short');
+  await advanceTime(1_000);
+
+  firstRun.controls.setInRange(true);
+  const secondRun = await restartService(firstRun);
+  await advanceTime(5_000);
+
+  expect(secondRun.getState().recording).toMatchObject({status: 'stopped', wasInterrupted: true});
+  expect((await importRecording(secondRun)).durationSec).toBeCloseTo(42, 0);
+});
+
+test('does not mistake a later recording for the interrupted one', async () => {
+  const {controls, getState} = await recordFor(42_000);
+  controls.setInRange(false);
+  controls.pressButton('short');
+  await advanceTime(1_000);
+  controls.pressButton('long');
+
+  controls.setInRange(true);
+  await advanceTime(5_000);
+
+  expect(getState().recording.status).toBe('stopped');
+});
