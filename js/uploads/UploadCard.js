@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 import {Button, Chip, MenuSheet} from '../components';
 import {useLocale} from '../i18n';
 import {SopCard} from '../library/SopCard';
+import {SopStatusChip} from '../library/SopStatusChip';
 import {useFileUri} from '../platform/useFileUri';
 import {describeUpload} from './describeUpload';
 import {getThumbnailName} from './fileNames';
@@ -19,7 +20,7 @@ export function UploadCard({upload}) {
   const actions = useUploadActions(upload);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
-  const {chip, subtitle, fraction} = describeUpload(upload, progress, locale);
+  const {chipStatus, subtitle, fraction} = describeUpload(upload, progress, locale);
   const title = upload.title.trim() || locale.getText('uploads.untitled');
   const openDraft = () => navigation.navigate('RecordingDetails', {draftId: id});
   const openMenu = () => setIsMenuVisible(true);
@@ -44,7 +45,11 @@ export function UploadCard({upload}) {
         onPress={status === 'draft' ? openDraft : openMenu}
         actions={status === 'failed' ? actions.map(renderButton) : null}
       >
-        <Chip {...chip} />
+        {chipStatus === 'draft' ? (
+          <Chip tone="warning" icon="pencil-outline" label={locale.getText('uploads.draft')} />
+        ) : (
+          <SopStatusChip status={chipStatus} />
+        )}
       </SopCard>
       <MenuSheet isVisible={isMenuVisible} onClose={() => setIsMenuVisible(false)} title={title} items={actions} />
     </>

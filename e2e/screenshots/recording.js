@@ -1,0 +1,102 @@
+import {expect} from '../support/expect.js';
+import {holdUploadRequests, pressButton, recordSample, submitTitle} from '../support/recorder.js';
+
+const SOP_RECORDER = {name: 'Recorder', params: {target: {kind: 'sop'}}};
+const LONG_TITLE = 'Replace the water filter cartridge behind the ice machine in the back kitchen';
+
+const navigate = (page, route) =>
+  page.evaluate(({name, params}) => window.stepwright.navigation.navigate(name, params), route);
+const chooseVideo = (page, sampleName) =>
+  page.evaluate((name) => window.stepwright.platform.chooseVideo(name), sampleName);
+
+async function capturePermissions({page, capture}) {
+  for (const status of ['denied', 'blocked']) {
+    await page.evaluate((value) => window.stepwright.platform.setPermission('microphone', value), status);
+    await navigate(page, SOP_RECORDER);
+    await expect(page.getByText('Allow the camera and microphone')).toBeVisible();
+    await capture(page, `permissions-${status}`);
+    await page.evaluate(() => window.stepwright.navigation.goBack());
+    await expect(page.getByText('Allow the camera and microphone')).toBeHidden();
+  }
+  await page.evaluate(() => window.stepwright.platform.setPermission('microphone', 'granted'));
+}
+
+async function captureRecorder({page, capture}) {
+  await chooseVideo(page, 'water-filter');
+  await navigate(page, SOP_RECORDER);
+  await capture(page, 'recorder-idle');
+  await pressButton(page, 'Record');
+  await pressButton(page, 'Next step');
+  await capture(page, 'recorder-recording');
+  await pressButton(page, 'Pause');
+  await page.getByRole('switch', {name: 'Light'}).click();
+  await capture(page, 'recorder-paused');
+  await pressButton(page, 'Close');
+  await capture(page, 'recorder-discard');
+  await pressButton(page, 'Keep recording');
+  await page.evaluate(() => window.stepwright.platform.setForeground(false));
+  await pressButton(page, 'Create SOP');
+  await capture(page, 'title-interrupted-invalid');
+  await page.reload();
+  await expect(page.getByText('Finish your recording?')).toBeVisible();
+  await capture(page, 'recovered-draft');
+  await pressButton(page, 'Later');
+}
+
+async function captureUploads({page, capture}) {
+  await page.route('**/sops', (route) =>
+    route.request().postData()?.includes('coffee')
+      ? route.fulfill({status: 402, json: {code: 'sop_limit_reached'}, headers: {'Access-Control-Allow-Origin': '*'}})
+      : route.fallback(),
+  );
+  await navigate(page, SOP_RECORDER);
+  await recordSample(page, 'coffee-machine');
+  await expect(page.getByRole('button', {name: 'Create SOP'})).toBeVisible();
+  await capture(page, 'title');
+  await submitTitle(page, 'Clean the coffee machine');
+  await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
+  await capture(page, 'upload-refused');
+
+  await holdUploadRequests(page, 'PUT');
+  await navigate(page, SOP_RECORDER);
+  await recordSample(page, 'water-filter');
+  await submitTitle(page, LONG_TITLE);
+  await expect(page.getByText(/MB of/)).toBeVisible();
+  await capture(page, 'upload-sending');
+  await pressButton(page, /ice machine/);
+  await capture(page, 'upload-menu');
+  await page.addInitScript(() =>
+    Object.defineProperty(window, 'fetch', {value: () => Promise.reject(new Error('offline'))}),
+  );
+  await page.reload();
+  await pressButton(page, 'Later');
+  await expect(page.getByText('Saved on this phone')).toBeVisible();
+  await capture(page, 'upload-offline');
+}
+
+async function captureAttempt({openApp, demo, capture}) {
+  const {title, revision, steps} = demo.sops.waterFilter;
+  const route = {name: 'Recorder', params: {target: {kind: 'attempt', inviteToken: 'unused', title, revision, steps}}};
+  const page = await openApp({route});
+  await chooseVideo(page, 'water-filter-faithful');
+  await pressButton(page, 'Record');
+  await pressButton(page, 'Next step');
+  await capture(page, 'attempt-recording');
+  await pressButton(page, 'Stop');
+  await expect(page.getByRole('button', {name: 'Submit'})).toBeVisible();
+  await capture(page, 'attempt-submit');
+
+  const frenchPage = await openApp({route, locale: 'fr-FR'});
+  await pressButton(frenchPage, 'Filmer');
+  await pressButton(frenchPage, 'Étape suivante');
+  await capture(frenchPage, 'attempt-recording-french');
+}
+
+export async function captureStates({demo, openApp, capture}) {
+  const page = await openApp({user: demo.freeUser, route: {name: 'NewSop'}});
+  await capture(page, 'new-sop');
+  await capturePermissions({page, capture});
+  await captureRecorder({page, capture});
+  await captureUploads({page, capture});
+  await captureAttempt({openApp, demo, capture});
+}
