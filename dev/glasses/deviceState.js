@@ -32,6 +32,7 @@ const DEFAULT_STATE = {
   // Faults
   hotspotFault: null,
   transferFault: null,
+  isTransferStalled: false,
   hasDeleteFault: false,
   /** Message types, each of which is lost once on its way to the phone. */
   lostMessageTypes: [],

@@ -48,8 +48,10 @@ export function createSimulatedWifi({device, files, hotspot, handleRequest}) {
   }
 
   async function download({url, name, headers, append, onProgress, signal}) {
-    await sleep(SEGMENT_DELAY_MS);
-    throwIfAborted(signal);
+    do {
+      await sleep(SEGMENT_DELAY_MS);
+      throwIfAborted(signal);
+    } while (getState().isTransferStalled);
     const {status, body, offset, totalBytes} = await request({method: 'GET', url, headers});
     if (status === 200 || status === 206) {
       const {transferFault} = getState();

@@ -1,0 +1,38 @@
+import {expect} from './expect.js';
+
+export const SOP_TARGET = {kind: 'sop'};
+
+export function clickButton(page, name) {
+  return page.getByRole('button', {name, exact: true}).click();
+}
+
+export function expectHeading(page, name) {
+  return expect(page.getByRole('heading', {name, exact: true})).toBeVisible();
+}
+
+/** Calls the simulated glasses' control `name`. */
+export function controlGlasses(page, name, argument) {
+  return page.evaluate((call) => window.stepwright.glasses[call.name](call.argument), {name, argument});
+}
+
+export function openRoute(page, name, params) {
+  return page.evaluate((route) => window.stepwright.navigation.navigate(route.name, route.params), {name, params});
+}
+
+/** Pairs as a user does, starting and ending on the Library. */
+export async function pairGlasses(page) {
+  await page.getByRole('tab', {name: 'Settings'}).click();
+  await page.getByRole('button', {name: 'Pairing'}).click();
+  await page.getByRole('button', {name: 'Code E511'}).click();
+  await clickButton(page, 'Yes, pair');
+  await expectHeading(page, 'Mentra Live E511');
+  await clickButton(page, 'Back');
+  await page.getByRole('tab', {name: 'Library'}).click();
+}
+
+/** Waits until the recorder's timer has passed the minimum duration of a video. */
+export function waitForMinimumDuration(page) {
+  return expect(page.getByRole('timer')).not.toHaveAccessibleName(/^00:0[0-5] /);
+}
+
+export const getGalleryTiles = (page) => page.getByRole('button', {name: /^Video, /});

@@ -1,0 +1,110 @@
+import {act, screen} from '@testing-library/react-native';
+import {passTime, pressControl, renderWithGlasses} from './renderWithGlasses';
+
+const ATTEMPT_TARGET = {
+  kind: 'attempt',
+  inviteToken: 'invite-1',
+  revision: 2,
+  title: 'Replace the water filter',
+  steps: [{title: 'Close the valve'}, {title: 'Release the pressure'}],
+};
+
+beforeEach(() => jest.useFakeTimers());
+
+async function startRecording(options) {
+  const context = await renderWithGlasses('GlassesRecorder', options);
+  await pressControl('Record', {waitMs: 7_000});
+  return context;
+}
+
+function getOpenDraft({navigation, services}) {
+  return services.uploadQueue.getUpload(navigation.getCurrentRoute().params.draftId);
+}
+
+test('shows the connection and the elapsed time', async () => {
+  await startRecording();
+
+  expect(screen.getByText('Connected · 82%')).toBeOnTheScreen();
+  expect(screen.getByRole('timer', {name: '00:06 of 20:00'})).toBeOnTheScreen();
+});
+
+test('imports the video after Stop', async () => {
+  const context = await startRecording();
+
+  await pressControl('Stop', {waitMs: 3_000});
+
+  expect(getOpenDraft(context)).toMatchObject({kind: 'sop', status: 'draft'});
+});
+
+test("shows a recording that the glasses' button starts", async () => {
+  const {glasses} = await renderWithGlasses('GlassesRecorder');
+
+  glasses.pressButton('long');
+  await passTime(1_000);
+
+  expect(screen.getByRole('button', {name: 'Stop'})).toBeEnabled();
+});
+
+test("imports a signed-out trainee's attempt with its step marker", async () => {
+  const context = await startRecording({target: ATTEMPT_TARGET, isSignedIn: false});
+  await pressControl('Next step');
+  expect(screen.getByText('Release the pressure')).toBeOnTheScreen();
+
+  await pressControl('Stop', {waitMs: 3_000});
+
+  expect(getOpenDraft(context)).toMatchObject({inviteToken: 'invite-1', revision: 2, markerSecs: [expect.any(Number)]});
+});
+
+test('imports a recording that ends in the background only once the app is in the foreground', async () => {
+  const context = await startRecording();
+  act(() => context.platform.controls.setForeground(false));
+  context.glasses.pressButton('short');
+  await passTime(3_000);
+  expect(context.glasses.receivedRequests).toEqual([]);
+
+  act(() => context.platform.controls.setForeground(true));
+  await passTime(3_000);
+
+  expect(getOpenDraft(context).status).toBe('draft');
+});
+
+test('asks before importing the part captured during a disconnection', async () => {
+  const {glasses} = await startRecording();
+  glasses.setInRange(false);
+  await passTime(500);
+  expect(screen.getByText('Glasses disconnected')).toBeOnTheScreen();
+
+  glasses.pressButton('short');
+  glasses.setInRange(true);
+  await passTime(3_000);
+
+  expect(screen.getByRole('heading', {name: 'Import the captured part?'})).toBeOnTheScreen();
+});
+
+test('offers to record again after a video that is too short', async () => {
+  await renderWithGlasses('GlassesRecorder');
+  await pressControl('Record');
+  await pressControl('Stop');
+  expect(screen.getByText('This video is too short')).toBeOnTheScreen();
+
+  await pressControl('Record again');
+
+  expect(screen.getByRole('button', {name: 'Record'})).toBeEnabled();
+});
+
+test.each([
+  ['The glasses’ battery is too low', {batteryPercent: 8}],
+  ['The glasses’ storage is full', {isStorageFull: true}],
+])('explains a refused start with "%s"', async (title, state) => {
+  await startRecording({prepareGlasses: ({glasses}) => glasses.setState(state)});
+
+  expect(screen.getByRole('heading', {name: title})).toBeOnTheScreen();
+});
+
+test('the Library offers a recording that continues after the recorder closes', async () => {
+  await startRecording();
+
+  await pressControl('Close');
+
+  expect(screen.getByRole('button', {name: 'Open recorder'})).toBeOnTheScreen();
+});

@@ -1,0 +1,6 @@
+import strings from '../../i18n/strings/glasses';
+import {PROBLEMS} from '../problems';
+
+test.each(Object.keys(strings))('language %s describes exactly the known problems', (language) => {
+  expect(Object.keys(strings[language].problems).sort()).toEqual(Object.keys(PROBLEMS).sort());
+});
