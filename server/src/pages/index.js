@@ -1,5 +1,53 @@
 import {Router} from 'express';
+import {findInvite} from '../assessments/invites.js';
+import {findSharedResult} from '../attempts/sharedResult.js';
+import {findSharedSop} from '../sops/sharedSop.js';
+import {createAppLinksRouter} from './appLinks.js';
+import {createAssetsRouter} from './assets.js';
+import {createPageHeaders} from './headers.js';
+import {createPageSender} from './pageSender.js';
 
-export function createPagesRouter() {
-  return Router();
+const LINK_PATHS = ['/s', '/r', '/i', '/a'];
+
+/** Serves the pages that need no app and no account, their assets, and the app link files. */
+export function createPagesRouter(dependencies) {
+  const {config, logger} = dependencies;
+  const router = Router();
+  const pageHeaders = createPageHeaders(config);
+  const sendPage = createPageSender();
+
+  /** `findResource` resolves to null for an unknown or revoked token. */
+  function createLinkHandler(templateName, findResource) {
+    return async (request, response) => {
+      const {token} = request.params;
+      const resource = await findResource(dependencies, token);
+      if (resource) {
+        sendPage(response, templateName, {resource, token});
+      } else {
+        sendPage(response.status(404), 'unavailable');
+      }
+    };
+  }
+
+  function handleError(error, _request, response, _next) {
+    // Express raises URIError for a token with invalid percent-encoding.
+    if (error instanceof URIError) {
+      sendPage(response.status(404), 'unavailable');
+      return;
+    }
+    logger.error({err: error}, 'Failed to render a page');
+    sendPage(response.status(500), 'error');
+  }
+
+  router.use('/assets', createAssetsRouter());
+  router.use('/.well-known', createAppLinksRouter(config));
+  router.use(LINK_PATHS, pageHeaders);
+  router.get('/', pageHeaders, (_request, response) => sendPage(response, 'landing'));
+  router.get('/s/:token', createLinkHandler('sop', findSharedSop));
+  router.get('/r/:token', createLinkHandler('result', findSharedResult));
+  router.get('/i/:token', createLinkHandler('invite', findInvite));
+  // The token is not looked up: mail scanners load this page, and the reply must not reveal whether it is valid.
+  router.get('/a/:token', (request, response) => sendPage(response, 'signIn', {token: request.params.token}));
+  router.use(LINK_PATHS, handleError);
+  return router;
 }
