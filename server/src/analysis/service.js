@@ -1,6 +1,8 @@
 import os from 'node:os';
 import {probeMedia} from '../media/probe.js';
 import {ingestVideo, transcribeMedia} from './ingestion.js';
+import {createServerAnalyzer} from './modelServers/analyzer.js';
+import {createServerTranscriber} from './modelServers/transcriber.js';
 import {generateValidSop, scoreAttempt} from './operations.js';
 import {createVoskTranscriber} from './speech/voskTranscriber.js';
 import {createWorkerPool} from './workerPool.js';
@@ -8,11 +10,17 @@ import {createWorkerPool} from './workerPool.js';
 /** Each analysis thread holds its own copy of the image and language models. */
 const MAX_WORKER_THREAD_COUNT = 2;
 
-function createTranscriber({speechModelDirectory}, threadCount) {
+function createTranscriber({transcriptionServer, speechModelDirectory}, threadCount) {
+  if (transcriptionServer) {
+    return createServerTranscriber(transcriptionServer);
+  }
   return speechModelDirectory ? createVoskTranscriber({modelDirectory: speechModelDirectory, threadCount}) : null;
 }
 
-function createAnalyzer(_settings, workerPool) {
+function createAnalyzer({analyzerServer}, {workerPool, logger}) {
+  if (analyzerServer) {
+    return createServerAnalyzer(analyzerServer, {workerPool, logger});
+  }
   return {
     generateSop: ({signal, ...input}) => workerPool.runTask('generateSop', input, {signal}),
     compareAttempt: ({signal, ...input}) => workerPool.runTask('compareAttempt', input, {signal}),
@@ -29,7 +37,7 @@ export function createAnalysisService(settings, {logger} = {}) {
   const threadCount = settings.threadCount ?? os.availableParallelism();
   const workerPool = createWorkerPool({threadCount: Math.min(MAX_WORKER_THREAD_COUNT, Math.ceil(threadCount / 2))});
   const transcriber = createTranscriber(settings, threadCount);
-  const analyzer = createAnalyzer(settings, workerPool);
+  const analyzer = createAnalyzer(settings, {workerPool, logger});
 
   async function transcribeVideo({videoPath, signal}) {
     return transcribeMedia(await probeMedia(videoPath, {signal}), transcriber, {signal});
@@ -61,7 +69,7 @@ export function createAnalysisService(settings, {logger} = {}) {
     compareAttempt: (request) => scoreAttempt(request, {analyzer, logger}),
 
     async close() {
-      await Promise.all([transcriber?.close(), workerPool.close()]);
+      await Promise.all([transcriber?.close(), analyzer.close?.(), workerPool.close()]);
     },
   };
 }

@@ -5,8 +5,9 @@ import {createObjectSchema} from './schemas.js';
 
 export const MAX_STEP_COUNT = 60;
 export const MAX_TOOL_COUNT = 50;
+export const MAX_LENGTHS = {purpose: 1000, tool: 80, title: 120, detail: 2000, caution: 500, comment: 2000};
 /** Analyzers may round a time up. */
-export const TIME_TOLERANCE_SEC = 0.5;
+const TIME_TOLERANCE_SEC = 0.5;
 
 const ajv = new Ajv({allowUnionTypes: true});
 
@@ -18,16 +19,15 @@ const TIME_SCHEMA = {type: 'number', minimum: 0};
 
 const matchesSopSchema = ajv.compile(
   createObjectSchema({
-    purpose: createTextSchema(1000),
-    tools: {type: 'array', maxItems: MAX_TOOL_COUNT, items: createNameSchema(80)},
+    purpose: createTextSchema(MAX_LENGTHS.purpose),
+    tools: {type: 'array', maxItems: MAX_TOOL_COUNT, items: createNameSchema(MAX_LENGTHS.tool)},
     steps: {
       type: 'array',
-      minItems: 1,
       maxItems: MAX_STEP_COUNT,
       items: createObjectSchema({
-        title: createNameSchema(120),
-        detail: createTextSchema(2000),
-        caution: allowNull(createTextSchema(500)),
+        title: createNameSchema(MAX_LENGTHS.title),
+        detail: createTextSchema(MAX_LENGTHS.detail),
+        caution: allowNull(createTextSchema(MAX_LENGTHS.caution)),
         startSec: TIME_SCHEMA,
         endSec: TIME_SCHEMA,
         needsReview: {type: 'boolean'},
@@ -42,7 +42,7 @@ const matchesFindingsSchema = ajv.compile({
     completeness: {enum: ['done', 'partly', 'missed']},
     traineeSec: allowNull(TIME_SCHEMA),
     traineeEndSec: allowNull(TIME_SCHEMA),
-    comment: createNameSchema(2000),
+    comment: createNameSchema(MAX_LENGTHS.comment),
     needsReview: {type: 'boolean'},
     evidence: createObjectSchema({
       basis: {enum: ['said_and_seen', 'said_only', 'seen_only', 'declined', 'none']},
@@ -57,14 +57,15 @@ function assertSchema(matchesSchema, value, name) {
   }
 }
 
-function assertWithinVideo(name, timeSec, durationSec) {
+/** @throws {InvalidOutputError} */
+export function assertWithinVideo(name, timeSec, durationSec) {
   if (timeSec > durationSec + TIME_TOLERANCE_SEC) {
     throw new InvalidOutputError(`${name} ${timeSec} is past durationSec ${durationSec}`);
   }
 }
 
-/** @throws {InvalidOutputError} */
-export function validateSop(sop, durationSec) {
+/** Checks the SOP of part of a video, which may have no step. @throws {InvalidOutputError} */
+export function validateSopPart(sop, durationSec) {
   assertSchema(matchesSopSchema, sop, 'sop');
   sop.steps.forEach(({startSec, endSec}, index) => {
     assertWithinVideo(`steps[${index}].endSec`, endSec, durationSec);
@@ -72,6 +73,14 @@ export function validateSop(sop, durationSec) {
       throw new InvalidOutputError(`steps[${index}] is empty: startSec ${startSec}, endSec ${endSec}`);
     }
   });
+}
+
+/** @throws {InvalidOutputError} */
+export function validateSop(sop, durationSec) {
+  validateSopPart(sop, durationSec);
+  if (sop.steps.length === 0) {
+    throw new InvalidOutputError('sop has no steps');
+  }
 }
 
 /** @throws {InvalidOutputError} */

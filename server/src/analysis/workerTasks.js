@@ -44,3 +44,11 @@ export const compareAttempt = defineTask(async ({steps, reference, attempt}) => 
     attempt: attachFrameSampler(attempt, embedFrameFiles),
   });
 });
+
+export const assertUsableAttempt = defineTask(async ({reference, attempt}) => {
+  const screening = await import('./comparison/screening.js');
+  await screening.assertUsableAttempt({
+    reference: attachFrameSampler(reference, embedFrameFiles),
+    attempt: attachFrameSampler(attempt, embedFrameFiles),
+  });
+});
