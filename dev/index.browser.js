@@ -4,6 +4,7 @@ import {registerApp} from '../js/registerApp';
 import {addFaults} from './backend/addFaults';
 import {createAxiosAdapter} from './backend/createAxiosAdapter';
 import {createMemoryBackend} from './backend/createMemoryBackend';
+import {createFakeBilling} from './billing/createFakeBilling';
 import {createPreviewGlasses} from './glasses/createPreviewGlasses';
 import {loadFonts} from './loadFonts';
 import {mountDevPanel} from './panel/DevPanel';
@@ -21,7 +22,8 @@ const glasses = createPreviewGlasses({
   files: browserPlatform.files,
   onWifiChange: (isJoined) => (faults.isOffline = isJoined),
 });
-const platform = {...browserPlatform, ...glasses.platform};
+const billing = createFakeBilling({apiUrl, storage: browserPlatform.storage});
+const platform = {...browserPlatform, ...glasses.platform, billing};
 const {services, navigationRef} = registerApp({apiUrl, platform, httpAdapter: createAxiosAdapter(sendRequest)});
 
 // Read by the dev panel and the end-to-end tests.

@@ -64,5 +64,12 @@ export function createMemoryBackend(userFields) {
     return sop;
   }
 
-  return {...state, ...addFaults(sendRequest), requests, addSop, on: (route, handler) => (handlers[route] = handler)};
+  return {
+    ...state,
+    ...addFaults(sendRequest),
+    routes: Object.keys(handlers),
+    requests,
+    addSop,
+    on: (route, handler) => (handlers[route] = handler),
+  };
 }

@@ -54,7 +54,7 @@ export function createSopRecord(fields) {
     ...createFields(['canRetry', 'shareEnabled'], false),
     ...createFields(['createdAt', 'updatedAt'], getTimestamp()),
     ...createFields(['description', 'phase', 'progress', 'errorCode', 'errorMessage', 'durationSec'], null),
-    ...createFields(['thumbnailUrl', 'videoAssetId', 'videoUrl', 'narrationStatus'], null),
+    ...createFields(['thumbnailUrl', 'videoAssetId', 'videoUrl', 'narrationStatus', 'captionsUrl'], null),
     ...createFields(['reviewedAt', 'reviewedBy', 'shareToken', 'shareUrl'], null),
     ...fields,
   };

@@ -40,6 +40,7 @@ export function createAccountRoutes({user, sops}) {
     'GET /me': () => ({body: describeUser()}),
     'PATCH /me': ({body}) => updateUser(body),
     'DELETE /me': () => NO_CONTENT,
+    'POST /plan/receipt': () => updateUser({plan: 'pro', sopLimit: null}),
     'PUT /me/password': () => updateUser({hasPassword: true}),
   };
 }

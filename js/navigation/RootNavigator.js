@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 import {selectIsSetupPending, selectUserId} from '../auth/sessionSlice';
 import {useSessionExpiryToast} from '../auth/useSessionExpiryToast';
 import {useUserRefresh} from '../auth/useUser';
+import {useUnfinishedPurchases} from '../plan/useUnfinishedPurchases';
 import {RecoveredDraftPrompt} from '../recording/RecoveredDraftPrompt';
 import {useLanguageSync} from '../settings/useLanguageSync';
 import {useTheme} from '../theme';
@@ -33,6 +34,7 @@ export function RootNavigator({navigationRef}) {
   useSessionExpiryToast();
   useUserRefresh();
   useLanguageSync();
+  useUnfinishedPurchases();
 
   const routes = [access, 'everyone'].flatMap((level) => ROUTES.filter((route) => route.access === level));
   return (

@@ -9,6 +9,7 @@ import {startHttpServer, stopHttpServer} from '../src/http/server.js';
 import {startWorker} from '../src/jobs/worker.js';
 import {createDatabaseIfMissing, getDevDatabaseUrl} from './database.js';
 import {startSmtpInbox} from './smtpInbox.js';
+import {createDevStore} from './store/createDevStore.js';
 
 const DEFAULT_MEDIA_DIRECTORY = fileURLToPath(new URL('../.data/media', import.meta.url));
 const SHUTDOWN_TIMEOUT_MS = 500;
@@ -24,9 +25,10 @@ async function createRealAnalysis({config, logger}) {
   return createAnalysisService(config.analysis, {logger});
 }
 
-function createDevApp(dependencies, allowedOrigins) {
+function createDevApp(dependencies, {allowedOrigins, store}) {
   return express()
     .use(cors({origin: allowedOrigins, exposedHeaders: ['Retry-After'], maxAge: 600}))
+    .use(store.router)
     .use(createApp(dependencies, {validateResponses: true}));
 }
 
@@ -62,8 +64,10 @@ export async function startDevServer({
     cleanups.push(() => stopHttpServer(httpServer, SHUTDOWN_TIMEOUT_MS));
     const url = `http://${host}:${httpServer.address().port}`;
 
+    const store = await createDevStore();
     const config = readConfig({
       ...DEV_SETTINGS,
+      ...store.settings,
       ...process.env,
       DATABASE_URL: databaseUrl,
       PUBLIC_URL: publicUrl ?? url,
@@ -71,16 +75,16 @@ export async function startDevServer({
       MEDIA_DIRECTORY: mediaDirectory,
       ...environment,
     });
-    const dependencies = createDependencies(config, overrides);
+    const dependencies = createDependencies(config, {appleRootCertificate: store.appleRootCertificate, ...overrides});
     cleanups.unshift(() => closeDependencies(dependencies));
     dependencies.analysis ??= await createRealAnalysis(dependencies);
     await migrateDatabase(dependencies);
 
-    httpServer.on('request', createDevApp(dependencies, allowedOrigins));
+    httpServer.on('request', createDevApp(dependencies, {allowedOrigins, store}));
     if (hasWorker) {
       cleanups.push(startWorker(dependencies).stop);
     }
-    return {url, knex: dependencies.knex, mails: inbox.mails, dependencies, close};
+    return {url, knex: dependencies.knex, mails: inbox.mails, store, dependencies, close};
   } catch (error) {
     await close();
     throw error;

@@ -2,6 +2,7 @@ import {resolve} from 'node:path';
 import {cleanEnv, host, makeValidator, str, url} from 'envalid';
 import {readAnalysisSettings} from './analysis/settings.js';
 import {readStoreSettings} from './plans/settings.js';
+import {throwOnInvalidSettings} from './settingsReporter.js';
 
 const MIN_SECRET_LENGTH = 32;
 
@@ -37,15 +38,6 @@ const SETTINGS = {
   APPLE_TEAM_ID: str({default: ''}),
   ANDROID_CERTIFICATE_FINGERPRINTS: str({default: ''}),
 };
-
-function throwOnInvalidSettings({errors}) {
-  const problems = Object.entries(errors).map(
-    ([name, error]) => `${name}: ${error.name === 'EnvMissingError' ? 'is required' : error.message}`,
-  );
-  if (problems.length > 0) {
-    throw new Error(`Invalid settings:\n${problems.join('\n')}`);
-  }
-}
 
 function splitList(text) {
   return text.split(/[\s,]+/).filter(Boolean);

@@ -1,0 +1,47 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
+import {useUser} from '../auth/useUser';
+import {Button, Card, Chip, ProgressBar, Row, Text} from '../components';
+import {useLocale} from '../i18n';
+import {SPACING} from '../theme';
+import {useUsedSopCount} from '../uploads/useUploads';
+
+export function PlanCard() {
+  const navigation = useNavigation();
+  const {getText} = useLocale();
+  const limit = useUser()?.sopLimit;
+  const count = useUsedSopCount();
+
+  if (!limit) {
+    return (
+      <Card style={styles.card}>
+        <Row isWrapping style={styles.titleRow}>
+          <Text variant="title">{getText('plan.proPlan')}</Text>
+          <Chip label={getText('plan.active')} icon="check-circle" tone="success" />
+        </Row>
+        <Text variant="small" color="secondaryText">
+          {getText('plan.proSummary')}
+        </Text>
+      </Card>
+    );
+  }
+  const usageText = getText('library.freeCount', {count, limit});
+  return (
+    <Card style={styles.card}>
+      <Row isWrapping style={styles.titleRow}>
+        <Text variant="title">{getText('plan.freePlan')}</Text>
+        <Text variant="small" color="secondaryText">
+          {usageText}
+        </Text>
+      </Row>
+      <ProgressBar progress={count / limit} label={usageText} />
+      <Button label={getText('plan.upgrade')} onPress={() => navigation.navigate('Upgrade')} style={styles.button} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: SPACING.sm},
+  titleRow: {justifyContent: 'space-between'},
+  button: {marginTop: SPACING.xs},
+});
