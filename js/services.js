@@ -5,12 +5,14 @@ import {monitorConnection} from './api/monitorConnection';
 import {restoreSession, selectSession, selectUserId} from './auth/sessionSlice';
 import {createGlassesService} from './glasses/createGlassesService';
 import {restorePreferences, selectPreferences} from './settings/preferencesSlice';
+import {restoreSopDrafts, selectChangedSopDrafts} from './sops/editor/draftsSlice';
 import {createStore, observeStore} from './store';
 import {createUploadQueue} from './uploads/createUploadQueue';
 
 const PERSISTED_SLICES = [
   {storageKey: 'session.v1', selectState: selectSession, restoreState: restoreSession},
   {storageKey: 'preferences.v1', selectState: selectPreferences, restoreState: restorePreferences},
+  {storageKey: 'sopDrafts.v1', selectState: selectChangedSopDrafts, restoreState: restoreSopDrafts},
 ];
 
 /**
@@ -51,8 +53,8 @@ export function createServices({platform, apiUrl, httpAdapter}) {
     await glasses.start();
   }
 
-  function stop() {
-    stopFunctions.splice(0).forEach((stopFunction) => stopFunction());
+  async function stop() {
+    await Promise.all(stopFunctions.splice(0).map((stopFunction) => stopFunction()));
     queryClient.clear();
   }
 

@@ -3,6 +3,7 @@ import {connectionReducer} from './api/connectionSlice';
 import {sessionReducer} from './auth/sessionSlice';
 import {glassesReducer} from './glasses/glassesSlice';
 import {preferencesReducer} from './settings/preferencesSlice';
+import {sopDraftsReducer} from './sops/editor/draftsSlice';
 import {uploadsReducer} from './uploads/uploadsSlice';
 
 export function createStore() {
@@ -11,6 +12,7 @@ export function createStore() {
       connection: connectionReducer,
       preferences: preferencesReducer,
       session: sessionReducer,
+      sopDrafts: sopDraftsReducer,
       uploads: uploadsReducer,
       glasses: glassesReducer,
     },

@@ -1,0 +1,66 @@
+import {createErrorReply} from '../../../dev/backend/routes';
+import {startServices} from '../../../dev/testing/renderApp';
+import {selectToken, startSession} from '../../auth/sessionSlice';
+import {selectIsReachable} from '../connectionSlice';
+
+async function startWithReply(createReply) {
+  const {services, backend} = await startServices();
+  backend.on('GET /subject', createReply);
+  return {...services, backend};
+}
+
+test('sends the session token', async () => {
+  const {api, store, backend} = await startWithReply(() => ({body: {}}));
+
+  await api.get('/subject');
+
+  expect(backend.requests.at(-1).headers.Authorization).toBe(`Bearer ${selectToken(store.getState())}`);
+});
+
+test('sends no token when the request sets Authorization to false', async () => {
+  const {api, backend} = await startWithReply(() => ({body: {}}));
+
+  await api.get('/subject', {headers: {Authorization: false}});
+
+  expect(backend.requests.at(-1).headers).not.toHaveProperty('Authorization');
+});
+
+test.each([401, 403])('ends the session on status %i', async (status) => {
+  const {api, store} = await startWithReply(() => createErrorReply(status, 'unauthenticated'));
+
+  await expect(api.get('/subject')).rejects.toMatchObject({status});
+
+  expect(selectToken(store.getState())).toBeNull();
+});
+
+test('keeps the session on a late 401 for a previous token', async () => {
+  const {api, store, backend} = await startWithReply(() => {
+    store.dispatch(startSession({token: 'next-token', user: backend.user}));
+    return createErrorReply(401, 'unauthenticated');
+  });
+
+  await expect(api.get('/subject')).rejects.toMatchObject({status: 401});
+
+  expect(selectToken(store.getState())).toBe('next-token');
+});
+
+test("rejects with the server's code and fields", async () => {
+  const {api} = await startWithReply(() => createErrorReply(409, 'stale_revision', {revision: 3}));
+
+  await expect(api.get('/subject')).rejects.toMatchObject({code: 'stale_revision', body: {revision: 3}});
+});
+
+test("treats a proxy's HTML error page as an outage", async () => {
+  const {api} = await startWithReply(() => ({status: 502, body: '<h1>Bad Gateway</h1>'}));
+
+  await expect(api.get('/subject')).rejects.toMatchObject({code: 'service_unavailable'});
+});
+
+test('marks the server unreachable when a request gets no response', async () => {
+  const {api, store, backend} = await startWithReply(() => ({body: {}}));
+  backend.faults.isOffline = true;
+
+  await expect(api.get('/subject')).rejects.toMatchObject({code: 'network_unreachable'});
+
+  expect(selectIsReachable(store.getState())).toBe(false);
+});
