@@ -1,1 +1,23 @@
-export const routes = [];
+import {SopDetailScreen} from './detail/SopDetailScreen';
+import {SopDetailsEditorScreen} from './editor/SopDetailsEditorScreen';
+import {SopEditorScreen} from './editor/SopEditorScreen';
+import {StepEditorScreen} from './editor/StepEditorScreen';
+import {StepImageScreen} from './editor/StepImageScreen';
+import {SopHistoryScreen} from './history/SopHistoryScreen';
+import {SopRevisionScreen} from './history/SopRevisionScreen';
+import {StepPlayerScreen} from './player/StepPlayerScreen';
+
+// iOS's swipe back would compete with the drag handles at the screen's edge, and with gloved taps in the player.
+const WITHOUT_SWIPE = {gestureEnabled: false};
+
+/** Every route takes `{sopId}`. The editor's screens open through useOpenEditor, which prepares the draft. */
+export const routes = [
+  {name: 'SopDetail', component: SopDetailScreen},
+  {name: 'SopEditor', component: SopEditorScreen, options: WITHOUT_SWIPE},
+  {name: 'SopDetailsEditor', component: SopDetailsEditorScreen},
+  {name: 'StepEditor', component: StepEditorScreen},
+  {name: 'StepImage', component: StepImageScreen},
+  {name: 'SopHistory', component: SopHistoryScreen},
+  {name: 'SopRevision', component: SopRevisionScreen},
+  {name: 'StepPlayer', component: StepPlayerScreen, options: WITHOUT_SWIPE},
+].map((route) => ({access: 'signedIn', ...route}));

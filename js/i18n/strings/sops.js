@@ -1,7 +1,12 @@
+import detail from './sops/detail';
+import editor from './sops/editor';
+import history from './sops/history';
+import pdf from './sops/pdf';
+import player from './sops/player';
 import share from './sops/share';
 import video from './sops/video';
 
-const GROUPS = {share, video};
+const GROUPS = {detail, editor, history, pdf, player, share, video};
 
 function collectGroups(language) {
   return Object.fromEntries(Object.entries(GROUPS).map(([name, group]) => [name, group[language]]));

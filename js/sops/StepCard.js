@@ -1,0 +1,76 @@
+import {View} from 'react-native';
+import {Card, Column, Text, Thumbnail, Touchable} from '../components';
+import {formatDuration, useLocale} from '../i18n';
+import {createStyles, RADIUS, SPACING} from '../theme';
+import {Caution} from './Caution';
+import {StepFlags} from './StepFlags';
+import {useIsNarrow} from './useIsNarrow';
+
+// A longer detail runs under the image, at the card's full width.
+const MAX_SHORT_DETAIL_LENGTH = 70;
+
+/** A numbered step. `onPress` plays it, if it has a time. `children` are buttons under it. */
+export function StepCard({step, index, onPress, isActive = false, isCached = false, isAuthor = false, children}) {
+  const styles = useStyles();
+  const {getText} = useLocale();
+  const isNarrow = useIsNarrow();
+  const time = step.startSec === null ? null : formatDuration(step.startSec);
+  const isPlayable = Boolean(onPress && time);
+  const Body = isPlayable ? Touchable : View;
+  const buttonProps = {onPress, 'aria-current': isActive, accessibilityHint: getText('sops.detail.playFrom', {time})};
+  const isDetailShort = !isNarrow && step.detail.length <= MAX_SHORT_DETAIL_LENGTH;
+  const detail = step.detail ? (
+    <Text variant="small" color="secondaryText">
+      {step.detail}
+    </Text>
+  ) : null;
+
+  return (
+    <Card testID="step-card" hasPadding={false} style={[styles.card, isActive && styles.active]}>
+      <Body style={styles.body} {...(isPlayable && buttonProps)}>
+        <View style={styles.header}>
+          <View style={styles.number}>
+            <Text variant="label" color="info" maxFontSizeMultiplier={1.3}>
+              {index + 1}
+            </Text>
+          </View>
+          <Column gap="xs" isFlexible style={styles.texts}>
+            <Text variant="title">{step.title}</Text>
+            {isDetailShort && detail}
+            <StepFlags step={step} isAuthor={isAuthor} />
+          </Column>
+          {step.imageUrl || time ? (
+            <Thumbnail
+              uri={step.imageUrl}
+              isCached={isCached}
+              badge={time}
+              badgeIcon={isPlayable ? 'play' : null}
+              style={isNarrow ? styles.narrowImage : styles.image}
+            />
+          ) : null}
+        </View>
+        {step.caution ? <Caution text={step.caution} /> : null}
+        {!isDetailShort && detail}
+      </Body>
+      {children}
+    </Card>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: {borderWidth: 2, borderColor: 'transparent'},
+  active: {borderColor: colors.accent},
+  body: {gap: 10, padding: SPACING.md},
+  header: {flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md},
+  number: {
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.infoContainer,
+  },
+  texts: {paddingTop: 3},
+  image: {width: 88, height: 66},
+  narrowImage: {width: 68, height: 56},
+}));

@@ -1,0 +1,27 @@
+import {Card, Column, IconBadge, ProgressBar, Row, Text} from '../../components';
+import {useLocale} from '../../i18n';
+import {describeSop} from '../../library/describeSop';
+
+/** The phase and progress of generation. */
+export function ProcessingCard({sop}) {
+  const locale = useLocale();
+  const phase = describeSop(sop, locale);
+  return (
+    <Card>
+      <Column gap="md">
+        <Row gap="md">
+          <IconBadge icon="creation" size={44} />
+          <Column isFlexible>
+            <Text aria-live="polite" variant="title">
+              {phase}
+            </Text>
+            <Text variant="small" color="secondaryText">
+              {locale.getText(sop.steps.length > 0 ? 'sops.detail.regeneratingNote' : 'sops.detail.processingNote')}
+            </Text>
+          </Column>
+        </Row>
+        <ProgressBar progress={sop.progress ?? 0} label={phase} />
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,62 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {rotateSopLink, shareSop, stopSharingSop} from '../../api/sops';
+import {useUser} from '../../auth/useUser';
+import {Button, Row} from '../../components';
+import {ShareSheet} from '../../components/share';
+import {useLocale} from '../../i18n';
+import {UpgradeSheet} from '../../plan/UpgradePrompt';
+import {useServices} from '../../ServicesContext';
+import {useSopCacheUpdate} from '../useSop';
+
+/** Share link and Create assessment, with their sheets. */
+export function SharingButtons({sop, playback}) {
+  const navigation = useNavigation();
+  const {getText} = useLocale();
+  const {api} = useServices();
+  const updateCachedSop = useSopCacheUpdate(sop.id);
+  const isLocked = useUser()?.plan !== 'pro';
+  const [sheetName, setSheetName] = useState(null);
+  const storeLink = (shareUrl) => updateCachedSop({shareUrl, shareEnabled: shareUrl !== null});
+  const closeSheet = () => setSheetName(null);
+
+  function openSheet(name) {
+    playback.pause();
+    setSheetName(name);
+  }
+
+  const buttonProps = {variant: 'tonal', size: 'compact', style: styles.button};
+  return (
+    <Row isWrapping>
+      <Button
+        label={getText('sops.detail.share')}
+        icon="link-variant"
+        onPress={() => openSheet('share')}
+        {...buttonProps}
+      />
+      <Button
+        label={getText('sops.detail.createAssessment')}
+        aria-label={getText(isLocked ? 'sops.detail.createAssessmentLocked' : 'sops.detail.createAssessment')}
+        icon={isLocked ? 'lock-outline' : 'clipboard-check-outline'}
+        onPress={() => (isLocked ? openSheet('upgrade') : navigation.navigate('CreateAssessment', {sopId: sop.id}))}
+        {...buttonProps}
+      />
+      <ShareSheet
+        isVisible={sheetName === 'share'}
+        onClose={closeSheet}
+        title={getText('sops.detail.shareTitle')}
+        description={getText('sops.detail.shareDescription')}
+        subject={sop.title}
+        url={sop.shareUrl}
+        isCreatedOnOpen
+        onCreate={() => shareSop(api, sop.id).then(storeLink)}
+        onRotate={() => rotateSopLink(api, sop.id).then(storeLink)}
+        onStop={() => stopSharingSop(api, sop.id).then(() => storeLink(null))}
+      />
+      <UpgradeSheet isVisible={sheetName === 'upgrade'} onClose={closeSheet} reason="assessments" />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({button: {flexGrow: 1, maxWidth: '100%'}});

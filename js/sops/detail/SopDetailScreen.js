@@ -1,0 +1,84 @@
+import {useState} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {Banner, Button, IconButton, Screen, TitleBar} from '../../components';
+import {usePlayback, VideoPlayer} from '../../components/video';
+import {useLocale} from '../../i18n';
+import {SPACING} from '../../theme';
+import {SopLoader} from '../SopLoader';
+import {useOpenEditor} from '../editor/useOpenEditor';
+import {PendingSop} from './PendingSop';
+import {ReviewCard} from './ReviewCard';
+import {SharingButtons} from './SharingButtons';
+import {SopMenu} from './SopMenu';
+import {SopNotices} from './SopNotices';
+import {SopSummary} from './SopSummary';
+import {StepList} from './StepList';
+import {useSopActions} from './useSopActions';
+
+export function SopDetailScreen({navigation, route}) {
+  return (
+    <SopLoader sopId={route.params.sopId}>
+      {(sop, refetch) => <SopDetail sop={sop} onRefreshUrl={refetch} navigation={navigation} />}
+    </SopLoader>
+  );
+}
+
+function SopDetail({sop, onRefreshUrl, navigation}) {
+  const {getText} = useLocale();
+  const playback = usePlayback();
+  const actions = useSopActions(sop);
+  const openEditor = useOpenEditor(sop);
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const hasSteps = sop.steps.length > 0;
+
+  const barActions = (
+    <>
+      {hasSteps && (
+        <IconButton icon="pencil-outline" label={getText('sops.detail.edit')} onPress={() => openEditor()} />
+      )}
+      <IconButton icon="dots-vertical" label={getText('common.more')} onPress={() => setIsMenuVisible(true)} />
+    </>
+  );
+  const footer = hasSteps && (
+    <Button
+      label={getText('sops.detail.follow')}
+      icon="play"
+      onPress={() => navigation.navigate('StepPlayer', {sopId: sop.id})}
+    />
+  );
+
+  return (
+    <Screen header={<TitleBar actions={barActions} />} footer={footer} isScrollable={false}>
+      {sop.videoUrl && (
+        <VideoPlayer
+          playback={playback}
+          url={sop.videoUrl}
+          posterUrl={sop.thumbnailUrl}
+          isPosterCached
+          steps={sop.steps}
+          captions={sop.captions}
+          onRefreshUrl={onRefreshUrl}
+        />
+      )}
+      {actions.busyMessage && (
+        <Banner isAlert isFullWidth tone="info" icon="progress-clock" message={actions.busyMessage} />
+      )}
+      <ScrollView contentContainerStyle={styles.content}>
+        <SopSummary sop={sop} />
+        {hasSteps ? (
+          <>
+            <SharingButtons sop={sop} playback={playback} />
+            <SopNotices sop={sop} actions={actions} openEditor={openEditor} />
+            <StepList steps={sop.steps} playback={playback} openEditor={openEditor} />
+            <ReviewCard sop={sop} onReview={actions.markReviewed} />
+          </>
+        ) : (
+          <PendingSop sop={sop} actions={actions} openEditor={openEditor} />
+        )}
+      </ScrollView>
+      <SopMenu isVisible={isMenuVisible} onClose={() => setIsMenuVisible(false)} sop={sop} actions={actions} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({content: {gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.xxl}});

@@ -1,0 +1,46 @@
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {Button} from '../../components';
+import {findIntervalIndex, usePlaybackState} from '../../components/video';
+import {useLocale} from '../../i18n';
+import {SPACING} from '../../theme';
+import {StepCard} from '../StepCard';
+
+export function StepList({steps, playback, openEditor}) {
+  return steps.map((step, index) => (
+    <PlayableStep key={step.id} step={step} index={index} playback={playback} openEditor={openEditor} />
+  ));
+}
+
+/** A step that seeks the video, is outlined while it plays, and then offers its editor. */
+function PlayableStep({step, index, playback, openEditor}) {
+  const {getText} = useLocale();
+  const isActive = usePlaybackState(
+    playback,
+    ({timeSec, isPlaying}) => (isPlaying || timeSec > 0) && findIntervalIndex([step], timeSec) === 0,
+  );
+  // The button stays once it has appeared, so that the list does not shift as the video plays.
+  const [wasPressed, setWasPressed] = useState(false);
+
+  function playStep() {
+    setWasPressed(true);
+    playback.playFrom(step.startSec);
+  }
+
+  return (
+    <StepCard step={step} index={index} isActive={isActive} isCached isAuthor onPress={playStep}>
+      {wasPressed && (
+        <Button
+          label={getText('sops.detail.editStep')}
+          icon="pencil-outline"
+          variant="text"
+          size="compact"
+          onPress={() => openEditor({stepId: step.id})}
+          style={styles.edit}
+        />
+      )}
+    </StepCard>
+  );
+}
+
+const styles = StyleSheet.create({edit: {alignSelf: 'flex-end', marginTop: -SPACING.sm, marginRight: SPACING.sm}});

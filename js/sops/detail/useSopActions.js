@@ -1,0 +1,92 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
+import {deleteSop, regenerateSop, reviewSop} from '../../api/sops';
+import {showToast, useConfirm} from '../../components';
+import {useLocale} from '../../i18n';
+import {useServices} from '../../ServicesContext';
+import {exportSopPdf} from '../pdf/exportSopPdf';
+import {getSopQueryKey, useSopCacheUpdate} from '../useSop';
+import {removeLocalCopies} from './removeLocalCopies';
+
+/** The commands of the detail screen. One runs at a time, and `busyMessage` describes it. */
+export function useSopActions(sop) {
+  const navigation = useNavigation();
+  const locale = useLocale();
+  const services = useServices();
+  const confirmAction = useConfirm();
+  const updateCachedSop = useSopCacheUpdate(sop.id);
+  const {getText, getErrorText} = locale;
+  const {api, queryClient, platform} = services;
+  const {mutate, isPending, variables} = useMutation({
+    mutationFn: ({runCommand}) => runCommand(),
+    onError(error, {failureMessage}) {
+      showToast(failureMessage ?? getErrorText(error), 'error');
+      queryClient.invalidateQueries({queryKey: getSopQueryKey(sop.id)});
+    },
+  });
+
+  function startCommand(command) {
+    if (!isPending) {
+      mutate(command);
+    }
+  }
+
+  function markReviewed() {
+    startCommand({
+      busyMessage: getText('sops.detail.saving'),
+      async runCommand() {
+        await updateCachedSop(await reviewSop(api, sop.id, sop.revision));
+        showToast(getText('sops.detail.markedReviewed'));
+      },
+    });
+  }
+
+  function retryGeneration() {
+    startCommand({
+      busyMessage: getText('sops.detail.starting'),
+      runCommand: async () => updateCachedSop(await regenerateSop(api, sop.id)),
+    });
+  }
+
+  function exportPdf() {
+    startCommand({
+      busyMessage: getText('sops.pdf.preparing'),
+      failureMessage: getText('sops.pdf.failed'),
+      runCommand: () => exportSopPdf({sop, platform, locale}),
+    });
+  }
+
+  async function removeSop() {
+    await deleteSop(api, sop.id);
+    await removeLocalCopies(services, sop).catch(platform.crashReports.recordError);
+    navigation.popToTop();
+    showToast(getText('sops.detail.deleted'));
+    queryClient.invalidateQueries({predicate: ({queryKey}) => !queryKey.includes(sop.id)});
+  }
+
+  async function confirmRegeneration() {
+    const isConfirmed = await confirmAction({
+      title: getText('sops.detail.regenerateTitle'),
+      message: getText('sops.detail.regenerateMessage'),
+      confirmLabel: getText('sops.detail.regenerate'),
+    });
+    if (isConfirmed) {
+      retryGeneration();
+    }
+  }
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirmAction({
+      title: getText('sops.detail.deleteTitle', {title: sop.title}),
+      message: getText('sops.detail.deleteMessage'),
+      confirmLabel: getText('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      startCommand({busyMessage: getText('sops.detail.deleting'), runCommand: removeSop});
+    }
+  }
+
+  const busyMessage = isPending ? variables.busyMessage : null;
+  return {busyMessage, markReviewed, retryGeneration, exportPdf, confirmRegeneration, confirmDeletion};
+}

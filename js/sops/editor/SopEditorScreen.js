@@ -1,0 +1,120 @@
+import {useCallback, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import ReorderableList from 'react-native-reorderable-list';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Button, Card, Column, EmptyState, ListRow, Screen, Text} from '../../components';
+import {useLocale} from '../../i18n';
+import {SPACING} from '../../theme';
+import {createStep} from './content';
+import {insertStep, moveStep, undoEdit} from './draftsSlice';
+import {EditorBar} from './EditorBar';
+import {StepMenu} from './StepMenu';
+import {StepRow} from './StepRow';
+import {UndoBar} from './UndoBar';
+import {useDraft} from './useDraft';
+import {useSaveDraft} from './useSaveDraft';
+import {hasErrors, MAX_STEP_COUNT, validateStep} from './validation';
+
+const DRAGGED_CELL_STYLE = {opacity: 1};
+const UNDO_BAR_CLEARANCE = 88;
+
+const getStepId = (step) => step.id;
+
+export function SopEditorScreen({navigation, route}) {
+  const {sopId} = route.params;
+  const {getText} = useLocale();
+  const {bottom} = useSafeAreaInsets();
+  const {draft, editDraft} = useDraft(sopId);
+  const saving = useSaveDraft(sopId);
+  const [menuStepId, setMenuStepId] = useState(null);
+  const openStep = useCallback((stepId) => navigation.navigate('StepEditor', {sopId, stepId}), [navigation, sopId]);
+  if (!draft) {
+    return null;
+  }
+  const {steps, title} = draft.content;
+
+  function addStep(index) {
+    const step = createStep();
+    editDraft(insertStep, {step, index});
+    openStep(step.id);
+  }
+
+  function renderStep({item, index}) {
+    const isInvalid = draft.isValidated && hasErrors(validateStep(item));
+    return <StepRow step={item} index={index} isInvalid={isInvalid} onOpen={openStep} onOpenMenu={setMenuStepId} />;
+  }
+
+  const detailsRow = (
+    <Card hasPadding={false} style={styles.details}>
+      <ListRow
+        icon="text-box-edit-outline"
+        label={title}
+        description={getText('sops.editor.detailsSummary')}
+        onPress={() => navigation.navigate('SopDetailsEditor', {sopId})}
+      />
+    </Card>
+  );
+  const addButton = (
+    <Column style={styles.add}>
+      {steps.length < MAX_STEP_COUNT ? (
+        <Button
+          label={getText('sops.editor.addStep')}
+          icon="plus"
+          variant="outline"
+          onPress={() => addStep(steps.length)}
+        />
+      ) : (
+        <Text variant="small" color="secondaryText" isCentered>
+          {getText('sops.editor.stepLimit', {limit: MAX_STEP_COUNT})}
+        </Text>
+      )}
+    </Column>
+  );
+
+  return (
+    <Screen
+      header={<EditorBar title={getText('sops.editor.title')} draft={draft} saving={saving} />}
+      isScrollable={false}
+    >
+      <ReorderableList
+        testID="step-list"
+        data={steps}
+        keyExtractor={getStepId}
+        renderItem={renderStep}
+        onReorder={({from, to}) => editDraft(moveStep, {stepId: steps[from].id, targetIndex: to})}
+        shouldUpdateActiveItem
+        cellAnimations={DRAGGED_CELL_STYLE}
+        ListHeaderComponent={detailsRow}
+        ListEmptyComponent={
+          <EmptyState
+            icon="format-list-numbered"
+            title={getText('sops.editor.emptyTitle')}
+            message={getText('sops.editor.emptyMessage')}
+          />
+        }
+        ListFooterComponent={addButton}
+        contentContainerStyle={{paddingBottom: bottom + UNDO_BAR_CLEARANCE}}
+      />
+      {draft.undo && (
+        <UndoBar
+          undo={draft.undo}
+          onUndo={() => editDraft(undoEdit)}
+          style={[styles.undo, {bottom: bottom + SPACING.lg}]}
+        />
+      )}
+      <StepMenu
+        steps={steps}
+        stepId={menuStepId}
+        editDraft={editDraft}
+        onAddStep={addStep}
+        onClose={() => setMenuStepId(null)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: {margin: SPACING.lg, marginTop: SPACING.sm},
+  add: {paddingHorizontal: SPACING.lg},
+  undo: {position: 'absolute', left: SPACING.lg, right: SPACING.lg},
+});

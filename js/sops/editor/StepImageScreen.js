@@ -1,0 +1,87 @@
+import {FlatList, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {ErrorState, IconBadge, Screen, SkeletonList, Thumbnail, TitleBar, Touchable} from '../../components';
+import {formatDuration, useLocale} from '../../i18n';
+import {createStyles, RADIUS, SPACING} from '../../theme';
+import {updateStep} from './draftsSlice';
+import {findNearestFrameIndex} from './stepOperations';
+import {useDraft} from './useDraft';
+import {useFrames} from './useFrames';
+
+const COLUMN_COUNT = 2;
+const CELL_ASPECT_RATIO = 4 / 3;
+
+/** Chooses a step's image from the video's frames. */
+export function StepImageScreen({navigation, route}) {
+  const {sopId, stepId} = route.params;
+  const styles = useStyles();
+  const {getText} = useLocale();
+  const {draft, editDraft} = useDraft(sopId);
+  const {data: frames, error, refetch} = useFrames(sopId);
+  const step = draft?.content.steps.find(({id}) => id === stepId);
+
+  function selectFrame({timeSec, url}) {
+    editDraft(updateStep, {stepId, changes: {imageSec: timeSec, imageUrl: url}});
+    navigation.goBack();
+  }
+
+  return (
+    <Screen header={<TitleBar title={getText('sops.editor.chooseImage')} />} isScrollable={false}>
+      {frames && step && <FrameGrid frames={frames} step={step} onSelect={selectFrame} />}
+      {!frames && (error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonList style={styles.skeleton} />)}
+    </Screen>
+  );
+}
+
+function FrameGrid({frames, step, onSelect}) {
+  const styles = useStyles();
+  const {getText} = useLocale();
+  const {bottom} = useSafeAreaInsets();
+  const width = Math.floor((useWindowDimensions().width - 2 * SPACING.md) / COLUMN_COUNT);
+  const height = Math.round(width / CELL_ASPECT_RATIO);
+  const nearestIndex = findNearestFrameIndex(frames, step.imageSec ?? step.startSec ?? 0);
+
+  function renderFrame({item, index}) {
+    const isSelected = step.imageSec !== null && index === nearestIndex;
+    const time = formatDuration(item.timeSec);
+    return (
+      <Touchable
+        role="radio"
+        aria-checked={isSelected}
+        aria-label={getText('sops.editor.frameAt', {time})}
+        onPress={() => onSelect(item)}
+        style={[styles.cell, {width, height}, isSelected && styles.selected]}
+      >
+        <Thumbnail uri={item.url} badge={time} resizeMode="contain" style={styles.image} />
+        {isSelected && (
+          <View style={styles.check}>
+            <IconBadge icon="check" tone="primary" size={32} />
+          </View>
+        )}
+      </Touchable>
+    );
+  }
+
+  // With `numColumns`, FlatList's indexes count rows. The row above the step's frame gives it context.
+  const initialRowIndex = Math.max(0, Math.floor(nearestIndex / COLUMN_COUNT) - 1);
+  return (
+    <FlatList
+      data={frames}
+      numColumns={COLUMN_COUNT}
+      keyExtractor={(frame) => String(frame.timeSec)}
+      renderItem={renderFrame}
+      initialScrollIndex={initialRowIndex}
+      getItemLayout={(_frames, index) => ({length: height, offset: height * index, index})}
+      contentContainerStyle={[styles.grid, {paddingBottom: bottom + SPACING.lg}]}
+    />
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  skeleton: {padding: SPACING.lg},
+  grid: {paddingHorizontal: SPACING.md},
+  cell: {padding: SPACING.xs, borderRadius: RADIUS.card},
+  selected: {backgroundColor: colors.primary},
+  image: {flex: 1, backgroundColor: colors.media},
+  check: {position: 'absolute', top: SPACING.md, left: SPACING.md},
+}));

@@ -1,0 +1,46 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo, View} from 'react-native';
+import {Text, Touchable} from '../../components';
+import {useLocale} from '../../i18n';
+import {createStyles, RADIUS, SHADOWS, SPACING, TARGET_SIZE} from '../../theme';
+
+const MESSAGE_KEYS = {
+  deleted: 'sops.editor.stepDeleted',
+  merged: 'sops.editor.stepsMerged',
+  split: 'sops.editor.stepSplit',
+};
+
+/** Offers the draft's `undo`. It has no timeout: the next edit dismisses it. */
+export function UndoBar({undo, onUndo, style}) {
+  const styles = useStyles();
+  const {getText} = useLocale();
+  const message = getText(MESSAGE_KEYS[undo.kind]);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [undo, message]);
+  return (
+    <View style={[styles.bar, style]}>
+      <Text variant="small" color="onInverseSurface" style={styles.message}>
+        {message}
+      </Text>
+      <Touchable onPress={onUndo} style={styles.button}>
+        <Text variant="label" color="inversePrimary">
+          {getText('common.undo')}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: SHADOWS.raised,
+  },
+  message: {flex: 1},
+  button: {minHeight: TARGET_SIZE.regular, justifyContent: 'center', paddingHorizontal: SPACING.lg},
+}));

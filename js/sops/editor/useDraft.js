@@ -1,0 +1,17 @@
+import {useCallback} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {selectDraft} from './draftsSlice';
+
+/**
+ * Returns the draft of an SOP and `editDraft(createAction, payload)`, which dispatches an action of the drafts slice.
+ * The draft is undefined while the editor closes after a sign-out.
+ */
+export function useDraft(sopId) {
+  const dispatch = useDispatch();
+  const draft = useSelector((state) => selectDraft(state, sopId));
+  const editDraft = useCallback(
+    (createAction, payload) => dispatch(createAction({sopId, ...payload})),
+    [dispatch, sopId],
+  );
+  return {draft, editDraft};
+}

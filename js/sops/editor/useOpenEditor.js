@@ -1,0 +1,33 @@
+import {useNavigation} from '@react-navigation/native';
+import {useDispatch} from 'react-redux';
+import {useIsOffline} from '../../api/connectionSlice';
+import {showToast} from '../../components';
+import {useLocale} from '../../i18n';
+import {useServices} from '../../ServicesContext';
+import {rebaseDraft, selectHasChanges} from './draftsSlice';
+
+/** Returns `openEditor()` for the list of steps, or `openEditor({stepId, flaggedIds?})` for one step. */
+export function useOpenEditor(sop) {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const {store} = useServices();
+  const isOffline = useIsOffline();
+  const {getText, getErrorText} = useLocale();
+
+  return function openEditor(stepParams) {
+    if (isOffline) {
+      showToast(getText('sops.editor.needsConnection'), 'info');
+    } else if (sop.status === 'processing') {
+      showToast(getErrorText({code: 'sop_processing'}), 'info');
+    } else {
+      dispatch(rebaseDraft({sop}));
+      // Unsaved changes may have deleted the step, so they resume at the list.
+      const isListShown = !stepParams || selectHasChanges(store.getState(), sop.id);
+      navigation.navigate(isListShown ? 'SopEditor' : 'StepEditor', {
+        sopId: sop.id,
+        isFirstScreen: true,
+        ...stepParams,
+      });
+    }
+  };
+}

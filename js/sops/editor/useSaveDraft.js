@@ -1,0 +1,65 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
+import {Keyboard} from 'react-native';
+import {fetchSop, saveSop} from '../../api/sops';
+import {showToast} from '../../components';
+import {useLocale} from '../../i18n';
+import {useServices} from '../../ServicesContext';
+import {useSopCacheUpdate} from '../useSop';
+import {createSaveRequest} from './content';
+import {markValidated, rebaseDraft, selectDraft, selectHasChanges} from './draftsSlice';
+import {findProblem} from './validation';
+
+/** Saves the draft as a revision and returns to the SOP. On any failure the draft stays, and `error` says why. */
+export function useSaveDraft(sopId) {
+  const navigation = useNavigation();
+  const {getText} = useLocale();
+  const {api, store} = useServices();
+  const updateCachedSop = useSopCacheUpdate(sopId);
+  const hasChanges = () => selectHasChanges(store.getState(), sopId);
+  const closeEditor = () => navigation.popTo('SopDetail', {sopId});
+
+  async function adoptRevision(sop, ancestor) {
+    store.dispatch(rebaseDraft({sop, ancestor}));
+    await updateCachedSop(sop);
+  }
+
+  async function sendDraft(draft) {
+    try {
+      // With the sent content as the ancestor, text typed during the request remains a change.
+      await adoptRevision(await saveSop(api, sopId, createSaveRequest(draft)), draft.content);
+    } catch (error) {
+      if (error.code !== 'stale_revision') {
+        throw error;
+      }
+      await adoptRevision(await fetchSop(api, sopId));
+      // No change remains when the newer revision is an earlier attempt of this save whose response was lost.
+      if (hasChanges()) {
+        throw error;
+      }
+    }
+  }
+
+  const {mutate, isPending, error} = useMutation({mutationFn: sendDraft});
+
+  function handleSaved() {
+    showToast(getText('sops.editor.saved'));
+    if (!hasChanges()) {
+      closeEditor();
+    }
+  }
+
+  function saveDraft() {
+    const draft = selectDraft(store.getState(), sopId);
+    Keyboard.dismiss();
+    if (!hasChanges()) {
+      closeEditor();
+    } else if (findProblem(draft.content)) {
+      store.dispatch(markValidated({sopId}));
+    } else {
+      mutate(draft, {onSuccess: handleSaved});
+    }
+  }
+
+  return {saveDraft, isSaving: isPending, error};
+}

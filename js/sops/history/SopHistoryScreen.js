@@ -1,0 +1,82 @@
+import {useInfiniteQuery} from '@tanstack/react-query';
+import {FlatList, StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {fetchRevisionPage} from '../../api/sops';
+import {
+  Card,
+  Chip,
+  Column,
+  ErrorState,
+  Icon,
+  IconBadge,
+  Row,
+  Screen,
+  SkeletonList,
+  Text,
+  TitleBar,
+} from '../../components';
+import {useLocale} from '../../i18n';
+import {useServices} from '../../ServicesContext';
+import {SPACING} from '../../theme';
+import {describeSource} from './describeSource';
+
+export function SopHistoryScreen({navigation, route}) {
+  const {sopId} = route.params;
+  const {getText} = useLocale();
+  const {api} = useServices();
+  const {bottom} = useSafeAreaInsets();
+  const {data, error, isFetching, hasNextPage, fetchNextPage, refetch} = useInfiniteQuery({
+    queryKey: ['sopRevisions', sopId],
+    queryFn: ({pageParam}) => fetchRevisionPage(api, sopId, pageParam ?? undefined),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+  const skeleton = (!data || hasNextPage) && <SkeletonList rowCount={data ? 1 : 4} />;
+
+  return (
+    <Screen header={<TitleBar title={getText('sops.history.title')} />} isScrollable={false}>
+      <FlatList
+        data={data?.pages.flatMap((page) => page.items)}
+        keyExtractor={({revision}) => String(revision)}
+        renderItem={({item, index}) => (
+          <RevisionCard
+            summary={item}
+            isCurrent={index === 0}
+            onPress={() => navigation.navigate('SopRevision', {sopId, revision: item.revision})}
+          />
+        )}
+        onEndReached={() => hasNextPage && !isFetching && !error && fetchNextPage()}
+        ListFooterComponent={error ? <ErrorState error={error} onRetry={refetch} /> : skeleton || null}
+        ListFooterComponentStyle={styles.footer}
+        contentContainerStyle={[styles.list, {paddingBottom: bottom + SPACING.lg}]}
+      />
+    </Screen>
+  );
+}
+
+function RevisionCard({summary, isCurrent, onPress}) {
+  const {getText, formatDateTime} = useLocale();
+  const source = describeSource(summary, getText);
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <IconBadge icon={source.icon} tone={isCurrent ? 'primary' : 'info'} size={44} />
+      <Column gap="xs" isFlexible>
+        <Row isWrapping>
+          <Text variant="title">{getText('sops.history.revision', {number: summary.revision})}</Text>
+          {isCurrent && <Chip label={getText('sops.history.current')} tone="info" />}
+          {summary.reviewedAt && <Chip label={getText('sops.detail.reviewed')} icon="check-decagram" tone="success" />}
+        </Row>
+        <Text variant="small" color="secondaryText">
+          {`${source.label} · ${getText('common.stepCount', {count: summary.stepCount})}\n${formatDateTime(summary.createdAt)}`}
+        </Text>
+      </Column>
+      <Icon name="chevron-right" color="secondaryText" />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {flexGrow: 1, gap: SPACING.md, padding: SPACING.lg},
+  footer: {flexGrow: 1},
+  card: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+});

@@ -1,0 +1,146 @@
+import {useState} from 'react';
+import {AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+import {Button, IconButton, Row, Screen, Text, Thumbnail, TitleBar} from '../../components';
+import {getClip, usePlayback, VideoPlayer} from '../../components/video';
+import {useLocale} from '../../i18n';
+import {useKeepAwake} from '../../platform/useKeepAwake';
+import {SPACING, TARGET_SIZE} from '../../theme';
+import {Caution} from '../Caution';
+import {StepFlags} from '../StepFlags';
+import {ToolChips} from '../ToolChips';
+import {useIsNarrow} from '../useIsNarrow';
+import {StepListSheet} from './StepListSheet';
+import {StepProgress} from './StepProgress';
+
+const MEDIA_HEIGHT_RATIO = 0.33;
+
+function listMentionedTools(tools, {title, detail}) {
+  const text = `${title} ${detail}`.toLowerCase();
+  return tools.filter((tool) => text.includes(tool.toLowerCase()));
+}
+
+/**
+ * A whole screen that shows one step of `sop` (an SOP or an invite) at a time, with its clip looping.
+ * `onFinish` and `finishLabel` belong to the last step's button, which otherwise closes the player.
+ */
+export function StepPlayer({sop, onClose, onRefreshUrl, onFinish = onClose, finishLabel, isCached = false}) {
+  const {getText} = useLocale();
+  const isNarrow = useIsNarrow();
+  const mediaHeight = Math.round(useWindowDimensions().height * MEDIA_HEIGHT_RATIO);
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const [isListVisible, setIsListVisible] = useState(false);
+  const {steps} = sop;
+  // A refetch can shorten the list.
+  const index = Math.min(selectedIndex, steps.length - 1);
+  const step = steps[index];
+  const isLast = index === steps.length - 1;
+  const playback = usePlayback({clip: getClip(step), isPlaying: true});
+  useKeepAwake();
+
+  const describePosition = (stepIndex) => getText('sops.player.position', {number: stepIndex + 1, total: steps.length});
+
+  function showStep(nextIndex) {
+    const clip = getClip(steps[nextIndex]);
+    if (clip) {
+      playback.setClip(clip);
+    }
+    setSelectedIndex(nextIndex);
+    AccessibilityInfo.announceForAccessibility(`${describePosition(nextIndex)}. ${steps[nextIndex].title}`);
+  }
+
+  const header = (
+    <>
+      <TitleBar
+        isModal
+        title={describePosition(index)}
+        onBack={onClose}
+        buttonSize={TARGET_SIZE.large}
+        actions={
+          <IconButton
+            icon="format-list-numbered"
+            label={getText('sops.player.allSteps')}
+            size={TARGET_SIZE.large}
+            onPress={() => setIsListVisible(true)}
+          />
+        }
+      />
+      <StepProgress index={index} stepCount={steps.length} label={describePosition(index)} />
+    </>
+  );
+  const footer = (
+    <Row gap="md">
+      <Button
+        label={getText('sops.player.previous')}
+        variant="outline"
+        size="large"
+        isDisabled={index === 0}
+        onPress={() => showStep(index - 1)}
+        style={!isNarrow && styles.previous}
+      />
+      {isLast ? (
+        <Button
+          label={finishLabel ?? getText('sops.player.finish')}
+          icon="check"
+          size="large"
+          onPress={() => onFinish()}
+          style={styles.next}
+        />
+      ) : (
+        <Button
+          label={getText('sops.player.next')}
+          icon="arrow-right"
+          size="large"
+          onPress={() => showStep(index + 1)}
+          style={styles.next}
+        />
+      )}
+    </Row>
+  );
+
+  return (
+    <Screen header={header} footer={footer} isScrollable={false}>
+      {sop.videoUrl && getClip(step) ? (
+        <VideoPlayer
+          isClipOnly
+          playback={playback}
+          url={sop.videoUrl}
+          posterUrl={step.imageUrl ?? sop.thumbnailUrl}
+          isPosterCached={isCached}
+          captions={sop.captions}
+          onRefreshUrl={onRefreshUrl}
+          height={mediaHeight}
+        />
+      ) : (
+        step.imageUrl && (
+          <Thumbnail
+            uri={step.imageUrl}
+            isCached={isCached}
+            resizeMode="contain"
+            style={[styles.image, {height: mediaHeight}]}
+          />
+        )
+      )}
+      <ScrollView key={step.id} contentContainerStyle={styles.texts}>
+        <Text variant={isNarrow ? 'heading' : 'screenTitle'}>{step.title}</Text>
+        <StepFlags step={step} />
+        {step.caution ? <Caution text={step.caution} isLarge /> : null}
+        {step.detail ? <Text variant="large">{step.detail}</Text> : null}
+        <ToolChips tools={listMentionedTools(sop.tools, step)} />
+      </ScrollView>
+      <StepListSheet
+        isVisible={isListVisible}
+        onClose={() => setIsListVisible(false)}
+        sop={sop}
+        currentIndex={index}
+        onSelect={showStep}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  previous: {minWidth: 112},
+  next: {flex: 1},
+  image: {borderRadius: 0},
+  texts: {gap: SPACING.md, padding: SPACING.lg},
+});
