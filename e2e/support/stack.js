@@ -1,10 +1,6 @@
-import {mkdtemp, rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
 import {after, afterEach, before} from 'node:test';
 import {createDemoClient} from '../../dev/seed/demoClient.mjs';
-import {startDevServer} from '../../server/dev/startDevServer.js';
-import {createTemporaryDatabase} from '../../server/test/support/database.js';
+import {startTestServer} from '../../server/test/support/testServer.js';
 import {launchBrowser} from './browser.js';
 import {WAIT_TIMEOUT_MS} from './expect.js';
 import {startPreviewServer} from './previewServer.js';
@@ -20,15 +16,13 @@ function storeSessionOnce(session) {
 
 /**
  * Starts the server with its worker on a temporary database, the built preview and Chromium.
- * Options other than `browserArguments` go to `startDevServer`.
+ * Options other than `browserArguments` go to `startTestServer`; the analysis is the real one unless they replace it.
  */
 export async function startStack({browserArguments, ...serverOptions} = {}) {
-  const database = await createTemporaryDatabase();
-  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'stepwright-e2e-'));
   const preview = await startPreviewServer();
-  const server = await startDevServer({
-    databaseUrl: database.databaseUrl,
-    mediaDirectory,
+  const server = await startTestServer({
+    hasWorker: true,
+    analysis: undefined,
     allowedOrigins: [preview.url],
     ...serverOptions,
   });
@@ -73,8 +67,6 @@ export async function startStack({browserArguments, ...serverOptions} = {}) {
     await browser.close();
     preview.close();
     await server.close();
-    await database.drop();
-    await rm(mediaDirectory, {recursive: true, force: true});
   }
 
   return {server, browser, openApp, openPage, closePages, close};
