@@ -17,6 +17,8 @@ export function createSubmission({inviteToken, draftStore, view, refreshAttempts
   const wakeLock = createWakeLock();
   let draft = null;
   let uploadController = null;
+  // The attempt of a discarded draft already counts toward the limit, so the next draft is sent as that attempt.
+  let abandonedAttemptId = null;
 
   function reviewDraft(newDraft) {
     draft = newDraft;
@@ -43,10 +45,15 @@ export function createSubmission({inviteToken, draftStore, view, refreshAttempts
     reviewDraft(fileDraft);
   }
 
-  async function discard() {
+  async function removeDraft() {
     await draftStore.remove(draft);
     draft = null;
     view.showIdle();
+  }
+
+  async function discard() {
+    abandonedAttemptId = draft.attemptId ?? abandonedAttemptId;
+    await removeDraft();
   }
 
   async function returnToReview(failureCode, fields = {}) {
@@ -66,21 +73,24 @@ export function createSubmission({inviteToken, draftStore, view, refreshAttempts
     wakeLock.acquire();
     await draftStore.update(draft, {
       status: 'submitted',
-      attemptId: draft.attemptId ?? createId(),
+      attemptId: draft.attemptId ?? abandonedAttemptId ?? createId(),
       uploadId: draft.uploadId ?? createId(),
     });
+    abandonedAttemptId = null;
     try {
       const listeners = {onProgress: view.showProgress, onWaiting: view.showWaiting, onReceived: handleReceived};
       const upload = await uploadDraft({draft, inviteToken, signal, ...listeners});
       await refreshAttempts();
       if (upload.status === 'stored') {
-        await discard();
+        await removeDraft();
       } else {
         // A rejected upload cannot be resumed, so the next submission needs a new id.
         await returnToReview(upload.errorCode, {uploadId: createId()});
       }
     } catch (error) {
-      await returnToReview(signal.aborted ? null : getFailureCode(error));
+      // After `video_exists` the attempt has another video, so the next submission needs a new attempt.
+      const fields = error.code === 'video_exists' ? {attemptId: createId(), uploadId: createId()} : {};
+      await returnToReview(signal.aborted ? null : getFailureCode(error), fields);
     } finally {
       wakeLock.release();
     }
