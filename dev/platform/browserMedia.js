@@ -5,7 +5,8 @@ import {createEmitter} from './createEmitter';
 import {createSimulatedRecording} from './createSimulatedRecording';
 
 const THUMBNAIL_TIME_SEC = 1;
-const VIDEO_STYLE = {width: '100%', height: '100%', objectFit: 'contain'};
+// The samples are landscape, and a phone's camera fills a portrait screen.
+const VIDEO_STYLE = {width: '100%', height: '100%', objectFit: 'cover'};
 
 const fetchBytes = async (url) => new Uint8Array(await (await fetch(url)).arrayBuffer());
 
@@ -39,7 +40,7 @@ export function createBrowserCamera({store, sampleVideos}) {
         reportReady();
       }
     }, [isActive]);
-    const filter = isTorchOn ? 'brightness(1.3)' : 'none';
+    const filter = isTorchOn ? 'brightness(1.1)' : 'none';
     return (
       <View style={style} aria-hidden>
         {isActive && <video src={url} style={{...VIDEO_STYLE, filter}} autoPlay loop muted playsInline />}

@@ -1,5 +1,5 @@
 import {expect} from '../support/expect.js';
-import {holdUploadRequests, pressButton, recordSample, submitTitle} from '../support/recorder.js';
+import {holdUploadRequests, pressButton, recordSample, recordUnreadableFile, submitTitle} from '../support/recorder.js';
 
 const SOP_RECORDER = {name: 'Recorder', params: {target: {kind: 'sop'}}};
 const LONG_TITLE = 'Replace the water filter cartridge behind the ice machine in the back kitchen';
@@ -41,6 +41,18 @@ async function captureRecorder({page, capture}) {
   await expect(page.getByText('Finish your recording?')).toBeVisible();
   await capture(page, 'recovered-draft');
   await pressButton(page, 'Later');
+}
+
+async function captureUnreadableVideo({openApp, demo, capture}) {
+  const page = await openApp({user: demo.user, route: SOP_RECORDER});
+  await page.evaluate(() => window.stepwright.platform.chooseVideo(new File([], 'empty.mp4')));
+  await pressButton(page, 'Record');
+  await pressButton(page, 'Stop');
+  await expect(page.getByText('Too short')).toBeVisible();
+  await capture(page, 'recorder-too-short');
+  await recordUnreadableFile(page);
+  await expect(page.getByText('may be damaged')).toBeVisible();
+  await capture(page, 'title-unreadable');
 }
 
 async function captureUploads({page, capture}) {
@@ -98,5 +110,6 @@ export async function captureStates({demo, openApp, capture}) {
   await capturePermissions({page, capture});
   await captureRecorder({page, capture});
   await captureUploads({page, capture});
+  await captureUnreadableVideo({openApp, demo, capture});
   await captureAttempt({openApp, demo, capture});
 }

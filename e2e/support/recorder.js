@@ -1,9 +1,19 @@
+import {expect} from './expect.js';
+
 export const pressButton = (page, name) => page.getByRole('button', {name, exact: typeof name === 'string'}).click();
 
 /** From the open recorder, records dev/samples/`sampleName`.mp4. The stand-in camera yields the whole sample. */
 export async function recordSample(page, sampleName) {
   await page.evaluate((name) => window.stepwright.platform.chooseVideo(name), sampleName);
   await pressButton(page, 'Record');
+  await pressButton(page, 'Stop');
+}
+
+/** Records a file that is not a video, for more than the 5 seconds below which the app would drop it. */
+export async function recordUnreadableFile(page) {
+  await page.evaluate(() => window.stepwright.platform.chooseVideo(new File(['not a video'], 'notes.mp4')));
+  await pressButton(page, 'Record');
+  await expect(page.getByRole('timer')).toHaveAccessibleName(/^(?!00:0[0-5])/);
   await pressButton(page, 'Stop');
 }
 

@@ -5,6 +5,9 @@ const PROBE_TIMEOUT_MS = 15000;
 // 2 Mbit/s keeps 20 minutes near 320 MB. The library reads `bitrate` only in manual mode.
 const COMPRESSION_OPTIONS = {compressionMethod: 'manual', maxSize: 1280, bitrate: 2000000, progressDivider: 2};
 
+// The background task only buys time. iOS rejects its start while one is active, and its end after it has expired.
+const ignoreError = () => {};
+
 /** Video compression and inspection on react-native-compressor, whose module is `library`. */
 export function createCompressor({library, fileSystem}) {
   const {Video} = library;
@@ -16,7 +19,7 @@ export function createCompressor({library, fileSystem}) {
       let cancellationId;
       const options = {...COMPRESSION_OPTIONS, getCancellationId: (id) => (cancellationId = id)};
 
-      await Video.activateBackgroundTask();
+      await Video.activateBackgroundTask().catch(ignoreError);
       try {
         throwIfAborted(signal);
         const output = await cancelOnAbort(Video.compress(sourceUrl, options, onProgress), signal, () =>
@@ -26,7 +29,7 @@ export function createCompressor({library, fileSystem}) {
           await fileSystem.moveFromPath(output, targetName);
         }
       } finally {
-        await Video.deactivateBackgroundTask();
+        await Video.deactivateBackgroundTask().catch(ignoreError);
       }
     },
 

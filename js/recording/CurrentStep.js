@@ -47,6 +47,8 @@ const useStyles = createStyles((colors) => ({
     maxHeight: 220,
     marginHorizontal: SPACING.lg,
     borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.mediaControl,
     backgroundColor: colors.mediaOverlay,
     overflow: 'hidden',
   },

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import Video from 'react-native-video';
 import {Banner, Chip, IconButton, Row, Thumbnail} from '../components';
 import {formatDuration, useLocale} from '../i18n';
@@ -7,14 +7,12 @@ import {useFileUri} from '../platform/useFileUri';
 import {createStyles, RADIUS, TARGET_SIZE} from '../theme';
 import {getOriginalName, getThumbnailName} from '../uploads/fileNames';
 
-const HEIGHT_FRACTION = 0.27;
 const END_MESSAGE_KEYS = {limit: 'recording.endedAtLimit', interrupted: 'recording.endedByInterruption'};
 
 /** The recorded video, to check before it is sent, and why it ended if the user did not stop it. */
 export function DraftPreview({draft: {id, durationSec, markerSecs, endReason, hasThumbnail}}) {
   const styles = useStyles();
   const {getText} = useLocale();
-  const {height} = useWindowDimensions();
   const [isPlaying, setIsPlaying] = useState(false);
   const thumbnailUri = useFileUri(hasThumbnail ? getThumbnailName(id) : null);
   const videoUri = useFileUri(isPlaying ? getOriginalName(id) : null);
@@ -27,7 +25,7 @@ export function DraftPreview({draft: {id, durationSec, markerSecs, endReason, ha
       {endReason in END_MESSAGE_KEYS && (
         <Banner isAlert tone="info" icon="information-outline" message={getText(END_MESSAGE_KEYS[endReason])} />
       )}
-      <View style={[styles.frame, {height: Math.round(height * HEIGHT_FRACTION)}]}>
+      <View style={styles.frame}>
         {videoUri ? (
           <Video
             source={{uri: videoUri}}
@@ -62,6 +60,9 @@ export function DraftPreview({draft: {id, durationSec, markerSecs, endReason, ha
 
 const useStyles = createStyles((colors) => ({
   frame: {
+    width: '100%',
+    maxWidth: 480,
+    aspectRatio: 16 / 9,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.card,

@@ -3,6 +3,7 @@ import {Button, IconButton, Screen, showToast, TitleBar} from '../components';
 import {useLocale} from '../i18n';
 import {useServices} from '../ServicesContext';
 import {DraftPreview} from './DraftPreview';
+import {leaveDraft} from './leaveDraft';
 import {useConfirmDiscard} from './useConfirmDiscard';
 
 /** The frame of the title form and the submit confirmation. Closing it keeps the draft; only Discard deletes it. */
@@ -14,7 +15,7 @@ export function DraftScreen({draft, title, submitLabel, onSubmit, children}) {
 
   function closeScreen() {
     showToast(getText('recording.draftKept'));
-    navigation.goBack();
+    leaveDraft(navigation, draft);
   }
 
   async function discardDraft() {

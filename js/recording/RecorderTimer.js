@@ -67,6 +67,8 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderColor: colors.mediaControl,
     backgroundColor: colors.mediaOverlay,
   },
   clock: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6},

@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useServices} from '../ServicesContext';
+import {leaveDraft} from './leaveDraft';
 
-/** Returns a function that queues `draft` with `details` and leaves its form: to the Library, or back to the invite. */
+/** Returns a function that queues `draft` with `details` and leaves its form. */
 export function useSubmitDraft(draft) {
   const navigation = useNavigation();
   const {uploadQueue, platform} = useServices();
@@ -9,10 +10,6 @@ export function useSubmitDraft(draft) {
   return function submitDraft(details) {
     // The queue has the upload at once, and writes it to storage again at each later stage.
     uploadQueue.submitDraft(draft.id, details).catch(platform.crashReports.recordError);
-    if (draft.kind === 'sop') {
-      navigation.popTo('Home', {screen: 'Library'});
-    } else {
-      navigation.goBack();
-    }
+    leaveDraft(navigation, draft);
   };
 }

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {Button, Chip, MenuSheet} from '../components';
+import {Button, Chip, IconButton, MenuSheet} from '../components';
 import {useLocale} from '../i18n';
 import {SopCard} from '../library/SopCard';
 import {SopStatusChip} from '../library/SopStatusChip';
@@ -24,15 +24,6 @@ export function UploadCard({upload}) {
   const title = upload.title.trim() || locale.getText('uploads.untitled');
   const openDraft = () => navigation.navigate('RecordingDetails', {draftId: id});
   const openMenu = () => setIsMenuVisible(true);
-  const renderButton = ({label, onPress, isDestructive}) => (
-    <Button
-      key={label}
-      label={label}
-      onPress={onPress}
-      size="compact"
-      variant={isDestructive ? 'dangerText' : 'text'}
-    />
-  );
 
   return (
     <>
@@ -43,7 +34,7 @@ export function UploadCard({upload}) {
         durationSec={durationSec}
         progress={fraction}
         onPress={status === 'draft' ? openDraft : openMenu}
-        actions={status === 'failed' ? actions.map(renderButton) : null}
+        actions={status === 'failed' ? <FailureActions {...actions} /> : null}
       >
         {chipStatus === 'draft' ? (
           <Chip tone="warning" icon="pencil-outline" label={locale.getText('uploads.draft')} />
@@ -51,7 +42,22 @@ export function UploadCard({upload}) {
           <SopStatusChip status={chipStatus} />
         )}
       </SopCard>
-      <MenuSheet isVisible={isMenuVisible} onClose={() => setIsMenuVisible(false)} title={title} items={actions} />
+      <MenuSheet
+        isVisible={isMenuVisible}
+        onClose={() => setIsMenuVisible(false)}
+        title={title}
+        items={Object.values(actions)}
+      />
+    </>
+  );
+}
+
+function FailureActions({retry, save, discard}) {
+  return (
+    <>
+      <Button size="compact" variant="text" label={retry.label} onPress={retry.onPress} />
+      {save && <Button size="compact" variant="text" label={save.label} onPress={save.onPress} />}
+      <IconButton icon={discard.icon} color="secondaryText" label={discard.label} onPress={discard.onPress} />
     </>
   );
 }

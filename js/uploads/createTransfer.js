@@ -87,13 +87,21 @@ export function createTransfer({id, repository, uploadApi, platform, chunkBytes,
     return remote;
   }
 
-  function fetchStatus() {
-    return uploadApi.fetchUpload(getUpload(), signal).catch((error) => {
-      if (isNotFound(error)) {
-        return sendFile();
+  /** A server that was restored from a backup may have lost the upload, or part of it. */
+  async function fetchStatus() {
+    const remote = await uploadApi.fetchUpload(getUpload(), signal).catch((error) => {
+      if (!isNotFound(error)) {
+        throw error;
       }
-      throw error;
     });
+    return remote && remote.status !== 'receiving' ? remote : sendFile();
+  }
+
+  async function markReceived() {
+    repository.setProgress(id, {phase: 'verifying', fraction: 1});
+    if (!getUpload().isReceived) {
+      await repository.update(id, {isReceived: true});
+    }
   }
 
   async function handleRejection({errorCode}) {
@@ -117,9 +125,8 @@ export function createTransfer({id, repository, uploadApi, platform, chunkBytes,
     const remote = await (getUpload().isReceived ? fetchStatus() : sendFile());
     if (remote.status === 'rejected') {
       await handleRejection(remote);
-    } else if (remote.status !== 'stored') {
-      await repository.update(id, {isReceived: remote.status === 'received'});
-      repository.setProgress(id, {phase: 'verifying', fraction: 1});
+    } else if (remote.status === 'received') {
+      await markReceived();
     }
     return remote.status === 'stored';
   }

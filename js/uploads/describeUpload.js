@@ -14,9 +14,13 @@ const PHASE_KEYS = {
 };
 
 /** Returns the `chipStatus`, `subtitle` and progress `fraction` of an upload's card. */
-export function describeUpload({status, errorCode, file}, progress, {getText, getErrorText, formatBytes}) {
+export function describeUpload(
+  {status, errorCode, file, createdAt},
+  progress,
+  {getText, getErrorText, formatBytes, formatDay},
+) {
   if (status === 'draft') {
-    return {chipStatus: 'draft', subtitle: getText('uploads.notSent')};
+    return {chipStatus: 'draft', subtitle: `${getText('uploads.notSent')} · ${formatDay(createdAt)}`};
   }
   if (status === 'failed') {
     const subtitle = errorCode in FAILURE_KEYS ? getText(FAILURE_KEYS[errorCode]) : getErrorText({code: errorCode});

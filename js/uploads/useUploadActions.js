@@ -3,7 +3,7 @@ import {useLocale} from '../i18n';
 import {useConfirmDiscard} from '../recording/useConfirmDiscard';
 import {useServices} from '../ServicesContext';
 
-/** What the user can do with a queued or failed upload, as MenuSheet items. */
+/** What the user can do with a queued or failed upload, as MenuSheet items; false where it does not apply. */
 export function useUploadActions({id, status, errorCode}) {
   const {getText} = useLocale();
   const {uploadQueue, platform} = useServices();
@@ -26,17 +26,15 @@ export function useUploadActions({id, status, errorCode}) {
     }
   }
 
-  return [
-    errorCode !== 'file_missing' && {
+  const retryUpload = () => uploadQueue.retry(id).catch(recordError);
+
+  return {
+    retry: status === 'failed' && {icon: 'refresh', label: getText('common.retry'), onPress: retryUpload},
+    save: errorCode !== 'file_missing' && {
       icon: 'download-outline',
       label: getText('uploads.saveToCameraRoll'),
       onPress: saveToCameraRoll,
     },
-    {icon: 'delete-outline', label: getText('common.discard'), onPress: discardUpload, isDestructive: true},
-    status === 'failed' && {
-      icon: 'refresh',
-      label: getText('common.retry'),
-      onPress: () => uploadQueue.retry(id).catch(recordError),
-    },
-  ].filter(Boolean);
+    discard: {icon: 'delete-outline', label: getText('common.discard'), onPress: discardUpload, isDestructive: true},
+  };
 }

@@ -11,8 +11,8 @@ function setUp() {
     Video: {
       compress: jest.fn(async () => 'file:///cache/output'),
       cancelCompression: jest.fn(),
-      activateBackgroundTask: jest.fn(),
-      deactivateBackgroundTask: jest.fn(),
+      activateBackgroundTask: jest.fn(async () => {}),
+      deactivateBackgroundTask: jest.fn(async () => {}),
     },
     getVideoMetaData: jest.fn(),
     createVideoThumbnail: jest.fn(),
@@ -65,6 +65,13 @@ test('ends the background task when compression fails', async () => {
   await expect(compressor.compress(NAMES)).rejects.toThrow('unsupported codec');
 
   expect(library.Video.deactivateBackgroundTask).toHaveBeenCalled();
+});
+
+test('succeeds when iOS has already expired the background task', async () => {
+  const {compressor, library} = setUp();
+  library.Video.deactivateBackgroundTask.mockRejectedValue(new Error('There is no active background task'));
+
+  await expect(compressor.compress(NAMES)).resolves.toBeUndefined();
 });
 
 test('probe rejects when the library never answers, as on iOS for a file without a video track', async () => {

@@ -148,6 +148,17 @@ describe('resuming', () => {
     expect(hasStoredVideo(id, compressed)).toBe(true);
   });
 
+  test('sends the video again when the server loses an upload that it had received', async () => {
+    const {server, submitRecording, hasStoredVideo} = await setUpQueue();
+    const {id, compressed} = await submitRecording();
+    await flushQueue();
+
+    server.uploads.clear();
+    await settleQueue();
+
+    expect(hasStoredVideo(id, compressed)).toBe(true);
+  });
+
   test('gets through a connection that drops every chunk above 512 KB', async () => {
     const {server, submitRecording, hasStoredVideo} = await setUpQueue();
     server.intercept = ({body}, respond) => (body?.length > MEGABYTE / 2 ? failRequest() : respond());
