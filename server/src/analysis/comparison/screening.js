@@ -15,10 +15,10 @@ function isDark({frames}) {
 }
 
 /**
- * @returns {Promise<{usesNarration: boolean, usesPicture: boolean}>} At least one is true.
- * @throws {AnalysisError} video_is_reference, video_too_dark, video_unusable or video_unrelated.
+ * The checks that hold for any analyzer.
+ * @throws {AnalysisError} video_is_reference or video_too_dark.
  */
-export async function screenAttempt({reference, attempt, profiles, statements}) {
+export async function assertUsableAttempt({reference, attempt}) {
   if (await isCopyOfReference(reference, attempt)) {
     throw new AnalysisError(
       'video_is_reference',
@@ -29,6 +29,14 @@ export async function screenAttempt({reference, attempt, profiles, statements}) 
   if (isDark(attempt) && !isDark(reference)) {
     throw new AnalysisError('video_too_dark', `brightness is below ${MIN_BRIGHTNESS} in most frames of the attempt`);
   }
+}
+
+/**
+ * @returns {Promise<{usesNarration: boolean, usesPicture: boolean}>} At least one is true.
+ * @throws {AnalysisError} video_is_reference, video_too_dark, video_unusable or video_unrelated.
+ */
+export async function screenAttempt({reference, attempt, profiles, statements}) {
+  await assertUsableAttempt({reference, attempt});
   const canComparePicture = hasActivity(reference.frames) && hasActivity(attempt.frames);
   if (statements.length === 0 && !canComparePicture) {
     const message = `narrationStatus is ${attempt.narrationStatus}, and the frames show no activity to compare`;

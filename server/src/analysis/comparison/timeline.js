@@ -3,12 +3,14 @@ import {createSegmentTable} from './alignment/segmentTable.js';
 import {hasTimes} from './picture/views.js';
 
 const MID_SENTENCE_START_SCORE = -1.5;
+// Any stretch of video has frames, so that a step can claim some says less than that it can claim a sentence.
+const FRAME_START_SCORE = -2.5;
 // An attempt may be shorter because the trainee is quick or because steps are missing. This splits the difference.
 const PACE_EXPONENT = 0.5;
 
-function listExpectedSecs(steps, {reference, attempt, views}) {
+function listExpectedSecs(steps, {reference, attempt}) {
   const pace = (attempt.durationSec / reference.durationSec) ** PACE_EXPONENT;
-  return steps.map((step) => (views.length > 0 && hasTimes(step) ? pace * (step.endSec - step.startSec) : null));
+  return steps.map((step) => (hasTimes(step) ? pace * (step.endSec - step.startSec) : null));
 }
 
 /** Merges statements and frames into one sequence. Each lasts until the next, so a segment has no holes. */
@@ -20,7 +22,12 @@ function listObservations(statements, views, durationSec) {
       stepScores: statement.stepScores,
       startScore: statement.startsSentence ? 0 : MID_SENTENCE_START_SCORE,
     })),
-    ...views.map((view) => ({view, startSec: view.startSec, stepScores: view.stepScores, startScore: 0})),
+    ...views.map((view) => ({
+      view,
+      startSec: view.startSec,
+      stepScores: view.stepScores,
+      startScore: FRAME_START_SCORE,
+    })),
   ].sort((first, second) => first.startSec - second.startSec);
   return observations.map((observation, index) => ({
     ...observation,
@@ -36,7 +43,7 @@ function listObservations(statements, views, durationSec) {
  */
 export function locateSteps({steps, reference, attempt, statements, views}) {
   const observations = listObservations(statements, views, attempt.durationSec);
-  const expectedSecs = listExpectedSecs(steps, {reference, attempt, views});
+  const expectedSecs = listExpectedSecs(steps, {reference, attempt});
   const table = createSegmentTable({observations, expectedSecs, markerSecs: attempt.markerSecs});
   return alignSteps(table).map(({segment, margin}) => {
     const members = segment ? observations.slice(segment.start, segment.end) : [];

@@ -1,7 +1,7 @@
 import {getSegmentIndex} from './segmentation.js';
 
 // Scores and costs are natural logarithms of odds.
-const SKIP_COST = 0.5;
+const SKIP_COST = 3;
 const DURATION_WEIGHT = 1.5;
 const MAX_DURATION_COST = 4;
 const MARKER_TOLERANCE_SEC = 3;

@@ -1,10 +1,12 @@
 import {computeSum, findBest} from '../statistics.js';
-import {mayBeDecline} from './intent.js';
-import {areOpposites, measureOverlap} from './terms.js';
+import {findAbsentThing, findKeptState, mayBeDecline} from './intent.js';
+import {areOpposites, extractTerms, measureOverlap} from './terms.js';
 
 const MIN_SUPPORT_SCORE = 0;
 const MIN_CORRECTION_OVERLAP = 0.5;
 const MIN_STRAY_SCORE = 2;
+const WAITING_STEP = /^(leave|keep|let|allow|wait)\b/i;
+const CHECKING_STEP = /\b(check|inspect|look|test|verify|confirm|examine|ensure|sure|listen|feel|assess|watch)\b/i;
 
 /**
  * @typedef {object} Account What the trainee said about one step.
@@ -20,6 +22,20 @@ function statesOpposite(claims, {titleTerms, weightsByTerm}) {
   const terms = claims.flatMap((claim) => claim.terms);
   const [titleVerb] = titleTerms;
   return !terms.includes(titleVerb) && terms.some((term) => areOpposites(term, titleVerb) && !weightsByTerm.has(term));
+}
+
+/** Some words decline one step and do another: "leaving the cover on", or "no oil" as against "no leaks". */
+function declinesStep({text, isDecline}, {title, titleTerms}) {
+  const keptTerms = extractTerms(findKeptState(text));
+  const keepsWrongState =
+    !WAITING_STEP.test(title) &&
+    keptTerms.some((term) => titleTerms.some((titleTerm) => areOpposites(term, titleTerm)));
+  const lacksSubject =
+    !CHECKING_STEP.test(title) &&
+    extractTerms(findAbsentThing(text))
+      .slice(0, 1)
+      .some((term) => titleTerms.includes(term));
+  return isDecline || keepsWrongState || lacksSubject;
 }
 
 /** True for "I forgot the pin" followed by "putting the pin in now". */

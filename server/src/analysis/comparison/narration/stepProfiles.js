@@ -1,10 +1,11 @@
 import {splitClauses, splitTextClauses} from './clauses.js';
-import {isDecline, isProhibition} from './intent.js';
+import {isDecline, isAdvice} from './intent.js';
 import {extractTerms} from './terms.js';
 
 /**
  * @typedef {object} StepProfile What a trainee may say while doing a step.
  * @property {Map<string, number>} weightsByTerm
+ * @property {string} title
  * @property {string[]} titleTerms
  * @property {import('./clauses.js').Clause[]} actions The separate things that the step tells the trainee to do.
  * @property {import('./clauses.js').Clause[]} negativeClauses Clauses that sound like a refusal, such as cautions.
@@ -26,7 +27,7 @@ function createStepProfile(step, referenceClauses) {
   const detailClauses = splitTextClauses(step.detail ?? '');
   const contextClauses = [...splitTextClauses(step.caution ?? ''), ...listExpertClauses(step, referenceClauses)];
   const weighTerms = (clauses, weight) => clauses.flatMap(({terms}) => terms.map((term) => [term, weight]));
-  const isAction = (clause) => clause.hasAction && clause.terms.length > 0 && !isProhibition(clause.text);
+  const isAction = (clause) => clause.hasAction && clause.terms.length > 0 && !isAdvice(clause.text);
   const detailActions = detailClauses.filter(isAction);
   const titleActions = titleClauses.filter(isAction);
   return {
@@ -36,7 +37,9 @@ function createStepProfile(step, referenceClauses) {
       ...weighTerms(detailClauses, DETAIL_WEIGHT),
       ...weighTerms(titleClauses, TITLE_WEIGHT),
     ]),
+    title: step.title,
     titleTerms: extractTerms(step.title),
+    titleActions,
     actions: detailActions.length >= titleActions.length ? detailActions : titleActions,
     negativeClauses: [...titleClauses, ...detailClauses, ...contextClauses].filter(({text}) => isDecline(text)),
   };
