@@ -1,10 +1,7 @@
 import {expect} from './expect.js';
+import {pressButton} from './recorder.js';
 
 export const SOP_TARGET = {kind: 'sop'};
-
-export function clickButton(page, name) {
-  return page.getByRole('button', {name, exact: true}).click();
-}
 
 export function expectHeading(page, name) {
   return expect(page.getByRole('heading', {name, exact: true})).toBeVisible();
@@ -24,9 +21,9 @@ export async function pairGlasses(page) {
   await page.getByRole('tab', {name: 'Settings'}).click();
   await page.getByRole('button', {name: 'Pairing'}).click();
   await page.getByRole('button', {name: 'Code E511'}).click();
-  await clickButton(page, 'Yes, pair');
+  await pressButton(page, 'Yes, pair');
   await expectHeading(page, 'Mentra Live E511');
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
   await page.getByRole('tab', {name: 'Library'}).click();
 }
 

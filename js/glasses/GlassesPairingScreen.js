@@ -37,8 +37,8 @@ export function GlassesPairingScreen({navigation, route}) {
     setIsPairing(true);
     try {
       await glasses.pairDevice(device);
-      showToast(getText('glasses.paired'));
       if (route.params?.shouldReturn && navigation.isFocused()) {
+        showToast(getText('glasses.paired'));
         navigation.goBack();
       }
     } catch (error) {

@@ -53,7 +53,6 @@ export function GlassesRecorderView({state, target, recording, problemCode, onSt
       </ScrollView>
       <RecorderControls
         status={status}
-        hint={getText('glasses.recordingHint')}
         markerCount={markerCount}
         onStart={status === 'idle' ? onStart : undefined}
         onStop={isConnected ? onStop : undefined}

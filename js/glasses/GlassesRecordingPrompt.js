@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   card: {gap: SPACING.md},
   summary: {alignItems: 'flex-start'},
   actions: {justifyContent: 'flex-end'},
-  mainAction: {paddingHorizontal: SPACING.xl},
+  mainAction: {paddingHorizontal: SPACING.lg},
 });

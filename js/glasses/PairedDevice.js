@@ -76,7 +76,7 @@ function DeviceDetails({deviceStatus}) {
       <ListSection>
         {batteryPercent !== undefined && (
           <DetailRow
-            icon={isCharging ? 'battery-charging' : 'battery-outline'}
+            icon={isCharging ? 'battery-charging' : 'battery'}
             label={getText('glasses.battery')}
             value={getText(batteryKey, {percent: batteryPercent})}
           />

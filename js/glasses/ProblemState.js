@@ -1,12 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {useSelector} from 'react-redux';
-import {Button, EmptyState} from '../components';
+import {Button, EmptyState, showToast} from '../components';
 import {useLocale} from '../i18n';
 import {useServices} from '../ServicesContext';
 import {selectGlasses} from './glassesSlice';
-import {getProblemTexts, PROBLEMS} from './problems';
+import {getConnectionProblemCode, getProblemTexts, PROBLEMS} from './problems';
+
+const REMEDIES_ON_OTHER_SCREENS = ['openSettings', 'openFiles', 'openPairing', 'pair'];
 
 /**
  * Explains the problem `code` and offers its remedy. `onRetry` repeats the failed operation, and `dismissal`
@@ -14,10 +16,13 @@ import {getProblemTexts, PROBLEMS} from './problems';
  */
 export function ProblemState({code, onRetry, dismissal}) {
   const {getText} = useLocale();
-  const {icon, tone, remedy} = PROBLEMS[code];
-  const {title, message} = getProblemTexts(code, getText);
-  const remedyButtons = useRemedyButtons(onRetry);
-  const canRetryAfterRemedy = onRetry && (remedy === 'openSettings' || remedy === 'openFiles');
+  // Android reveals a blocked permission only in the result of a request.
+  const [isLocationBlocked, setIsLocationBlocked] = useState(false);
+  const shownCode = code === 'location_required' && isLocationBlocked ? 'location_denied' : code;
+  const {icon, tone, remedy} = PROBLEMS[shownCode];
+  const {title, message} = getProblemTexts(shownCode, getText);
+  const remedyButtons = useRemedyButtons({code, onRetry, onLocationBlocked: () => setIsLocationBlocked(true)});
+  const canRetryAfterRemedy = onRetry && REMEDIES_ON_OTHER_SCREENS.includes(remedy);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
@@ -32,21 +37,27 @@ export function ProblemState({code, onRetry, dismissal}) {
   );
 }
 
-function useRemedyButtons(onRetry) {
+function useRemedyButtons({code, onRetry, onLocationBlocked}) {
   const {getText} = useLocale();
   const navigation = useNavigation();
-  const {glasses, platform} = useServices();
+  const {glasses, platform, store} = useServices();
   const isConnecting = useSelector((state) => selectGlasses(state).connectionStatus === 'connecting');
 
   async function retryOperation() {
     await glasses.reconnect();
-    onRetry?.();
+    if (getConnectionProblemCode(selectGlasses(store.getState())) === code) {
+      showToast(getText('glasses.stillNotConnected'), 'info');
+    } else {
+      onRetry?.();
+    }
   }
 
   async function allowLocation() {
-    const status = await platform.permissions.request('location');
-    // Android reveals a blocked permission only here, and shows no prompt for it.
-    await (status === 'blocked' ? platform.permissions.openSettings() : retryOperation());
+    if ((await platform.permissions.request('location')) === 'blocked') {
+      onLocationBlocked();
+    } else {
+      onRetry();
+    }
   }
 
   const retry = {label: getText('common.retry'), icon: 'refresh', isLoading: isConnecting, onPress: retryOperation};

@@ -14,7 +14,7 @@ export const PROBLEMS = {
   scan_failed: {icon: 'bluetooth-off', tone: 'warning', remedy: 'retry'},
   no_response: {icon: 'glasses', tone: 'warning', remedy: 'retry'},
   battery_low: {icon: 'battery-alert-variant-outline', tone: 'warning', remedy: 'retry'},
-  storage_full: {icon: 'harddisk-remove', tone: 'warning', remedy: 'openFiles'},
+  storage_full: {icon: 'folder-alert-outline', tone: 'warning', remedy: 'openFiles'},
   camera_busy: {icon: 'video-outline', tone: 'warning', remedy: 'retry'},
   recording_failed: {icon: 'video-off-outline', tone: 'error'},
   recording_missing: {icon: 'video-off-outline', tone: 'warning'},

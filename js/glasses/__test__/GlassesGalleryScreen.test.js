@@ -87,3 +87,23 @@ test('does not list the files again when every query is invalidated', async () =
 
   expect(glasses.receivedRequests.filter(({path}) => path === '/api/sync')).toHaveLength(1);
 });
+
+test('offers Open Settings after the location prompt is refused', async () => {
+  const {platform} = await renderWithGlasses('GlassesGallery', {
+    prepareGlasses: (context) => context.platform.controls.setPermission('location', 'denied'),
+  });
+  platform.controls.setPermission('location', 'blocked');
+
+  await pressControl('Continue');
+
+  expect(screen.getByRole('button', {name: 'Open Settings'})).toBeOnTheScreen();
+  expect(platform.controls.outputs.settingsOpenCount).toBe(0);
+});
+
+test('says so when Retry does not reach the glasses', async () => {
+  await renderWithGlasses('GlassesGallery', {prepareGlasses: ({glasses}) => glasses.setInRange(false)});
+
+  await pressControl('Retry', {waitMs: 500});
+
+  expect(screen.getByText('The glasses still aren’t connected')).toBeOnTheScreen();
+});

@@ -25,9 +25,10 @@ export function createRecordingController({driver, connections, store}) {
 
   function finishRecording(status, recordingId) {
     const recording = getRecording();
-    const isSameRecording = !recordingId || !recording?.recordingId || recordingId === recording.recordingId;
+    const areBothIdsKnown = recordingId && recording?.recordingId;
+    const isSameRecording = areBothIdsKnown ? recordingId === recording.recordingId : isInProgress(recording);
     // A start that is still pending reports its own failure.
-    if (recording && recording.status !== 'starting' && isSameRecording) {
+    if (isSameRecording && recording.status !== 'starting') {
       updateRecording({status, recordingId: recording.recordingId ?? recordingId});
     }
   }
@@ -108,11 +109,7 @@ export function createRecordingController({driver, connections, store}) {
 
   driver.events.on('recordingStarted', ({recordingId}) => adoptRecording({recordingId, startedAtMs: Date.now()}));
   driver.events.on('recordingStopped', ({recordingId}) => finishRecording('stopped', recordingId));
-  driver.events.on('recordingFailed', ({recordingId}) => {
-    if (recordingId || isInProgress(getRecording())) {
-      finishRecording('failed', recordingId);
-    }
-  });
+  driver.events.on('recordingFailed', ({recordingId}) => finishRecording('failed', recordingId));
   driver.events.on('buttonPressed', () => {
     clearTimeout(buttonQueryTimer);
     buttonQueryTimer = setTimeout(synchronizeRecording, BUTTON_QUERY_DELAY_MS);

@@ -163,3 +163,19 @@ test('does not mistake a later recording for the interrupted one', async () => {
 
   expect(getState().recording.status).toBe('stopped');
 });
+
+test('keeps a stopped recording of unknown id when a later recording stops', async () => {
+  const context = await startPairedService();
+  context.controls.pressButton('long');
+  await advanceTime(20_900);
+  context.service.attachRecorder(SOP_OWNER);
+  await advanceTime(0);
+  context.controls.setState({lostMessageTypes: ['recording_stopped']});
+
+  for (const pressType of ['short', 'long', 'short']) {
+    context.controls.pressButton(pressType);
+    await advanceTime(10_000);
+  }
+
+  expect((await importRecording(context)).durationSec).toBeCloseTo(20, 0);
+});

@@ -42,7 +42,6 @@ export default {
   readyMessage: 'Tap Record, or hold the camera button on the glasses.',
   recordingTitle: 'The glasses are recording',
   recordingMessage: 'Tap Stop, or press the camera button on the glasses.',
-  recordingHint: 'Look at your hands, and say what you do',
   disconnectedTitle: 'Glasses disconnected',
   disconnectedMessage:
     'What they’ve captured is safe, and they keep recording while they’re on. Reconnect to import it.',
@@ -61,7 +60,7 @@ export default {
   joining: 'Joining the glasses’ Wi-Fi…',
   importProgress: '{received} of {total}',
   importNote: 'Keep the glasses nearby. The video also stays on them.',
-  hotspotNote: 'Uploads pause while you’re on the glasses’ Wi-Fi.',
+  hotspotNote: 'Uploads pause while you browse.',
   gallery: 'Glasses gallery',
   refresh: 'Refresh',
   galleryEmptyTitle: 'No videos on your glasses',
@@ -93,7 +92,7 @@ export default {
     },
     bluetooth_unauthorized: {
       title: 'Bluetooth access is denied',
-      message: 'Allow it in Settings to use your glasses.',
+      message: 'Allow Bluetooth in Settings to use your glasses.',
     },
     bluetooth_unsupported: {
       title: 'Bluetooth isn’t available',
@@ -213,4 +212,5 @@ export default {
     },
   },
   backToGallery: 'Back to the gallery',
+  stillNotConnected: 'The glasses still aren’t connected',
 };

@@ -42,7 +42,6 @@ export default {
   readyMessage: 'Toca Grabar o mantén pulsado el botón de cámara de las gafas.',
   recordingTitle: 'Las gafas están grabando',
   recordingMessage: 'Toca Detener o pulsa el botón de cámara de las gafas.',
-  recordingHint: 'Mira tus manos y di lo que haces',
   disconnectedTitle: 'Gafas desconectadas',
   disconnectedMessage:
     'Lo grabado está a salvo y siguen grabando mientras estén encendidas. Reconéctalas para importarlo.',
@@ -61,7 +60,7 @@ export default {
   joining: 'Conectando al Wi-Fi de las gafas…',
   importProgress: '{received} de {total}',
   importNote: 'Mantén las gafas cerca. El vídeo también se queda en ellas.',
-  hotspotNote: 'Las subidas se pausan mientras usas el Wi-Fi de las gafas.',
+  hotspotNote: 'Las subidas se pausan mientras exploras.',
   gallery: 'Galería de las gafas',
   refresh: 'Actualizar',
   galleryEmptyTitle: 'No hay vídeos en tus gafas',
@@ -93,7 +92,7 @@ export default {
     },
     bluetooth_unauthorized: {
       title: 'Acceso a Bluetooth denegado',
-      message: 'Permítelo en Ajustes para usar tus gafas.',
+      message: 'Permite el Bluetooth en Ajustes para usar tus gafas.',
     },
     bluetooth_unsupported: {
       title: 'Bluetooth no disponible',
@@ -214,4 +213,5 @@ export default {
     },
   },
   backToGallery: 'Volver a la galería',
+  stillNotConnected: 'Las gafas siguen sin conectarse',
 };

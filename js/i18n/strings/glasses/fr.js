@@ -42,7 +42,6 @@ export default {
   readyMessage: 'Touchez Filmer, ou maintenez le bouton photo des lunettes.',
   recordingTitle: 'Les lunettes filment',
   recordingMessage: 'Touchez Arrêter, ou appuyez sur le bouton photo des lunettes.',
-  recordingHint: 'Regardez vos mains et dites ce que vous faites',
   disconnectedTitle: 'Lunettes déconnectées',
   disconnectedMessage:
     'Ce qu’elles ont filmé est conservé, et elles continuent tant qu’elles sont allumées. Reconnectez-les pour l’importer.',
@@ -61,7 +60,7 @@ export default {
   joining: 'Connexion au Wi-Fi des lunettes…',
   importProgress: '{received} sur {total}',
   importNote: 'Gardez les lunettes à proximité. La vidéo y reste aussi.',
-  hotspotNote: 'Les envois sont en pause sur le Wi-Fi des lunettes.',
+  hotspotNote: 'Les envois sont en pause ici.',
   gallery: 'Galerie des lunettes',
   refresh: 'Actualiser',
   galleryEmptyTitle: 'Aucune vidéo sur vos lunettes',
@@ -96,7 +95,7 @@ export default {
     },
     bluetooth_unauthorized: {
       title: 'L’accès au Bluetooth est refusé',
-      message: 'Autorisez-le dans les réglages pour utiliser vos lunettes.',
+      message: 'Autorisez le Bluetooth dans les réglages pour utiliser vos lunettes.',
     },
     bluetooth_unsupported: {
       title: 'Bluetooth indisponible',
@@ -218,4 +217,5 @@ export default {
     },
   },
   backToGallery: 'Retour à la galerie',
+  stillNotConnected: 'Les lunettes ne sont toujours pas connectées',
 };
