@@ -11,6 +11,7 @@ module.exports = {
       env: {node: true, browser: true},
       parser: 'espree',
       parserOptions: {ecmaVersion: 'latest', sourceType: 'module'},
+      rules: {'react-hooks/rules-of-hooks': 'off'},
     },
     {files: ['dev/**/*.js'], env: {browser: true}},
     // The protocol's byte codecs need bitwise operators.

@@ -1,19 +1,17 @@
 import {useForm} from 'react-hook-form';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Button, Column, ErrorBanner, FocusedStatusBar, Logo, Row, Screen, Text} from '../components';
+import {Button, Column, ErrorBanner, FocusedStatusBar, Logo, Row, Screen, Text, useIsShortWindow} from '../components';
 import {useLocale} from '../i18n';
 import {createStyles, SPACING} from '../theme';
 import {CurrentPasswordField, EmailField} from './accountFields';
 import {usePasswordSignIn, useSignInMail} from './useSignIn';
 
-const SHORT_WINDOW_HEIGHT = 720;
-
 export function SignInScreen({navigation}) {
   const styles = useStyles();
   const {getText} = useLocale();
   const {top} = useSafeAreaInsets();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const {control, handleSubmit, getValues, setFocus, trigger, clearErrors} = useForm({
     defaultValues: {email: '', password: ''},
   });

@@ -3,12 +3,14 @@ import {SPACING} from '../theme';
 import {IconBadge} from './IconBadge';
 import {Column} from './Stack';
 import {Text} from './Text';
+import {useIsShortWindow} from './useIsShortWindow';
 
 /** A centered message under an `illustration` or an `icon`; `children` are its buttons. */
 export function EmptyState({illustration, icon, tone = 'info', title, message, children}) {
+  const isShortWindow = useIsShortWindow();
   return (
-    <View style={styles.container}>
-      {illustration ?? <IconBadge icon={icon} tone={tone} size={96} />}
+    <View style={[styles.container, isShortWindow && styles.shortContainer]}>
+      {illustration ?? <IconBadge icon={icon} tone={tone} size={isShortWindow ? 56 : 96} />}
       <Column gap="sm" style={styles.texts}>
         <Text variant="heading" isCentered>
           {title}
@@ -30,6 +32,7 @@ export function EmptyState({illustration, icon, tone = 'info', title, message, c
 
 const styles = StyleSheet.create({
   container: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg, padding: SPACING.lg},
+  shortContainer: {gap: SPACING.sm, paddingVertical: 0},
   texts: {maxWidth: 340},
   actions: {minWidth: 160, maxWidth: '100%', paddingTop: SPACING.xs},
 });

@@ -29,3 +29,4 @@ export * from './ToastHost';
 export * from './Touchable';
 export * from './useDiscardGuard';
 export * from './useCachedImage';
+export * from './useIsShortWindow';

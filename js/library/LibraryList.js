@@ -13,7 +13,7 @@ const getRowKey = ({upload, sop}) => (upload ?? sop).id;
 const renderRow = ({item}) => (item.upload ? <UploadCard upload={item.upload} /> : <LibraryCard sop={item.sop} />);
 
 /** `rows` are `{upload}` or `{sop}`; `result` is the infinite query that loads the SOPs. */
-export function LibraryList({rows, result, emptyState}) {
+export function LibraryList({rows, result, emptyState, hasFloatingButton}) {
   const {colors} = useTheme();
   const {queryClient} = useServices();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -50,7 +50,7 @@ export function LibraryList({rows, result, emptyState}) {
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       windowSize={9}
-      contentContainerStyle={[styles.content, rows.length > 0 && styles.contentWithRows]}
+      contentContainerStyle={[styles.content, hasFloatingButton && styles.contentAboveButton]}
     />
   );
 }
@@ -79,5 +79,5 @@ function ListFooter({result}) {
 
 const styles = StyleSheet.create({
   content: {flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs},
-  contentWithRows: {paddingBottom: FLOATING_BUTTON_CLEARANCE},
+  contentAboveButton: {paddingBottom: FLOATING_BUTTON_CLEARANCE},
 });

@@ -58,7 +58,7 @@ export function LibraryScreen({navigation}) {
   return (
     <Screen header={header} isScrollable={false}>
       <ConnectionBanner />
-      <LibraryList rows={rows} result={result} emptyState={renderEmptyState()} />
+      <LibraryList rows={rows} result={result} emptyState={renderEmptyState()} hasFloatingButton={!isLibraryEmpty} />
       {!isLibraryEmpty && <FloatingButton label={getText('library.newSop')} onPress={openNewSop} />}
     </Screen>
   );

@@ -46,10 +46,10 @@ export default {
     phaseAnalyzing: 'Rédaction des étapes…',
   },
   es: {
-    search: 'Buscar títulos, pasos y útiles',
+    search: 'Título, paso o herramienta',
     clearSearch: 'Borrar la búsqueda',
     freeCount: '{count} de {limit} gratis',
-    proCount: {one: 'Pro · {count} procedimiento', other: 'Pro · {count} procedimientos'},
+    proCount: {one: 'Pro · {count}', other: 'Pro · {count}'},
     newSop: 'Nuevo procedimiento',
     record: 'Grabar',
     emptyTitle: 'Graba tu primer procedimiento',
