@@ -14,7 +14,7 @@ const clampRatio = (ratio) => Math.min(1, Math.max(0, ratio));
 export function Timeline({playback, steps, durationSec}) {
   const styles = useStyles();
   const {getText} = useLocale();
-  const bounds = useRef({left: 0, width: 1});
+  const targetRef = useRef(null);
   const segments = useMemo(() => createSegments(steps, durationSec), [steps, durationSec]);
   const wholeSec = usePlaybackState(playback, (state) => Math.floor(state.timeSec));
 
@@ -22,18 +22,16 @@ export function Timeline({playback, steps, durationSec}) {
     playback.seekTo(clampRatio(ratio) * durationSec);
   }
 
-  // On Android, locationX is unreliable once the touch leaves the view, so moves use pageX.
-  function handleMove({nativeEvent}) {
-    seekToRatio((nativeEvent.pageX - bounds.current.left) / bounds.current.width);
-  }
-
-  function handleGrant(event) {
-    bounds.current.left = event.nativeEvent.pageX - event.nativeEvent.locationX;
-    handleMove(event);
+  // Uses page coordinates: on Android, locationX is unreliable once the touch leaves the view.
+  function seekToTouch({nativeEvent: {pageX, pageY}}) {
+    const {left, top, width, height} = targetRef.current.getBoundingClientRect();
+    // The timeline is vertical in a rotated full screen.
+    seekToRatio(width > height ? (pageX - left) / width : (pageY - top) / height);
   }
 
   return (
     <View
+      ref={targetRef}
       accessible
       role="slider"
       aria-label={getText('sops.video.position')}
@@ -45,11 +43,10 @@ export function Timeline({playback, steps, durationSec}) {
       onAccessibilityAction={({nativeEvent}) =>
         seekToRatio((wholeSec + SEEK_INCREMENTS_SEC[nativeEvent.actionName]) / durationSec)
       }
-      onLayout={({nativeEvent}) => (bounds.current.width = nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
-      onResponderGrant={handleGrant}
-      onResponderMove={handleMove}
+      onResponderGrant={seekToTouch}
+      onResponderMove={seekToTouch}
       style={styles.target}
     >
       <View style={styles.track}>

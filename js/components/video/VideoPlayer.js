@@ -1,15 +1,12 @@
 import {NavigationContext} from '@react-navigation/native';
 import {useContext, useEffect, useState} from 'react';
-import {Modal, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useLocale} from '../../i18n';
+import {View} from 'react-native';
 import {createStyles} from '../../theme';
-import {IconButton} from '../IconButton';
+import {FullScreenModal} from './FullScreenModal';
 import {VideoControls} from './VideoControls';
 import {VideoSurface} from './VideoSurface';
 
 const NO_ITEMS = [];
-const FULL_SCREEN_ORIENTATIONS = ['portrait', 'landscape'];
 
 /**
  * A video driven by `playback` (see usePlayback). It is 16:9 unless it has a `height`.
@@ -26,12 +23,10 @@ export function VideoPlayer({
   ...props
 }) {
   const styles = useStyles();
-  const {getText} = useLocale();
-  const {top, right, bottom, left} = useSafeAreaInsets();
   // Undefined inside a sheet, which renders outside the navigator.
   const navigation = useContext(NavigationContext);
   const [isFullScreen, setIsFullScreen] = useState(false);
-  const [durationSec, setDurationSec] = useState(0);
+  const [{durationSec, isLandscape}, setMetadata] = useState({durationSec: 0, isLandscape: false});
   useEffect(() => navigation?.addListener('blur', playback.pause), [navigation, playback]);
 
   const surface = (
@@ -40,7 +35,7 @@ export function VideoPlayer({
       playback={playback}
       url={url}
       captions={captions}
-      onDuration={setDurationSec}
+      onMetadata={setMetadata}
       {...props}
     >
       <VideoControls
@@ -58,22 +53,9 @@ export function VideoPlayer({
   return (
     <View style={[styles.frame, height ? {height} : styles.widescreen, style]}>
       {isFullScreen ? (
-        <Modal supportedOrientations={FULL_SCREEN_ORIENTATIONS} onRequestClose={() => setIsFullScreen(false)}>
-          <View
-            style={[
-              styles.fullScreen,
-              {paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left},
-            ]}
-          >
-            <IconButton
-              icon="close"
-              color="onMedia"
-              label={getText('common.close')}
-              onPress={() => setIsFullScreen(false)}
-            />
-            {surface}
-          </View>
-        </Modal>
+        <FullScreenModal isLandscape={isLandscape} onClose={() => setIsFullScreen(false)}>
+          {surface}
+        </FullScreenModal>
       ) : (
         surface
       )}
@@ -84,5 +66,4 @@ export function VideoPlayer({
 const useStyles = createStyles((colors) => ({
   frame: {width: '100%', backgroundColor: colors.media, overflow: 'hidden'},
   widescreen: {aspectRatio: 16 / 9},
-  fullScreen: {flex: 1, backgroundColor: colors.media},
 }));

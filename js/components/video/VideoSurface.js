@@ -10,7 +10,7 @@ import {VideoStatus} from './VideoStatus';
 const PROGRESS_INTERVAL_MS = 200;
 
 /** The letterboxed picture with its poster, captions and status. `children` are the controls of a loaded video. */
-export function VideoSurface({playback, url, posterUrl, isPosterCached, captions, onRefreshUrl, onDuration, children}) {
+export function VideoSurface({playback, url, posterUrl, isPosterCached, captions, onRefreshUrl, onMetadata, children}) {
   const videoRef = useRef(null);
   const {source, loadCount, status, isOffline, handleError, handleLoad, retryLoad} = useVideoSource(url, onRefreshUrl);
   const [isBuffering, setIsBuffering] = useState(false);
@@ -40,8 +40,8 @@ export function VideoSurface({playback, url, posterUrl, isPosterCached, captions
         resizeMode="contain"
         ignoreSilentSwitch="ignore"
         progressUpdateInterval={PROGRESS_INTERVAL_MS}
-        onLoad={({duration}) => {
-          onDuration(duration);
+        onLoad={({duration, naturalSize}) => {
+          onMetadata({durationSec: duration, isLandscape: naturalSize?.width > naturalSize?.height});
           handleLoad();
         }}
         onProgress={({currentTime}) => isReady && playback.reportProgress(currentTime)}

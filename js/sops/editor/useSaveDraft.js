@@ -40,7 +40,7 @@ export function useSaveDraft(sopId) {
     }
   }
 
-  const {mutate, isPending, error} = useMutation({mutationFn: sendDraft});
+  const mutation = useMutation({mutationFn: sendDraft});
 
   function handleSaved() {
     showToast(getText('sops.editor.saved'));
@@ -57,9 +57,9 @@ export function useSaveDraft(sopId) {
     } else if (findProblem(draft.content)) {
       store.dispatch(markValidated({sopId}));
     } else {
-      mutate(draft, {onSuccess: handleSaved});
+      mutation.mutate(draft, {onSuccess: handleSaved});
     }
   }
 
-  return {saveDraft, isSaving: isPending, error};
+  return {saveDraft, isSaving: mutation.isPending, error: mutation.error};
 }

@@ -1,0 +1,155 @@
+import {createUser, fetchSop, saveSteps} from '../../server/test/support/factories.js';
+import {uploadSample} from '../support/samples.js';
+import {createLongContent, openSop, pressButton} from '../support/sops.js';
+
+const PHASE_FIELDS = {status: 'processing', phase: 'transcribing', progress: 0.45};
+const FAILURE_FIELDS = {status: 'failed', errorCode: 'generation_failed', canRetry: true};
+const EMPTY_FIELDS = {steps: [], stepCount: 0, revision: 0, purpose: '', tools: []};
+const NO_VIDEO_FIELDS = {...EMPTY_FIELDS, videoUrl: null, thumbnailUrl: null, durationSec: null};
+
+const waitForText = (page, text) => page.getByText(text).filter({visible: true}).first().waitFor();
+const waitForVideo = (page) =>
+  page
+    .getByRole('button', {name: /^(Play|Pause)$/})
+    .first()
+    .waitFor();
+
+async function captureViewing({stack, user, sop, capture}) {
+  const page = await openSop(stack, user, sop);
+  await waitForVideo(page);
+  await capture(page, 'detail');
+  await page.getByTestId('step-card').nth(1).getByRole('button').click();
+  await pressButton(page, 'Pause');
+  await pressButton(page, 'Show captions');
+  await capture(page, 'detail-playing');
+  await pressButton(page, 'Full screen');
+  await page.getByRole('button', {name: 'Exit full screen'}).waitFor();
+  await capture(page, 'full-screen');
+  await pressButton(page, 'Exit full screen');
+  for (const [buttonName, captureName, text] of [
+    ['Share link', 'share', 'Send link'],
+    [/^Create assessment/, 'assessment-locked', 'Upgrade'],
+    ['More options', 'menu', 'History'],
+  ]) {
+    await pressButton(page, buttonName);
+    await waitForText(page, text);
+    await capture(page, captureName);
+    await pressButton(page, 'Close');
+  }
+  await pressButton(page, 'Follow step by step');
+  await pressButton(page, 'Next step');
+  await pressButton(page, 'Pause');
+  await capture(page, 'player');
+  await pressButton(page, 'All steps');
+  await capture(page, 'player-steps');
+}
+
+async function captureEditing({stack, user, sop, capture}) {
+  const page = await openSop(stack, user, sop);
+  await pressButton(page, 'Check');
+  await pressButton(page, 'Pause');
+  await capture(page, 'wording-check');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Edit');
+  await pressButton(page, 'Options for step 3');
+  await capture(page, 'editor-menu');
+  await pressButton(page, 'Delete step');
+  await capture(page, 'editor');
+  await pressButton(page, /Title, purpose and tools/);
+  await capture(page, 'editor-details');
+  await pressButton(page, 'Back');
+  await pressButton(page, /Step 2 ·/);
+  await page.getByRole('textbox', {name: 'Step title'}).fill('');
+  await pressButton(page, 'Save');
+  await capture(page, 'step-invalid');
+  await page.getByRole('textbox', {name: 'Step title'}).fill('Let the pressure out');
+  await capture(page, 'step');
+  await pressButton(page, /Trim or split/);
+  await pressButton(page, 'Forward 5 seconds');
+  await capture(page, 'step-clip');
+  await pressButton(page, 'Done');
+  await pressButton(page, /^Image/);
+  await page.getByRole('radio').first().waitFor();
+  await capture(page, 'step-image');
+  await pressButton(page, 'Back');
+  await saveSteps(user, sop, sop.steps, {tools: [...sop.tools, 'Towel']});
+  await pressButton(page, 'Save');
+  await waitForText(page, 'changed on another device');
+  await capture(page, 'step-conflict');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'More options');
+  await pressButton(page, 'History');
+  await waitForText(page, 'Current');
+  await page.getByText('Changes saved').evaluate((toast) => (toast.parentElement.style.visibility = 'hidden'));
+  await capture(page, 'history');
+  await pressButton(page, /^Revision 4/);
+  await waitForText(page, 'Changes since');
+  await capture(page, 'revision');
+}
+
+async function captureOffline({stack, user, sop, capture}) {
+  const page = await openSop(stack, user, sop);
+  await page.getByTestId('step-card').last().locator('img').waitFor({state: 'attached'});
+  await page.route(`${stack.server.url}/**`, (route) => route.abort());
+  await page.reload();
+  await pressButton(page, new RegExp(sop.title));
+  await waitForText(page, 'The video needs a connection');
+  await capture(page, 'detail-offline');
+  await pressButton(page, 'Follow step by step');
+  await capture(page, 'player-offline');
+}
+
+async function captureStatuses({stack, user, sop, capture}) {
+  const replyWith = (fields) => (route) => route.fulfill({json: {...sop, ...fields}});
+  const flaggedSteps = sop.steps.map((step) => ({...step, needsReview: true}));
+  const states = {
+    loading: [() => {}],
+    error: [(route) => route.fulfill({status: 500, json: {code: 'internal_error'}}), 'Couldn’t load this'],
+    deleted: [(route) => route.fulfill({status: 404, json: {code: 'not_found'}}), 'This SOP was deleted'],
+    uploading: [replyWith({...NO_VIDEO_FIELDS, status: 'uploading'}), 'Waiting for the video'],
+    processing: [replyWith({...EMPTY_FIELDS, ...PHASE_FIELDS}), 'You can leave'],
+    regenerating: [replyWith(PHASE_FIELDS), 'stay in use'],
+    failed: [replyWith({...EMPTY_FIELDS, ...FAILURE_FIELDS}), 'Your video is safe'],
+    'regeneration-failed': [replyWith(FAILURE_FIELDS), 'haven’t changed'],
+    'narration-absent': [replyWith({narrationStatus: 'absent', steps: flaggedSteps}), 'No narration'],
+    'video-error': [replyWith({videoUrl: `${stack.server.url}/missing.mp4`}), 'Couldn’t play'],
+  };
+  for (const [name, [handleRoute, text]] of Object.entries(states)) {
+    const preparePage = (page) => page.route(`${stack.server.url}/sops/${sop.id}`, handleRoute);
+    const page = await openSop(stack, user, sop, {preparePage});
+    if (text) {
+      await waitForText(page, text);
+    }
+    await capture(page, `status-${name}`);
+    await page.context().close();
+  }
+}
+
+async function captureLongestContent({stack, user, sop, capture}) {
+  const {steps, ...fields} = createLongContent(sop);
+  await saveSteps(user, await fetchSop(user, sop), steps, fields);
+  const page = await openSop(stack, user, sop, {locale: 'fr-FR'});
+  await waitForText(page, '60 étapes');
+  await capture(page, 'long-detail');
+  await page.getByTestId('step-card').first().scrollIntoViewIfNeeded();
+  await capture(page, 'long-steps');
+  await pressButton(page, 'Suivre pas à pas');
+  await pressButton(page, 'Pause');
+  await capture(page, 'long-player');
+  await pressButton(page, 'Fermer');
+  await pressButton(page, 'Modifier');
+  await capture(page, 'long-editor');
+  await pressButton(page, /Étape 1 ·/);
+  await capture(page, 'long-step');
+}
+
+export async function captureStates({stack, capture}) {
+  const user = await createUser(stack.server);
+  const generatedSop = await uploadSample(stack, user, 'water-filter', 'Replace the water filter');
+  const steps = generatedSop.steps.map((step, index) => ({...step, needsReview: index === 3, isCritical: index === 1}));
+  const sop = await saveSteps(user, generatedSop, steps);
+  for (const captureGroup of [captureViewing, captureOffline, captureStatuses, captureEditing, captureLongestContent]) {
+    await captureGroup({stack, user, sop, capture});
+    await stack.closePages();
+  }
+}

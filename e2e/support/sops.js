@@ -1,0 +1,35 @@
+const LONG_SENTENCE =
+  'Hold the housing with both hands and turn it counterclockwise until the seal lets go, then check the thread. ';
+
+const createText = (length) =>
+  LONG_SENTENCE.repeat(Math.ceil(length / LONG_SENTENCE.length))
+    .slice(0, length)
+    .trim();
+
+export function openSop(stack, user, sop, options) {
+  return stack.openApp({user, route: {name: 'SopDetail', params: {sopId: sop.id}}, ...options});
+}
+
+/** Presses the topmost button whose accessible name is `name`, which is a whole string or a RegExp. */
+export function pressButton(page, name) {
+  return page.getByRole('button', {name, exact: true}).last().click();
+}
+
+/** Returns the fields of a save request with 60 long steps that reuse the clips and images of `sop`. */
+export function createLongContent(sop) {
+  return {
+    title: createText(80),
+    purpose: createText(300),
+    description: createText(200),
+    tools: [createText(100), 'Filter wrench', 'Bucket', 'Towel', 'Food-safe silicone grease'],
+    steps: Array.from({length: 60}, (_value, index) => ({
+      ...sop.steps[index % sop.steps.length],
+      id: undefined,
+      title: createText(200),
+      detail: createText(index === 2 ? 4000 : 600),
+      caution: index % 2 === 0 ? createText(200) : null,
+      isCritical: index % 3 === 0,
+      needsReview: index % 2 === 0,
+    })),
+  };
+}
