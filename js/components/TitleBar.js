@@ -8,7 +8,7 @@ import {IconButton} from './IconButton';
 import {Text} from './Text';
 
 /** The bar of a stacked screen: Back (or Close with `isModal`), the title, and `actions` at the end. */
-export function TitleBar({title, isModal = false, onBack, actions}) {
+export function TitleBar({title, isModal = false, onBack, actions, buttonSize}) {
   const navigation = useNavigation();
   const {top} = useSafeAreaInsets();
   const {getText} = useLocale();
@@ -16,6 +16,7 @@ export function TitleBar({title, isModal = false, onBack, actions}) {
     <View style={[styles.bar, {paddingTop: top + SPACING.xs}]}>
       <FocusedStatusBar />
       <IconButton
+        size={buttonSize}
         icon={isModal ? 'close' : 'arrow-left'}
         label={getText(isModal ? 'common.close' : 'common.back')}
         onPress={onBack ?? (() => navigation.goBack())}
