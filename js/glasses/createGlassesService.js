@@ -23,6 +23,7 @@ export function createGlassesService({platform, store, uploadQueue}) {
     if (isForeground && selectGlasses(store.getState()).bluetoothState !== 'unknown') {
       await monitor.checkPermission();
       await connections.reconnect();
+      await recorder.synchronizeRecording();
     }
   }
 

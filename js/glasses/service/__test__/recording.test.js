@@ -179,3 +179,15 @@ test('keeps a stopped recording of unknown id when a later recording stops', asy
 
   expect((await importRecording(context)).durationSec).toBeCloseTo(20, 0);
 });
+
+test('learns of a missed stop when the app returns to the foreground', async () => {
+  const {controls, platform, getState} = await recordFor(10_000);
+  controls.setState({lostMessageTypes: ['button_press', 'recording_stopped']});
+  controls.pressButton('short');
+  await advanceTime(5_000);
+
+  platform.controls.setForeground(true);
+  await advanceTime(0);
+
+  expect(getState().recording.status).toBe('stopped');
+});
