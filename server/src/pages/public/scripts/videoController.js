@@ -16,6 +16,8 @@ export function createVideoController(video, renewUrl) {
   const errorPanel = video.parentElement.querySelector('.video-error');
   let loopedClip = null;
   let frameRequestId = null;
+  // Some browsers drop a seek that is made before the metadata has loaded.
+  let pendingSeekSec = null;
   // `video.paused` does not tell whether playback was requested while the source was failing.
   let isPlaybackRequested = false;
 
@@ -30,12 +32,17 @@ export function createVideoController(video, renewUrl) {
     video.pause();
   }
 
+  function setPosition(timeSec) {
+    pendingSeekSec = video.readyState === HTMLMediaElement.HAVE_NOTHING ? timeSec : null;
+    video.currentTime = timeSec;
+  }
+
   function reload(url) {
-    const {currentTime} = video;
+    const positionSec = pendingSeekSec ?? video.currentTime;
     errorPanel.hidden = true;
     video.src = url;
     video.load();
-    video.currentTime = currentTime;
+    setPosition(positionSec);
     if (isPlaybackRequested) {
       play();
     }
@@ -71,6 +78,11 @@ export function createVideoController(video, renewUrl) {
     }
   }
 
+  video.addEventListener('loadedmetadata', () => {
+    if (pendingSeekSec !== null) {
+      setPosition(pendingSeekSec);
+    }
+  });
   video.addEventListener('play', () => {
     isPlaybackRequested = true;
     checkEachFrame();
@@ -98,7 +110,7 @@ export function createVideoController(video, renewUrl) {
   }
 
   function seek(timeSec) {
-    video.currentTime = timeSec;
+    setPosition(timeSec);
     retry();
   }
 
