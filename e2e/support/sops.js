@@ -33,3 +33,11 @@ export function createLongContent(sop) {
     })),
   };
 }
+
+/** Exports the open SOP, and returns the HTML that the app handed to the print engine. */
+export async function exportPdfHtml(page) {
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Export PDF');
+  const html = await page.waitForFunction(() => window.stepwright.platform.outputs.pdfs[0]?.html);
+  return html.jsonValue();
+}

@@ -34,7 +34,8 @@ export function chooseImage({startSec, endSec, imageSec, imageUrl}, frames) {
     return {imageSec, imageUrl};
   }
   const middleSec = (startSec + endSec) / 2;
-  return {imageSec: middleSec, imageUrl: frames[findNearestFrameIndex(frames, middleSec)]?.url ?? null};
+  const frame = frames[findNearestFrameIndex(frames, middleSec)];
+  return {imageSec: frame?.timeSec ?? middleSec, imageUrl: frame?.url ?? null};
 }
 
 /**

@@ -1,0 +1,152 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+import Video from 'react-native-video';
+import {setIsReachable} from '../../api/connectionSlice';
+import {buildSteps, renderSop, STEP_TITLES} from './renderSop';
+
+const FAILURE_FIELDS = {status: 'failed', errorCode: 'generation_failed', canRetry: true};
+const EMPTY_FIELDS = {steps: [], stepCount: 0, revision: 0};
+const SHARE_URL = 'https://example.com/s/token';
+
+describe('status', () => {
+  test.each([
+    ['uploading', {...EMPTY_FIELDS, status: 'uploading', videoUrl: null}, 'Waiting for the video'],
+    ['processing', {...EMPTY_FIELDS, status: 'processing', phase: 'analyzing'}, 'Writing the steps…'],
+    ['failed', {...EMPTY_FIELDS, ...FAILURE_FIELDS}, 'Couldn’t build steps from this video'],
+    ['absent narration', {narrationStatus: 'absent'}, /No narration was heard/],
+    ['unintelligible narration', {narrationStatus: 'unintelligible'}, /couldn’t be understood/],
+    ['unavailable transcription', {narrationStatus: 'unavailable'}, /wasn’t available/],
+  ])('explains %s', async (_description, fields, expectedText) => {
+    await renderSop(fields);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('keeps the steps after a failed regeneration', async () => {
+    await renderSop(FAILURE_FIELDS);
+
+    expect(screen.getByText('Your steps haven’t changed.')).toBeOnTheScreen();
+    expect(screen.getAllByTestId('step-card')).toHaveLength(3);
+  });
+
+  test('lets the author write the steps of a failed SOP', async () => {
+    const {sop, user, pressButton} = await renderSop({...EMPTY_FIELDS, ...FAILURE_FIELDS});
+
+    await pressButton('Write the steps myself');
+    await pressButton('Add step');
+    await user.paste(screen.getByLabelText('Step title'), 'Open the lid');
+    await pressButton('Finish');
+
+    await waitFor(() => expect(sop.steps).toMatchObject([{title: 'Open the lid'}]));
+  });
+});
+
+describe('commands', () => {
+  test('regenerates only after confirmation', async () => {
+    const {backend, pressButton} = await renderSop();
+    const hasRegenerated = () => backend.requests.some(({path}) => path.endsWith('/regenerate'));
+    await pressButton('More options');
+    await pressButton('Regenerate');
+    await screen.findByText('Write the steps again?');
+    expect(hasRegenerated()).toBe(false);
+
+    await pressButton('Regenerate');
+
+    await waitFor(() => expect(hasRegenerated()).toBe(true));
+  });
+
+  test('replaces "AI draft" with the reviewer and the date', async () => {
+    const {backend, sop, pressButton} = await renderSop();
+    const review = {reviewedAt: '2027-01-10T12:00:00Z', reviewedBy: 'Demo Author'};
+    backend.on('POST /sops/:id/review', () => ({body: Object.assign(sop, review)}));
+
+    await pressButton('Mark as reviewed');
+
+    expect(await screen.findByText(/Reviewed by Demo Author on Jan 1\d, 2027/)).toBeOnTheScreen();
+    expect(screen.queryByText('AI draft')).toBeNull();
+  });
+
+  test('deletes the SOP with its offline copy', async () => {
+    const {backend, sop, platform, pressButton} = await renderSop();
+    const readOfflineCopy = () => platform.storage.getItem(`offlineCache.v1.["sop","${sop.id}"]`);
+    expect(await readOfflineCopy()).not.toBeNull();
+
+    await pressButton('More options');
+    await pressButton('Delete SOP');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Record your first procedure')).toBeOnTheScreen();
+    expect(backend.sops.size).toBe(0);
+    expect(await readOfflineCopy()).toBeNull();
+  });
+
+  test('copies the link', async () => {
+    const {platform, pressButton} = await renderSop({shareUrl: SHARE_URL});
+
+    await pressButton('Share link');
+    await pressButton('Copy');
+
+    expect(platform.controls.outputs.copiedTexts).toEqual([SHARE_URL]);
+  });
+
+  test('does not create a new link after Stop sharing', async () => {
+    const {sop, pressButton} = await renderSop();
+    await pressButton('Share link');
+
+    await pressButton('Stop sharing');
+    await screen.findByText('Stop sharing?');
+    await pressButton('Stop sharing');
+
+    expect(await screen.findByText('Not shared')).toBeOnTheScreen();
+    expect(sop.shareUrl).toBeNull();
+  });
+
+  test('opens Create assessment on the pro plan', async () => {
+    const {sop, navigation, pressButton} = await renderSop({}, {plan: 'pro'});
+
+    await pressButton('Create assessment');
+
+    expect(navigation.getCurrentRoute()).toMatchObject({name: 'CreateAssessment', params: {sopId: sop.id}});
+  });
+
+  test('says that editing needs a connection', async () => {
+    const {services, navigation, pressButton} = await renderSop();
+    await act(async () => services.store.dispatch(setIsReachable(false)));
+
+    await pressButton('Edit');
+
+    expect(screen.getAllByText('Editing needs a connection.')).not.toHaveLength(0);
+    expect(navigation.getCurrentRoute().name).toBe('SopDetail');
+  });
+});
+
+describe('step player', () => {
+  test('pauses the detail screen’s video when it opens', async () => {
+    const {pressButton} = await renderSop();
+    const getDetailVideo = () => screen.UNSAFE_getAllByType(Video)[0];
+    await act(async () => getDetailVideo().props.onLoad({duration: 30}));
+    await pressButton('Play');
+    expect(getDetailVideo().props.paused).toBe(false);
+
+    await pressButton('Follow step by step');
+
+    expect(getDetailVideo().props.paused).toBe(true);
+  });
+
+  test('shows the caution before the action', async () => {
+    const {pressButton} = await renderSop({steps: buildSteps({1: {caution: 'Water may spray', detail: 'Press it'}})});
+
+    await pressButton('Follow step by step');
+    await pressButton('Next step');
+
+    const texts = screen.getAllByText(/Release the pressure|Water may spray|Press it/).map(({props}) => props.children);
+    expect(texts).toEqual([STEP_TITLES[1], 'Water may spray', 'Press it']);
+  });
+
+  test('keeps the screen awake', async () => {
+    const {platform, pressButton} = await renderSop();
+
+    await pressButton('Follow step by step');
+
+    expect(platform.controls.keepAwakeTags.size).toBe(1);
+  });
+});
