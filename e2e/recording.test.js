@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {readFile} from 'node:fs/promises';
 import {test} from 'node:test';
 import {createUser} from '../server/test/support/factories.js';
 import {expect} from './support/expect.js';
@@ -7,9 +8,18 @@ import {useStack} from './support/stack.js';
 
 const TITLE = 'Replace the water filter';
 const PASSWORD = 'correct horse battery';
+const MEGABYTE = 1024 * 1024;
 const stack = useStack();
 
 const getCard = (page) => page.getByTestId('sop-card').filter({hasText: TITLE});
+
+/** An MP4 box that players skip, to make a sample larger. */
+function createFreeBox(sizeBytes) {
+  const box = Buffer.alloc(sizeBytes);
+  box.writeUInt32BE(sizeBytes);
+  box.write('free', 4);
+  return box;
+}
 
 /** Signs a new free user in, and goes from the empty Library to the open recorder. */
 async function openRecorder() {
@@ -52,6 +62,33 @@ test('acceptance check 8: a recording stopped offline waits, then uploads withou
   await page.context().setOffline(false);
   await expect(getCard(page)).toContainText('Ready');
   await expect(page.getByText('Waiting for connection')).toBeHidden();
+});
+
+test('an upload of several chunks resumes at the stored offset after a response is lost', async () => {
+  const {page} = await openRecorder();
+  const sample = await readFile(new URL('../dev/samples/flat-tire.mp4', import.meta.url));
+  const video = Buffer.concat([sample, createFreeBox(6 * MEGABYTE)]);
+  const offsets = [];
+  await page.route('**/padded.mp4', (route) => route.fulfill({body: video}));
+  await page.evaluate(async () => window.stepwright.platform.chooseVideo(await (await fetch('padded.mp4')).blob()));
+  await page.route('**/uploads/*', async (route) => {
+    const offset = route.request().headers()['upload-offset'];
+    if (offset !== undefined) {
+      offsets.push(offset / MEGABYTE);
+    }
+    if (offset === '0') {
+      await route.fetch();
+      return route.abort();
+    }
+    return route.fallback();
+  });
+
+  await pressButton(page, 'Record');
+  await pressButton(page, 'Stop');
+  await submitTitle(page, TITLE);
+
+  await expect(getCard(page)).toContainText('Ready');
+  assert.deepEqual(offsets, [0, 4, 6]);
 });
 
 test('a session that expires during an upload returns to sign-in, and the upload completes afterwards', async () => {

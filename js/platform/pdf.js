@@ -1,5 +1,7 @@
 import {sanitizeFileName} from './fileName';
 
+const PAGE_MARGIN_POINTS = 36;
+
 /** HTML printing on react-native-html-to-pdf. */
 export function createPdf({generatePDF}) {
   return {
@@ -8,6 +10,8 @@ export function createPdf({generatePDF}) {
       const {filePath} = await generatePDF({
         html,
         fileName: sanitizeFileName(fileName),
+        // iOS takes its page margins from this option, in points, and Android from the document's CSS.
+        padding: PAGE_MARGIN_POINTS,
         bgColor: '#FFFFFF',
         shouldPrintBackgrounds: true,
       });
