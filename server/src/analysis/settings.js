@@ -1,4 +1,4 @@
-import {cleanEnv, makeValidator, str, url} from 'envalid';
+import {cleanEnv, makeValidator, str} from 'envalid';
 import {findSpeechModel} from './speech/modelDownload.js';
 
 const MIN_CONTEXT_TOKENS = 4096;
@@ -12,13 +12,20 @@ function createIntegerValidator(minimum) {
   });
 }
 
+const createUrlValidator = makeValidator((text) => {
+  if (!/^https?:\/\//.test(text) || !URL.canParse(text)) {
+    throw new Error('expected a URL that starts with http:// or https://');
+  }
+  return text;
+});
+
 const VALIDATORS = {
   ANALYSIS_THREAD_COUNT: createIntegerValidator(1)({default: undefined}),
-  TRANSCRIPTION_SERVER_URL: url({default: undefined}),
+  TRANSCRIPTION_SERVER_URL: createUrlValidator({default: undefined}),
   TRANSCRIPTION_MODEL: str({default: undefined, requiredWhen: (values) => values.TRANSCRIPTION_SERVER_URL}),
   TRANSCRIPTION_API_KEY: str({default: undefined}),
   TRANSCRIPTION_LANGUAGE: str({default: undefined}),
-  ANALYZER_SERVER_URL: url({default: undefined}),
+  ANALYZER_SERVER_URL: createUrlValidator({default: undefined}),
   ANALYZER_MODEL: str({default: undefined, requiredWhen: (values) => values.ANALYZER_SERVER_URL}),
   ANALYZER_API_KEY: str({default: undefined}),
   ANALYZER_CONTEXT_TOKENS: createIntegerValidator(MIN_CONTEXT_TOKENS)({default: MIN_CONTEXT_TOKENS}),

@@ -11,6 +11,8 @@ const PROBE_TIMEOUT_MS = 5 * 60_000;
 const CONVERSION_TIMEOUT_MS = 120 * 60_000;
 const MAX_OUTPUT_BYTES = 128 * 2 ** 20;
 const INTERRUPTED_EXIT_CODE = 255;
+const UNSUPPORTED_INPUT_PATTERN =
+  /Codec \(\w+\) not on whitelist|Picture size \S+ exceeds specified max pixel count \d+/;
 const HOST_FAILURE_PATTERN =
   /No space left|quota exceeded|Cannot allocate memory|Permission denied|Read-only file system|No such filter|Unknown encoder|Unrecognized option/;
 
@@ -37,6 +39,14 @@ function isInputFailure(error) {
   return hasExited && !HOST_FAILURE_PATTERN.test(error.stderr.toString());
 }
 
+function createInputError(program, log) {
+  const unsupportedReason = UNSUPPORTED_INPUT_PATTERN.exec(log)?.[0];
+  if (unsupportedReason) {
+    return new AnalysisError('video_unsupported', `${program} refused the file: ${unsupportedReason}`);
+  }
+  return new AnalysisError('not_a_video', `${program} failed: ${log.trim().split('\n').slice(-3).join('; ')}`);
+}
+
 async function runProgram(program, programArguments, {timeoutMs, signal, input, onOutputLine}) {
   signal?.throwIfAborted();
   const execution = execFileAsync(program, ['-v', 'error', ...programArguments], {
@@ -54,11 +64,7 @@ async function runProgram(program, programArguments, {timeoutMs, signal, input, 
   try {
     return (await execution).stdout;
   } catch (error) {
-    if (isInputFailure(error)) {
-      const reason = error.stderr.toString().trim().split('\n').slice(-3).join('; ');
-      throw new AnalysisError('not_a_video', `${program} exited with code ${error.code}: ${reason}`);
-    }
-    throw error;
+    throw isInputFailure(error) ? createInputError(program, error.stderr.toString()) : error;
   }
 }
 

@@ -11,5 +11,16 @@ export const AUDIO_CODECS = [
   ...['pcm_s16le', 'pcm_s16be', 'pcm_s24le', 'pcm_s24be', 'pcm_f32le', 'pcm_alaw', 'pcm_mulaw'],
 ];
 
+/** ffprobe opens a decoder for every track, even for cover art and subtitles, which are then left out. */
+const IGNORED_TRACK_DECODERS = ['png', 'mov_text', 'srt', 'ssa', 'webvtt', 'cc_dec'];
+
 /** `-codec_whitelist` takes decoder names, and those of AV1, MP3 and AMR differ from the codec's. */
-export const DECODER_NAMES = [...VIDEO_CODECS, ...AUDIO_CODECS, 'libdav1d', 'mp3float', 'amrnb', 'amrwb'];
+export const DECODER_NAMES = [
+  ...VIDEO_CODECS,
+  ...AUDIO_CODECS,
+  ...IGNORED_TRACK_DECODERS,
+  'libdav1d',
+  'mp3float',
+  'amrnb',
+  'amrwb',
+];

@@ -6,7 +6,6 @@ import {
   AUDIO_CODECS,
   MAX_DURATION_SEC,
   MAX_DURATION_TOLERANCE_SEC,
-  MAX_PIXEL_COUNT,
   MIN_DURATION_SEC,
   MIN_DURATION_TOLERANCE_SEC,
   VIDEO_CODECS,
@@ -76,11 +75,7 @@ function assertDecodable(videoStream, videoPackets) {
   if (!videoStream || videoPackets.length === 0) {
     throw new AnalysisError('not_a_video', 'the file has no video frames');
   }
-  const {width, height} = videoStream;
-  if (width * height > MAX_PIXEL_COUNT) {
-    throw new AnalysisError('video_unsupported', `frame size ${width}x${height} exceeds ${MAX_PIXEL_COUNT} pixels`);
-  }
-  if (!width || !height || !videoStream.pix_fmt) {
+  if (!videoStream.width || !videoStream.height || !videoStream.pix_fmt) {
     throw new AnalysisError('not_a_video', `video stream ${videoStream.index} cannot be decoded`);
   }
 }

@@ -1,0 +1,123 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {useAnalysis} from '../../media/support/analysis.js';
+import {getTestAnalysisSettings, requireSpeechModel} from '../../media/support/speechModel.js';
+import {
+  createSource,
+  createSpeechFilter,
+  H264_ARGUMENTS,
+  NARRATED_SCENES,
+  renderFile,
+  renderVideo,
+} from '../../media/support/videos.js';
+
+const {analysis, ingestFile} = useAnalysis(getTestAnalysisSettings());
+
+const NON_SPEECH_SOUNDS = {
+  silence: 'anullsrc=r=16000:cl=mono',
+  'machine noise': 'anoisesrc=color=brown:amplitude=0.5:seed=1,tremolo=f=3:d=0.8',
+  drilling: "aevalsrc='0.3*(mod((180+60*sin(t*2))*t,1)-0.5)*lt(mod(t,3),1.8)':s=16000",
+  music: "aevalsrc='0.3*exp(-4*mod(t,1/3))*sin(2*PI*220*pow(2,mod(floor(t*3)*7,12)/12)*t)':s=16000",
+};
+const SPANISH_NARRATION =
+  'Primero apagamos la maquina y desconectamos el enchufe. Despues quitamos los tornillos de la cubierta y ' +
+  'sacamos el filtro viejo. Finalmente volvemos a montar todas las piezas.';
+
+/** Renders 18 s in which the picture changes at 9 s, with the sound of `audioFilter`. */
+async function renderVideoWithSound(audioFilter) {
+  const picturePath = await renderVideo({scenes: [{durationSec: 9}, {durationSec: 9}]});
+  return renderFile(['-i', picturePath, ...createSource(audioFilter), '-t', '18', ...H264_ARGUMENTS]);
+}
+
+async function generateSop(inputPath, markerSecs = []) {
+  const {recording} = await ingestFile(inputPath);
+  return analysis.generateSop({title: 'Change a filter', recording: {...recording, markerSecs}});
+}
+
+test('transcribes each sentence at the time it was said', requireSpeechModel(), async () => {
+  const {transcript} = await analysis.transcribeVideo({videoPath: await renderVideo({scenes: NARRATED_SCENES})});
+
+  assert.deepEqual(
+    transcript.map((segment) => Math.floor(segment.startSec)),
+    [0, 6, 12],
+  );
+  assert.match(transcript[1].text, /remove the old filter/);
+});
+
+test('keeps true times when a long video is split between recognizers', requireSpeechModel(), async () => {
+  const sceneCount = 24;
+  const scenes = Array.from({length: sceneCount}, (_, index) => NARRATED_SCENES[index % NARRATED_SCENES.length]);
+
+  const {transcript} = await analysis.transcribeVideo({videoPath: await renderVideo({scenes})});
+
+  const expectedSecs = scenes.map((_, index) => 6 * index);
+  assert.deepEqual(
+    transcript.map((segment) => Math.floor(segment.startSec)),
+    expectedSecs,
+  );
+});
+
+test('times narration from the start of the video when the audio track starts late', requireSpeechModel(), async () => {
+  const inputPath = await renderVideo({scenes: NARRATED_SCENES});
+  const inputs = ['-i', inputPath, '-itsoffset', '2', '-i', inputPath];
+
+  const {recording} = await ingestFile(await renderFile([...inputs, '-map', '0:v', '-map', '1:a', '-c', 'copy']));
+
+  assert.equal(Math.floor(recording.transcript[0].startSec), 2);
+});
+
+test('understands very quiet narration', requireSpeechModel(), async () => {
+  const videoPath = await renderVideoWithSound(`${createSpeechFilter(NARRATED_SCENES[0].narration)},volume=-40dB`);
+
+  const {transcript} = await analysis.transcribeVideo({videoPath});
+
+  assert.match(transcript[0].text, /turn off the water/);
+});
+
+test('understands narration over steady machine noise', requireSpeechModel(), async () => {
+  const speech = `${createSpeechFilter(NARRATED_SCENES[0].narration)},adelay=4000`;
+  const noise = 'anoisesrc=color=pink:amplitude=0.15:seed=1:r=16000';
+
+  const videoPath = await renderVideoWithSound(`${speech}[speech];${noise}[noise];[speech][noise]amix`);
+  const {transcript} = await analysis.transcribeVideo({videoPath});
+
+  assert.match(transcript[0].text, /the water/);
+});
+
+for (const [name, audioFilter] of Object.entries(NON_SPEECH_SOUNDS)) {
+  test(`hears no narration in ${name}`, requireSpeechModel(), async () => {
+    const narration = await analysis.transcribeVideo({videoPath: await renderVideoWithSound(audioFilter)});
+
+    assert.deepEqual(narration, {narrationStatus: 'absent', transcript: []});
+  });
+}
+
+test('reports narration in another language as unintelligible', requireSpeechModel(), async () => {
+  const videoPath = await renderVideoWithSound(createSpeechFilter(SPANISH_NARRATION));
+
+  assert.deepEqual(await analysis.transcribeVideo({videoPath}), {narrationStatus: 'unintelligible', transcript: []});
+});
+
+test('writes the same steps for unintelligible narration as for silence', requireSpeechModel(), async () => {
+  const listTitles = async (audioFilter) => {
+    const sop = await generateSop(await renderVideoWithSound(audioFilter));
+    return sop.steps.map((step) => step.title);
+  };
+
+  assert.deepEqual(
+    await listTitles(createSpeechFilter(SPANISH_NARRATION)),
+    await listTitles(NON_SPEECH_SOUNDS.silence),
+  );
+});
+
+test('splits a video with no audio track at its markers, and flags every step', async () => {
+  const sop = await generateSop(await renderVideo({scenes: [{durationSec: 9}, {durationSec: 9}]}), [9]);
+
+  assert.deepEqual(
+    sop.steps.map(({startSec, needsReview}) => ({startSec, needsReview})),
+    [
+      {startSec: 0, needsReview: true},
+      {startSec: 9, needsReview: true},
+    ],
+  );
+});

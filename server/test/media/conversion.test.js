@@ -1,0 +1,134 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import {test} from 'node:test';
+import {THUMBNAIL_FILE} from '../../src/analysis/files.js';
+import {useAnalysis} from './support/analysis.js';
+import {inspectFile, readColor} from './support/inspection.js';
+import {createSource, H264_ARGUMENTS, renderFile, renderSilentVideo} from './support/videos.js';
+
+const {createDirectory, ingestFile} = useAnalysis();
+
+const PICTURE = createSource('testsrc2=size=320x180:rate=10:duration=6');
+const TONE = createSource('sine=duration=6');
+const HEVC_ARGUMENTS = ['-c:v', 'libx265', '-preset', 'ultrafast', '-x265-params', 'log-level=error'];
+
+async function describeStreams(videoPath) {
+  const {streams} = await inspectFile(videoPath);
+  return streams.map((stream) => [stream.codec_name, stream.pix_fmt].filter(Boolean).join(' '));
+}
+
+/** Renders a 320x180 video that is white on the left, with the display matrix of a phone held upright. */
+async function renderPortraitVideo(codecArguments) {
+  const source = createSource('color=black:size=320x180:rate=5:duration=6,drawbox=w=160:h=180:color=white:t=fill');
+  const landscapePath = await renderFile([...source, ...codecArguments]);
+  const bytes = await fs.readFile(landscapePath);
+  // ffmpeg 5 and 7 have no option in common that writes a rotation, so the track header's matrix is set directly.
+  const matrixOffset = bytes.lastIndexOf('tkhd') + 44;
+  [0, 1, 0, -1, 0].forEach((value, index) => bytes.writeInt32BE(value * 2 ** 16, matrixOffset + 4 * index));
+  const portraitPath = path.join(await createDirectory(), 'portrait.mp4');
+  await fs.writeFile(portraitPath, bytes);
+  return portraitPath;
+}
+
+test('copies the packets of an H.264 video instead of encoding it again', async () => {
+  const {recording} = await ingestFile(await renderFile([...PICTURE, ...TONE, ...H264_ARGUMENTS]));
+
+  const [uploadFingerprint, webFingerprint] = recording.fingerprints;
+  assert.equal(webFingerprint, uploadFingerprint);
+});
+
+test('writes the index before the media data, so that playback can start early', async () => {
+  const {videoPath} = await ingestFile(await renderFile([...PICTURE, ...H264_ARGUMENTS]));
+
+  const bytes = await fs.readFile(videoPath);
+  assert.ok(bytes.indexOf('moov') < bytes.indexOf('mdat'));
+});
+
+for (const [name, extension, codecArguments] of [
+  ['HEVC', 'mov', HEVC_ARGUMENTS],
+  ['10-bit H.264', 'mp4', [...H264_ARGUMENTS, '-pix_fmt', 'yuv420p10le']],
+  ['VP9 with Opus', 'webm', ['-c:v', 'libvpx-vp9', '-deadline', 'realtime', '-c:a', 'libopus']],
+  ['H.264 with PCM audio', 'mov', [...H264_ARGUMENTS, '-c:a', 'pcm_s16le']],
+  ['a video with odd dimensions', 'mov', ['-vf', 'scale=321:181', '-c:v', 'mjpeg']],
+]) {
+  test(`converts ${name} to 8-bit H.264 with AAC`, async () => {
+    const {videoPath} = await ingestFile(await renderFile([...PICTURE, ...TONE, ...codecArguments], extension));
+
+    assert.deepEqual(await describeStreams(videoPath), ['h264 yuv420p', 'aac']);
+  });
+}
+
+for (const [name, codecArguments] of [
+  ['H.264', H264_ARGUMENTS],
+  ['HEVC', HEVC_ARGUMENTS],
+]) {
+  test(`writes upright images for a portrait ${name} video`, async () => {
+    const {width, height, outputDirectory} = await ingestFile(await renderPortraitVideo(codecArguments));
+
+    const thumbnailPath = path.join(outputDirectory, THUMBNAIL_FILE);
+    assert.deepEqual({width, height}, {width: 180, height: 320});
+    assert.deepEqual(await readColor(thumbnailPath, {y: 0.25}), [255, 255, 255]);
+    assert.deepEqual(await readColor(thumbnailPath, {y: 0.75}), [0, 0, 0]);
+  });
+}
+
+for (const transfer of ['arib-std-b67', 'smpte2084']) {
+  test(`restores the colors of an HDR video with transfer ${transfer}`, async () => {
+    const toHdr = `zscale=tin=bt709:pin=bt709:min=170m:t=${transfer}:p=bt2020:m=bt2020nc:npl=203,format=yuv420p10le`;
+    const source = createSource(`color=0x963c28:size=320x180:rate=2:duration=6,${toHdr}`);
+    const tags = ['-color_trc', transfer, '-color_primaries', 'bt2020', '-colorspace', 'bt2020nc'];
+
+    const {outputDirectory} = await ingestFile(await renderFile([...source, ...HEVC_ARGUMENTS, ...tags]));
+
+    const color = await readColor(path.join(outputDirectory, THUMBNAIL_FILE));
+    const differences = [0x96, 0x3c, 0x28].map((expected, index) => Math.abs(color[index] - expected));
+    assert.ok(Math.max(...differences) < 12, `color is ${color}`);
+  });
+}
+
+test('measures a WebM with no duration header, and writes one that has it', async () => {
+  const webmArguments = ['-c:v', 'libvpx', '-deadline', 'realtime', '-c:a', 'libopus', '-live', '1'];
+  const inputPath = await renderFile([...PICTURE, ...TONE, ...webmArguments], 'webm');
+  assert.equal((await inspectFile(inputPath)).format.duration, undefined);
+
+  const {durationSec, videoPath} = await ingestFile(inputPath);
+
+  assert.equal(Math.round(durationSec), 6);
+  assert.equal(Math.round((await inspectFile(videoPath)).format.duration), 6);
+});
+
+test('removes the location from the web video', async () => {
+  const location = '+48.8577+002.2950/';
+  const metadata = [
+    '-metadata',
+    `location=${location}`,
+    '-metadata',
+    `com.apple.quicktime.location.ISO6709=${location}`,
+  ];
+  const copyArguments = ['-i', await renderSilentVideo(), '-c', 'copy', '-movflags', 'use_metadata_tags'];
+  const inputPath = await renderFile([...copyArguments, ...metadata], 'mov');
+  assert.match(JSON.stringify(await inspectFile(inputPath)), /48\.8577/);
+
+  const {videoPath} = await ingestFile(inputPath);
+
+  assert.doesNotMatch(JSON.stringify(await inspectFile(videoPath)), /48\.8577/);
+});
+
+test('leaves out a subtitle track, where drones write their position', async () => {
+  const subtitlePath = path.join(await createDirectory(), 'telemetry.srt');
+  await fs.writeFile(subtitlePath, '1\n00:00:00,000 --> 00:00:05,000\nGPS (2.2950, 48.8577)\n');
+  const inputs = ['-i', await renderSilentVideo(), '-i', subtitlePath];
+
+  const {videoPath} = await ingestFile(await renderFile([...inputs, '-c:v', 'copy', '-c:s', 'mov_text']));
+
+  assert.deepEqual(await describeStreams(videoPath), ['h264 yuv420p']);
+});
+
+test('keeps only the first video track and the first audio track', async () => {
+  const maps = ['-map', '0', '-map', '0', '-map', '1', '-map', '1', '-timecode', '01:00:00:00'];
+
+  const {videoPath} = await ingestFile(await renderFile([...PICTURE, ...TONE, ...maps, ...H264_ARGUMENTS], 'mov'));
+
+  assert.deepEqual(await describeStreams(videoPath), ['h264 yuv420p', 'aac']);
+});
