@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Banner, Button, Card, EmptyState, IconButton, Screen, SkeletonBlock, TitleBar} from '../components';
 import {useLocale} from '../i18n';
@@ -13,6 +13,7 @@ import {useGlassesFiles} from './useGlassesFiles';
 import {useImport} from './useImport';
 
 const SKELETON_TILE_COUNT = 4;
+const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
 
 export function GlassesGalleryScreen({navigation, route}) {
   const {target} = route.params;
@@ -82,16 +83,19 @@ export function GlassesGalleryScreen({navigation, route}) {
 function VideoGrid({videos, onSelect}) {
   const {getText} = useLocale();
   const {bottom} = useSafeAreaInsets();
+  const columnCount = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
   return (
     <FlatList
+      // FlatList cannot change numColumns while it is mounted.
+      key={columnCount}
       data={videos}
-      numColumns={2}
+      numColumns={columnCount}
       keyExtractor={(file) => file.fileId}
       ListHeaderComponent={
         <Banner icon="wifi" tone="info" message={getText('glasses.hotspotNote')} style={styles.note} />
       }
       renderItem={({item}) => (
-        <View style={styles.cell}>
+        <View style={[styles.cell, columnCount === 1 && styles.fullWidthCell]}>
           <GalleryTile file={item} onPress={() => onSelect(item)} />
         </View>
       )}
@@ -126,6 +130,7 @@ const styles = StyleSheet.create({
   list: {padding: SPACING.lg - CELL_PADDING},
   note: {margin: CELL_PADDING},
   cell: {width: '50%', padding: CELL_PADDING},
+  fullWidthCell: {width: '100%'},
   skeleton: {margin: -CELL_PADDING},
   skeletonGrid: {flexDirection: 'row', flexWrap: 'wrap'},
   skeletonTile: {gap: SPACING.sm, padding: CELL_PADDING, paddingBottom: SPACING.md},

@@ -116,7 +116,7 @@ const useStyles = createStyles((colors) => ({
   barSpacer: {width: TARGET_SIZE.large},
   body: {flex: 1},
   bodyContent: {flexGrow: 1, justifyContent: 'center', gap: SPACING.lg, paddingVertical: SPACING.md},
-  status: {alignItems: 'center', paddingHorizontal: SPACING.xl},
+  status: {alignItems: 'center', paddingHorizontal: SPACING.lg},
   chip: {alignSelf: 'center'},
   banner: {alignSelf: 'stretch'},
 }));

@@ -23,8 +23,12 @@ export function createBluetooth({library}) {
 
   /** `onError` receives `location_services_off` or `scan_failed`. Returns a function that stops the scan. */
   function startScan(onAdvertisement, onError) {
-    const handleError = (error) =>
-      onError(error.errorCode === BleErrorCode.LocationServicesDisabled ? 'location_services_off' : 'scan_failed');
+    function handleError({errorCode}) {
+      // subscribeToState reports a radio that is off.
+      if (errorCode !== BleErrorCode.BluetoothPoweredOff) {
+        onError(errorCode === BleErrorCode.LocationServicesDisabled ? 'location_services_off' : 'scan_failed');
+      }
+    }
     const handleResult = (error, device) => {
       if (error) {
         handleError(error);

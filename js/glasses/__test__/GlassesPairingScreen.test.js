@@ -62,3 +62,14 @@ test.each([/Record with glasses/, /Pick from glasses gallery/])(
     expect(screen.getByRole('button', {name})).toHaveTextContent(/Bluetooth access is denied/);
   },
 );
+
+test('returns to the gallery after pairing from it', async () => {
+  await openRoute('NewSop');
+  await pressControl(/Pick from glasses gallery/);
+  await pressControl('Pair glasses');
+
+  await pressControl(/Code E511/);
+  await pressControl('Yes, pair', {waitMs: 3_000});
+
+  expect(screen.getAllByRole('button', {name: /^Video, /})).toHaveLength(3);
+});

@@ -36,7 +36,7 @@ export function createFileManager({hotspot, connections, files, uploadQueue, sto
       hotspot.runOnHotspot((fileClient) => downloadFile(file, {fileClient, files, signal, onProgress: handleProgress})),
     );
     const recording = getRecording();
-    const isPendingRecording = recording?.status === 'stopped' && isCaptureOf(file, recording);
+    const isPendingRecording = recording?.recordingId === file.recordingId;
     const draftId = await uploadQueue.importDraft({
       target,
       sourceName,
@@ -68,6 +68,7 @@ export function createFileManager({hotspot, connections, files, uploadQueue, sto
         intervalMs: LOOKUP_INTERVAL_MS,
         isRetryable: (error) => error.code === 'recording_missing',
       });
+      store.dispatch(glassesActions.recordingUpdated({recordingId: capture.recordingId}));
       return importFile(capture, {target: recording.target, onProgress, signal});
     });
   }
