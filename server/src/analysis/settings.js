@@ -1,4 +1,5 @@
 import {cleanEnv, makeValidator, str} from 'envalid';
+import {throwOnInvalidSettings} from '../settingsReporter.js';
 import {findSpeechModel} from './speech/modelDownload.js';
 
 const MIN_CONTEXT_TOKENS = 4096;
@@ -32,19 +33,10 @@ const VALIDATORS = {
   ANALYZER_IMAGES_PER_REQUEST: createIntegerValidator(1)({default: 4}),
 };
 
-function throwOnErrors({errors}) {
-  const descriptions = Object.entries(errors).map(([name, error]) =>
-    error.name === 'EnvMissingError' ? `${name} is required` : `${name}: ${error.message}`,
-  );
-  if (descriptions.length > 0) {
-    throw new Error(`invalid settings: ${descriptions.join('; ')}`);
-  }
-}
-
 /** Returns the settings of `createAnalysisService`. An empty variable counts as unset. */
 export function readAnalysisSettings(environment) {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const values = cleanEnv(variables, VALIDATORS, {reporter: throwOnErrors});
+  const values = cleanEnv(variables, VALIDATORS, {reporter: throwOnInvalidSettings});
   return {
     speechModelDirectory: findSpeechModel({environment}),
     threadCount: values.ANALYSIS_THREAD_COUNT,
