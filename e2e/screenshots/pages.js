@@ -72,7 +72,7 @@ async function captureResults(context) {
   const page = await openResult(demo.attempts.stepOmitted, true);
   await capture(page, 'result', {fullPage: true});
   await capturePrint(context, page, 'result');
-  await getButton(page, 'Play side by side').nth(1).click();
+  await getButton(page, 'Play side by side').last().click();
   await capture(page, 'result-comparison');
   await capture(await openResult(demo.attempts.stepMoved, false, {locale: 'es-ES'}), 'result-no-media', {
     fullPage: true,

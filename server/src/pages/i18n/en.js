@@ -87,6 +87,7 @@ export const en = {
   'result.noClip': 'No clip',
   'result.uncertain': 'AI is unsure',
   'result.compare': 'Play side by side',
+  'result.watchExpert': 'Watch the expert',
   'result.mediaExcluded': 'The videos are not included in this link.',
 
   'invite.heading': 'Assessment for {name}',
@@ -116,6 +117,9 @@ export const en = {
   'recorder.switchCamera': 'Switch camera',
 
   'draft.title': 'Ready to send?',
+  'draft.failedTitle': 'Your video wasn’t sent',
+  'draft.rejectedTitle': 'We can’t use this video',
+  'draft.startOver': 'Start over',
   'draft.text': 'Check your video. Nobody sees it until you send it.',
   'draft.preview': 'Your video',
   'draft.interrupted': 'The recording was interrupted. We kept what you had filmed.',

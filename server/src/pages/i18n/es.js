@@ -88,6 +88,7 @@ export const es = {
   'result.noClip': 'Sin fragmento',
   'result.uncertain': 'La IA no está segura',
   'result.compare': 'Ver lado a lado',
+  'result.watchExpert': 'Ver al experto',
   'result.mediaExcluded': 'Este enlace no incluye los vídeos.',
 
   'invite.heading': 'Evaluación de {name}',
@@ -119,6 +120,9 @@ export const es = {
   'recorder.switchCamera': 'Cambiar de cámara',
 
   'draft.title': '¿Lo enviamos?',
+  'draft.failedTitle': 'Tu vídeo no se envió',
+  'draft.rejectedTitle': 'No podemos usar este vídeo',
+  'draft.startOver': 'Empezar de nuevo',
   'draft.text': 'Revisa tu vídeo. Nadie lo verá hasta que lo envíes.',
   'draft.preview': 'Tu vídeo',
   'draft.interrupted': 'La grabación se interrumpió. Guardamos lo que habías grabado.',

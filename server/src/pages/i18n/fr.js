@@ -49,7 +49,7 @@ export const fr = {
   'step.position': 'Étape {number} sur {count}',
 
   'player.back': 'Retour',
-  'player.next': 'Étape suivante',
+  'player.next': 'Suivant',
   'player.finish': 'Terminer',
   'player.pause': 'Pause',
   'player.sound': 'Son',
@@ -90,6 +90,7 @@ export const fr = {
   'result.noClip': 'Pas d’extrait',
   'result.uncertain': 'L’IA n’est pas sûre',
   'result.compare': 'Lire côte à côte',
+  'result.watchExpert': 'Voir l’expert',
   'result.mediaExcluded': 'Les vidéos ne sont pas incluses dans ce lien.',
 
   'invite.heading': 'Évaluation de {name}',
@@ -121,6 +122,9 @@ export const fr = {
   'recorder.switchCamera': 'Changer de caméra',
 
   'draft.title': 'On l’envoie\u00a0?',
+  'draft.failedTitle': 'Votre vidéo n’a pas été envoyée',
+  'draft.rejectedTitle': 'Cette vidéo est inutilisable',
+  'draft.startOver': 'Recommencer',
   'draft.text': 'Vérifiez votre vidéo. Personne ne la voit avant l’envoi.',
   'draft.preview': 'Votre vidéo',
   'draft.interrupted': 'L’enregistrement a été interrompu. Nous avons gardé ce que vous aviez filmé.',

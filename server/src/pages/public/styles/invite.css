@@ -92,3 +92,7 @@
     grid-area: 1 / 1 / 3;
   }
 }
+
+#draft .video-frame:has([hidden]) {
+  display: none;
+}

@@ -26,7 +26,7 @@
 }
 
 .landing-hero h1 {
-  font-size: clamp(2rem, 5vw, 3.25rem);
+  font-size: clamp(1.625rem, 8vw, 3.25rem);
   text-wrap: balance;
 }
 

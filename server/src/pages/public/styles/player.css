@@ -47,7 +47,7 @@
 }
 
 .player-step h2 {
-  font-size: 1.75rem;
+  font-size: clamp(1.375rem, 7vw, 1.75rem);
   line-height: 1.2;
   letter-spacing: -0.02em;
 }

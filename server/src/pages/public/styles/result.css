@@ -19,11 +19,18 @@
   font-size: 1.375rem;
 }
 
+.score-details {
+  gap: 0 12px;
+  width: 100%;
+  padding-top: 12px;
+  border-top: 1px solid var(--outline);
+}
+
 .ring {
   display: grid;
   flex: none;
   place-items: center;
-  width: clamp(6rem, 30vw, 8rem);
+  width: clamp(5.5rem, 26vw, 7.5rem);
   background: none;
 }
 
@@ -205,6 +212,11 @@
 }
 
 @media (max-width: 599.98px) {
+  .timeline {
+    grid-template-columns: 1fr;
+    gap: 4px;
+  }
+
   .comparison-clips {
     --video-max-height: 32svh;
     grid-template-columns: 1fr;
@@ -213,6 +225,11 @@
 
 @media screen and (min-width: 900px) {
   .result-page {
-    grid-template-columns: 5fr 7fr;
+    grid-template: auto 1fr / 5fr 7fr;
+    row-gap: 12px;
+  }
+
+  .result-groups {
+    grid-area: 1 / 2 / 3;
   }
 }

@@ -1,6 +1,32 @@
 import {showState} from '../dom.js';
 import {getDraftVideo} from './draftStore.js';
 
+const REVIEW_STATES = ['draft', 'failed', 'rejected'];
+// Sending the same video again cannot succeed after these failures.
+const REJECTION_CODES = [
+  'file_unreadable',
+  'not_a_video',
+  'video_unsupported',
+  'video_too_short',
+  'video_too_long',
+  'video_too_large',
+];
+
+function getReviewState(failureCode) {
+  if (!failureCode) {
+    return 'draft';
+  }
+  return REJECTION_CODES.includes(failureCode) ? 'rejected' : 'failed';
+}
+
+/** MediaRecorder writes no duration, which disables the seek bar. Seeking past the end makes the browser measure it. */
+function measureDuration(video) {
+  if (video.duration === Infinity) {
+    video.addEventListener('seeked', () => (video.currentTime = 0), {once: true});
+    video.currentTime = Number.MAX_SAFE_INTEGER;
+  }
+}
+
 function getDownloadName(draft, video) {
   return draft.fileName ?? `stepwright-attempt.${video.type.includes('mp4') ? 'mp4' : 'webm'}`;
 }
@@ -17,13 +43,17 @@ function showFailure(panel, failureCode) {
   }
 }
 
-/** Switches the invite page between the states idle, draft, uploading, waiting and received. */
+/** Switches the invite page between the states idle, draft, failed, rejected, uploading, waiting and received. */
 export function createSubmissionView(root) {
   const task = root.querySelector('.invite-task');
   const preview = document.getElementById('draft-preview');
   const downloadLink = document.getElementById('draft-download');
   const storageWarning = document.getElementById('draft-not-persisted');
   const percentFormat = new Intl.NumberFormat(document.documentElement.lang, {style: 'percent'});
+
+  preview.addEventListener('loadedmetadata', () => measureDuration(preview));
+  // The server converts formats that this browser cannot play.
+  preview.addEventListener('error', () => (preview.hidden = true));
 
   function setState(state) {
     const previousState = root.dataset.state;
@@ -34,7 +64,7 @@ export function createSubmissionView(root) {
     preview.pause();
     showState(task.querySelectorAll('[data-states]'), state);
     // The button that had the focus is now hidden. Focusing the new heading also announces it.
-    if (state === 'draft' || previousState === 'draft') {
+    if (REVIEW_STATES.includes(state) || REVIEW_STATES.includes(previousState)) {
       task.querySelector('section:not([hidden]) h2[tabindex]')?.focus();
     }
   }
@@ -50,10 +80,11 @@ export function createSubmissionView(root) {
       const video = getDraftVideo(draft);
       URL.revokeObjectURL(preview.src);
       preview.src = URL.createObjectURL(video);
+      preview.hidden = false;
       downloadLink.href = preview.src;
       downloadLink.download = getDownloadName(draft, video);
       document.getElementById('draft-interrupted').hidden = draft.status !== 'recording';
-      setState('draft');
+      setState(getReviewState(failureCode));
       showFailure(document.getElementById('draft'), failureCode);
     },
 
