@@ -94,6 +94,19 @@ describe('the browser trainee', requireSpeechModel(), () => {
     await expect(page.getByText('The recording was interrupted')).toBeHidden();
   });
 
+  test('keeps the recorded part when the tab is hidden', async () => {
+    const {page} = await openInvite();
+    await startRecording(page);
+    await waitForRecordedSec(page, 5);
+
+    await page.evaluate(() => {
+      Object.defineProperty(document, 'hidden', {value: true});
+      document.dispatchEvent(new Event('visibilitychange'));
+    });
+
+    await expect(page.getByText('The recording was interrupted')).toBeVisible();
+  });
+
   test('sends an existing file, sees the feedback and can retake', async () => {
     const {page} = await openInvite();
 

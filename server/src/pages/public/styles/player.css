@@ -113,3 +113,22 @@
     max-width: 720px;
   }
 }
+
+@media (max-height: 480px) {
+  .player-body .video-frame {
+    flex: 1;
+  }
+
+  .player-step {
+    gap: 8px;
+    padding-block: 0 12px;
+  }
+
+  .player-step h2 {
+    font-size: 1.375rem;
+  }
+
+  .player-step .caution {
+    padding-block: 8px;
+  }
+}

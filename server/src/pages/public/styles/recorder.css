@@ -139,12 +139,32 @@
   border-radius: 8px;
 }
 
-@media (max-height: 480px) {
+/* On a phone in landscape the controls form a column at the side. */
+@media (max-height: 480px) and (orientation: landscape) {
+  .recorder-header {
+    margin-right: 128px;
+  }
+
+  .recorder-steps {
+    max-width: 36vw;
+    max-height: 70dvh;
+  }
+
   .recorder-controls {
+    position: absolute;
+    inset: 0 0 0 auto;
+    display: flex;
+    flex-direction: column;
+    align-items: center;
+    width: 128px;
     padding-block: 8px;
   }
 
-  .recorder-controls .recorder-hint {
+  .recorder-hint {
     display: none;
+  }
+
+  .recorder-button span {
+    margin-bottom: 0;
   }
 }

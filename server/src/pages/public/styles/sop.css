@@ -125,7 +125,7 @@
   }
 
   .sop-video {
-    --video-max-height: 56svh;
+    --video-max-height: 50svh;
     margin-inline: 0;
     border-radius: 16px;
   }
@@ -140,5 +140,11 @@
 
   .step {
     padding: 16px;
+  }
+}
+
+@media screen and (max-height: 480px) {
+  .sop-video {
+    --video-max-height: 64svh;
   }
 }
