@@ -1,7 +1,8 @@
 import {createUser, fetchSop, saveSteps} from '../../server/test/support/factories.js';
 import {uploadSample} from '../support/samples.js';
-import {createLongContent, openSop, pressButton} from '../support/sops.js';
+import {createLongContent, exportPdfHtml, openSop, pressButton} from '../support/sops.js';
 
+const A4_VIEWPORT = {width: 794, height: 1123};
 const PHASE_FIELDS = {status: 'processing', phase: 'transcribing', progress: 0.45};
 const FAILURE_FIELDS = {status: 'failed', errorCode: 'generation_failed', canRetry: true};
 const EMPTY_FIELDS = {steps: [], stepCount: 0, revision: 0, purpose: '', tools: []};
@@ -72,7 +73,7 @@ async function captureEditing({stack, user, sop, capture}) {
   await page.getByRole('radio').first().waitFor();
   await capture(page, 'step-image');
   await pressButton(page, 'Back');
-  await saveSteps(user, sop, sop.steps, {tools: [...sop.tools, 'Towel']});
+  await saveSteps(user, sop, sop.steps, {tools: [...sop.tools, 'Filter wrench']});
   await pressButton(page, 'Save');
   await waitForText(page, 'changed on another device');
   await capture(page, 'step-conflict');
@@ -143,12 +144,26 @@ async function captureLongestContent({stack, user, sop, capture}) {
   await capture(page, 'long-step');
 }
 
+async function capturePdf({stack, user, sop, capture}) {
+  const html = await exportPdfHtml(await openSop(stack, user, sop));
+  const page = await stack.openPage('about:blank');
+  await page.setContent(html);
+  await capture(page, 'pdf', {viewports: [A4_VIEWPORT]});
+}
+
 export async function captureStates({stack, capture}) {
   const user = await createUser(stack.server);
   const generatedSop = await uploadSample(stack, user, 'water-filter', 'Replace the water filter');
   const steps = generatedSop.steps.map((step, index) => ({...step, needsReview: index === 3, isCritical: index === 1}));
   const sop = await saveSteps(user, generatedSop, steps);
-  for (const captureGroup of [captureViewing, captureOffline, captureStatuses, captureEditing, captureLongestContent]) {
+  for (const captureGroup of [
+    captureViewing,
+    capturePdf,
+    captureOffline,
+    captureStatuses,
+    captureEditing,
+    captureLongestContent,
+  ]) {
     await captureGroup({stack, user, sop, capture});
     await stack.closePages();
   }

@@ -6,8 +6,9 @@ import {Caution} from './Caution';
 import {StepFlags} from './StepFlags';
 import {useIsNarrow} from './useIsNarrow';
 
-// A longer detail runs under the image, at the card's full width.
-const MAX_SHORT_DETAIL_LENGTH = 70;
+// Longer text runs under the image, at the card's full width.
+const MAX_SHORT_TITLE_LENGTH = 70;
+const MAX_SHORT_DETAIL_LENGTH = 50;
 
 /** A numbered step. `onPress` plays it, if it has a time. `children` are buttons under it. */
 export function StepCard({step, index, onPress, isActive = false, isCached = false, isAuthor = false, children}) {
@@ -17,8 +18,15 @@ export function StepCard({step, index, onPress, isActive = false, isCached = fal
   const time = step.startSec === null ? null : formatDuration(step.startSec);
   const isPlayable = Boolean(onPress && time);
   const Body = isPlayable ? Touchable : View;
-  const buttonProps = {onPress, 'aria-current': isActive, accessibilityHint: getText('sops.detail.playFrom', {time})};
-  const isDetailShort = !isNarrow && step.detail.length <= MAX_SHORT_DETAIL_LENGTH;
+  const buttonProps = {
+    onPress,
+    'aria-current': isActive,
+    accessibilityState: {selected: isActive},
+    accessibilityHint: getText('sops.detail.playFrom', {time}),
+  };
+  const isTitleShort = step.title.length <= MAX_SHORT_TITLE_LENGTH;
+  const title = <Text variant="title">{step.title}</Text>;
+  const isDetailShort = isTitleShort && !isNarrow && step.detail.length <= MAX_SHORT_DETAIL_LENGTH;
   const detail = step.detail ? (
     <Text variant="small" color="secondaryText">
       {step.detail}
@@ -35,7 +43,7 @@ export function StepCard({step, index, onPress, isActive = false, isCached = fal
             </Text>
           </View>
           <Column gap="xs" isFlexible style={styles.texts}>
-            <Text variant="title">{step.title}</Text>
+            {isTitleShort && title}
             {isDetailShort && detail}
             <StepFlags step={step} isAuthor={isAuthor} />
           </Column>
@@ -49,6 +57,7 @@ export function StepCard({step, index, onPress, isActive = false, isCached = fal
             />
           ) : null}
         </View>
+        {!isTitleShort && title}
         {step.caution ? <Caution text={step.caution} /> : null}
         {!isDetailShort && detail}
       </Body>

@@ -69,7 +69,7 @@ export function VideoControls({
 function TimeLabel({playback, durationSec, isClipOnly}) {
   const isLooping = usePlaybackState(playback, (state) => state.clip !== null);
   const label = usePlaybackState(playback, ({clip, timeSec}) =>
-    isClipOnly && clip ? formatClip(clip) : `${formatDuration(timeSec)} / ${formatDuration(durationSec)}`,
+    isClipOnly && clip ? formatClip(clip) : `${formatDuration(timeSec)} / ${formatDuration(Math.round(durationSec))}`,
   );
   return (
     <Row gap="xs" isFlexible style={styles.time}>

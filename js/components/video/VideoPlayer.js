@@ -9,7 +9,8 @@ import {VideoSurface} from './VideoSurface';
 const NO_ITEMS = [];
 
 /**
- * A video driven by `playback` (see usePlayback). It is 16:9 unless it has a `height`.
+ * A video driven by `playback` (see usePlayback). It is 16:9 unless it has a `height`, or a
+ * `portraitHeight` and a portrait video.
  * `steps` divide the timeline. `onRefreshUrl` refetches the data that holds the signed `url`.
  */
 export function VideoPlayer({
@@ -19,6 +20,7 @@ export function VideoPlayer({
   captions = NO_ITEMS,
   isClipOnly = false,
   height,
+  portraitHeight = height,
   style,
   ...props
 }) {
@@ -26,9 +28,10 @@ export function VideoPlayer({
   // Undefined inside a sheet, which renders outside the navigator.
   const navigation = useContext(NavigationContext);
   const [isFullScreen, setIsFullScreen] = useState(false);
-  const [{durationSec, isLandscape}, setMetadata] = useState({durationSec: 0, isLandscape: false});
+  const [{durationSec, aspectRatio}, setMetadata] = useState({durationSec: 0, aspectRatio: NaN});
   useEffect(() => navigation?.addListener('blur', playback.pause), [navigation, playback]);
 
+  const frameHeight = aspectRatio < 1 ? portraitHeight : height;
   const surface = (
     <VideoSurface
       key={url.split('?')[0]}
@@ -51,9 +54,9 @@ export function VideoPlayer({
   );
 
   return (
-    <View style={[styles.frame, height ? {height} : styles.widescreen, style]}>
+    <View style={[styles.frame, frameHeight ? {height: frameHeight} : styles.widescreen, style]}>
       {isFullScreen ? (
-        <FullScreenModal isLandscape={isLandscape} onClose={() => setIsFullScreen(false)}>
+        <FullScreenModal isLandscape={aspectRatio > 1} onClose={() => setIsFullScreen(false)}>
           {surface}
         </FullScreenModal>
       ) : (

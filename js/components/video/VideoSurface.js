@@ -28,6 +28,14 @@ export function VideoSurface({playback, url, posterUrl, isPosterCached, captions
     return playback.subscribeToSeeks((timeSec) => videoRef.current.seek(timeSec));
   }, [playback, isReady]);
 
+  function handleEnd() {
+    playback.reportEnd();
+    // The player stops by itself at the end, although `paused` stays false for a looping clip.
+    if (playback.getState().isPlaying) {
+      videoRef.current.resume();
+    }
+  }
+
   return (
     <View style={styles.surface}>
       <Video
@@ -41,12 +49,12 @@ export function VideoSurface({playback, url, posterUrl, isPosterCached, captions
         ignoreSilentSwitch="ignore"
         progressUpdateInterval={PROGRESS_INTERVAL_MS}
         onLoad={({duration, naturalSize}) => {
-          onMetadata({durationSec: duration, isLandscape: naturalSize?.width > naturalSize?.height});
+          onMetadata({durationSec: duration, aspectRatio: naturalSize?.width / naturalSize?.height});
           handleLoad();
         }}
         onProgress={({currentTime}) => isReady && playback.reportProgress(currentTime)}
         onBuffer={(event) => setIsBuffering(event.isBuffering)}
-        onEnd={playback.reportEnd}
+        onEnd={handleEnd}
         onError={handleError}
         onAudioBecomingNoisy={playback.pause}
         style={styles.layer}

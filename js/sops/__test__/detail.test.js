@@ -79,6 +79,20 @@ describe('commands', () => {
     expect(await readOfflineCopy()).toBeNull();
   });
 
+  test('deletes the cached images of that SOP only', async () => {
+    const {platform, pressButton} = await renderSop({videoUrl: 'http://backend.test/media/own/video.mp4?access=x'});
+    for (const name of ['images/media_own_frames_3.jpg', 'images/media_other_frames_3.jpg']) {
+      platform.controls.writeFile(name, new Uint8Array(1));
+    }
+
+    await pressButton('More options');
+    await pressButton('Delete SOP');
+    await pressButton('Delete');
+
+    await screen.findByText('SOP deleted');
+    expect(await platform.files.list('images')).toEqual(['images/media_other_frames_3.jpg']);
+  });
+
   test('copies the link', async () => {
     const {platform, pressButton} = await renderSop({shareUrl: SHARE_URL});
 

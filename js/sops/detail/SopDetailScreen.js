@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {Banner, Button, IconButton, Screen, TitleBar} from '../../components';
 import {usePlayback, VideoPlayer} from '../../components/video';
 import {useLocale} from '../../i18n';
@@ -15,6 +15,8 @@ import {SopSummary} from './SopSummary';
 import {StepList} from './StepList';
 import {useSopActions} from './useSopActions';
 
+const PORTRAIT_VIDEO_HEIGHT_RATIO = 0.35;
+
 export function SopDetailScreen({navigation, route}) {
   return (
     <SopLoader sopId={route.params.sopId}>
@@ -25,6 +27,7 @@ export function SopDetailScreen({navigation, route}) {
 
 function SopDetail({sop, onRefreshUrl, navigation}) {
   const {getText} = useLocale();
+  const {height} = useWindowDimensions();
   const playback = usePlayback();
   const actions = useSopActions(sop);
   const openEditor = useOpenEditor(sop);
@@ -55,6 +58,7 @@ function SopDetail({sop, onRefreshUrl, navigation}) {
           url={sop.videoUrl}
           posterUrl={sop.thumbnailUrl}
           isPosterCached
+          portraitHeight={Math.round(height * PORTRAIT_VIDEO_HEIGHT_RATIO)}
           steps={sop.steps}
           captions={sop.captions}
           onRefreshUrl={onRefreshUrl}
@@ -81,4 +85,6 @@ function SopDetail({sop, onRefreshUrl, navigation}) {
   );
 }
 
-const styles = StyleSheet.create({content: {gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.xxl}});
+const styles = StyleSheet.create({
+  content: {flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.xxl},
+});

@@ -3,7 +3,7 @@ import uuid from 'react-native-uuid';
 import {Button, Row, Sheet, Text} from '../../components';
 import {formatClip, getClip, usePlayback, usePlaybackState, VideoPlayer} from '../../components/video';
 import {useLocale} from '../../i18n';
-import {RADIUS} from '../../theme';
+import {RADIUS, SPACING} from '../../theme';
 import {splitStepAtTime, updateStep} from './draftsSlice';
 import {canSplitStep, chooseImage, moveEnd, moveStart} from './stepOperations';
 import {useFrames} from './useFrames';
@@ -104,4 +104,7 @@ function ClipEditor({sop, step, steps, editDraft, onRefreshUrl, onClose}) {
   );
 }
 
-const styles = StyleSheet.create({video: {borderRadius: RADIUS.field}, button: {flex: 1}});
+const styles = StyleSheet.create({
+  video: {borderRadius: RADIUS.field},
+  button: {flex: 1, paddingHorizontal: SPACING.xs},
+});

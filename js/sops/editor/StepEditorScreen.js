@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button, EmptyState, Row, Screen} from '../../components';
+import {Button, EmptyState, IconButton, Row, Screen} from '../../components';
 import {useLocale} from '../../i18n';
 import {undoEdit, updateStep} from './draftsSlice';
 import {EditorBar} from './EditorBar';
@@ -8,6 +8,8 @@ import {StepForm} from './StepForm';
 import {UndoBar} from './UndoBar';
 import {useDraft} from './useDraft';
 import {useSaveDraft} from './useSaveDraft';
+
+const PREVIOUS_BUTTON_SIZE = 52;
 
 /**
  * Edits one step of the draft, and pages to its neighbors.
@@ -56,9 +58,12 @@ export function StepEditorScreen({route}) {
     <>
       {draft.undo && <UndoBar undo={draft.undo} onUndo={() => editDraft(undoEdit)} />}
       <Row gap="md">
-        <Button
+        <IconButton
+          icon="arrow-left"
+          color="info"
+          background="infoContainer"
+          size={PREVIOUS_BUTTON_SIZE}
           label={getText('sops.editor.previous')}
-          variant="outline"
           isDisabled={index === 0}
           onPress={() => setStepId(steps[index - 1].id)}
         />

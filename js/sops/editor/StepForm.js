@@ -40,12 +40,17 @@ export function StepForm({sopId, step, draft, editDraft, isWordingCheck}) {
       <TextField
         label={getText('sops.editor.stepTitle')}
         autoFocus={step.title === ''}
+        multiline
+        submitBehavior="blurAndSubmit"
+        returnKeyType="done"
+        inputStyle={styles.shortInput}
         {...createFieldProps(form, 'title')}
       />
       <TextField label={getText('sops.editor.stepDetail')} multiline {...createFieldProps(form, 'detail')} />
       <TextField
         label={getText('sops.editor.caution')}
         placeholder={getText('sops.editor.cautionPlaceholder')}
+        inputStyle={styles.shortInput}
         multiline
         {...createFieldProps(form, 'caution')}
       />
@@ -116,4 +121,4 @@ function ClipPreview({sop, step: {startSec, endSec, imageUrl}, isAutoPlaying, is
   );
 }
 
-const styles = StyleSheet.create({video: {borderRadius: RADIUS.field}});
+const styles = StyleSheet.create({shortInput: {minHeight: 56}, video: {borderRadius: RADIUS.field}});

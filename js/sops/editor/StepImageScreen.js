@@ -52,7 +52,7 @@ function FrameGrid({frames, step, onSelect}) {
         onPress={() => onSelect(item)}
         style={[styles.cell, {width, height}, isSelected && styles.selected]}
       >
-        <Thumbnail uri={item.url} badge={time} resizeMode="contain" style={styles.image} />
+        <Thumbnail uri={item.url} badge={time} style={styles.image} />
         {isSelected && (
           <View style={styles.check}>
             <IconBadge icon="check" tone="primary" size={32} />
@@ -82,6 +82,6 @@ const useStyles = createStyles((colors) => ({
   grid: {paddingHorizontal: SPACING.md},
   cell: {padding: SPACING.xs, borderRadius: RADIUS.card},
   selected: {backgroundColor: colors.primary},
-  image: {flex: 1, backgroundColor: colors.media},
+  image: {flex: 1},
   check: {position: 'absolute', top: SPACING.md, left: SPACING.md},
 }));

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {selectDraft} from './draftsSlice';
@@ -8,7 +9,12 @@ import {selectDraft} from './draftsSlice';
  */
 export function useDraft(sopId) {
   const dispatch = useDispatch();
-  const draft = useSelector((state) => selectDraft(state, sopId));
+  const isFocused = useIsFocused();
+  // A covered screen keeps its draft, so that typing in a step does not re-render the list under it.
+  const draft = useSelector(
+    (state) => selectDraft(state, sopId),
+    (previous, next) => !isFocused || previous === next,
+  );
   const editDraft = useCallback(
     (createAction, payload) => dispatch(createAction({sopId, ...payload})),
     [dispatch, sopId],

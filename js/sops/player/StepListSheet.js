@@ -15,6 +15,7 @@ export function StepListSheet({isVisible, onClose, sop, currentIndex, onSelect})
         <Touchable
           key={step.id}
           aria-current={index === currentIndex}
+          accessibilityState={{selected: index === currentIndex}}
           onPress={() => selectStep(index)}
           style={[styles.row, index === currentIndex && styles.current]}
         >

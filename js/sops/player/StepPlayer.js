@@ -12,7 +12,18 @@ import {useIsNarrow} from '../useIsNarrow';
 import {StepListSheet} from './StepListSheet';
 import {StepProgress} from './StepProgress';
 
-const MEDIA_HEIGHT_RATIO = 0.33;
+// The share of the window's height that a portrait video or an image takes. A landscape video is 16:9.
+const MEDIA_HEIGHT_RATIOS = {narrow: 0.32, regular: 0.42};
+
+const MAX_LARGE_TITLE_LENGTH = 60;
+
+// A long title is set smaller, so that the caution under it stays in view.
+function getTitleVariant(title, isNarrow) {
+  if (title.length > MAX_LARGE_TITLE_LENGTH) {
+    return 'barTitle';
+  }
+  return isNarrow ? 'heading' : 'screenTitle';
+}
 
 function listMentionedTools(tools, {title, detail}) {
   const text = `${title} ${detail}`.toLowerCase();
@@ -26,7 +37,7 @@ function listMentionedTools(tools, {title, detail}) {
 export function StepPlayer({sop, onClose, onRefreshUrl, onFinish = onClose, finishLabel, isCached = false}) {
   const {getText} = useLocale();
   const isNarrow = useIsNarrow();
-  const mediaHeight = Math.round(useWindowDimensions().height * MEDIA_HEIGHT_RATIO);
+  const mediaHeight = Math.round(useWindowDimensions().height * MEDIA_HEIGHT_RATIOS[isNarrow ? 'narrow' : 'regular']);
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [isListVisible, setIsListVisible] = useState(false);
   const {steps} = sop;
@@ -67,16 +78,24 @@ export function StepPlayer({sop, onClose, onRefreshUrl, onFinish = onClose, fini
       <StepProgress index={index} stepCount={steps.length} label={describePosition(index)} />
     </>
   );
+  const previousProps = {
+    label: getText('sops.player.previous'),
+    isDisabled: index === 0,
+    onPress: () => showStep(index - 1),
+  };
   const footer = (
     <Row gap="md">
-      <Button
-        label={getText('sops.player.previous')}
-        variant="outline"
-        size="large"
-        isDisabled={index === 0}
-        onPress={() => showStep(index - 1)}
-        style={!isNarrow && styles.previous}
-      />
+      {isNarrow ? (
+        <IconButton
+          icon="arrow-left"
+          color="info"
+          background="infoContainer"
+          size={TARGET_SIZE.large}
+          {...previousProps}
+        />
+      ) : (
+        <Button variant="outline" size="large" style={styles.previous} {...previousProps} />
+      )}
       {isLast ? (
         <Button
           label={finishLabel ?? getText('sops.player.finish')}
@@ -108,7 +127,7 @@ export function StepPlayer({sop, onClose, onRefreshUrl, onFinish = onClose, fini
           isPosterCached={isCached}
           captions={sop.captions}
           onRefreshUrl={onRefreshUrl}
-          height={mediaHeight}
+          portraitHeight={mediaHeight}
         />
       ) : (
         step.imageUrl && (
@@ -121,7 +140,7 @@ export function StepPlayer({sop, onClose, onRefreshUrl, onFinish = onClose, fini
         )
       )}
       <ScrollView key={step.id} contentContainerStyle={styles.texts}>
-        <Text variant={isNarrow ? 'heading' : 'screenTitle'}>{step.title}</Text>
+        <Text variant={getTitleVariant(step.title, isNarrow)}>{step.title}</Text>
         <StepFlags step={step} />
         {step.caution ? <Caution text={step.caution} isLarge /> : null}
         {step.detail ? <Text variant="large">{step.detail}</Text> : null}

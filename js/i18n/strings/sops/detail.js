@@ -139,7 +139,7 @@ export default {
     markReviewed: 'Marcar como revisado',
     markedReviewed: 'Marcado como revisado',
     share: 'Compartir',
-    shareTitle: 'Compartir procedimiento',
+    shareTitle: 'Compartir enlace',
     shareDescription: 'Cualquiera con el enlace puede verlo, sin la aplicación.',
     createAssessment: 'Crear evaluación',
     createAssessmentLocked: 'Crear evaluación, bloqueado en el plan gratuito',
