@@ -1,7 +1,7 @@
 import {formatQuote, writeComment} from './comments.js';
 import {judgeStep} from './judgement.js';
 import {createAccount} from './narration/account.js';
-import {assessCoverages} from './narration/coverage.js';
+import {assessCoverage} from './narration/coverage.js';
 import {createStatements} from './narration/statements.js';
 import {createStepProfiles} from './narration/stepProfiles.js';
 import {addFramesIfSparse} from './picture/density.js';
@@ -67,22 +67,16 @@ export async function compareAttempt({steps, reference, attempt}) {
     : {framesByStep: steps.map(() => []), views: []};
 
   const locations = locateSteps({steps, reference, attempt, statements, views});
-  const accounts = locations.map((location, stepIndex) =>
-    createAccount({
-      statements: location.statements,
-      otherStatements: statements.filter((statement) => !location.statements.includes(statement)),
-      stepIndex,
-      profile: profiles[stepIndex],
-    }),
-  );
-  const coverages = assessCoverages(accounts, profiles);
-
-  return steps.map((step, stepIndex) => {
+  return locations.map((location, stepIndex) => {
+    const step = steps[stepIndex];
+    const profile = profiles[stepIndex];
+    const otherStatements = statements.filter((statement) => !location.statements.includes(statement));
+    const account = createAccount({statements: location.statements, otherStatements, stepIndex, profile});
     const evidence = {
-      location: locations[stepIndex],
-      account: accounts[stepIndex],
-      coverage: coverages[stepIndex],
-      sighting: assessSighting(locations[stepIndex].views, stepIndex, framesByStep[stepIndex]),
+      location,
+      account,
+      coverage: assessCoverage(account.claims, profile),
+      sighting: assessSighting(location.views, stepIndex, framesByStep[stepIndex]),
       isInReference: hasTimes(step),
     };
     return createFinding(step, evidence, sources);

@@ -1,12 +1,12 @@
 // Turns the evidence for one step into its completeness, and decides whether a person must check it.
 
 // Margins and log odds are natural logarithms.
-const MIN_SAID_MARGIN = 2;
+const MIN_SAID_MARGIN = 1.5;
 const MIN_SEEN_MARGIN = 2.5;
 const MIN_MISSED_MARGIN = 2;
-const MIN_SAID_MATCH = 0.2;
-const MIN_CERTAIN_MATCH = 0.8;
-const PARTLY_LOG_ODDS = -0.5;
+const MIN_SAID_SCORE = 0;
+const MIN_CERTAIN_SCORE = 1;
+const PARTLY_LOG_ODDS = -0.7;
 const POSSIBLY_PARTLY_LOG_ODDS = -2;
 // People do more than they say. A step that is clearly seen is less likely to be partial than its words suggest.
 const CLEAR_SIGHTING_LOG_ODDS = -2;
@@ -23,7 +23,7 @@ function judgeClaimed({location, account, coverage, sighting}, sources) {
   const partialLogOdds = coverage.partialLogOdds + (sighting?.isClear ? CLEAR_SIGHTING_LOG_ODDS : 0);
   const isPartial = account.decline !== null || partialLogOdds > PARTLY_LOG_ODDS;
   const isSeen = Boolean(sighting?.isSeen);
-  const isCertain = location.margin >= MIN_SAID_MARGIN && (isSeen || account.match >= MIN_CERTAIN_MATCH);
+  const isCertain = location.margin >= MIN_SAID_MARGIN && (isSeen || account.score >= MIN_CERTAIN_SCORE);
   return {
     completeness: isPartial ? 'partly' : 'done',
     basis: isSeen ? 'said_and_seen' : 'said_only',
@@ -53,7 +53,7 @@ function judgeEvidence(evidence, sources) {
   if (account.isDeclined) {
     return judgeDeclined(evidence);
   }
-  const isClaimed = account.claims.length > 0 && account.match >= MIN_SAID_MATCH;
+  const isClaimed = account.claims.length > 0 && account.score >= MIN_SAID_SCORE;
   return isClaimed ? judgeClaimed(evidence, sources) : judgeUnspoken(evidence, sources);
 }
 

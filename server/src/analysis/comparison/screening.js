@@ -7,7 +7,7 @@ import {computeQuantile} from './statistics.js';
 
 const MIN_BRIGHTNESS = 0.08;
 const MIN_SCENE_SIMILARITY = 0.38;
-const MIN_RELEVANCE = 0.24;
+const MIN_RELEVANCE = 0.25;
 
 function isDark({frames}) {
   const brightnesses = frames.map(({brightness}) => brightness);

@@ -1,41 +1,26 @@
 import {computeSum, findBest} from '../statistics.js';
-import {findAbsentThing, findKeptState, mayBeDecline} from './intent.js';
-import {areOpposites, extractTerms, measureOverlap} from './terms.js';
+import {declinesStep, mayBeDecline} from './declines.js';
+import {areOpposites, isParticleTerm, measureOverlap} from './terms.js';
 
 const MIN_SUPPORT_SCORE = 0;
 const MIN_CORRECTION_OVERLAP = 0.5;
-const MIN_STRAY_SCORE = 2;
-const WAITING_STEP = /^(leave|keep|let|allow|wait)\b/i;
-const CHECKING_STEP = /\b(check|inspect|look|test|verify|confirm|examine|ensure|sure|listen|feel|assess|watch)\b/i;
+const MIN_STRAY_SCORE = 3.5;
 
 /**
  * @typedef {object} Account What the trainee said about one step.
  * @property {import('./statements.js').Statement[]} claims Statements that describe doing it.
  * @property {?import('./statements.js').Statement} decline A statement that says it was left out.
  * @property {boolean} isDeclined The decline outweighs the claims.
- * @property {number} match How many of the step's words were said, by weight.
- * @property {boolean} isDoubtful The words may mean the opposite, or another remark contradicts them.
+ * @property {number} score The highest log odds among these statements that one is about the step.
+ * @property {boolean} isDoubtful The words may mean the opposite, or a remark at another time contradicts them.
  */
 
 /** True for "loosen the nuts" when the step says "tighten the nuts" and nothing about loosening. */
 function statesOpposite(claims, {titleTerms, weightsByTerm}) {
   const terms = claims.flatMap((claim) => claim.terms);
   const [titleVerb] = titleTerms;
-  return !terms.includes(titleVerb) && terms.some((term) => areOpposites(term, titleVerb) && !weightsByTerm.has(term));
-}
-
-/** Some words decline one step and do another: "leaving the cover on", or "no oil" as against "no leaks". */
-function declinesStep({text, isDecline}, {title, titleTerms}) {
-  const keptTerms = extractTerms(findKeptState(text));
-  const keepsWrongState =
-    !WAITING_STEP.test(title) &&
-    keptTerms.some((term) => titleTerms.some((titleTerm) => areOpposites(term, titleTerm)));
-  const lacksSubject =
-    !CHECKING_STEP.test(title) &&
-    extractTerms(findAbsentThing(text))
-      .slice(0, 1)
-      .some((term) => titleTerms.includes(term));
-  return isDecline || keepsWrongState || lacksSubject;
+  const isOppositeVerb = (term) => areOpposites(term, titleVerb) && !isParticleTerm(term) && !weightsByTerm.has(term);
+  return !terms.includes(titleVerb) && terms.some(isOppositeVerb);
 }
 
 /** True for "I forgot the pin" followed by "putting the pin in now". */
@@ -49,29 +34,30 @@ function isCorrected(decline, claims, profile) {
  * @param {object} input
  * @param {import('./statements.js').Statement[]} input.statements Those in the step's segment.
  * @param {import('./statements.js').Statement[]} input.otherStatements All others.
+ * @param {number} input.stepIndex
+ * @param {import('./stepProfiles.js').StepProfile} input.profile
  * @returns {Account}
  */
 export function createAccount({statements, otherStatements, stepIndex, profile}) {
   const getScore = (statement) => statement.stepScores[stepIndex];
-  const bestStatement = findBest(statements, getScore);
-  const relevant = statements.filter(
-    (statement) => getScore(statement) > MIN_SUPPORT_SCORE || statement === bestStatement,
-  );
-  const claims = relevant.filter((statement) => !statement.isDecline);
-  const declines = relevant.filter((statement) => statement.isDecline && !isCorrected(statement, claims, profile));
-  const strayStatements = otherStatements.filter(
+  const isRefusal = (statement) => statement.isDecline || declinesStep(statement.text, profile);
+  const score = Math.max(...statements.map(getScore));
+  const relevant = statements.filter((statement) => getScore(statement) >= Math.min(MIN_SUPPORT_SCORE, score));
+  const claims = relevant.filter((statement) => !isRefusal(statement));
+  const declines = relevant.filter((statement) => isRefusal(statement) && !isCorrected(statement, claims, profile));
+  const strays = otherStatements.filter(
     (statement) => getScore(statement) >= Math.max(MIN_STRAY_SCORE, ...statement.stepScores),
   );
-  const isContradicted =
-    claims.length > 0 ? strayStatements.some(({isDecline}) => isDecline) : strayStatements.length > 0;
+  const isDeclined = declines.length > 0 && computeSum(declines.map(getScore)) >= computeSum(claims.map(getScore));
+  const isClaimed = claims.length > 0 && !isDeclined;
   return {
     claims,
     decline: findBest(declines, getScore) ?? null,
-    isDeclined: declines.length > 0 && computeSum(declines.map(getScore)) >= computeSum(claims.map(getScore)),
-    match: computeSum(relevant.map(({stepMatches}) => stepMatches[stepIndex])),
+    isDeclined,
+    score,
     isDoubtful:
-      isContradicted ||
-      statesOpposite(claims, profile) ||
-      (claims.length > 0 && statements.some(({text, isDecline}) => isDecline || mayBeDecline(text))),
+      strays.some((stray) => isRefusal(stray) === isClaimed) ||
+      (isClaimed && statesOpposite(claims, profile)) ||
+      (isClaimed && statements.some((statement) => isRefusal(statement) || mayBeDecline(statement.text))),
   };
 }

@@ -1,8 +1,12 @@
+import {findActionVerb} from '../../text/verbs.js';
 import {computeMean, computeSum} from '../statistics.js';
 import {getTermWeight, measureOverlap} from './terms.js';
 
 // Everyday words occur in every trade, so only rare ones count here.
 const RARITY_EXPONENT = 3;
+const MIN_OBJECT_WEIGHT = 0.75;
+// Keeps one shared word in a very short narration from counting as a full match.
+const OBJECT_COUNT_SMOOTHING = 3;
 
 /** Returns TF-IDF weights by term, scaled to unit length. */
 function weighTerms(terms) {
@@ -22,9 +26,15 @@ function compareWeights(first, second) {
   return computeSum([...first].map(([term, weight]) => weight * (second.get(term) ?? 0)));
 }
 
+/** All trades lift, turn and wipe. They differ in what they handle. */
+function measureSharedObjects(spokenTerms, procedureTerms) {
+  const objects = spokenTerms.filter((term) => !findActionVerb(term) && getTermWeight(term) > MIN_OBJECT_WEIGHT);
+  return objects.filter((term) => procedureTerms.includes(term)).length / (objects.length + OBJECT_COUNT_SMOOTHING);
+}
+
 /**
- * Measures, from 0 to 1, how much a narration is about a procedure. It is the mean of three signs: a shared vocabulary,
- * a matching statement for each step, and few words that the procedure does not explain.
+ * Measures, from 0 to 1, how much a narration is about a procedure. It is the mean of four signs: a shared vocabulary,
+ * a matching statement for each step, shared objects, and few words that the procedure does not explain.
  */
 export function measureRelevance(statements, profiles) {
   const spokenTerms = statements.flatMap(({terms}) => terms);
@@ -33,9 +43,12 @@ export function measureRelevance(statements, profiles) {
   const bestMatches = termsByStep
     .map(weighTerms)
     .map((stepWeights) => Math.max(0, ...statementWeights.map((weights) => compareWeights(weights, stepWeights))));
+  const distinctSpokenTerms = [...new Set(spokenTerms)];
+  const procedureTerms = [...new Set(termsByStep.flat())];
   return computeMean([
     compareWeights(weighTerms(spokenTerms), weighTerms(termsByStep.flat())),
     computeMean(bestMatches),
-    measureOverlap([...new Set(spokenTerms)], [...new Set(termsByStep.flat())]),
+    measureSharedObjects(distinctSpokenTerms, procedureTerms),
+    measureOverlap(distinctSpokenTerms, procedureTerms),
   ]);
 }

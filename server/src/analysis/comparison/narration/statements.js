@@ -1,9 +1,10 @@
 import {computeMean, computeSum} from '../statistics.js';
 import {computeDotProduct} from '../vectors.js';
 import {splitClauses} from './clauses.js';
-import {isDecline} from './intent.js';
-import {compareTerms, getTermWeight, measureOverlap} from './terms.js';
+import {isDecline} from './declines.js';
+import {areOpposites, compareTerms, getTermWeight, measureOverlap} from './terms.js';
 import {createTopicVector} from './wordVectors.js';
+import {scoreWorkTalk} from './workTalk.js';
 
 /**
  * @typedef {import('./clauses.js').Clause & {stepScores: number[], stepMatches: number[], isDecline: boolean}} Statement
@@ -11,14 +12,15 @@ import {createTopicVector} from './wordVectors.js';
  * the log odds that it is about that step rather than about none.
  */
 
-const MATCH_SMOOTHING = 0.15;
-const TERM_SCALE = 1.3;
-const TOPIC_SCALE = 5;
-const MATCH_BONUS = 1;
-const MAX_REWARDED_MATCH = 1.5;
-const ACTION_BONUS = 0.5;
-const BASE_SCORE = -1;
-const MIN_SCORE = -3;
+// Weights of a log-linear model of which step a clause is about.
+const TERM_SCALE = 3.5;
+const OPPOSITE_PENALTY = 1.2;
+const TOPIC_SCALE = 2.5;
+const LONG_STEP_PENALTY = 1;
+// The share of clauses whose words point to the wrong step.
+const MISLEADING_SHARE = 0.1;
+
+// A refusal names its step although it reports no action.
 const DECLINE_BONUS = 1;
 const MIN_ECHO_OVERLAP = 0.7;
 
@@ -26,15 +28,23 @@ function matchTerm(term, profile) {
   return Math.max(0, ...[...profile.weightsByTerm].map(([stepTerm, weight]) => weight * compareTerms(term, stepTerm)));
 }
 
-/** A term points to a step as far as it matches that step better than the average step. */
+/** A term counts for less the more steps it matches, and counts against a step whose title says the opposite. */
 function scoreTerm(term, profiles) {
-  const weight = getTermWeight(term);
   const matches = profiles.map((profile) => matchTerm(term, profile));
-  const meanMatch = computeMean(matches);
-  return matches.map((match) => ({
-    match: weight * match,
-    contrast: weight * Math.log((MATCH_SMOOTHING + match) / (MATCH_SMOOTHING + meanMatch)),
-  }));
+  const scale = TERM_SCALE / Math.sqrt(Math.max(1, computeSum(matches.map((match) => match ** 2))));
+  return profiles.map(({weightsByTerm, titleTerms}, stepIndex) => {
+    const match = getTermWeight(term) * matches[stepIndex];
+    const isOpposite = !weightsByTerm.has(term) && titleTerms.some((titleTerm) => areOpposites(term, titleTerm));
+    return {match, logit: scale * match - (isOpposite ? OPPOSITE_PENALTY : 0)};
+  });
+}
+
+/** Returns, per step, the logarithm of how many times likelier it is than the average step. */
+function contrastSteps(logits) {
+  const maxLogit = Math.max(...logits);
+  const weights = logits.map((logit) => Math.exp(logit - maxLogit));
+  const meanWeight = computeMean(weights);
+  return weights.map((weight) => Math.log(MISLEADING_SHARE + ((1 - MISLEADING_SHARE) * weight) / meanWeight));
 }
 
 /** "Never touch the blade" repeats a caution of the SOP, and declines nothing. */
@@ -47,24 +57,20 @@ function echoesCaution(clause, profiles) {
   );
 }
 
-function createStatement(clause, {profiles, scoresByTerm, stepTopics}) {
+function createStatement(clause, {profiles, scoresByTerm, stepTopics, procedure}) {
   const sumTermScores = (key) =>
     profiles.map((_, stepIndex) => computeSum(clause.terms.map((term) => scoresByTerm.get(term)[stepIndex][key])));
   const stepMatches = sumTermScores('match');
-  const contrasts = sumTermScores('contrast');
   const topic = createTopicVector(clause.terms);
-  const topicSimilarities = stepTopics.map((stepTopic) => computeDotProduct(topic, stepTopic));
-  const meanTopicSimilarity = computeMean(topicSimilarities);
+  const logits = sumTermScores('logit').map(
+    (termLogit, stepIndex) =>
+      termLogit +
+      TOPIC_SCALE * computeDotProduct(topic, stepTopics[stepIndex]) -
+      LONG_STEP_PENALTY * Math.log(1 + profiles[stepIndex].weightsByTerm.size),
+  );
   const declines = isDecline(clause.text) && !echoesCaution(clause, profiles);
-  const clauseScore = BASE_SCORE + (clause.hasAction ? ACTION_BONUS : 0) + (declines ? DECLINE_BONUS : 0);
-  const stepScores = profiles.map((_, stepIndex) => {
-    const score =
-      clauseScore +
-      TERM_SCALE * contrasts[stepIndex] +
-      TOPIC_SCALE * (topicSimilarities[stepIndex] - meanTopicSimilarity) +
-      MATCH_BONUS * Math.min(MAX_REWARDED_MATCH, stepMatches[stepIndex]);
-    return Math.max(MIN_SCORE, score);
-  });
+  const clauseScore = scoreWorkTalk(clause, Math.max(...stepMatches), procedure) + (declines ? DECLINE_BONUS : 0);
+  const stepScores = contrastSteps(logits).map((contrast) => clauseScore + contrast);
   return {...clause, stepScores, stepMatches, isDecline: declines};
 }
 
@@ -72,7 +78,9 @@ function createStatement(clause, {profiles, scoresByTerm, stepTopics}) {
 export function createStatements(transcript, profiles) {
   const clauses = splitClauses(transcript).filter(({terms, text}) => terms.length > 0 || isDecline(text));
   const terms = new Set(clauses.flatMap((clause) => clause.terms));
+  const procedureTerms = profiles.flatMap(({weightsByTerm}) => [...weightsByTerm.keys()]);
   const context = {
+    procedure: {terms: new Set(procedureTerms), topic: createTopicVector(procedureTerms)},
     profiles,
     scoresByTerm: new Map([...terms].map((term) => [term, scoreTerm(term, profiles)])),
     stepTopics: profiles.map(({weightsByTerm}) => createTopicVector([...weightsByTerm.keys()])),

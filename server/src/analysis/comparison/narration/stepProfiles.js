@@ -1,19 +1,27 @@
 import {splitClauses, splitTextClauses} from './clauses.js';
-import {isDecline, isAdvice} from './intent.js';
+import {isDecline} from './declines.js';
 import {extractTerms} from './terms.js';
 
 /**
+ * @typedef {import('./clauses.js').Clause} Clause
+ *
  * @typedef {object} StepProfile What a trainee may say while doing a step.
- * @property {Map<string, number>} weightsByTerm
  * @property {string} title
+ * @property {string} text The title and the detail.
+ * @property {Map<string, number>} weightsByTerm
  * @property {string[]} titleTerms
- * @property {import('./clauses.js').Clause[]} actions The separate things that the step tells the trainee to do.
- * @property {import('./clauses.js').Clause[]} negativeClauses Clauses that sound like a refusal, such as cautions.
+ * @property {Clause[]} actions The separate things that the step tells the trainee to do.
+ * @property {Clause[]} negativeClauses Clauses that sound like a refusal, such as "Never touch the blade".
  */
 
 const TITLE_WEIGHT = 1;
-const DETAIL_WEIGHT = 0.8;
-const CONTEXT_WEIGHT = 0.5;
+const DETAIL_WEIGHT = 0.9;
+const CONTEXT_WEIGHT = 0.6;
+const ADVICE_PATTERN =
+  /^(\w+ ){0,3}(not|never|careful|avoid|beware|watch|mind|caution|warning|otherwise|should|keep|can)\b/;
+
+const isAction = (clause) => clause.hasAction && clause.terms.length > 0 && !ADVICE_PATTERN.test(clause.text);
+const weighTerms = (clauses, weight) => clauses.flatMap(({terms}) => terms.map((term) => [term, weight]));
 
 function listExpertClauses(step, referenceClauses) {
   return referenceClauses.filter(({startSec, endSec}) => {
@@ -23,23 +31,22 @@ function listExpertClauses(step, referenceClauses) {
 }
 
 function createStepProfile(step, referenceClauses) {
+  const detail = step.detail ?? '';
   const titleClauses = splitTextClauses(step.title);
-  const detailClauses = splitTextClauses(step.detail ?? '');
+  const detailClauses = splitTextClauses(detail);
   const contextClauses = [...splitTextClauses(step.caution ?? ''), ...listExpertClauses(step, referenceClauses)];
-  const weighTerms = (clauses, weight) => clauses.flatMap(({terms}) => terms.map((term) => [term, weight]));
-  const isAction = (clause) => clause.hasAction && clause.terms.length > 0 && !isAdvice(clause.text);
-  const detailActions = detailClauses.filter(isAction);
   const titleActions = titleClauses.filter(isAction);
+  const detailActions = detailClauses.filter(isAction);
   return {
+    title: step.title,
+    text: `${step.title}. ${detail}`,
     // A later entry replaces an earlier one, so each term keeps its highest weight.
     weightsByTerm: new Map([
       ...weighTerms(contextClauses, CONTEXT_WEIGHT),
       ...weighTerms(detailClauses, DETAIL_WEIGHT),
       ...weighTerms(titleClauses, TITLE_WEIGHT),
     ]),
-    title: step.title,
     titleTerms: extractTerms(step.title),
-    titleActions,
     actions: detailActions.length >= titleActions.length ? detailActions : titleActions,
     negativeClauses: [...titleClauses, ...detailClauses, ...contextClauses].filter(({text}) => isDecline(text)),
   };

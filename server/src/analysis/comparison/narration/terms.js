@@ -4,10 +4,12 @@ import {findActionVerb} from '../../text/verbs.js';
 import {computeSum} from '../statistics.js';
 import {compareWords, getRarity} from './wordVectors.js';
 
-const SYNONYM_SIMILARITY = 0.6;
+const SYNONYM_SIMILARITY = 0.7;
 const MIN_VECTOR_SIMILARITY = 0.35;
 const VECTOR_WEIGHT = 0.8;
-const PARTICLE_WEIGHT = 0.5;
+const PARTICLE_WEIGHT = 0.7;
+const COMPOUND_SIMILARITY = 0.5;
+const MIN_COMPOUND_PART_LENGTH = 4;
 
 // Particles tell "take it out" from "put it back", so they are terms although they are stop words elsewhere.
 const PARTICLES = new Set(['off', 'out', 'back', 'on', 'in', 'up', 'down']);
@@ -61,8 +63,17 @@ export function getTermWeight(term) {
   return PARTICLES.has(term) ? PARTICLE_WEIGHT : getRarity(term);
 }
 
+export function isParticleTerm(term) {
+  return PARTICLES.has(term);
+}
+
 export function areOpposites(firstTerm, secondTerm) {
   return OPPOSITES.get(firstTerm)?.has(secondTerm) ?? false;
+}
+
+/** True for "brake" in "handbrake", and for "screw" where the recognizer heard "unscrew" as two words. */
+function isPartOf(part, term) {
+  return part.length >= MIN_COMPOUND_PART_LENGTH && (term.startsWith(part) || term.endsWith(part));
 }
 
 /** Returns 1 for equal terms, less for synonyms and related words, and 0 for opposites and unrelated words. */
@@ -75,6 +86,9 @@ export function compareTerms(firstTerm, secondTerm) {
   }
   if (areOpposites(firstTerm, secondTerm) || PARTICLES.has(firstTerm) || PARTICLES.has(secondTerm)) {
     return 0;
+  }
+  if (isPartOf(firstTerm, secondTerm) || isPartOf(secondTerm, firstTerm)) {
+    return COMPOUND_SIMILARITY;
   }
   const excess = compareWords(firstTerm, secondTerm) - MIN_VECTOR_SIMILARITY;
   return (VECTOR_WEIGHT * Math.max(0, excess)) / (1 - MIN_VECTOR_SIMILARITY);
