@@ -436,7 +436,7 @@ paths:
     put:
       operationId: appendUploadChunk
       summary: Appends a chunk. 409 `offset_mismatch` with `offset`; 413 `chunk_too_large` past `sizeBytes`.
-      description: A chunk is stored whole or not at all; 1 to 8 MB is a good size. The last byte enqueues the job.
+      description: A chunk is stored whole or not at all; 1 to 8 MB is a good size, and 10,000 chunks the limit. The last byte enqueues the job.
       security: [{sessionToken: []}, {uploadToken: []}]
       parameters:
         - {name: Upload-Offset, in: header, required: true, schema: {type: integer, minimum: 0}}
@@ -655,7 +655,9 @@ paths:
     post:
       operationId: createAttempt
       summary: Idempotent by `id`. 402 `pro_plan_required` (the assessment creator's plan); 409 `attempt_limit_reached`.
-      description: The session token is optional; with it, the attempt is listed among the user's own.
+      description: |
+        The session token is optional; with it, the attempt is listed among the user's own.
+        Until the video has been received, a repeated call replaces `revision` and `markerSecs`.
       security: [{}, {sessionToken: []}]
       requestBody:
         required: true

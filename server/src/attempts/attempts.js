@@ -1,7 +1,7 @@
 import {findInvitedAssessment} from '../assessments/invites.js';
 import {createLinkToken} from '../auth/tokens.js';
 import {ApiError, requireFound} from '../errors.js';
-import {canRetryProcessing, startProcessing} from '../jobs/processingState.js';
+import {canRetryProcessing, serializeMarkers, startProcessing} from '../jobs/processingState.js';
 import {requireProPlan} from '../users/planLimits.js';
 import {ATTEMPT_LIMIT, countRemainingAttempts} from './attemptLimits.js';
 import {lockOwnedAttempt} from './queries.js';
@@ -22,19 +22,29 @@ async function lockInvite(transaction, inviteToken) {
   return {assessment, sop};
 }
 
+/** A trainee who discards a take reuses the attempt, so its markers and revision can change until the video is in. */
+async function repeatAttempt(transaction, attempt, takeColumns) {
+  const [updatedAttempt] = await transaction('attempts')
+    .where({id: attempt.id, videoId: null})
+    .whereIn('status', ['uploading', 'failed'])
+    .update(takeColumns, '*');
+  return updatedAttempt ?? attempt;
+}
+
 /** Returns the new attempt, or the one that this assessment already has with `id`. */
-export function createAttempt(knex, {id, inviteToken, revision, markerSecs = []}, traineeUserId = null) {
+export function createAttempt(knex, {id, inviteToken, revision, markerSecs}, traineeUserId = null) {
   return knex.transaction(async (transaction) => {
     const {assessment, sop} = await lockInvite(transaction, inviteToken);
-    const attempts = await transaction('attempts').where({assessmentId: assessment.id});
-    const repeatedAttempt = attempts.find((attempt) => attempt.id === id.toLowerCase());
-    if (repeatedAttempt) {
-      return repeatedAttempt;
-    }
-    requireProPlan(assessment.plan);
     if (revision < 1 || revision > sop.revision) {
       throw new ApiError('invalid_request', `revision ${revision} is not between 1 and ${sop.revision}`);
     }
+    const takeColumns = {revision, markerSecs: serializeMarkers(markerSecs)};
+    const attempts = await transaction('attempts').where({assessmentId: assessment.id});
+    const repeatedAttempt = attempts.find((attempt) => attempt.id === id.toLowerCase());
+    if (repeatedAttempt) {
+      return repeatAttempt(transaction, repeatedAttempt, takeColumns);
+    }
+    requireProPlan(assessment.plan);
     if (countRemainingAttempts(attempts) === 0) {
       throw new ApiError('attempt_limit_reached', `the assessment has used its ${ATTEMPT_LIMIT} attempts`);
     }
@@ -44,11 +54,10 @@ export function createAttempt(knex, {id, inviteToken, revision, markerSecs = []}
         assessmentId: assessment.id,
         ownerId: assessment.creatorId,
         sopId: assessment.sopId,
-        revision,
         number: Math.max(0, ...attempts.map((earlierAttempt) => earlierAttempt.number)) + 1,
         inviteToken,
         traineeUserId,
-        markerSecs: JSON.stringify(markerSecs.toSorted((first, second) => first - second)),
+        ...takeColumns,
       })
       .onConflict('id')
       .ignore()

@@ -6,23 +6,35 @@ import {ApiError} from '../errors.js';
 export const OPENAPI_PATH = fileURLToPath(new URL('../../openapi.yaml', import.meta.url));
 
 /** PostgreSQL cannot store NUL, and would store a lone surrogate as U+FFFD. */
-function rejectInvalidText(name, value) {
-  if (typeof value === 'string' && (value.includes('\0') || !value.isWellFormed())) {
-    throw new ApiError('invalid_request', `"${name}" contains NUL or a lone surrogate`);
+function rejectInvalidText(request, response, next) {
+  // Iterative, because the nesting of the body has not been validated yet.
+  const pendingEntries = Object.entries({query: request.query, body: request.body});
+  while (pendingEntries.length > 0) {
+    const [name, value] = pendingEntries.pop();
+    if (typeof value === 'string' && (value.includes('\0') || !value.isWellFormed())) {
+      throw new ApiError('invalid_request', `"${name}" contains NUL or a lone surrogate`);
+    }
+    if (typeof value === 'object' && value !== null) {
+      Object.entries(value).forEach((entry) => pendingEntries.push(entry));
+    }
   }
-  return value;
+  next();
 }
 
-function rejectInvalidQueryText(request, response, next) {
-  Object.entries(request.query).forEach(([name, value]) => rejectInvalidText(name, value));
+/** axios labels a POST without a body as a form, which the validator would refuse. */
+function ignoreEmptyForm(request, response, next) {
+  if (request.get('Content-Length') === '0' && request.is('urlencoded')) {
+    delete request.headers['content-type'];
+  }
   next();
 }
 
 /** Parses the body, then checks credentials, parameters and body against openapi.yaml. Follows `identifyCaller`. */
 export function createRequestValidation({validateResponses}) {
   return [
-    express.json({limit: '1mb', reviver: rejectInvalidText}),
-    rejectInvalidQueryText,
+    ignoreEmptyForm,
+    express.json({limit: '1mb'}),
+    rejectInvalidText,
     createOpenApiValidator({
       apiSpec: OPENAPI_PATH,
       fileUploader: false,

@@ -14,6 +14,11 @@ const MAX_JOB_ATTEMPTS = 8;
 // The largest value of the queue's smallint column.
 const LAST_PRIORITY = 32767;
 
+/** The value of the `marker_secs` column. */
+export function serializeMarkers(markerSecs = []) {
+  return JSON.stringify(markerSecs.toSorted((first, second) => first - second));
+}
+
 /** Every change to an upload or to the processing columns takes this lock first. Returns undefined without a match. */
 export function lockParent(transaction, kind, conditions) {
   return transaction(PARENT_KINDS[kind].table).where(conditions).forNoKeyUpdate().first();
@@ -34,16 +39,14 @@ export async function startProcessing(transaction, kind, {id, ownerId}) {
   const {table, taskName} = PARENT_KINDS[kind];
   const runId = randomUUID();
   const priority = await getFairPriority(transaction, ownerId);
-  await transaction(table)
-    .where({id})
-    .update({
-      status: 'processing',
-      phase: 'queued',
-      progress: 0,
-      errorCode: null,
-      runId,
-      updatedAt: transaction.fn.now(),
-    });
+  await transaction(table).where({id}).update({
+    status: 'processing',
+    phase: 'queued',
+    progress: 0,
+    errorCode: null,
+    runId,
+    updatedAt: transaction.fn.now(),
+  });
   await enqueueJob(transaction, taskName, {id, runId}, {key: runId, priority, maxAttempts: MAX_JOB_ATTEMPTS});
 }
 

@@ -19,3 +19,14 @@ export function createQueueLogger(logger) {
     logger[LOG_METHODS[level]]({taskIdentifier, jobId}, message);
   });
 }
+
+/** The graphile-worker options of every pool. */
+export function createPoolOptions(logger) {
+  return {
+    logger: createQueueLogger(logger),
+    noHandleSignals: true,
+    // Without batching, a job's result is written in the background: shutdown does not wait for it, and a database
+    // error is an unhandled rejection.
+    preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
+  };
+}

@@ -3,7 +3,7 @@ import {runTaskList} from 'graphile-worker';
 import pg from 'pg';
 import {CONNECTION_TIMEOUT_MS} from '../database/connection.js';
 import {HEARTBEAT_INTERVAL_MS, recordHeartbeats, releaseOrphanedJobs} from './heartbeats.js';
-import {createQueueLogger} from './queue.js';
+import {createPoolOptions} from './queue.js';
 import {SWEEP_INTERVAL_MS, sweepExpiredData} from './sweeper.js';
 import {createShortTasks, createVideoTasks} from './tasks.js';
 
@@ -42,12 +42,7 @@ export function startWorker(dependencies) {
 
   // A graphile-worker pool stops when it cannot report a job's result to the database, so it is restarted.
   function keepPoolRunning(tasks, concurrency) {
-    const options = {
-      concurrency,
-      logger: createQueueLogger(logger),
-      noHandleSignals: true,
-      gracefulShutdownAbortTimeout: SHUTDOWN_TIMEOUT_MS,
-    };
+    const options = {...createPoolOptions(logger), concurrency, gracefulShutdownAbortTimeout: SHUTDOWN_TIMEOUT_MS};
     async function runPool() {
       const pool = runTaskList(options, tasks, connections);
       runningPools.add(pool);

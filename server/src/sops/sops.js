@@ -1,7 +1,7 @@
 import {createLinkToken} from '../auth/tokens.js';
 import {trimToNull} from '../database/rows.js';
 import {ApiError, requireFound} from '../errors.js';
-import {canRetryProcessing, startProcessing} from '../jobs/processingState.js';
+import {canRetryProcessing, serializeMarkers, startProcessing} from '../jobs/processingState.js';
 import {getSopLimit} from '../users/planLimits.js';
 import {lockOwnedSop} from './queries.js';
 import {createSearchVector} from './search.js';
@@ -24,7 +24,7 @@ async function requireSopQuota(transaction, {id: ownerId, plan}) {
 }
 
 /** Does nothing when the owner already has the SOP `id`. */
-export async function createSop(knex, ownerId, {id, title, description, markerSecs = []}) {
+export async function createSop(knex, ownerId, {id, title, description, markerSecs}) {
   await knex.transaction(async (transaction) => {
     // The lock makes concurrent creations count one after another.
     const owner = await transaction('users').where({id: ownerId}).forNoKeyUpdate().first();
@@ -38,7 +38,7 @@ export async function createSop(knex, ownerId, {id, title, description, markerSe
         ownerId,
         title: title.trim(),
         description: trimToNull(description),
-        markerSecs: JSON.stringify(markerSecs.toSorted((first, second) => first - second)),
+        markerSecs: serializeMarkers(markerSecs),
         searchVector: createSearchVector(transaction, {title, description}),
       })
       .onConflict('id')

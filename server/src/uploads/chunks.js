@@ -4,6 +4,9 @@ import {lockParent, startProcessing} from '../jobs/processingState.js';
 import {getChunkPrefix} from '../storage/keys.js';
 import {getParentKey} from './access.js';
 
+// Enough for 500 MB in chunks of 64 KB.
+export const MAX_CHUNK_COUNT = 10_000;
+
 function requireOffset({receivedBytes, status}, offset) {
   if (offset !== receivedBytes || status !== 'receiving') {
     const message = `offset ${offset} cannot be appended to stored offset ${receivedBytes} with status "${status}"`;
@@ -27,6 +30,13 @@ async function storeChunk(storage, storageKey, source, maxBytes) {
   return byteCount;
 }
 
+async function requireChunkQuota(transaction, assetId) {
+  const [{count}] = await transaction('uploadChunks').where({assetId}).count();
+  if (Number(count) + 1 >= MAX_CHUNK_COUNT) {
+    throw new ApiError('invalid_request', `an upload has at most ${MAX_CHUNK_COUNT} chunks; send the rest in one`);
+  }
+}
+
 function commitChunk(knex, upload, {offset, byteCount, storageKey}) {
   const {assetId} = upload;
   const {kind, parentId} = getParentKey(upload);
@@ -37,6 +47,9 @@ function commitChunk(knex, upload, {offset, byteCount, storageKey}) {
 
     const receivedBytes = offset + byteCount;
     const isComplete = receivedBytes === upload.sizeBytes;
+    if (!isComplete) {
+      await requireChunkQuota(transaction, assetId);
+    }
     await transaction('uploadChunks').insert({assetId, startOffset: offset, storageKey});
     const [updatedUpload] = await transaction('uploads')
       .where({assetId})

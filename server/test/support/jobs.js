@@ -1,14 +1,23 @@
 import {runOnce} from 'graphile-worker';
-import {createQueueLogger} from '../../src/jobs/queue.js';
+import {createPoolOptions} from '../../src/jobs/queue.js';
 import {createShortTasks, createVideoTasks} from '../../src/jobs/tasks.js';
+import {waitUntil} from './waitUntil.js';
 
-/** Runs the jobs that are due, and those that they enqueue, one at a time. */
+/** Waits until no job is running or due. */
+export async function waitForJobs(knex) {
+  await waitUntil(async () => {
+    const {rows} = await knex.raw(`select id from graphile_worker.jobs
+      where locked_at is not null or (run_at <= now() and attempts < max_attempts)`);
+    return rows.length === 0;
+  });
+}
+
+/** Runs the jobs that are due, and those that they enqueue, one at a time. For a server without a worker. */
 export async function drainJobs(dependencies) {
   await runOnce({
+    ...createPoolOptions(dependencies.logger),
     connectionString: dependencies.config.databaseUrl,
     taskList: {...createVideoTasks(dependencies), ...createShortTasks(dependencies)},
-    logger: createQueueLogger(dependencies.logger),
-    noHandleSignals: true,
   });
 }
 

@@ -5,7 +5,7 @@ import {after, before} from 'node:test';
 import supertest from 'supertest';
 import {startDevServer} from '../../dev/startDevServer.js';
 import {createTemporaryDatabase} from './database.js';
-import {drainJobs} from './jobs.js';
+import {drainJobs, waitForJobs} from './jobs.js';
 import {createStandInAnalysis} from './standInAnalysis.js';
 
 /** A supertest agent for `url` that sends `token`, if given, as bearer. */
@@ -18,13 +18,13 @@ export function createClient(url, token) {
  * The dev server on a temporary database and media directory, with the stand-in analysis and no worker.
  * `options` are those of `startDevServer`; `analysis: undefined` selects the real analysis.
  */
-export async function startTestServer({environment, ...options} = {}) {
+export async function startTestServer({environment, hasWorker = false, ...options} = {}) {
   const database = await createTemporaryDatabase();
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'stepwright-test-media-'));
   const server = await startDevServer({
     databaseUrl: database.databaseUrl,
     mediaDirectory,
-    hasWorker: false,
+    hasWorker,
     analysis: createStandInAnalysis(),
     environment: {LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent', ...environment},
     ...options,
@@ -32,7 +32,7 @@ export async function startTestServer({environment, ...options} = {}) {
   return {
     ...server,
     request: (token) => createClient(server.url, token),
-    drainJobs: () => drainJobs(server.dependencies),
+    drainJobs: () => (hasWorker ? waitForJobs(server.knex) : drainJobs(server.dependencies)),
 
     /** The storage keys of all files in the media directory. */
     async listFiles() {

@@ -4,6 +4,7 @@ import {once} from 'node:events';
 import {request as sendHttpRequest} from 'node:http';
 import {beforeEach, test} from 'node:test';
 import fc from 'fast-check';
+import {MAX_CHUNK_COUNT} from '../../src/uploads/chunks.js';
 import {assertError} from '../support/assertions.js';
 import {createSop, createUpload, createUser, fetchSop, sendChunk} from '../support/factories.js';
 import {listJobs} from '../support/jobs.js';
@@ -94,6 +95,17 @@ test('refuses a chunk that runs past the declared size, and stores none of it', 
 
   assertError(await send(upload, 0, randomBytes(5_000_000)), 413, 'chunk_too_large');
   assert.equal(await fetchOffset(upload), 0);
+});
+
+test('accepts only a final chunk at the chunk limit', async () => {
+  const offset = MAX_CHUNK_COUNT - 1;
+  const upload = await startUpload(offset + 2);
+  const [{assetId}] = await server.knex('uploads').where({id: upload.id}).update({receivedBytes: offset}, 'assetId');
+  await server.knex.raw("insert into upload_chunks select ?, generate_series(0, ?), 'key'", [assetId, offset - 1]);
+
+  assertError(await send(upload, offset, 'a'), 400, 'invalid_request');
+  await send(upload, offset, 'ab').expect(200);
+  await user.api.delete(`/sops/${upload.sop.id}`).expect(204);
 });
 
 test('refuses an empty chunk', async () => {

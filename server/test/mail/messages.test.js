@@ -1,0 +1,36 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {renderScoredMail, renderSignInMail} from '../../src/mail/messages.js';
+import {LANGUAGES, MAIL_STRINGS} from '../../src/mail/strings.js';
+import {OPENAPI} from '../support/openApi.js';
+
+const ATTEMPT = {traineeName: 'Trainee 07', sopTitle: 'Title', score: 88, passed: true, passMark: 70};
+
+test('has strings for each language of the API', () => {
+  assert.deepEqual(LANGUAGES, OPENAPI.components.schemas.Language.enum);
+});
+
+for (const language of LANGUAGES) {
+  test(`${language} has every string`, () => {
+    assert.deepEqual(Object.keys(MAIL_STRINGS[language]), Object.keys(MAIL_STRINGS.en));
+  });
+
+  test(`the ${language} sign-in mail has the code and the link on lines of their own`, () => {
+    const {text} = renderSignInMail(language, {code: '01234567', url: 'https://example.com/a/x', lifetimeMinutes: 15});
+
+    assert.match(text, /^01234567$[^]+^https:\/\/example\.com\/a\/x$/m);
+  });
+}
+
+test("escapes users' text in HTML only", () => {
+  const {text, html} = renderScoredMail('en', {...ATTEMPT, traineeName: '<b>A & B</b>'});
+
+  assert.ok(text.includes('<b>A & B</b>'));
+  assert.ok(html.includes('&lt;b&gt;A &amp; B&lt;/b&gt;') && !html.includes('<b>'));
+});
+
+test('qualifies a pass that has a critical miss', () => {
+  const {text} = renderScoredMail('en', {...ATTEMPT, criticalMissCount: 1, needsReview: true});
+
+  assert.match(text, /Passed[^]+1 critical step was not done[^]+need your check[^]+AI result, not yet reviewed/);
+});

@@ -1,0 +1,10 @@
+import {readFileSync} from 'node:fs';
+import {parse as parseYaml} from 'yaml';
+import {OPENAPI_PATH} from '../../src/http/validation.js';
+
+export const OPENAPI = parseYaml(readFileSync(OPENAPI_PATH, 'utf8'));
+
+/** Each operation of openapi.yaml with its `path` and `method`. */
+export const OPERATIONS = Object.entries(OPENAPI.paths).flatMap(([path, {parameters, ...methods}]) =>
+  Object.entries(methods).map(([method, operation]) => ({...operation, path, method})),
+);
