@@ -2,6 +2,7 @@ import {useForm} from 'react-hook-form';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button, Column, ErrorBanner, FocusedStatusBar, Logo, Row, Screen, Text, useIsShortWindow} from '../components';
+import {GlassesRecordingPrompt} from '../glasses/GlassesRecordingPrompt';
 import {useLocale} from '../i18n';
 import {createStyles, SPACING} from '../theme';
 import {CurrentPasswordField, EmailField} from './accountFields';
@@ -47,6 +48,7 @@ export function SignInScreen({navigation}) {
         <Text color="onHeader">{getText('auth.tagline')}</Text>
       </Column>
       <Column gap="md" style={styles.form}>
+        <GlassesRecordingPrompt />
         <Text variant="heading">{getText('auth.signIn')}</Text>
         <EmailField
           control={control}

@@ -7,10 +7,19 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 /** A row of a settings list or a menu. `trailingIcon` may be null. */
-export function ListRow({icon, label, description, value, isDestructive, trailingIcon = 'chevron-right', ...props}) {
+export function ListRow({
+  icon,
+  label,
+  description,
+  value,
+  isDestructive,
+  trailingIcon = 'chevron-right',
+  style,
+  ...props
+}) {
   const color = isDestructive ? 'error' : 'text';
   return (
-    <Touchable style={styles.row} {...props}>
+    <Touchable style={[styles.row, style]} {...props}>
       {icon && <Icon name={icon} color={color} />}
       <View style={styles.texts}>
         <Column style={styles.labels}>
@@ -34,9 +43,9 @@ export function ListRow({icon, label, description, value, isDestructive, trailin
   );
 }
 
-export function SectionTitle({children}) {
+export function SectionTitle({hasPadding = true, children}) {
   return (
-    <Text role="heading" variant="label" color="secondaryText" style={styles.sectionTitle}>
+    <Text role="heading" variant="label" color="secondaryText" style={hasPadding && styles.sectionTitle}>
       {children}
     </Text>
   );

@@ -6,7 +6,7 @@ import {IconButton} from './IconButton';
 import {Text} from './Text';
 
 /** A labelled input with its error, or else its hint, below it. Other props go to the TextInput. */
-export function TextField({label, error, hint, isPassword = false, onFocus, onBlur, style, ...inputProps}) {
+export function TextField({label, error, hint, isPassword = false, onFocus, onBlur, style, inputStyle, ...inputProps}) {
   const styles = useStyles();
   const {colors} = useTheme();
   const {getText} = useLocale();
@@ -40,7 +40,7 @@ export function TextField({label, error, hint, isPassword = false, onFocus, onBl
             autoCorrect={!isPassword}
             onFocus={handleFocus}
             onBlur={handleBlur}
-            style={[styles.input, inputProps.multiline && styles.multiline]}
+            style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
             {...inputProps}
           />
         </View>

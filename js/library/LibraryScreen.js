@@ -1,16 +1,22 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {useDebounce} from 'use-debounce';
-import {EmptyState, ErrorState, FloatingButton, Screen, SkeletonList, TabHeader} from '../components';
+import {EmptyState, FloatingButton, PagedList, Screen, TabHeader} from '../components';
+import {GlassesRecordingPrompt} from '../glasses/GlassesRecordingPrompt';
 import {useLocale} from '../i18n';
+import {SPACING} from '../theme';
 import {ConnectionBanner} from '../uploads/ConnectionBanner';
+import {UploadCard} from '../uploads/UploadCard';
 import {useUploads} from '../uploads/useUploads';
 import {EmptyLibrary} from './EmptyLibrary';
-import {LibraryList} from './LibraryList';
+import {LibraryCard} from './LibraryCard';
 import {PlanCounter} from './PlanCounter';
 import {SearchField} from './SearchField';
-import {useSopList} from './useSopList';
+import {SEARCH_DELAY_MS, useSopList} from './useSopList';
 
-const SEARCH_DELAY_MS = 250;
+const getRowKey = ({upload, sop}) => (upload ?? sop).id;
+const renderRow = ({item}) => (item.upload ? <UploadCard upload={item.upload} /> : <LibraryCard sop={item.sop} />);
 
 /** A recording on this phone stands in for its SOP until the server has stored the video. */
 function mergeRows(uploads, sops) {
@@ -25,31 +31,21 @@ export function LibraryScreen({navigation}) {
   const {getText} = useLocale();
   const [searchText, setSearchText] = useState('');
   const [query] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
-  const {sops, result} = useSopList(query);
+  const {sops, result} = useSopList(query, {isPolled: useIsFocused()});
   const uploads = useUploads({kind: 'sop'});
   const rows = useMemo(() => mergeRows(query ? [] : uploads, sops), [query, uploads, sops]);
   const isLibraryEmpty = rows.length === 0 && query === '' && result.data !== undefined && !result.isPlaceholderData;
   const openNewSop = () => navigation.navigate('NewSop');
 
-  function renderEmptyState() {
-    if (isLibraryEmpty) {
-      return <EmptyLibrary onRecord={openNewSop} />;
-    }
-    if (result.error) {
-      return <ErrorState error={result.error} onRetry={result.refetch} />;
-    }
-    if (result.isPending || result.isPlaceholderData) {
-      return <SkeletonList />;
-    }
-    return (
-      <EmptyState
-        icon="magnify"
-        title={getText('library.noMatchesTitle')}
-        message={getText('library.noMatchesMessage', {query})}
-      />
-    );
-  }
-
+  const emptyState = isLibraryEmpty ? (
+    <EmptyLibrary onRecord={openNewSop} />
+  ) : (
+    <EmptyState
+      icon="magnify"
+      title={getText('library.noMatchesTitle')}
+      message={getText('library.noMatchesMessage', {query})}
+    />
+  );
   const header = (
     <TabHeader title={getText('common.libraryTab')} actions={<PlanCounter />}>
       {!isLibraryEmpty && <SearchField value={searchText} onChangeText={setSearchText} />}
@@ -58,8 +54,21 @@ export function LibraryScreen({navigation}) {
   return (
     <Screen header={header} isScrollable={false}>
       <ConnectionBanner />
-      <LibraryList rows={rows} result={result} emptyState={renderEmptyState()} hasFloatingButton={!isLibraryEmpty} />
+      <PagedList
+        result={result}
+        data={rows}
+        keyExtractor={getRowKey}
+        renderItem={renderRow}
+        ListHeaderComponent={<GlassesRecordingPrompt style={styles.prompt} />}
+        emptyState={emptyState}
+        offlineNote={getText('library.offlineNote')}
+        hasFloatingButton={!isLibraryEmpty}
+        contentStyle={styles.content}
+      />
       {!isLibraryEmpty && <FloatingButton label={getText('library.newSop')} onPress={openNewSop} />}
     </Screen>
   );
 }
+
+// The list's header is usually empty, but still adds one gap.
+const styles = StyleSheet.create({content: {paddingTop: SPACING.xs}, prompt: {marginTop: SPACING.md}});

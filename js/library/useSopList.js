@@ -1,31 +1,28 @@
-import {useIsFocused} from '@react-navigation/native';
 import {keepPreviousData, useInfiniteQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {fetchSopPage} from '../api/library';
+import {createPagedQueryOptions, listPageItems} from '../api/pagedQuery';
 import {useServices} from '../ServicesContext';
 
+export const SEARCH_DELAY_MS = 250;
 const POLL_INTERVALS_MS = {processing: 1000, uploading: 10_000};
 
-const listSops = (data) => data?.pages.flatMap((page) => page.items) ?? [];
-
 function getPollInterval({state}) {
-  const statuses = listSops(state.data).map((sop) => sop.status);
+  const statuses = listPageItems(state.data).map((sop) => sop.status);
   const pendingStatus = Object.keys(POLL_INTERVALS_MS).find((status) => statuses.includes(status));
   return pendingStatus && !state.error ? POLL_INTERVALS_MS[pendingStatus] * state.data.pages.length : false;
 }
 
-/** The pages of the user's SOPs that match `query`, polled while one of them is unfinished and the screen is shown. */
-export function useSopList(query) {
+/** The pages of the user's SOPs that match `query`. With `isPolled` they refresh while one is unfinished. */
+export function useSopList(query, {isPolled = false} = {}) {
   const {api} = useServices();
   const result = useInfiniteQuery({
     queryKey: ['sops', query],
-    queryFn: ({pageParam, signal}) => fetchSopPage(api, {query, cursor: pageParam ?? undefined, signal}),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...createPagedQueryOptions((page) => fetchSopPage(api, {query, ...page})),
     placeholderData: keepPreviousData,
-    refetchInterval: useIsFocused() && getPollInterval,
+    refetchInterval: isPolled && getPollInterval,
     meta: {isAvailableOffline: query === ''},
   });
-  const sops = useMemo(() => listSops(result.data), [result.data]);
+  const sops = useMemo(() => listPageItems(result.data), [result.data]);
   return {sops, result};
 }

@@ -1,0 +1,245 @@
+import assert from 'node:assert/strict';
+import {readFile} from 'node:fs/promises';
+import {test} from 'node:test';
+import {
+  createAssessedSop,
+  createReadySop,
+  createScoredAttempt,
+  createUser,
+  fetchAttempt,
+  saveSteps,
+  createAssessment,
+} from '../server/test/support/factories.js';
+import {createStandInAnalysis} from '../server/test/support/standInAnalysis.js';
+import {expect} from './support/expect.js';
+import {pressButton} from './support/recorder.js';
+import {useStack} from './support/stack.js';
+
+const ASSESSMENTS_TAB = {name: 'Home', params: {screen: 'Assessments'}};
+const MIXED_VERDICTS = ['done', 'done', 'partly', 'missed'];
+const stack = useStack({analysis: createStandInAnalysis()});
+
+async function openResult(script) {
+  const {manager, assessment} = await createAssessedSop(stack.server);
+  const attempt = await createScoredAttempt(stack.server, assessment, script);
+  const page = await stack.openApp({user: manager, route: {name: 'Result', params: {attemptId: attempt.id}}});
+  return {page, manager, attempt, scoreCard: page.getByTestId('score-card')};
+}
+
+async function openCreateForm() {
+  const manager = await createUser(stack.server, {plan: 'pro'});
+  const sop = await createReadySop(stack.server, manager);
+  const page = await stack.openApp({user: manager, route: ASSESSMENTS_TAB});
+  await pressButton(page, 'Create assessment');
+  await pressButton(page, 'Choose an SOP');
+  await page.getByRole('dialog').getByText(sop.title).click();
+  return {page, listAssessments: async () => (await manager.api.get('/assessments')).body.items};
+}
+
+async function openSharedResult(page) {
+  await pressButton(page, 'Share this result');
+  return page.getByText(/\/r\//).textContent();
+}
+
+test('acceptance check 7: done, done, partly and missed score 63, which does not pass at 70', async () => {
+  const {manager, assessment} = await createAssessedSop(stack.server);
+  await createScoredAttempt(stack.server, assessment, {verdicts: MIXED_VERDICTS});
+  const page = await stack.openApp({user: manager});
+
+  await page.getByRole('tab', {name: 'Assessments'}).click();
+  await pressButton(page, /Trainee 07/);
+
+  await expect(page.getByTestId('score-card')).toHaveText(/^63of 100.*Not passed.*Pass mark 70/s);
+});
+
+test('acceptance check 12: deleting an SOP removes it and its assessments', async () => {
+  const {manager, sop} = await createAssessedSop(stack.server);
+  const page = await stack.openApp({user: manager, route: ASSESSMENTS_TAB});
+  await expect(page.getByRole('button', {name: /Trainee 07/})).toBeVisible();
+  await page.getByRole('tab', {name: 'Library'}).click();
+
+  await pressButton(page, new RegExp(sop.title));
+  await pressButton(page, 'More options');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: /Delete/})
+    .click();
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', {name: /Delete/})
+    .click();
+
+  await expect(page.getByText('Record your first procedure')).toBeVisible();
+  await page.getByRole('tab', {name: 'Assessments'}).click();
+  await expect(page.getByText('No assessments yet')).toBeVisible();
+});
+
+test('one name leads to its invite link', async () => {
+  const {page, listAssessments} = await openCreateForm();
+
+  await page.getByLabel('Trainee name').fill('Trainee 01');
+  await pressButton(page, 'Create invite');
+
+  const inviteUrl = await page.getByText(/\/i\//).textContent();
+  assert.deepEqual(
+    (await listAssessments()).map((item) => [item.inviteUrl, item.passMark]),
+    [[inviteUrl, 70]],
+  );
+});
+
+test('a pasted list of 40 names makes one invite each', async () => {
+  const {page, listAssessments} = await openCreateForm();
+  const names = Array.from({length: 40}, (_value, index) => `Trainee ${index + 1}`);
+
+  await page.getByLabel('Trainee name').fill(names.join('\r\n'));
+  await page.getByLabel('Pass mark').fill('80%');
+  await pressButton(page, 'Create 40 invites');
+  await pressButton(page, 'Copy all');
+
+  const [copiedText] = await page.evaluate(() => window.stepwright.platform.outputs.copiedTexts);
+  assert.deepEqual(
+    copiedText.split('\n').map((line) => line.split(': ')[0]),
+    names,
+  );
+  assert.equal((await listAssessments())[0].passMark, 80);
+});
+
+test('a creation that is repeated after a lost response makes one invite', async () => {
+  const {page, listAssessments} = await openCreateForm();
+  await page.route('**/assessment-batches', (route) => route.fetch().then(() => route.abort()), {times: 1});
+  await page.getByLabel('Trainee name').fill('Trainee 01');
+  await pressButton(page, 'Create invite');
+  await expect(page.getByText('Can’t reach Stepwright')).toBeVisible();
+
+  await pressButton(page, 'Create invite');
+
+  await expect(page.getByText(/\/i\//)).toBeVisible();
+  assert.equal((await listAssessments()).length, 1);
+});
+
+test('a changed verdict changes the score and keeps the original', async () => {
+  const {page, scoreCard} = await openResult({verdicts: MIXED_VERDICTS});
+  const missedStep = page.getByTestId('verdict-card').filter({hasText: 'Swap the cartridge'});
+
+  await missedStep.getByRole('button', {name: 'Change verdict'}).click();
+  await page.getByRole('radio', {name: 'Done'}).click();
+
+  await expect(scoreCard).toHaveText(/^88of 100.*Passed/s);
+  await expect(missedStep).toContainText('The AI said “Missed”');
+});
+
+test('a doubtful pass is not shown as a plain pass until it is confirmed', async () => {
+  const {page, scoreCard} = await openResult({needsReview: true});
+  await expect(scoreCard).toContainText('Passed, needs review');
+
+  await pressButton(page, 'Confirm result');
+
+  await expect(page.getByText('Confirmed by the manager')).toBeVisible();
+  await expect(scoreCard).not.toContainText('needs review');
+});
+
+test('a missed critical step is stated beside the outcome', async () => {
+  const manager = await createUser(stack.server, {plan: 'pro'});
+  const draft = await createReadySop(stack.server, manager);
+  const sop = await saveSteps(
+    manager,
+    draft,
+    draft.steps.map((step) => ({...step, isCritical: true})),
+  );
+  const assessment = await createAssessment(stack.server, manager, sop);
+  const {id} = await createScoredAttempt(stack.server, assessment, {verdicts: ['done', 'missed', 'done', 'done']});
+
+  const page = await stack.openApp({user: manager, route: {name: 'Result', params: {attemptId: id}}});
+
+  await expect(page.getByText('1 critical step needs work')).toBeVisible();
+});
+
+test("the result link shows the manager's note as typed", async () => {
+  const note = '<b>Check</b> the "O-ring" 👍 שלום';
+  const {page} = await openResult({verdicts: MIXED_VERDICTS});
+  await pressButton(page, 'Add note');
+  await page.getByRole('textbox', {name: 'Note'}).fill(note);
+  await pressButton(page, 'Save');
+
+  const linkPage = await stack.openPage(await openSharedResult(page));
+
+  await expect(linkPage.getByText(note)).toBeVisible();
+});
+
+test('the result link has videos only after the manager includes them', async () => {
+  const {page} = await openResult({});
+  const linkPage = await stack.openPage(await openSharedResult(page));
+  await expect(linkPage.locator('video')).toHaveCount(0);
+
+  await page.getByRole('checkbox', {name: /Include the videos/}).click();
+  await expect(page.getByRole('checkbox')).toBeChecked();
+  await linkPage.reload();
+
+  await expect(linkPage.locator('video')).not.toHaveCount(0);
+});
+
+test('a failed attempt is scored by hand', async () => {
+  const {page, scoreCard} = await openResult({analysisError: 'video_too_dark'});
+  await expect(page.getByText('The video is too dark to judge')).toBeVisible();
+  await pressButton(page, 'Score by hand');
+
+  for (const [index, name] of ['Done', 'Done', 'Done', 'Partly'].entries()) {
+    await page.getByRole('radiogroup').nth(index).getByRole('radio', {name}).click();
+  }
+  await pressButton(page, 'Confirm result');
+
+  await expect(scoreCard).toHaveText(/^88of 100/);
+});
+
+test('scoring by hand needs a verdict for every step', async () => {
+  const {page, manager, attempt} = await openResult({analysisError: 'video_too_dark'});
+  await pressButton(page, 'Score by hand');
+
+  await pressButton(page, 'Confirm result');
+
+  await expect(page.getByText('4 steps have no verdict yet.')).toBeVisible();
+  assert.equal((await fetchAttempt(manager, attempt)).status, 'failed');
+});
+
+test('a deleted attempt leaves its assessment without attempts', async () => {
+  const {page} = await openResult({});
+
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Delete attempt');
+  await pressButton(page, 'Delete');
+  await page.getByRole('tab', {name: 'Assessments'}).click();
+
+  await expect(page.getByText('No attempt yet')).toBeVisible();
+});
+
+test('To review lists only unconfirmed results', async () => {
+  const {manager, sop, assessment} = await createAssessedSop(stack.server);
+  await createAssessment(stack.server, manager, sop, {traineeName: 'Trainee 02'});
+  await createScoredAttempt(stack.server, assessment);
+  const page = await stack.openApp({user: manager, route: ASSESSMENTS_TAB});
+
+  await page.getByRole('tab', {name: 'To review · 1'}).click();
+
+  await expect(page.getByRole('button', {name: /Trainee/})).toHaveText([/Trainee 07/]);
+});
+
+test("the skills matrix shows a trainee's score under the SOP", async () => {
+  const {manager, sop, assessment} = await createAssessedSop(stack.server);
+  await createScoredAttempt(stack.server, assessment, {verdicts: MIXED_VERDICTS});
+  const page = await stack.openApp({user: manager, route: ASSESSMENTS_TAB});
+
+  await page.getByRole('tab', {name: 'Skills matrix'}).click();
+
+  await expect(
+    page.getByRole('button', {name: `Trainee 07, ${sop.title}, Not passed, 63, Not yet reviewed`}),
+  ).toBeVisible();
+});
+
+test('the exported CSV keeps its byte order mark and accents', async () => {
+  const {manager} = await createAssessedSop(stack.server, {traineeName: 'Stagiaire é'});
+  const page = await stack.openApp({user: manager, route: ASSESSMENTS_TAB});
+
+  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, 'Export results as CSV')]);
+
+  assert.match(await readFile(await download.path(), 'utf8'), /^\uFEFF[^\uFEFF]*Stagiaire é/);
+});

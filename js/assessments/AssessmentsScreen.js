@@ -1,0 +1,83 @@
+import {useMutation} from '@tanstack/react-query';
+import dayjs from 'dayjs';
+import {useState} from 'react';
+import {fetchResultsCsv} from '../api/assessments';
+import {listPageItems} from '../api/pagedQuery';
+import {FloatingButton, IconButton, Screen, showToast, TabHeader} from '../components';
+import {useLocale} from '../i18n';
+import {useServices} from '../ServicesContext';
+import {ConnectionBanner} from '../uploads/ConnectionBanner';
+import {useUploads} from '../uploads/useUploads';
+import {AssessmentList} from './list/AssessmentList';
+import {FilterTabs} from './list/FilterTabs';
+import {OwnAttemptList} from './list/OwnAttemptList';
+import {SkillsMatrix} from './list/SkillsMatrix';
+import {useAssessmentPages, useOwnAttemptPages} from './queries';
+
+const VIEWS = {
+  all: <AssessmentList key="all" toReview={false} />,
+  toReview: <AssessmentList key="toReview" toReview />,
+  matrix: <SkillsMatrix />,
+  own: <OwnAttemptList />,
+};
+
+export function AssessmentsScreen({navigation}) {
+  const {getText} = useLocale();
+  const firstPage = useAssessmentPages({toReview: false}).data?.pages[0];
+  const hasAssessments = firstPage?.items.length > 0;
+  const ownAttempts = listPageItems(useOwnAttemptPages().data);
+  const uploads = useUploads({kind: 'attempt'});
+  const hasOwnAttempts = ownAttempts.length > 0 || uploads.length > 0;
+  const [chosenView, setChosenView] = useState(null);
+
+  const toReviewLabel = [getText('assessments.list.toReview'), firstPage?.toReviewCount].filter(Boolean).join(' · ');
+  const tabs = [
+    {name: 'all', label: getText('assessments.list.all')},
+    hasAssessments && {name: 'toReview', label: toReviewLabel},
+    hasAssessments && {name: 'matrix', label: getText('assessments.list.matrix')},
+    hasOwnAttempts && {name: 'own', label: getText('assessments.list.own')},
+  ].filter(Boolean);
+  const defaultView = hasOwnAttempts && !hasAssessments ? 'own' : 'all';
+  const view = tabs.some((tab) => tab.name === chosenView) ? chosenView : defaultView;
+
+  const header = (
+    <TabHeader title={getText('common.assessmentsTab')} actions={hasAssessments && <ExportButton />}>
+      {tabs.length > 1 && <FilterTabs tabs={tabs} selectedName={view} onSelect={setChosenView} />}
+    </TabHeader>
+  );
+  return (
+    <Screen header={header} isScrollable={false}>
+      <ConnectionBanner />
+      {VIEWS[view]}
+      {hasAssessments && view === 'all' && (
+        <FloatingButton
+          label={getText('assessments.assessment')}
+          aria-label={getText('assessments.create.title')}
+          onPress={() => navigation.navigate('CreateAssessment')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function ExportButton() {
+  const {getText, getErrorText} = useLocale();
+  const {api, platform} = useServices();
+  const csvExport = useMutation({
+    async mutationFn() {
+      const title = `stepwright-results-${dayjs().format('YYYY-MM-DD')}`;
+      const uri = await platform.files.writeSharedFile({fileName: `${title}.csv`, text: await fetchResultsCsv(api)});
+      await platform.share.shareFile({uri, mimeType: 'text/csv', title});
+    },
+    onError: (error) => showToast(getErrorText(error), 'error'),
+  });
+  return (
+    <IconButton
+      icon="tray-arrow-down"
+      color="onHeader"
+      label={getText('assessments.list.export')}
+      isDisabled={csvExport.isPending}
+      onPress={() => csvExport.mutate()}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import {Fragment} from 'react';
+import {StyleSheet} from 'react-native';
+import {Banner, Card, ProgressBar, SectionTitle, Text} from '../../components';
+import {useLocale} from '../../i18n';
+import {SPACING} from '../../theme';
+import {OutcomeChip} from '../chips';
+import {ResultNotices, ResultTexts} from '../result/ResultNotices';
+import {ScoreCard} from '../result/ScoreCard';
+import {StepHeading} from '../result/StepHeading';
+import {groupByVerdict} from '../result/stepResults';
+
+/** The status or the feedback of one of an invite's attempts, as the trainee sees it. */
+export function AttemptFeedback({attempt, invite}) {
+  const {getText, getErrorText} = useLocale();
+  if (attempt.status === 'failed') {
+    return (
+      <Banner
+        tone="error"
+        icon="alert-circle-outline"
+        message={getText('assessments.outcome.noScore')}
+        detail={getErrorText({code: attempt.errorCode})}
+      />
+    );
+  }
+  if (attempt.status !== 'scored') {
+    const isProcessing = attempt.status === 'processing';
+    const message = getText(isProcessing ? 'assessments.invite.processing' : 'assessments.result.uploadingMessage');
+    return (
+      <Card style={styles.card}>
+        <OutcomeChip attempt={attempt} />
+        <Text variant="small">{message}</Text>
+        {isProcessing && <ProgressBar progress={attempt.progress ?? 0} label={message} />}
+      </Card>
+    );
+  }
+  return (
+    <>
+      <ScoreCard attempt={attempt} title={invite.traineeName} passMark={invite.passMark} />
+      <ResultNotices attempt={attempt} stepResults={attempt.feedback} />
+      <ResultTexts attempt={attempt} />
+      {groupByVerdict(attempt.feedback).map(({titleKey, items}) => (
+        <Fragment key={titleKey}>
+          <SectionTitle>{`${getText(titleKey)} · ${items.length}`}</SectionTitle>
+          {items.map((item) => (
+            <Card key={item.stepId} style={styles.card}>
+              <StepHeading {...item} />
+              {item.comment ? (
+                <Text variant="small" color="secondaryText">
+                  {item.comment}
+                </Text>
+              ) : null}
+            </Card>
+          ))}
+        </Fragment>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({card: {gap: SPACING.sm, padding: 14}});

@@ -1,0 +1,35 @@
+import {useNavigation} from '@react-navigation/native';
+import {listPageItems} from '../../api/pagedQuery';
+import {Card, PagedList} from '../../components';
+import {UploadCard} from '../../uploads/UploadCard';
+import {useUploads} from '../../uploads/useUploads';
+import {AttemptRow} from '../AttemptRow';
+import {useOwnAttemptPages} from '../queries';
+
+/** The attempts that the user recorded as a trainee. A recording on this phone stands in for its attempt. */
+export function OwnAttemptList() {
+  const navigation = useNavigation();
+  const result = useOwnAttemptPages();
+  const uploads = useUploads({kind: 'attempt'});
+  const attempts = listPageItems(result.data).filter((attempt) => !uploads.some((upload) => upload.id === attempt.id));
+
+  function openAttempt({id, inviteToken}) {
+    if (inviteToken) {
+      navigation.navigate('Invite', {token: inviteToken});
+    } else {
+      navigation.navigate('Result', {attemptId: id});
+    }
+  }
+
+  function renderRow({item}) {
+    return uploads.includes(item) ? (
+      <UploadCard upload={item} />
+    ) : (
+      <Card hasPadding={false}>
+        <AttemptRow avatarText={item.number} title={item.sopTitle} attempt={item} onPress={() => openAttempt(item)} />
+      </Card>
+    );
+  }
+
+  return <PagedList result={result} data={[...uploads, ...attempts]} renderItem={renderRow} />;
+}

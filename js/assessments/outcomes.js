@@ -1,0 +1,29 @@
+/** The tone, icon and label of each verdict, in the order in which a manager chooses among them. */
+export const VERDICT_STYLES = {
+  done: {tone: 'success', icon: 'check-circle', labelKey: 'assessments.verdict.done'},
+  partly: {tone: 'warning', icon: 'circle-half-full', labelKey: 'assessments.verdict.partly'},
+  missed: {tone: 'error', icon: 'close-circle', labelKey: 'assessments.verdict.missed'},
+  out_of_order: {tone: 'order', icon: 'swap-horizontal', labelKey: 'assessments.verdict.outOfOrder'},
+};
+
+const UNSCORED_STYLES = {
+  uploading: {tone: 'info', icon: 'cloud-upload-outline', labelKey: 'library.uploading'},
+  processing: {tone: 'info', icon: 'progress-clock', labelKey: 'library.processing'},
+  failed: {tone: 'error', icon: 'alert-circle', labelKey: 'assessments.outcome.noScore'},
+};
+
+/** Returns the tone, icon and label of an attempt, or of none. A doubtful pass is never shown as a plain pass. */
+export function getOutcomeStyle(attempt) {
+  if (!attempt) {
+    return {tone: 'neutral', icon: 'email-outline', labelKey: 'assessments.outcome.noAttempt'};
+  }
+  if (attempt.status !== 'scored') {
+    return UNSCORED_STYLES[attempt.status];
+  }
+  if (!attempt.passed) {
+    return {tone: 'error', icon: 'close-circle', labelKey: 'assessments.outcome.notPassed'};
+  }
+  return attempt.needsReview
+    ? {tone: 'warning', icon: 'help-circle-outline', labelKey: 'assessments.outcome.passedNeedsReview'}
+    : {tone: 'success', icon: 'check-circle', labelKey: 'assessments.outcome.passed'};
+}

@@ -1,0 +1,104 @@
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {Button, Card, QueryLoader, Row, Screen, Text, TitleBar} from '../../components';
+import {useLocale} from '../../i18n';
+import {SPACING} from '../../theme';
+import {useAttempt} from '../queries';
+import {ClipPair} from './ClipPair';
+import {Evidence} from './Evidence';
+import {StepHeading} from './StepHeading';
+import {listStepResults} from './stepResults';
+import {VerdictEditor} from './VerdictEditor';
+
+/** Walks through `stepIndexes`, or through all steps from `initialIndex`, with both clips and the verdict. */
+export function CompareScreen({navigation, route: {params}}) {
+  const {getText} = useLocale();
+  const result = useAttempt(params.attemptId);
+  return (
+    <QueryLoader result={result} title={getText('assessments.result.title')}>
+      {(attempt) => (
+        <StepComparison
+          attempt={attempt}
+          {...params}
+          onRefreshUrl={result.refetch}
+          onClose={() => navigation.goBack()}
+        />
+      )}
+    </QueryLoader>
+  );
+}
+
+/** The time at which the trainee finished the nearest earlier step. */
+function findExpectedSec(stepResults, index) {
+  return stepResults.slice(0, index).findLast(({traineeClip}) => traineeClip)?.traineeClip.endSec ?? 0;
+}
+
+function StepComparison({attempt, stepIndexes = [...attempt.steps.keys()], initialIndex = 0, onRefreshUrl, onClose}) {
+  const {getText} = useLocale();
+  const [position, setPosition] = useState(initialIndex);
+  const stepResults = listStepResults(attempt);
+  const stepResult = stepResults[stepIndexes[position]];
+  const isLast = position === stepIndexes.length - 1;
+
+  const score = (
+    <Text aria-live="polite" variant="label" color="secondaryText" style={styles.score}>
+      {getText('assessments.compare.score', {score: attempt.score})}
+    </Text>
+  );
+  const footer = (
+    <Row>
+      <Button
+        label={getText('assessments.compare.previous')}
+        variant="outline"
+        isDisabled={position === 0}
+        onPress={() => setPosition(position - 1)}
+      />
+      <Button
+        label={getText(isLast ? 'common.done' : 'assessments.compare.next')}
+        onPress={isLast ? onClose : () => setPosition(position + 1)}
+        style={styles.nextButton}
+      />
+    </Row>
+  );
+  return (
+    <Screen
+      header={
+        <TitleBar
+          isModal
+          title={getText('assessments.compare.position', {number: position + 1, total: stepIndexes.length})}
+          actions={score}
+        />
+      }
+      footer={footer}
+      contentStyle={styles.content}
+    >
+      <StepHeading
+        index={stepResult.index}
+        title={stepResult.title}
+        verdict={attempt.viewerRole === 'trainee' && stepResult.verdict}
+      />
+      <ClipPair
+        key={`clips:${position}`}
+        attempt={attempt}
+        stepResult={stepResult}
+        fallbackSec={findExpectedSec(stepResults, stepResult.index)}
+        onRefreshUrl={onRefreshUrl}
+      />
+      {attempt.viewerRole === 'manager' && (
+        <VerdictEditor key={`verdict:${position}`} attemptId={attempt.id} stepResult={stepResult} />
+      )}
+      {stepResult.originalVerdict !== null && (
+        <Card style={styles.evidence}>
+          <Evidence stepResult={stepResult} />
+        </Card>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingTop: SPACING.xs},
+  score: {paddingHorizontal: SPACING.md},
+  nextButton: {flex: 1},
+  evidence: {gap: SPACING.sm, padding: 14},
+});

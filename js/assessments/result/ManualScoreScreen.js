@@ -1,0 +1,66 @@
+import {useController, useForm} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
+import {scoreAttemptManually} from '../../api/attempts';
+import {Banner, Card, FormScreen, QueryLoader, Text} from '../../components';
+import {useLocale} from '../../i18n';
+import {SPACING} from '../../theme';
+import {useAttempt, useAttemptMutation} from '../queries';
+import {StepHeading} from './StepHeading';
+import {TraineeVideo} from './TraineeVideo';
+import {VerdictPicker} from './VerdictPicker';
+
+export function ManualScoreScreen({route: {params}}) {
+  const {getText} = useLocale();
+  const result = useAttempt(params.attemptId);
+  return (
+    <QueryLoader result={result} title={getText('assessments.manual.title')}>
+      {(attempt) => <ManualScoreForm attempt={attempt} onRefreshUrl={result.refetch} />}
+    </QueryLoader>
+  );
+}
+
+function ManualScoreForm({attempt, onRefreshUrl}) {
+  const {getText} = useLocale();
+  const form = useForm({defaultValues: Object.fromEntries(attempt.steps.map((step) => [step.id, '']))});
+  const scoring = useAttemptMutation(attempt.id, scoreAttemptManually);
+  const missingCount = Object.keys(form.formState.errors).length;
+  const saveVerdicts = (values) =>
+    scoring.mutateAsync(Object.entries(values).map(([stepId, verdict]) => ({stepId, verdict})));
+  return (
+    <FormScreen
+      isModal
+      title={getText('assessments.manual.title')}
+      form={form}
+      submitLabel={getText('assessments.result.confirm')}
+      saveValues={saveVerdicts}
+      pinnedContent={<TraineeVideo attempt={attempt} onRefreshUrl={onRefreshUrl} isPinned />}
+      notice={
+        missingCount > 0 && (
+          <Banner isAlert tone="error" message={getText('assessments.manual.missingCount', {count: missingCount})} />
+        )
+      }
+    >
+      {attempt.steps.map((step) => (
+        <StepVerdictField key={step.id} control={form.control} step={step} />
+      ))}
+    </FormScreen>
+  );
+}
+
+function StepVerdictField({control, step}) {
+  const {getText} = useLocale();
+  const {field, fieldState} = useController({control, name: step.id, rules: {required: true}});
+  return (
+    <Card style={styles.card}>
+      <StepHeading index={step.index} title={step.title} />
+      <VerdictPicker label={step.title} value={field.value} onChange={field.onChange} />
+      {fieldState.error && (
+        <Text variant="small" color="error">
+          {getText('assessments.manual.verdictRequired')}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({card: {gap: SPACING.md, padding: 14}});

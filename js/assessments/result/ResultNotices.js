@@ -1,0 +1,57 @@
+import {Banner, Card, Column, SectionTitle, Text} from '../../components';
+import {useLocale} from '../../i18n';
+
+/** The review status of a scored attempt, and its critical steps that are not done. `action` leads to the review. */
+export function ResultNotices({attempt, stepResults, action}) {
+  const {getText, formatDate} = useLocale();
+  const criticalSteps = stepResults.filter(({isCritical, verdict}) => isCritical && verdict !== 'done');
+  const doubtfulCount = stepResults.filter(({needsReview}) => needsReview).length;
+  return (
+    <>
+      {attempt.reviewedAt ? (
+        <Banner
+          tone="success"
+          icon="account-check-outline"
+          message={getText(
+            attempt.isScoredManually ? 'assessments.result.scoredManually' : 'assessments.result.confirmed',
+          )}
+          detail={[attempt.reviewedBy, formatDate(attempt.reviewedAt)].filter(Boolean).join(' · ')}
+        />
+      ) : (
+        <Banner
+          icon="creation"
+          message={getText('assessments.result.unreviewed')}
+          detail={doubtfulCount > 0 && getText('assessments.result.doubtfulCount', {count: doubtfulCount})}
+          action={action}
+        />
+      )}
+      {criticalSteps.length > 0 && (
+        <Banner
+          tone="error"
+          icon="alert-octagon-outline"
+          message={getText('assessments.result.criticalMisses', {count: criticalSteps.length})}
+          detail={criticalSteps.map(({index, title}) => `${index + 1}. ${title}`).join('\n')}
+        />
+      )}
+    </>
+  );
+}
+
+/** The summary and the manager's note, where the attempt has them. */
+export function ResultTexts({attempt: {summary, managerNote}}) {
+  const {getText} = useLocale();
+  const sections = [
+    {title: getText('assessments.result.note'), text: managerNote},
+    {title: getText('assessments.result.summary'), text: summary},
+  ];
+  return sections
+    .filter(({text}) => text)
+    .map(({title, text}) => (
+      <Card key={title}>
+        <Column gap="xs">
+          <SectionTitle hasPadding={false}>{title}</SectionTitle>
+          <Text variant="small">{text}</Text>
+        </Column>
+      </Card>
+    ));
+}

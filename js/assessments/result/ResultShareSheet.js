@@ -1,0 +1,48 @@
+import {useMutation} from '@tanstack/react-query';
+import {StyleSheet} from 'react-native';
+import {rotateAttemptLink, shareAttempt, stopSharingAttempt} from '../../api/attempts';
+import {ErrorBanner, ListRow} from '../../components';
+import {ShareSheet} from '../../components/share';
+import {useLocale} from '../../i18n';
+import {useServices} from '../../ServicesContext';
+import {useAssessmentRefresh} from '../queries';
+
+export function ResultShareSheet({attempt: {id, shareUrl, includeMedia, sopTitle}, isVisible, onClose}) {
+  const {getText} = useLocale();
+  const {api} = useServices();
+  const refreshAssessments = useAssessmentRefresh();
+  const mediaChange = useMutation({
+    mutationFn: () => shareAttempt(api, id, {includeMedia: !includeMedia}).then(refreshAssessments),
+  });
+  return (
+    <ShareSheet
+      isVisible={isVisible}
+      onClose={onClose}
+      title={getText('assessments.share.title')}
+      description={getText('assessments.share.description')}
+      url={shareUrl}
+      subject={sopTitle}
+      isCreatedOnOpen
+      onCreate={() => shareAttempt(api, id).then(refreshAssessments)}
+      onRotate={() => rotateAttemptLink(api, id).then(refreshAssessments)}
+      onStop={() => stopSharingAttempt(api, id).then(refreshAssessments)}
+    >
+      {shareUrl && (
+        <ListRow
+          role="checkbox"
+          aria-checked={includeMedia}
+          icon={includeMedia ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          label={getText('assessments.share.includeMedia')}
+          description={getText('assessments.share.includeMediaHint')}
+          trailingIcon={null}
+          isDisabled={mediaChange.isPending}
+          onPress={() => mediaChange.mutate()}
+          style={styles.option}
+        />
+      )}
+      <ErrorBanner error={mediaChange.error} />
+    </ShareSheet>
+  );
+}
+
+const styles = StyleSheet.create({option: {paddingHorizontal: 0, paddingVertical: 0}});

@@ -1,0 +1,66 @@
+import {StyleSheet, View} from 'react-native';
+import Svg, {Circle} from 'react-native-svg';
+import {Card, Column, Text} from '../../components';
+import {useLocale} from '../../i18n';
+import {useIsNarrow} from '../../sops/useIsNarrow';
+import {SPACING, useTheme} from '../../theme';
+import {OutcomeChip} from '../chips';
+import {getOutcomeStyle} from '../outcomes';
+
+const RADIUS = 45;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+
+/** The score and outcome of a scored attempt. */
+export function ScoreCard({attempt, title, subtitle, passMark}) {
+  const {getText} = useLocale();
+  return (
+    <Card testID="score-card" style={styles.card}>
+      <ScoreRing score={attempt.score} tone={getOutcomeStyle(attempt).tone} />
+      <Column gap="xs" isFlexible>
+        <OutcomeChip attempt={attempt} />
+        <Text variant="barTitle">{title}</Text>
+        <Text variant="small" color="secondaryText">
+          {[
+            subtitle,
+            `${getText('assessments.passMarkValue', {passMark})} · ${getText('assessments.attemptNumber', {number: attempt.number})}`,
+          ]
+            .filter(Boolean)
+            .join('\n')}
+        </Text>
+      </Column>
+    </Card>
+  );
+}
+
+function ScoreRing({score, tone}) {
+  const {colors} = useTheme();
+  const {getText} = useLocale();
+  const size = useIsNarrow() ? 88 : 104;
+  const circleProps = {cx: 50, cy: 50, r: RADIUS, fill: 'none', strokeWidth: 10};
+  return (
+    <View accessible style={[styles.ring, {width: size, height: size}]}>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Svg width={size} height={size} viewBox="0 0 100 100">
+          <Circle {...circleProps} stroke={colors.outline} />
+          <Circle
+            {...circleProps}
+            stroke={colors[tone]}
+            strokeDasharray={`${(CIRCUMFERENCE * score) / 100} ${CIRCUMFERENCE}`}
+            transform="rotate(-90 50 50)"
+          />
+        </Svg>
+      </View>
+      <Text role={undefined} variant="screenTitle" maxFontSizeMultiplier={1}>
+        {score}
+      </Text>
+      <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1}>
+        {getText('assessments.result.scale')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', alignItems: 'center', gap: SPACING.lg},
+  ring: {alignItems: 'center', justifyContent: 'center'},
+});

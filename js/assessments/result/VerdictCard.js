@@ -1,0 +1,74 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+import {Button, Card, Icon, Row, Text, Thumbnail, Touchable} from '../../components';
+import {formatDuration, useLocale} from '../../i18n';
+import {createStyles, RADIUS, SPACING} from '../../theme';
+import {Evidence} from './Evidence';
+import {StepHeading} from './StepHeading';
+
+/** One step of a result. `onCompare` and the optional `onChangeVerdict` take the step's index. */
+export const VerdictCard = memo(({stepResult, onCompare, onChangeVerdict}) => {
+  const styles = useStyles();
+  const {getText} = useLocale();
+  const {index, startSec, traineeSec, imageUrl, evidence} = stepResult;
+  const createBadge = (labelKey, timeSec) =>
+    [getText(labelKey), timeSec !== null && formatDuration(timeSec)].filter(Boolean).join(' ');
+  return (
+    <Card testID="verdict-card" style={[styles.card, onChangeVerdict && styles.cardWithButton]}>
+      <StepHeading {...stepResult} />
+      <Evidence stepResult={stepResult} />
+      <Touchable
+        aria-label={getText('assessments.result.compareStep', {number: index + 1})}
+        onPress={() => onCompare(index)}
+      >
+        <Row>
+          <Thumbnail
+            uri={evidence.referenceFrameUrl ?? imageUrl}
+            badge={createBadge('assessments.expert', startSec)}
+            badgeIcon="play"
+            style={styles.frame}
+          />
+          {traineeSec === null ? (
+            <View style={[styles.frame, styles.missingFrame]}>
+              <Icon name="eye-off-outline" size={18} color="secondaryText" />
+              <Text variant="small" color="secondaryText" isCentered>
+                {getText(stepResult.verdict === 'missed' ? 'assessments.result.notFound' : 'assessments.result.noClip')}
+              </Text>
+            </View>
+          ) : (
+            <Thumbnail
+              uri={evidence.traineeFrameUrl}
+              badge={createBadge('assessments.trainee', traineeSec)}
+              badgeIcon="play"
+              style={styles.frame}
+            />
+          )}
+        </Row>
+      </Touchable>
+      {onChangeVerdict && (
+        <Button
+          label={getText('assessments.result.changeVerdict')}
+          variant="text"
+          size="compact"
+          onPress={() => onChangeVerdict(index)}
+          style={styles.button}
+        />
+      )}
+    </Card>
+  );
+});
+
+const useStyles = createStyles((colors) => ({
+  card: {gap: SPACING.sm, padding: 14},
+  cardWithButton: {paddingBottom: 0},
+  frame: {flex: 1, aspectRatio: 16 / 10},
+  missingFrame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+    borderRadius: RADIUS.field,
+  },
+  button: {alignSelf: 'flex-end', marginTop: -SPACING.sm, marginRight: -SPACING.sm},
+}));

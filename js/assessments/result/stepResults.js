@@ -1,0 +1,26 @@
+import {getClip} from '../../components/video';
+
+/** Merges each verdict of an attempt with its step, and adds the clip of each video, or null. */
+export function listStepResults({steps, verdicts}) {
+  return verdicts.map((verdict, index) => ({
+    ...steps[index],
+    ...verdict,
+    expertClip: getClip(steps[index]),
+    traineeClip: getClip({startSec: verdict.traineeSec, endSec: verdict.traineeEndSec}),
+  }));
+}
+
+/** The steps that the trainee did, in the order in which they were done. */
+export function listPerformedSteps(stepResults) {
+  return stepResults
+    .filter(({verdict, traineeSec}) => verdict !== 'missed' && traineeSec !== null)
+    .sort((first, second) => first.traineeSec - second.traineeSec);
+}
+
+/** Splits steps into "Needs work" and "Done well", and omits an empty group. */
+export function groupByVerdict(stepResults) {
+  return [
+    {titleKey: 'assessments.result.needsWork', items: stepResults.filter(({verdict}) => verdict !== 'done')},
+    {titleKey: 'assessments.result.doneWell', items: stepResults.filter(({verdict}) => verdict === 'done')},
+  ].filter((group) => group.items.length > 0);
+}

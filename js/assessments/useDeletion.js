@@ -1,0 +1,26 @@
+import {useNavigation} from '@react-navigation/native';
+import {showToast, useConfirm} from '../components';
+import {useLocale} from '../i18n';
+import {useAssessmentRefresh} from './queries';
+
+/** Returns a function that asks `{title, message}`, sends the deletion, and leaves the deleted resource's screen. */
+export function useDeletion() {
+  const navigation = useNavigation();
+  const confirmAction = useConfirm();
+  const refreshAssessments = useAssessmentRefresh();
+  const {getText, getErrorText} = useLocale();
+
+  return async function confirmDeletion({title, message, sendRequest}) {
+    if (!(await confirmAction({title, message, confirmLabel: getText('common.delete'), isDestructive: true}))) {
+      return;
+    }
+    try {
+      await sendRequest();
+    } catch (error) {
+      showToast(getErrorText(error), 'error');
+      return;
+    }
+    navigation.goBack();
+    refreshAssessments();
+  };
+}
