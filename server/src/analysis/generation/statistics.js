@@ -16,3 +16,12 @@ export function getMedian(values) {
 export function sumWeights(signs) {
   return getSum(signs.map(([isPresent, weight]) => (isPresent ? weight : 0)));
 }
+
+export function computeSigmoid(logit) {
+  return 1 / (1 + Math.exp(-logit));
+}
+
+/** Applies a linear model whose last weight is the bias. */
+export function computeLogit(weights, features) {
+  return features.reduce((sum, value, index) => sum + weights[index] * value, weights.at(-1));
+}

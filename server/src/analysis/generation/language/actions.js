@@ -1,4 +1,13 @@
-import {AGENT_PRONOUNS, DETERMINERS, FINITE_AUXILIARIES, LIGHT_VERBS, PARTICLES, PREPOSITIONS} from '../lexicon.js';
+import {
+  AGENT_PRONOUNS,
+  DETERMINERS,
+  FINITE_AUXILIARIES,
+  LIGHT_VERBS,
+  PARTICLES,
+  PREPOSITIONS,
+  THINGS,
+  isListed,
+} from '../lexicon.js';
 import {joinWords} from '../transcript/words.js';
 import {findVerb} from './verbs.js';
 import {findNounPhraseEnd, isAdverb, isContentWord, isObjectStart} from './wordClasses.js';
@@ -12,6 +21,7 @@ import {findNounPhraseEnd, isAdverb, isContentWord, isObjectStart} from './wordC
  */
 
 const CONTEXT_WORD_COUNT = 12;
+const MIN_UNLISTED_CONFIDENCE = 0.9;
 
 // Each pattern is matched against the words before a verb, without adverbs.
 const CLAUSE_START =
@@ -20,10 +30,10 @@ const COORDINATION = /(,|\band)$/;
 const INTENTION =
   '(going|want|need|have|got|must|like|time|is|be|forget|remember|sure|important|ready|prepared|proceed|try) to';
 const ANNOUNCEMENT = new RegExp(
-  `\\b((i|we|you)( (will|can|should|must|would|do))?|(he|she|operator|technician) (will|should|must)|${INTENTION}|let (us|me)|(do|step) is|go( ahead( and)?)?|going|help (him|her|them))$`,
+  `\\b((i|we|you)( (will|can|should|must|would|do))?|(he|she|operator|technician) (will|should|must)|${INTENTION}|let (us|me)|(do|step) is|go( ahead( and)?)?|going|in order to|help (him|her|them))$`,
 );
 const PROGRESSIVE =
-  /\b((i am|we are|you are|s?he is|will be|going to be)|(start|begin|finish|starts|begins|continue)( off| out| up)?( by)?|(step|job|thing) is|(matter|case) of)$/;
+  /\b((i am|we are|you are|we|s?he is|will be|going to be)|(start|begin|finish|starts|begins|continue)( off| out| up)?( by)?|(step|job|thing) is|(matter|case) of)$/;
 const THIRD_PERSON = /\b(he|she|operator|technician|worker|nurse|mechanic|user|trainee)$/;
 const PASSIVE = /\b(is|are|gets?|was|were|(should|must|can|will|shall|to) be|is being|are being)$/;
 const SUBORDINATE_CLAUSE =
@@ -32,7 +42,7 @@ const NEGATION = /\b(not|never|no)( ever| (going|want|need|have|try) to)?$/;
 const THING_AS_SUBJECT = /\b((it|that|this|they|which) (is going|are going|needs|has|is ready) to|they go)$/;
 const DESCRIPTION = /\b((?!(i|we|you) )\w+ (can|could|will|would|might|may)|not(?! forget)|never|or you)\b[^,]*$/;
 const NON_VERB_POSITION =
-  /\b(nobody|to|it|they|that|which|who|can|could|will|would|might|may|should|not|never|or|i|we|you|is|are|be|of|helps?|lets?|makes?|people)$/;
+  /\b(nobody|as|to|it|they|that|which|who|can|could|will|would|might|may|should|not|never|or|i|we|you|is|are|be|of|helps?|lets?|makes?|people)$/;
 const NON_ACTION_PAIR =
   /^(let (us|me)|try(ing)? (to|not|and)|time to|step (?!(on|up|down|back|off|in|onto|into|over|away)$)\w+)$/;
 const SUBJECT_VERBS = new Set(['go', 'goes', 'come', 'comes', 'gets', 'needs', 'stays']);
@@ -81,7 +91,8 @@ function getBaseVerbForm({words, index, context, verb}) {
       ? 'imperative'
       : null;
   }
-  if (!verb.isListed || !hasObject || DETERMINERS.has(previous)) {
+  const hasBareObject = previous === 'to' && isListed(THINGS, following ?? '');
+  if (!verb.isListed || !(hasObject || hasBareObject) || DETERMINERS.has(previous)) {
     return null;
   }
   if (previous === 'to') {
@@ -105,8 +116,10 @@ function getGerundForm({words, index, context}) {
 }
 
 function getPastForm({words, index, context, verb}) {
-  const isReported = /\b(i|we)$|\b(i|we) \w+ed .* and$/.test(context) && verb.base !== 'get';
-  return isReported && isObjectStart(words, index + 1) ? 'past' : null;
+  const isReported = /\b(i|we)$|\b(i|we) \w+ed .* and$/.test(context) && !/^(get|use|start)$/.test(verb.base);
+  const hasObject =
+    isObjectStart(words, index + 1) || (verb.isListed && isContentWord(words[index + 1]?.text ?? 'the'));
+  return isReported && hasObject ? 'past' : null;
 }
 
 function getPresentForm({words, index, context}) {
@@ -121,8 +134,8 @@ function isPassive({words, index, context, verb}) {
       context,
     );
   const isState =
-    /\b(it|they|that|this|you|we|i|he|she) (is|are|was|were|(will|can) (get|be))$/.test(context) &&
-    words[index - 1].text !== 'then';
+    /\b(it|they|that|this|one|you|we|i|he|she) (is|are|was|were|(will|can) (get|be))$/.test(context) &&
+    !/^(then|first|next)$/.test(words[index - 1].text);
   return isParticiple && PASSIVE.test(context) && !isSubordinate && !isState && !/\b(not|never)\b/.test(context);
 }
 
@@ -131,7 +144,8 @@ const FORM_READERS = {base: getBaseVerbForm, gerund: getGerundForm, past: getPas
 /** @returns {Action|null} The action whose verb is the word at `index`. */
 export function findActionAt(words, index) {
   const verb = findVerb(words[index].text);
-  if (!verb || NON_ACTION_PAIR.test(joinWords(words.slice(index, index + 2)))) {
+  const isGuess = verb && !verb.isListed && words[index].confidence < MIN_UNLISTED_CONFIDENCE;
+  if (!verb || isGuess || NON_ACTION_PAIR.test(joinWords(words.slice(index, index + 2)))) {
     return null;
   }
   const context = getContext(words, index);

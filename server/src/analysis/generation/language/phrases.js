@@ -1,8 +1,10 @@
 import {findActionVerb} from '../../text/verbs.js';
-import {LIGHT_VERBS, OBJECT_PRONOUNS, PARTICLES} from '../lexicon.js';
+import {FINITE_AUXILIARIES, LIGHT_VERBS, OBJECT_PRONOUNS, PARTICLES} from '../lexicon.js';
+import {getMean} from '../statistics.js';
 import {joinWords} from '../transcript/words.js';
 import {findActions} from './actions.js';
-import {getComplement, getFrontedObject, getObject, getSubject} from './complements.js';
+import {findLastThing, getComplement, getFrontedObject, getObject, getSubject} from './complements.js';
+import {isContentWord} from './wordClasses.js';
 
 /**
  * An action in the imperative: its verb, then its complement.
@@ -15,7 +17,7 @@ import {getComplement, getFrontedObject, getObject, getSubject} from './compleme
 
 const VERBS_BY_MOTION = [
   [/^comes? (right |straight )?(off|out)\b/, 'take'],
-  [/^go(es)? (right |straight )?(in|into|on|onto|back|over|under)\b/, 'put'],
+  [/^go(es|ing)? (right |straight )?(in|into|on|onto|back|over|under)\b/, 'put'],
 ];
 
 export function hasPronounObject({complement}) {
@@ -34,7 +36,8 @@ export function isCheckPhrase({verb, complement}) {
 
 /** "Take the filter and rinse it" → "rinse the filter"; "the lid we lift off" → "lift the lid off". */
 function completeObject(phrase, antecedent) {
-  if (antecedent.length === 0 || getObject(phrase.complement).length > 0) {
+  const hasObject = getObject(phrase.complement).length > 0 && !/^(in|on)$/.test(phrase.complement[0].text);
+  if (antecedent.length === 0 || hasObject) {
     return phrase;
   }
   return {...phrase, complement: [...antecedent, ...phrase.complement.slice(hasPronounObject(phrase) ? 1 : 0)]};
@@ -90,13 +93,36 @@ function listImpliedPhrases(words) {
 
 function getAntecedent(words, action, phrase, previousPhrase) {
   if (!previousPhrase) {
-    return getFrontedObject(words, action.index);
+    return hasPronounObject(phrase)
+      ? findLastThing(words.slice(0, action.index))
+      : getFrontedObject(words, action.index);
   }
   return hasPronounObject(phrase) ? getObject(previousPhrase.complement) : [];
 }
 
+/** In "after I sand the edge", with no second clause, "after" means "afterwards". */
+function removeSequenceAdverb(words) {
+  return words[0].text === 'after' &&
+    findActions(words).length === 0 &&
+    words.every(({text}) => !FINITE_AUXILIARIES.has(text))
+    ? words.slice(1)
+    : words;
+}
+
+/** "Stir" is an instruction by itself; "put" and "get" are not. */
+function isComplete({verb, complement}) {
+  return complement.length > 0 || !(LIGHT_VERBS.has(verb) || /^(put|place|set|add|remove|bring)$/.test(verb));
+}
+
+/** Returns the recognizer's mean confidence in the verb and the object of a phrase. */
+export function getPhraseConfidence({verbWord, complement}) {
+  const objectWords = getObject(complement).filter(({text}) => isContentWord(text));
+  return getMean([verbWord, ...objectWords].map((word) => word.confidence));
+}
+
 /** @returns {Phrase[]} What a sentence tells the reader to do, in order. */
-export function listPhrases(words) {
+export function listPhrases(sentenceWords) {
+  const words = removeSequenceAdverb(sentenceWords);
   const actions = findActions(words);
   const phrases = [];
   actions.forEach((action, index) => {
@@ -114,5 +140,5 @@ export function listPhrases(words) {
         : completeObject(replaceLightVerb(phrase), getAntecedent(words, action, phrase, phrases.at(-1))),
     );
   });
-  return phrases.length > 0 ? phrases : listImpliedPhrases(words);
+  return phrases.length > 0 ? phrases.filter(isComplete) : listImpliedPhrases(words);
 }

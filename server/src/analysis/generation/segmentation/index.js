@@ -1,53 +1,62 @@
-import {hasInstructions, segmentInstructions} from './instructions.js';
+import fs from 'node:fs';
+import {isCommentary, segmentCommentary} from '../commentary/index.js';
+import {isClosing, isTalkAboutJob} from '../language/sentenceKinds.js';
+import {getActionSec, getMiddleSec} from '../transcript/sentences.js';
+import {scoreAction} from './cues.js';
+import {segmentInstructions} from './instructions.js';
+import {limitIntervalCount, splitInterval} from './intervals.js';
+import {splitAtMarkers} from './markers.js';
 import {findPictureChanges} from './picture.js';
+import {addSilentSteps} from './silences.js';
 
+const COMMENTARY_MODEL = JSON.parse(fs.readFileSync(new URL('../commentary/model.json', import.meta.url), 'utf8'));
 const MAX_STEP_COUNT = 60;
-const MIN_MARKER_GAP_SEC = 1;
 
-const getDuration = ({startSec, endSec}) => endSec - startSec;
-
-function splitInterval({startSec, endSec}, boundarySecs) {
-  return [startSec, ...boundarySecs].map((timeSec, index) => ({
-    startSec: timeSec,
-    endSec: boundarySecs[index] ?? endSec,
-  }));
-}
-
-/** Sorts markers, and drops double taps and those at either end of the video. */
-export function cleanMarkers(markerSecs, durationSec) {
-  const kept = [];
-  for (const markerSec of markerSecs.toSorted((first, second) => first - second)) {
-    if (markerSec - (kept.at(-1) ?? 0) >= MIN_MARKER_GAP_SEC && durationSec - markerSec >= MIN_MARKER_GAP_SEC) {
-      kept.push(markerSec);
-    }
+function findNarratedIntervals(sentences, {title, durationSec}) {
+  if (!sentences.some((sentence) => scoreAction(sentence) > 0)) {
+    return [];
   }
-  return kept;
+  const intervals = isCommentary(sentences) ? segmentCommentary(sentences, durationSec, COMMENTARY_MODEL) : [];
+  return intervals.length > 0 ? intervals : segmentInstructions(sentences, {title, durationSec});
 }
 
-/** Joins the shortest neighbours until the step limit holds. */
-function limitIntervalCount(intervals) {
-  let limited = intervals;
-  while (limited.length > MAX_STEP_COUNT) {
-    const pairs = limited.slice(1).map(({endSec}, index) => ({startSec: limited[index].startSec, endSec}));
-    const durationSecs = pairs.map(getDuration);
-    const index = durationSecs.indexOf(Math.min(...durationSecs));
-    limited = limited.toSpliced(index, 2, pairs[index]);
+function findIntervals(sentences, recording) {
+  const narratedIntervals = findNarratedIntervals(sentences, recording).filter(
+    ({startSec, endSec}) => endSec > startSec,
+  );
+  if (recording.markerSecs.length > 0) {
+    return splitAtMarkers(recording, narratedIntervals);
   }
-  return limited;
-}
-
-function findIntervals(sentences, {title, durationSec, frames, markerSecs}) {
-  const video = {startSec: 0, endSec: durationSec};
-  if (markerSecs.length > 0) {
-    return splitInterval(video, markerSecs);
+  if (narratedIntervals.length > 0) {
+    return addSilentSteps(narratedIntervals, sentences, recording);
   }
-  const narrated = hasInstructions(sentences)
-    ? segmentInstructions(sentences, {title, durationSec}).filter((interval) => getDuration(interval) > 0)
-    : [];
-  return narrated.length > 0 ? narrated : splitInterval(video, findPictureChanges(frames, video));
+  const video = {startSec: 0, endSec: recording.durationSec};
+  return splitInterval(video, findPictureChanges(recording.frames, video));
 }
 
-/** Returns 1 to 60 step intervals, in order and without overlap. */
+/** A warning or an instruction that falls between steps stays with the step before it. Other talk there is dropped. */
+function isWorthKeeping(sentence) {
+  return sentence.cautionScore > 0 || (scoreAction(sentence) > 0 && !isClosing(sentence.text));
+}
+
+/**
+ * Divides a recording into 1 to 60 segments, in order and without overlap, and deals its sentences to them.
+ * @returns {{introduction: object[], segments: {startSec: number, endSec: number, sentences: object[]}[]}}
+ */
 export function segmentRecording(sentences, recording) {
-  return limitIntervalCount(findIntervals(sentences, recording));
+  const intervals = limitIntervalCount(findIntervals(sentences, recording), MAX_STEP_COUNT);
+  const segments = intervals.map((interval) => ({...interval, sentences: []}));
+  // An author taps "Next step" while already speaking, so there the larger part of a sentence decides.
+  const getTimeSec = recording.markerSecs.length > 0 ? getMiddleSec : getActionSec;
+  const introduction = [];
+  sentences.forEach((sentence, index) => {
+    const timeSec = getTimeSec(sentence);
+    const segment = segments.findLast(({startSec}) => startSec <= timeSec);
+    if (!segment || (segment === segments[0] && index === introduction.length && isTalkAboutJob(sentence))) {
+      introduction.push(sentence);
+    } else if (timeSec < segment.endSec || isWorthKeeping(sentence)) {
+      segment.sentences.push(sentence);
+    }
+  });
+  return {introduction, segments};
 }

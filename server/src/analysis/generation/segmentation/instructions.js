@@ -1,12 +1,41 @@
-import {getMean, getSum} from '../statistics.js';
+import {hasSequenceCue} from '../language/sentenceKinds.js';
+import {getMean, getSum, sumWeights} from '../statistics.js';
 import {scoreAction, scoreClosing, scoreIntroduction, scoreOpening} from './cues.js';
 
 const MAX_INTRODUCTION_SENTENCE_COUNT = 12;
 const MAX_CLOSING_SENTENCE_COUNT = 6;
 const MAX_STEP_SENTENCE_COUNT = 40;
 const MAX_PAUSE_SEC = 8;
-// Log-odds of a step with 1, 2, 3 and more sentences. Most steps are an instruction and one remark.
-const LENGTH_SCORES = [-1.3, 0.3, -0.9, -2.3];
+
+// Log-odds of a step with 1, 2, 3 and 4 sentences. Most steps are an instruction and one remark.
+const LENGTH_SCORES = [-1.4, 0.3, -0.5, -2];
+const EXTRA_SENTENCE_SCORE = -0.4;
+const MISSING_CUE_SCORE = -1.2;
+const MAX_PAUSE_SCORE = 3;
+
+const getShare = (sentences, isMatch) => getMean(sentences.map((sentence) => Number(isMatch(sentence))));
+const clampToUnit = (value) => Math.max(0, Math.min(1, value));
+
+/** Scores each sentence as the opening of a step, by its wording and the speaker's habits. */
+function scoreOpenings(sentences) {
+  // A speaker who often says "next" or "then" would also say it at the start of this step.
+  const cueHabit = clampToUnit((getShare(sentences, ({text}) => hasSequenceCue(text)) - 0.25) / 0.15);
+  return sentences.map(
+    (sentence) => scoreOpening(sentence) + (hasSequenceCue(sentence.text) ? 0 : MISSING_CUE_SCORE * cueHabit),
+  );
+}
+
+/** Returns a function that scores a step by its number of sentences. */
+function createLengthScorer(sentences) {
+  // A speaker who says nothing but instructions gives one sentence to a step.
+  const listHabit = clampToUnit((getShare(sentences, (sentence) => scoreAction(sentence) > 0) - 0.8) / 0.15);
+  return (sentenceCount) =>
+    sumWeights([
+      [true, LENGTH_SCORES[Math.min(sentenceCount, LENGTH_SCORES.length) - 1]],
+      [sentenceCount === 1, 1.3 * listHabit],
+      [sentenceCount > LENGTH_SCORES.length, EXTRA_SENTENCE_SCORE * (sentenceCount - LENGTH_SCORES.length)],
+    ]);
+}
 
 /** Scores the pause before each sentence as a step boundary, relative to the speaker's usual pause. */
 function scorePauses(sentences) {
@@ -14,7 +43,7 @@ function scorePauses(sentences) {
     .slice(1)
     .map(({startSec}, index) => Math.min(MAX_PAUSE_SEC, startSec - sentences[index].endSec));
   const usualPauseSec = Math.max(1, getMean(pauseSecs));
-  const scorePause = (ratio) => Math.min(3, 2 * (ratio - 1) + 6 * Math.max(0, ratio - 1.35));
+  const scorePause = (ratio) => Math.min(MAX_PAUSE_SCORE, 2.5 * (ratio - 1) + 6 * Math.max(0, ratio - 1.35));
   return [0, ...pauseSecs.map((pauseSec) => scorePause(pauseSec / usualPauseSec))];
 }
 
@@ -29,8 +58,11 @@ function selectBest(candidates) {
  */
 export function segmentInstructions(sentences, {title, durationSec}) {
   const pauseScores = scorePauses(sentences);
-  const openingScores = sentences.map((sentence, index) => scoreOpening(sentence) + pauseScores[index]);
-  const introductionScores = sentences.map((sentence, index) => scoreIntroduction(sentence, index, title));
+  const openingScores = scoreOpenings(sentences).map((score, index) => score + pauseScores[index]);
+  const scoreLength = createLengthScorer(sentences);
+  const introductionScores = sentences
+    .slice(0, MAX_INTRODUCTION_SENTENCE_COUNT)
+    .map((_, index) => scoreIntroduction(sentences, index, title));
   const closingScores = sentences.map((sentence, index) => scoreClosing(sentence, index === sentences.length - 1));
 
   // paths[index] is the best division of the sentences before `index` that ends with a complete step.
@@ -40,11 +72,14 @@ export function segmentInstructions(sentences, {title, durationSec}) {
     return selectBest([paths[index], {score, startIndexes: []}]);
   };
   for (let endIndex = 1; endIndex <= sentences.length; endIndex += 1) {
-    const startIndexes = [...sentences.keys()].slice(Math.max(0, endIndex - MAX_STEP_SENTENCE_COUNT), endIndex);
+    const startIndexes = Array.from(
+      {length: Math.min(endIndex, MAX_STEP_SENTENCE_COUNT)},
+      (_, offset) => endIndex - 1 - offset,
+    );
     const candidates = startIndexes.map((startIndex) => {
       const path = getPathBefore(startIndex);
-      const lengthScore = LENGTH_SCORES[Math.min(endIndex - startIndex, LENGTH_SCORES.length) - 1];
-      return {score: path.score + openingScores[startIndex] + lengthScore, path, startIndex};
+
+      return {score: path.score + openingScores[startIndex] + scoreLength(endIndex - startIndex), path, startIndex};
     });
     const {score, path, startIndex} = selectBest(candidates);
     paths.push({score, startIndexes: [...path.startIndexes, startIndex], endIndex});
@@ -62,8 +97,4 @@ export function segmentInstructions(sentences, {title, durationSec}) {
     startSec: sentences[startIndex].startSec,
     endSec: sentences[startIndexes[index + 1] ?? endIndex]?.startSec ?? durationSec,
   }));
-}
-
-export function hasInstructions(sentences) {
-  return sentences.some((sentence) => scoreAction(sentence) > 0);
 }

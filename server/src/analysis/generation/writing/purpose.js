@@ -1,24 +1,48 @@
 import {splitWords} from '../../text/tokens.js';
 import {findActionVerb} from '../../text/verbs.js';
-import {truncateText} from './prose.js';
+import {getMeanConfidence} from '../transcript/sentences.js';
+import {truncateText, writeSentence} from './prose.js';
 
 const MAX_PURPOSE_LENGTH = 1000;
+const MIN_CONFIDENCE = 0.93;
+const REASON = /\b(because|so that|in order to|to (keep|prevent|avoid|stop)|important)\b/;
 
-/** Returns the author's description, or else a sentence made from the title. */
-export function writePurpose({title, description}) {
-  if (description?.trim()) {
-    return truncateText(description.trim(), MAX_PURPOSE_LENGTH);
-  }
+function describeTitle(title) {
   const subject = title
     .trim()
     .replace(/^how to /i, '')
     .replace(/[.!?]+$/, '');
-  const [firstWord, secondWord] = splitWords(subject);
-  // "Oil change" starts with a verb's spelling too, so only an article shows that the title is an instruction.
+  const words = splitWords(subject);
+  // "Oil change" also starts with a verb's spelling, so only an article shows that the title is an instruction.
   const isInstruction =
-    findActionVerb(firstWord)?.form === 'base' && /^(an?|the|your|up|out|down|off)$/.test(secondWord);
-  const purpose = isInstruction
-    ? `How to ${subject[0].toLowerCase()}${subject.slice(1)}.`
-    : `Standard procedure: ${subject}.`;
-  return truncateText(purpose, MAX_PURPOSE_LENGTH);
+    findActionVerb(words[0])?.form === 'base' && words.slice(1, 4).some((word) => /^(an?|the|your)$/.test(word));
+  return isInstruction ? `How to ${subject[0].toLowerCase()}${subject.slice(1)}.` : `Standard procedure: ${subject}.`;
+}
+
+/** "Today I'll show you how to bleed a radiator" → "How to bleed a radiator." */
+function describeTopic({words}) {
+  const index = words.findIndex(({text}, wordIndex) => text === 'how' && words[wordIndex + 1]?.text === 'to');
+  return index < 0 || words.length - index < 4 ? null : writeSentence(words.slice(index));
+}
+
+/**
+ * Returns the author's description, or else the topic and reasons from the introduction, or else the title as a
+ * sentence. Warnings in the introduction concern the whole job, so they follow in every case.
+ */
+export function writePurpose({title, description, introduction}) {
+  const clearSentences = description?.trim()
+    ? []
+    : introduction.filter((sentence) => getMeanConfidence([sentence]) >= MIN_CONFIDENCE);
+  const topicSentence = clearSentences.find(describeTopic);
+  const remarks = introduction.filter(
+    (sentence) =>
+      sentence !== topicSentence &&
+      (sentence.cautionScore > 0 || (clearSentences.includes(sentence) && REASON.test(sentence.text))),
+  );
+  const opening = description?.trim() || (topicSentence ? describeTopic(topicSentence) : describeTitle(title));
+  const separator = /[.!?]$/.test(opening) || remarks.length === 0 ? '' : '.';
+  return truncateText(
+    [opening + separator, ...remarks.map(({words}) => writeSentence(words))].join(' '),
+    MAX_PURPOSE_LENGTH,
+  );
 }

@@ -1,34 +1,76 @@
 import {findActionVerb} from '../../text/verbs.js';
-import {hasPronounObject} from '../language/phrases.js';
+import {getPhraseConfidence, hasPronounObject, isLightPhrase} from '../language/phrases.js';
+import {getObject} from '../language/complements.js';
+import {isContentWord} from '../language/wordClasses.js';
+import {MODIFIERS, NOUNS, isListed} from '../lexicon.js';
 import {selectImageSec} from '../segmentation/picture.js';
-import {getMean} from '../statistics.js';
-import {writeParagraph} from './prose.js';
+import {getMeanConfidence} from '../transcript/sentences.js';
+import {capitalize, writeParagraph} from './prose.js';
 import {selectMainPhrase, writeTitle} from './titles.js';
 
 const MAX_DETAIL_LENGTH = 2000;
 const MAX_CAUTION_LENGTH = 500;
+const MIN_PHRASE_CONFIDENCE = 0.5;
 const MIN_TITLE_WORD_CONFIDENCE = 0.7;
+const MIN_UNLISTED_NOUN_CONFIDENCE = 0.9;
 const MIN_MEAN_CONFIDENCE = 0.88;
 
-function isDoubtful(phrase, sentences) {
-  const titleConfidences = [phrase.verbWord.confidence, ...phrase.complement.map((word) => word.confidence)];
-  const meanConfidence = getMean(sentences.flatMap(({words}) => words.map((word) => word.confidence)));
-  const isVague = phrase.complement.length === 0 || hasPronounObject(phrase) || !findActionVerb(phrase.verb);
-  return isVague || Math.min(...titleConfidences) < MIN_TITLE_WORD_CONFIDENCE || meanConfidence < MIN_MEAN_CONFIDENCE;
+function formatTime(timeSec) {
+  return `${Math.floor(timeSec / 60)}:${String(Math.floor(timeSec % 60)).padStart(2, '0')}`;
 }
 
-/** Writes one step from the sentences said during its interval. Without an action it gets a neutral title. */
-export function writeStep({interval, sentences, frames, index}) {
+function isDoubtful(phrase, sentences) {
+  const isVague = phrase.complement.length === 0 || hasPronounObject(phrase) || !findActionVerb(phrase.verb);
+  const hasDoubtfulWord = [phrase.verbWord, ...phrase.complement].some(
+    ({confidence}) => confidence < MIN_TITLE_WORD_CONFIDENCE,
+  );
+  return isVague || hasDoubtfulWord || getMeanConfidence(sentences) < MIN_MEAN_CONFIDENCE;
+}
+
+/** Tells whether the recognizer doubted the name of a phrase's object, and no word list supports it. */
+function hasUnclearObject({complement}) {
+  const nouns = getObject(complement).filter(({text}) => isContentWord(text) && !MODIFIERS.has(text));
+  return (
+    nouns.length === 0 ||
+    nouns.some(({text, confidence}) => confidence < MIN_UNLISTED_NOUN_CONFIDENCE && !isListed(NOUNS, text))
+  );
+}
+
+/** A title says only what was heard well enough. It points to a time, not a step number, to survive reordering. */
+function selectTitle(phrase, {sentences, startSec}, isNarrationUnclear) {
+  const time = formatTime(startSec);
+  if (
+    !phrase ||
+    getPhraseConfidence(phrase) < MIN_PHRASE_CONFIDENCE ||
+    (isNarrationUnclear && phrase.verbWord.confidence < MIN_TITLE_WORD_CONFIDENCE)
+  ) {
+    return `Follow the video from ${time}`;
+  }
+  if (isNarrationUnclear && hasUnclearObject(phrase)) {
+    return isLightPhrase(phrase) ? `Follow the video from ${time}` : `${capitalize(phrase.verb)} as shown at ${time}`;
+  }
+  return writeTitle(phrase, sentences);
+}
+
+function writeStep(segment, {frames, isNarrationUnclear}) {
+  const {sentences, startSec, endSec} = segment;
   const phrase = selectMainPhrase(sentences);
-  const cautions = sentences.filter((sentence) => sentence.cautionScore > 0);
-  const details = sentences.filter((sentence) => sentence.cautionScore === 0 || sentence.phrases.includes(phrase));
+
+  const cautions = sentences.filter(({cautionScore}) => cautionScore > 0);
+  const details = sentences.filter(({cautionScore, phrases}) => cautionScore === 0 || phrases.includes(phrase));
   return {
-    title: phrase ? writeTitle(phrase, sentences) : `Step ${index + 1}`,
+    title: selectTitle(phrase, segment, isNarrationUnclear),
     detail: writeParagraph(details, MAX_DETAIL_LENGTH),
     caution: writeParagraph(cautions, MAX_CAUTION_LENGTH) || null,
-    startSec: interval.startSec,
-    endSec: interval.endSec,
-    imageSec: selectImageSec(frames, interval),
-    needsReview: !phrase || isDoubtful(phrase, sentences),
+    startSec,
+    endSec,
+    imageSec: selectImageSec(frames, segment),
+    needsReview: !phrase || isNarrationUnclear || isDoubtful(phrase, sentences),
   };
+}
+
+/** Writes one step for each segment. Where most of the narration is unclear, even confident words need review. */
+export function writeSteps(segments, frames) {
+  const isNarrationUnclear = getMeanConfidence(segments.flatMap(({sentences}) => sentences)) < MIN_MEAN_CONFIDENCE;
+  return segments.map((segment) => writeStep(segment, {frames, isNarrationUnclear}));
 }

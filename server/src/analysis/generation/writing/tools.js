@@ -1,6 +1,6 @@
 import {isToolList} from '../language/sentenceKinds.js';
 import {isContentWord} from '../language/wordClasses.js';
-import {DETERMINERS, NON_TOOLS, POSSIBLE_TOOLS, TOOLS, isListed, getSingular} from '../lexicon.js';
+import {DETERMINERS, NON_TOOLS, POSSIBLE_TOOLS, THINGS, TOOLS, isListed, getSingular} from '../lexicon.js';
 import {isNumberWord} from '../transcript/numbers.js';
 import {joinWords} from '../transcript/words.js';
 import {capitalize, truncateText} from './prose.js';
@@ -62,7 +62,10 @@ function isCuedTool({words, context}, isInList) {
   if (isListed(POSSIBLE_TOOLS, text)) {
     return isInList || INSTRUMENT_CUE.test(context);
   }
-  const hasStrongCue = STRONG_INSTRUMENT_CUE.test(context) || (isInList && DETERMINERS.has(context.split(' ').at(-1)));
+  // Many tools are named after what they do: "with the pusher".
+  const isAgentNoun = /...(er|or)s?$/.test(text) && !isListed(THINGS, text) && INSTRUMENT_CUE.test(context);
+  const hasStrongCue =
+    isAgentNoun || STRONG_INSTRUMENT_CUE.test(context) || (isInList && DETERMINERS.has(context.split(' ').at(-1)));
   return hasStrongCue && words.length <= 2 && confidence >= MIN_UNLISTED_CONFIDENCE && !isListed(NON_TOOLS, text);
 }
 
