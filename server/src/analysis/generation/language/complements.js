@@ -7,6 +7,8 @@ import {
   PARTICLES,
   PREPOSITIONS,
   SUBORDINATORS,
+  THINGS,
+  isListed,
 } from '../lexicon.js';
 import {findNounPhraseEnd, findNounPhraseStart, isAdverb, isContentWord} from './wordClasses.js';
 
