@@ -1,7 +1,6 @@
 import {View} from 'react-native';
-import {Column, Text, Touchable} from '../components';
+import {Column, Text, Touchable, useIsNarrow} from '../components';
 import {useLocale} from '../i18n';
-import {useIsNarrow} from '../sops/useIsNarrow';
 import {createStyles, RADIUS, SPACING} from '../theme';
 import {OutcomeChip} from './chips';
 import {getOutcomeStyle} from './outcomes';

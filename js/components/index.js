@@ -33,3 +33,4 @@ export * from './Touchable';
 export * from './useCachedImage';
 export * from './useDiscardGuard';
 export * from './useIsShortWindow';
+export * from './useIsNarrow';

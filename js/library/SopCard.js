@@ -1,17 +1,14 @@
-import {StyleSheet, useWindowDimensions} from 'react-native';
-import {Card, Column, ProgressBar, Row, Text, Thumbnail, Touchable} from '../components';
+import {StyleSheet} from 'react-native';
+import {Card, Column, ProgressBar, Row, Text, Thumbnail, Touchable, useIsNarrow} from '../components';
 import {formatDuration} from '../i18n';
 import {SPACING} from '../theme';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 /**
  * A Library card. `children` are its status chips; `actions` are buttons, kept outside the card's own button.
  * `progress` (0 to 1) adds a bar. `thumbnail` holds the props of its Thumbnail.
  */
 export function SopCard({title, subtitle, thumbnail, durationSec, progress, onPress, actions, children}) {
-  const {width, fontScale} = useWindowDimensions();
-  const isNarrow = width / fontScale < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrow();
   const Body = onPress ? Touchable : Row;
   return (
     <Card hasPadding={false} testID="sop-card">

@@ -1,10 +1,9 @@
 import {View} from 'react-native';
-import {Card, Column, Text, Thumbnail, Touchable} from '../components';
+import {Card, Column, Text, Thumbnail, Touchable, useIsNarrow} from '../components';
 import {formatDuration, useLocale} from '../i18n';
 import {createStyles, RADIUS, SPACING} from '../theme';
 import {Caution} from './Caution';
 import {StepFlags} from './StepFlags';
-import {useIsNarrow} from './useIsNarrow';
 
 // Longer text runs under the image, at the card's full width.
 const MAX_SHORT_TITLE_LENGTH = 70;

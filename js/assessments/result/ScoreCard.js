@@ -1,8 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
-import {Card, Column, Text} from '../../components';
+import {Card, Column, Text, useIsNarrow} from '../../components';
 import {useLocale} from '../../i18n';
-import {useIsNarrow} from '../../sops/useIsNarrow';
 import {SPACING, useTheme} from '../../theme';
 import {OutcomeChip} from '../chips';
 import {getOutcomeStyle} from '../outcomes';

@@ -11,48 +11,49 @@ import {formatClip} from './intervals';
 import {usePlaybackState} from './playback';
 import {Timeline} from './Timeline';
 
-/** With `isClipOnly` the timeline gives way to the looping interval, a mute button and larger targets. */
-export function VideoControls({
-  playback,
-  steps,
-  durationSec,
-  hasCaptions,
-  isClipOnly,
-  isFullScreen,
-  onToggleFullScreen,
-}) {
+/**
+ * `variant` is 'regular'; 'clip', with the looping interval in place of the timeline, and larger targets; or
+ * 'compact', with only mute and full screen.
+ */
+export function VideoControls({playback, variant, steps, durationSec, hasCaptions, isFullScreen, onToggleFullScreen}) {
   const {getText} = useLocale();
   const isPlaying = usePlaybackState(playback, (state) => state.isPlaying);
   const isMuted = usePlaybackState(playback, (state) => state.isMuted);
   const isCaptionVisible = usePlaybackState(playback, (state) => state.isCaptionVisible);
-  const buttonProps = {color: 'onMedia', size: isClipOnly ? TARGET_SIZE.large : TARGET_SIZE.regular};
+  const hasTimeline = variant === 'regular';
+  const buttonProps = {color: 'onMedia', size: variant === 'clip' ? TARGET_SIZE.large : TARGET_SIZE.regular};
   return (
     <View>
       <Scrim />
-      <View style={[styles.buttons, !isClipOnly && styles.aboveTimeline]}>
-        <IconButton
-          icon={isPlaying ? 'pause' : 'play'}
-          label={getText(isPlaying ? 'sops.video.pause' : 'sops.video.play')}
-          onPress={playback.togglePlaying}
-          {...buttonProps}
-        />
-        <TimeLabel playback={playback} durationSec={durationSec} isClipOnly={isClipOnly} />
-        {hasCaptions && (
-          <IconButton
-            icon={isCaptionVisible ? 'closed-caption' : 'closed-caption-outline'}
-            label={getText(isCaptionVisible ? 'sops.video.hideCaptions' : 'sops.video.showCaptions')}
-            onPress={playback.toggleCaptions}
-            {...buttonProps}
-          />
+      <View style={[styles.buttons, hasTimeline && styles.aboveTimeline]}>
+        {variant !== 'compact' && (
+          <>
+            <IconButton
+              icon={isPlaying ? 'pause' : 'play'}
+              label={getText(isPlaying ? 'sops.video.pause' : 'sops.video.play')}
+              onPress={playback.togglePlaying}
+              {...buttonProps}
+            />
+            <TimeLabel playback={playback} durationSec={durationSec} isClipOnly={variant === 'clip'} />
+            {hasCaptions && (
+              <IconButton
+                icon={isCaptionVisible ? 'closed-caption' : 'closed-caption-outline'}
+                label={getText(isCaptionVisible ? 'sops.video.hideCaptions' : 'sops.video.showCaptions')}
+                onPress={playback.toggleCaptions}
+                {...buttonProps}
+              />
+            )}
+          </>
         )}
-        {isClipOnly ? (
+        {(!hasTimeline || isFullScreen) && (
           <IconButton
             icon={isMuted ? 'volume-off' : 'volume-high'}
             label={getText(isMuted ? 'sops.video.unmute' : 'sops.video.mute')}
             onPress={playback.toggleMuted}
             {...buttonProps}
           />
-        ) : (
+        )}
+        {variant !== 'clip' && (
           <IconButton
             icon={isFullScreen ? 'fullscreen-exit' : 'fullscreen'}
             label={getText(isFullScreen ? 'sops.video.exitFullScreen' : 'sops.video.fullScreen')}
@@ -61,7 +62,7 @@ export function VideoControls({
           />
         )}
       </View>
-      {!isClipOnly && <Timeline playback={playback} steps={steps} durationSec={durationSec} />}
+      {hasTimeline && <Timeline playback={playback} steps={steps} durationSec={durationSec} />}
     </View>
   );
 }
@@ -102,7 +103,13 @@ function Scrim() {
 
 const styles = StyleSheet.create({
   scrim: {position: 'absolute', top: -SPACING.sm, right: 0, bottom: 0, left: 0, pointerEvents: 'none'},
-  buttons: {flexDirection: 'row', alignItems: 'center', zIndex: 1, pointerEvents: 'box-none'},
+  buttons: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    zIndex: 1,
+    pointerEvents: 'box-none',
+  },
   aboveTimeline: {marginBottom: -SPACING.xl},
   time: {pointerEvents: 'none'},
   digits: {flexShrink: 1, fontVariant: ['tabular-nums']},

@@ -12,6 +12,7 @@ const NO_ITEMS = [];
  * A video driven by `playback` (see usePlayback). It is 16:9 unless it has a `height`, or a
  * `portraitHeight` and a portrait video.
  * `steps` divide the timeline. `onRefreshUrl` refetches the data that holds the signed `url`.
+ * `isClipOnly` and `isCompact` reduce the controls (see VideoControls); compact players can play at the same time.
  */
 export function VideoPlayer({
   playback,
@@ -19,6 +20,7 @@ export function VideoPlayer({
   steps = NO_ITEMS,
   captions = NO_ITEMS,
   isClipOnly = false,
+  isCompact = false,
   height,
   portraitHeight = height,
   style,
@@ -31,6 +33,7 @@ export function VideoPlayer({
   const [{durationSec, aspectRatio}, setMetadata] = useState({durationSec: 0, aspectRatio: NaN});
   useEffect(() => navigation?.addListener('blur', playback.pause), [navigation, playback]);
 
+  const inlineVariant = (isCompact && 'compact') || (isClipOnly && 'clip') || 'regular';
   const frameHeight = aspectRatio < 1 ? portraitHeight : height;
   const surface = (
     <VideoSurface
@@ -38,6 +41,8 @@ export function VideoPlayer({
       playback={playback}
       url={url}
       captions={captions}
+      isCompact={isCompact && !isFullScreen}
+      isSharingAudio={isCompact}
       onMetadata={setMetadata}
       {...props}
     >
@@ -46,7 +51,7 @@ export function VideoPlayer({
         steps={steps}
         durationSec={durationSec}
         hasCaptions={captions.length > 0}
-        isClipOnly={isClipOnly}
+        variant={isFullScreen ? 'regular' : inlineVariant}
         isFullScreen={isFullScreen}
         onToggleFullScreen={() => setIsFullScreen(!isFullScreen)}
       />

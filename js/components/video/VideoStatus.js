@@ -3,10 +3,11 @@ import {useLocale} from '../../i18n';
 import {createStyles, RADIUS, SPACING, useTheme} from '../../theme';
 import {Button} from '../Button';
 import {Icon} from '../Icon';
+import {IconButton} from '../IconButton';
 import {Text} from '../Text';
 
 /** Says why the video is not playing. Offline, it leaves the poster uncovered. */
-export function VideoStatus({isOffline, hasFailed, onRetry}) {
+export function VideoStatus({isOffline, isCompact, hasFailed, onRetry}) {
   const styles = useStyles();
   const {colors} = useTheme();
   const {getText} = useLocale();
@@ -14,19 +15,30 @@ export function VideoStatus({isOffline, hasFailed, onRetry}) {
     return (
       <View style={styles.notice}>
         <Icon name="cloud-off-outline" size={16} color="onMedia" />
-        <Text variant="caption" color="onMedia" maxFontSizeMultiplier={1.4} style={styles.noticeText}>
+        <Text variant="caption" color="onMedia" maxFontSizeMultiplier={1.2} style={styles.noticeText}>
           {getText('sops.video.offline')}
         </Text>
       </View>
     );
   }
   if (hasFailed) {
+    const reloadProps = {label: getText('sops.video.reload'), icon: 'refresh', onPress: onRetry};
     return (
       <View style={[styles.layer, styles.failure]}>
-        <Text role="alert" variant="label" color="onMedia" maxFontSizeMultiplier={1.4} isCentered>
+        <Text
+          role="alert"
+          variant={isCompact ? 'caption' : 'label'}
+          color="onMedia"
+          maxFontSizeMultiplier={1.2}
+          isCentered
+        >
           {getText('sops.video.failed')}
         </Text>
-        <Button label={getText('sops.video.reload')} icon="refresh" size="compact" onPress={onRetry} />
+        {isCompact ? (
+          <IconButton color="onPrimary" background="primary" {...reloadProps} />
+        ) : (
+          <Button size="compact" {...reloadProps} />
+        )}
       </View>
     );
   }
@@ -43,7 +55,7 @@ const useStyles = createStyles((colors) => ({
   layer: {position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, alignItems: 'center', justifyContent: 'center'},
   loading: {pointerEvents: 'none'},
   spinner: {padding: SPACING.md, borderRadius: RADIUS.pill, backgroundColor: colors.mediaOverlay},
-  failure: {gap: SPACING.md, padding: SPACING.md, backgroundColor: colors.mediaOverlay},
+  failure: {gap: SPACING.sm, padding: SPACING.sm, backgroundColor: colors.mediaOverlay},
   notice: {
     position: 'absolute',
     top: SPACING.sm,
@@ -54,7 +66,7 @@ const useStyles = createStyles((colors) => ({
     gap: 6,
     paddingHorizontal: 10,
     paddingVertical: 6,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.card,
     backgroundColor: colors.mediaOverlay,
   },
   noticeText: {flexShrink: 1},

@@ -10,7 +10,18 @@ import {VideoStatus} from './VideoStatus';
 const PROGRESS_INTERVAL_MS = 200;
 
 /** The letterboxed picture with its poster, captions and status. `children` are the controls of a loaded video. */
-export function VideoSurface({playback, url, posterUrl, isPosterCached, captions, onRefreshUrl, onMetadata, children}) {
+export function VideoSurface({
+  playback,
+  url,
+  posterUrl,
+  isPosterCached,
+  captions,
+  isCompact,
+  isSharingAudio,
+  onRefreshUrl,
+  onMetadata,
+  children,
+}) {
   const videoRef = useRef(null);
   const {source, loadCount, status, isOffline, handleError, handleLoad, retryLoad} = useVideoSource(url, onRefreshUrl);
   const [isBuffering, setIsBuffering] = useState(false);
@@ -45,6 +56,8 @@ export function VideoSurface({playback, url, posterUrl, isPosterCached, captions
         source={source}
         paused={!isPlaying || !isReady}
         muted={isMuted}
+        // On Android, a player that takes the audio focus pauses the other one.
+        disableFocus={isMuted || isSharingAudio}
         resizeMode="contain"
         ignoreSilentSwitch="ignore"
         progressUpdateInterval={PROGRESS_INTERVAL_MS}
@@ -74,7 +87,7 @@ export function VideoSurface({playback, url, posterUrl, isPosterCached, captions
         </View>
       )}
       {(!isReady || (isBuffering && isPlaying)) && (
-        <VideoStatus isOffline={isOffline} hasFailed={status === 'failed'} onRetry={retryLoad} />
+        <VideoStatus isCompact={isCompact} isOffline={isOffline} hasFailed={status === 'failed'} onRetry={retryLoad} />
       )}
     </View>
   );

@@ -5,9 +5,9 @@ import {useState, useSyncExternalStore} from 'react';
  * The state of one player, kept outside React so that the playback time re-renders only its subscribers.
  * `clip` (`{startSec, endSec}` or null) is the interval that loops.
  */
-export function createPlayback({clip = null, timeSec = clip?.startSec ?? 0, isPlaying = false} = {}) {
+export function createPlayback({clip = null, timeSec = clip?.startSec ?? 0, isPlaying = false, isMuted = false} = {}) {
   const emitter = new EventEmitter();
-  let state = {timeSec, isPlaying, clip, isMuted: false, isCaptionVisible: false};
+  let state = {timeSec, isPlaying, clip, isMuted, isCaptionVisible: false};
 
   function updateState(changes) {
     state = {...state, ...changes};
@@ -56,7 +56,7 @@ export function createPlayback({clip = null, timeSec = clip?.startSec ?? 0, isPl
   };
 }
 
-/** Returns the component's playback. `initialState` is `{timeSec, isPlaying, clip}`, each optional. */
+/** Returns the component's playback. `initialState` is `{timeSec, isPlaying, isMuted, clip}`, each optional. */
 export function usePlayback(initialState) {
   return useState(() => createPlayback(initialState))[0];
 }

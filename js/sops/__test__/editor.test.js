@@ -147,6 +147,24 @@ describe('typed text', () => {
     expect(sop.revision).toBe(2);
   });
 
+  test('stays unsaved when it was typed during a save', async () => {
+    const {sop, backend, services, pressButton} = await renderEditedTitle();
+    let sendReply;
+    backend.on(
+      'PUT /sops/:id/steps',
+      ({body}) =>
+        new Promise((resolve) => (sendReply = () => resolve({body: {...sop, revision: 2, steps: body.steps}}))),
+    );
+    await pressButton('Save');
+
+    fireEvent.changeText(getTitleField(), 'Shut the valve fully');
+    await act(async () => sendReply());
+
+    await screen.findByText('Changes saved');
+    expect(getTitleField()).toHaveDisplayValue('Shut the valve fully');
+    expect(selectHasChanges(services.store.getState(), sop.id)).toBe(true);
+  });
+
   test('stays when the user declines to discard it', async () => {
     const {pressButton} = await renderEditedTitle();
     await pressButton('Back');

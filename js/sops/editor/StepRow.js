@@ -1,12 +1,11 @@
 import {memo} from 'react';
 import {Pressable} from 'react-native';
 import {useIsActive, useReorderableDrag} from 'react-native-reorderable-list';
-import {Card, Column, Icon, IconButton, Text, Thumbnail, Touchable} from '../../components';
+import {Card, Column, Icon, IconButton, Text, Thumbnail, Touchable, useIsNarrow} from '../../components';
 import {formatClip, getClip} from '../../components/video';
 import {useLocale} from '../../i18n';
 import {createStyles, SHADOWS, SPACING, TARGET_SIZE} from '../../theme';
 import {StepFlags} from '../StepFlags';
-import {useIsNarrow} from '../useIsNarrow';
 
 /** A draggable row. Its callbacks take the step's id, so that they stay the same between renders. */
 export const StepRow = memo(({step, index, isInvalid, onOpen, onOpenMenu}) => {

@@ -26,8 +26,10 @@ export function useSaveDraft(sopId) {
 
   async function sendDraft(draft) {
     try {
+      const sop = await saveSop(api, sopId, createSaveRequest(draft));
       // With the sent content as the ancestor, text typed during the request remains a change.
-      await adoptRevision(await saveSop(api, sopId, createSaveRequest(draft)), draft.content);
+      // A draft that was discarded during the request has none to keep.
+      await adoptRevision(sop, hasChanges() ? draft.content : undefined);
     } catch (error) {
       if (error.code !== 'stale_revision') {
         throw error;

@@ -1,20 +1,8 @@
 import {useInfiniteQuery} from '@tanstack/react-query';
-import {FlatList, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {fetchRevisionPage} from '../../api/sops';
-import {
-  Card,
-  Chip,
-  Column,
-  ErrorState,
-  Icon,
-  IconBadge,
-  Row,
-  Screen,
-  SkeletonList,
-  Text,
-  TitleBar,
-} from '../../components';
+import {Card, Chip, Column, Icon, IconBadge, Row, Screen, PagedList, Text, TitleBar} from '../../components';
 import {useLocale} from '../../i18n';
 import {useServices} from '../../ServicesContext';
 import {SPACING} from '../../theme';
@@ -25,18 +13,18 @@ export function SopHistoryScreen({navigation, route}) {
   const {getText} = useLocale();
   const {api} = useServices();
   const {bottom} = useSafeAreaInsets();
-  const {data, error, isFetching, hasNextPage, fetchNextPage, refetch} = useInfiniteQuery({
+  const result = useInfiniteQuery({
     queryKey: ['sopRevisions', sopId],
     queryFn: ({pageParam}) => fetchRevisionPage(api, sopId, pageParam ?? undefined),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
   });
-  const skeleton = (!data || hasNextPage) && <SkeletonList rowCount={data ? 1 : 4} />;
 
   return (
     <Screen header={<TitleBar title={getText('sops.history.title')} />} isScrollable={false}>
-      <FlatList
-        data={data?.pages.flatMap((page) => page.items)}
+      <PagedList
+        result={result}
+        data={result.data?.pages.flatMap((page) => page.items) ?? []}
         keyExtractor={({revision}) => String(revision)}
         renderItem={({item, index}) => (
           <RevisionCard
@@ -45,10 +33,7 @@ export function SopHistoryScreen({navigation, route}) {
             onPress={() => navigation.navigate('SopRevision', {sopId, revision: item.revision})}
           />
         )}
-        onEndReached={() => hasNextPage && !isFetching && !error && fetchNextPage()}
-        ListFooterComponent={error ? <ErrorState error={error} onRetry={refetch} /> : skeleton || null}
-        ListFooterComponentStyle={styles.footer}
-        contentContainerStyle={[styles.list, {paddingBottom: bottom + SPACING.lg}]}
+        contentStyle={{paddingBottom: bottom + SPACING.lg}}
       />
     </Screen>
   );
@@ -76,7 +61,5 @@ function RevisionCard({summary, isCurrent, onPress}) {
 }
 
 const styles = StyleSheet.create({
-  list: {flexGrow: 1, gap: SPACING.md, padding: SPACING.lg},
-  footer: {flexGrow: 1},
   card: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
 });

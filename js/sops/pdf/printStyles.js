@@ -4,7 +4,7 @@ const colors = COLORS.light;
 
 // Steps are blocks with floats: WebKit's print engine ignores `break-inside` on flex and grid containers.
 export const PRINT_STYLES = `
-@page { margin: 14mm; }
+@page { margin: 14mm; @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt sans-serif; } }
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { margin: 0; color: ${colors.text}; font: 10.5pt/1.45 Inter, -apple-system, Roboto, Helvetica, Arial, sans-serif; }
 h1, h2, h3, p, ol, ul { margin: 0; padding: 0; }

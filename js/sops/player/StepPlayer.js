@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
-import {Button, IconButton, Row, Screen, Text, Thumbnail, TitleBar} from '../../components';
+import {Button, IconButton, Row, Screen, Text, Thumbnail, TitleBar, useIsNarrow} from '../../components';
 import {getClip, usePlayback, VideoPlayer} from '../../components/video';
 import {useLocale} from '../../i18n';
 import {useKeepAwake} from '../../platform/useKeepAwake';
@@ -8,7 +8,6 @@ import {SPACING, TARGET_SIZE} from '../../theme';
 import {Caution} from '../Caution';
 import {StepFlags} from '../StepFlags';
 import {ToolChips} from '../ToolChips';
-import {useIsNarrow} from '../useIsNarrow';
 import {StepListSheet} from './StepListSheet';
 import {StepProgress} from './StepProgress';
 

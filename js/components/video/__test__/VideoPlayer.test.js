@@ -85,3 +85,9 @@ test('seeks with the increment action of a screen reader', async () => {
 
   expect(playback.getState().timeSec).toBe(5);
 });
+
+test('leaves the Android audio focus to other players when it is compact', async () => {
+  await renderComponent(<VideoPlayer isCompact playback={createPlayback()} url={FIRST_URL} />);
+
+  expect(getVideo().props.disableFocus).toBe(true);
+});
