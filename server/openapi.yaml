@@ -474,7 +474,8 @@ paths:
                     type: array
                     description: One for each SOP on this page, in order.
                     items: {$ref: '#/components/schemas/AssessmentGroup'}
-                  toReviewCount: {type: integer, description: Assessments of the account with an attempt to review.}
+                  toReviewCount:
+                    {type: integer, description: 'Assessments of the account with an attempt to review, up to 999.'}
         default: {$ref: '#/components/responses/Error'}
     post:
       operationId: createAssessment

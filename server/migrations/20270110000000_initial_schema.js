@@ -106,6 +106,7 @@ const ASSESSMENTS = `
     created_at timestamptz not null default now()
   );
   create index on assessments (creator_id, sop_sequence, sequence);
+  create index on assessments (creator_id, sequence);
   create index on assessments (creator_id, trainee_key);
   create index on assessments (sop_id);
 

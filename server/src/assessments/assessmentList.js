@@ -4,6 +4,9 @@ import {ACCOUNT_GRANT, createMediaUrls} from '../videos/mediaUrls.js';
 import {selectAssessments} from './assessments.js';
 import {describeAssessments} from './views.js';
 
+// The count is a badge, and an exact one would take time in proportion to the backlog.
+const MAX_TO_REVIEW_COUNT = 999;
+
 const SOP_STATISTICS = `
   select sops.id, counts.*,
     (select count(*)::int from assessments where sop_id = sops.id) as assessment_count,
@@ -38,6 +41,12 @@ function selectAttemptsToReview(knex, ownerId) {
   return knex('attempts').where({ownerId}).whereRaw('to_review');
 }
 
+async function countAssessmentsToReview(knex, ownerId) {
+  const assessmentIds = selectAttemptsToReview(knex, ownerId).distinct('assessmentId').limit(MAX_TO_REVIEW_COUNT);
+  const [{count}] = await knex.from(assessmentIds.as('pending')).count();
+  return Number(count);
+}
+
 /** The response of `listAssessments`. */
 export async function listAssessments(dependencies, creatorId, {toReview, sopId, ...page}) {
   const {knex} = dependencies;
@@ -46,10 +55,10 @@ export async function listAssessments(dependencies, creatorId, {toReview, sopId,
     query.whereIn('assessments.id', selectAttemptsToReview(knex, creatorId).select('assessmentId'));
   }
   const {rows, nextCursor} = await fetchPage(query, page, {columns: ['sopSequence', 'assessments.sequence']});
-  const [items, groups, [{count}]] = await Promise.all([
+  const [items, groups, toReviewCount] = await Promise.all([
     describeAssessments(dependencies, rows),
     describeGroups(dependencies, rows),
-    selectAttemptsToReview(knex, creatorId).countDistinct('assessmentId'),
+    countAssessmentsToReview(knex, creatorId),
   ]);
-  return {items, nextCursor, groups, toReviewCount: Number(count)};
+  return {items, nextCursor, groups, toReviewCount};
 }

@@ -1,11 +1,14 @@
 import {randomUUID} from 'node:crypto';
 import {createLinkToken} from '../auth/tokens.js';
+import {groupRows} from '../database/rows.js';
 import {ApiError, requireFound} from '../errors.js';
 import {lockOwnedSop} from '../sops/queries.js';
 import {requireSteps} from '../sops/sops.js';
 import {requireProPlan} from '../users/planLimits.js';
 
 const DEFAULT_PASS_MARK = 70;
+const MAX_SUGGESTION_COUNT = 50;
+const SUGGESTION_SOURCE_COUNT = 1000;
 
 function normalizeName(name) {
   return name.trim().replace(/\s+/g, ' ');
@@ -66,15 +69,14 @@ export async function deleteAssessment(knex, creatorId, id) {
   requireFound(await knex('assessments').where({id, creatorId}).delete(), `assessment ${id}`);
 }
 
+/** Distinct names from the most recent assessments that match `searchText`, most recent first. */
 export async function listTraineeNames(knex, creatorId, searchText = '') {
-  const {rows} = await knex.raw(
-    `select trainee_name from assessments join (
-       select (array_agg(id order by sequence desc))[1] as id from assessments
-       where creator_id = ? and strpos(trainee_key, ?) > 0
-       group by trainee_key order by max(sequence) desc limit 50
-     ) latest using (id)
-     order by sequence desc`,
-    [creatorId, getTraineeKey(searchText)],
-  );
-  return rows;
+  const recentAssessments = await knex('assessments')
+    .where({creatorId})
+    .whereRaw('strpos(trainee_key, ?) > 0', [getTraineeKey(searchText)])
+    .orderBy('sequence', 'desc')
+    .limit(SUGGESTION_SOURCE_COUNT)
+    .select('traineeKey', 'traineeName');
+  const groups = [...groupRows(recentAssessments, 'traineeKey').values()];
+  return groups.slice(0, MAX_SUGGESTION_COUNT).map(([{traineeName}]) => ({traineeName}));
 }
