@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {createUser} from '../server/test/support/factories.js';
+import {createAssessment, createUser} from '../server/test/support/factories.js';
 import {expect} from './support/expect.js';
 import {
   controlGlasses,
@@ -10,6 +10,7 @@ import {
   waitForMinimumDuration,
 } from './support/glasses.js';
 import {pressButton, submitTitle} from './support/recorder.js';
+import {uploadSample} from './support/samples.js';
 import {useStack} from './support/stack.js';
 
 const TITLE = 'Replace the water filter';
@@ -109,4 +110,24 @@ test('the part captured before a disconnection is offered after an app restart',
   await expect(page.getByText('Import the captured part?')).toBeVisible();
   await pressButton(page, 'Import');
   await expectReadySop(page);
+});
+
+test("a signed-out trainee pairs, records with the glasses' button and submits the attempt", async () => {
+  const manager = await createUser(stack.server, {plan: 'pro'});
+  const sop = await uploadSample(stack, manager, 'coffee-machine', 'Clean the coffee machine');
+  const {inviteToken} = await createAssessment(stack.server, manager, sop);
+  const page = await stack.openApp({link: `stepwright://invite/${inviteToken}`});
+  await pressButton(page, /Record with glasses/);
+  await pressButton(page, 'Pair glasses');
+  await pressButton(page, /Code E511/);
+  await pressButton(page, 'Yes, pair');
+  await expect(page.getByRole('timer')).toBeVisible();
+
+  await controlGlasses(page, 'pressButton', 'long');
+  await waitForMinimumDuration(page);
+  await pressButton(page, 'Stop');
+  await pressButton(page, 'Submit');
+
+  const fetchAttemptStatus = async () => (await manager.api.get(`/invites/${inviteToken}`)).body.attempts[0]?.status;
+  await expect.poll(fetchAttemptStatus).toMatch(/processing|scored|failed/);
 });
