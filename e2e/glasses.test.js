@@ -112,9 +112,9 @@ test('the part captured before a disconnection is offered after an app restart',
   await expectReadySop(page);
 });
 
-test("a signed-out trainee pairs, records with the glasses' button and submits the attempt", async () => {
+test("a signed-out trainee pairs, records with the glasses' button and gets a score", async () => {
   const manager = await createUser(stack.server, {plan: 'pro'});
-  const sop = await uploadSample(stack, manager, 'coffee-machine', 'Clean the coffee machine');
+  const sop = await uploadSample(stack, manager, 'water-filter-faithful', TITLE);
   const {inviteToken} = await createAssessment(stack.server, manager, sop);
   const page = await stack.openApp({link: `stepwright://invite/${inviteToken}`});
   await pressButton(page, /Record with glasses/);
@@ -129,5 +129,5 @@ test("a signed-out trainee pairs, records with the glasses' button and submits t
   await pressButton(page, 'Submit');
 
   const fetchAttemptStatus = async () => (await manager.api.get(`/invites/${inviteToken}`)).body.attempts[0]?.status;
-  await expect.poll(fetchAttemptStatus).toMatch(/processing|scored|failed/);
+  await expect.poll(fetchAttemptStatus).toBe('scored');
 });
