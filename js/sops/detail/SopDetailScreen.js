@@ -71,8 +71,8 @@ function SopDetail({sop, onRefreshUrl, navigation}) {
         <SopSummary sop={sop} />
         {hasSteps ? (
           <>
-            <SharingButtons sop={sop} playback={playback} />
             <SopNotices sop={sop} actions={actions} openEditor={openEditor} />
+            <SharingButtons sop={sop} playback={playback} />
             <StepList steps={sop.steps} playback={playback} openEditor={openEditor} />
             <ReviewCard sop={sop} onReview={actions.markReviewed} />
           </>

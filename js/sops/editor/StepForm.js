@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {memo, useEffect, useState} from 'react';
 import {Keyboard, StyleSheet} from 'react-native';
 import {Banner, Card, ListRow, TextField} from '../../components';
 import {formatClip, getClip, usePlayback, VideoPlayer} from '../../components/video';
@@ -31,7 +31,8 @@ export function StepForm({sopId, step, draft, editDraft, isWordingCheck}) {
       {sop?.videoUrl && clip && (
         <ClipPreview
           sop={sop}
-          step={step}
+          {...clip}
+          imageUrl={step.imageUrl}
           isAutoPlaying={isWordingCheck}
           isCovered={isClipSheetVisible}
           onRefreshUrl={refetch}
@@ -99,7 +100,8 @@ export function StepForm({sopId, step, draft, editDraft, isWordingCheck}) {
   );
 }
 
-function ClipPreview({sop, step: {startSec, endSec, imageUrl}, isAutoPlaying, isCovered, onRefreshUrl}) {
+// Memoized, so that typing does not re-render the player.
+const ClipPreview = memo(({sop, startSec, endSec, imageUrl, isAutoPlaying, isCovered, onRefreshUrl}) => {
   const playback = usePlayback({clip: {startSec, endSec}, isPlaying: isAutoPlaying});
   useEffect(() => playback.setClip({startSec, endSec}), [playback, startSec, endSec]);
   useEffect(() => {
@@ -119,6 +121,6 @@ function ClipPreview({sop, step: {startSec, endSec, imageUrl}, isAutoPlaying, is
       style={styles.video}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({shortInput: {minHeight: 56}, video: {borderRadius: RADIUS.field}});
