@@ -8,10 +8,12 @@ export const TOOLS = new Set(readList('tools'));
 export const POSSIBLE_TOOLS = new Set(readList('possibleTools'));
 export const THINGS = new Set(readList('things'));
 export const NOUNS = new Set([...THINGS, ...TOOLS, ...POSSIBLE_TOOLS]);
+
 export const MODIFIERS = new Set(readList('modifiers'));
 export const NON_TOOLS = new Set(readList('nonTools'));
 export const NON_ACTION_VERBS = new Set(readList('nonActionVerbs'));
-export const COMMON_VERBS = readList('commonVerbs');
+export const COMMON_VERBS = new Set(readList('commonVerbs'));
+export const OBSCENITIES = new Set(readList('obscenities'));
 export const LIGHT_VERBS = new Set(readList('lightVerbs'));
 export const HAZARD_STEMS = new Set(readList('hazards').map(getStem));
 export const WEAK_HAZARD_STEMS = new Set(readList('weakHazards').map(getStem));

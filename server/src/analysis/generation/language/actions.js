@@ -30,14 +30,14 @@ const COORDINATION = /(,|\band)$/;
 const INTENTION =
   '(going|want|need|have|got|must|like|time|is|be|forget|remember|sure|important|ready|prepared|proceed|try) to';
 const ANNOUNCEMENT = new RegExp(
-  `\\b((i|we|you)( (will|can|should|must|would|do))?|(he|she|operator|technician) (will|should|must)|${INTENTION}|let (us|me)|(do|step) is|go( ahead( and)?)?|going|in order to|help (him|her|them))$`,
+  `\\b((i|we|you)( (will|can|should|must|would|do))?|(he|she|operator|technician) (will|should|must)|${INTENTION}|let (us|me)|(do|step|one|thing) is|go( ahead( and)?)?|going|in order to|help (him|her|them))$`,
 );
 const PROGRESSIVE =
   /\b((i am|we are|you are|we|s?he is|will be|going to be)|(start|begin|finish|starts|begins|continue)( off| out| up)?( by)?|(step|job|thing) is|(matter|case) of)$/;
 const THIRD_PERSON = /\b(he|she|operator|technician|worker|nurse|mechanic|user|trainee)$/;
 const PASSIVE = /\b(is|are|gets?|was|were|(should|must|can|will|shall|to) be|is being|are being)$/;
 const SUBORDINATE_CLAUSE =
-  /\b(if|when|whenever|once|after|before|until|till|while|as|because|cause|unless|or|otherwise|how|where|why|since|so that|time|not) (i|we|you|he|she)( (will|can|could|would|do|am|is|are|have|(going|want|need|have|ready) to))*$/;
+  /\b(if|when|whenever|once|after|before|until|till|while|as|because|cause|unless|or|otherwise|how|where|why|since|so that|time|not|see|thank) (i|we|you|he|she)( (will|can|could|would|do|am|is|are|have|(going|want|need|have|ready) to))*$/;
 const NEGATION = /\b(not|never|no)( ever| (going|want|need|have|try) to)?$/;
 const THING_AS_SUBJECT = /\b((it|that|this|they|which) (is going|are going|needs|has|is ready) to|they go)$/;
 const DESCRIPTION = /\b((?!(i|we|you) )\w+ (can|could|will|would|might|may)|not(?! forget)|never|or you)\b[^,]*$/;

@@ -5,7 +5,7 @@ import {getObject} from './complements.js';
 
 // Each pattern is matched against a sentence's normalized words, with contractions expanded.
 const WARNING =
-  /\b(careful|caution|warning|beware|attention|heads up|catch(es)? fire|watch (out|your|for|the)|look out|mind (your|the)|take care|for safety|safety first|never|avoid(ed)?|must not|under no circumstances|not ever)\b/;
+  /\b(careful|(caution|warning)(?! (sign|light|lamp|label|tag|tape|triangle))|beware|attention|heads up|catch(es)? fire|watch (out|your|for|the)|look out|mind (your|the)|take care|for safety|safety first|never|avoid(ed)?|must not|under no circumstances|not ever)\b/;
 const PROHIBITION =
   /(?<!\b(i|it|they|that|these|if (you|we)|so (you|we)) )\b(do|should) not (?!forget|worry|need|have|know|think|see|really|mind|like|care|get it|matter|count)|\b(try|sure|important) not to\b|\bplease (no|not)\b|\bno (\w+ing|flames?|sparks?|gloves|jewelry|loose)\b|^(nobody|no one) (?!knows|likes|wants)\w+/;
 const PROTECTION =

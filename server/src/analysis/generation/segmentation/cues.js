@@ -62,7 +62,7 @@ export function scoreIntroduction(sentences, index, title) {
     [true, -0.5],
     [index === 0 && !isCommand(sentence), 2],
     [isIntroduction(sentence.text), 4],
-    [isToolList(sentence.text), 3],
+    [isToolList(sentence.text), sentence.phrases.every(isLightPhrase) ? 4.5 : 3],
     [sharedStems.size >= 2, 1],
     [REASON.test(sentence.text), 1],
     [/\b(first|start|begin)\b/.test(sentence.text) && !isToolList(sentence.text), -1],

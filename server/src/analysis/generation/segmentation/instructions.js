@@ -6,20 +6,27 @@ const MAX_INTRODUCTION_SENTENCE_COUNT = 12;
 const MAX_CLOSING_SENTENCE_COUNT = 6;
 const MAX_STEP_SENTENCE_COUNT = 40;
 const MAX_PAUSE_SEC = 8;
+const PAUSE_NOISE_SEC = 0.5;
 
 // Log-odds of a step with 1, 2, 3 and 4 sentences. Most steps are an instruction and one remark.
 const LENGTH_SCORES = [-1.4, 0.3, -0.5, -2];
 const EXTRA_SENTENCE_SCORE = -0.4;
+const LIST_SCORE = 1.3;
 const MISSING_CUE_SCORE = -1.2;
 const MAX_PAUSE_SCORE = 3;
 
 const getShare = (sentences, isMatch) => getMean(sentences.map((sentence) => Number(isMatch(sentence))));
 const clampToUnit = (value) => Math.max(0, Math.min(1, value));
 
+/** Returns 0 for a speaker who seldom announces a step with a word such as "next", up to 1 for one who always does. */
+function measureCueHabit(sentences) {
+  return clampToUnit((getShare(sentences, ({text}) => hasSequenceCue(text)) - 0.25) / 0.15);
+}
+
 /** Scores each sentence as the opening of a step, by its wording and the speaker's habits. */
 function scoreOpenings(sentences) {
   // A speaker who often says "next" or "then" would also say it at the start of this step.
-  const cueHabit = clampToUnit((getShare(sentences, ({text}) => hasSequenceCue(text)) - 0.25) / 0.15);
+  const cueHabit = measureCueHabit(sentences);
   return sentences.map(
     (sentence) => scoreOpening(sentence) + (hasSequenceCue(sentence.text) ? 0 : MISSING_CUE_SCORE * cueHabit),
   );
@@ -29,10 +36,11 @@ function scoreOpenings(sentences) {
 function createLengthScorer(sentences) {
   // A speaker who says nothing but instructions gives one sentence to a step.
   const listHabit = clampToUnit((getShare(sentences, (sentence) => scoreAction(sentence) > 0) - 0.8) / 0.15);
+  const singleSentenceScore = LIST_SCORE * listHabit * (1 - measureCueHabit(sentences));
   return (sentenceCount) =>
     sumWeights([
       [true, LENGTH_SCORES[Math.min(sentenceCount, LENGTH_SCORES.length) - 1]],
-      [sentenceCount === 1, 1.3 * listHabit],
+      [sentenceCount === 1, singleSentenceScore],
       [sentenceCount > LENGTH_SCORES.length, EXTRA_SENTENCE_SCORE * (sentenceCount - LENGTH_SCORES.length)],
     ]);
 }
@@ -42,9 +50,12 @@ function scorePauses(sentences) {
   const pauseSecs = sentences
     .slice(1)
     .map(({startSec}, index) => Math.min(MAX_PAUSE_SEC, startSec - sentences[index].endSec));
-  const usualPauseSec = Math.max(1, getMean(pauseSecs));
-  const scorePause = (ratio) => Math.min(MAX_PAUSE_SCORE, 2.5 * (ratio - 1) + 6 * Math.max(0, ratio - 1.35));
-  return [0, ...pauseSecs.map((pauseSec) => scorePause(pauseSec / usualPauseSec))];
+  const usualPauseSec = getMean(pauseSecs);
+  const scorePause = (ratio) => Math.min(MAX_PAUSE_SCORE, 3 * (ratio - 1) + 7 * Math.max(0, ratio - 1.3));
+  return [
+    0,
+    ...pauseSecs.map((pauseSec) => scorePause((pauseSec + PAUSE_NOISE_SEC) / (usualPauseSec + PAUSE_NOISE_SEC))),
+  ];
 }
 
 function selectBest(candidates) {

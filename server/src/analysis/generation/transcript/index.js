@@ -1,5 +1,6 @@
-import {correctWords} from './corrections.js';
+import {correctNouns, createTopic} from './nounCorrections.js';
 import {createSentence, splitSentences} from './sentences.js';
+import {correctVerbs} from './verbCorrections.js';
 import {listWords} from './words.js';
 
 /**
@@ -11,6 +12,9 @@ export function readSentences({transcript, durationSec, markerSecs = []}, topicT
   const words = listWords(transcript).filter(({startSec}) => startSec >= 0 && startSec < durationSec);
   const sentences = splitSentences(words, markerSecs);
   // Only a recognizer that reports confidences shows which words to doubt.
-  const hasConfidences = transcript.some((utterance) => utterance.words);
-  return (hasConfidences ? correctWords(sentences, topicText) : sentences).map(createSentence);
+  if (!transcript.some((utterance) => utterance.words)) {
+    return sentences.map(createSentence);
+  }
+  const topic = createTopic(words, topicText);
+  return sentences.map((sentenceWords) => createSentence(correctNouns(correctVerbs(sentenceWords), topic)));
 }

@@ -8,7 +8,7 @@ const CONFUSION_GROUPS = [
   ],
   [
     0.5,
-    'P T K, B D G, F TH, V DH, F P, V B, DH D, S SH, CH SH, T CH, L W, L R, R W, AH OW, AH EH, AH AE, AH ER, AH AO, AA AE, AA OW, AA AY, AA AW, AY AE, EY IY, EY EH, EY IH, UH OW, UH AO, OW UW',
+    'P T K, B D G, F TH, V DH, F P, V B, DH D, S SH, CH SH, T CH, L W, L R, R W, AH OW, AH EH, AH AE, AH ER, AH AO, AA AE, AA OW, AA AY, AA AW, AY AE, AY EY, AW OW, EY IY, EY EH, EY IH, UH OW, UH AO, OW UW',
   ],
   [0.7, 'P T K B D G, F V TH DH S Z SH HH, M N NG L, N D, M B, HH K, HH P, HH T, V L'],
   [0.8, 'AA AE AH AO AW AY EH ER EY IH IY OW OY UH UW'],

@@ -15,7 +15,6 @@ import {joinWords} from './words.js';
  * @property {number} endSec
  */
 
-const MIN_PAUSE_SEC = 0.5;
 const CLEAR_PAUSE_SEC = 1;
 const MAX_HESITATION_SEC = 2;
 const MIN_CLAUSE_WORD_COUNT = 5;
@@ -57,7 +56,7 @@ function isSentenceBoundary(words, index, {wordCount, isPunctuated, markerSecs})
   const word = words[index - 1];
   const nextWords = listNextWords(words, index);
   const pauseSec = nextWords[0].startSec - word.endSec;
-  const isPause = word.endsUtterance || pauseSec >= MIN_PAUSE_SEC;
+  const isPause = word.endsUtterance;
   const hasMarker = markerSecs.some((markerSec) => word.startSec < markerSec && markerSec <= nextWords[0].startSec);
   if (
     word.punctuation === '.' ||

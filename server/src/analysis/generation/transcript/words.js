@@ -1,4 +1,5 @@
 import {splitWords} from '../../text/tokens.js';
+import {OBSCENITIES} from '../lexicon.js';
 
 /**
  * @typedef {object} Word
@@ -11,6 +12,7 @@ import {splitWords} from '../../text/tokens.js';
  * @property {boolean} endsUtterance
  */
 
+const UNCLEAR_WORD = '[unclear]';
 const FILLERS = new Set(['um', 'uh', 'er', 'erm', 'ah', 'hmm', 'mm-hmm', 'huh', 'unk']);
 const STAMMERED_WORDS = new Set(['the', 'a', 'and', 'i', 'we', 'you', 'to', 'so', 'this', 'your', 'my']);
 const ABBREVIATION_PATTERN = /^(approx|e\.g|i\.e|etc|vs|mr|mrs|dr)\.$/i;
@@ -31,6 +33,11 @@ function getPunctuation(token) {
 
 function expandToken({text: token, startSec, endSec, confidence = 1}) {
   const texts = splitWords(token).filter((text) => !FILLERS.has(text));
+  if (texts.some((text) => OBSCENITIES.has(text))) {
+    return [
+      {text: UNCLEAR_WORD, written: UNCLEAR_WORD, punctuation: getPunctuation(token), startSec, endSec, confidence: 0},
+    ];
+  }
   return texts.map((text, index) => ({
     text,
     written: index === 0 ? token : '',

@@ -1,3 +1,4 @@
+import {splitWords} from '../../text/tokens.js';
 import {findActionVerb} from '../../text/verbs.js';
 import {getPhraseConfidence, hasPronounObject, isLightPhrase} from '../language/phrases.js';
 import {getObject} from '../language/complements.js';
@@ -12,8 +13,12 @@ const MAX_DETAIL_LENGTH = 2000;
 const MAX_CAUTION_LENGTH = 500;
 const MIN_PHRASE_CONFIDENCE = 0.5;
 const MIN_TITLE_WORD_CONFIDENCE = 0.7;
+const MIN_LISTED_NOUN_CONFIDENCE = 0.55;
 const MIN_UNLISTED_NOUN_CONFIDENCE = 0.9;
 const MIN_MEAN_CONFIDENCE = 0.88;
+
+const LEAD_IN =
+  /^(and|so|okay|alright|now|next|then|first|finally|just|i|we|you|am|are|will|going|want|to|let|us|go|ahead)$/;
 
 function formatTime(timeSec) {
   return `${Math.floor(timeSec / 60)}:${String(Math.floor(timeSec % 60)).padStart(2, '0')}`;
@@ -27,12 +32,15 @@ function isDoubtful(phrase, sentences) {
   return isVague || hasDoubtfulWord || getMeanConfidence(sentences) < MIN_MEAN_CONFIDENCE;
 }
 
-/** Tells whether the recognizer doubted the name of a phrase's object, and no word list supports it. */
+/** Tells whether the recognizer doubted the name of a phrase's object. A listed noun needs less confidence. */
 function hasUnclearObject({complement}) {
   const nouns = getObject(complement).filter(({text}) => isContentWord(text) && !MODIFIERS.has(text));
   return (
     nouns.length === 0 ||
-    nouns.some(({text, confidence}) => confidence < MIN_UNLISTED_NOUN_CONFIDENCE && !isListed(NOUNS, text))
+    nouns.some(
+      ({text, confidence}) =>
+        confidence < (isListed(NOUNS, text) ? MIN_LISTED_NOUN_CONFIDENCE : MIN_UNLISTED_NOUN_CONFIDENCE),
+    )
   );
 }
 
@@ -52,15 +60,23 @@ function selectTitle(phrase, {sentences, startSec}, isNarrationUnclear) {
   return writeTitle(phrase, sentences);
 }
 
+/** Drops an opening sentence that says no more than the title, unless it is the only one. */
+function removeTitleSentence(sentences, title) {
+  const titleWords = new Set(splitWords(title));
+  const addsNothing = ({words}) => words.every(({text}) => titleWords.has(text) || LEAD_IN.test(text));
+  return sentences.length > 1 && addsNothing(sentences[0]) ? sentences.slice(1) : sentences;
+}
+
 function writeStep(segment, {frames, isNarrationUnclear}) {
   const {sentences, startSec, endSec} = segment;
   const phrase = selectMainPhrase(sentences);
 
+  const title = selectTitle(phrase, segment, isNarrationUnclear);
   const cautions = sentences.filter(({cautionScore}) => cautionScore > 0);
   const details = sentences.filter(({cautionScore, phrases}) => cautionScore === 0 || phrases.includes(phrase));
   return {
-    title: selectTitle(phrase, segment, isNarrationUnclear),
-    detail: writeParagraph(details, MAX_DETAIL_LENGTH),
+    title,
+    detail: writeParagraph(removeTitleSentence(details, title), MAX_DETAIL_LENGTH),
     caution: writeParagraph(cautions, MAX_CAUTION_LENGTH) || null,
     startSec,
     endSec,

@@ -1,6 +1,6 @@
 import {isToolList} from '../language/sentenceKinds.js';
 import {isContentWord} from '../language/wordClasses.js';
-import {DETERMINERS, NON_TOOLS, POSSIBLE_TOOLS, THINGS, TOOLS, isListed, getSingular} from '../lexicon.js';
+import {NON_TOOLS, POSSIBLE_TOOLS, THINGS, TOOLS, isListed, getSingular} from '../lexicon.js';
 import {isNumberWord} from '../transcript/numbers.js';
 import {joinWords} from '../transcript/words.js';
 import {capitalize, truncateText} from './prose.js';
@@ -14,7 +14,7 @@ const INSTRUMENT_CUE =
 // After these words, even a noun that no list holds is a tool.
 const STRONG_INSTRUMENT_CUE = /\b((using|use) (a|an|my|your|the)|with (my|your|our))$/;
 const VAGUE_MODIFIERS =
-  /^(clean|new|old|fresh|big|small|large|long|same|trusty|regular|normal|dry|damp|wet|spare|proper|correct|handy|separate|heavy|sharp|\w+ing)$/;
+  /^(clean|new|old|fresh|big|small|large|long|same|trusty|regular|normal|dry|damp|wet|proper|correct|handy|separate|heavy|sharp)$/;
 const COMPOUND_MODIFIERS = /^(free|resistant|proof|nose|nosed|duty|head|slip)$/;
 
 /** Lists the runs of content words in a sentence, each with the words before it. Verbs of actions are left out. */
@@ -50,9 +50,11 @@ function getToolName(words, index) {
     return words[index].text;
   }
   const isCompound = isListed(TOOLS, joinWords([modifier, words[index]]));
-  const isVague =
-    VAGUE_MODIFIERS.test(modifier.text) && !/^(prun|crimp|insulat|seal|cutt|align|lock)/.test(modifier.text);
-  const isInformative = !isVague && !isKnownTool(words, index - 1) && modifier.confidence >= MIN_MODIFIER_CONFIDENCE;
+
+  const isInformative =
+    !VAGUE_MODIFIERS.test(modifier.text) &&
+    !isKnownTool(words, index - 1) &&
+    modifier.confidence >= MIN_MODIFIER_CONFIDENCE;
   const modifierCount = COMPOUND_MODIFIERS.test(modifier.text) ? 2 : Number(isCompound || isInformative);
   return joinWords(words.slice(Math.max(0, index - modifierCount), index + 1));
 }
@@ -65,7 +67,7 @@ function isCuedTool({words, context}, isInList) {
   // Many tools are named after what they do: "with the pusher".
   const isAgentNoun = /...(er|or)s?$/.test(text) && !isListed(THINGS, text) && INSTRUMENT_CUE.test(context);
   const hasStrongCue =
-    isAgentNoun || STRONG_INSTRUMENT_CUE.test(context) || (isInList && DETERMINERS.has(context.split(' ').at(-1)));
+    isAgentNoun || STRONG_INSTRUMENT_CUE.test(context) || (isInList && /\b(a|an|the|your|my|some|and)$/.test(context));
   return hasStrongCue && words.length <= 2 && confidence >= MIN_UNLISTED_CONFIDENCE && !isListed(NON_TOOLS, text);
 }
 

@@ -1,0 +1,33 @@
+import {findSoundAlike} from './phonetics.js';
+import {joinWords} from './words.js';
+
+const MIN_SURE_CONFIDENCE = 0.99;
+const DISTANCE_PER_DOUBT = 0.2;
+// Low enough that a step whose title holds a corrected word needs review.
+const CORRECTED_CONFIDENCE = 0.65;
+
+const getConfidence = (words) => Math.min(...words.map((word) => word.confidence));
+
+export function isSure(words) {
+  return getConfidence(words) >= MIN_SURE_CONFIDENCE;
+}
+
+/**
+ * Finds the entry of `vocabulary` that sounds like `words`. The less sure the recognizer was, the further it may be.
+ * @param {number} maxDistance The limit on the phonetic distance per phoneme at confidence 1.
+ * @returns {{text: string, wordCount: number, margin: number}|null}
+ */
+export function findReplacement(words, vocabulary, maxDistance) {
+  const match = findSoundAlike(joinWords(words), vocabulary);
+  const margin = match ? maxDistance + DISTANCE_PER_DOUBT * (1 - getConfidence(words)) - match.distance : 0;
+  return margin > 0 ? {text: match.text, wordCount: words.length, margin} : null;
+}
+
+/** Returns `words` with `wordCount` of them, from `index`, replaced by the words of `text`. */
+export function replaceWords(words, index, {text, wordCount}) {
+  const replaced = words.slice(index, index + wordCount);
+  const {endSec} = replaced.at(-1);
+  const confidence = Math.min(CORRECTED_CONFIDENCE, getConfidence(replaced));
+  const replacements = text.split(' ').map((part) => ({...replaced[0], text: part, written: part, endSec, confidence}));
+  return words.toSpliced(index, wordCount, ...replacements);
+}

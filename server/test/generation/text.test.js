@@ -1,0 +1,46 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {restoreNumbers} from '../../src/analysis/generation/transcript/numbers.js';
+import {getContentStems, getStem, splitWords} from '../../src/analysis/text/tokens.js';
+import {findActionVerb} from '../../src/analysis/text/verbs.js';
+
+test('expands contractions into words', () => {
+  assert.deepEqual(splitWords('I’m gonna, don’t'), ['i', 'am', 'going', 'to', 'do', 'not']);
+});
+
+test('keeps decimals, fractions and hyphenated words whole', () => {
+  assert.deepEqual(splitWords('A 2.5 mm T-handle, 3/4 in.'), ['a', '2.5', 'mm', 't-handle', '3/4', 'in']);
+});
+
+test('gives an irregular verb the stem of its base form', () => {
+  assert.equal(getStem('took'), getStem('taking'));
+});
+
+test('leaves stop words out of the content stems', () => {
+  assert.deepEqual(getContentStems('Now we just wipe the lids'), ['wipe', 'lid']);
+});
+
+for (const [word, base] of [
+  ['taping', 'tape'],
+  ['tapping', 'tap'],
+  ['dries', 'dry'],
+  ['wrung', 'wring'],
+]) {
+  test(`reads "${word}" as a form of "${base}"`, () => {
+    assert.equal(findActionVerb(word).base, base);
+  });
+}
+
+for (const [spoken, expected] of [
+  ['set it to a hundred and twenty volts', 'set it to 120 volts'],
+  ['wait forty five seconds', 'wait 45 seconds'],
+  ['a gap of zero point seven five', 'a gap of 0.75'],
+  ['two thousand three hundred rpm', '2300 rpm'],
+  ['remove the two screws', 'remove the two screws'],
+  ['heat it to three fifty', 'heat it to three fifty'],
+  ['often someone listens', 'often someone listens'],
+]) {
+  test(`writes "${spoken}" as "${expected}"`, () => {
+    assert.equal(restoreNumbers(spoken), expected);
+  });
+}

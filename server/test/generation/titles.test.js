@@ -1,0 +1,51 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {generateFromSentences, listTitles} from './support/recordings.js';
+
+const TITLES_BY_SENTENCE = {
+  "so now I'm gonna slacken these hose clamps": 'Slacken the hose clamps',
+  'Next, we are rinsing the electrode.': 'Rinse the electrode',
+  'what you want to do now is find the pulse': 'Find the pulse',
+  'I always start by sanitizing my hands.': 'Sanitize your hands',
+  'the used filters are then withdrawn from the rack': 'Withdraw the used filters from the rack',
+  'then i rolled the empty keg outside': 'Roll the empty keg',
+  'she marks the hole with a center punch': 'Mark the hole with a center punch',
+  'Baskets come out first.': 'Take baskets out',
+  'the litter tray needs emptying': 'Empty the litter tray',
+  'Give the duvet a good shake.': 'Shake the duvet',
+  'grab your socket wrench and loosen the center bolt': 'Loosen the center bolt',
+  'I use the scraper to scrape the sides.': 'Scrape the sides',
+  'the the old wick um just kind of pull it out': 'Pull the old wick out',
+  "Once you've found it, place the probe on that spot.": 'Place the probe on that spot',
+  'Pour the pH 7 buffer so that it covers the tip.': 'Pour the pH 7 buffer',
+  'unhook the chain and open the gate': 'Unhook the chain and open the gate',
+  'inflate the cuff to one hundred eighty': 'Inflate the cuff to 180',
+  'slide the long drawer into the cabinet along the two runners at the bottom':
+    'Slide the long drawer into the cabinet',
+  'make sure that the cap is on the drain of the tank': 'Make sure that the cap is on the drain of the tank',
+};
+
+for (const [sentence, expected] of Object.entries(TITLES_BY_SENTENCE)) {
+  test(`titles "${sentence}" as "${expected}"`, () => {
+    assert.deepEqual(listTitles(generateFromSentences([sentence])), [expected]);
+  });
+}
+
+for (const sentence of [
+  'Do not open the lid.',
+  'Never ever remove the guard.',
+  'It can crack the glass.',
+  'If you press the pedal it starts.',
+]) {
+  test(`makes no instruction of "${sentence}"`, () => {
+    assert.deepEqual(listTitles(generateFromSentences([sentence])), ['Follow the video from 0:00']);
+  });
+}
+
+test('flags a title whose object is only a pronoun', () => {
+  assert.equal(generateFromSentences(['Now rinse it.']).steps[0].needsReview, true);
+});
+
+test('does not flag a clear instruction', () => {
+  assert.equal(generateFromSentences(['Now rinse the jar.']).steps[0].needsReview, false);
+});
