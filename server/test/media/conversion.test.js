@@ -4,31 +4,18 @@ import path from 'node:path';
 import {test} from 'node:test';
 import {THUMBNAIL_FILE} from '../../src/analysis/files.js';
 import {useAnalysis} from './support/analysis.js';
+import {HEVC_ARGUMENTS, renderBrowserWebm, renderHdrVideo, renderPortraitBytes} from './support/deviceVideos.js';
 import {inspectFile, readColor} from './support/inspection.js';
 import {createSource, H264_ARGUMENTS, renderFile, renderSilentVideo} from './support/videos.js';
 
-const {createDirectory, ingestFile} = useAnalysis();
+const {createDirectory, ingestBytes, ingestFile} = useAnalysis();
 
 const PICTURE = createSource('testsrc2=size=320x180:rate=10:duration=6');
 const TONE = createSource('sine=duration=6');
-const HEVC_ARGUMENTS = ['-c:v', 'libx265', '-preset', 'ultrafast', '-x265-params', 'log-level=error'];
 
 async function describeStreams(videoPath) {
   const {streams} = await inspectFile(videoPath);
   return streams.map((stream) => [stream.codec_name, stream.pix_fmt].filter(Boolean).join(' '));
-}
-
-/** Renders a 320x180 video that is white on the left, with the display matrix of a phone held upright. */
-async function renderPortraitVideo(codecArguments) {
-  const source = createSource('color=black:size=320x180:rate=5:duration=6,drawbox=w=160:h=180:color=white:t=fill');
-  const landscapePath = await renderFile([...source, ...codecArguments]);
-  const bytes = await fs.readFile(landscapePath);
-  // ffmpeg 5 and 7 have no option in common that writes a rotation, so the track header's matrix is set directly.
-  const matrixOffset = bytes.lastIndexOf('tkhd') + 44;
-  [0, 1, 0, -1, 0].forEach((value, index) => bytes.writeInt32BE(value * 2 ** 16, matrixOffset + 4 * index));
-  const portraitPath = path.join(await createDirectory(), 'portrait.mp4');
-  await fs.writeFile(portraitPath, bytes);
-  return portraitPath;
 }
 
 test('copies the packets of an H.264 video instead of encoding it again', async () => {
@@ -64,7 +51,7 @@ for (const [name, codecArguments] of [
   ['HEVC', HEVC_ARGUMENTS],
 ]) {
   test(`writes upright images for a portrait ${name} video`, async () => {
-    const {width, height, outputDirectory} = await ingestFile(await renderPortraitVideo(codecArguments));
+    const {width, height, outputDirectory} = await ingestBytes(await renderPortraitBytes(codecArguments));
 
     const thumbnailPath = path.join(outputDirectory, THUMBNAIL_FILE);
     assert.deepEqual({width, height}, {width: 180, height: 320});
@@ -75,11 +62,7 @@ for (const [name, codecArguments] of [
 
 for (const transfer of ['arib-std-b67', 'smpte2084']) {
   test(`restores the colors of an HDR video with transfer ${transfer}`, async () => {
-    const toHdr = `zscale=tin=bt709:pin=bt709:min=170m:t=${transfer}:p=bt2020:m=bt2020nc:npl=203,format=yuv420p10le`;
-    const source = createSource(`color=0x963c28:size=320x180:rate=2:duration=6,${toHdr}`);
-    const tags = ['-color_trc', transfer, '-color_primaries', 'bt2020', '-colorspace', 'bt2020nc'];
-
-    const {outputDirectory} = await ingestFile(await renderFile([...source, ...HEVC_ARGUMENTS, ...tags]));
+    const {outputDirectory} = await ingestFile(await renderHdrVideo({color: '0x963c28', transfer}));
 
     const color = await readColor(path.join(outputDirectory, THUMBNAIL_FILE));
     const differences = [0x96, 0x3c, 0x28].map((expected, index) => Math.abs(color[index] - expected));
@@ -88,8 +71,7 @@ for (const transfer of ['arib-std-b67', 'smpte2084']) {
 }
 
 test('measures a WebM with no duration header, and writes one that has it', async () => {
-  const webmArguments = ['-c:v', 'libvpx', '-deadline', 'realtime', '-c:a', 'libopus', '-live', '1'];
-  const inputPath = await renderFile([...PICTURE, ...TONE, ...webmArguments], 'webm');
+  const inputPath = await renderBrowserWebm();
   assert.equal((await inspectFile(inputPath)).format.duration, undefined);
 
   const {durationSec, videoPath} = await ingestFile(inputPath);

@@ -32,7 +32,7 @@ export const freeModel = bindAsync('void vosk_model_free(void *model)');
 export const createRecognizer = bindAsync('void *vosk_recognizer_new(void *model, float sample_rate)');
 export const freeRecognizer = bindAsync('void vosk_recognizer_free(void *recognizer)');
 export const setWordTimes = library.func('void vosk_recognizer_set_words(void *recognizer, int enabled)');
-/** Resolves to 1 at the end of an utterance, 0 within one, and -1 on an error. */
+/** Resolves to 1 at a pause, 0 within speech, and -1 on an error. */
 export const acceptSamples = bindAsync(
   'int vosk_recognizer_accept_waveform_s(void *recognizer, const int16_t *samples, int sample_count)',
 );

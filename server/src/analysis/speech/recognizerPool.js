@@ -2,35 +2,34 @@ import pLimit from 'p-limit';
 import {SAMPLE_RATE} from '../../media/audio.js';
 import * as vosk from './libvosk.js';
 
-/** Vosk looks for the end of an utterance once a call. */
-const SAMPLES_PER_CALL = 0.2 * SAMPLE_RATE;
+/** Short calls let other work onto the thread pool, and let an abort take effect. */
+const SAMPLES_PER_CALL = SAMPLE_RATE;
 /** A recognizer caches the part of the search graph that it has expanded: it gets faster, and larger, with use. */
 const MAX_SAMPLES_PER_RECOGNIZER = 10 * 60 * SAMPLE_RATE;
 
-async function decodeSamples(recognizer, samples) {
-  const results = [];
+/**
+ * Decodes `samples` as one utterance. People pause within sentences while they work, and a restart at each pause would
+ * cost the language model its context.
+ */
+async function decodeSamples(recognizer, samples, signal) {
   for (let offset = 0; offset < samples.length; offset += SAMPLES_PER_CALL) {
+    signal?.throwIfAborted();
     const slice = samples.subarray(offset, offset + SAMPLES_PER_CALL);
     const status = await vosk.acceptSamples(recognizer.handle, slice, slice.length);
     if (status < 0) {
       throw new Error(`vosk_recognizer_accept_waveform_s returned ${status} at sample ${offset}`);
     }
-    if (status === 1) {
-      results.push(await vosk.getResult(recognizer.handle));
-    }
   }
-  results.push(await vosk.getFinalResult(recognizer.handle));
+  const {result = []} = JSON.parse(await vosk.getFinalResult(recognizer.handle));
   // Vosk counts time from the first sample that the recognizer ever received.
   const originSec = recognizer.sampleCount / SAMPLE_RATE;
   recognizer.sampleCount += samples.length;
-  return results
-    .flatMap((result) => JSON.parse(result).result ?? [])
-    .map(({word, start, end, conf}) => ({
-      text: word,
-      startSec: start - originSec,
-      endSec: end - originSec,
-      confidence: conf,
-    }));
+  return result.map(({word, start, end, conf}) => ({
+    text: word,
+    startSec: start - originSec,
+    endSec: end - originSec,
+    confidence: conf,
+  }));
 }
 
 /** Loads a Vosk model once, and shares it between at most `threadCount` recognizers. */
@@ -57,7 +56,7 @@ export async function createRecognizerPool({modelDirectory, threadCount}) {
     const recognizer = idleRecognizers.pop() ?? (await createRecognizer());
     let isReusable = false;
     try {
-      const words = await decodeSamples(recognizer, samples);
+      const words = await decodeSamples(recognizer, samples, signal);
       isReusable = recognizer.sampleCount < MAX_SAMPLES_PER_RECOGNIZER;
       return words;
     } finally {
