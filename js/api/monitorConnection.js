@@ -17,7 +17,8 @@ export function monitorConnection({api, store, queryClient, platform}) {
     observeStore(store, selectIsReachable, (isReachable) => {
       clearInterval(probeTimer);
       if (isReachable) {
-        queryClient.invalidateQueries(undefined, {cancelRefetch: false});
+        // Refetching the others too would loop when one request keeps failing while they succeed.
+        queryClient.invalidateQueries({predicate: ({state}) => state.error !== null}, {cancelRefetch: false});
       } else {
         probeTimer = setInterval(probeServer, PROBE_INTERVAL_MS);
       }

@@ -12,7 +12,7 @@ const UNSCORED_STYLES = {
   failed: {tone: 'error', icon: 'alert-circle', labelKey: 'assessments.outcome.noScore'},
 };
 
-/** Returns the tone, icon and label of an attempt, or of none. A doubtful pass is never shown as a plain pass. */
+/** Returns the tone, icon and label of an attempt, or of none. A doubtful outcome says so. */
 export function getOutcomeStyle(attempt) {
   if (!attempt) {
     return {tone: 'neutral', icon: 'email-outline', labelKey: 'assessments.outcome.noAttempt'};
@@ -21,7 +21,8 @@ export function getOutcomeStyle(attempt) {
     return UNSCORED_STYLES[attempt.status];
   }
   if (!attempt.passed) {
-    return {tone: 'error', icon: 'close-circle', labelKey: 'assessments.outcome.notPassed'};
+    const labelKey = attempt.needsReview ? 'assessments.outcome.notPassedNeedsReview' : 'assessments.outcome.notPassed';
+    return {tone: 'error', icon: 'close-circle', labelKey};
   }
   return attempt.needsReview
     ? {tone: 'warning', icon: 'help-circle-outline', labelKey: 'assessments.outcome.passedNeedsReview'}

@@ -30,7 +30,7 @@ export function Evidence({stepResult}) {
           {text}
         </Text>
       ))}
-      {evidence.quote ? (
+      {evidence.quote && !comment.includes(evidence.quote) ? (
         <Text variant="small" style={styles.quote}>
           {getText('assessments.evidence.quote', {quote: evidence.quote})}
         </Text>

@@ -14,6 +14,7 @@ export default {
     outcome: {
       passed: 'Passed',
       notPassed: 'Not passed',
+      notPassedNeedsReview: 'Not passed, needs review',
       passedNeedsReview: 'Passed, needs review',
       noScore: 'No score',
       noAttempt: 'No attempt yet',
@@ -176,6 +177,7 @@ export default {
     outcome: {
       passed: 'Réussi',
       notPassed: 'Non réussi',
+      notPassedNeedsReview: 'Non réussi, à vérifier',
       passedNeedsReview: 'Réussi, à vérifier',
       noScore: 'Pas de note',
       noAttempt: 'Aucune tentative',
@@ -342,6 +344,7 @@ export default {
     outcome: {
       passed: 'Aprobado',
       notPassed: 'No aprobado',
+      notPassedNeedsReview: 'No aprobado, por revisar',
       passedNeedsReview: 'Aprobado, por revisar',
       noScore: 'Sin puntuación',
       noAttempt: 'Aún sin intentos',
