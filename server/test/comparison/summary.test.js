@@ -27,3 +27,12 @@ test('names a critical step that is not done', () => {
 test('shortens a list of more than three steps', () => {
   assert.match(summarizeValues(Array(5).fill('missed')), /Missed: “Unplug”, “Open”, “Clean” and 2 more\./);
 });
+
+test('does not praise a step that was said but not seen', () => {
+  const verdicts = [{verdict: 'done'}, {verdict: 'done', needsReview: true, evidence: {basis: 'said_only'}}];
+
+  assert.equal(
+    writeSummary(STEPS.slice(0, 2), verdicts),
+    'Done well: 1 of 2 steps (“Unplug”). Said but not seen: “Open”.',
+  );
+});

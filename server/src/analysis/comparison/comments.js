@@ -20,10 +20,10 @@ export function formatQuote(clauses) {
 
 const describeSpeech = (clauses) => `“${formatQuote(clauses)}” at ${formatTime(clauses[0].startSec)}`;
 
-function describeClaim({basis}, {account, isInReference}, sources) {
-  const speech = describeSpeech(account.claims);
+function describeClaim({basis}, {account, sighting, isInReference}, sources) {
+  const speech = describeSpeech(account.bestClaims);
   if (basis === 'said_and_seen') {
-    return `Said ${speech}, and the picture matches the expert’s.`;
+    return `Said ${speech}, and the picture ${sighting.isClear ? 'matches' : 'resembles'} the expert’s.`;
   }
   if (!sources.hasPicture) {
     return `Said ${speech}.`;
@@ -75,8 +75,14 @@ export function writeComment(judgement, evidence, sources) {
     case 'none':
       return describeAbsence(evidence, sources);
     default: {
-      const comment = describeClaim(judgement, evidence, sources);
-      return judgement.completeness === 'partly' ? `${comment} ${describeShortfall(evidence)}` : comment;
+      const {valueMismatch} = evidence.account;
+      return [
+        describeClaim(judgement, evidence, sources),
+        judgement.completeness === 'partly' && describeShortfall(evidence),
+        valueMismatch && `The number heard was ${valueMismatch.said}, where the step says ${valueMismatch.expected}.`,
+      ]
+        .filter(Boolean)
+        .join(' ');
     }
   }
 }

@@ -2,7 +2,7 @@
 // nobody repeats the timing of every word or movement.
 import {listWords} from '../generation/transcript/words.js';
 import {centerFrames, hasActivity} from './picture/scene.js';
-import {computeQuantile} from './statistics.js';
+import {computeQuantile} from './selection.js';
 import {computeDotProduct} from './vectors.js';
 
 const MAX_TRIMMED_SHARE = 0.1;

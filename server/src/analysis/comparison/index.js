@@ -7,26 +7,52 @@ import {createStepProfiles} from './narration/stepProfiles.js';
 import {addFramesIfSparse} from './picture/density.js';
 import {assessSighting} from './picture/sighting.js';
 import {createViews, hasTimes, listStepFrames} from './picture/views.js';
-import {screenAttempt} from './screening.js';
+import {assertStepsShown, screenAttempt} from './screening.js';
 import {locateSteps} from './timeline.js';
 
-async function comparePictures({steps, reference, attempt}) {
-  const framesByStep = listStepFrames(steps, (await addFramesIfSparse(reference, steps.length)).frames);
-  return {framesByStep, views: createViews(await addFramesIfSparse(attempt, steps.length), framesByStep)};
+const FRAMES_PER_NARRATED_STEP = 4;
+const FRAMES_PER_SILENT_STEP = 10;
+
+/**
+ * @typedef {object} Evidence All that is known about one step of the attempt.
+ * @property {import('./timeline.js').Location} location
+ * @property {import('./narration/account.js').Account} account
+ * @property {ReturnType<typeof assessCoverage>} coverage
+ * @property {?import('./picture/sighting.js').Sighting} sighting
+ * @property {boolean} isInReference The step has times in the expert's video.
+ *
+ * @typedef {object} Sources What the attempt has, and what of it is about this procedure.
+ * @property {boolean} hasNarration
+ * @property {boolean} usesNarration
+ * @property {boolean} hasPicture
+ * @property {boolean} usesPicture
+ */
+
+async function comparePictures({steps, reference, attempt}, {usesNarration, usesPicture}) {
+  if (!usesPicture) {
+    return {framesByStep: steps.map(() => []), views: []};
+  }
+  const frameCount = steps.length * (usesNarration ? FRAMES_PER_NARRATED_STEP : FRAMES_PER_SILENT_STEP);
+  const denseReference = await addFramesIfSparse(reference, frameCount);
+  const denseAttempt = await addFramesIfSparse(attempt, frameCount);
+  const framesByStep = listStepFrames(steps, denseReference.frames);
+  const meanStepSec = reference.durationSec / steps.length;
+  return {framesByStep, views: createViews({attempt: denseAttempt, framesByStep, meanStepSec, usesNarration})};
 }
 
-function listQuotedStatements(basis, account) {
+function createQuote(basis, account) {
   if (basis === 'declined') {
-    return [account.decline];
+    return formatQuote([account.decline]);
   }
-  return basis.startsWith('said') ? account.claims : [];
+  return basis === 'said_and_seen' || basis === 'said_only' ? formatQuote(account.bestClaims) : null;
 }
+
+const getMiddleSec = ({startSec, endSec}) => (startSec + endSec) / 2;
 
 function createFinding(step, evidence, sources) {
-  const {location, account, sighting} = evidence;
+  const {location, account, sighting, isInReference} = evidence;
   const judgement = judgeStep(evidence, sources);
   const {completeness, basis, needsReview} = judgement;
-  const quoted = listQuotedStatements(basis, account);
   const isLocated = basis !== 'none';
   return {
     completeness,
@@ -36,9 +62,9 @@ function createFinding(step, evidence, sources) {
     needsReview,
     evidence: {
       basis,
-      quote: quoted.length > 0 ? formatQuote(quoted) : null,
-      referenceFrameSec: sighting?.referenceFrameSec ?? (hasTimes(step) ? (step.startSec + step.endSec) / 2 : null),
-      traineeFrameSec: isLocated ? (sighting?.traineeFrameSec ?? (location.startSec + location.endSec) / 2) : null,
+      quote: createQuote(basis, account),
+      referenceFrameSec: isInReference ? (sighting?.referenceFrameSec ?? getMiddleSec(step)) : null,
+      traineeFrameSec: isLocated ? (sighting?.traineeFrameSec ?? getMiddleSec(location)) : null,
     },
   };
 }
@@ -54,31 +80,23 @@ function createFinding(step, evidence, sources) {
  * @throws {import('../AnalysisError.js').AnalysisError} If the attempt cannot be scored.
  */
 export async function compareAttempt({steps, reference, attempt}) {
-  const profiles = createStepProfiles(steps, reference.transcript);
-  const allStatements = createStatements(attempt.transcript, profiles);
-  const sources = {
-    ...(await screenAttempt({reference, attempt, profiles, statements: allStatements})),
-    hasNarration: allStatements.length > 0,
-    hasPicture: attempt.frames.length > 0,
-  };
+  const {profiles, asideProfile} = createStepProfiles(steps, reference.transcript);
+  const allStatements = createStatements(attempt.transcript, profiles, asideProfile);
+  const sources = await screenAttempt({reference, attempt, profiles, statements: allStatements});
   const statements = sources.usesNarration ? allStatements : [];
-  const {framesByStep, views} = sources.usesPicture
-    ? await comparePictures({steps, reference, attempt})
-    : {framesByStep: steps.map(() => []), views: []};
+  const {framesByStep, views} = await comparePictures({steps, reference, attempt}, sources);
 
   const locations = locateSteps({steps, reference, attempt, statements, views});
-  return locations.map((location, stepIndex) => {
-    const step = steps[stepIndex];
+  const sightings = locations.map((location, index) => assessSighting(location.views, index, framesByStep[index]));
+  assertStepsShown(sightings, sources);
+
+  return steps.map((step, stepIndex) => {
+    const location = locations[stepIndex];
     const profile = profiles[stepIndex];
     const otherStatements = statements.filter((statement) => !location.statements.includes(statement));
     const account = createAccount({statements: location.statements, otherStatements, stepIndex, profile});
-    const evidence = {
-      location,
-      account,
-      coverage: assessCoverage(account.claims, profile),
-      sighting: assessSighting(location.views, stepIndex, framesByStep[stepIndex]),
-      isInReference: hasTimes(step),
-    };
+    const coverage = assessCoverage(account.claims, profile);
+    const evidence = {location, account, coverage, sighting: sightings[stepIndex], isInReference: hasTimes(step)};
     return createFinding(step, evidence, sources);
   });
 }

@@ -58,12 +58,12 @@ function judgeEvidence(evidence, sources) {
 }
 
 /**
- * @param {{location: object, account: object, coverage: ?object, sighting: ?object}} evidence
- * @param {{hasNarration: boolean, usesNarration: boolean, hasPicture: boolean, usesPicture: boolean}} sources
- *   What the attempt has, and what of it is about this procedure.
+ * @param {import('./index.js').Evidence} evidence
+ * @param {import('./index.js').Sources} sources
  * @returns {{completeness: string, basis: string, needsReview: boolean}}
  */
 export function judgeStep(evidence, sources) {
   const judgement = judgeEvidence(evidence, sources);
-  return {...judgement, needsReview: judgement.needsReview || evidence.account.isDoubtful};
+  const {isDoubtful, valueMismatch} = evidence.account;
+  return {...judgement, needsReview: judgement.needsReview || isDoubtful || valueMismatch !== null};
 }

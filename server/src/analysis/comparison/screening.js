@@ -3,11 +3,12 @@ import {AnalysisError} from '../AnalysisError.js';
 import {isCopyOfReference} from './copyDetection.js';
 import {measureRelevance} from './narration/relevance.js';
 import {hasActivity, measureSceneSimilarity} from './picture/scene.js';
-import {computeQuantile} from './statistics.js';
+import {computeQuantile} from './selection.js';
 
 const MIN_BRIGHTNESS = 0.08;
 const MIN_SCENE_SIMILARITY = 0.38;
 const MIN_RELEVANCE = 0.25;
+const MIN_SEEN_SHARE = 0.5;
 
 function isDark({frames}) {
   const brightnesses = frames.map(({brightness}) => brightness);
@@ -32,7 +33,7 @@ export async function assertUsableAttempt({reference, attempt}) {
 }
 
 /**
- * @returns {Promise<{usesNarration: boolean, usesPicture: boolean}>} At least one is true.
+ * @returns {Promise<import('./index.js').Sources>} At least one source is used.
  * @throws {AnalysisError} video_is_reference, video_too_dark, video_unusable or video_unrelated.
  */
 export async function screenAttempt({reference, attempt, profiles, statements}) {
@@ -51,5 +52,23 @@ export async function screenAttempt({reference, attempt, profiles, statements}) 
         `and sceneSimilarity ${sceneSimilarity.toFixed(2)} is below ${MIN_SCENE_SIMILARITY}`,
     );
   }
-  return {usesNarration: relevance >= MIN_RELEVANCE, usesPicture: sceneSimilarity >= MIN_SCENE_SIMILARITY};
+  return {
+    hasNarration: statements.length > 0,
+    usesNarration: relevance >= MIN_RELEVANCE,
+    hasPicture: attempt.frames.length > 0,
+    usesPicture: sceneSimilarity >= MIN_SCENE_SIMILARITY,
+  };
+}
+
+/**
+ * Another job at the same bench looks like the expert's video as a whole. So when the trainee talks about something
+ * else, the picture must show the steps themselves.
+ * @throws {AnalysisError} video_unrelated.
+ */
+export function assertStepsShown(sightings, {hasNarration, usesNarration}) {
+  const seenCount = sightings.filter((sighting) => sighting?.isSeen).length;
+  if (hasNarration && !usesNarration && seenCount < MIN_SEEN_SHARE * sightings.length) {
+    const message = `the narration is about other work, and the frames show ${seenCount} of ${sightings.length} steps`;
+    throw new AnalysisError('video_unrelated', message);
+  }
 }

@@ -5,6 +5,8 @@ const PROBLEM_LABELS = [
   ['out_of_order', 'Out of order'],
 ];
 
+const isUnconfirmed = ({evidence, needsReview}) => evidence?.basis === 'said_only' && needsReview;
+
 function listTitles(steps) {
   const titles = steps.slice(0, MAX_LISTED_STEPS).map((step) => `“${step.title}”`);
   const remainingCount = steps.length - titles.length;
@@ -16,7 +18,7 @@ function describeStrengths(doneSteps, stepCount) {
     return stepCount === 1 ? 'The step was done.' : `All ${stepCount} steps were done, in the right order.`;
   }
   if (doneSteps.length === 0) {
-    return 'No step was done in full and in order.';
+    return 'No step was shown in full and in order.';
   }
   return `Done well: ${doneSteps.length} of ${stepCount} steps (${listTitles(doneSteps)}).`;
 }
@@ -25,11 +27,16 @@ function describeStrengths(doneSteps, stepCount) {
  * Names what went well and what needs work, in the words shown to managers and trainees.
  *
  * @param {{title: string, isCritical?: boolean}[]} steps
- * @param {{verdict: string}[]} verdicts One per step.
+ * @param {{verdict: string, needsReview?: boolean, evidence?: {basis: string}}[]} verdicts One per step.
  */
 export function writeSummary(steps, verdicts) {
   const getSteps = (verdict) => steps.filter((_, index) => verdicts[index].verdict === verdict);
-  const sentences = [describeStrengths(getSteps('done'), steps.length)];
+  const unseenSteps = getSteps('done').filter((step) => isUnconfirmed(verdicts[steps.indexOf(step)]));
+  const doneSteps = getSteps('done').filter((step) => !unseenSteps.includes(step));
+  const sentences = [describeStrengths(doneSteps, steps.length)];
+  if (unseenSteps.length > 0) {
+    sentences.push(`Said but not seen: ${listTitles(unseenSteps)}.`);
+  }
   for (const [verdict, label] of PROBLEM_LABELS) {
     if (getSteps(verdict).length > 0) {
       sentences.push(`${label}: ${listTitles(getSteps(verdict))}.`);

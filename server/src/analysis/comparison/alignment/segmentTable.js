@@ -28,9 +28,9 @@ function computeMarkerCost(startSec, markerSecs) {
  * Scores every run of consecutive observations as the performance of every step.
  *
  * @param {object} input
- * @param {{startSec: number, endSec: number, stepScores: number[], startScore: number}[]} input.observations
- *   Statements and frames in time order. `stepScores` compares each step with "no step", and `startScore` says how
- *   likely any step is to start there.
+ * @param {{startSec: number, endSec: number, stepScores: number[], startCost: number}[]} input.observations
+ *   Statements and frames in time order. `stepScores` compares each step with "no step", and `startCost` says how
+ *   unlikely any step is to start there.
  * @param {(?number)[]} input.expectedSecs Per step, its expected duration, or null to accept any.
  * @param {number[]} input.markerSecs
  * @returns {import('./segmentation.js').SegmentTable}
@@ -39,13 +39,11 @@ export function createSegmentTable({observations, expectedSecs, markerSecs}) {
   const observationCount = observations.length;
   const meanLength = Math.ceil(observationCount / expectedSecs.length);
   const maxLength = Math.min(observationCount, Math.max(MIN_MAX_LENGTH, MAX_LENGTH_FACTOR * meanLength));
-  const startScores = observations.map(
-    ({startSec, startScore}) => startScore - computeMarkerCost(startSec, markerSecs),
-  );
+  const startCosts = observations.map(({startSec, startCost}) => startCost + computeMarkerCost(startSec, markerSecs));
   const scores = expectedSecs.map((expectedSec, stepIndex) => {
     const stepScores = new Float32Array(observationCount * maxLength);
     observations.forEach(({startSec}, start) => {
-      let total = startScores[start];
+      let total = -startCosts[start];
       for (let end = start + 1; end <= Math.min(observationCount, start + maxLength); end += 1) {
         const {endSec, stepScores: observationScores} = observations[end - 1];
         total += observationScores[stepIndex];

@@ -1,14 +1,18 @@
-import {computeSum, findBest} from '../statistics.js';
+import {getSum} from '../../generation/statistics.js';
+import {findBest} from '../selection.js';
 import {declinesStep, mayBeDecline} from './declines.js';
-import {areOpposites, isParticleTerm, measureOverlap} from './terms.js';
+import {areOpposites, extractTerms, isNumberTerm, isParticleTerm, measureOverlap} from './terms.js';
 
 const MIN_SUPPORT_SCORE = 0;
 const MIN_CORRECTION_OVERLAP = 0.5;
 const MIN_STRAY_SCORE = 3.5;
+const MAX_QUOTED_COUNT = 3;
 
 /**
  * @typedef {object} Account What the trainee said about one step.
  * @property {import('./statements.js').Statement[]} claims Statements that describe doing it.
+ * @property {import('./statements.js').Statement[]} bestClaims The few that fit best, in time order.
+ * @property {?{said: string, expected: string}} valueMismatch Set if they name a number, but none of the step's.
  * @property {?import('./statements.js').Statement} decline A statement that says it was left out.
  * @property {boolean} isDeclined The decline outweighs the claims.
  * @property {number} score The highest log odds among these statements that one is about the step.
@@ -21,6 +25,14 @@ function statesOpposite(claims, {titleTerms, weightsByTerm}) {
   const [titleVerb] = titleTerms;
   const isOppositeVerb = (term) => areOpposites(term, titleVerb) && !isParticleTerm(term) && !weightsByTerm.has(term);
   return !terms.includes(titleVerb) && terms.some(isOppositeVerb);
+}
+
+function findValueMismatch(claims, {text}) {
+  const saidValues = claims.flatMap(({terms}) => terms.filter(isNumberTerm));
+  const expectedValues = extractTerms(text).filter(isNumberTerm);
+  const isMismatch =
+    saidValues.length > 0 && expectedValues.length > 0 && !saidValues.some((value) => expectedValues.includes(value));
+  return isMismatch ? {said: saidValues[0], expected: expectedValues[0]} : null;
 }
 
 /** True for "I forgot the pin" followed by "putting the pin in now". */
@@ -48,10 +60,13 @@ export function createAccount({statements, otherStatements, stepIndex, profile})
   const strays = otherStatements.filter(
     (statement) => getScore(statement) >= Math.max(MIN_STRAY_SCORE, ...statement.stepScores),
   );
-  const isDeclined = declines.length > 0 && computeSum(declines.map(getScore)) >= computeSum(claims.map(getScore));
+  const isDeclined = declines.length > 0 && getSum(declines.map(getScore)) >= getSum(claims.map(getScore));
   const isClaimed = claims.length > 0 && !isDeclined;
+  const bestClaims = claims.toSorted((first, second) => getScore(second) - getScore(first)).slice(0, MAX_QUOTED_COUNT);
   return {
     claims,
+    bestClaims: claims.filter((claim) => bestClaims.includes(claim)),
+    valueMismatch: findValueMismatch(claims, profile),
     decline: findBest(declines, getScore) ?? null,
     isDeclined,
     score,

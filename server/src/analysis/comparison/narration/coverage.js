@@ -1,4 +1,4 @@
-import {computeSum} from '../statistics.js';
+import {getSum} from '../../generation/statistics.js';
 import {extractTerms, getTermWeight, measureOverlap} from './terms.js';
 
 // Weights of a logistic model of whether a step was done only in part.
@@ -11,7 +11,7 @@ const LIMIT_WEIGHT = 1.4;
 
 const LIMIT_PATTERN = /\b(only|just|half|halfway|partly|partway|some of|one of)\b/;
 
-const sumWeights = (terms) => computeSum(terms.map(getTermWeight));
+const sumWeights = (terms) => getSum(terms.map(getTermWeight));
 
 /** Counts the things that a text lists: "the pin and the clip" has two. */
 function countItems(text) {
@@ -37,7 +37,7 @@ export function assessCoverage(claims, {title, titleTerms, actions}) {
     return measureOverlap(ownTerms.length > 0 ? ownTerms : action.terms, spokenTerms);
   });
   const minCoverage = Math.min(1, ...coverages);
-  const spokenCount = computeSum(claims.map(({text}) => countItems(text)));
+  const spokenCount = getSum(claims.map(({text}) => countItems(text)));
   const titleCount = countItems(title);
   const partialLogOdds =
     BASE_LOG_ODDS +

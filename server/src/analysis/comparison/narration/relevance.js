@@ -1,5 +1,5 @@
+import {getMean, getSum} from '../../generation/statistics.js';
 import {findActionVerb} from '../../text/verbs.js';
-import {computeMean, computeSum} from '../statistics.js';
 import {getTermWeight, measureOverlap} from './terms.js';
 
 // Everyday words occur in every trade, so only rare ones count here.
@@ -18,12 +18,12 @@ function weighTerms(terms) {
     term,
     (1 + Math.log(count)) * getTermWeight(term) ** RARITY_EXPONENT,
   ]);
-  const length = Math.sqrt(computeSum(weights.map(([, weight]) => weight ** 2)));
+  const length = Math.sqrt(getSum(weights.map(([, weight]) => weight ** 2)));
   return new Map(weights.map(([term, weight]) => [term, weight / length]));
 }
 
 function compareWeights(first, second) {
-  return computeSum([...first].map(([term, weight]) => weight * (second.get(term) ?? 0)));
+  return getSum([...first].map(([term, weight]) => weight * (second.get(term) ?? 0)));
 }
 
 /** All trades lift, turn and wipe. They differ in what they handle. */
@@ -45,9 +45,9 @@ export function measureRelevance(statements, profiles) {
     .map((stepWeights) => Math.max(0, ...statementWeights.map((weights) => compareWeights(weights, stepWeights))));
   const distinctSpokenTerms = [...new Set(spokenTerms)];
   const procedureTerms = [...new Set(termsByStep.flat())];
-  return computeMean([
+  return getMean([
     compareWeights(weighTerms(spokenTerms), weighTerms(termsByStep.flat())),
-    computeMean(bestMatches),
+    getMean(bestMatches),
     measureSharedObjects(distinctSpokenTerms, procedureTerms),
     measureOverlap(distinctSpokenTerms, procedureTerms),
   ]);

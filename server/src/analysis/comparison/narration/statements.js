@@ -1,4 +1,4 @@
-import {computeMean, computeSum} from '../statistics.js';
+import {getMean, getSum} from '../../generation/statistics.js';
 import {computeDotProduct} from '../vectors.js';
 import {splitClauses} from './clauses.js';
 import {isDecline} from './declines.js';
@@ -7,9 +7,8 @@ import {createTopicVector} from './wordVectors.js';
 import {scoreWorkTalk} from './workTalk.js';
 
 /**
- * @typedef {import('./clauses.js').Clause & {stepScores: number[], stepMatches: number[], isDecline: boolean}} Statement
- * A clause of the trainee. Per step, `stepMatches` totals the words that it shares with the step, and `stepScores` is
- * the log odds that it is about that step rather than about none.
+ * @typedef {import('./clauses.js').Clause & {stepScores: number[], isDecline: boolean}} Statement
+ * A clause of the trainee. Per step, `stepScores` is the log odds that it is about that step rather than about none.
  */
 
 // Weights of a log-linear model of which step a clause is about.
@@ -17,11 +16,13 @@ const TERM_SCALE = 3.5;
 const OPPOSITE_PENALTY = 1.2;
 const TOPIC_SCALE = 2.5;
 const LONG_STEP_PENALTY = 1;
+const STEP_SIZE_SMOOTHING = 5;
 // The share of clauses whose words point to the wrong step.
 const MISLEADING_SHARE = 0.1;
 
 // A refusal names its step although it reports no action.
 const DECLINE_BONUS = 1;
+
 const MIN_ECHO_OVERLAP = 0.7;
 
 function matchTerm(term, profile) {
@@ -31,7 +32,7 @@ function matchTerm(term, profile) {
 /** A term counts for less the more steps it matches, and counts against a step whose title says the opposite. */
 function scoreTerm(term, profiles) {
   const matches = profiles.map((profile) => matchTerm(term, profile));
-  const scale = TERM_SCALE / Math.sqrt(Math.max(1, computeSum(matches.map((match) => match ** 2))));
+  const scale = TERM_SCALE / Math.sqrt(Math.max(1, getSum(matches.map((match) => match ** 2))));
   return profiles.map(({weightsByTerm, titleTerms}, stepIndex) => {
     const match = getTermWeight(term) * matches[stepIndex];
     const isOpposite = !weightsByTerm.has(term) && titleTerms.some((titleTerm) => areOpposites(term, titleTerm));
@@ -43,7 +44,7 @@ function scoreTerm(term, profiles) {
 function contrastSteps(logits) {
   const maxLogit = Math.max(...logits);
   const weights = logits.map((logit) => Math.exp(logit - maxLogit));
-  const meanWeight = computeMean(weights);
+  const meanWeight = getMean(weights);
   return weights.map((weight) => Math.log(MISLEADING_SHARE + ((1 - MISLEADING_SHARE) * weight) / meanWeight));
 }
 
@@ -59,23 +60,29 @@ function echoesCaution(clause, profiles) {
 
 function createStatement(clause, {profiles, scoresByTerm, stepTopics, procedure}) {
   const sumTermScores = (key) =>
-    profiles.map((_, stepIndex) => computeSum(clause.terms.map((term) => scoresByTerm.get(term)[stepIndex][key])));
+    profiles.map((_, stepIndex) => getSum(clause.terms.map((term) => scoresByTerm.get(term)[stepIndex][key])));
   const stepMatches = sumTermScores('match');
   const topic = createTopicVector(clause.terms);
   const logits = sumTermScores('logit').map(
     (termLogit, stepIndex) =>
       termLogit +
       TOPIC_SCALE * computeDotProduct(topic, stepTopics[stepIndex]) -
-      LONG_STEP_PENALTY * Math.log(1 + profiles[stepIndex].weightsByTerm.size),
+      LONG_STEP_PENALTY * Math.log(STEP_SIZE_SMOOTHING + profiles[stepIndex].weightsByTerm.size),
   );
   const declines = isDecline(clause.text) && !echoesCaution(clause, profiles);
   const clauseScore = scoreWorkTalk(clause, Math.max(...stepMatches), procedure) + (declines ? DECLINE_BONUS : 0);
-  const stepScores = contrastSteps(logits).map((contrast) => clauseScore + contrast);
-  return {...clause, stepScores, stepMatches, isDecline: declines};
+  const stepContrasts = contrastSteps(logits).slice(0, -1);
+  return {...clause, stepScores: stepContrasts.map((contrast) => clauseScore + contrast), isDecline: declines};
 }
 
-/** @returns {Statement[]} */
-export function createStatements(transcript, profiles) {
+/**
+ * @param {object[]} transcript Of the attempt.
+ * @param {import('./stepProfiles.js').StepProfile[]} stepProfiles
+ * @param {import('./stepProfiles.js').StepProfile} asideProfile It competes with the steps for each clause.
+ * @returns {Statement[]}
+ */
+export function createStatements(transcript, stepProfiles, asideProfile) {
+  const profiles = [...stepProfiles, asideProfile];
   const clauses = splitClauses(transcript).filter(({terms, text}) => terms.length > 0 || isDecline(text));
   const terms = new Set(clauses.flatMap((clause) => clause.terms));
   const procedureTerms = profiles.flatMap(({weightsByTerm}) => [...weightsByTerm.keys()]);

@@ -23,18 +23,16 @@ const ADVICE_PATTERN =
 const isAction = (clause) => clause.hasAction && clause.terms.length > 0 && !ADVICE_PATTERN.test(clause.text);
 const weighTerms = (clauses, weight) => clauses.flatMap(({terms}) => terms.map((term) => [term, weight]));
 
-function listExpertClauses(step, referenceClauses) {
-  return referenceClauses.filter(({startSec, endSec}) => {
-    const middleSec = (startSec + endSec) / 2;
-    return typeof step.startSec === 'number' && step.startSec <= middleSec && middleSec < step.endSec;
-  });
+function isWithinStep({startSec, endSec}, step) {
+  const middleSec = (startSec + endSec) / 2;
+  return typeof step.startSec === 'number' && step.startSec <= middleSec && middleSec < step.endSec;
 }
 
-function createStepProfile(step, referenceClauses) {
+function createStepProfile(step, expertClauses) {
   const detail = step.detail ?? '';
   const titleClauses = splitTextClauses(step.title);
   const detailClauses = splitTextClauses(detail);
-  const contextClauses = [...splitTextClauses(step.caution ?? ''), ...listExpertClauses(step, referenceClauses)];
+  const contextClauses = [...splitTextClauses(step.caution ?? ''), ...expertClauses];
   const titleActions = titleClauses.filter(isAction);
   const detailActions = detailClauses.filter(isAction);
   return {
@@ -54,9 +52,16 @@ function createStepProfile(step, referenceClauses) {
 
 /**
  * The written step counts most, because the author may have corrected it. What the expert said adds vocabulary.
- * @returns {StepProfile[]}
+ *
+ * @returns {{profiles: StepProfile[], asideProfile: StepProfile}} `asideProfile` holds what the expert said outside the
+ *   steps, such as an introduction or a step that the author deleted. The same words from a trainee show no step.
  */
 export function createStepProfiles(steps, referenceTranscript) {
-  const referenceClauses = splitClauses(referenceTranscript);
-  return steps.map((step) => createStepProfile(step, referenceClauses));
+  const clauses = splitClauses(referenceTranscript);
+  const listClauses = (step) => clauses.filter((clause) => isWithinStep(clause, step));
+  const asideClauses = clauses.filter((clause) => !steps.some((step) => isWithinStep(clause, step)));
+  return {
+    profiles: steps.map((step) => createStepProfile(step, listClauses(step))),
+    asideProfile: createStepProfile({title: '', detail: asideClauses.map(({quote}) => quote).join('\n')}, []),
+  };
 }

@@ -1,7 +1,8 @@
+import {getSum} from '../../generation/statistics.js';
+import {restoreNumbers} from '../../generation/transcript/numbers.js';
 import {readWordList} from '../../text/readWordList.js';
 import {getStem, isStopWord, splitWords} from '../../text/tokens.js';
 import {findActionVerb} from '../../text/verbs.js';
-import {computeSum} from '../statistics.js';
 import {compareWords, getRarity} from './wordVectors.js';
 
 const SYNONYM_SIMILARITY = 0.7;
@@ -54,7 +55,7 @@ function isParticle(words, index) {
 
 /** Returns the distinct stems that carry the meaning of `text`: content words and verb particles. */
 export function extractTerms(text) {
-  const words = splitWords(text).map((word) => word.replace(/'s$/, ''));
+  const words = splitWords(restoreNumbers(text.toLowerCase())).map((word) => word.replace(/'s$/, ''));
   return [...new Set(words.filter((word, index) => !isStopWord(word) || isParticle(words, index)).map(getStem))];
 }
 
@@ -65,6 +66,10 @@ export function getTermWeight(term) {
 
 export function isParticleTerm(term) {
   return PARTICLES.has(term);
+}
+
+export function isNumberTerm(term) {
+  return /^\d/.test(term);
 }
 
 export function areOpposites(firstTerm, secondTerm) {
@@ -80,6 +85,9 @@ function isPartOf(part, term) {
 export function compareTerms(firstTerm, secondTerm) {
   if (firstTerm === secondTerm) {
     return 1;
+  }
+  if (isNumberTerm(firstTerm) && isNumberTerm(secondTerm)) {
+    return 0;
   }
   if (SYNONYMS.get(firstTerm)?.has(secondTerm)) {
     return SYNONYM_SIMILARITY;
@@ -97,6 +105,6 @@ export function compareTerms(firstTerm, secondTerm) {
 /** Returns the weighted share of `terms`, from 0 to 1, that have a counterpart in `otherTerms`. */
 export function measureOverlap(terms, otherTerms) {
   const matchTerm = (term) => Math.max(0, ...otherTerms.map((otherTerm) => compareTerms(term, otherTerm)));
-  const matchedWeight = computeSum(terms.map((term) => getTermWeight(term) * matchTerm(term)));
-  return terms.length === 0 ? 0 : matchedWeight / computeSum(terms.map(getTermWeight));
+  const matchedWeight = getSum(terms.map((term) => getTermWeight(term) * matchTerm(term)));
+  return terms.length === 0 ? 0 : matchedWeight / getSum(terms.map(getTermWeight));
 }

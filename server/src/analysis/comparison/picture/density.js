@@ -1,13 +1,12 @@
-const FRAMES_PER_STEP = 6;
 const MIN_INTERVAL_SEC = 1;
 const MAX_FRAME_COUNT = 150;
 // Sampling again is only worth its time if it gives this many times the stored frames.
 const MIN_GAIN = 1.5;
 
-/** Returns the recording with denser frames if its steps are too short for the stored ones and its video is at hand. */
-export async function addFramesIfSparse(recording, stepCount) {
+/** Returns the recording with denser frames if it has far fewer than `targetCount` and its video is at hand. */
+export async function addFramesIfSparse(recording, targetCount) {
   const {durationSec, frames, sampleFrames} = recording;
-  const frameCount = Math.min(FRAMES_PER_STEP * stepCount, MAX_FRAME_COUNT, durationSec / MIN_INTERVAL_SEC);
+  const frameCount = Math.min(targetCount, MAX_FRAME_COUNT, durationSec / MIN_INTERVAL_SEC);
   if (!sampleFrames || frameCount < MIN_GAIN * frames.length) {
     return recording;
   }

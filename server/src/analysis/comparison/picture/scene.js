@@ -1,5 +1,6 @@
 // Measures of whole recordings. An embedding is a 3 × 3 grid of cells, each with the same channels.
-import {computeMean, computeQuantile} from '../statistics.js';
+import {getMean} from '../../generation/statistics.js';
+import {computeQuantile} from '../selection.js';
 import {averageVectors, computeDotProduct, normalizeVector, subtractVectors} from '../vectors.js';
 
 const CELL_COUNT = 9;
@@ -54,7 +55,7 @@ export function measureSceneSimilarity(referenceFrames, attemptFrames) {
     .map((layout) =>
       Math.max(...referenceLayouts.map((referenceLayout) => computeDotProduct(layout, referenceLayout))),
     );
-  return computeMean([
+  return getMean([
     computeQuantile(bestMatches, 0.5),
     computeDotProduct(extractActivityLayout(referenceEmbeddings), extractActivityLayout(attemptEmbeddings)),
   ]);

@@ -1,4 +1,4 @@
-import {computeQuantile, findBest} from '../statistics.js';
+import {computeQuantile, findBest} from '../selection.js';
 import {computeDotProduct} from '../vectors.js';
 
 const MIN_SEEN_SIMILARITY = 0.15;

@@ -1,22 +1,22 @@
-import {computeMean, findBest} from '../statistics.js';
+import {getMean} from '../../generation/statistics.js';
+import {findBest} from '../selection.js';
 import {averageVectors, computeDotProduct, normalizeVector} from '../vectors.js';
 import {centerFrames} from './scene.js';
 
 /**
  * @typedef {object} View A frame of the attempt, compared with each step of the expert's video.
  * @property {number} timeSec
- * @property {number} startSec The frame stands for the time from `startSec` to `endSec`.
- * @property {number} endSec
  * @property {Float32Array} vector
  * @property {number[]} similarities Per step, the cosine similarity with the step's mean frame.
  * @property {number[]} stepScores Per step, the log odds that the frame shows that step rather than none.
  */
 
-const SCORE_PER_SEC = 1;
+// Frames of one step resemble each other, so a step twice as long is less than twice the evidence.
+const SCORE_PER_ROOT_SEC = 4.5;
+// Narration names a step, where the picture only resembles it. With both at hand, the picture counts for less.
+const NARRATED_WEIGHT = 0.7;
 const BASE_SIMILARITY = 0.03;
 const BALANCE_EXPONENT = 0.75;
-// Scores are scaled to this spread, because a second take in another room resembles every step less.
-const SIMILARITY_SPREAD = 0.15;
 const MIN_SPREAD = 0.05;
 
 export const hasTimes = (step) => typeof step.startSec === 'number' && step.endSec > step.startSec;
@@ -37,13 +37,14 @@ export function listStepFrames(steps, referenceFrames) {
 /** A step that looks a little like everything must not attract all frames, so each step gets a similar spread. */
 function computeStepScales(similaritiesByStep) {
   const spreads = similaritiesByStep.map((similarities) =>
-    Math.max(MIN_SPREAD, Math.sqrt(computeMean(similarities.map((similarity) => similarity ** 2)))),
+    Math.max(MIN_SPREAD, Math.sqrt(getMean(similarities.map((similarity) => similarity ** 2)))),
   );
-  return spreads.map((spread) => (SIMILARITY_SPREAD / spread) ** BALANCE_EXPONENT);
+  return spreads.map((spread) => (getMean(spreads) / spread) ** BALANCE_EXPONENT);
 }
 
 /** @returns {View[]} */
-export function createViews({frames: attemptFrames, durationSec}, framesByStep) {
+export function createViews({attempt: {frames: attemptFrames, durationSec}, framesByStep, meanStepSec, usesNarration}) {
+  const scorePerSec = (SCORE_PER_ROOT_SEC / Math.sqrt(meanStepSec)) * (usesNarration ? NARRATED_WEIGHT : 1);
   const frames = centerFrames(attemptFrames);
   const similaritiesByStep = framesByStep.map((stepFrames) => {
     const prototype = stepFrames.length > 0 && normalizeVector(averageVectors(stepFrames.map(({vector}) => vector)));
@@ -56,9 +57,8 @@ export function createViews({frames: attemptFrames, durationSec}, framesByStep) 
     const endSec = index === frames.length - 1 ? durationSec : getMidpoint(index);
     const similarities = similaritiesByStep.map((stepSimilarities) => stepSimilarities[index]);
     const stepScores = similarities.map(
-      (similarity, stepIndex) =>
-        SCORE_PER_SEC * (endSec - startSec) * (similarity * scales[stepIndex] + BASE_SIMILARITY),
+      (similarity, stepIndex) => scorePerSec * (endSec - startSec) * (similarity * scales[stepIndex] + BASE_SIMILARITY),
     );
-    return {timeSec, startSec, endSec, vector, similarities, stepScores};
+    return {timeSec, vector, similarities, stepScores};
   });
 }

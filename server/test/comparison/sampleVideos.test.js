@@ -1,0 +1,118 @@
+import assert from 'node:assert/strict';
+import {createHash} from 'node:crypto';
+import fs from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
+import {after, before, describe, test} from 'node:test';
+import {fileURLToPath} from 'node:url';
+import {VIDEO_FILE} from '../../src/analysis/files.js';
+import {createAnalysisService} from '../../src/analysis/service.js';
+import {getTestAnalysisSettings, requireSpeechModel} from '../media/support/speechModel.js';
+import {H264_ARGUMENTS, renderFile} from '../media/support/videos.js';
+import {getValues} from './support.js';
+
+const ALL_DONE = Array(6).fill('done');
+
+const getSamplePath = (name) => fileURLToPath(new URL(`../../../dev/samples/${name}.mp4`, import.meta.url));
+
+async function convertSample(name, outputArguments) {
+  // renderFile caches by its arguments, so they must change when the sample does.
+  const hash = createHash('sha256')
+    .update(await fs.readFile(getSamplePath(name)))
+    .digest('hex');
+  return renderFile(['-i', getSamplePath(name), '-metadata', `comment=${hash}`, ...H264_ARGUMENTS, ...outputArguments]);
+}
+
+describe('the analysis service with the sample videos', requireSpeechModel(), () => {
+  let analysis;
+  let workDirectory;
+  let reference;
+  let steps;
+
+  async function ingestVideo(inputPath) {
+    const outputDirectory = await fs.mkdtemp(path.join(workDirectory, 'video-'));
+    const {recording} = await analysis.ingestVideo({inputPath, outputDirectory});
+    return {...recording, videoPath: path.join(outputDirectory, VIDEO_FILE)};
+  }
+
+  const compareVideo = async (inputPath) =>
+    analysis.compareAttempt({steps, reference, attempt: await ingestVideo(inputPath)});
+
+  before(async () => {
+    analysis = createAnalysisService(getTestAnalysisSettings());
+    workDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'stepwright-comparison-'));
+    reference = await ingestVideo(getSamplePath('water-filter'));
+    ({steps} = await analysis.generateSop({title: 'Replace the water filter', recording: reference}));
+  });
+
+  after(async () => {
+    await analysis.close();
+    await fs.rm(workDirectory, {recursive: true});
+  });
+
+  test('passes the faithful take with nothing to review', async () => {
+    const {score, verdicts} = await compareVideo(getSamplePath('water-filter-faithful'));
+
+    assert.equal(score, 100);
+    assert.deepEqual(
+      verdicts.filter(({needsReview}) => needsReview),
+      [],
+    );
+  });
+
+  test('marks the omitted step as missed', async () => {
+    const {verdicts} = await compareVideo(getSamplePath('water-filter-step-omitted'));
+
+    assert.deepEqual(getValues(verdicts), ALL_DONE.with(1, 'missed'));
+  });
+
+  test('marks the moved step as out of order', async () => {
+    const {verdicts} = await compareVideo(getSamplePath('water-filter-step-moved'));
+
+    assert.deepEqual(getValues(verdicts), ALL_DONE.with(1, 'out_of_order'));
+  });
+
+  test('finds the moved step without sound', async () => {
+    const {verdicts} = await compareVideo(await convertSample('water-filter-step-moved', ['-an']));
+
+    assert.deepEqual(getValues(verdicts), ALL_DONE.with(1, 'out_of_order'));
+  });
+
+  test('requests review of every step that is read aloud to a wall', async () => {
+    const {verdicts, summary} = await compareVideo(getSamplePath('water-filter-wall'));
+
+    assert.ok(verdicts.every(({needsReview, evidence}) => needsReview && evidence.basis !== 'said_and_seen'));
+    assert.match(summary, /Said but not seen/);
+  });
+
+  test('gives another procedure no score', async () => {
+    await assert.rejects(compareVideo(getSamplePath('coffee-machine')), {code: 'video_unrelated'});
+  });
+
+  test('gives a dark video no score', async () => {
+    const videoPath = await convertSample('water-filter-faithful', [
+      '-t',
+      '12',
+      '-vf',
+      'scale=320:-2,lutyuv=y=16+val/30',
+    ]);
+
+    await assert.rejects(compareVideo(videoPath), {code: 'video_too_dark'});
+  });
+
+  test("gives the expert's own file no score", async () => {
+    await assert.rejects(compareVideo(getSamplePath('water-filter')), {code: 'video_is_reference'});
+  });
+
+  test("gives the expert's video no score after trimming and re-encoding", async () => {
+    const videoPath = await convertSample('water-filter', ['-ss', '2', '-vf', 'scale=480:-2', '-b:a', '48k']);
+
+    await assert.rejects(compareVideo(videoPath), {code: 'video_is_reference'});
+  });
+
+  test("gives the expert's video no score after re-encoding without sound", async () => {
+    const videoPath = await convertSample('water-filter', ['-an', '-vf', 'scale=640:-2', '-crf', '30']);
+
+    await assert.rejects(compareVideo(videoPath), {code: 'video_is_reference'});
+  });
+});
