@@ -71,6 +71,9 @@ describe('the browser trainee', requireSpeechModel(), () => {
 
     await page.reload();
     await expect(page.getByText('The recording was interrupted')).toBeVisible();
+    const isPlayable = (video) =>
+      video.readyState >= video.HAVE_CURRENT_DATA && video.currentTime === 0 && !video.error;
+    await expect.poll(() => page.locator('#draft-preview').evaluate(isPlayable)).toBe(true);
     await getButton(page, 'Send for scoring').click();
 
     await waitUntilAnalyzed(page);

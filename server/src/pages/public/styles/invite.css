@@ -92,7 +92,3 @@
     grid-area: 1 / 1 / 3;
   }
 }
-
-#draft .video-frame:has([hidden]) {
-  display: none;
-}

@@ -79,7 +79,9 @@
   .sop-page {
     padding-top: 0;
   }
+}
 
+@media screen and (max-width: 899.98px) and (min-height: 481px) {
   .sop-page .follow-bar {
     position: fixed;
     inset: auto 0 0;

@@ -1,4 +1,5 @@
 import {showState} from '../dom.js';
+import {createDraftPreview} from './draftPreview.js';
 import {getDraftVideo} from './draftStore.js';
 
 const REVIEW_STATES = ['draft', 'failed', 'rejected'];
@@ -17,14 +18,6 @@ function getReviewState(failureCode) {
     return 'draft';
   }
   return REJECTION_CODES.includes(failureCode) ? 'rejected' : 'failed';
-}
-
-/** MediaRecorder writes no duration, which disables the seek bar. Seeking past the end makes the browser measure it. */
-function measureDuration(video) {
-  if (video.duration === Infinity) {
-    video.addEventListener('seeked', () => (video.currentTime = 0), {once: true});
-    video.currentTime = Number.MAX_SAFE_INTEGER;
-  }
 }
 
 function getDownloadName(draft, video) {
@@ -50,10 +43,7 @@ export function createSubmissionView(root) {
   const downloadLink = document.getElementById('draft-download');
   const storageWarning = document.getElementById('draft-not-persisted');
   const percentFormat = new Intl.NumberFormat(document.documentElement.lang, {style: 'percent'});
-
-  preview.addEventListener('loadedmetadata', () => measureDuration(preview));
-  // The server converts formats that this browser cannot play.
-  preview.addEventListener('error', () => (preview.hidden = true));
+  const showPreview = createDraftPreview(preview);
 
   function setState(state) {
     const previousState = root.dataset.state;
@@ -78,10 +68,7 @@ export function createSubmissionView(root) {
 
     showDraft(draft, failureCode = null) {
       const video = getDraftVideo(draft);
-      URL.revokeObjectURL(preview.src);
-      preview.src = URL.createObjectURL(video);
-      preview.hidden = false;
-      downloadLink.href = preview.src;
+      downloadLink.href = showPreview(video);
       downloadLink.download = getDownloadName(draft, video);
       document.getElementById('draft-interrupted').hidden = draft.status !== 'recording';
       setState(getReviewState(failureCode));
