@@ -40,6 +40,11 @@ async function discardVideo(page) {
   await getButton(page.getByRole('dialog'), 'Discard').click();
 }
 
+async function waitUntilPreviewIsPlayable(page) {
+  const isPlayable = (video) => video.readyState >= video.HAVE_CURRENT_DATA && !video.error;
+  await expect.poll(() => page.locator('#draft-preview').evaluate(isPlayable)).toBe(true);
+}
+
 async function waitUntilAnalyzed(page) {
   await expect(page.locator('.attempt:is([data-status="scored"], [data-status="failed"])')).toBeVisible();
 }
@@ -71,9 +76,7 @@ describe('the browser trainee', requireSpeechModel(), () => {
 
     await page.reload();
     await expect(page.getByText('The recording was interrupted')).toBeVisible();
-    const isPlayable = (video) =>
-      video.readyState >= video.HAVE_CURRENT_DATA && video.currentTime === 0 && !video.error;
-    await expect.poll(() => page.locator('#draft-preview').evaluate(isPlayable)).toBe(true);
+    await waitUntilPreviewIsPlayable(page);
     await getButton(page, 'Send for scoring').click();
 
     await waitUntilAnalyzed(page);
@@ -92,8 +95,7 @@ describe('the browser trainee', requireSpeechModel(), () => {
     await getButton(page, 'Stop').click();
 
     await expect(page.getByRole('heading', {name: 'Ready to send?'})).toBeFocused();
-    const isSeekable = (video) => Number.isFinite(video.duration) && video.currentTime === 0;
-    await expect.poll(() => page.locator('#draft-preview').evaluate(isSeekable)).toBe(true);
+    await waitUntilPreviewIsPlayable(page);
     await expect(page.getByText('The recording was interrupted')).toBeHidden();
   });
 

@@ -1,6 +1,7 @@
 import {Router} from 'express';
 import {findInvite} from '../assessments/invites.js';
 import {findSharedResult} from '../attempts/sharedResult.js';
+import {isDatabaseOutage} from '../database/errors.js';
 import {findSharedSop} from '../sops/sharedSop.js';
 import {createAppLinksRouter} from './appLinks.js';
 import {createAssetsRouter} from './assets.js';
@@ -36,7 +37,7 @@ export function createPagesRouter(dependencies) {
       return;
     }
     logger.error({err: error}, 'Failed to render a page');
-    sendPage(response.status(500), 'error');
+    sendPage(response.status(isDatabaseOutage(error) ? 503 : 500), 'error');
   }
 
   router.use('/assets', createAssetsRouter());

@@ -1,5 +1,4 @@
 import {showState} from '../dom.js';
-import {createDraftPreview} from './draftPreview.js';
 import {getDraftVideo} from './draftStore.js';
 
 const REVIEW_STATES = ['draft', 'failed', 'rejected'];
@@ -43,7 +42,9 @@ export function createSubmissionView(root) {
   const downloadLink = document.getElementById('draft-download');
   const storageWarning = document.getElementById('draft-not-persisted');
   const percentFormat = new Intl.NumberFormat(document.documentElement.lang, {style: 'percent'});
-  const showPreview = createDraftPreview(preview);
+
+  // The server converts formats that this browser cannot play.
+  preview.addEventListener('error', () => (preview.parentElement.hidden = true));
 
   function setState(state) {
     const previousState = root.dataset.state;
@@ -68,7 +69,10 @@ export function createSubmissionView(root) {
 
     showDraft(draft, failureCode = null) {
       const video = getDraftVideo(draft);
-      downloadLink.href = showPreview(video);
+      URL.revokeObjectURL(preview.src);
+      preview.src = URL.createObjectURL(video);
+      preview.parentElement.hidden = false;
+      downloadLink.href = preview.src;
       downloadLink.download = getDownloadName(draft, video);
       document.getElementById('draft-interrupted').hidden = draft.status !== 'recording';
       setState(getReviewState(failureCode));
