@@ -21,7 +21,7 @@ export function isCommentary(sentences) {
 
 /**
  * Segments running commentary, where pauses say little. Only spans in which an action is named can be steps.
- * @param {{binWeights: number[][], spanWeights: number[]}} model Fitted by `training/trainCommentaryModel.js`.
+ * @param {{binWeights: number[][], spanWeights: number[]}} model Fitted by `scripts/train-commentary-model.js`.
  * @returns {{startSec: number, endSec: number}[]}
  */
 export function segmentCommentary(sentences, durationSec, {binWeights, spanWeights}) {

@@ -128,7 +128,8 @@ function getPresentForm({words, index, context}) {
 
 /** "The cap is removed" states an action; "when the cap is removed" and "it is closed" describe a state. */
 function isPassive({words, index, context, verb}) {
-  const isParticiple = verb.form === 'past' || /^(re)?(put|set|cut|shut|spread|run|split|fit)$/.test(words[index].text);
+  const isParticiple =
+    verb.form === 'past' || /^(re)?(put|set|cut|shut|spread|run|split|fit|read)$/.test(words[index].text);
   const isSubordinate =
     /\b(if|when|once|after|before|until|till|while|as|because|sure|that|which)( (the|a|an|your))?( \w+){0,3} \w+( be)?$/.test(
       context,

@@ -15,6 +15,7 @@ import {isContentWord} from './wordClasses.js';
  * @property {string} form An action's form, or 'implied' for "the cap comes off".
  */
 
+const ADVERBIAL = /^((in|on)\b|\S+ (seconds?|minutes?|hours?|times?)\b)/;
 const VERBS_BY_MOTION = [
   [/^comes? (right |straight )?(off|out)\b/, 'take'],
   [/^go(es|ing)? (right |straight )?(in|into|on|onto|back|over|under)\b/, 'put'],
@@ -36,7 +37,7 @@ export function isCheckPhrase({verb, complement}) {
 
 /** "Take the filter and rinse it" → "rinse the filter"; "the lid we lift off" → "lift the lid off". */
 function completeObject(phrase, antecedent) {
-  const hasObject = getObject(phrase.complement).length > 0 && !/^(in|on)$/.test(phrase.complement[0].text);
+  const hasObject = getObject(phrase.complement).length > 0 && !ADVERBIAL.test(joinWords(phrase.complement));
   if (antecedent.length === 0 || hasObject) {
     return phrase;
   }

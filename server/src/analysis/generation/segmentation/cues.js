@@ -76,6 +76,7 @@ export function scoreClosing(sentence, isLast) {
     [true, -1],
     [isLast && !isCommand(sentence), 2],
     [isClosing(sentence.text), 4],
+    [isCommand(sentence) && !isClosing(sentence.text), -1.5],
     [/^(and|so)\b/.test(sentence.text), 0.5],
     [/\b(finally|lastly|last)\b/.test(sentence.text), -2],
     [sentence.cautionScore > 0, -3],

@@ -15,7 +15,7 @@ const MAX_PLAUSIBLE_COMPOUND_DISTANCE = 0.05;
 const TOPIC_BONUS = 0.12;
 
 const ARTICLE = /^(the|a|an|your|my|our|each|every)$/;
-const NON_NOUN = /^(not|know|no|and|or|do|to|what|who|but|said|been)$/;
+const NON_NOUN = /^(not|know|no|and|do|to|what|who|but|said|been)$/;
 
 const addPlurals = (nouns) => nouns.flatMap((noun) => [noun, /(s|x|ch|sh)$/.test(noun) ? `${noun}es` : `${noun}s`]);
 const NOUN_VOCABULARY = createVocabulary(addPlurals([...NOUNS].filter((noun) => !noun.includes(' '))));

@@ -1,3 +1,4 @@
+import {getMean} from '../statistics.js';
 import {findSoundAlike} from './phonetics.js';
 import {joinWords} from './words.js';
 
@@ -27,7 +28,9 @@ export function findReplacement(words, vocabulary, maxDistance) {
 export function replaceWords(words, index, {text, wordCount}) {
   const replaced = words.slice(index, index + wordCount);
   const {endSec} = replaced.at(-1);
-  const confidence = Math.min(CORRECTED_CONFIDENCE, getConfidence(replaced));
-  const replacements = text.split(' ').map((part) => ({...replaced[0], text: part, written: part, endSec, confidence}));
+  const confidence = Math.min(CORRECTED_CONFIDENCE, getMean(replaced.map((word) => word.confidence)));
+  const replacements = text
+    .split(' ')
+    .map((part) => ({...replaced[0], text: part, written: part, endSec, confidence, isCorrected: true}));
   return words.toSpliced(index, wordCount, ...replacements);
 }

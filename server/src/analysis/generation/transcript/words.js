@@ -10,6 +10,7 @@ import {OBSCENITIES} from '../lexicon.js';
  * @property {number} endSec
  * @property {number} confidence 0 to 1; 1 when the transcriber gives none.
  * @property {boolean} endsUtterance
+ * @property {boolean} [isCorrected] The recognizer heard another word.
  */
 
 const UNCLEAR_WORD = '[unclear]';

@@ -1,28 +1,19 @@
 import {splitWords} from '../../text/tokens.js';
 import {findActionVerb} from '../../text/verbs.js';
-import {getPhraseConfidence, hasPronounObject, isLightPhrase} from '../language/phrases.js';
-import {getObject} from '../language/complements.js';
-import {isContentWord} from '../language/wordClasses.js';
-import {MODIFIERS, NOUNS, isListed} from '../lexicon.js';
+import {hasPronounObject} from '../language/phrases.js';
 import {selectImageSec} from '../segmentation/picture.js';
 import {getMeanConfidence} from '../transcript/sentences.js';
-import {capitalize, writeParagraph} from './prose.js';
-import {selectMainPhrase, writeTitle} from './titles.js';
+import {selectMainPhrase} from './phraseSelection.js';
+import {writeParagraph} from './prose.js';
+import {selectTitle} from './stepTitle.js';
 
 const MAX_DETAIL_LENGTH = 2000;
 const MAX_CAUTION_LENGTH = 500;
-const MIN_PHRASE_CONFIDENCE = 0.5;
 const MIN_TITLE_WORD_CONFIDENCE = 0.7;
-const MIN_LISTED_NOUN_CONFIDENCE = 0.55;
-const MIN_UNLISTED_NOUN_CONFIDENCE = 0.9;
 const MIN_MEAN_CONFIDENCE = 0.88;
 
 const LEAD_IN =
   /^(and|so|okay|alright|now|next|then|first|finally|just|i|we|you|am|are|will|going|want|to|let|us|go|ahead)$/;
-
-function formatTime(timeSec) {
-  return `${Math.floor(timeSec / 60)}:${String(Math.floor(timeSec % 60)).padStart(2, '0')}`;
-}
 
 function isDoubtful(phrase, sentences) {
   const isVague = phrase.complement.length === 0 || hasPronounObject(phrase) || !findActionVerb(phrase.verb);
@@ -30,34 +21,6 @@ function isDoubtful(phrase, sentences) {
     ({confidence}) => confidence < MIN_TITLE_WORD_CONFIDENCE,
   );
   return isVague || hasDoubtfulWord || getMeanConfidence(sentences) < MIN_MEAN_CONFIDENCE;
-}
-
-/** Tells whether the recognizer doubted the name of a phrase's object. A listed noun needs less confidence. */
-function hasUnclearObject({complement}) {
-  const nouns = getObject(complement).filter(({text}) => isContentWord(text) && !MODIFIERS.has(text));
-  return (
-    nouns.length === 0 ||
-    nouns.some(
-      ({text, confidence}) =>
-        confidence < (isListed(NOUNS, text) ? MIN_LISTED_NOUN_CONFIDENCE : MIN_UNLISTED_NOUN_CONFIDENCE),
-    )
-  );
-}
-
-/** A title says only what was heard well enough. It points to a time, not a step number, to survive reordering. */
-function selectTitle(phrase, {sentences, startSec}, isNarrationUnclear) {
-  const time = formatTime(startSec);
-  if (
-    !phrase ||
-    getPhraseConfidence(phrase) < MIN_PHRASE_CONFIDENCE ||
-    (isNarrationUnclear && phrase.verbWord.confidence < MIN_TITLE_WORD_CONFIDENCE)
-  ) {
-    return `Follow the video from ${time}`;
-  }
-  if (isNarrationUnclear && hasUnclearObject(phrase)) {
-    return isLightPhrase(phrase) ? `Follow the video from ${time}` : `${capitalize(phrase.verb)} as shown at ${time}`;
-  }
-  return writeTitle(phrase, sentences);
 }
 
 /** Drops an opening sentence that says no more than the title, unless it is the only one. */

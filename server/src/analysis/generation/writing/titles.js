@@ -1,9 +1,5 @@
-import {findActionVerb} from '../../text/verbs.js';
-import {getObject} from '../language/complements.js';
-import {getPhraseConfidence, hasPronounObject, isCheckPhrase, isLightPhrase} from '../language/phrases.js';
 import {isContentWord} from '../language/wordClasses.js';
 import {DETERMINERS, FINITE_AUXILIARIES, PARTICLES, PREPOSITIONS} from '../lexicon.js';
-import {sumWeights} from '../statistics.js';
 import {isNumberWord} from '../transcript/numbers.js';
 import {capitalize, restoreSpelling, truncateText} from './prose.js';
 
@@ -13,35 +9,8 @@ const MAX_COMPLEMENT_WORD_COUNT = 8;
 const MAX_CLAUSE_WORD_COUNT = 13;
 const MIN_ENDING_CONFIDENCE = 0.6;
 const FILLERS = new Set(['either', 'just', 'really', 'actually', 'basically', 'here', 'now', 'guys']);
-const POINTING_WORDS = new Set(['my', 'our', 'these', 'those']);
+const POINTING_WORDS = new Set(['my', 'our', 'this', 'these', 'those']);
 const BODY_PARTS = /^(hands?|fingers?|thumbs?|palms?|arms?|wrists?|knees?|legs?|feet|foot|eyes?|back|face|hair)$/;
-
-/** Scores how well a phrase would name its step. Earlier sentences win, since a step opens with its main action. */
-function scorePhrase(phrase, sentence, sentenceIndex) {
-  return sumWeights([
-    [getObject(phrase.complement).length > 0, 1],
-    [hasPronounObject(phrase), -0.5],
-    [!phrase.complement.some(({text}) => isContentWord(text)), -1.5],
-    [!findActionVerb(phrase.verb), -0.8],
-    [isLightPhrase(phrase), -1.2],
-    [isCheckPhrase(phrase), -1],
-    [phrase.form === 'purpose', -0.5],
-    [true, 2 * (getPhraseConfidence(phrase) - 1)],
-    [phrase.form === 'implied', -0.5],
-    [sentence.cautionScore > 0, -1],
-    [sentenceIndex > 0, -1.3 - 0.1 * sentenceIndex],
-  ]);
-}
-
-/** Returns the phrase that best names the step made of `sentences`, or null if they state no action. */
-export function selectMainPhrase(sentences) {
-  const candidates = sentences
-    .filter((sentence) => sentence.phrases.length > 0)
-    .flatMap((sentence, index) =>
-      sentence.phrases.map((phrase) => ({phrase, score: scorePhrase(phrase, sentence, index)})),
-    );
-  return candidates.toSorted((first, second) => second.score - first.score)[0]?.phrase ?? null;
-}
 
 function canEndTitle({text}, index, words) {
   const previous = words[index - 1]?.text;
@@ -89,7 +58,7 @@ function shortenComplement(complement, maxWordCount) {
 }
 
 function writeWord({text, written}, index, words) {
-  if (POINTING_WORDS.has(text) && index < words.length - 1) {
+  if (POINTING_WORDS.has(text) && isContentWord(words[index + 1]?.text ?? 'the')) {
     return BODY_PARTS.test(words[index + 1].text) && /^(my|our)$/.test(text) ? 'your' : 'the';
   }
   // Keep the transcriber's spelling of "pH", "Allen" and "50%".
@@ -101,28 +70,10 @@ function listTitleWords({verb, complement}, maxWordCount = MAX_COMPLEMENT_WORD_C
   return [verb, ...shortenComplement(complement, maxWordCount).map(writeWord)];
 }
 
-/** Returns the action that the speaker joined to `phrase` with "and" or "then", if it names a thing of its own. */
-function findSecondPhrase(phrase, sentences) {
-  const index = sentences.findIndex((sentence) => sentence.phrases.includes(phrase));
-  const nextSentences = sentences
-    .slice(index + 1, index + 2)
-    .filter(({text, cautionScore}) => cautionScore === 0 && /^(and|then)\b/.test(text));
-  const phrases = [sentences[index], ...nextSentences].flatMap((sentence) => sentence.phrases);
-  const next = phrases[phrases.indexOf(phrase) + 1];
-  const isWork =
-    next && next.verb !== phrase.verb && next.form !== 'purpose' && findActionVerb(next.verb) && !isLightPhrase(next);
-  const object = isWork ? getObject(next.complement) : [];
-  return object.length > 0 &&
-    getPhraseConfidence(next) >= MIN_ENDING_CONFIDENCE &&
-    !phrase.complement.includes(object.at(-1))
-    ? next
-    : null;
-}
-
-/** "so now I'm gonna loosen these lug nuts" → "Loosen the lug nuts". */
-export function writeTitle(phrase, sentences) {
+/** "so now I'm gonna loosen these lug nuts" → "Loosen the lug nuts". `secondPhrase` follows if there is room. */
+export function writeTitle(phrase, secondPhrase = null) {
   const words = listTitleWords(phrase);
-  const secondPhrase = findSecondPhrase(phrase, sentences);
+
   const bothWords = secondPhrase
     ? [...words, 'and', ...listTitleWords(secondPhrase, MAX_TITLE_WORD_COUNT - words.length - 2)]
     : words;

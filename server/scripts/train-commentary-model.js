@@ -1,5 +1,5 @@
 // Fits the model that finds steps in running commentary, and prints its cross-validated F1.
-// Usage: node training/trainCommentaryModel.js DATA_FILE
+// Usage: node scripts/train-commentary-model.js DATA_FILE
 // Each line of DATA_FILE is {durationSec, transcript: [{startSec, endSec, text}], steps: [{startSec, endSec}]}.
 import fs from 'node:fs';
 import {listBinFeatures} from '../src/analysis/generation/commentary/bins.js';
@@ -95,7 +95,7 @@ function readVideo(line) {
 
 const [dataPath] = process.argv.slice(2);
 if (!dataPath) {
-  console.error('usage: node training/trainCommentaryModel.js DATA_FILE');
+  console.error('usage: node scripts/train-commentary-model.js DATA_FILE');
   process.exit(2);
 }
 const videos = fs.readFileSync(dataPath, 'utf8').trim().split('\n').map(readVideo);

@@ -1,0 +1,55 @@
+import {findActionVerb} from '../../text/verbs.js';
+import {getObject} from '../language/complements.js';
+import {getPhraseConfidence, isLightPhrase} from '../language/phrases.js';
+import {isContentWord} from '../language/wordClasses.js';
+import {MODIFIERS, NOUNS, isListed} from '../lexicon.js';
+import {findSecondPhrase} from './phraseSelection.js';
+import {capitalize} from './prose.js';
+import {writeTitle} from './titles.js';
+
+const MIN_PHRASE_CONFIDENCE = 0.5;
+const MIN_VERB_CONFIDENCE = 0.7;
+const MIN_UNLISTED_NOUN_CONFIDENCE = 0.9;
+const MIN_CORRECTED_NOUN_CONFIDENCE = 0.55;
+
+function formatTime(timeSec) {
+  return `${Math.floor(timeSec / 60)}:${String(Math.floor(timeSec % 60)).padStart(2, '0')}`;
+}
+
+function isUnclearNoun({text, confidence, isCorrected}) {
+  if (isListed(NOUNS, text)) {
+    return Boolean(isCorrected) && confidence < MIN_CORRECTED_NOUN_CONFIDENCE;
+  }
+  return isContentWord(text) && !MODIFIERS.has(text) && confidence < MIN_UNLISTED_NOUN_CONFIDENCE;
+}
+
+/** Writes only the words of a phrase that can be trusted in unclear narration, or returns null if too few can. */
+function writeGuardedTitle(phrase, time) {
+  const object = getObject(phrase.complement);
+  if (phrase.verbWord.confidence < MIN_VERB_CONFIDENCE) {
+    return null;
+  }
+  if (object.length > 0 && !isUnclearNoun(object.at(-1)) && !MODIFIERS.has(object.at(-1).text)) {
+    const complement = phrase.complement.filter((word) => !(object.includes(word) && isUnclearNoun(word)));
+    return writeTitle({...phrase, complement});
+  }
+  // A recognizer easily loses the "un" of "unscrew", and a verb alone would then state the opposite.
+  return isLightPhrase(phrase) || findActionVerb(`un${phrase.verb}`)
+    ? null
+    : `${capitalize(phrase.verb)} as shown at ${time}`;
+}
+
+/**
+ * Titles a step with as much as was heard well enough. A neutral title points to a time rather than a step number,
+ * so that it stays true when the steps are reordered.
+ */
+export function selectTitle(phrase, {sentences, startSec}, isNarrationUnclear) {
+  const time = formatTime(startSec);
+  const neutralTitle = `Follow the video from ${time}`;
+  if (!phrase || getPhraseConfidence(phrase) < MIN_PHRASE_CONFIDENCE) {
+    return neutralTitle;
+  }
+  return isNarrationUnclear
+    ? (writeGuardedTitle(phrase, time) ?? neutralTitle)
+    : writeTitle(phrase, findSecondPhrase(phrase, sentences));
+}
