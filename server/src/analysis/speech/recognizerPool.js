@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import {SAMPLE_RATE} from '../../media/audio.js';
 import * as vosk from './libvosk.js';
+import {loadSpeechModel} from './modelLoading.js';
 
 /** Short calls let other work onto the thread pool, and let an abort take effect. */
 const SAMPLES_PER_CALL = SAMPLE_RATE;
@@ -34,10 +35,7 @@ async function decodeSamples(recognizer, samples, signal) {
 
 /** Loads a Vosk model once, and shares it between at most `threadCount` recognizers. */
 export async function createRecognizerPool({modelDirectory, threadCount}) {
-  const model = await vosk.loadModel(modelDirectory);
-  if (!model) {
-    throw new Error(`SPEECH_MODEL_DIRECTORY ${modelDirectory} does not hold a Vosk model`);
-  }
+  const model = await loadSpeechModel(modelDirectory);
   const limit = pLimit(threadCount);
   const idleRecognizers = [];
   const pendingTasks = new Set();
