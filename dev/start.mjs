@@ -23,7 +23,7 @@ async function prepareSpeechModel() {
   }
 }
 
-async function startServer() {
+async function startServer(onMail) {
   const {startDevServer} = await import('../server/dev/startDevServer.js');
   try {
     return await startDevServer({
@@ -33,11 +33,15 @@ async function startServer() {
       publicUrl: process.env.PUBLIC_URL,
       mediaDirectory: MEDIA_DIRECTORY,
       allowedOrigins: PREVIEW_ORIGINS,
-      onMail: ({to, subject, text}) => console.log(`\n--- Mail to ${to}: ${subject}\n${text}\n---`),
+      onMail,
     });
   } catch (error) {
     return exitWithRemedy(describeStartupError(error) ?? error);
   }
+}
+
+function printMail({to, subject, text}) {
+  console.log(`\n--- Mail to ${to}: ${subject}\n${text}\n---`);
 }
 
 function startBundlers(apiUrl) {
@@ -65,9 +69,16 @@ if (remedy) {
   exitWithRemedy(remedy);
 }
 await prepareSpeechModel();
-const server = await startServer();
+let isSeeding = true;
+const server = await startServer((mail) => {
+  const isSeedMail = isSeeding && Object.values(TEST_LOGINS).some(({email}) => email === mail.to);
+  if (!isSeedMail) {
+    printMail(mail);
+  }
+});
 const bundlersExit = startBundlers(server.url).catch(() => (process.exitCode = 1));
 await seedEmptyDatabase(server).catch((error) => console.error(`Seeding failed: ${error.message}`));
+isSeeding = false;
 console.log(`Preview: ${PREVIEW_ORIGINS[0]}\nAPI: ${server.url}\nMetro: http://${HOST}:${METRO_PORT}`);
 
 await bundlersExit;

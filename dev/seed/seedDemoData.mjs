@@ -8,9 +8,9 @@ export const TEST_LOGINS = {
 
 const TRAINEE_TAKES = {
   faithful: {traineeName: 'Trainee 04', sampleName: 'water-filter-faithful'},
+  unrelated: {traineeName: 'Trainee 15', sampleName: 'flat-tire'},
   stepOmitted: {traineeName: 'Trainee 07', sampleName: 'water-filter-step-omitted'},
   stepMoved: {traineeName: 'Trainee 11', sampleName: 'water-filter-step-moved'},
-  unrelated: {traineeName: 'Trainee 15', sampleName: 'flat-tire'},
 };
 
 async function createAccount(server, plan) {

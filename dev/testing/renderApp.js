@@ -45,6 +45,8 @@ export async function startServices({
     apiUrl: 'http://backend.test',
     httpAdapter: createAxiosAdapter(backend.sendRequest),
   });
+  // A finite gcTime leaves timers that keep Jest from exiting.
+  services.queryClient.setQueryDefaults([], {gcTime: Infinity});
   startedServices.push(services);
   await services.start();
   if (isSignedIn) {

@@ -3,10 +3,10 @@ import {configure} from '@testing-library/react-native';
 // A limit for slow machines, not a measure of speed.
 configure({asyncUtilTimeout: 20_000});
 
-// React Navigation imports a deprecated API, and ends its transitions from timers that no test controls.
+// React Navigation imports a deprecated API. Its transitions and FlatList's batches end on timers that no test controls.
 const IGNORED_MESSAGES = {
   warn: /^InteractionManager has been deprecated/,
-  error: /not wrapped in act[^]* (StackView|BottomTabView|CardStack)$/,
+  error: /not wrapped in act[^]* (StackView|BottomTabView|CardStack|VirtualizedList)$/,
 };
 
 for (const [level, pattern] of Object.entries(IGNORED_MESSAGES)) {
