@@ -1,8 +1,8 @@
-import {resolve} from 'node:path';
 import {cleanEnv, host, makeValidator, str, url} from 'envalid';
 import {readAnalysisSettings} from './analysis/settings.js';
 import {readStoreSettings} from './plans/settings.js';
 import {throwOnInvalidSettings} from './settingsReporter.js';
+import {readStorageSettings} from './storage/settings.js';
 
 const MIN_SECRET_LENGTH = 32;
 
@@ -30,7 +30,6 @@ const SETTINGS = {
   SIGNING_SECRET: secret(),
   SMTP_URL: url(),
   MAIL_FROM: str(),
-  MEDIA_DIRECTORY: str(),
   // Addresses or subnets of the reverse proxies whose X-Forwarded-For is believed, in Express's notation.
   TRUSTED_PROXIES: str({default: 'loopback'}),
   WORKER_CONCURRENCY: integerBetween(1, 64)({default: 2}),
@@ -55,7 +54,7 @@ export function readConfig(environment) {
     signingSecret: settings.SIGNING_SECRET,
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,
-    mediaDirectory: resolve(settings.MEDIA_DIRECTORY),
+    ...readStorageSettings(environment),
     trustedProxies: splitList(settings.TRUSTED_PROXIES),
     workerConcurrency: settings.WORKER_CONCURRENCY,
     logLevel: settings.LOG_LEVEL,

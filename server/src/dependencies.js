@@ -2,7 +2,7 @@ import {createDatabase} from './database/connection.js';
 import {createRateLimiter} from './http/rateLimiter.js';
 import {createLogger} from './logger.js';
 import {createMailer} from './mail/mailer.js';
-import {createDirectoryStorage} from './storage/directoryStorage.js';
+import {createStorage} from './storage/createStorage.js';
 
 /** The services that routes and jobs receive. `overrides` replace or add to them; the worker also needs `analysis`. */
 export function createDependencies(config, overrides = {}) {
@@ -12,7 +12,7 @@ export function createDependencies(config, overrides = {}) {
     config,
     logger,
     knex,
-    storage: createDirectoryStorage(config.mediaDirectory),
+    storage: createStorage(config),
     mailer: createMailer(config),
     rateLimiter: createRateLimiter(knex),
     ...overrides,

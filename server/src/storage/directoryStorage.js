@@ -3,6 +3,7 @@ import {createWriteStream} from 'node:fs';
 import {mkdir, open, rename, rm, stat} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
 import {pipeline} from 'node:stream/promises';
+import {validateKey} from './keys.js';
 import {deleteStaleEntries, ignoreMissingFile} from './staleEntries.js';
 
 /**
@@ -17,18 +18,16 @@ import {deleteStaleEntries, ignoreMissingFile} from './staleEntries.js';
  * @property {(cutoffDate: Date) => Promise<void>} deleteIncompleteWrites Removes what killed processes left behind.
  */
 
-const KEY_PATTERN = /^[\w-]+(\/[\w-]+)*(\.\w+)?$/;
+/** Without this, a power cut can undo a rename that the database has already recorded. */
+async function syncDirectory(path) {
+  const directory = await open(path);
+  await directory.sync().finally(() => directory.close());
+}
 
 /** @returns {Storage} */
 export function createDirectoryStorage(rootDirectory) {
   const temporaryDirectory = join(rootDirectory, '.incomplete');
-
-  function getPath(key) {
-    if (!KEY_PATTERN.test(key)) {
-      throw new Error(`storage key "${key}" does not match ${KEY_PATTERN}`);
-    }
-    return join(rootDirectory, key);
-  }
+  const getPath = (key) => join(rootDirectory, validateKey(key));
 
   return {
     async write(key, source) {
@@ -39,6 +38,7 @@ export function createDirectoryStorage(rootDirectory) {
         await pipeline(source, createWriteStream(temporaryPath, {flush: true}));
         await mkdir(dirname(path), {recursive: true});
         await rename(temporaryPath, path);
+        await syncDirectory(dirname(path));
       } catch (error) {
         await rm(temporaryPath, {force: true});
         throw error;

@@ -1,12 +1,15 @@
 import assert from 'node:assert/strict';
-import {randomUUID} from 'node:crypto';
-import {text as readText} from 'node:stream/consumers';
+import {randomBytes, randomUUID} from 'node:crypto';
+import {buffer as readBuffer, text as readText} from 'node:stream/consumers';
 import {test} from 'node:test';
 
 const createKey = () => `contract/${randomUUID()}/file.bin`;
 
-async function* yieldThenFail() {
-  yield Buffer.from('partial');
+// More than two parts of an S3 multipart upload.
+const LARGE_SIZE_BYTES = 11 * 1024 * 1024;
+
+async function* yieldThenFail(buffer) {
+  yield buffer;
   throw new Error('source failed');
 }
 
@@ -22,6 +25,31 @@ export function defineStorageContract(getStorage) {
 
     assert.equal(await read(key), 'abcd');
     assert.equal(await getStorage().getSize(key), 4);
+  });
+
+  test('reads a large file that was written', async () => {
+    const key = createKey();
+    const content = randomBytes(LARGE_SIZE_BYTES);
+
+    await getStorage().write(key, [content.subarray(0, 1000), content.subarray(1000)]);
+
+    assert.ok(content.equals(await readBuffer(await getStorage().read(key))));
+  });
+
+  test('stores an empty file', async () => {
+    const key = createKey();
+
+    await getStorage().write(key, []);
+
+    assert.equal(await getStorage().getSize(key), 0);
+  });
+
+  test('stores nothing of a large source that fails', async () => {
+    const key = createKey();
+
+    await assert.rejects(getStorage().write(key, yieldThenFail(Buffer.alloc(LARGE_SIZE_BYTES))), /source failed/);
+
+    assert.equal(await getStorage().getSize(key), null);
   });
 
   test('reads a range with an inclusive end', async () => {
@@ -44,7 +72,7 @@ export function defineStorageContract(getStorage) {
     const key = createKey();
     await write(key, 'first');
 
-    await assert.rejects(getStorage().write(key, yieldThenFail()), /source failed/);
+    await assert.rejects(getStorage().write(key, yieldThenFail(Buffer.from('partial'))), /source failed/);
 
     assert.equal(await read(key), 'first');
   });
@@ -73,4 +101,15 @@ export function defineStorageContract(getStorage) {
 
     assert.deepEqual(await Promise.all(keys.map((key) => getStorage().getSize(key))), [null, null, 4]);
   });
+
+  test('deletes a prefix that has no keys', async () => {
+    await assert.doesNotReject(getStorage().deletePrefix(`contract/${randomUUID()}`));
+  });
+
+  for (const key of ['', '..', 'a/../b', '/a']) {
+    test(`refuses the key "${key}"`, async () => {
+      await assert.rejects(getStorage().getSize(key), /storage key/);
+      await assert.rejects(getStorage().deletePrefix(key), /storage key/);
+    });
+  }
 }
