@@ -22,7 +22,7 @@ export function describeStartupError(error) {
   if (UNREACHABLE_CODES.includes(error.code) && error.syscall !== 'open') {
     return 'PostgreSQL does not answer. Start it, or set DATABASE_URL to a running server.';
   }
-  if (ACCESS_DENIED_CODES.includes(error.code)) {
+  if (ACCESS_DENIED_CODES.includes(error.code) || error.message.startsWith('SASL:')) {
     return `PostgreSQL refused access (${error.message}). Set DATABASE_URL, or run: sudo -u postgres createuser --createdb ${userInfo().username}`;
   }
   if (error.code === 'EADDRINUSE') {
