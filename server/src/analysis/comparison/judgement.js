@@ -4,18 +4,18 @@
 const MIN_SAID_MARGIN = 1.5;
 const MIN_SEEN_MARGIN = 2.5;
 const MIN_MISSED_MARGIN = 2;
-const MIN_SAID_SCORE = 0;
-const MIN_CERTAIN_SCORE = 1;
+const MIN_SAID_SCORE = 0.3;
+const MIN_DECLINED_SCORE = 2;
 const PARTLY_LOG_ODDS = -0.7;
 const POSSIBLY_PARTLY_LOG_ODDS = -2;
 // People do more than they say. A step that is clearly seen is less likely to be partial than its words suggest.
 const CLEAR_SIGHTING_LOG_ODDS = -2;
 
-function judgeDeclined({location, sighting}) {
+function judgeDeclined({location, account, sighting}) {
   return {
     completeness: 'missed',
     basis: 'declined',
-    needsReview: location.margin < MIN_SAID_MARGIN || Boolean(sighting?.isClear),
+    needsReview: location.margin < MIN_SAID_MARGIN || account.score < MIN_DECLINED_SCORE || Boolean(sighting?.isClear),
   };
 }
 
@@ -23,12 +23,11 @@ function judgeClaimed({location, account, coverage, sighting}, sources) {
   const partialLogOdds = coverage.partialLogOdds + (sighting?.isClear ? CLEAR_SIGHTING_LOG_ODDS : 0);
   const isPartial = account.decline !== null || partialLogOdds > PARTLY_LOG_ODDS;
   const isSeen = Boolean(sighting?.isSeen);
-  const isCertain = location.margin >= MIN_SAID_MARGIN && (isSeen || account.score >= MIN_CERTAIN_SCORE);
+  const isCertain = location.margin >= MIN_SAID_MARGIN && !isPartial && partialLogOdds <= POSSIBLY_PARTLY_LOG_ODDS;
   return {
     completeness: isPartial ? 'partly' : 'done',
     basis: isSeen ? 'said_and_seen' : 'said_only',
-    needsReview:
-      !isCertain || isPartial || partialLogOdds > POSSIBLY_PARTLY_LOG_ODDS || (sources.hasPicture && !isSeen),
+    needsReview: !isCertain || (sources.hasPicture && !isSeen),
   };
 }
 

@@ -5,7 +5,7 @@ import {areOpposites, extractTerms, isNumberTerm, isParticleTerm, measureOverlap
 
 const MIN_SUPPORT_SCORE = 0;
 const MIN_CORRECTION_OVERLAP = 0.5;
-const MIN_STRAY_SCORE = 3.5;
+const MIN_STRAY_SCORE = 4;
 const MAX_QUOTED_COUNT = 3;
 
 /**

@@ -1,5 +1,5 @@
 // Recognizes that a speaker is not doing an action. Patterns match normalized text: "I won't" is "i will not".
-import {areOpposites, extractTerms} from './terms.js';
+import {areOpposites, areSynonyms, extractTerms} from './terms.js';
 
 const OPENING = '^(?:(?:and|but|so|okay|oh|oops|whoops|well|yeah|actually|sorry|wait|nah|no) )*';
 const SUBORDINATOR = '(?:what|like|that|until|if|where|sure|so(?= \\w+ do not \\w))';
@@ -44,11 +44,10 @@ const DECLINE_PATTERNS = {
     /\b(i|we|you) would (?!say|like|better)|\b(should|could|would) have\b|\bif (i|we) had\b/,
     /\b(supposed|meant|ought) to\b|\b(normally|ordinarily|ideally|pretend\w*|imagine)\b/,
   ],
-  question: [
-    new RegExp(`${OPENING}(?:(?:do|did|should|must|am|was|are|were|have|shall) (?:i|we)|(?:is|are) there)\\b`),
-    new RegExp(`${OPENING}(?:(?:does|is) (?:it|this|that)|how (?:do|would)|where(?:'s| is| are| did))\\b`),
-  ],
 };
+const QUESTION_PATTERN = new RegExp(
+  `${OPENING}(?:${AUXILIARY} (?:i|we)|(?:should|shall|must) (?:i|we)|is|are|does|do .* (?:have|need) to|how (?:do|would)|where)\\b`,
+);
 // These contain the words of a refusal, but the action is done.
 const NON_DECLINE_PATTERN =
   /\b((not|never|almost|nearly|before i) (want to )?(forget|forgot|skip|miss|missed)|(seconds?|minutes?) later|(like|as|how|where) \w+ (am|are|is) (supposed|meant) to)\b/;
@@ -73,6 +72,11 @@ export function isDecline(text) {
   return !NON_DECLINE_PATTERN.test(text) && patterns.some((pattern) => pattern.test(text));
 }
 
+/** Someone who asks about an action is not doing it. Recognized speech has no question marks, so word order decides. */
+export function isQuestion(text) {
+  return QUESTION_PATTERN.test(text);
+}
+
 /** True if the text has a word that often, but not always, means that an action is left out. */
 export function mayBeDecline(text) {
   return DOUBTFUL_PATTERN.test(text);
@@ -81,7 +85,10 @@ export function mayBeDecline(text) {
 function negatesTitle(text, {title, titleTerms}) {
   const [negatedTerm] = extractTerms(text.match(NEGATED_WORDS)?.[1] ?? '');
   const essentialTerms = CHECKING_TITLE.test(title) ? titleTerms.slice(0, 1) : titleTerms;
-  return essentialTerms.includes(negatedTerm) && !NEGATED_WORDS.test(title.toLowerCase());
+  return (
+    essentialTerms.some((term) => term === negatedTerm || areSynonyms(term, negatedTerm)) &&
+    !NEGATED_WORDS.test(title.toLowerCase())
+  );
 }
 
 function keepsOppositeState(text, {titleTerms}) {

@@ -1,7 +1,7 @@
 import {getMean, getSum} from '../../generation/statistics.js';
 import {computeDotProduct} from '../vectors.js';
 import {splitClauses} from './clauses.js';
-import {isDecline} from './declines.js';
+import {isDecline, isQuestion} from './declines.js';
 import {areOpposites, compareTerms, getTermWeight, measureOverlap} from './terms.js';
 import {createTopicVector} from './wordVectors.js';
 import {scoreWorkTalk} from './workTalk.js';
@@ -14,14 +14,15 @@ import {scoreWorkTalk} from './workTalk.js';
 // Weights of a log-linear model of which step a clause is about.
 const TERM_SCALE = 3.5;
 const OPPOSITE_PENALTY = 1.2;
-const TOPIC_SCALE = 2.5;
+const TOPIC_SCALE = 4;
 const LONG_STEP_PENALTY = 1;
 const STEP_SIZE_SMOOTHING = 5;
 // The share of clauses whose words point to the wrong step.
 const MISLEADING_SHARE = 0.1;
 
-// A refusal names its step although it reports no action.
+// A refusal that names a step is about the work, although it reports no action.
 const DECLINE_BONUS = 1;
+const MIN_NAMING_MATCH = 0.7;
 
 const MIN_ECHO_OVERLAP = 0.7;
 
@@ -61,7 +62,7 @@ function echoesCaution(clause, profiles) {
 function createStatement(clause, {profiles, scoresByTerm, stepTopics, procedure}) {
   const sumTermScores = (key) =>
     profiles.map((_, stepIndex) => getSum(clause.terms.map((term) => scoresByTerm.get(term)[stepIndex][key])));
-  const stepMatches = sumTermScores('match');
+  const match = Math.max(...sumTermScores('match'));
   const topic = createTopicVector(clause.terms);
   const logits = sumTermScores('logit').map(
     (termLogit, stepIndex) =>
@@ -69,8 +70,10 @@ function createStatement(clause, {profiles, scoresByTerm, stepTopics, procedure}
       TOPIC_SCALE * computeDotProduct(topic, stepTopics[stepIndex]) -
       LONG_STEP_PENALTY * Math.log(STEP_SIZE_SMOOTHING + profiles[stepIndex].weightsByTerm.size),
   );
-  const declines = isDecline(clause.text) && !echoesCaution(clause, profiles);
-  const clauseScore = scoreWorkTalk(clause, Math.max(...stepMatches), procedure) + (declines ? DECLINE_BONUS : 0);
+  const namesStep = match >= MIN_NAMING_MATCH;
+  const declines =
+    (isDecline(clause.text) || (namesStep && isQuestion(clause.text))) && !echoesCaution(clause, profiles);
+  const clauseScore = scoreWorkTalk(clause, match, procedure) + (declines && namesStep ? DECLINE_BONUS : 0);
   const stepContrasts = contrastSteps(logits).slice(0, -1);
   return {...clause, stepScores: stepContrasts.map((contrast) => clauseScore + contrast), isDecline: declines};
 }

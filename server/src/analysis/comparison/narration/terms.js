@@ -72,6 +72,10 @@ export function isNumberTerm(term) {
   return /^\d/.test(term);
 }
 
+export function areSynonyms(firstTerm, secondTerm) {
+  return SYNONYMS.get(firstTerm)?.has(secondTerm) ?? false;
+}
+
 export function areOpposites(firstTerm, secondTerm) {
   return OPPOSITES.get(firstTerm)?.has(secondTerm) ?? false;
 }
@@ -89,7 +93,7 @@ export function compareTerms(firstTerm, secondTerm) {
   if (isNumberTerm(firstTerm) && isNumberTerm(secondTerm)) {
     return 0;
   }
-  if (SYNONYMS.get(firstTerm)?.has(secondTerm)) {
+  if (areSynonyms(firstTerm, secondTerm)) {
     return SYNONYM_SIMILARITY;
   }
   if (areOpposites(firstTerm, secondTerm) || PARTICLES.has(firstTerm) || PARTICLES.has(secondTerm)) {
