@@ -89,7 +89,6 @@ export function segmentInstructions(sentences, {title, durationSec}) {
     );
     const candidates = startIndexes.map((startIndex) => {
       const path = getPathBefore(startIndex);
-
       return {score: path.score + openingScores[startIndex] + scoreLength(endIndex - startIndex), path, startIndex};
     });
     const {score, path, startIndex} = selectBest(candidates);
