@@ -62,3 +62,7 @@ test("refuses the expert's speech over another picture", async () => {
 test('scores a second take with the same room, words and length', async () => {
   assert.deepEqual(getValues(await compareScenes(EXPERT_SCENES)), ALL_DONE);
 });
+
+test("refuses a silent video of other work at the expert's bench", async () => {
+  await assert.rejects(compareScenes(removeNarration(OTHER_WORK)), {code: 'video_unrelated'});
+});

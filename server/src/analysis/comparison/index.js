@@ -23,6 +23,7 @@ const FRAMES_PER_SILENT_STEP = 10;
  *
  * @typedef {object} Sources What the attempt has, and what of it is about this procedure.
  * @property {boolean} hasNarration
+ * @property {boolean} isOnTopic The narration alone shows that this is the right procedure.
  * @property {boolean} usesNarration
  * @property {boolean} hasPicture
  * @property {boolean} usesPicture

@@ -8,6 +8,8 @@ import {computeQuantile} from './selection.js';
 const MIN_BRIGHTNESS = 0.08;
 const MIN_SCENE_SIMILARITY = 0.38;
 const MIN_RELEVANCE = 0.25;
+// A loose paraphrase cannot show that this is the right job, but it still helps once the picture has shown that.
+const MIN_USEFUL_RELEVANCE = 0.17;
 const MIN_SEEN_SHARE = 0.5;
 
 function isDark({frames}) {
@@ -54,21 +56,23 @@ export async function screenAttempt({reference, attempt, profiles, statements}) 
   }
   return {
     hasNarration: statements.length > 0,
-    usesNarration: relevance >= MIN_RELEVANCE,
+    isOnTopic: relevance >= MIN_RELEVANCE,
+    usesNarration: relevance >= MIN_USEFUL_RELEVANCE,
     hasPicture: attempt.frames.length > 0,
     usesPicture: sceneSimilarity >= MIN_SCENE_SIMILARITY,
   };
 }
 
 /**
- * Another job at the same bench looks like the expert's video as a whole. So when the trainee talks about something
- * else, the picture must show the steps themselves.
+ * Another job at the same bench looks like the expert's video as a whole. So unless the narration is on topic, the
+ * picture must show a step, and half of the steps if the trainee talks about something else.
  * @throws {AnalysisError} video_unrelated.
  */
-export function assertStepsShown(sightings, {hasNarration, usesNarration}) {
+export function assertStepsShown(sightings, {hasNarration, isOnTopic}) {
   const seenCount = sightings.filter((sighting) => sighting?.isSeen).length;
-  if (hasNarration && !usesNarration && seenCount < MIN_SEEN_SHARE * sightings.length) {
-    const message = `the narration is about other work, and the frames show ${seenCount} of ${sightings.length} steps`;
+  const minSeenCount = hasNarration ? MIN_SEEN_SHARE * sightings.length : 1;
+  if (!isOnTopic && seenCount < minSeenCount) {
+    const message = `no narration is about the procedure, and the frames show ${seenCount} of ${sightings.length} steps`;
     throw new AnalysisError('video_unrelated', message);
   }
 }

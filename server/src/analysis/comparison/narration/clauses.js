@@ -16,7 +16,7 @@ import {extractTerms} from './terms.js';
 const MAX_CLAUSE_WORD_COUNT = 25;
 const MAX_HESITATION_SEC = 2.5;
 const DETERMINERS = new Set(['a', 'an', 'the', 'my', 'your', 'our', 'his', 'her', 'its', 'their', 'some', 'each']);
-const UNFINISHED_ENDINGS = new Set(['a', 'an', 'the', 'my', 'your', 'to', 'of', 'and', 'with', 'i']);
+const UNFINISHED_ENDINGS = new Set(['a', 'an', 'the', 'my', 'your', 'to', 'of', 'and', 'with', 'for', 'i']);
 const SEQUENCE_CUE = /^(and )?(then|next(?! to| time)|finally|after that|(okay |so )?now (i|we|let|for|the))\b|^but\b/;
 const SUBJECTS = new Set(['i', 'we', 'you', 'now']);
 

@@ -1,7 +1,7 @@
 import {getSum} from '../../generation/statistics.js';
 import {extractTerms, getTermWeight, measureOverlap} from './terms.js';
 
-// Weights of a logistic model of whether a step was done only in part.
+// Weights of a logistic model of whether a step was done only in part. benchmark/comparison.js measures a change.
 const BASE_LOG_ODDS = -6;
 const FEWER_THAN_ACTIONS_WEIGHT = 1.8;
 const FEWER_THAN_TITLE_WEIGHT = 2.2;

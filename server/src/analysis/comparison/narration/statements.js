@@ -11,7 +11,7 @@ import {scoreWorkTalk} from './workTalk.js';
  * A clause of the trainee. Per step, `stepScores` is the log odds that it is about that step rather than about none.
  */
 
-// Weights of a log-linear model of which step a clause is about.
+// Weights of a log-linear model of which step a clause is about. benchmark/comparison.js measures a change.
 const TERM_SCALE = 3.5;
 const OPPOSITE_PENALTY = 1.2;
 const TOPIC_SCALE = 4;

@@ -4,7 +4,7 @@ import {findActionVerb} from '../../text/verbs.js';
 import {computeDotProduct} from '../vectors.js';
 import {createTopicVector} from './wordVectors.js';
 
-// Weights of a logistic model.
+// Weights of a logistic model. benchmark/comparison.js measures a change.
 const BASE_SCORE = -1.5;
 const MATCH_WEIGHT = 2;
 const MAX_MATCH = 1.2;
