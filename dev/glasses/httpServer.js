@@ -6,6 +6,7 @@ const RESERVED_SPACE_BYTES = 4.3e9;
 const FREE_SPACE_BYTES = 21.4e9;
 // Far below the device's 16 MiB, so that a small sample needs several range requests.
 const SEGMENT_BYTES = 50_000;
+const DEFAULT_MANIFEST_LIMIT = 50;
 
 const createSuccess = (data) => ({status: 200, body: {status: 'success', data}});
 const createFailure = (status, message) => ({status, body: {status: 'error', message}});
@@ -17,7 +18,7 @@ function describeCapture({captureId, requestId, isVideo, timestamp, name, bytes,
     type: isVideo ? 'video' : 'photo',
     timestamp,
     total_size: bytes.length,
-    files: [{name, size: bytes.length, role: 'primary', etag}],
+    files: [{name, size: bytes.length, modified: timestamp, role: 'primary', etag}],
   };
 }
 
@@ -25,6 +26,26 @@ function describeWithThumbnail(capture) {
   // Android's default Base64 encoder ends every line of 76 characters.
   const thumbnail_data = fromByteArray(capture.thumbnail).replace(/.{1,76}/g, '$&\n');
   return {...describeCapture(capture), duration: capture.durationMs, thumbnail_data};
+}
+
+function serveManifest(captures, {capture_id, cursor, limit = DEFAULT_MANIFEST_LIMIT}) {
+  const getCursor = ({timestamp, captureId}) => `${timestamp}:${captureId}`;
+  const matches = captures.filter(({captureId}) => !capture_id || captureId === capture_id).reverse();
+  const startIndex = matches.findIndex((capture) => getCursor(capture) === cursor) + 1;
+  const page = matches.slice(startIndex, startIndex + Number(limit));
+  const has_more = startIndex + page.length < matches.length;
+  return createSuccess({
+    captures: page.map(describeCapture),
+    has_more,
+    next_cursor: has_more ? getCursor(page.at(-1)) : null,
+  });
+}
+
+function serveSync(captures, {client_id, last_sync_time = 0, include_thumbnails}) {
+  const changedCaptures = captures.filter(({timestamp}) => timestamp > Number(last_sync_time));
+  return client_id
+    ? createSuccess({captures: changedCaptures.map(include_thumbnails ? describeWithThumbnail : describeCapture)})
+    : createFailure(400, 'client_id is required');
 }
 
 function serveRange({bytes, etag}, headers) {
@@ -63,12 +84,8 @@ export function createHttpServer({device, samples}) {
       }),
     'GET /api/v3/capabilities': () =>
       createSuccess({api_version: 3, range_downloads: true, etag: true, recommended_segment_bytes: SEGMENT_BYTES}),
-    'GET /api/v3/manifest': ({query}, captures) =>
-      createSuccess({captures: captures.filter(({captureId}) => captureId === query.capture_id).map(describeCapture)}),
-    'GET /api/sync': ({query}, captures) =>
-      query.client_id
-        ? createSuccess({captures: captures.map(query.include_thumbnails ? describeWithThumbnail : describeCapture)})
-        : createFailure(400, 'client_id is required'),
+    'GET /api/v3/manifest': ({query}, captures) => serveManifest(captures, query),
+    'GET /api/sync': ({query}, captures) => serveSync(captures, query),
     'GET /api/download': ({query, headers}, captures) => {
       const capture = captures.find(({name}) => name === query.file);
       if (query.file.split('/')[0] === getState().activeRecording?.captureId) {

@@ -64,6 +64,28 @@ export async function restartService(context) {
   return startService(context);
 }
 
+/** Pairs glasses that have `initialState`, and attaches a recorder for SOP_OWNER. */
+export async function openRecorder(initialState) {
+  const context = await startPairedService({initialState});
+  context.service.attachRecorder(SOP_OWNER);
+  await advanceTime(0);
+  return context;
+}
+
+/** Starts a recording from the phone, and leaves it running after `durationMs`. */
+export async function recordFor(durationMs, initialState) {
+  const context = await openRecorder(initialState);
+  await runUntilSettled(context.service.startRecording());
+  await advanceTime(durationMs);
+  return context;
+}
+
+/** Imports the oldest recording in the store, and returns its draft. */
+export async function importRecording({service, uploadQueue, getState}) {
+  await runUntilSettled(service.importRecording(getState().recordings[0], createImportOptions()));
+  return uploadQueue.drafts.at(-1);
+}
+
 export function createImportOptions(overrides) {
-  return {target: SOP_OWNER.target, onProgress: () => {}, signal: new AbortController().signal, ...overrides};
+  return {...SOP_OWNER, onProgress: () => {}, signal: new AbortController().signal, ...overrides};
 }

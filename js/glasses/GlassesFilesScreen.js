@@ -23,7 +23,7 @@ import {useGlassesFiles} from './useGlassesFiles';
 
 export function GlassesFilesScreen() {
   const {getText} = useLocale();
-  const {listing, problemCode, refetch, updateFiles} = useGlassesFiles();
+  const {listing, problemCode, refetch, updateFiles, handleViewableItems} = useGlassesFiles();
   const deletion = useFileDeletion({files: listing?.files ?? [], updateFiles});
   const header = <TitleBar title={getText('glasses.files')} />;
 
@@ -58,6 +58,7 @@ export function GlassesFilesScreen() {
       <FlatList
         data={listing.files}
         extraData={deletion}
+        onViewableItemsChanged={handleViewableItems}
         keyExtractor={(file) => file.fileId}
         ListHeaderComponent={<ListHeader listing={listing} deletion={deletion} />}
         renderItem={({item}) => (

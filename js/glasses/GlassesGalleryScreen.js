@@ -1,6 +1,8 @@
 import {useState} from 'react';
 import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSelector} from 'react-redux';
+import {selectUserId} from '../auth/sessionSlice';
 import {Banner, Button, Card, EmptyState, IconButton, Screen, SkeletonBlock, TitleBar} from '../components';
 import {useLocale} from '../i18n';
 import {useServices} from '../ServicesContext';
@@ -19,7 +21,8 @@ export function GlassesGalleryScreen({navigation, route}) {
   const {target} = route.params;
   const {getText} = useLocale();
   const {glasses} = useServices();
-  const {listing, problemCode, isFetching, refetch, updateFiles} = useGlassesFiles();
+  const userId = useSelector(selectUserId);
+  const {listing, problemCode, isFetching, refetch, updateFiles, handleViewableItems} = useGlassesFiles();
   const {currentImport, startImport, cancelImport, retryImport} = useImport();
   const [selectedFile, setSelectedFile] = useState(null);
   const videos = listing?.files.filter((file) => file.isVideo);
@@ -27,15 +30,14 @@ export function GlassesGalleryScreen({navigation, route}) {
 
   function importVideo(file) {
     setSelectedFile(file);
-    startImport((options) => glasses.importFile(file, {target, ...options}));
+    startImport((options) => glasses.importFile(file, {target, userId, ...options}));
   }
 
   async function returnToGrid() {
     cancelImport();
-    const downloadedBytes = await glasses.getDownloadedBytes(selectedFile);
-    updateFiles((files) =>
-      files.map((file) => (file.fileId === selectedFile.fileId ? {...file, downloadedBytes} : file)),
-    );
+    const checkedFiles = await glasses.addDownloadedBytes(videos ?? []);
+    const bytesById = new Map(checkedFiles.map((file) => [file.fileId, file.downloadedBytes]));
+    updateFiles((files) => files.map((file) => ({...file, downloadedBytes: bytesById.get(file.fileId) ?? 0})));
   }
 
   function renderContent() {
@@ -54,7 +56,7 @@ export function GlassesGalleryScreen({navigation, route}) {
       return <GallerySkeleton />;
     }
     return hasGrid ? (
-      <VideoGrid videos={videos} onSelect={importVideo} />
+      <VideoGrid videos={videos} onSelect={importVideo} onViewableItemsChanged={handleViewableItems} />
     ) : (
       <EmptyState
         illustration={<GlassesIllustration />}
@@ -80,7 +82,7 @@ export function GlassesGalleryScreen({navigation, route}) {
   );
 }
 
-function VideoGrid({videos, onSelect}) {
+function VideoGrid({videos, onSelect, onViewableItemsChanged}) {
   const {getText} = useLocale();
   const {bottom} = useSafeAreaInsets();
   const columnCount = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
@@ -90,6 +92,7 @@ function VideoGrid({videos, onSelect}) {
       key={columnCount}
       data={videos}
       numColumns={columnCount}
+      onViewableItemsChanged={onViewableItemsChanged}
       keyExtractor={(file) => file.fileId}
       ListHeaderComponent={
         <Banner icon="wifi" tone="info" message={getText('glasses.hotspotNote')} style={styles.note} />

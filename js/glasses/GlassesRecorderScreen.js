@@ -1,12 +1,11 @@
 import {Button, EmptyState, Screen, TitleBar} from '../components';
 import {useLocale} from '../i18n';
-import {useServices} from '../ServicesContext';
 import {ThemeProvider} from '../theme';
 import {GlassesIllustration} from './GlassesIllustration';
 import {GlassesRecorderView} from './GlassesRecorderView';
 import {isInProgress} from './glassesSlice';
 import {ImportProgress} from './ImportProgress';
-import {getConnectionProblemCode, PROBLEMS} from './problems';
+import {getConnectionProblemCode} from './problems';
 import {ProblemState} from './ProblemState';
 import {getRecordingTexts} from './recordingTexts';
 import {useGlassesRecorder} from './useGlassesRecorder';
@@ -23,7 +22,6 @@ export function GlassesRecorderScreen({route}) {
 
 function GlassesRecorder({target, shouldImport}) {
   const {getText} = useLocale();
-  const {glasses} = useServices();
   const state = useGlassesState();
   const recorder = useGlassesRecorder({target, shouldImport});
   const {recording, importer, commandProblemCode} = recorder;
@@ -31,21 +29,31 @@ function GlassesRecorder({target, shouldImport}) {
 
   // Returns what replaces the recorder's controls, or null.
   function renderNotice() {
-    if (importer.currentImport) {
-      return <RecordingImport importer={importer} />;
-    }
-    if (recording?.status === 'stopped') {
-      return <ImportOffer recording={recording} onImport={recorder.importRecording} />;
-    }
-    if (recording?.status === 'failed') {
-      const dismissal = {label: getText('glasses.recordAgain'), onPress: glasses.dismissRecording};
-      return <ProblemState code="recording_failed" dismissal={dismissal} />;
+    const {currentImport} = importer;
+    if (currentImport && !currentImport.problemCode) {
+      return <ImportProgress progress={currentImport.progress} onCancel={importer.cancelImport} />;
     }
     if (isInProgress(recording)) {
       return null;
     }
+    if (currentImport) {
+      const dismissal = {
+        label: getText(recording ? 'glasses.notNow' : 'glasses.recordAgain'),
+        onPress: importer.cancelImport,
+      };
+      return <ProblemState code={currentImport.problemCode} onRetry={importer.retryImport} dismissal={dismissal} />;
+    }
     if (connectionProblemCode) {
       return <ProblemState code={connectionProblemCode} />;
+    }
+    if (recording?.status === 'stopped') {
+      return (
+        <ImportOffer recording={recording} onImport={recorder.importRecording} onDismiss={recorder.dismissRecording} />
+      );
+    }
+    if (recording?.status === 'failed') {
+      const dismissal = {label: getText('glasses.recordAgain'), onPress: recorder.dismissRecording};
+      return <ProblemState code="recording_failed" dismissal={dismissal} />;
     }
     const dismissal = {label: getText('glasses.notNow'), onPress: recorder.clearCommandProblem};
     return (
@@ -70,33 +78,12 @@ function GlassesRecorder({target, shouldImport}) {
   );
 }
 
-function ImportOffer({recording, onImport}) {
+function ImportOffer({recording, onImport, onDismiss}) {
   const locale = useLocale();
-  const {glasses} = useServices();
   return (
     <EmptyState illustration={<GlassesIllustration />} {...getRecordingTexts(recording, locale)}>
       <Button icon="download" label={locale.getText('glasses.import')} onPress={onImport} />
-      <Button variant="text" label={locale.getText('glasses.leaveOnGlasses')} onPress={glasses.dismissRecording} />
+      <Button variant="text" label={locale.getText('glasses.leaveOnGlasses')} onPress={onDismiss} />
     </EmptyState>
   );
-}
-
-function RecordingImport({importer}) {
-  const {getText} = useLocale();
-  const {glasses} = useServices();
-  const {currentImport, cancelImport, retryImport} = importer;
-  const {progress, problemCode} = currentImport;
-  if (!problemCode) {
-    return <ImportProgress progress={progress} onCancel={cancelImport} />;
-  }
-
-  function startOver() {
-    glasses.dismissRecording();
-    cancelImport();
-  }
-
-  const dismissal = PROBLEMS[problemCode].remedy
-    ? {label: getText('glasses.notNow'), onPress: cancelImport}
-    : {label: getText('glasses.recordAgain'), onPress: startOver};
-  return <ProblemState code={problemCode} onRetry={retryImport} dismissal={dismissal} />;
 }

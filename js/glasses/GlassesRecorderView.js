@@ -5,7 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Banner, Button, Column, FocusedStatusBar, Row, Text} from '../components';
 import {useLocale} from '../i18n';
 import {CurrentStep} from '../recording/CurrentStep';
-import {MAX_STEP_COUNT} from '../recording/limits';
+import {MAX_DURATION_SEC, MAX_STEP_COUNT} from '../recording/limits';
 import {RecorderButton} from '../recording/RecorderButton';
 import {RecorderControls} from '../recording/RecorderControls';
 import {RecorderTimer} from '../recording/RecorderTimer';
@@ -18,7 +18,7 @@ import {getRecordingTexts} from './recordingTexts';
 
 const MIN_HEIGHT_WITH_ILLUSTRATION = 700;
 
-/** The recorder before and during a recording. `state` is the store's glasses state; `recording` may be null. */
+/** The recorder before and during a recording. `state` is the store's glasses state; `recording` is optional. */
 export function GlassesRecorderView({state, target, recording, problemCode, onStart, onStop}) {
   const styles = useStyles();
   const {getText} = useLocale();
@@ -28,7 +28,11 @@ export function GlassesRecorderView({state, target, recording, problemCode, onSt
   const status = recording?.status ?? 'idle';
   const isRunning = status === 'recording' || status === 'stopping';
   const startedAtMs = isRunning ? recording.startedAtMs : null;
-  const getElapsedSec = useCallback(() => (startedAtMs ? (Date.now() - startedAtMs) / 1000 : 0), [startedAtMs]);
+  // Disconnected glasses stop at the limit without reporting it.
+  const getElapsedSec = useCallback(
+    () => (startedAtMs ? Math.min((Date.now() - startedAtMs) / 1000, MAX_DURATION_SEC) : 0),
+    [startedAtMs],
+  );
   const markerCount = recording?.markerSecs.length ?? 0;
   const hasSteps = target.kind === 'attempt';
   const hasNextStep = markerCount + 1 < (hasSteps ? target.steps.length : MAX_STEP_COUNT);

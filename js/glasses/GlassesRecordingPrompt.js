@@ -6,13 +6,13 @@ import {Button, Card, Column, IconBadge, Row, Text} from '../components';
 import {useLocale} from '../i18n';
 import {useServices} from '../ServicesContext';
 import {SPACING} from '../theme';
-import {selectGlasses} from './glassesSlice';
+import {selectRecordings} from './glassesSlice';
 import {getProblemTexts} from './problems';
 import {getRecordingTexts} from './recordingTexts';
 
 /**
- * Offers a glasses recording that is still running or has not been imported. It shows the recordings that this user
- * started, or with `inviteToken` those of that invite.
+ * Offers the newest glasses recording that is still running or has not been imported, among those that this user
+ * started, or with `inviteToken` among those of that invite.
  */
 export function GlassesRecordingPrompt({inviteToken, style}) {
   const locale = useLocale();
@@ -20,9 +20,10 @@ export function GlassesRecordingPrompt({inviteToken, style}) {
   const navigation = useNavigation();
   const {glasses} = useServices();
   const userId = useSelector(selectUserId);
-  const recording = useSelector((state) => selectGlasses(state).recording);
-  const isOwned = inviteToken ? recording?.target.inviteToken === inviteToken : recording?.userId === userId;
-  if (!isOwned) {
+  const recording = useSelector(selectRecordings).findLast((known) =>
+    inviteToken ? known.target.inviteToken === inviteToken : known.userId === userId,
+  );
+  if (!recording) {
     return null;
   }
 
@@ -50,7 +51,7 @@ export function GlassesRecordingPrompt({inviteToken, style}) {
             size="compact"
             variant="text"
             label={getText(hasFailed ? 'common.dismiss' : 'glasses.leaveOnGlasses')}
-            onPress={glasses.dismissRecording}
+            onPress={() => glasses.dismissRecording(recording)}
           />
         )}
         {!hasFailed && (

@@ -4,6 +4,7 @@ import {createBluetoothMonitor} from './service/bluetoothMonitor';
 import {createConnectionManager} from './service/connectionManager';
 import {createFileManager} from './service/fileManager';
 import {createHotspotManager} from './service/hotspotManager';
+import {createImporter} from './service/importer';
 import {persistState, restoreState} from './service/persistence';
 import {createRecordingController} from './service/recordingController';
 
@@ -15,7 +16,8 @@ export function createGlassesService({platform, store, uploadQueue}) {
   const recorder = createRecordingController({driver, connections, store});
   const monitor = createBluetoothMonitor({bluetooth, permissions, store, onStateChange: connections.reconnect});
   const hotspot = createHotspotManager({driver, connections, wifi, permissions, uploadQueue, store});
-  const fileManager = createFileManager({hotspot, connections, files, uploadQueue, store});
+  const fileManager = createFileManager({hotspot, connections, files, store});
+  const importer = createImporter({hotspot, files, uploadQueue, store});
   let subscriptions = [];
 
   async function handleForegroundChange(isForeground) {
@@ -65,5 +67,6 @@ export function createGlassesService({platform, store, uploadQueue}) {
     dismissRecording: recorder.dismissRecording,
     retainHotspot: hotspot.retainHotspot,
     ...fileManager,
+    ...importer,
   };
 }

@@ -2,7 +2,8 @@ import {createSlice} from '@reduxjs/toolkit';
 
 /**
  * @typedef {object} Recording A recording on the glasses that this phone has not imported yet.
- * @property {?string} recordingId Null if the recording started while the phone was not connected.
+ * @property {string} localId Identifies the recording in the store.
+ * @property {?string} recordingId Identifies it on the glasses. Null if the phone did not observe its start.
  * @property {object} target
  * @property {?string} userId
  * @property {'starting' | 'recording' | 'stopping' | 'stopped' | 'failed'} status
@@ -20,8 +21,8 @@ const initialState = {
   connectionStatus: 'disconnected',
   /** What the connected glasses have reported: batteryPercent, isCharging, firmwareVersion, fileCount, usedBytes. */
   deviceStatus: {},
-  /** @type {?Recording} */
-  recording: null,
+  /** @type {Recording[]} Oldest first. At most one is in progress. */
+  recordings: [],
   /** Persisted, so that the next launch leaves a hotspot that the app could not leave before it ended. */
   joinedSsid: null,
 };
@@ -31,10 +32,10 @@ export function isInProgress(recording) {
 }
 
 function interruptRecording(state) {
-  if (isInProgress(state.recording)) {
-    // Whether a pending start or stop took effect is unknown until the glasses are asked.
-    Object.assign(state.recording, {status: 'recording', wasInterrupted: true});
-  }
+  // Whether a pending start or stop took effect is unknown until the glasses are asked.
+  state.recordings = state.recordings.map((recording) =>
+    isInProgress(recording) ? {...recording, status: 'recording', wasInterrupted: true} : recording,
+  );
 }
 
 const slice = createSlice({
@@ -42,7 +43,7 @@ const slice = createSlice({
   initialState,
   reducers: {
     stateRestored(state, {payload}) {
-      Object.assign(state, payload, {recording: payload.recording && {...payload.recording}});
+      Object.assign(state, payload);
       interruptRecording(state);
     },
     bluetoothStateChanged(state, {payload}) {
@@ -51,8 +52,10 @@ const slice = createSlice({
     devicePaired(state, {payload: {id, name, isSecure}}) {
       state.device = {id, name, isSecure};
     },
+    // Recordings are kept, because pairing again is the remedy for glasses that refuse the phone.
     deviceForgotten(state) {
-      Object.assign(state, {device: null, connectionStatus: 'disconnected', deviceStatus: {}, recording: null});
+      Object.assign(state, {device: null, connectionStatus: 'disconnected', deviceStatus: {}});
+      interruptRecording(state);
     },
     connectionStatusChanged(state, {payload}) {
       if (state.connectionStatus === 'connected' && payload !== 'connected') {
@@ -65,15 +68,17 @@ const slice = createSlice({
       Object.assign(state.deviceStatus, payload);
     },
     recordingCreated(state, {payload}) {
-      state.recording = {markerSecs: [], wasInterrupted: false, ...payload};
+      const isReplaced = (recording) => recording.status === 'failed' && isRecordingOwnedBy(recording, payload);
+      state.recordings = state.recordings.filter((recording) => !isReplaced(recording));
+      state.recordings.push({markerSecs: [], wasInterrupted: false, ...payload});
     },
-    recordingUpdated(state, {payload}) {
-      if (state.recording) {
-        Object.assign(state.recording, payload);
-      }
+    recordingUpdated(state, {payload: {localId, changes}}) {
+      state.recordings = state.recordings.map((recording) =>
+        recording.localId === localId ? {...recording, ...changes} : recording,
+      );
     },
-    recordingCleared(state) {
-      state.recording = null;
+    recordingRemoved(state, {payload: localId}) {
+      state.recordings = state.recordings.filter((recording) => recording.localId !== localId);
     },
     joinedSsidChanged(state, {payload}) {
       state.joinedSsid = payload;
@@ -84,10 +89,11 @@ const slice = createSlice({
 export const glassesReducer = slice.reducer;
 export const glassesActions = slice.actions;
 export const selectGlasses = (state) => state.glasses;
+export const selectRecordings = (state) => state.glasses.recordings;
 
 /** An SOP recording belongs to its account, and an attempt to its invite. */
 export function isRecordingOwnedBy(recording, {target, userId}) {
-  if (recording?.target.kind !== target.kind) {
+  if (recording.target.kind !== target.kind) {
     return false;
   }
   return target.kind === 'attempt' ? recording.target.inviteToken === target.inviteToken : recording.userId === userId;

@@ -17,7 +17,7 @@ export const PROBLEMS = {
   storage_full: {icon: 'folder-alert-outline', tone: 'warning', remedy: 'openFiles'},
   camera_busy: {icon: 'video-outline', tone: 'warning', remedy: 'retry'},
   recording_failed: {icon: 'video-off-outline', tone: 'error'},
-  recording_missing: {icon: 'video-off-outline', tone: 'warning'},
+  recording_missing: {icon: 'video-off-outline', tone: 'warning', remedy: 'retry'},
   location_required: {icon: 'map-marker-outline', tone: 'info', remedy: 'allowLocation'},
   location_denied: {icon: 'map-marker-off-outline', tone: 'warning', remedy: 'openSettings'},
   location_services_off: {icon: 'map-marker-off-outline', tone: 'warning', remedy: 'retry'},

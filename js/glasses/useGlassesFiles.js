@@ -3,6 +3,7 @@ import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useServices} from '../ServicesContext';
 import {getConnectionProblemCode, getProblemCode} from './problems';
+import {useFileDetails} from './useFileDetails';
 import {useGlassesState} from './useGlassesState';
 import {useIsForeground} from './useIsForeground';
 
@@ -11,18 +12,16 @@ const QUERY_KEY = ['glassesFiles'];
 /**
  * Lists the files on the glasses, and stays on their hotspot while the screen is visible.
  * `listing` is `{files, storage}`. It is undefined while loading, and when there is a `problemCode`.
+ * The list passes its `onViewableItemsChanged` events to `handleViewableItems`.
  */
 export function useGlassesFiles() {
   const {glasses} = useServices();
   const queryClient = useQueryClient();
   const connectionProblemCode = getConnectionProblemCode(useGlassesState());
   const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  const isVisible = useIsForeground() && isFocused;
 
-  useEffect(
-    () => (isFocused && isForeground ? glasses.retainHotspot() : undefined),
-    [glasses, isFocused, isForeground],
-  );
+  useEffect(() => (isVisible ? glasses.retainHotspot() : undefined), [glasses, isVisible]);
 
   // A fetch takes the phone off the internet, so nothing but the user may repeat it.
   const {data, error, isFetching, refetch} = useQuery({
@@ -43,5 +42,8 @@ export function useGlassesFiles() {
     queryClient.setQueryData(QUERY_KEY, (listing) => listing && {...listing, files: update(listing.files)});
   }
 
-  return {listing: problemCode ? undefined : data, problemCode, isFetching, refetch: () => refetch(), updateFiles};
+  const listing = problemCode ? undefined : data;
+  const handleViewableItems = useFileDetails({files: listing?.files ?? [], updateFiles, isEnabled: isVisible});
+
+  return {listing, problemCode, isFetching, refetch: () => refetch(), updateFiles, handleViewableItems};
 }

@@ -4,28 +4,28 @@ import {useSelector} from 'react-redux';
 import {selectUserId} from '../auth/sessionSlice';
 import {useKeepAwake} from '../platform/useKeepAwake';
 import {useServices} from '../ServicesContext';
-import {isInProgress, isRecordingOwnedBy, selectGlasses} from './glassesSlice';
+import {isInProgress, isRecordingOwnedBy, selectGlasses, selectRecordings} from './glassesSlice';
 import {getProblemCode} from './problems';
 import {useImport} from './useImport';
 import {useIsForeground} from './useIsForeground';
 
 /**
- * The recording of `target` and its import. A recording whose end this screen observes is imported at once, and an
- * earlier one only with `shouldImport` or on request.
+ * The newest recording of `target` and its import. A recording whose end this screen observes is imported at once,
+ * and an earlier one only with `shouldImport` or on request.
  */
 export function useGlassesRecorder({target, shouldImport = false}) {
   const {glasses} = useServices();
   const userId = useSelector(selectUserId);
-  const storedRecording = useSelector((state) => selectGlasses(state).recording);
-  const recording = isRecordingOwnedBy(storedRecording, {target, userId}) ? storedRecording : null;
+  const recording = useSelector(selectRecordings).findLast((known) => isRecordingOwnedBy(known, {target, userId}));
+  const isConnected = useSelector((state) => selectGlasses(state).connectionStatus === 'connected');
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const importer = useImport();
   const [commandProblemCode, setCommandProblemCode] = useState(null);
-  const isImportDueRef = useRef(shouldImport);
+  const dueLocalIdRef = useRef(shouldImport ? recording?.localId : null);
   useKeepAwake(isInProgress(recording));
 
-  const importRecording = () => importer.startImport(glasses.importRecording);
+  const importRecording = () => importer.startImport((options) => glasses.importRecording(recording, options));
   const handleImportDue = useEffectEvent(importRecording);
 
   useEffect(
@@ -34,14 +34,15 @@ export function useGlassesRecorder({target, shouldImport = false}) {
   );
 
   useEffect(() => {
+    // A phone joins a hotspot only for the app in the foreground.
+    const canImport = recording?.status === 'stopped' && isConnected && isForeground;
     if (isInProgress(recording)) {
-      isImportDueRef.current = !recording.wasInterrupted;
-    } else if (recording?.status === 'stopped' && isImportDueRef.current && isForeground) {
-      // A phone joins a hotspot only for the app in the foreground.
-      isImportDueRef.current = false;
+      dueLocalIdRef.current = recording.wasInterrupted ? null : recording.localId;
+    } else if (canImport && recording.localId === dueLocalIdRef.current) {
+      dueLocalIdRef.current = null;
       handleImportDue();
     }
-  }, [recording, isForeground]);
+  }, [recording, isConnected, isForeground]);
 
   async function runCommand(command) {
     setCommandProblemCode(null);
@@ -59,6 +60,7 @@ export function useGlassesRecorder({target, shouldImport = false}) {
     importRecording,
     startRecording: () => runCommand(glasses.startRecording),
     stopRecording: () => runCommand(glasses.stopRecording),
+    dismissRecording: () => glasses.dismissRecording(recording),
     clearCommandProblem: () => setCommandProblemCode(null),
   };
 }

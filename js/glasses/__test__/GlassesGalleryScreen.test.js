@@ -52,7 +52,7 @@ test('keeps a partly imported video listed with its progress', async () => {
   expect(screen.getByText('50% imported')).toBeOnTheScreen();
 });
 
-test('a 403 from the glasses keeps the session, and no request to them has a token', async () => {
+test('a 403 from the glasses keeps the session', async () => {
   const {glasses, services} = await renderWithGlasses('GlassesGallery');
   const {captureId} = glasses.getState().captures[0];
   const {wifi} = services.platform;
@@ -63,6 +63,14 @@ test('a 403 from the glasses keeps the session, and no request to them has a tok
 
   expect((await download.mock.results[0].value).status).toBe(403);
   expect(selectUserId(services.store.getState())).not.toBeNull();
+});
+
+test('no request of an import has a token', async () => {
+  const {glasses} = await renderWithGlasses('GlassesGallery');
+
+  await pressControl(FIRST_VIDEO);
+
+  expect(glasses.receivedRequests.map(({path}) => path)).toContain('/api/download');
   expect(glasses.receivedRequests.filter(({headers}) => 'Authorization' in headers)).toEqual([]);
 });
 

@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {endSession} from '../../auth/sessionSlice';
 import {passTime, pressControl, renderWithGlasses} from './renderWithGlasses';
 
 const ATTEMPT_TARGET = {
@@ -90,6 +91,50 @@ test('offers to record again after a video that is too short', async () => {
   await pressControl('Record again');
 
   expect(screen.getByRole('button', {name: 'Record'})).toBeEnabled();
+});
+
+test("shows a recording that the glasses' button starts after a video that is too short", async () => {
+  const {glasses} = await renderWithGlasses('GlassesRecorder');
+  await pressControl('Record');
+  await pressControl('Stop');
+
+  glasses.pressButton('long');
+  await passTime(1_000);
+
+  expect(screen.getByRole('button', {name: 'Stop'})).toBeEnabled();
+});
+
+test('keeps offering a recording whose import needs other firmware', async () => {
+  await startRecording({prepareGlasses: ({glasses}) => glasses.setState({hasV3Routes: false})});
+  await pressControl('Stop');
+
+  await pressControl('Not now');
+
+  expect(screen.getByRole('heading', {name: 'Import your recording?'})).toBeOnTheScreen();
+});
+
+test('imports from the Library once Bluetooth is on again', async () => {
+  const context = await startRecording();
+  await pressControl('Close');
+  context.glasses.pressButton('short');
+  await passTime(1_000);
+  act(() => context.glasses.setBluetoothState('off'));
+  await pressControl('Import');
+  expect(screen.getByRole('heading', {name: 'Bluetooth is off'})).toBeOnTheScreen();
+
+  act(() => context.glasses.setBluetoothState('on'));
+  await passTime(4_000);
+
+  expect(getOpenDraft(context).status).toBe('draft');
+});
+
+test("does not offer one account's recording after it signs out", async () => {
+  const {services} = await startRecording();
+  await pressControl('Close');
+
+  await act(async () => services.store.dispatch(endSession()));
+
+  expect(screen.queryByRole('button', {name: 'Open recorder'})).not.toBeOnTheScreen();
 });
 
 test.each([

@@ -35,11 +35,10 @@ export function createChannel(writeBytes) {
       return;
     }
     const {message, text} = decoded;
-    if (message.type === 'glasses_ready' || message.wire_caps) {
-      prefersLittleEndian = message.wire_caps?.k900_le === true;
-    }
-    byteOrder = message.type === 'glasses_ready' ? 'big' : (frame.byteOrder ?? byteOrder);
-    if (message.type !== 'msg_ack') {
+    const isReset = message.type === 'glasses_ready';
+    prefersLittleEndian = message.wire_caps?.k900_le === true || (prefersLittleEndian && !isReset);
+    byteOrder = isReset ? 'big' : (frame.byteOrder ?? byteOrder);
+    if (message.mId !== undefined && message.type !== 'msg_ack') {
       acknowledgeMessage(text);
     }
     emitter.emit('message', message);

@@ -32,7 +32,22 @@ export function createCommands(channel) {
     return channel.sendMessage({type: 'query_gallery_status'});
   }
 
+  /** Resolves with `{elapsedMs}` once the glasses are recording. */
   async function startRecording(recordingId) {
+    try {
+      await requestStart(recordingId);
+      return {elapsedMs: 0};
+    } catch (error) {
+      // The glasses send `recording_started` once, so a missing reply does not mean that they are idle.
+      const status = error.code === 'no_response' ? await fetchRecordingStatus() : null;
+      if (!status?.isRecording) {
+        throw error;
+      }
+      return status;
+    }
+  }
+
+  async function requestStart(recordingId) {
     const {status, details} = await channel.sendRequest(
       {
         type: 'start_video_recording',

@@ -17,6 +17,7 @@ import {openFileClient} from './fileClient';
  * @property {string} name
  * @property {boolean} isVideo
  * @property {number} sizeBytes
+ * @property {boolean} hasDetails `durationSec` and `previewUri` have been requested. Either can still be null.
  * @property {?number} durationSec
  * @property {?string} previewUri
  * @property {number} capturedAtMs When the capture ended.

@@ -16,7 +16,7 @@ export function translateMessage(message) {
     case 'video_recording_status':
       return translateRecordingStatus(message);
     case 'button_press':
-      return ['buttonPressed'];
+      return message.buttonId === 'camera' ? ['buttonPressed'] : null;
     case 'hotspot_status_update':
       return message.hotspot_enabled ? null : ['hotspotStopped'];
     case 'entering_pairing_mode':

@@ -1,3 +1,4 @@
+import {throwIfAborted} from '../../platform/abort';
 import {retryOperation} from '../async';
 import {GlassesError} from '../GlassesError';
 
@@ -6,8 +7,10 @@ const HEALTH_TIMEOUT_MS = 2_000;
 // The first requests fail while iOS shows its Local Network prompt.
 const HEALTH_ATTEMPT_COUNT = 15;
 const HEALTH_INTERVAL_MS = 1_000;
-// The glasses generate missing thumbnails during a listing.
 const REQUEST_TIMEOUT_MS = 60_000;
+// The glasses read each file's duration, and generate its missing thumbnail, before they answer.
+const DETAIL_TIMEOUT_PER_FILE_MS = 1_000;
+const MANIFEST_PAGE_SIZE = 200;
 const DOWNLOAD_IDLE_TIMEOUT_MS = 20_000;
 // A broken transfer loses the segment in flight, so segments are smaller than the 16 MiB that the glasses recommend.
 const MAX_SEGMENT_BYTES = 4 * 1024 * 1024;
@@ -21,8 +24,9 @@ const ERROR_CODES_BY_DOWNLOAD_STATUS = {403: 'camera_busy', 404: 'file_missing',
 export async function openFileClient({wifi, address}) {
   const baseUrl = `http://${address}:${HTTP_PORT}`;
 
-  async function sendRequest(path, {method = 'GET', body, timeoutMs = REQUEST_TIMEOUT_MS} = {}) {
-    const response = await wifi.request({method, url: baseUrl + path, body, timeoutMs}).catch((error) => {
+  async function sendRequest(path, {method = 'GET', body, timeoutMs = REQUEST_TIMEOUT_MS, signal} = {}) {
+    const response = await wifi.request({method, url: baseUrl + path, body, timeoutMs, signal}).catch((error) => {
+      throwIfAborted(signal);
       throw new GlassesError('hotspot_unreachable', `${method} ${path} failed: ${error.message}`, {cause: error});
     });
     if (response.status !== 200) {
@@ -35,10 +39,33 @@ export async function openFileClient({wifi, address}) {
 
   const checkHealth = () => sendRequest('/api/health', {timeoutMs: HEALTH_TIMEOUT_MS});
 
-  // /api/sync is read-only, and the only route that returns durations.
+  /** Resolves with every file, newest first, without details. */
   async function listFiles() {
-    const {captures} = await sendRequest('/api/sync?client_id=stepwright&last_sync_time=0&include_thumbnails=true');
-    return captures.map(parseCapture).sort((first, second) => second.capturedAtMs - first.capturedAtMs);
+    const listedFiles = [];
+    let cursorParameter = '';
+    do {
+      const page = await sendRequest(`/api/v3/manifest?limit=${MANIFEST_PAGE_SIZE}${cursorParameter}`);
+      listedFiles.push(...page.captures.map(parseCapture));
+      cursorParameter = page.has_more ? `&cursor=${encodeURIComponent(page.next_cursor)}` : '';
+    } while (cursorParameter);
+    return listedFiles;
+  }
+
+  /**
+   * Resolves with `listedFiles`, each with its preview and duration. Only /api/sync returns durations. It has no
+   * paging, so the reply covers every file from the oldest of `listedFiles` on.
+   */
+  async function addDetails(listedFiles, signal) {
+    if (listedFiles.length === 0) {
+      return [];
+    }
+    const sinceMs = Math.min(...listedFiles.map((file) => file.capturedAtMs)) - 1;
+    const {captures} = await sendRequest(
+      `/api/sync?client_id=stepwright&last_sync_time=${sinceMs}&include_thumbnails=true`,
+      {timeoutMs: REQUEST_TIMEOUT_MS + listedFiles.length * DETAIL_TIMEOUT_PER_FILE_MS, signal},
+    );
+    const detailsById = new Map(captures.map((capture) => [capture.capture_id, parseDetails(capture)]));
+    return listedFiles.map((file) => ({...file, ...detailsById.get(file.fileId), hasDetails: true}));
   }
 
   async function fetchStorage() {
@@ -69,6 +96,7 @@ export async function openFileClient({wifi, address}) {
         signal,
       })
       .catch((error) => {
+        throwIfAborted(signal);
         throw new GlassesError('transfer_interrupted', `range ${range} failed: ${error.message}`, {cause: error});
       });
     if (status !== 200 && status !== 206) {
@@ -95,7 +123,7 @@ export async function openFileClient({wifi, address}) {
   const capabilities = await sendRequest('/api/v3/capabilities');
   const segmentBytes = Math.min(capabilities.recommended_segment_bytes ?? Infinity, MAX_SEGMENT_BYTES);
 
-  return {checkHealth, listFiles, fetchStorage, fetchEtag, downloadSegment, deleteFiles};
+  return {checkHealth, listFiles, addDetails, fetchStorage, fetchEtag, downloadSegment, deleteFiles};
 }
 
 function parseCapture(capture) {
@@ -105,10 +133,19 @@ function parseCapture(capture) {
     name: primaryFile.name,
     isVideo: capture.type === 'video',
     sizeBytes: primaryFile.size,
-    durationSec: capture.duration ? capture.duration / 1000 : null,
-    // The glasses insert line breaks in Base64, which a data URI does not allow.
-    previewUri: capture.thumbnail_data ? `data:image/jpeg;base64,${capture.thumbnail_data.replace(/\s/g, '')}` : null,
-    capturedAtMs: capture.timestamp,
+    // The capture's own timestamp can be that of a later sidecar file, and /api/sync filters by each file's time.
+    capturedAtMs: primaryFile.modified,
     recordingId: capture.request_id ?? capture.capture_id.replace(/^VID_/, BUTTON_RECORDING_PREFIX),
+    hasDetails: false,
+    durationSec: null,
+    previewUri: null,
+  };
+}
+
+function parseDetails({duration, thumbnail_data}) {
+  return {
+    durationSec: duration ? duration / 1000 : null,
+    // The glasses insert line breaks in Base64, which a data URI does not allow.
+    previewUri: thumbnail_data ? `data:image/jpeg;base64,${thumbnail_data.replace(/\s/g, '')}` : null,
   };
 }

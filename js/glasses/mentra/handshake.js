@@ -9,18 +9,18 @@ const HANDSHAKE_TIMEOUT_MS = 60_000;
 const MAX_UNBOOTABLE_BATTERY_PERCENT = 20;
 
 /**
- * Greets the glasses and resolves with their `glasses_ready` message.
+ * Performs the pairing and readiness exchanges, and resolves with the `glasses_ready` message.
  * `isPairing` claims ownership, so it is true only after an explicit choice of the user.
  */
 export async function performHandshake(channel, {isSecure, isPairing}) {
   const [, readyMessage] = await Promise.all([
-    isSecure && greetSecureGlasses(channel, isPairing),
+    isSecure && sendPairingMessages(channel, isPairing),
     waitUntilReady(channel, isPairing),
   ]);
   return readyMessage;
 }
 
-function greetSecureGlasses(channel, isPairing) {
+function sendPairingMessages(channel, isPairing) {
   const hello = channel.sendUnacknowledged({type: 'phone_hello', pairing_protocol: PAIRING_PROTOCOL_VERSION});
   if (!isPairing) {
     return hello;

@@ -10,29 +10,34 @@ const COMPRESSED_SIZE_RATIO = 1 / 3;
 
 const toFileNamePart = (text) => text.replace(/[^\w-]/g, '_');
 const getNamePrefix = (file) => `${DOWNLOAD_DIRECTORY}/${toFileNamePart(file.fileId)}.`;
+const isDownloadOf = (name, file) => name?.startsWith(getNamePrefix(file));
 
 /**
  * Downloads `file` and returns its local name. The name contains the ETag and the offset is the stored size, so a
  * later call resumes the same version of the file with no other state. Only the latest partial download is kept.
  */
 export async function downloadFile(file, {fileClient, files, onProgress, signal}) {
+  throwIfAborted(signal);
   const etag = await fileClient.fetchEtag(file);
   const name = `${getNamePrefix(file)}${toFileNamePart(etag)}.mp4`;
   const otherNames = (await files.list(DOWNLOAD_DIRECTORY)).filter((otherName) => otherName !== name);
   await Promise.all(otherNames.map((otherName) => files.remove(otherName)));
 
   const getOffset = async () => (await files.getSize(name)) ?? 0;
-  let offset = await getOffset();
-  await assertFreeSpace(files, file.sizeBytes - offset + file.sizeBytes * COMPRESSED_SIZE_RATIO);
+  await assertFreeSpace(files, file.sizeBytes - (await getOffset()) + file.sizeBytes * COMPRESSED_SIZE_RATIO);
 
-  function downloadNextSegment() {
+  // Every attempt reads the offset, because a failed attempt may have appended a part of its segment.
+  async function downloadNextSegment() {
+    const offset = await getOffset();
     throwIfAborted(signal);
-    const handleProgress = (receivedBytes) => onProgress(Math.min(offset + receivedBytes, file.sizeBytes));
-    return fileClient.downloadSegment(file, {offset, etag, name, signal, onProgress: handleProgress});
+    onProgress(offset);
+    if (offset < file.sizeBytes) {
+      const handleProgress = (receivedBytes) => onProgress(Math.min(offset + receivedBytes, file.sizeBytes));
+      await fileClient.downloadSegment(file, {offset, etag, name, signal, onProgress: handleProgress});
+    }
   }
 
-  for (; offset < file.sizeBytes; offset = await getOffset()) {
-    onProgress(offset);
+  while ((await getOffset()) < file.sizeBytes) {
     await retryOperation(downloadNextSegment, {
       attemptCount: SEGMENT_ATTEMPT_COUNT,
       intervalMs: SEGMENT_RETRY_INTERVAL_MS,
@@ -43,21 +48,19 @@ export async function downloadFile(file, {fileClient, files, onProgress, signal}
   return name;
 }
 
-/** Returns the size of the partial download of `file`, or 0. */
-export async function getDownloadedBytes(file, files) {
-  const name = await findPartialDownload(file, files);
-  return name ? files.getSize(name) : 0;
+/** Resolves with `listedFiles`, each with `downloadedBytes`: the size of its partial download, or 0. */
+export async function addDownloadedBytes(listedFiles, files) {
+  const [name] = await files.list(DOWNLOAD_DIRECTORY);
+  const sizeBytes = name && (await files.getSize(name));
+  return listedFiles.map((file) => ({...file, downloadedBytes: isDownloadOf(name, file) ? sizeBytes : 0}));
 }
 
-export async function removePartialDownload(file, files) {
-  const name = await findPartialDownload(file, files);
-  if (name) {
+/** Removes the partial download if it belongs to one of `listedFiles`. */
+export async function removePartialDownload(listedFiles, files) {
+  const [name] = await files.list(DOWNLOAD_DIRECTORY);
+  if (listedFiles.some((file) => isDownloadOf(name, file))) {
     await files.remove(name);
   }
-}
-
-async function findPartialDownload(file, files) {
-  return (await files.list(DOWNLOAD_DIRECTORY)).find((name) => name.startsWith(getNamePrefix(file)));
 }
 
 async function assertFreeSpace(files, requiredBytes) {

@@ -2,7 +2,7 @@ import {glassesActions, selectGlasses} from '../glassesSlice';
 
 const STORAGE_KEY = 'glasses';
 const FORMAT_VERSION = 1;
-const PERSISTED_FIELDS = ['device', 'recording', 'joinedSsid'];
+const PERSISTED_FIELDS = ['device', 'recordings', 'joinedSsid'];
 
 export async function restoreState({store, storage}) {
   const text = await storage.getItem(STORAGE_KEY);

@@ -1,51 +1,70 @@
 import uuid from 'react-native-uuid';
 import {ignoreError} from '../async';
-import {glassesActions, isInProgress, isRecordingOwnedBy, selectGlasses} from '../glassesSlice';
+import {GlassesError} from '../GlassesError';
+import {glassesActions, isInProgress, selectRecordings} from '../glassesSlice';
 
-// The glasses send a stop notification once, so a button press without one is followed by a status query.
+// The glasses send a stop notification once, so each button press is followed by a status query.
 const BUTTON_QUERY_DELAY_MS = 3_000;
 // A running recording that started this much later than the known one is another recording.
 const START_TIME_TOLERANCE_MS = 10_000;
 
-/** Keeps the store's `recording` equal to what the glasses are doing, whichever side starts or stops it. */
+/** Keeps the store's `recordings` equal to what the glasses are doing, whichever side starts or stops them. */
 export function createRecordingController({driver, connections, store}) {
   /** `{target, userId}` of the open recorder screen, which adopts a recording that the button starts. */
   let owner = null;
   let buttonQueryTimer = null;
 
-  const getRecording = () => selectGlasses(store.getState()).recording;
-  const updateRecording = (changes) => store.dispatch(glassesActions.recordingUpdated(changes));
-  const dismissRecording = () => store.dispatch(glassesActions.recordingCleared());
+  const findRecording = (isMatch) => selectRecordings(store.getState()).find(isMatch);
+  const getActiveRecording = () => findRecording(isInProgress);
+  const reloadRecording = ({localId}) => findRecording((recording) => recording.localId === localId);
+  const updateRecording = ({localId}, changes) => store.dispatch(glassesActions.recordingUpdated({localId, changes}));
+  const dismissRecording = ({localId}) => store.dispatch(glassesActions.recordingRemoved(localId));
 
-  function adoptRecording({recordingId, startedAtMs}) {
-    if (owner && !isRecordingOwnedBy(getRecording(), owner)) {
-      store.dispatch(glassesActions.recordingCreated({...owner, recordingId, startedAtMs, status: 'recording'}));
+  function createRecording(fields) {
+    const recording = {...fields, localId: uuid.v4()};
+    store.dispatch(glassesActions.recordingCreated(recording));
+    return recording;
+  }
+
+  function handleRunningRecording({recordingId, startedAtMs}) {
+    const active = getActiveRecording();
+    // A pending start reports its own result.
+    if (active?.status === 'starting') {
+      return;
+    }
+    if (active && isSameRecording(active, {recordingId, startedAtMs})) {
+      updateRecording(active, {recordingId: active.recordingId ?? recordingId, startedAtMs, wasInterrupted: false});
+      return;
+    }
+    if (active) {
+      updateRecording(active, {status: 'stopped'});
+    }
+    if (owner) {
+      createRecording({...owner, recordingId, startedAtMs, status: 'recording'});
     }
   }
 
-  function finishRecording(status, recordingId) {
-    const recording = getRecording();
-    const areBothIdsKnown = recordingId && recording?.recordingId;
-    const isSameRecording = areBothIdsKnown ? recordingId === recording.recordingId : isInProgress(recording);
-    // A start that is still pending reports its own failure.
-    if (isSameRecording && recording.status !== 'starting') {
-      updateRecording({status, recordingId: recording.recordingId ?? recordingId});
+  function handleEndedRecording({recordingId}, status) {
+    const recording =
+      findRecording((known) => recordingId && known.recordingId === recordingId) ??
+      findRecording((known) => isInProgress(known) && !(recordingId && known.recordingId));
+    if (recording && recording.status !== 'starting') {
+      updateRecording(recording, {status, recordingId: recording.recordingId ?? recordingId});
     }
   }
 
   async function queryRecordingStatus() {
-    const recording = getRecording();
+    const previous = getActiveRecording();
     const {isRecording, elapsedMs} = await connections.getConnection().fetchRecordingStatus();
-    const startedAtMs = Date.now() - elapsedMs;
-    if (getRecording()?.status !== recording?.status) {
+    const active = getActiveRecording();
+    const isReplyStale = active?.localId !== previous?.localId || active?.status !== previous?.status;
+    if (isReplyStale) {
       return;
     }
-    if (recording?.status === 'recording') {
-      const isSameRecording = isRecording && startedAtMs < recording.startedAtMs + START_TIME_TOLERANCE_MS;
-      updateRecording(isSameRecording ? {startedAtMs, wasInterrupted: false} : {status: 'stopped'});
-    }
     if (isRecording) {
-      adoptRecording({recordingId: null, startedAtMs});
+      handleRunningRecording({recordingId: null, startedAtMs: Date.now() - elapsedMs});
+    } else if (active?.status === 'recording') {
+      updateRecording(active, {status: 'stopped'});
     }
   }
 
@@ -65,17 +84,18 @@ export function createRecordingController({driver, connections, store}) {
 
   async function startRecording() {
     const connection = connections.getConnection();
-    const recordingId = uuid.v4();
+    if (getActiveRecording()) {
+      synchronizeRecording();
+      throw new GlassesError('camera_busy', `recordingId ${getActiveRecording().recordingId} is in progress`);
+    }
     // Stored before the command, so that the recording is found even if the app ends before the reply.
-    store.dispatch(
-      glassesActions.recordingCreated({...owner, recordingId, startedAtMs: Date.now(), status: 'starting'}),
-    );
+    const recording = createRecording({...owner, recordingId: uuid.v4(), startedAtMs: Date.now(), status: 'starting'});
     try {
-      await connection.startRecording(recordingId);
-      updateRecording({status: 'recording', startedAtMs: Date.now()});
+      const {elapsedMs} = await connection.startRecording(recording.recordingId);
+      updateRecording(recording, {status: 'recording', startedAtMs: Date.now() - elapsedMs});
     } catch (error) {
-      if (!getRecording()?.wasInterrupted) {
-        dismissRecording();
+      if (!reloadRecording(recording)?.wasInterrupted) {
+        dismissRecording(recording);
         synchronizeRecording();
         throw error;
       }
@@ -84,35 +104,49 @@ export function createRecordingController({driver, connections, store}) {
 
   async function stopRecording() {
     const connection = connections.getConnection();
-    updateRecording({status: 'stopping'});
+    const recording = getActiveRecording();
+    // In any other status, an event or a disconnection has already described the outcome.
+    const isStopping = () => reloadRecording(recording)?.status === 'stopping';
+    updateRecording(recording, {status: 'stopping'});
     try {
       await connection.stopRecording();
-      finishRecording('stopped', null);
+      if (isStopping()) {
+        updateRecording(recording, {status: 'stopped'});
+      }
     } catch (error) {
-      // In any other status, a disconnection or a failure event has already described the outcome.
-      if (getRecording()?.status === 'stopping') {
-        updateRecording({status: 'recording'});
+      if (isStopping()) {
+        updateRecording(recording, {status: 'recording'});
         synchronizeRecording();
         throw error;
       }
     }
   }
 
+  // The button does not stop a recording after another app has turned the glasses' gallery mode off.
+  async function completeButtonPress(recordingAtPress) {
+    await queryRecordingStatus();
+    if (recordingAtPress?.status === 'recording' && reloadRecording(recordingAtPress)?.status === 'recording') {
+      await stopRecording();
+    }
+  }
+
   function addMarker() {
-    const {markerSecs, startedAtMs} = getRecording();
-    updateRecording({markerSecs: [...markerSecs, (Date.now() - startedAtMs) / 1000]});
+    const recording = getActiveRecording();
+    updateRecording(recording, {markerSecs: [...recording.markerSecs, (Date.now() - recording.startedAtMs) / 1000]});
   }
 
   function removeLastMarker() {
-    updateRecording({markerSecs: getRecording().markerSecs.slice(0, -1)});
+    const recording = getActiveRecording();
+    updateRecording(recording, {markerSecs: recording.markerSecs.slice(0, -1)});
   }
 
-  driver.events.on('recordingStarted', ({recordingId}) => adoptRecording({recordingId, startedAtMs: Date.now()}));
-  driver.events.on('recordingStopped', ({recordingId}) => finishRecording('stopped', recordingId));
-  driver.events.on('recordingFailed', ({recordingId}) => finishRecording('failed', recordingId));
+  driver.events.on('recordingStarted', (event) => handleRunningRecording({...event, startedAtMs: Date.now()}));
+  driver.events.on('recordingStopped', (event) => handleEndedRecording(event, 'stopped'));
+  driver.events.on('recordingFailed', (event) => handleEndedRecording(event, 'failed'));
   driver.events.on('buttonPressed', () => {
+    const recording = getActiveRecording();
     clearTimeout(buttonQueryTimer);
-    buttonQueryTimer = setTimeout(synchronizeRecording, BUTTON_QUERY_DELAY_MS);
+    buttonQueryTimer = setTimeout(() => completeButtonPress(recording).catch(ignoreError), BUTTON_QUERY_DELAY_MS);
   });
 
   return {
@@ -125,4 +159,11 @@ export function createRecordingController({driver, connections, store}) {
     synchronizeRecording,
     stop: () => clearTimeout(buttonQueryTimer),
   };
+}
+
+// A status reply does not name its recording, so the start time identifies it.
+function isSameRecording(known, running) {
+  return known.recordingId && running.recordingId
+    ? known.recordingId === running.recordingId
+    : running.startedAtMs < known.startedAtMs + START_TIME_TOLERANCE_MS;
 }

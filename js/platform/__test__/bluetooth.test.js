@@ -12,7 +12,7 @@ function createFakeLibrary() {
   const device = {
     onDisconnected: () => ({remove() {}}),
     discoverAllServicesAndCharacteristics: jest.fn(async () => {}),
-    requestMTU: async () => {},
+    requestMTU: jest.fn(async () => {}),
     characteristicsForService: async () => characteristics,
     writeCharacteristicWithResponseForService: jest.fn(async () => {}),
     isConnected: async () => true,
@@ -55,6 +55,15 @@ test('converts between bytes and Base64 in both directions', async () => {
 
   expect(device.writeCharacteristicWithResponseForService).toHaveBeenCalledWith('service', 'write', 'IyM=');
   expect(onData).toHaveBeenCalledWith(Uint8Array.of(0x24, 0x24));
+});
+
+test('subscribes although the MTU request fails', async () => {
+  const {bluetooth, device, characteristics} = createFakeLibrary();
+  device.requestMTU.mockRejectedValue(new Error('MTU change failed'));
+
+  await bluetooth.connect('a', PROFILE);
+
+  expect(characteristics[0].monitor).toHaveBeenCalled();
 });
 
 test('closes the link when service discovery fails', async () => {

@@ -3,7 +3,13 @@ import {createServer} from 'node:http';
 import {createWifi} from '../wifi';
 
 function createFakeWifiManager() {
-  return {disconnect: jest.fn(), disconnectFromSSID: jest.fn(), forceWifiUsageWithOptions: jest.fn()};
+  return {
+    connectToProtectedWifiSSID: jest.fn(),
+    disconnect: jest.fn(),
+    disconnectFromSSID: jest.fn(),
+    isRemoveWifiNetwork: jest.fn(),
+    forceWifiUsageWithOptions: jest.fn(async () => {}),
+  };
 }
 
 test('removes the hotspot by SSID on iOS', async () => {
@@ -18,8 +24,27 @@ test('unbinds the process on Android even when disconnecting fails', async () =>
   const WifiManager = createFakeWifiManager();
   WifiManager.disconnect.mockRejectedValue(new Error('timeoutOccurred'));
 
-  await expect(createWifi({WifiManager, files: {}, os: 'android'}).leave('MentraLive')).rejects.toThrow();
+  await expect(
+    createWifi({WifiManager, files: {}, os: 'android', osVersion: 34}).leave('MentraLive'),
+  ).rejects.toThrow();
   expect(WifiManager.forceWifiUsageWithOptions).toHaveBeenCalledWith(false, {noInternet: true});
+});
+
+test('binds the process to the hotspot on Android 9', async () => {
+  const WifiManager = createFakeWifiManager();
+
+  await createWifi({WifiManager, files: {}, os: 'android', osVersion: 28}).join({ssid: 'MentraLive', password: 'p'});
+
+  expect(WifiManager.forceWifiUsageWithOptions).toHaveBeenCalledWith(true, {noInternet: true});
+});
+
+test('removes only the saved hotspot on Android 9', async () => {
+  const WifiManager = createFakeWifiManager();
+
+  await createWifi({WifiManager, files: {}, os: 'android', osVersion: 28}).leave('MentraLive');
+
+  expect(WifiManager.isRemoveWifiNetwork).toHaveBeenCalledWith('MentraLive');
+  expect(WifiManager.disconnect).not.toHaveBeenCalled();
 });
 
 test('sends no Authorization header, and resolves for a 403', async () => {

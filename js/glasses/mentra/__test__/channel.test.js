@@ -46,11 +46,21 @@ test('echoes a 63-bit identifier without rounding it', async () => {
   expect(writtenFrames[0].text).toBe('{"type":"msg_ack","mId":9223372036854775783}');
 });
 
+test('does not acknowledge the identifier that a delivery failure quotes', async () => {
+  const {channel, writtenFrames} = createTestChannel();
+
+  channel.receiveBytes(encodeFrame('{"C":"sr_mdfail","B":{"type":"request_version","mId":7}}', 'big'));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(writtenFrames).toEqual([]);
+});
+
 test.each([
   ['big', 'before any frame arrives', []],
   ['little', 'after a little-endian frame', [['{"type":"pong"}', 'little']]],
   ['big', 'after glasses_ready without wire_caps', [['{"type":"glasses_ready"}', 'little']]],
   ['little', 'after k900_le', [['{"type":"glasses_ready","wire_caps":{"k900_le":true}}'], ['{"type":"pong"}']]],
+  ['little', 'after k900_le and other wire_caps', [['{"wire_caps":{"k900_le":true}}'], ['{"wire_caps":{}}']]],
 ])('sends %s-endian lengths %s', async (expectedByteOrder, _condition, receivedFrames) => {
   const {channel, writtenFrames, receiveText} = createTestChannel();
   receivedFrames.forEach((frame) => receiveText(...frame));

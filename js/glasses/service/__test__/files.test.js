@@ -95,6 +95,20 @@ test('a broken import starts over when the file has changed', async () => {
   await expectImportedBytes(context);
 });
 
+test('an import gives identical bytes after a segment is only partly written', async () => {
+  const context = await startWithFile();
+  const {wifi} = context.platform;
+  const {download} = wifi;
+  jest.spyOn(wifi, 'download').mockImplementationOnce(async (options) => {
+    await download({...options, headers: {...options.headers, Range: 'bytes=0-999'}});
+    throw new Error('write failed');
+  });
+
+  await importFile(context, context.file);
+
+  await expectImportedBytes(context);
+});
+
 test('a cancelled import creates no draft', async () => {
   const context = await startWithFile();
   const abortController = new AbortController();

@@ -1,6 +1,8 @@
 import {
   advanceTime,
-  createImportOptions,
+  importRecording,
+  openRecorder,
+  recordFor,
   restartService,
   runUntilSettled,
   SOP_OWNER,
@@ -9,25 +11,6 @@ import {
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
-
-async function openRecorder(initialState) {
-  const context = await startPairedService({initialState});
-  context.service.attachRecorder(SOP_OWNER);
-  await advanceTime(0);
-  return context;
-}
-
-async function recordFor(durationMs) {
-  const context = await openRecorder();
-  await runUntilSettled(context.service.startRecording());
-  await advanceTime(durationMs);
-  return context;
-}
-
-async function importRecording({service, uploadQueue}) {
-  await runUntilSettled(service.importRecording(createImportOptions()));
-  return uploadQueue.drafts.at(-1);
-}
 
 test('imports a recording that the phone starts and stops, with its markers', async () => {
   const context = await recordFor(10_000);
@@ -38,7 +21,7 @@ test('imports a recording that the phone starts and stops, with its markers', as
   const draft = await importRecording(context);
 
   expect(draft).toMatchObject({durationSec: expect.closeTo(30, 0), markerSecs: [expect.closeTo(10, 0)]});
-  expect(context.getState().recording).toBeNull();
+  expect(context.getState().recordings).toEqual([]);
 });
 
 test('wakes sleeping glasses to start', async () => {
@@ -58,7 +41,7 @@ test('starts one recording when an acknowledgement is lost', async () => {
   await advanceTime(10_000);
 
   expect(controls.executedMessages.filter(({type}) => type === 'start_video_recording')).toHaveLength(1);
-  expect(getState().recording.status).toBe('recording');
+  expect(getState().recordings[0].status).toBe('recording');
 });
 
 test.each([
@@ -68,7 +51,7 @@ test.each([
   const {service, getState} = await openRecorder(initialState);
 
   await expect(runUntilSettled(service.startRecording())).rejects.toMatchObject({code});
-  expect(getState().recording).toBeNull();
+  expect(getState().recordings).toEqual([]);
 });
 
 test.each([
@@ -81,7 +64,7 @@ test.each([
   await causeStop(controls);
   await advanceTime(2_000);
 
-  expect(getState().recording).toMatchObject({status: 'stopped', wasInterrupted: false});
+  expect(getState().recordings[0]).toMatchObject({status: 'stopped', wasInterrupted: false});
 });
 
 test('stops after a button press whose stop notification is lost', async () => {
@@ -91,7 +74,24 @@ test('stops after a button press whose stop notification is lost', async () => {
   controls.pressButton('short');
   await advanceTime(4_000);
 
-  expect(getState().recording.status).toBe('stopped');
+  expect(getState().recordings[0].status).toBe('stopped');
+});
+
+test('stops a recording that the button leaves running', async () => {
+  const {controls} = await recordFor(10_000);
+  controls.setState({isGalleryModeOn: false});
+
+  controls.pressButton('short');
+  await advanceTime(4_000);
+
+  expect(controls.getState().isRecording).toBe(false);
+});
+
+test('starts although the start notification is lost', async () => {
+  const {controls, getState} = await recordFor(0, {lostMessageTypes: ['recording_started']});
+
+  const {requestId, startedAtMs} = controls.getState().activeRecording;
+  expect(getState().recordings).toMatchObject([{status: 'recording', recordingId: requestId, startedAtMs}]);
 });
 
 test('imports a recording that the button starts', async () => {
@@ -108,12 +108,12 @@ test('adopts a recording that was running before the recorder opened', async () 
   const {service, controls, getState} = await startPairedService();
   controls.pressButton('long');
   await advanceTime(60_000);
-  expect(getState().recording).toBeNull();
+  expect(getState().recordings).toEqual([]);
 
   service.attachRecorder(SOP_OWNER);
   await advanceTime(0);
 
-  expect(getState().recording.startedAtMs).toBe(controls.getState().activeRecording.startedAtMs);
+  expect(getState().recordings[0].startedAtMs).toBe(controls.getState().activeRecording.startedAtMs);
 });
 
 test('reports a recording that fails its integrity check', async () => {
@@ -122,19 +122,19 @@ test('reports a recording that fails its integrity check', async () => {
   controls.corruptRecording();
   await advanceTime(1_000);
 
-  expect(getState().recording.status).toBe('failed');
+  expect(getState().recordings[0].status).toBe('failed');
 });
 
 test('continues a recording that outlasts a disconnection', async () => {
   const {controls, getState} = await recordFor(10_000);
   controls.setInRange(false);
   await advanceTime(5_000);
-  expect(getState().recording).toMatchObject({status: 'recording', wasInterrupted: true});
+  expect(getState().recordings[0]).toMatchObject({status: 'recording', wasInterrupted: true});
 
   controls.setInRange(true);
   await advanceTime(10_000);
 
-  expect(getState().recording).toMatchObject({status: 'recording', wasInterrupted: false});
+  expect(getState().recordings[0]).toMatchObject({status: 'recording', wasInterrupted: false});
 });
 
 test('imports the captured part after a disconnection and an app restart', async () => {
@@ -147,7 +147,7 @@ test('imports the captured part after a disconnection and an app restart', async
   const secondRun = await restartService(firstRun);
   await advanceTime(5_000);
 
-  expect(secondRun.getState().recording).toMatchObject({status: 'stopped', wasInterrupted: true});
+  expect(secondRun.getState().recordings[0]).toMatchObject({status: 'stopped', wasInterrupted: true});
   expect((await importRecording(secondRun)).durationSec).toBeCloseTo(42, 0);
 });
 
@@ -161,7 +161,7 @@ test('does not mistake a later recording for the interrupted one', async () => {
   controls.setInRange(true);
   await advanceTime(5_000);
 
-  expect(getState().recording.status).toBe('stopped');
+  expect(getState().recordings[0].status).toBe('stopped');
 });
 
 test('keeps a stopped recording of unknown id when a later recording stops', async () => {
@@ -189,5 +189,5 @@ test('learns of a missed stop when the app returns to the foreground', async () 
   platform.controls.setForeground(true);
   await advanceTime(0);
 
-  expect(getState().recording.status).toBe('stopped');
+  expect(getState().recordings[0].status).toBe('stopped');
 });
