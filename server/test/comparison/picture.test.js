@@ -1,6 +1,14 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {compareScenes, getValues, removeNarration, SCENE_SEC, STEPS, TRAINEE_SCENES} from './support.js';
+import {
+  compareScenes,
+  createSceneRecording,
+  getValues,
+  removeNarration,
+  SCENE_SEC,
+  STEPS,
+  TRAINEE_SCENES,
+} from './support.js';
 
 const SILENT_SCENES = removeNarration(TRAINEE_SCENES);
 const getBases = (verdicts) => verdicts.map(({evidence}) => evidence.basis);
@@ -81,4 +89,12 @@ test('uses a marker to settle where a step starts', async () => {
   const getStartSec = async (markerSec) => (await compareScenes(scenes, {markerSecs: [markerSec]}))[2].traineeSec;
 
   assert.ok((await getStartSec(30)) < (await getStartSec(38)));
+});
+
+test('judges a narrated attempt by its picture when the expert was silent', async () => {
+  const steps = STEPS.map((step) => ({...step, title: 'Follow the video from 0:12', detail: '', caution: null}));
+
+  const verdicts = await compareScenes(TRAINEE_SCENES, {steps, reference: createSceneRecording(SILENT_SCENES)});
+
+  assert.ok(verdicts.every(({verdict, needsReview}) => verdict === 'done' && !needsReview));
 });

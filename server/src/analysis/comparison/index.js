@@ -3,7 +3,7 @@ import {judgeStep} from './judgement.js';
 import {createAccount} from './narration/account.js';
 import {assessCoverage} from './narration/coverage.js';
 import {createStatements} from './narration/statements.js';
-import {createStepProfiles} from './narration/stepProfiles.js';
+import {createStepProfiles, hasEnoughWords} from './narration/stepProfiles.js';
 import {addFramesIfSparse} from './picture/density.js';
 import {assessSighting} from './picture/sighting.js';
 import {createViews, hasTimes, listStepFrames} from './picture/views.js';
@@ -82,7 +82,7 @@ function createFinding(step, evidence, sources) {
  */
 export async function compareAttempt({steps, reference, attempt}) {
   const {profiles, asideProfile} = createStepProfiles(steps, reference.transcript);
-  const allStatements = createStatements(attempt.transcript, profiles, asideProfile);
+  const allStatements = hasEnoughWords(profiles) ? createStatements(attempt.transcript, profiles, asideProfile) : [];
   const sources = await screenAttempt({reference, attempt, profiles, statements: allStatements});
   const statements = sources.usesNarration ? allStatements : [];
   const {framesByStep, views} = await comparePictures({steps, reference, attempt}, sources);

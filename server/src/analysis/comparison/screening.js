@@ -42,7 +42,7 @@ export async function screenAttempt({reference, attempt, profiles, statements}) 
   await assertUsableAttempt({reference, attempt});
   const canComparePicture = hasActivity(reference.frames) && hasActivity(attempt.frames);
   if (statements.length === 0 && !canComparePicture) {
-    const message = `narrationStatus is ${attempt.narrationStatus}, and the frames show no activity to compare`;
+    const message = `no narration (narrationStatus ${attempt.narrationStatus}) and no activity in the frames can be compared`;
     throw new AnalysisError('video_unusable', message);
   }
   const sceneSimilarity = canComparePicture ? measureSceneSimilarity(reference.frames, attempt.frames) : 0;

@@ -17,6 +17,8 @@ import {extractTerms} from './terms.js';
 const TITLE_WEIGHT = 1;
 const DETAIL_WEIGHT = 0.9;
 const CONTEXT_WEIGHT = 0.6;
+// Generated titles of steps without narration point into the video. A trainee does not say these words.
+const VIDEO_POINTER_PATTERN = /(follow the video from|as shown at) \d+:\d\d/i;
 const ADVICE_PATTERN =
   /^(\w+ ){0,3}(not|never|careful|avoid|beware|watch|mind|caution|warning|otherwise|should|keep|can)\b/;
 
@@ -29,22 +31,23 @@ function isWithinStep({startSec, endSec}, step) {
 }
 
 function createStepProfile(step, expertClauses) {
+  const title = step.title.replace(VIDEO_POINTER_PATTERN, '');
   const detail = step.detail ?? '';
-  const titleClauses = splitTextClauses(step.title);
+  const titleClauses = splitTextClauses(title);
   const detailClauses = splitTextClauses(detail);
   const contextClauses = [...splitTextClauses(step.caution ?? ''), ...expertClauses];
   const titleActions = titleClauses.filter(isAction);
   const detailActions = detailClauses.filter(isAction);
   return {
-    title: step.title,
-    text: `${step.title}. ${detail}`,
+    title,
+    text: `${title}. ${detail}`,
     // A later entry replaces an earlier one, so each term keeps its highest weight.
     weightsByTerm: new Map([
       ...weighTerms(contextClauses, CONTEXT_WEIGHT),
       ...weighTerms(detailClauses, DETAIL_WEIGHT),
       ...weighTerms(titleClauses, TITLE_WEIGHT),
     ]),
-    titleTerms: extractTerms(step.title),
+    titleTerms: extractTerms(title),
     actions: detailActions.length >= titleActions.length ? detailActions : titleActions,
     negativeClauses: [...titleClauses, ...detailClauses, ...contextClauses].filter(({text}) => isDecline(text)),
   };
@@ -64,4 +67,9 @@ export function createStepProfiles(steps, referenceTranscript) {
     profiles: steps.map((step) => createStepProfile(step, listClauses(step))),
     asideProfile: createStepProfile({title: '', detail: asideClauses.map(({quote}) => quote).join('\n')}, []),
   };
+}
+
+/** False if most steps have no words, as when the expert was silent. Then a trainee's narration cannot be judged. */
+export function hasEnoughWords(profiles) {
+  return profiles.filter(({weightsByTerm}) => weightsByTerm.size > 0).length >= profiles.length / 2;
 }
