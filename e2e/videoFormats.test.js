@@ -43,7 +43,7 @@ for (const [name, renderBytes, expectedSize] of [
   test(`the link page plays and seeks an upload in ${name}`, async () => {
     const page = await openLinkPage(await renderBytes());
 
-    const state = await page.locator('video').evaluate(playAndSeek, 4);
+    const state = await page.locator('#sop-video').evaluate(playAndSeek, 4);
 
     expect(state).toEqual({...expectedSize, currentTime: 4, durationSec: 6});
   });
