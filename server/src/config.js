@@ -1,4 +1,4 @@
-import {cleanEnv, host, makeValidator, str, url} from 'envalid';
+import {cleanEnv, host, makeValidator, str} from 'envalid';
 import {readAnalysisSettings} from './analysis/settings.js';
 import {readStoreSettings} from './plans/settings.js';
 import {throwOnInvalidSettings} from './settingsReporter.js';
@@ -21,15 +21,32 @@ const integerBetween = (min, max) =>
     return Number(value);
   });
 
+// The message leaves out the value, which can hold a password.
+const urlWithScheme = (...schemes) =>
+  makeValidator((value) => {
+    const prefixes = schemes.map((scheme) => `${scheme}://`);
+    if (!prefixes.some((prefix) => value.startsWith(prefix)) || !URL.canParse(value)) {
+      throw new Error(`must be a URL that starts with ${prefixes.join(' or ')}`);
+    }
+    return value;
+  });
+
+const nonEmptyText = makeValidator((value) => {
+  if (value.trim() === '') {
+    throw new Error('must not be empty');
+  }
+  return value;
+});
+
 const SETTINGS = {
-  DATABASE_URL: str(),
+  DATABASE_URL: nonEmptyText(),
   DATABASE_POOL_SIZE: integerBetween(2, 500)({default: 10}),
   HOST: host({default: '127.0.0.1'}),
   PORT: integerBetween(0, 65535)({default: 3000}),
-  PUBLIC_URL: url(),
+  PUBLIC_URL: urlWithScheme('https', 'http')(),
   SIGNING_SECRET: secret(),
-  SMTP_URL: url(),
-  MAIL_FROM: str(),
+  SMTP_URL: urlWithScheme('smtp', 'smtps')(),
+  MAIL_FROM: nonEmptyText(),
   // Addresses or subnets of the reverse proxies whose X-Forwarded-For is believed, in Express's notation.
   TRUSTED_PROXIES: str({default: 'loopback'}),
   WORKER_CONCURRENCY: integerBetween(1, 64)({default: 2}),

@@ -3,7 +3,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import {promisify} from 'node:util';
 import {hasTranscriber} from './analysis/settings.js';
 import {isDatabaseOutage} from './database/errors.js';
-import {isStorageFull} from './storage/errors.js';
+import {isTransientError} from './transientErrors.js';
 
 const DATABASE_RETRY_INTERVAL_MS = 2000;
 const WRITE_CHECK_KEY = 'write-check';
@@ -30,7 +30,7 @@ export async function requireWritableStorage({storage, logger}) {
     await storage.write(WRITE_CHECK_KEY, [Buffer.from('ok')]);
     await storage.delete(WRITE_CHECK_KEY);
   } catch (error) {
-    if (!isStorageFull(error) && !isDatabaseOutage(error)) {
+    if (!isTransientError(error)) {
       throw new Error(`Media storage is not writable; check MEDIA_DIRECTORY or the S3 settings: ${error.message}`);
     }
     logger.error({err: error}, 'media storage is full or unreachable');

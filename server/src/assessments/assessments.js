@@ -5,7 +5,11 @@ import {ApiError, requireFound} from '../errors.js';
 import {lockOwnedSop} from '../sops/queries.js';
 import {requireSteps} from '../sops/sops.js';
 import {requireProPlan} from '../users/planLimits.js';
+import {lockUser} from '../users/users.js';
 
+const ASSESSMENT_COLUMNS = `
+  assessments.id, assessments.sequence, assessments.created_at, sop_id, sop_sequence, creator_id, trainee_name,
+  trainee_key, pass_mark, invite_token, sops.title as sop_title, sops.video_id as sop_video_id`;
 const DEFAULT_PASS_MARK = 70;
 const MAX_SUGGESTION_COUNT = 50;
 const SUGGESTION_SOURCE_COUNT = 1000;
@@ -21,9 +25,7 @@ export function getTraineeKey(name) {
 
 /** Assessment rows with their SOP's current title. */
 export function selectAssessments(knex) {
-  return knex('assessments')
-    .join('sops', 'sops.id', 'assessments.sopId')
-    .select('assessments.*', 'sops.title as sopTitle', 'sops.videoId as sopVideoId');
+  return knex('assessments').join('sops', 'sops.id', 'assessments.sopId').select(knex.raw(ASSESSMENT_COLUMNS));
 }
 
 export async function getOwnedAssessment(knex, creatorId, id) {
@@ -37,6 +39,7 @@ export async function getOwnedAssessment(knex, creatorId, id) {
 export function createAssessments(knex, creator, {sopId, passMark = DEFAULT_PASS_MARK, trainees}) {
   requireProPlan(creator.plan);
   return knex.transaction(async (transaction) => {
+    await lockUser(transaction, creator.id);
     const sop = await lockOwnedSop(transaction, creator.id, sopId);
     requireSteps(sop);
     const newRows = trainees.map(({id = randomUUID(), traineeName}) => ({

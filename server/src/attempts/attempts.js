@@ -3,7 +3,8 @@ import {createLinkToken} from '../auth/tokens.js';
 import {ApiError, requireFound} from '../errors.js';
 import {canRetryProcessing, serializeMarkers, startProcessing} from '../jobs/processingState.js';
 import {requireProPlan} from '../users/planLimits.js';
-import {ATTEMPT_LIMIT, countRemainingAttempts} from './attemptLimits.js';
+import {lockUser} from '../users/users.js';
+import {requireAttemptQuota} from './attemptLimits.js';
 import {lockOwnedAttempt} from './queries.js';
 
 /** Throws `attempt_not_scored` or `attempt_not_failed` unless the attempt has `expectedStatus`. */
@@ -14,9 +15,10 @@ export function requireStatus({id, status}, expectedStatus) {
   }
 }
 
-/** Locks the SOP and then the assessment, the order in which a deletion does. Returns the assessment and the SOP. */
+/** Locks the manager, the SOP and the assessment, in the same order as a deletion. Returns the last two. */
 async function lockInvite(transaction, inviteToken) {
   const assessment = requireFound(await findInvitedAssessment(transaction, inviteToken), 'invite');
+  await lockUser(transaction, assessment.creatorId);
   const sop = await transaction('sops').where({id: assessment.sopId}).forKeyShare().first('revision');
   requireFound(await transaction('assessments').where({inviteToken}).forNoKeyUpdate().first('id'), 'invite');
   return {assessment, sop};
@@ -45,9 +47,7 @@ export function createAttempt(knex, {id, inviteToken, revision, markerSecs}, tra
       return repeatAttempt(transaction, repeatedAttempt, takeColumns);
     }
     requireProPlan(assessment.plan);
-    if (countRemainingAttempts(attempts) === 0) {
-      throw new ApiError('attempt_limit_reached', `the assessment has used its ${ATTEMPT_LIMIT} attempts`);
-    }
+    requireAttemptQuota(attempts);
     const [attempt] = await transaction('attempts')
       .insert({
         id,

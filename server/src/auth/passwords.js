@@ -25,6 +25,7 @@ export async function verifyPassword({knex, rateLimiter}, {email, password, ipAd
   const emailAndAddress = `${email} ${ipAddress}`;
   await rateLimiter.consume('passwordPerEmailAndAddress', emailAndAddress);
   await rateLimiter.consume('passwordPerEmail', email);
+  await rateLimiter.consume('signInPerAddress', ipAddress);
   const user = await knex('users').where({email}).first();
   if (!(await isPasswordCorrect(user?.passwordHash, password))) {
     throw new ApiError('invalid_credentials', 'email or password is wrong');

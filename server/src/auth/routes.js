@@ -1,4 +1,5 @@
 import {Router} from 'express';
+import {getClientAddress} from '../http/clientAddress.js';
 import {LANGUAGES} from '../mail/strings.js';
 import {describeUser, findOrCreateUser} from '../users/users.js';
 import {normalizeEmail} from './email.js';
@@ -13,13 +14,17 @@ export function createAuthRouter(dependencies) {
   router.post('/auth/link', async (request, response) => {
     const email = normalizeEmail(request.body.email);
     const language = request.body.language ?? (request.acceptsLanguages(LANGUAGES) || LANGUAGES[0]);
-    await rateLimiter.consume('signInMailPerAddress', request.ip);
+    const ipAddress = getClientAddress(request);
     await rateLimiter.consume('signInMailPerEmail', email);
     try {
+      await rateLimiter.consume('signInMailPerAddress', ipAddress);
       await sendSignInCode(dependencies, {email, language});
     } catch (error) {
-      // An SMTP outage must not leave the user locked out once it ends.
+      // No mail was sent. An SMTP outage must leave neither the user nor the site locked out once it ends.
       await rateLimiter.refund('signInMailPerEmail', email);
+      if (error.code === 'mail_unavailable') {
+        await rateLimiter.refund('signInMailPerAddress', ipAddress);
+      }
       throw error;
     }
     response.status(202).end();
@@ -28,18 +33,22 @@ export function createAuthRouter(dependencies) {
   router.post('/auth/verify', async (request, response) => {
     const {email, code, linkToken} = request.body;
     const proof = linkToken === undefined ? {email: normalizeEmail(email), code} : {linkToken};
-    await rateLimiter.consume('signInPerAddress', request.ip);
+    const ipAddress = getClientAddress(request);
+    await rateLimiter.consume('signInPerAddress', ipAddress);
     const user = await findOrCreateUser(knex, await consumeSignInCode(dependencies, proof));
     await rateLimiter.reset('signInMailPerEmail', user.email);
-    await resetPasswordLimits(rateLimiter, {email: user.email, ipAddress: request.ip});
+    await resetPasswordLimits(rateLimiter, {email: user.email, ipAddress});
     const token = await createSession(knex, user.id, {isEmailVerified: true});
     response.json({token, user: await describeUser(knex, user.id)});
   });
 
   router.post('/auth/login', async (request, response) => {
     const email = normalizeEmail(request.body.email);
-    await rateLimiter.consume('signInPerAddress', request.ip);
-    const user = await verifyPassword(dependencies, {email, password: request.body.password, ipAddress: request.ip});
+    const user = await verifyPassword(dependencies, {
+      email,
+      password: request.body.password,
+      ipAddress: getClientAddress(request),
+    });
     const token = await createSession(knex, user.id);
     response.json({token, user: await describeUser(knex, user.id)});
   });

@@ -1,6 +1,7 @@
-import {isDatabaseOutage, isForeignKeyViolation} from '../database/errors.js';
+import {isForeignKeyViolation} from '../database/errors.js';
 import {ApiError} from '../errors.js';
 import {isStorageFull} from '../storage/errors.js';
+import {isTransientError} from '../transientErrors.js';
 
 const DEFAULT_RETRY_AFTER_SEC = 5;
 
@@ -24,7 +25,7 @@ function toApiError(error) {
   if (isStorageFull(error)) {
     return new ApiError('storage_full', 'media storage is full');
   }
-  if (isDatabaseOutage(error)) {
+  if (isTransientError(error)) {
     return new ApiError('service_unavailable', 'database or storage is unavailable');
   }
   if (isForeignKeyViolation(error)) {

@@ -5,7 +5,8 @@ import {ApiError} from '../errors.js';
 const MINUTE_SEC = 60;
 const HOUR_SEC = 60 * MINUTE_SEC;
 
-// A whole site can share one IP address, so the limits per address are far above those per account.
+// A whole site can share one IP address, so the limits per address are far above those per account. They are
+// also counted last, so that one person's refused requests use up nothing of the site's.
 export const RATE_LIMITS = {
   signInMailPerEmail: {points: 5, duration: 15 * MINUTE_SEC},
   signInMailPerAddress: {points: 300, duration: 15 * MINUTE_SEC},

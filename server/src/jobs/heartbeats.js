@@ -1,5 +1,5 @@
 export const HEARTBEAT_INTERVAL_MS = 3000;
-const HEARTBEAT_TIMEOUT = '15 seconds';
+export const HEARTBEAT_TIMEOUT = '15 seconds';
 
 export async function recordHeartbeats(knex, poolIds) {
   await knex('workerHeartbeats')

@@ -1,20 +1,28 @@
+import {once} from 'node:events';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {AnalysisError} from '../analysis/AnalysisError.js';
 import {OutageError} from '../analysis/OutageError.js';
-import {isDatabaseOutage} from '../database/errors.js';
-import {isStorageFull} from '../storage/errors.js';
+import {isTransientError} from '../transientErrors.js';
 import {ingestUpload, rejectUpload} from '../uploads/ingestion.js';
 import {openRun} from './processingRun.js';
 import {failProcessing, lockParent, PARENT_KINDS} from './processingState.js';
 
 export const MAX_ATTEMPTS_FOR_UNEXPECTED_ERROR = 3;
+const ABORT_TIMEOUT_MS = 3000;
+
+/** Rejects shortly after `signal` aborts, so that a call that hangs, as on stalled storage, cannot hold a job forever. */
+async function rejectAfterAbort(signal) {
+  await once(signal, 'abort');
+  await sleep(ABORT_TIMEOUT_MS, undefined, {ref: false});
+  throw signal.reason;
+}
 
 /** An outage gets all of the job's attempts; other errors rarely pass, so the user hears of them sooner. */
 function shouldRetry(error, {job, abortSignal}) {
   if (error instanceof AnalysisError) {
     return false;
   }
-  const isOutage =
-    abortSignal.aborted || error instanceof OutageError || isStorageFull(error) || isDatabaseOutage(error);
+  const isOutage = abortSignal.aborted || error instanceof OutageError || isTransientError(error);
   return job.attempts < (isOutage ? job.max_attempts : MAX_ATTEMPTS_FOR_UNEXPECTED_ERROR);
 }
 
@@ -54,10 +62,14 @@ export async function runProcessingJob(dependencies, {kind, payload, helpers, an
     });
   }
 
-  const run = await openRun(dependencies, {kind, id, runId, shutdownSignal: helpers.abortSignal});
-  try {
+  async function ingestAndAnalyze(run) {
     const videoId = parent.videoId ?? (await ingestUpload(dependencies, run));
     await analyze(run, {...parent, videoId});
+  }
+
+  const run = await openRun(dependencies, {kind, id, runId, shutdownSignal: helpers.abortSignal});
+  try {
+    await Promise.race([ingestAndAnalyze(run), rejectAfterAbort(run.signal)]);
   } catch (error) {
     await handleFailure(run, error);
   } finally {

@@ -1,4 +1,4 @@
-import {mkdtemp, rm} from 'node:fs/promises';
+import {mkdtemp, rm, utimes} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {lockParent, PARENT_KINDS} from './processingState.js';
@@ -33,6 +33,8 @@ export async function openRun({knex, logger}, {kind, id, runId, shutdownSignal})
 
   async function saveProgress() {
     try {
+      // The sweeper takes a directory with an old modification time for that of a killed worker.
+      await utimes(directory, new Date(), new Date());
       if ((await knex(PARENT_KINDS[kind].table).where({id, runId}).update(progressColumns)) === 0) {
         abort('is obsolete');
       }
@@ -71,7 +73,7 @@ export async function openRun({knex, logger}, {kind, id, runId, shutdownSignal})
       clearInterval(progressTimer);
       clearTimeout(timeoutTimer);
       shutdownSignal.removeEventListener('abort', abortForShutdown);
-      await rm(directory, {recursive: true, force: true});
+      await rm(directory, {recursive: true, force: true, maxRetries: 3});
     },
   };
 }

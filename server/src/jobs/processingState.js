@@ -26,6 +26,8 @@ export function lockParent(transaction, kind, conditions) {
 
 /** An account's nth waiting video runs after every other account's (n-1)th, so a backlog starves nobody. */
 async function getFairPriority(transaction, ownerId) {
+  // Without the lock, videos that arrive together would not count each other, and all get priority 0.
+  await transaction.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [ownerId]);
   let backlogCount = 0;
   for (const {table} of Object.values(PARENT_KINDS)) {
     const [{count}] = await transaction(table).where({ownerId, status: 'processing'}).count();

@@ -1,7 +1,9 @@
 import {tmpdir} from 'node:os';
+import {enqueueResultMail} from '../attempts/resultMail.js';
 import {deleteExpiredSessions} from '../auth/sessions.js';
 import {deleteExpiredSignInCodes} from '../auth/signInCodes.js';
 import {deleteExpiredRateLimits} from '../http/rateLimiter.js';
+import {SCRATCH_DIRECTORY_PREFIX} from '../media/temporaryDirectory.js';
 import {deleteStaleEntries} from '../storage/staleEntries.js';
 import {expireAbandonedUploads} from '../uploads/uploads.js';
 import {RUN_DIRECTORY_PREFIX, RUN_TIMEOUT_MS} from './processingRun.js';
@@ -9,12 +11,23 @@ import {failProcessing, lockParent, PARENT_KINDS} from './processingState.js';
 
 export const SWEEP_INTERVAL_MS = 30_000;
 const TEMPORARY_FILE_LIFETIME_MS = RUN_TIMEOUT_MS + 60 * 60 * 1000;
+// A live run touches its directory every second.
+const RUN_DIRECTORY_LIFETIME_MS = 10 * 60 * 1000;
 
 async function deleteExhaustedJobs({knex, logger}) {
   const {rows} = await knex.raw(`
     select id, last_error from graphile_worker.complete_jobs(
       array(select id from graphile_worker.jobs where attempts >= max_attempts and locked_at is null))`);
   rows.forEach((job) => logger.error(job, 'job used all its attempts'));
+}
+
+async function failStrandedRow(transaction, kind, row) {
+  if (await lockParent(transaction, kind, row)) {
+    await failProcessing(transaction, kind, row.id, 'processing_failed');
+    if (kind === 'attempt') {
+      await enqueueResultMail(transaction, row.id);
+    }
+  }
 }
 
 /** Fails the rows whose job is gone, as when it crashed the worker on every attempt. */
@@ -25,11 +38,7 @@ async function failStrandedRows({knex}) {
       .whereRaw('not exists (select from graphile_worker.jobs where key = run_id::text)')
       .select('id', 'runId');
     for (const row of strandedRows) {
-      await knex.transaction(async (transaction) => {
-        if (await lockParent(transaction, kind, row)) {
-          await failProcessing(transaction, kind, row.id, 'processing_failed');
-        }
-      });
+      await knex.transaction((transaction) => failStrandedRow(transaction, kind, row));
     }
   }
 }
@@ -45,6 +54,7 @@ export async function sweepExpiredData(dependencies) {
   await deleteExpiredRateLimits(knex);
 
   const cutoffDate = new Date(Date.now() - TEMPORARY_FILE_LIFETIME_MS);
+  await deleteStaleEntries(tmpdir(), new Date(Date.now() - RUN_DIRECTORY_LIFETIME_MS), RUN_DIRECTORY_PREFIX);
+  await deleteStaleEntries(tmpdir(), cutoffDate, SCRATCH_DIRECTORY_PREFIX);
   await storage.deleteIncompleteWrites(cutoffDate);
-  await deleteStaleEntries(tmpdir(), cutoffDate, RUN_DIRECTORY_PREFIX);
 }

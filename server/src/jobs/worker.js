@@ -3,6 +3,7 @@ import {runTaskList} from 'graphile-worker';
 import pg from 'pg';
 import {CONNECTION_TIMEOUT_MS} from '../database/connection.js';
 import {HEARTBEAT_INTERVAL_MS, recordHeartbeats, releaseOrphanedJobs} from './heartbeats.js';
+import {createLostJobDetector} from './lostJobs.js';
 import {createPoolOptions} from './queue.js';
 import {SWEEP_INTERVAL_MS, sweepExpiredData} from './sweeper.js';
 import {createShortTasks, createVideoTasks} from './tasks.js';
@@ -37,12 +38,18 @@ export function startWorker(dependencies) {
   const {config, knex, logger} = dependencies;
   const connections = createQueueConnections(dependencies);
   const runningPools = new Set();
+  const lostJobDetector = createLostJobDetector(knex);
   const poolController = new AbortController();
   const maintenanceController = new AbortController();
 
   // A graphile-worker pool stops when it cannot report a job's result to the database, so it is restarted.
   function keepPoolRunning(tasks, concurrency) {
-    const options = {...createPoolOptions(logger), concurrency, gracefulShutdownAbortTimeout: SHUTDOWN_TIMEOUT_MS};
+    const options = {
+      ...createPoolOptions(logger),
+      concurrency,
+      events: lostJobDetector.events,
+      gracefulShutdownAbortTimeout: SHUTDOWN_TIMEOUT_MS,
+    };
     async function runPool() {
       const pool = runTaskList(options, tasks, connections);
       runningPools.add(pool);
@@ -57,6 +64,11 @@ export function startWorker(dependencies) {
       await recordHeartbeats(knex, poolIds);
     }
     await releaseOrphanedJobs(knex);
+    // The queue can release only all jobs of a pool. The restarted pool has a new id, which makes them orphans.
+    for (const pool of await lostJobDetector.findAffectedPools([...runningPools])) {
+      logger.warn({poolId: pool.id}, 'restarting a pool that holds a job which it never received');
+      pool.gracefulShutdown().catch((error) => logger.error({err: error}, 'pool shutdown failed'));
+    }
   }
 
   const runSweep = () => sweepExpiredData(dependencies);

@@ -3,6 +3,7 @@ import {trimToNull} from '../database/rows.js';
 import {ApiError, requireFound} from '../errors.js';
 import {canRetryProcessing, serializeMarkers, startProcessing} from '../jobs/processingState.js';
 import {getSopLimit} from '../users/planLimits.js';
+import {lockUser} from '../users/users.js';
 import {lockOwnedSop} from './queries.js';
 import {createSearchVector} from './search.js';
 
@@ -26,12 +27,11 @@ async function requireSopQuota(transaction, {id: ownerId, plan}) {
 /** Does nothing when the owner already has the SOP `id`. */
 export async function createSop(knex, ownerId, {id, title, description, markerSecs}) {
   await knex.transaction(async (transaction) => {
-    // The lock makes concurrent creations count one after another.
-    const owner = await transaction('users').where({id: ownerId}).forNoKeyUpdate().first();
+    const owner = await lockUser(transaction, ownerId);
     if (await transaction('sops').where({id, ownerId}).first('id')) {
       return;
     }
-    await requireSopQuota(transaction, requireFound(owner, `user ${ownerId}`));
+    await requireSopQuota(transaction, owner);
     const insertedRows = await transaction('sops')
       .insert({
         id,

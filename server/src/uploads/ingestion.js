@@ -4,7 +4,7 @@ import {join} from 'node:path';
 import {pipeline} from 'node:stream/promises';
 import {PARENT_KINDS} from '../jobs/processingState.js';
 import {enqueueJob} from '../jobs/queue.js';
-import {getAssetKey, getChunkPrefix} from '../storage/keys.js';
+import {getAssetKey, getAssetPrefix, getChunkPrefix} from '../storage/keys.js';
 import {getNarrationColumns} from '../videos/videos.js';
 import {readChunks} from './chunks.js';
 
@@ -40,9 +40,7 @@ async function convertAndStore(dependencies, run, assetId) {
   return result;
 }
 
-/** Turns the received upload of the run's SOP or attempt into a stored video. Returns the video's id. */
-export async function ingestUpload(dependencies, run) {
-  const assetId = await getAssetId(dependencies.knex, run);
+async function storeVideo(dependencies, run, assetId) {
   run.reportProgress('converting', 0);
   const {durationSec, frameSecs, recording} = await convertAndStore(dependencies, run, assetId);
   await run.commit(async (transaction) => {
@@ -53,7 +51,22 @@ export async function ingestUpload(dependencies, run) {
     await transaction(PARENT_KINDS[run.kind].table).where({id: run.parentId}).update({videoId: assetId});
     await closeUpload(transaction, assetId, {status: 'stored'});
   });
-  return assetId;
+}
+
+/** Turns the received upload of the run's SOP or attempt into a stored video. Returns the video's id. */
+export async function ingestUpload(dependencies, run) {
+  const {knex} = dependencies;
+  const assetId = await getAssetId(knex, run);
+  try {
+    await storeVideo(dependencies, run, assetId);
+    return assetId;
+  } catch (error) {
+    // The job that a deletion enqueued may have run before this run wrote its files.
+    if (!(await knex('uploads').where({assetId}).first('id'))) {
+      await enqueueJob(knex, 'deleteFiles', {prefix: getAssetPrefix(assetId)});
+    }
+    throw error;
+  }
 }
 
 export async function rejectUpload(transaction, run, errorCode) {

@@ -1,5 +1,7 @@
+import {requireAttemptQuota} from '../attempts/attemptLimits.js';
 import {ApiError, requireFound} from '../errors.js';
 import {failProcessing, IDLE_PROCESSING_COLUMNS, lockParent, PARENT_KINDS} from '../jobs/processingState.js';
+import {lockUser} from '../users/users.js';
 
 export const MAX_VIDEO_BYTES = 500 * 1024 * 1024;
 export const MAX_OPEN_SOP_UPLOADS = 20;
@@ -20,6 +22,16 @@ async function requireUploadQuota(transaction, ownerId) {
   }
 }
 
+async function lockOwnerAndParent(transaction, kind, id) {
+  const resourceName = `${kind} ${id}`;
+  const {ownerId} = requireFound(
+    await transaction(PARENT_KINDS[kind].table).where({id}).first('ownerId'),
+    resourceName,
+  );
+  await lockUser(transaction, ownerId);
+  return requireFound(await lockParent(transaction, kind, {id}), resourceName);
+}
+
 /** Creates the upload of an SOP or attempt in place of its unfinished or rejected one. A repeated call returns the row. */
 export function createUpload(knex, {id, kind, parentId, sizeBytes}) {
   if (sizeBytes > MAX_VIDEO_BYTES) {
@@ -28,7 +40,7 @@ export function createUpload(knex, {id, kind, parentId, sizeBytes}) {
   const {table, uploadColumn} = PARENT_KINDS[kind];
   const parentReference = {[uploadColumn]: parentId};
   return knex.transaction(async (transaction) => {
-    const parent = requireFound(await lockParent(transaction, kind, {id: parentId}), `${kind} ${parentId}`);
+    const parent = await lockOwnerAndParent(transaction, kind, parentId);
     const repeatedUpload = await transaction('uploads')
       .where({id, sizeBytes, ...parentReference})
       .first();
@@ -41,6 +53,12 @@ export function createUpload(knex, {id, kind, parentId, sizeBytes}) {
     await transaction('uploads').where(parentReference).delete();
     if (kind === 'sop') {
       await requireUploadQuota(transaction, parent.ownerId);
+    } else if (parent.status === 'failed') {
+      // With a new video, a failed attempt counts against the limit again.
+      const {assessmentId} = parent;
+      requireAttemptQuota(
+        await transaction('attempts').where({assessmentId}).whereNot({id: parentId}).select('status'),
+      );
     }
     await transaction(table)
       .where({id: parentId})

@@ -1,5 +1,6 @@
 import {Router} from 'express';
 import {setPassword} from '../auth/passwords.js';
+import {getClientAddress} from '../http/clientAddress.js';
 import {deleteUser, describeUser, updateUser} from './users.js';
 
 export function createUsersRouter(dependencies) {
@@ -16,7 +17,7 @@ export function createUsersRouter(dependencies) {
   });
 
   router.put('/me/password', async ({user, session, ip, body}, response) => {
-    await setPassword(dependencies, {...body, user, session, ipAddress: ip});
+    await setPassword(dependencies, {...body, user, session, ipAddress: getClientAddress({ip})});
     response.json(await describeUser(knex, user.id));
   });
 

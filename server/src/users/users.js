@@ -7,6 +7,14 @@ export async function findOrCreateUser(knex, {email, language}) {
   return knex('users').where({email}).first();
 }
 
+/**
+ * A transaction that adds a row to an account takes this lock before any other. It makes concurrent requests count
+ * one after another against a limit, and it is the lock that the account's deletion takes first.
+ */
+export async function lockUser(transaction, userId) {
+  return requireFound(await transaction('users').where({id: userId}).forNoKeyUpdate().first(), 'account');
+}
+
 /** The OpenAPI `User`. */
 export async function describeUser(knex, userId) {
   const sopCount = knex.raw('(select count(*)::int from sops where owner_id = users.id) as sop_count');

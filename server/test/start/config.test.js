@@ -13,11 +13,25 @@ for (const [name, value] of [
   ['SIGNING_SECRET', 'short'],
   ['PORT', '70000'],
   ['PUBLIC_URL', 'example.com'],
+  ['PUBLIC_URL', 'localhost:3000'],
+  ['SMTP_URL', 'mail.example.com:587'],
+  ['DATABASE_URL', ''],
+  ['MAIL_FROM', ''],
+  ['MEDIA_DIRECTORY', ''],
 ]) {
   test(`refuses ${name}=${value}`, () => {
     assert.throws(() => readConfig({...PRODUCTION_SETTINGS, [name]: value}), new RegExp(`${name}: `));
   });
 }
+
+test('does not print the password in an invalid SMTP_URL', () => {
+  const settings = {...PRODUCTION_SETTINGS, SMTP_URL: 'smtp://user:top/secret@mail.invalid'};
+
+  assert.throws(
+    () => readConfig(settings),
+    ({message}) => message.includes('SMTP_URL') && !message.includes('secret'),
+  );
+});
 
 test('removes a trailing slash from PUBLIC_URL', () => {
   assert.equal(

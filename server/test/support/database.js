@@ -15,3 +15,13 @@ export async function createTemporaryDatabase() {
   await runMaintenanceStatement(databaseUrl, `alter database ${name} set synchronous_commit = off`);
   return {databaseUrl, drop: () => runMaintenanceStatement(databaseUrl, `drop database ${name} with (force)`)};
 }
+
+/** The rows of each of the server's tables, in a stable order, by table name. */
+export async function dumpTables(knex, excludedTables = []) {
+  const tables = await knex('pgTables')
+    .where({schemaname: 'public'})
+    .whereNotIn('tablename', ['knex_migrations', 'knex_migrations_lock', ...excludedTables])
+    .pluck('tablename');
+  const dumpTable = async (table) => [table, await knex(table).orderByRaw('??::text', [table])];
+  return Object.fromEntries(await Promise.all(tables.map(dumpTable)));
+}
