@@ -134,7 +134,7 @@ const ASSESSMENTS = `
     unique (assessment_id, number),
     foreign key (sop_id, revision) references sop_revisions on delete cascade
   );
-  create index on attempts (sop_id, revision);
+  create index on attempts (sop_id, revision) include (id, assessment_id, passed, to_review);
   create index on attempts (owner_id);
   create index on attempts (owner_id, assessment_id) where to_review;
   create index on attempts (trainee_user_id, sequence) where trainee_user_id is not null;

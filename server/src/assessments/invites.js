@@ -2,7 +2,7 @@ import {ATTEMPT_LIMIT, countRemainingAttempts} from '../attempts/attemptLimits.j
 import {getTraineeNote, serializeAttemptSummary} from '../attempts/views.js';
 import {isLinkToken} from '../auth/tokens.js';
 import {groupRows} from '../database/rows.js';
-import {selectSops} from '../sops/queries.js';
+import {findSopWithVideo} from '../sops/queries.js';
 import {describeSopContent} from '../sops/views.js';
 import {canAssess} from '../users/planLimits.js';
 
@@ -35,7 +35,7 @@ async function listFeedbackByAttempt(knex, assessmentId) {
 export async function findInvite(dependencies, token) {
   const {knex} = dependencies;
   const assessment = await findInvitedAssessment(knex, token);
-  const sop = assessment && (await selectSops(knex).where('sops.id', assessment.sopId).first());
+  const sop = assessment && (await findSopWithVideo(knex, {'sops.id': assessment.sopId}));
   if (!sop) {
     return null;
   }

@@ -54,7 +54,11 @@ async function* readRecords(knex, creatorId) {
       {columns: ['sopSequence', 'assessments.sequence']},
     );
     const assessmentIds = page.rows.map((assessment) => assessment.id);
-    const attemptsByAssessment = await listAttemptsByAssessment(knex, assessmentIds, ['summary', 'managerNote']);
+    const attemptsByAssessment = await listAttemptsByAssessment(knex, assessmentIds, [
+      'summary',
+      'managerNote',
+      'reviewedBy',
+    ]);
     for (const {id, sopTitle, traineeName, passMark} of page.rows) {
       const cellsOfAttempts = attemptsByAssessment.get(id)?.map(createAttemptCells) ?? [{status: 'no attempt'}];
       yield* cellsOfAttempts.map((cells) => ({sopTitle, traineeName, passMark, ...cells}));

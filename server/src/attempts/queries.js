@@ -1,12 +1,12 @@
 import {fetchPage} from '../database/paging.js';
+import {prepareStatement} from '../database/prepareStatement.js';
 import {groupRows} from '../database/rows.js';
 import {requireFound} from '../errors.js';
 import {lockParent} from '../jobs/processingState.js';
 
-const SUMMARY_COLUMNS = [
-  ...['id', 'assessmentId', 'number', 'revision', 'status', 'phase', 'progress', 'errorCode', 'createdAt'],
-  ...['score', 'passed', 'criticalMissCount', 'needsReview', 'toReview', 'reviewedAt', 'reviewedBy'],
-];
+const SUMMARY_COLUMNS = `
+  id, assessment_id, number, revision, status, phase, progress, error_code, created_at, score, passed,
+  critical_miss_count, needs_review, to_review, reviewed_at`;
 
 /** Attempt rows with their assessment's fields. `sopTitle` is that of the attempt's revision. */
 export function selectAttempts(knex) {
@@ -36,11 +36,11 @@ export function listOwnAttempts(knex, traineeUserId, page) {
 
 /** @returns {Promise<Map<string, object[]>>} Each assessment's attempts, newest first. */
 export async function listAttemptsByAssessment(knex, assessmentIds, extraColumns = []) {
-  const attempts = await knex('attempts')
+  const query = knex('attempts')
     .whereRaw('assessment_id = any(?)', [assessmentIds])
     .orderBy('number', 'desc')
-    .select([...SUMMARY_COLUMNS, ...extraColumns]);
-  return groupRows(attempts, 'assessmentId');
+    .select(knex.raw(SUMMARY_COLUMNS), ...extraColumns);
+  return groupRows(await prepareStatement(query), 'assessmentId');
 }
 
 /** The attempt's verdicts in the order of `steps`; empty unless it is scored. */

@@ -1,3 +1,4 @@
+import {prepareStatement} from '../database/prepareStatement.js';
 import {createSecretToken, hashToken} from './tokens.js';
 
 const SESSION_IDLE_TIMEOUT = '30 days';
@@ -16,13 +17,14 @@ export async function createSession(knex, userId, {isEmailVerified = false} = {}
 /** Finds the unexpired session of `token` and extends it. Returns `{user, session}` or null. */
 export async function resumeSession(knex, token) {
   const tokenHash = hashToken(token);
-  const {rows} = await knex.raw(
-    `select users.*, last_used_at < now() - ?::interval as is_last_use_stale,
+  const query = knex.raw(
+    `select id, email, display_name, language, plan, password_hash, last_used_at < now() - ?::interval as is_last_use_stale,
        coalesce(email_verified_at > now() - ?::interval, false) as has_fresh_code
      from sessions join users on users.id = user_id
      where token_hash = ? and last_used_at > now() - ?::interval`,
     [LAST_USE_RESOLUTION, EMAIL_VERIFICATION_LIFETIME, tokenHash, SESSION_IDLE_TIMEOUT],
   );
+  const {rows} = await prepareStatement(query);
   if (rows.length === 0) {
     return null;
   }

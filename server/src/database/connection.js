@@ -9,8 +9,14 @@ function renameColumns(rows) {
   if (typeof rows[0] !== 'object' || rows[0] === null) {
     return rows;
   }
-  const names = Object.keys(rows[0]).map((column) => [column, toCamelCase(column)]);
-  return rows.map((row) => Object.fromEntries(names.map(([column, name]) => [name, row[column]])));
+  const names = Object.keys(rows[0]).map(toCamelCase);
+  // Copies of one object share its layout, which is much faster than building each row's own.
+  const emptyRow = Object.fromEntries(names.map((name) => [name, null]));
+  return rows.map((row) => {
+    const renamedRow = {...emptyRow};
+    Object.values(row).forEach((value, index) => (renamedRow[names[index]] = value));
+    return renamedRow;
+  });
 }
 
 /** `result` is a list of rows, one row, a row count, or the driver's result of a raw query. */

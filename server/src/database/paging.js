@@ -1,4 +1,5 @@
 import {ApiError} from '../errors.js';
+import {prepareStatement} from './prepareStatement.js';
 
 function encodeCursor(values) {
   return Buffer.from(values.join('\n')).toString('base64url');
@@ -17,16 +18,23 @@ function decodeCursor(cursor, pattern) {
  * Runs `query` with keyset pagination.
  * @param {{cursor?: string, limit: number}} page
  * @param {{columns: string[], order?: 'asc'|'desc', type?: 'bigint'|'text'}} sortKey Unique, and selected by `query`.
+ * @param {{isPrepared?: boolean}} [options] See `prepareStatement`.
  * @returns {Promise<{rows: object[], nextCursor: string|null}>}
  */
-export async function fetchPage(query, {cursor, limit}, {columns, order = 'desc', type = 'bigint'}) {
+export async function fetchPage(
+  query,
+  {cursor, limit},
+  {columns, order = 'desc', type = 'bigint'},
+  {isPrepared = false} = {},
+) {
   if (cursor) {
     const valuePattern = type === 'text' ? '([^\\0\\n]+)' : '(\\d{1,18})';
     const values = decodeCursor(cursor, new RegExp(`^${columns.map(() => valuePattern).join('\\n')}$`));
     const comparison = `(${columns.map(() => '??')}) ${order === 'desc' ? '<' : '>'} (${columns.map(() => `?::${type}`)})`;
     query.whereRaw(comparison, [...columns, ...values]);
   }
-  const rows = await query.orderBy(columns.map((column) => ({column, order}))).limit(limit + 1);
+  query.orderBy(columns.map((column) => ({column, order}))).limit(limit + 1);
+  const rows = await (isPrepared ? prepareStatement(query) : query);
   if (rows.length <= limit) {
     return {rows, nextCursor: null};
   }

@@ -1,20 +1,32 @@
 import {fetchPage} from '../database/paging.js';
+import {prepareStatement} from '../database/prepareStatement.js';
 import {requireFound} from '../errors.js';
 import {filterBySearchText} from './search.js';
 
-// All but the large columns, search_vector and marker_secs.
-const SOP_COLUMNS = [
-  ...['id', 'ownerId', 'sequence', 'title', 'description', 'revision', 'videoId', 'shareToken'],
-  ...['status', 'phase', 'progress', 'errorCode', 'createdAt', 'updatedAt'],
-].map((column) => `sops.${column}`);
+const SOP_COLUMNS = `
+  sops.id, sequence, sops.title, sops.description, sops.revision, sops.created_at, updated_at, video_id, share_token,
+  status, phase, progress, error_code`;
+const IS_CURRENT_REVISION = 'sop_revisions.sop_id = sops.id and sop_revisions.revision = sops.revision';
+// Subqueries run only for the rows of the page. With joins, a search can get a plan that reads every revision.
+const SUMMARY_COLUMNS = `${SOP_COLUMNS},
+  (select step_count from sop_revisions where ${IS_CURRENT_REVISION}),
+  (select reviewed_at from sop_revisions where ${IS_CURRENT_REVISION}),
+  (select duration_sec from videos where videos.id = video_id)`;
+const DETAIL_COLUMNS = `${SOP_COLUMNS},
+  owner_id, purpose, tools, step_count, reviewed_at, reviewed_by, duration_sec, narration_status`;
+const STEP_COLUMNS = 'id, index, title, detail, caution, start_sec, end_sec, image_sec, is_critical, needs_review';
 
-/** SOP rows with the fields of their current revision, which are null before the first. */
-export function selectSops(knex) {
+/** SOP rows with the fields of their current revision and video, which are null before the first. */
+function selectSops(knex) {
   return knex('sops')
-    .leftJoin('sopRevisions', {'sopRevisions.sopId': 'sops.id', 'sopRevisions.revision': 'sops.revision'})
+    .joinRaw(`left join sop_revisions on ${IS_CURRENT_REVISION}`)
     .leftJoin('videos', 'videos.id', 'sops.videoId')
-    .select(SOP_COLUMNS)
-    .select('purpose', 'tools', 'stepCount', 'reviewedAt', 'reviewedBy', 'durationSec', 'narrationStatus');
+    .select(knex.raw(DETAIL_COLUMNS));
+}
+
+/** The SOP that matches `conditions`, with its video's `frameSecs` and `captions`. */
+export function findSopWithVideo(knex, conditions) {
+  return prepareStatement(selectSops(knex).where(conditions).first('frameSecs', 'captions'));
 }
 
 export async function getOwnedSop(knex, ownerId, sopId) {
@@ -28,12 +40,13 @@ export async function lockOwnedSop(transaction, ownerId, sopId) {
 }
 
 export function listSops(knex, ownerId, {q: searchText, ...page}) {
-  const query = selectSops(knex).where({ownerId}).modify(filterBySearchText, searchText);
-  return fetchPage(query, page, {columns: ['sops.sequence']});
+  const query = knex('sops').select(knex.raw(SUMMARY_COLUMNS)).where({ownerId}).modify(filterBySearchText, searchText);
+  // The best index for a search depends on how common its words are, so each search gets its own plan.
+  return fetchPage(query, page, {columns: ['sops.sequence']}, {isPrepared: !searchText});
 }
 
 export function listSteps(knex, sopId, revision) {
-  return knex('sopSteps').where({sopId, revision}).orderBy('index');
+  return prepareStatement(knex('sopSteps').where({sopId, revision}).orderBy('index').select(knex.raw(STEP_COLUMNS)));
 }
 
 export function listRevisions(knex, sopId, page) {

@@ -1,11 +1,11 @@
 import {isLinkToken} from '../auth/tokens.js';
 import {formatTimestamp} from '../database/rows.js';
-import {selectSops} from './queries.js';
+import {findSopWithVideo} from './queries.js';
 import {describeSopContent} from './views.js';
 
 /** What the holder of an SOP's link may see, or null when `token` is unknown or revoked. */
 export async function findSharedSop(dependencies, token) {
-  const sop = isLinkToken(token) && (await selectSops(dependencies.knex).where({shareToken: token}).first());
+  const sop = isLinkToken(token) && (await findSopWithVideo(dependencies.knex, {shareToken: token}));
   if (!sop) {
     return null;
   }

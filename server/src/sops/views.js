@@ -1,9 +1,9 @@
 import {formatTimestamp} from '../database/rows.js';
-import {SOP_FAILURE_MESSAGES} from '../errors.js';
+import {requireFound, SOP_FAILURE_MESSAGES} from '../errors.js';
 import {canRetryProcessing, serializeProcessingState} from '../jobs/processingState.js';
 import {ACCOUNT_GRANT, createMediaUrls} from '../videos/mediaUrls.js';
-import {findVideo, roundDuration} from '../videos/videos.js';
-import {getOwnedSop, listSteps} from './queries.js';
+import {roundDuration} from '../videos/videos.js';
+import {findSopWithVideo, listSteps} from './queries.js';
 
 export function getSopShareUrl(config, shareToken) {
   return shareToken && `${config.publicUrl}/s/${shareToken}`;
@@ -34,10 +34,10 @@ export function serializeSopSummary(config, sop) {
   };
 }
 
-/** What every reader of the SOP may see, with media URLs under `grant`. `sop` is a row of `selectSops`. */
+/** What every reader of the SOP may see, with media URLs under `grant`. `sop` is from `findSopWithVideo`. */
 export async function describeSopContent({config, knex}, sop, grant) {
-  const [video, steps] = await Promise.all([findVideo(knex, sop.videoId), listSteps(knex, sop.id, sop.revision)]);
-  const mediaUrls = createMediaUrls(config, video, grant);
+  const steps = await listSteps(knex, sop.id, sop.revision);
+  const mediaUrls = createMediaUrls(config, {id: sop.videoId, frameSecs: sop.frameSecs, captions: sop.captions}, grant);
   return {
     title: sop.title,
     description: sop.description,
@@ -46,7 +46,7 @@ export async function describeSopContent({config, knex}, sop, grant) {
     revision: sop.revision,
     reviewedAt: formatTimestamp(sop.reviewedAt),
     steps: steps.map((step) => serializeStep(step, mediaUrls)),
-    captions: video?.captions ?? [],
+    captions: sop.captions ?? [],
     captionsUrl: mediaUrls.captionsUrl,
     videoUrl: mediaUrls.videoUrl,
     thumbnailUrl: mediaUrls.thumbnailUrl,
@@ -57,7 +57,7 @@ export async function describeSopContent({config, knex}, sop, grant) {
 /** The OpenAPI `Sop`. */
 export async function describeSop(dependencies, ownerId, sopId) {
   const {config, knex} = dependencies;
-  const sop = await getOwnedSop(knex, ownerId, sopId);
+  const sop = requireFound(await findSopWithVideo(knex, {'sops.id': sopId, ownerId}), `SOP ${sopId}`);
   return {
     ...serializeSopSummary(config, sop),
     ...(await describeSopContent(dependencies, sop, ACCOUNT_GRANT)),
