@@ -67,6 +67,7 @@ for (const narration of [
 for (const [stepIndex, narration] of [
   [5, "I don't see any oil leaks under the engine"],
   [5, 'no oil leaks under the engine'],
+  [3, 'The next thing. Is to scrape the grass off the deck.'],
   [3, 'I almost forgot to scrape the grass off the deck'],
   [3, "I'm scraping the grass off the deck so I don't clog it"],
   [3, "I forgot to scrape the deck. I'm scraping the deck now."],

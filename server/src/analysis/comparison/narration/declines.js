@@ -45,9 +45,13 @@ const DECLINE_PATTERNS = {
     /\b(supposed|meant|ought) to\b|\b(normally|ordinarily|ideally|pretend\w*|imagine)\b/,
   ],
 };
-const QUESTION_PATTERN = new RegExp(
-  `${OPENING}(?:${AUXILIARY} (?:i|we)|(?:should|shall|must) (?:i|we)|is|are|does|do .* (?:have|need) to|how (?:do|would)|where)\\b`,
-);
+const QUESTION_OPENINGS = [
+  '(?:do|did|am|was|are|were|have|can|could|should|shall|must) (?:i|we)',
+  '(?:is|are|does) (?:there|it|this|that)',
+  '(?:do|does) .* (?:have|need) to',
+  "how (?:do|would|am)|where(?:'s| is| are| did)",
+];
+const QUESTION_PATTERN = new RegExp(`${OPENING}(?:${QUESTION_OPENINGS.join('|')})\\b`);
 // These contain the words of a refusal, but the action is done.
 const NON_DECLINE_PATTERN =
   /\b((not|never|almost|nearly|before i) (want to )?(forget|forgot|skip|miss|missed)|(seconds?|minutes?) later|(like|as|how|where) \w+ (am|are|is) (supposed|meant) to)\b/;
