@@ -29,7 +29,12 @@ export function createServices({platform, apiUrl, httpAdapter}) {
   const stopFunctions = [];
 
   async function persistSlice({storageKey, selectState, restoreState}) {
-    store.dispatch(restoreState(JSON.parse(await platform.storage.getItem(storageKey))));
+    try {
+      store.dispatch(restoreState(JSON.parse(await platform.storage.getItem(storageKey))));
+    } catch (error) {
+      // The slice keeps its initial state. The other services, above all the upload queue, must still start.
+      platform.crashReports.recordError(error);
+    }
     return observeStore(store, selectState, (state) =>
       platform.storage.setItem(storageKey, JSON.stringify(state)).catch(platform.crashReports.recordError),
     );
@@ -49,7 +54,7 @@ export function createServices({platform, apiUrl, httpAdapter}) {
       uploadQueue.stop,
       glasses.stop,
     );
-    await uploadQueue.start();
+    await uploadQueue.start().catch(platform.crashReports.recordError);
     await glasses.start();
   }
 

@@ -36,6 +36,7 @@ export function createCommonServices({initialUrl = null} = {}) {
     crashReports: {recordError: (error) => outputs.errors.push(error)},
     keepAwake: {activate: async (tag) => keepAwakeTags.add(tag), deactivate: async (tag) => keepAwakeTags.delete(tag)},
     keyboard: {Provider: KeyboardProvider, AwareScrollView: ScrollView, AvoidingView: KeyboardAvoidingView},
+    screenReader: {moveFocus() {}},
     appState: {subscribe: foregroundEmitter.subscribe},
     links: {getInitialUrl: async () => initialUrl, subscribe: linkEmitter.subscribe},
     billing: {isAvailable: false},

@@ -59,6 +59,7 @@ export function createMemoryPlatform({sendRequest = sendWithFetch, initialUrl, l
     ...services,
     storage: {
       getItem: async (key) => valuesByKey.get(key) ?? null,
+      getAllKeys: async () => [...valuesByKey.keys()],
       setItem: async (key, value) => valuesByKey.set(key, value),
       removeItem: async (key) => valuesByKey.delete(key),
     },

@@ -1,9 +1,9 @@
 import {hashKey} from '@tanstack/react-query';
 
-const INDEX_KEY = 'offlineCache.v1';
+const KEY_PREFIX = 'offlineCache.v1.';
 const IMAGE_DIRECTORY = 'images';
 
-const getEntryKey = (queryHash) => `${INDEX_KEY}.${queryHash}`;
+const getEntryKey = (queryHash) => KEY_PREFIX + queryHash;
 
 /**
  * Stores the data of queries that have `meta: {isAvailableOffline: true}`, and restores it when they are next used.
@@ -16,18 +16,6 @@ export function createOfflineCache({queryClient, platform: {storage, files, cras
   function enqueueOperation(operation) {
     pendingOperation = pendingOperation.then(operation).catch(crashReports.recordError);
     return pendingOperation;
-  }
-
-  async function readIndex() {
-    return JSON.parse(await storage.getItem(INDEX_KEY)) ?? [];
-  }
-
-  async function writeEntry(queryHash, data) {
-    const queryHashes = await readIndex();
-    if (!queryHashes.includes(queryHash)) {
-      await storage.setItem(INDEX_KEY, JSON.stringify([...queryHashes, queryHash]));
-    }
-    await storage.setItem(getEntryKey(queryHash), JSON.stringify(data));
   }
 
   async function restoreEntry(query) {
@@ -46,7 +34,7 @@ export function createOfflineCache({queryClient, platform: {storage, files, cras
       enqueueOperation(() => restoreEntry(query));
     } else if (action?.type === 'success') {
       const {data} = query.state;
-      enqueueOperation(() => writeEntry(query.queryHash, data));
+      enqueueOperation(() => storage.setItem(getEntryKey(query.queryHash), JSON.stringify(data)));
     } else if (action?.type === 'error' && action.error.status === 404) {
       removeEntry(query.queryKey);
     }
@@ -58,8 +46,8 @@ export function createOfflineCache({queryClient, platform: {storage, files, cras
 
   function clearEntries() {
     return enqueueOperation(async () => {
-      await Promise.all((await readIndex()).map((queryHash) => storage.removeItem(getEntryKey(queryHash))));
-      await storage.removeItem(INDEX_KEY);
+      const entryKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+      await Promise.all(entryKeys.map((key) => storage.removeItem(key)));
       await files.remove(IMAGE_DIRECTORY);
     });
   }

@@ -5,7 +5,7 @@ import NetInfo from '@react-native-community/netinfo';
 import * as firebase from '@react-native-firebase/app';
 import * as crashlyticsLibrary from '@react-native-firebase/crashlytics';
 import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
-import {AppState, Linking, Platform} from 'react-native';
+import {AccessibilityInfo, AppState, Linking, Platform} from 'react-native';
 import * as bleLibrary from 'react-native-ble-plx';
 import blobUtil from 'react-native-blob-util';
 import * as compressorLibrary from 'react-native-compressor';
@@ -57,6 +57,7 @@ export function createNativePlatform({apiUrl}) {
       AwareScrollView: KeyboardAwareScrollView,
       AvoidingView: KeyboardAvoidingView,
     },
+    screenReader: {moveFocus: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus')},
     device: {getLanguageTag: () => Intl.DateTimeFormat().resolvedOptions().locale},
     links: createLinks({Linking}),
     billing: {isAvailable: false},

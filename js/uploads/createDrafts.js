@@ -1,12 +1,14 @@
 import uuid from 'react-native-uuid';
 import {MIN_DURATION_SEC} from '../recording/limits';
-import {getOriginalName, getThumbnailName} from './fileNames';
+import {getOriginalName, getThumbnailName, RECORDINGS_DIRECTORY} from './fileNames';
+
+// Several times the size of a recording of MIN_DURATION_SEC.
+const MAX_SHORT_VIDEO_BYTES = 10 * 1024 * 1024;
 
 /** The life of a recording before it is submitted to the queue. */
 export function createDrafts({repository, platform: {files, compressor}, getUserId}) {
   /** Persists a draft before its first frame is recorded. Returns its `id` and the `fileName` to record to. */
-  async function createDraft({target: {kind, title = '', inviteToken, revision}, markerSecs = []}) {
-    const id = uuid.v4();
+  async function createDraft({id = uuid.v4(), target: {kind, title = '', inviteToken, revision}, markerSecs = []}) {
     const identity = {id, kind, ownerId: getUserId(), createdAt: new Date().toISOString()};
     await repository.add({
       ...identity,
@@ -20,11 +22,13 @@ export function createDrafts({repository, platform: {files, compressor}, getUser
     return {id, fileName: getOriginalName(id)};
   }
 
-  const measureDurationSec = (id) =>
-    compressor.probe(getOriginalName(id)).then(
-      ({durationSec}) => durationSec,
-      () => null,
-    );
+  /** Returns null when the phone cannot read the video. A file that was not closed can report too short a duration. */
+  async function measureDurationSec(id) {
+    const sizeBytes = await files.getSize(getOriginalName(id));
+    const metadata = await compressor.probe(getOriginalName(id)).catch(() => null);
+    const isImplausible = metadata?.durationSec < MIN_DURATION_SEC && sizeBytes > MAX_SHORT_VIDEO_BYTES;
+    return metadata?.durationSec > 0 && !isImplausible ? metadata.durationSec : null;
+  }
 
   const createThumbnail = (id) =>
     compressor.createThumbnail({sourceName: getOriginalName(id), targetName: getThumbnailName(id)}).then(
@@ -60,8 +64,17 @@ export function createDrafts({repository, platform: {files, compressor}, getUser
     return id;
   }
 
-  /** Finishes the recordings that were running when the process ended. Returns the drafts among `uploads`. */
-  async function recoverDrafts(uploads) {
+  /** Gives the signed-in user the recordings whose entries were lost with an unreadable list. Returns the new entries. */
+  async function adoptUnlistedRecordings() {
+    const names = getUserId() === null ? [] : await files.list(RECORDINGS_DIRECTORY);
+    const ids = [...new Set(names.map((name) => name.split('/')[1]))].filter((id) => !repository.get(id));
+    await Promise.all(ids.map((id) => createDraft({id, target: {kind: 'sop'}})));
+    return ids.map(repository.get);
+  }
+
+  /** Finishes the recordings that were running when the process ended. Returns the drafts that predate this launch. */
+  async function recoverDrafts() {
+    const uploads = [...repository.list(), ...(await adoptUnlistedRecordings())];
     for (const {id} of uploads.filter(({status}) => status === 'recording')) {
       await finishDraft(id, {endReason: 'interrupted'});
     }

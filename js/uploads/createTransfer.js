@@ -13,10 +13,16 @@ const isNotFound = (error) => error.status === 404;
 export function createTransfer({id, repository, uploadApi, platform, chunkBytes, signal, onCreated, onChunkStored}) {
   const getUpload = () => repository.get(id);
 
+  const saveCompressionCount = (unfinishedCompressionCount) =>
+    repository.update(id, {unfinishedCompressionCount}).catch(platform.crashReports.recordError);
+
   async function prepare() {
     repository.setProgress(id, {phase: 'compressing', fraction: 0});
     const onProgress = (fraction) => repository.setProgress(id, {fraction});
-    const file = await prepareFile({upload: getUpload(), platform, onProgress, signal});
+    const upload = getUpload();
+    // The stored count stays raised only when the process ends during the compression.
+    await saveCompressionCount((upload.unfinishedCompressionCount ?? 0) + 1);
+    const file = await prepareFile({upload, platform, onProgress, signal}).finally(() => saveCompressionCount(0));
     await repository.update(id, {file, isReceived: false});
     repository.setProgress(id, {phase: 'sending', fraction: 0});
   }

@@ -62,7 +62,7 @@ export function createUploadQueue({store, api, platform, queryClient}) {
     );
     await repository.load();
     // Reading a damaged video can take seconds, which must not delay the launch.
-    recoverDrafts(repository.list())
+    recoverDrafts()
       .then((recovered) => store.dispatch(uploadActions.setRecoveredDraftIds(recovered.map(({id}) => id))))
       .catch(platform.crashReports.recordError);
   }

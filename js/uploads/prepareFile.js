@@ -5,6 +5,7 @@ import {getCompressedName, getOriginalName} from './fileNames';
 import {UploadFailure} from './UploadFailure';
 
 const DURATION_TOLERANCE_SEC = 1;
+const MAX_UNFINISHED_COMPRESSIONS = 2;
 
 /** Returns the size of the compressed copy, or null when there is none that can replace the original. */
 async function compressOriginal({upload, platform: {files, compressor, crashReports}, onProgress, signal}) {
@@ -37,7 +38,9 @@ export async function prepareFile({upload, platform, onProgress, signal}) {
   }
 
   // The native compressor can hang on a file that it cannot read.
-  const skipsCompression = (upload.prefersOriginal || upload.durationSec === null) && originalBytes <= MAX_UPLOAD_BYTES;
+  const prefersOriginal = (upload.prefersOriginal || upload.durationSec === null) && originalBytes <= MAX_UPLOAD_BYTES;
+  // A file that crashes the compressor would otherwise crash the app at every launch.
+  const skipsCompression = prefersOriginal || upload.unfinishedCompressionCount >= MAX_UNFINISHED_COMPRESSIONS;
   const compressedBytes = skipsCompression ? null : await compressOriginal({upload, platform, onProgress, signal});
   const file =
     compressedBytes !== null && compressedBytes < originalBytes

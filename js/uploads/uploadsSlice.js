@@ -18,6 +18,7 @@ import {createSlice} from '@reduxjs/toolkit';
  * @property {'stopped' | 'limit' | 'interrupted'} [endReason]
  * @property {boolean} [hasThumbnail]
  * @property {{name: string, sizeBytes: number, uploadId: string} | null} [file] The file chosen for sending.
+ * @property {number} [unfinishedCompressionCount] Compressions in a row during which the process ended.
  * @property {boolean} [prefersOriginal] The server rejected the compressed file.
  * @property {boolean} [isCreated] The SOP or attempt exists on the server.
  * @property {string} [uploadToken] The bearer token of an attempt's upload.

@@ -58,6 +58,31 @@ test('cancels the native compression when the signal aborts', async () => {
   expect(library.Video.cancelCompression).toHaveBeenCalledWith('job-1');
 });
 
+test('rejects when the native compression stalls', async () => {
+  jest.useFakeTimers();
+  const {compressor, library} = setUp();
+  library.Video.compress.mockReturnValue(new Promise(() => {}));
+
+  const outcome = compressor.compress(NAMES).catch((error) => error);
+  await jest.advanceTimersByTimeAsync(5 * 60_000);
+
+  expect((await outcome).message).toMatch('no compression progress');
+});
+
+test('lets a slow compression run while it reports progress', async () => {
+  jest.useFakeTimers();
+  const {compressor, library} = setUp();
+  library.Video.compress.mockImplementation((_url, _options, onProgress) => {
+    setInterval(() => onProgress(0.5), 60_000);
+    return new Promise(() => {});
+  });
+
+  compressor.compress(NAMES);
+  await jest.advanceTimersByTimeAsync(30 * 60_000);
+
+  expect(library.Video.cancelCompression).not.toHaveBeenCalled();
+});
+
 test('ends the background task when compression fails', async () => {
   const {compressor, library} = setUp();
   library.Video.compress.mockRejectedValue(new Error('unsupported codec'));

@@ -1,5 +1,5 @@
 import {createVideoBytes} from '../../../dev/platform/memoryVideo';
-import {MEGABYTE, settleQueue, setUpQueue} from './setUpQueue';
+import {flushQueue, MEGABYTE, settleQueue, setUpQueue} from './setUpQueue';
 
 const createCompressorWriting =
   (bytes) =>
@@ -46,6 +46,21 @@ test('uploads the original when it is smaller than the compressed copy', async (
   );
 
   const {id, original} = await submitRecording({uploadBytes: 512});
+  await settleQueue();
+
+  expect(hasStoredVideo(id, original)).toBe(true);
+});
+
+test('uploads the original after the process has ended during two compressions', async () => {
+  const {server, platform, submitRecording, hasStoredVideo} = await setUpQueue();
+  // The queue of a process that crashes is never stopped, and never continues.
+  platform.compressor.compress = () => new Promise(() => {});
+  const {id, original} = await submitRecording();
+  await flushQueue();
+  await setUpQueue({server, platform});
+  await flushQueue();
+
+  await setUpQueue({server, platform});
   await settleQueue();
 
   expect(hasStoredVideo(id, original)).toBe(true);

@@ -1,7 +1,7 @@
 import {createMemoryPlatform} from '../../../dev/platform/createMemoryPlatform';
 import {createVideoBytes} from '../../../dev/platform/memoryVideo';
 import {createUploadServer} from './createUploadServer';
-import {flushQueue, settleQueue, setUpQueue} from './setUpQueue';
+import {flushQueue, MEGABYTE, settleQueue, setUpQueue} from './setUpQueue';
 
 const TARGET = {kind: 'sop'};
 
@@ -24,6 +24,15 @@ describe('after the process ends during a recording', () => {
 
   test('a file that the phone cannot read is kept', async () => {
     const {queue, id} = await restartDuringRecording(new Uint8Array(1000));
+
+    expect(queue.getUpload(id)).toMatchObject({status: 'draft', durationSec: null});
+  });
+
+  test.each([
+    ['no duration', {durationSec: 0}],
+    ['a duration too short for its size', {durationSec: 2, sizeBytes: 11 * MEGABYTE}],
+  ])('a file that reports %s is kept', async (_description, video) => {
+    const {queue, id} = await restartDuringRecording(createVideoBytes(video));
 
     expect(queue.getUpload(id)).toMatchObject({status: 'draft', durationSec: null});
   });
@@ -93,6 +102,14 @@ describe('the stored format', () => {
     await recordDraft();
 
     expect(await platform.storage.getItem('uploads.unreadable')).toBe(text);
+  });
+
+  test('the recordings of a damaged list become drafts', async () => {
+    const {queue} = await startWithStoredText('{"version":1,"upl');
+
+    await flushQueue();
+
+    expect(queue.getUpload('a')).toMatchObject({status: 'draft', ownerId: 'user-1', durationSec: 30});
   });
 
   test('has no absolute path, so it survives a move of the documents directory', async () => {
