@@ -3,6 +3,7 @@ import {RADIUS, SPACING, TARGET_SIZE, useTheme} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useAnnouncement} from './useAnnouncement';
 
 /**
  * A tinted notice with an optional action (`{label, onPress}`).
@@ -10,10 +11,10 @@ import {Touchable} from './Touchable';
  */
 export function Banner({message, detail, icon, tone = 'warning', action, isFullWidth, isAlert, style}) {
   const {colors} = useTheme();
+  useAnnouncement(isAlert ? message : null);
   return (
     <View
       role={isAlert ? 'alert' : undefined}
-      aria-live={isAlert ? 'polite' : undefined}
       style={[styles.banner, isFullWidth && styles.fullWidth, {backgroundColor: colors[`${tone}Container`]}, style]}
     >
       {icon && <Icon name={icon} size={20} color={tone} />}

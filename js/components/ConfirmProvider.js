@@ -1,9 +1,12 @@
-import {createContext, useCallback, useContext, useState} from 'react';
+import {createContext, useCallback, useContext, useEffect, useState} from 'react';
 import {ScrollView, View} from 'react-native';
-import {Modal, Portal} from 'react-native-paper';
+import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSelector} from 'react-redux';
+import {selectUserId} from '../auth/sessionSlice';
 import {useLocale} from '../i18n';
 import {createStyles, RADIUS, SPACING} from '../theme';
 import {Button} from './Button';
+import {Overlay, OverlayHost, OverlayTitle} from './Overlay';
 import {Column} from './Stack';
 import {Text} from './Text';
 
@@ -21,6 +24,10 @@ export function useConfirm() {
 export function ConfirmProvider({children}) {
   const [request, setRequest] = useState(null);
   const confirmAction = useCallback((question) => new Promise((resolve) => setRequest({...question, resolve})), []);
+  const userId = useSelector(selectUserId);
+
+  // A change of session closes the screen that asked.
+  useEffect(() => () => setRequest(null), [userId]);
 
   function submitAnswer(isConfirmed) {
     setRequest(null);
@@ -29,10 +36,10 @@ export function ConfirmProvider({children}) {
 
   return (
     <ConfirmContext value={confirmAction}>
-      <Portal.Host>
+      <OverlayHost>
         {children}
         {request && <ConfirmDialog {...request} onAnswer={submitAnswer} />}
-      </Portal.Host>
+      </OverlayHost>
     </ConfirmContext>
   );
 }
@@ -40,35 +47,34 @@ export function ConfirmProvider({children}) {
 function ConfirmDialog({title, message, confirmLabel, cancelLabel, isDestructive, onAnswer}) {
   const styles = useStyles();
   const {getText} = useLocale();
+  const {height} = useSafeAreaFrame();
+  const {top, bottom} = useSafeAreaInsets();
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={() => onAnswer(false)}
-        overlayAccessibilityLabel={getText('common.dismiss')}
-        contentContainerStyle={styles.dialog}
-      >
-        <View role="alertdialog" aria-modal aria-label={title} style={styles.shrinkable}>
-          <ScrollView contentContainerStyle={styles.content}>
-            <Text variant="heading">{title}</Text>
-            {message ? <Text color="secondaryText">{message}</Text> : null}
-            <Column gap="xs" style={styles.actions}>
-              <Button
-                label={confirmLabel}
-                variant={isDestructive ? 'danger' : 'primary'}
-                onPress={() => onAnswer(true)}
-              />
-              <Button label={cancelLabel ?? getText('common.cancel')} variant="text" onPress={() => onAnswer(false)} />
-            </Column>
-          </ScrollView>
-        </View>
-      </Modal>
-    </Portal>
+    <Overlay
+      onDismiss={() => onAnswer(false)}
+      maxHeight={height - top - bottom - 2 * SPACING.xl}
+      contentStyle={styles.dialog}
+    >
+      <View role="alertdialog" aria-modal aria-label={title} style={styles.shrinkable}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <OverlayTitle>{title}</OverlayTitle>
+          {message ? <Text color="secondaryText">{message}</Text> : null}
+          <Column gap="xs" style={styles.actions}>
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              onPress={() => onAnswer(true)}
+            />
+            <Button label={cancelLabel ?? getText('common.cancel')} variant="text" onPress={() => onAnswer(false)} />
+          </Column>
+        </ScrollView>
+      </View>
+    </Overlay>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  dialog: {flexShrink: 1, margin: SPACING.xl, borderRadius: RADIUS.sheet, backgroundColor: colors.surface},
+  dialog: {margin: SPACING.xl, borderRadius: RADIUS.sheet, backgroundColor: colors.surface},
   shrinkable: {flexShrink: 1},
   content: {gap: SPACING.sm, padding: SPACING.xl, paddingBottom: SPACING.md},
   actions: {paddingTop: SPACING.md},

@@ -1,10 +1,17 @@
+import {useState} from 'react';
 import {View} from 'react-native';
 import {createStyles, RADIUS} from '../theme';
+import {useAnnouncement} from './useAnnouncement';
 
-/** `progress` is between 0 and 1; `label` is the accessible name. */
+const ANNOUNCEMENT_INTERVAL_PERCENT = 25;
+
+/** `progress` is between 0 and 1; `label` is the accessible name. Each quarter that it completes is announced. */
 export function ProgressBar({progress, label, style}) {
   const styles = useStyles();
   const percent = Math.round(100 * Math.min(1, Math.max(0, progress)));
+  const announcedPercent = percent - (percent % ANNOUNCEMENT_INTERVAL_PERCENT);
+  const [initialPercent] = useState(announcedPercent);
+  useAnnouncement(announcedPercent > initialPercent ? `${announcedPercent}%` : null);
   return (
     <View
       accessible

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {usePlatform} from '../platform/PlatformContext';
@@ -11,12 +12,16 @@ export function Screen({header, footer, isScrollable = true, contentStyle, refre
   const styles = useStyles();
   const {AvoidingView, AwareScrollView} = usePlatform().keyboard;
   const {bottom, left, right} = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const footerPadding = Math.max(bottom, SPACING.md);
+  // The keyboard covers the home bar, so the footer's room for it goes behind the keyboard.
+  const coveredHeight = footerPadding - SPACING.md;
   return (
     <View style={[styles.screen, {paddingLeft: left, paddingRight: right}]}>
       {header}
       {isScrollable ? (
         <AwareScrollView
-          bottomOffset={footer ? KEYBOARD_OFFSET_WITH_FOOTER : SPACING.xl}
+          bottomOffset={SPACING.xl + (footer ? footerHeight - coveredHeight : 0)}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[styles.content, {paddingBottom: SPACING.lg + (footer ? 0 : bottom)}, contentStyle]}
@@ -27,15 +32,18 @@ export function Screen({header, footer, isScrollable = true, contentStyle, refre
         <View style={[styles.fixedContent, contentStyle]}>{children}</View>
       )}
       {footer ? (
-        <AvoidingView behavior="position">
-          <View style={[styles.footer, {paddingBottom: Math.max(bottom, SPACING.md)}]}>{footer}</View>
+        <AvoidingView behavior="position" keyboardVerticalOffset={-coveredHeight}>
+          <View
+            onLayout={({nativeEvent}) => setFooterHeight(nativeEvent.layout.height)}
+            style={[styles.footer, {paddingBottom: footerPadding}]}
+          >
+            {footer}
+          </View>
         </AvoidingView>
       ) : null}
     </View>
   );
 }
-
-const KEYBOARD_OFFSET_WITH_FOOTER = 120;
 
 const useStyles = createStyles((colors) => ({
   screen: {flex: 1, backgroundColor: colors.background},

@@ -1,11 +1,10 @@
 import {ScrollView, View} from 'react-native';
-import {Modal, Portal} from 'react-native-paper';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useLocale} from '../i18n';
 import {usePlatform} from '../platform/PlatformContext';
 import {createStyles, RADIUS, SPACING} from '../theme';
 import {IconButton} from './IconButton';
-import {Text} from './Text';
+import {Overlay, OverlayTitle} from './Overlay';
 
 /**
  * A bottom sheet. It renders in a portal, outside its screen's navigation context: pass navigation in as callbacks,
@@ -14,45 +13,42 @@ import {Text} from './Text';
 export function Sheet({isVisible, onClose, title, hasPadding = true, children}) {
   const styles = useStyles();
   const {AvoidingView} = usePlatform().keyboard;
+  const {height} = useSafeAreaFrame();
   const {top, bottom} = useSafeAreaInsets();
   const {getText} = useLocale();
   if (!isVisible) {
     return null;
   }
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel={getText('common.dismiss')}
-        style={[styles.wrapper, {marginTop: top + SPACING.lg}]}
-        contentContainerStyle={styles.sheet}
-      >
-        <AvoidingView behavior="padding" keyboardVerticalOffset={0} automaticOffset style={styles.shrinkable}>
-          <View role="dialog" aria-modal aria-label={title} style={styles.shrinkable}>
-            <View style={styles.titleRow}>
-              <Text variant="heading" numberOfLines={3} style={styles.title}>
-                {title}
-              </Text>
-              <IconButton icon="close" color="secondaryText" label={getText('common.close')} onPress={onClose} />
-            </View>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[hasPadding && styles.padded, {paddingBottom: bottom + SPACING.lg}]}
-            >
-              {children}
-            </ScrollView>
+    <Overlay
+      onDismiss={onClose}
+      maxHeight={height - top - SPACING.lg}
+      style={styles.wrapper}
+      contentStyle={styles.sheet}
+    >
+      <AvoidingView behavior="padding" automaticOffset style={styles.shrinkable}>
+        <View role="dialog" aria-modal aria-label={title} style={styles.shrinkable}>
+          <View style={styles.titleRow}>
+            <OverlayTitle numberOfLines={3} style={styles.title}>
+              {title}
+            </OverlayTitle>
+            <IconButton icon="close" color="secondaryText" label={getText('common.close')} onPress={onClose} />
           </View>
-        </AvoidingView>
-      </Modal>
-    </Portal>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[hasPadding && styles.padded, {paddingBottom: bottom + SPACING.lg}]}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </AvoidingView>
+    </Overlay>
   );
 }
 
 const useStyles = createStyles((colors) => ({
   wrapper: {justifyContent: 'flex-end', marginBottom: 0},
   sheet: {
-    flexShrink: 1,
     backgroundColor: colors.surface,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

@@ -4,6 +4,7 @@ import {useLocale} from '../i18n';
 import {createStyles, FONTS, RADIUS, SPACING, useTheme} from '../theme';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
 
 /** A labelled input with its error, or else its hint, below it. Other props go to the TextInput. */
 export function TextField({label, error, hint, isPassword = false, onFocus, onBlur, style, inputStyle, ...inputProps}) {
@@ -12,6 +13,7 @@ export function TextField({label, error, hint, isPassword = false, onFocus, onBl
   const {getText} = useLocale();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  useAnnouncement(error);
 
   function handleFocus(event) {
     setIsFocused(true);

@@ -1,6 +1,7 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {useMemo, useState} from 'react';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useSelector} from 'react-redux';
 import {selectIsSetupPending, selectUserId} from '../auth/sessionSlice';
 import {useSessionExpiryToast} from '../auth/useSessionExpiryToast';
@@ -15,6 +16,7 @@ import {useIncomingLinks} from './useIncomingLinks';
 
 const Stack = createStackNavigator();
 const SCREEN_OPTIONS = {headerShown: false, cardStyle: {flex: 1}};
+const REDUCED_MOTION_OPTIONS = {...SCREEN_OPTIONS, animation: 'fade'};
 const DOCUMENT_TITLE = {enabled: false};
 
 function getAccess(userId, isSetupPending) {
@@ -27,6 +29,7 @@ function getAccess(userId, isSetupPending) {
 export function RootNavigator({navigationRef}) {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const isMotionReduced = useReducedMotion();
   const [isReady, setIsReady] = useState(false);
   const userId = useSelector(selectUserId);
   const access = getAccess(userId, useSelector(selectIsSetupPending));
@@ -44,7 +47,7 @@ export function RootNavigator({navigationRef}) {
       documentTitle={DOCUMENT_TITLE}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={isMotionReduced ? REDUCED_MOTION_OPTIONS : SCREEN_OPTIONS}>
         {/* A new key closes every screen, including those that are open to everyone. */}
         <Stack.Group navigationKey={`${access}:${userId}`}>
           {routes.map(({name, component, options}) => (

@@ -1,5 +1,5 @@
 import {ScrollView, View} from 'react-native';
-import {Banner, Column, Text} from '../components';
+import {Banner, Column, Text, useAnnouncement} from '../components';
 import {useLocale} from '../i18n';
 import {createStyles, RADIUS, SPACING} from '../theme';
 import {RecorderButton} from './RecorderButton';
@@ -9,12 +9,14 @@ export function CurrentStep({steps, index, onPrevious}) {
   const styles = useStyles();
   const {getText} = useLocale();
   const {title, detail, caution} = steps[index];
+  const position = getText('recording.stepPosition', {position: index + 1, count: steps.length});
+  useAnnouncement([position, title, caution].filter(Boolean).join('. '));
   return (
-    <View aria-live="polite" style={styles.card}>
+    <View style={styles.card}>
       <ScrollView key={index} tabIndex={0} contentContainerStyle={styles.content}>
         <Column>
           <Text variant="label" color="primary">
-            {getText('recording.stepPosition', {position: index + 1, count: steps.length})}
+            {position}
           </Text>
           <Text variant="barTitle" color="onMedia">
             {title}

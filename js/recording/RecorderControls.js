@@ -1,6 +1,6 @@
 import {ActivityIndicator, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Icon, Row, Text, Touchable} from '../components';
+import {Icon, Row, Text, Touchable, useAnnouncement} from '../components';
 import {useLocale} from '../i18n';
 import {createStyles, RADIUS, SPACING, TARGET_SIZE, useTheme} from '../theme';
 
@@ -17,14 +17,16 @@ export function RecorderControls(props) {
   const {bottom} = useSafeAreaInsets();
   const isPaused = status === 'paused';
   const isStarted = isPaused || status === 'recording';
+  const notice = isPaused ? getText('recording.paused') : hint;
+  useAnnouncement(notice);
 
   return (
     <View style={[styles.panel, {paddingBottom: bottom + SPACING.lg}]}>
       {children}
-      <Row aria-live="polite" style={styles.hint}>
+      <Row style={styles.hint}>
         <Icon name={isPaused ? 'pause-circle-outline' : 'microphone-outline'} size={18} color="onMedia" />
         <Text variant="small" color="onMedia" isCentered maxFontSizeMultiplier={1.5} style={styles.hintText}>
-          {isPaused ? getText('recording.paused') : (hint ?? getText('recording.tipNarrate'))}
+          {notice ?? getText('recording.tipNarrate')}
         </Text>
       </Row>
       <View style={styles.buttons}>

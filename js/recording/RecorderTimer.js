@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
-import {Text} from '../components';
+import {View} from 'react-native';
+import {Text, useAnnouncement} from '../components';
 import {formatDuration, useLocale} from '../i18n';
 import {createStyles, RADIUS, SPACING, TARGET_SIZE} from '../theme';
 import {MAX_DURATION_SEC} from './limits';
@@ -26,11 +26,7 @@ export function RecorderTimer({getElapsedSec, isRunning}) {
     return () => clearInterval(timer);
   }, [isRunning, getElapsedSec]);
 
-  useEffect(() => {
-    if (isNearLimit) {
-      AccessibilityInfo.announceForAccessibility(getText('recording.lastMinute'));
-    }
-  }, [isNearLimit, getText]);
+  useAnnouncement(isNearLimit ? getText('recording.lastMinute') : null);
 
   const elapsed = formatClock(elapsedSec);
   const limit = formatClock(MAX_DURATION_SEC);
