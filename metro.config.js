@@ -1,11 +1,14 @@
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const fs = require('node:fs');
+const path = require('node:path');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const ENV_PATH = path.join(__dirname, '.env');
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines these settings, so a cached module would keep their previous values.
+  cacheVersion: JSON.stringify([
+    process.env.API_URL,
+    process.env.SIMULATE_GLASSES,
+    fs.existsSync(ENV_PATH) && fs.readFileSync(ENV_PATH, 'utf8'),
+  ]),
+});
