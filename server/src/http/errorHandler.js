@@ -1,3 +1,4 @@
+import {finished} from 'node:stream/promises';
 import {isForeignKeyViolation} from '../database/errors.js';
 import {ApiError} from '../errors.js';
 import {isStorageFull} from '../storage/errors.js';
@@ -38,7 +39,18 @@ export function handleUnknownRoute() {
   throw new ApiError('not_found', 'route does not exist');
 }
 
-export function handleError(error, request, response, _next) {
+/**
+ * Some clients and proxies read the response only after sending the whole body. A connection that closes with the
+ * response would be reset under them, so there the response waits for the body's end.
+ */
+async function discardBody(request, response) {
+  request.resume();
+  if (!response.shouldKeepAlive) {
+    await finished(request).catch(() => {});
+  }
+}
+
+export async function handleError(error, request, response, _next) {
   if (request.socket.destroyed) {
     return;
   }
@@ -54,8 +66,7 @@ export function handleError(error, request, response, _next) {
   if (status === 429 || status === 503) {
     response.set('Retry-After', String(details.retryAfterSec ?? DEFAULT_RETRY_AFTER_SEC));
   }
-  // Discards the rest of a refused chunk: some clients read the response only after sending the whole body.
-  request.resume();
+  await discardBody(request, response);
   response
     .status(status)
     .set('Cache-Control', 'no-store')

@@ -2,11 +2,13 @@ import {Router} from 'express';
 import {requireFound} from '../errors.js';
 import {canUpload, getAccessibleUpload} from './access.js';
 import {appendChunk} from './chunks.js';
+import {createChunkTracker} from './chunksInFlight.js';
 import {createUpload, serializeUpload} from './uploads.js';
 
 export function createUploadsRouter(dependencies) {
   const {knex, rateLimiter} = dependencies;
   const router = Router();
+  const trackChunk = createChunkTracker();
 
   router.post('/uploads', async ({user, uploadToken, body}, response) => {
     requireFound(await canUpload(dependencies, {user, uploadToken}, body), `${body.kind} ${body.parentId}`);
@@ -23,6 +25,7 @@ export function createUploadsRouter(dependencies) {
   router.put('/uploads/:id', async (request, response) => {
     const {user, uploadToken, params} = request;
     const upload = await getAccessibleUpload(dependencies, {user, uploadToken}, params.id);
+    trackChunk(upload.assetId, response);
     const offset = Number(request.get('Upload-Offset'));
     // The connection must outlive a refused chunk, or the client could not read the error.
     const source = request.iterator({destroyOnReturn: false});

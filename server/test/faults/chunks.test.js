@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
+import {once} from 'node:events';
+import {connect} from 'node:net';
+import {text as readText} from 'node:stream/consumers';
 import {after, before, describe, test} from 'node:test';
 import fc from 'fast-check';
+import {MAX_CHUNKS_IN_FLIGHT} from '../../src/uploads/chunksInFlight.js';
 import {createDeployment} from '../support/deployment.js';
 import {createUser, sendChunk} from '../support/factories.js';
 import {holdLock, waitForBlockedQueries} from '../support/locks.js';
@@ -88,6 +92,44 @@ describe('an interrupted upload', () => {
       (await deployment.listFiles()).filter((file) => file.includes('/chunks/')),
       [],
     );
+  });
+
+  test('closes the oldest of too many half-open chunks, and can still be resumed', async () => {
+    const {user, sop, upload} = await createUploadWithFirstChunk();
+    const halfOpenChunks = [];
+    for (let index = 0; index <= MAX_CHUNKS_IN_FLIGHT; index++) {
+      const chunk = {offset: CHUNK_BYTES, body: Buffer.alloc(CHUNK_BYTES), sentByteCount: 1000 + index};
+      halfOpenChunks.push(await openPartialChunk(api, user, upload, chunk));
+      await waitForPartialFile(deployment, chunk.sentByteCount);
+    }
+
+    assert.equal(await halfOpenChunks[0].finish(), null);
+
+    await resumeUpload(user, upload);
+    await assertServedVideo(user, sop, VIDEO);
+    halfOpenChunks.forEach((chunk) => chunk.drop());
+  });
+
+  // A reverse proxy often sends "Connection: close", and answers 502 when it cannot write the whole body.
+  test('reads the rest of a refused chunk before it closes the connection', async () => {
+    const {user, upload} = await createUploadWithFirstChunk();
+    const body = Buffer.alloc(16_000_000);
+    const socket = connect(new URL(api.url).port, '127.0.0.1');
+    const headerLines = [
+      `PUT /uploads/${upload.id} HTTP/1.1`,
+      'Host: localhost',
+      'Connection: close',
+      `Authorization: Bearer ${user.token}`,
+      'Content-Type: application/octet-stream',
+      `Content-Length: ${body.length}`,
+      'Upload-Offset: 0',
+    ];
+    socket.write(`${headerLines.join('\r\n')}\r\n\r\n`);
+
+    socket.write(body);
+
+    await once(socket, 'drain');
+    assert.match(await readText(socket), /^HTTP\/1.1 409 /);
   });
 
   /** What a faulty client or network does, given the stored offset and a generated length. */
