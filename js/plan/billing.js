@@ -13,10 +13,19 @@ import {setUser} from '../auth/sessionSlice';
  * @property {(receipt: Receipt) => Promise<void>} finishPurchase Finishes (Apple) or acknowledges (Google) it.
  */
 
-/** Sends each receipt to the server, and finishes its purchase only then, so that a paid one is never dropped. */
-export async function redeemReceipts({api, store, platform}, receipts) {
+/** Finishes the purchase only after the server has granted it, so that a paid one is never dropped. */
+async function redeemReceipt({api, store, platform}, receipt) {
+  store.dispatch(setUser(await submitReceipt(api, receipt)));
+  await platform.billing.finishPurchase(receipt);
+}
+
+/** Redeems every receipt, also after a refunded one is refused, and then rejects with the first error if any. */
+export async function redeemReceipts(services, receipts) {
+  const errors = [];
   for (const receipt of receipts) {
-    store.dispatch(setUser(await submitReceipt(api, receipt)));
-    await platform.billing.finishPurchase(receipt);
+    await redeemReceipt(services, receipt).catch((error) => errors.push(error));
+  }
+  if (errors.length > 0) {
+    throw errors[0];
   }
 }

@@ -1,11 +1,15 @@
 import {QueryLoader} from '../components';
 import {useLocale} from '../i18n';
+import {SopSkeleton} from './SopSkeleton';
 import {useSop} from './useSop';
 
 /** Renders `children(sop, refetch)`, or the loading, deleted or error screen while there is no SOP to show. */
 export function SopLoader({sopId, children}) {
   const {getText} = useLocale();
   const result = useSop(sopId);
+  if (result.isPending) {
+    return <SopSkeleton />;
+  }
   const notFound = {
     icon: 'file-remove-outline',
     title: getText('sops.detail.missingTitle'),

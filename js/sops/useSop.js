@@ -1,4 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
+import {isNetworkError} from '../api/ApiError';
 import {fetchSop} from '../api/sops';
 import {useServices} from '../ServicesContext';
 
@@ -6,8 +7,12 @@ const POLL_INTERVALS_MS = {processing: 1000, uploading: 3000};
 
 export const getSopQueryKey = (sopId) => ['sop', sopId];
 
+export const isSopDeleted = (error) => error?.status === 404;
+
 function getPollInterval({state}) {
-  return state.error ? false : (POLL_INTERVALS_MS[state.data?.status] ?? false);
+  // The connection monitor refetches after a network error.
+  const isPaused = isSopDeleted(state.error) || isNetworkError(state.error);
+  return isPaused ? false : (POLL_INTERVALS_MS[state.data?.status] ?? false);
 }
 
 /** The query of one SOP. It is available offline, and polled until the SOP is ready or failed. */

@@ -6,12 +6,13 @@ import {createSegments} from './intervals';
 import {usePlaybackState} from './playback';
 
 const SEEK_INCREMENTS_SEC = {increment: 5, decrement: -5};
+const MAX_WIDELY_SPACED_COUNT = 20;
 const ACCESSIBILITY_ACTIONS = Object.keys(SEEK_INCREMENTS_SEC).map((name) => ({name}));
 
 const clampRatio = (ratio) => Math.min(1, Math.max(0, ratio));
 
-/** The seek bar, with one segment for each step. */
-export function Timeline({playback, steps, durationSec}) {
+/** The seek bar, with one segment for each step. `children` label it, inside its touch target. */
+export function Timeline({playback, steps, durationSec, children}) {
   const styles = useStyles();
   const {getText} = useLocale();
   const targetRef = useRef(null);
@@ -49,7 +50,8 @@ export function Timeline({playback, steps, durationSec}) {
       onResponderMove={seekToTouch}
       style={styles.target}
     >
-      <View style={styles.track}>
+      {children}
+      <View style={[styles.track, segments.length > MAX_WIDELY_SPACED_COUNT && styles.dense]}>
         {segments.map((segment) => (
           <Segment key={segment.startSec} playback={playback} {...segment} />
         ))}
@@ -70,8 +72,9 @@ function Segment({playback, startSec, endSec}) {
 }
 
 const useStyles = createStyles((colors) => ({
-  target: {height: TARGET_SIZE.regular, justifyContent: 'flex-end', marginHorizontal: SPACING.md},
-  track: {flexDirection: 'row', gap: 2, marginBottom: SPACING.md, pointerEvents: 'none'},
+  target: {height: TARGET_SIZE.regular, justifyContent: 'center', gap: SPACING.xs, marginRight: SPACING.xs},
+  track: {flexDirection: 'row', gap: 2, pointerEvents: 'none'},
+  dense: {gap: 1},
   segment: {height: 5, borderRadius: RADIUS.pill, overflow: 'hidden'},
   remainder: {height: '100%', backgroundColor: colors.onMedia, opacity: 0.5},
   fill: {position: 'absolute', height: '100%', backgroundColor: colors.accent},

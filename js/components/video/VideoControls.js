@@ -22,10 +22,11 @@ export function VideoControls({playback, variant, steps, durationSec, hasCaption
   const isCaptionVisible = usePlaybackState(playback, (state) => state.isCaptionVisible);
   const hasTimeline = variant === 'regular';
   const buttonProps = {color: 'onMedia', size: variant === 'clip' ? TARGET_SIZE.large : TARGET_SIZE.regular};
+  const timeLabel = <TimeLabel playback={playback} durationSec={durationSec} isClipOnly={variant === 'clip'} />;
   return (
     <View>
       <Scrim />
-      <View style={[styles.buttons, hasTimeline && styles.aboveTimeline]}>
+      <View style={styles.buttons}>
         {variant !== 'compact' && (
           <>
             <IconButton
@@ -34,7 +35,15 @@ export function VideoControls({playback, variant, steps, durationSec, hasCaption
               onPress={playback.togglePlaying}
               {...buttonProps}
             />
-            <TimeLabel playback={playback} durationSec={durationSec} isClipOnly={variant === 'clip'} />
+            <View style={styles.position}>
+              {hasTimeline ? (
+                <Timeline playback={playback} steps={steps} durationSec={durationSec}>
+                  {timeLabel}
+                </Timeline>
+              ) : (
+                timeLabel
+              )}
+            </View>
             {hasCaptions && (
               <IconButton
                 icon={isCaptionVisible ? 'closed-caption' : 'closed-caption-outline'}
@@ -62,7 +71,6 @@ export function VideoControls({playback, variant, steps, durationSec, hasCaption
           />
         )}
       </View>
-      {hasTimeline && <Timeline playback={playback} steps={steps} durationSec={durationSec} />}
     </View>
   );
 }
@@ -73,7 +81,7 @@ function TimeLabel({playback, durationSec, isClipOnly}) {
     isClipOnly && clip ? formatClip(clip) : `${formatDuration(timeSec)} / ${formatDuration(Math.round(durationSec))}`,
   );
   return (
-    <Row gap="xs" isFlexible style={styles.time}>
+    <Row gap="xs" style={styles.time}>
       {isLooping && <Icon name="repeat" size={16} color="onMedia" />}
       <Text variant="caption" color="onMedia" maxFontSizeMultiplier={1.3} style={styles.digits}>
         {label}
@@ -102,15 +110,14 @@ function Scrim() {
 }
 
 const styles = StyleSheet.create({
-  scrim: {position: 'absolute', top: -SPACING.sm, right: 0, bottom: 0, left: 0, pointerEvents: 'none'},
+  scrim: {position: 'absolute', top: -SPACING.lg, right: 0, bottom: 0, left: 0, pointerEvents: 'none'},
   buttons: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    zIndex: 1,
     pointerEvents: 'box-none',
   },
-  aboveTimeline: {marginBottom: -SPACING.xl},
+  position: {flex: 1},
   time: {pointerEvents: 'none'},
   digits: {flexShrink: 1, fontVariant: ['tabular-nums']},
 });

@@ -1,5 +1,6 @@
 import EventEmitter from 'eventemitter3';
-import {useState, useSyncExternalStore} from 'react';
+import {useEffect, useState, useSyncExternalStore} from 'react';
+import {getClip} from './intervals';
 
 /**
  * The state of one player, kept outside React so that the playback time re-renders only its subscribers.
@@ -59,6 +60,18 @@ export function createPlayback({clip = null, timeSec = clip?.startSec ?? 0, isPl
 /** Returns the component's playback. `initialState` is `{timeSec, isPlaying, isMuted, clip}`, each optional. */
 export function usePlayback(initialState) {
   return useState(() => createPlayback(initialState))[0];
+}
+
+/** Returns a playback that loops the interval `startSec` to `endSec`, also when they change. */
+export function useClipPlayback({startSec, endSec}, {isPlaying}) {
+  const playback = usePlayback({clip: getClip({startSec, endSec}), isPlaying});
+  useEffect(() => {
+    const clip = getClip({startSec, endSec});
+    if (clip) {
+      playback.setClip(clip);
+    }
+  }, [playback, startSec, endSec]);
+  return playback;
 }
 
 /** Re-renders when the result of `selectValue(state)` changes by identity. */

@@ -64,6 +64,20 @@ test('Restore purchases redeems an earlier purchase', async () => {
   expect(await screen.findByText('You’re on Pro')).toBeOnTheScreen();
 });
 
+test('Restore purchases redeems a valid purchase that follows a refunded one', async () => {
+  const refundedReceipt = {...RECEIPT, signedTransaction: 'refunded'};
+  const {backend, pressButton} = await renderUpgrade({listReceipts: async () => [refundedReceipt, RECEIPT]});
+  backend.on('POST /plan/receipt', ({body}) =>
+    body.signedTransaction === 'refunded'
+      ? createErrorReply(400, 'purchase_revoked')
+      : {body: Object.assign(backend.user, {plan: 'pro', sopLimit: null})},
+  );
+
+  await pressButton('Restore purchases');
+
+  expect(await screen.findByText('You’re on Pro')).toBeOnTheScreen();
+});
+
 test('Restore purchases says when there is nothing to restore', async () => {
   const {pressButton} = await renderUpgrade();
 

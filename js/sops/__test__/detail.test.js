@@ -1,5 +1,6 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import Video from 'react-native-video';
+import {createErrorReply} from '../../../dev/backend/routes';
 import {setIsReachable} from '../../api/connectionSlice';
 import {buildSteps, renderSop, STEP_TITLES} from './renderSop';
 
@@ -26,6 +27,16 @@ describe('status', () => {
 
     expect(screen.getByText('Your steps haven’t changed.')).toBeOnTheScreen();
     expect(screen.getAllByTestId('step-card')).toHaveLength(3);
+  });
+
+  test('keeps polling a processing SOP after a server error', async () => {
+    const {sop, backend, services} = await renderSop({...EMPTY_FIELDS, status: 'processing', phase: 'analyzing'});
+    backend.on('GET /sops/:id', () => createErrorReply(429, 'rate_limited'));
+    await act(() => services.queryClient.refetchQueries({queryKey: ['sop']}));
+
+    backend.on('GET /sops/:id', () => ({body: {...sop, status: 'ready', steps: buildSteps()}}));
+
+    expect(await screen.findByText(STEP_TITLES[0])).toBeOnTheScreen();
   });
 
   test('lets the author write the steps of a failed SOP', async () => {
@@ -60,9 +71,29 @@ describe('commands', () => {
     backend.on('POST /sops/:id/review', () => ({body: Object.assign(sop, review)}));
 
     await pressButton('Mark as reviewed');
+    await screen.findByText(/Your name and today’s date/);
+    await pressButton('Mark as reviewed');
 
     expect(await screen.findByText(/Reviewed by Demo Author on Jan 1\d, 2027/)).toBeOnTheScreen();
     expect(screen.queryByText('AI draft')).toBeNull();
+  });
+
+  test('warns that a review clears the remaining wording flags', async () => {
+    const {pressButton} = await renderSop({steps: buildSteps({1: {needsReview: true}})});
+
+    await pressButton('Mark as reviewed');
+
+    expect(await screen.findByText(/1 step still needs a wording check/)).toBeOnTheScreen();
+  });
+
+  test('leaves the toast of an expired session when a command is rejected', async () => {
+    const {backend, pressButton} = await renderSop(FAILURE_FIELDS);
+    backend.on('POST /sops/:id/regenerate', () => createErrorReply(401, 'unauthorized'));
+
+    await pressButton('Retry');
+
+    await screen.findByRole('button', {name: 'Sign in'});
+    expect(screen.getByText('Session expired, please sign in again')).toBeOnTheScreen();
   });
 
   test('deletes the SOP with its offline copy', async () => {

@@ -94,6 +94,18 @@ describe('steps', () => {
     expect(sop.steps[0]).toMatchObject(expectedClip);
   });
 
+  test('opens the invalid step from the validation notice', async () => {
+    const {pressButton} = await renderEditor();
+    await pressButton(/Step 1 ·/);
+    fireEvent.changeText(getTitleField(), '');
+    await pressButton('Next step');
+    await pressButton('Save');
+
+    await pressButton('Show');
+
+    expect(screen.getByText('Give this step a title')).toBeOnTheScreen();
+  });
+
   test('splits a step at the playhead', async () => {
     const {sop, pressButton, saveChanges} = await renderClipSheet({timeSec: 4});
 
@@ -124,6 +136,18 @@ describe('typed text', () => {
 
     expect(await screen.findByText('Your changes are kept on this phone.')).toBeOnTheScreen();
     expect(getTitleField()).toHaveDisplayValue(NEW_TITLE);
+  });
+
+  test('is reported as unsaved when the save fails after its screen was left', async () => {
+    const {backend, pressButton} = await renderEditedTitle();
+    let sendReply;
+    backend.on('PUT /sops/:id/steps', () => new Promise((resolve) => (sendReply = resolve)));
+    await pressButton('Save');
+    await pressButton('Back');
+
+    await act(async () => sendReply({status: 503, body: {code: 'service_unavailable'}}));
+
+    expect(await screen.findByText('Your changes weren’t saved. Try again.')).toBeOnTheScreen();
   });
 
   test('is merged with a revision from another device', async () => {

@@ -8,13 +8,13 @@ import {ShareSheet} from '../../components/share';
 import {useLocale} from '../../i18n';
 import {UpgradeSheet} from '../../plan/UpgradePrompt';
 import {useServices} from '../../ServicesContext';
-import {useSopCacheUpdate} from '../useSop';
+import {getSopQueryKey, useSopCacheUpdate} from '../useSop';
 
 /** Share link and Create assessment, with their sheets. */
 export function SharingButtons({sop, playback}) {
   const navigation = useNavigation();
   const {getText} = useLocale();
-  const {api} = useServices();
+  const {api, queryClient} = useServices();
   const updateCachedSop = useSopCacheUpdate(sop.id);
   const isLocked = useUser()?.plan !== 'pro';
   const [sheetName, setSheetName] = useState(null);
@@ -26,15 +26,16 @@ export function SharingButtons({sop, playback}) {
     setSheetName(name);
   }
 
+  function openShareSheet() {
+    // Another device may have revoked the cached link.
+    queryClient.invalidateQueries({queryKey: getSopQueryKey(sop.id)});
+    openSheet('share');
+  }
+
   const buttonProps = {variant: 'tonal', size: 'compact', style: styles.button};
   return (
     <Row isWrapping>
-      <Button
-        label={getText('sops.detail.share')}
-        icon="link-variant"
-        onPress={() => openSheet('share')}
-        {...buttonProps}
-      />
+      <Button label={getText('sops.detail.share')} icon="link-variant" onPress={openShareSheet} {...buttonProps} />
       <Button
         label={getText('sops.detail.createAssessment')}
         aria-label={getText(isLocked ? 'sops.detail.createAssessmentLocked' : 'sops.detail.createAssessment')}

@@ -4,20 +4,22 @@ import {Banner, Button, IconButton, Screen, TitleBar} from '../../components';
 import {usePlayback, VideoPlayer} from '../../components/video';
 import {useLocale} from '../../i18n';
 import {SPACING} from '../../theme';
+import {describeReview} from '../describeReview';
 import {SopLoader} from '../SopLoader';
 import {useOpenEditor} from '../editor/useOpenEditor';
 import {PendingSop} from './PendingSop';
-import {ReviewCard} from './ReviewCard';
 import {SharingButtons} from './SharingButtons';
 import {SopMenu} from './SopMenu';
 import {SopNotices} from './SopNotices';
 import {SopSummary} from './SopSummary';
 import {StepList} from './StepList';
+import {useRemoteDeletion} from './useRemoteDeletion';
 import {useSopActions} from './useSopActions';
 
 const PORTRAIT_VIDEO_HEIGHT_RATIO = 0.35;
 
 export function SopDetailScreen({navigation, route}) {
+  useRemoteDeletion(route.params.sopId);
   return (
     <SopLoader sopId={route.params.sopId}>
       {(sop, refetch) => <SopDetail sop={sop} onRefreshUrl={refetch} navigation={navigation} />}
@@ -26,7 +28,8 @@ export function SopDetailScreen({navigation, route}) {
 }
 
 function SopDetail({sop, onRefreshUrl, navigation}) {
-  const {getText} = useLocale();
+  const locale = useLocale();
+  const {getText} = locale;
   const {height} = useWindowDimensions();
   const playback = usePlayback();
   const actions = useSopActions(sop);
@@ -74,7 +77,7 @@ function SopDetail({sop, onRefreshUrl, navigation}) {
             <SopNotices sop={sop} actions={actions} openEditor={openEditor} />
             <SharingButtons sop={sop} playback={playback} />
             <StepList steps={sop.steps} playback={playback} openEditor={openEditor} />
-            <ReviewCard sop={sop} onReview={actions.markReviewed} />
+            {sop.reviewedAt && <Banner tone="success" icon="check-decagram" message={describeReview(sop, locale)} />}
           </>
         ) : (
           <PendingSop sop={sop} actions={actions} openEditor={openEditor} />

@@ -13,7 +13,7 @@ export function SopMenu({isVisible, onClose, sop, actions}) {
       !sop.reviewedAt && {
         label: getText('sops.detail.markReviewed'),
         icon: 'check-decagram-outline',
-        onPress: actions.markReviewed,
+        onPress: actions.confirmReview,
       },
     hasSteps && {
       label: getText('sops.history.title'),

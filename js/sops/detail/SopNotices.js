@@ -4,12 +4,7 @@ import {Banner} from '../../components';
 import {useLocale} from '../../i18n';
 import {selectHasChanges} from '../editor/draftsSlice';
 import {ProcessingCard} from './ProcessingCard';
-
-const NARRATION_KEYS = {
-  absent: 'sops.detail.narrationAbsent',
-  unintelligible: 'sops.detail.narrationUnintelligible',
-  unavailable: 'sops.detail.narrationUnavailable',
-};
+import {ReviewNotices} from './ReviewNotices';
 
 /** What the author should know about an SOP that has steps. */
 export function SopNotices({sop, actions, openEditor}) {
@@ -48,26 +43,8 @@ export function SopNotices({sop, actions, openEditor}) {
           action={{label: getText('common.continue'), onPress: () => openEditor()}}
         />
       ) : (
-        <WordingNotice sop={sop} openEditor={openEditor} />
+        <ReviewNotices sop={sop} onReview={actions.confirmReview} openEditor={openEditor} />
       )}
     </>
-  );
-}
-
-function WordingNotice({sop, openEditor}) {
-  const {getText} = useLocale();
-  const flaggedIds = sop.steps.filter((step) => step.needsReview).map((step) => step.id);
-  const narrationKey = NARRATION_KEYS[sop.narrationStatus];
-  const explanation = narrationKey && !sop.reviewedAt ? getText(narrationKey) : null;
-  if (flaggedIds.length === 0) {
-    return explanation && <Banner tone="neutral" icon="microphone-off" message={explanation} />;
-  }
-  return (
-    <Banner
-      icon="help-circle-outline"
-      message={getText('sops.detail.flaggedCount', {count: flaggedIds.length})}
-      detail={explanation}
-      action={{label: getText('sops.detail.check'), onPress: () => openEditor({stepId: flaggedIds[0], flaggedIds})}}
-    />
   );
 }

@@ -9,13 +9,13 @@ async function removeCachedImages(files, videoUrl) {
   await Promise.all(names.filter((name) => name.startsWith(prefix)).map((name) => files.remove(name)));
 }
 
-/** Removes the queued upload, the draft and the offline copy of an SOP that the server has deleted. */
-export async function removeLocalCopies({uploadQueue, store, queryClient, offlineCache, platform}, sop) {
+/** Removes the draft and the offline copy of an SOP that the server has deleted, and refetches the lists that had it. */
+export async function removeLocalCopies({store, queryClient, offlineCache, platform}, sop) {
   const queryKey = getSopQueryKey(sop.id);
   store.dispatch(removeDraft({sopId: sop.id}));
   await queryClient.cancelQueries({queryKey});
+  queryClient.invalidateQueries({predicate: (query) => !query.queryKey.includes(sop.id)});
   await Promise.all([
-    uploadQueue.discard(sop.id),
     offlineCache.removeEntry(queryKey),
     sop.videoUrl && removeCachedImages(platform.files, sop.videoUrl),
   ]);

@@ -16,7 +16,7 @@ export function useSopActions(sop) {
   const confirmAction = useConfirm();
   const updateCachedSop = useSopCacheUpdate(sop.id);
   const {getText, getErrorText} = locale;
-  const {api, queryClient, platform} = services;
+  const {api, queryClient, platform, uploadQueue} = services;
   const {mutate, isPending, variables} = useMutation({
     mutationFn: ({runCommand}) => runCommand(),
     onError(error, {failureMessage}) {
@@ -58,10 +58,27 @@ export function useSopActions(sop) {
 
   async function removeSop() {
     await deleteSop(api, sop.id);
-    await removeLocalCopies(services, sop).catch(platform.crashReports.recordError);
+    await Promise.all([uploadQueue.discard(sop.id), removeLocalCopies(services, sop)]).catch(
+      platform.crashReports.recordError,
+    );
     navigation.popToTop();
     showToast(getText('sops.detail.deleted'));
-    queryClient.invalidateQueries({predicate: ({queryKey}) => !queryKey.includes(sop.id)});
+  }
+
+  async function confirmReview() {
+    const flaggedCount = sop.steps.filter((step) => step.needsReview).length;
+    const paragraphs = [
+      getText('sops.detail.reviewMessage'),
+      flaggedCount > 0 && getText('sops.detail.reviewFlagsCleared', {count: flaggedCount}),
+    ];
+    const isConfirmed = await confirmAction({
+      title: getText('sops.detail.reviewTitle'),
+      message: paragraphs.filter(Boolean).join('\n\n'),
+      confirmLabel: getText('sops.detail.markReviewed'),
+    });
+    if (isConfirmed) {
+      markReviewed();
+    }
   }
 
   async function confirmRegeneration() {
@@ -88,5 +105,5 @@ export function useSopActions(sop) {
   }
 
   const busyMessage = isPending ? variables.busyMessage : null;
-  return {busyMessage, markReviewed, retryGeneration, exportPdf, confirmRegeneration, confirmDeletion};
+  return {busyMessage, retryGeneration, exportPdf, confirmReview, confirmRegeneration, confirmDeletion};
 }

@@ -1,10 +1,10 @@
 import {Screen, TextField} from '../../components';
 import {useLocale} from '../../i18n';
+import {createFieldProps} from './createFieldProps';
 import {updateDetails} from './draftsSlice';
 import {EditorBar} from './EditorBar';
 import {useDraft} from './useDraft';
 import {useSaveDraft} from './useSaveDraft';
-import {createFieldProps} from './createFieldProps';
 import {validateDetails} from './validation';
 
 export function SopDetailsEditorScreen({route}) {

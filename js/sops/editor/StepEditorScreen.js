@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button, EmptyState, IconButton, Row, Screen} from '../../components';
 import {useLocale} from '../../i18n';
@@ -15,12 +14,11 @@ const PREVIOUS_BUTTON_SIZE = 52;
  * Edits one step of the draft, and pages to its neighbors.
  * With the route param `flaggedIds` it pages through those steps only, and going on confirms a step's wording.
  */
-export function StepEditorScreen({route}) {
-  const {sopId, flaggedIds} = route.params;
+export function StepEditorScreen({navigation, route}) {
+  const {sopId, stepId, flaggedIds} = route.params;
   const {getText} = useLocale();
   const {draft, editDraft} = useDraft(sopId);
   const saving = useSaveDraft(sopId);
-  const [stepId, setStepId] = useState(route.params.stepId);
   if (!draft) {
     return null;
   }
@@ -32,6 +30,7 @@ export function StepEditorScreen({route}) {
   );
   const step = steps[index];
   const isLast = index === steps.length - 1;
+  const showStep = (stepIndex) => navigation.setParams({stepId: steps[stepIndex].id});
 
   if (!step) {
     return (
@@ -48,7 +47,7 @@ export function StepEditorScreen({route}) {
     if (isLast) {
       saving.saveDraft();
     } else {
-      setStepId(steps[index + 1].id);
+      showStep(index + 1);
     }
   }
 
@@ -65,7 +64,7 @@ export function StepEditorScreen({route}) {
           size={PREVIOUS_BUTTON_SIZE}
           label={getText('sops.editor.previous')}
           isDisabled={index === 0}
-          onPress={() => setStepId(steps[index - 1].id)}
+          onPress={() => showStep(index - 1)}
         />
         <Button
           label={getText(isLast ? 'sops.editor.finish' : forwardKey)}

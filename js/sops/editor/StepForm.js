@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {memo, useEffect, useState} from 'react';
 import {Keyboard, StyleSheet} from 'react-native';
 import {Banner, Card, ListRow, TextField} from '../../components';
-import {formatClip, getClip, usePlayback, VideoPlayer} from '../../components/video';
+import {formatClip, getClip, useClipPlayback, VideoPlayer} from '../../components/video';
 import {formatDuration, useLocale} from '../../i18n';
 import {RADIUS} from '../../theme';
 import {useSop} from '../useSop';
@@ -102,8 +102,7 @@ export function StepForm({sopId, step, draft, editDraft, isWordingCheck}) {
 
 // Memoized, so that typing does not re-render the player.
 const ClipPreview = memo(({sop, startSec, endSec, imageUrl, isAutoPlaying, isCovered, onRefreshUrl}) => {
-  const playback = usePlayback({clip: {startSec, endSec}, isPlaying: isAutoPlaying});
-  useEffect(() => playback.setClip({startSec, endSec}), [playback, startSec, endSec]);
+  const playback = useClipPlayback({startSec, endSec}, {isPlaying: isAutoPlaying});
   useEffect(() => {
     if (isCovered) {
       playback.pause();

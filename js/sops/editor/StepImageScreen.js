@@ -1,6 +1,6 @@
 import {FlatList, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {ErrorState, IconBadge, Screen, SkeletonList, Thumbnail, TitleBar, Touchable} from '../../components';
+import {ErrorState, IconBadge, Screen, SkeletonBlock, Thumbnail, TitleBar, Touchable} from '../../components';
 import {formatDuration, useLocale} from '../../i18n';
 import {createStyles, RADIUS, SPACING} from '../../theme';
 import {updateStep} from './draftsSlice';
@@ -10,6 +10,7 @@ import {useFrames} from './useFrames';
 
 const COLUMN_COUNT = 2;
 const CELL_ASPECT_RATIO = 4 / 3;
+const SKELETON_CELL_COUNT = 6;
 
 /** Chooses a step's image from the video's frames. */
 export function StepImageScreen({navigation, route}) {
@@ -28,8 +29,28 @@ export function StepImageScreen({navigation, route}) {
   return (
     <Screen header={<TitleBar title={getText('sops.editor.chooseImage')} />} isScrollable={false}>
       {frames && step && <FrameGrid frames={frames} step={step} onSelect={selectFrame} />}
-      {!frames && (error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonList style={styles.skeleton} />)}
+      {!frames && (error ? <ErrorState error={error} onRetry={refetch} /> : <FrameGridSkeleton />)}
     </Screen>
+  );
+}
+
+function useCellSize() {
+  const width = Math.floor((useWindowDimensions().width - 2 * SPACING.md) / COLUMN_COUNT);
+  return {width, height: Math.round(width / CELL_ASPECT_RATIO)};
+}
+
+function FrameGridSkeleton() {
+  const styles = useStyles();
+  const {getText} = useLocale();
+  const cellSize = useCellSize();
+  return (
+    <View accessible role="progressbar" aria-label={getText('common.loading')} style={[styles.grid, styles.skeleton]}>
+      {Array.from({length: SKELETON_CELL_COUNT}, (_value, index) => (
+        <View key={index} style={[styles.cell, cellSize]}>
+          <SkeletonBlock height="100%" />
+        </View>
+      ))}
+    </View>
   );
 }
 
@@ -37,8 +58,7 @@ function FrameGrid({frames, step, onSelect}) {
   const styles = useStyles();
   const {getText} = useLocale();
   const {bottom} = useSafeAreaInsets();
-  const width = Math.floor((useWindowDimensions().width - 2 * SPACING.md) / COLUMN_COUNT);
-  const height = Math.round(width / CELL_ASPECT_RATIO);
+  const {width, height} = useCellSize();
   const nearestIndex = findNearestFrameIndex(frames, step.imageSec ?? step.startSec ?? 0);
 
   function renderFrame({item, index}) {
@@ -78,7 +98,7 @@ function FrameGrid({frames, step, onSelect}) {
 }
 
 const useStyles = createStyles((colors) => ({
-  skeleton: {padding: SPACING.lg},
+  skeleton: {flexDirection: 'row', flexWrap: 'wrap'},
   grid: {paddingHorizontal: SPACING.md},
   cell: {padding: SPACING.xs, borderRadius: RADIUS.card},
   selected: {backgroundColor: colors.primary},

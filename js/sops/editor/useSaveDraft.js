@@ -2,10 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {Keyboard} from 'react-native';
 import {fetchSop, saveSop} from '../../api/sops';
+import {selectToken} from '../../auth/sessionSlice';
 import {showToast} from '../../components';
 import {useLocale} from '../../i18n';
 import {useServices} from '../../ServicesContext';
-import {useSopCacheUpdate} from '../useSop';
+import {getSopQueryKey, isSopDeleted, useSopCacheUpdate} from '../useSop';
 import {createSaveRequest} from './content';
 import {markValidated, rebaseDraft, selectDraft, selectHasChanges} from './draftsSlice';
 import {findProblem} from './validation';
@@ -14,7 +15,7 @@ import {findProblem} from './validation';
 export function useSaveDraft(sopId) {
   const navigation = useNavigation();
   const {getText} = useLocale();
-  const {api, store} = useServices();
+  const {api, store, queryClient} = useServices();
   const updateCachedSop = useSopCacheUpdate(sopId);
   const hasChanges = () => selectHasChanges(store.getState(), sopId);
   const closeEditor = () => navigation.popTo('SopDetail', {sopId});
@@ -42,10 +43,23 @@ export function useSaveDraft(sopId) {
     }
   }
 
-  const mutation = useMutation({mutationFn: sendDraft});
+  function handleError(error) {
+    if (isSopDeleted(error)) {
+      queryClient.invalidateQueries({queryKey: getSopQueryKey(sopId)});
+    }
+    // The screen that shows `error` was left during the request. An expired session has its own toast.
+    if (!navigation.isFocused() && selectToken(store.getState())) {
+      showToast(getText('sops.editor.saveFailed'), 'error');
+    }
+  }
 
-  function handleSaved() {
-    showToast(getText('sops.editor.saved'));
+  const mutation = useMutation({
+    mutationFn: sendDraft,
+    onSuccess: () => showToast(getText('sops.editor.saved')),
+    onError: handleError,
+  });
+
+  function closeIfUnchanged() {
     if (!hasChanges()) {
       closeEditor();
     }
@@ -59,7 +73,7 @@ export function useSaveDraft(sopId) {
     } else if (findProblem(draft.content)) {
       store.dispatch(markValidated({sopId}));
     } else {
-      mutation.mutate(draft, {onSuccess: handleSaved});
+      mutation.mutate(draft, {onSuccess: closeIfUnchanged});
     }
   }
 

@@ -2,8 +2,8 @@ import {parseTools} from './content';
 
 // The limits of PUT /sops/{id}/steps in server/openapi.yaml.
 export const MAX_STEP_COUNT = 60;
-export const STEP_MAX_LENGTHS = {title: 200, detail: 4000, caution: 1000};
-export const DETAIL_MAX_LENGTHS = {title: 80, description: 2000, purpose: 2000};
+const STEP_MAX_LENGTHS = {title: 200, detail: 4000, caution: 1000};
+const DETAIL_MAX_LENGTHS = {title: 80, description: 2000, purpose: 2000};
 const MIN_TITLE_LENGTH = 3;
 const MAX_TOOL_COUNT = 50;
 const MAX_TOOL_LENGTH = 100;
@@ -46,14 +46,21 @@ export function hasErrors(errors) {
   return Object.keys(errors).length > 0;
 }
 
-/** Returns `{key, number?, limit?}` for the first reason that `content` cannot be saved, or null. */
+/**
+ * Returns the first reason that `content` cannot be saved, or null. `routeName` is the screen that corrects it.
+ * @returns {{key: string, routeName?: string, stepId?: string, number?: number, limit?: number} | null}
+ */
 export function findProblem(content) {
   if (hasErrors(validateDetails(content))) {
-    return {key: 'sops.editor.detailsInvalid'};
+    return {key: 'sops.editor.detailsInvalid', routeName: 'SopDetailsEditor'};
   }
   if (content.steps.length === 0 || content.steps.length > MAX_STEP_COUNT) {
     return {key: 'sops.editor.stepCountInvalid', limit: MAX_STEP_COUNT};
   }
   const invalidIndex = content.steps.findIndex((step) => hasErrors(validateStep(step)));
-  return invalidIndex === -1 ? null : {key: 'sops.editor.stepInvalid', number: invalidIndex + 1};
+  if (invalidIndex === -1) {
+    return null;
+  }
+  const stepId = content.steps[invalidIndex].id;
+  return {key: 'sops.editor.stepInvalid', routeName: 'StepEditor', stepId, number: invalidIndex + 1};
 }

@@ -27,11 +27,17 @@ const SIDES = {
   after: {key: 'sops.history.after', icon: 'plus', tone: 'success'},
 };
 
+// A trim can move a time by less than a second.
+function formatPreciseTime(timeSec) {
+  const tenthCount = Math.round(timeSec * 10);
+  return `${formatDuration(tenthCount / 10)}.${tenthCount % 10}`;
+}
+
 function formatValue(value, getText) {
   if (typeof value === 'boolean') {
     return getText(value ? 'sops.history.yes' : 'sops.history.no');
   }
-  return typeof value === 'number' ? formatDuration(value) : value;
+  return typeof value === 'number' ? formatPreciseTime(value) : value;
 }
 
 /** One result of compareRevisions. */

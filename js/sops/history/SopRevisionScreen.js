@@ -17,6 +17,7 @@ import {useLocale} from '../../i18n';
 import {useServices} from '../../ServicesContext';
 import {describeReview} from '../describeReview';
 import {StepCard} from '../StepCard';
+import {ToolChips} from '../ToolChips';
 import {useSop, useSopCacheUpdate} from '../useSop';
 import {ChangeCard} from './ChangeCard';
 import {compareRevisions} from './compareRevisions';
@@ -88,6 +89,8 @@ function RevisionContent({current, previous}) {
           {`${describeSource(current, getText).label} · ${formatDateTime(current.createdAt)}\n${describeReview(current, locale)}`}
         </Text>
       </Column>
+      {current.purpose ? <Text>{current.purpose}</Text> : null}
+      <ToolChips tools={current.tools} />
       {previous && (
         <SectionTitle>
           {getText(changes.length > 0 ? 'sops.history.changes' : 'sops.history.noChanges', {number: previous.revision})}

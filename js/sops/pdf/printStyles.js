@@ -1,9 +1,12 @@
 import {COLORS} from '../../theme/tokens';
+import interFont from './interFont.json';
 
 const colors = COLORS.light;
 
+// The print engine cannot read the app's font files. `swap` prints in a system font if it does not wait for this one.
 // Steps are blocks with floats: WebKit's print engine ignores `break-inside` on flex and grid containers.
 export const PRINT_STYLES = `
+@font-face { font-family: Inter; font-weight: 100 900; font-display: swap; src: url(data:font/woff2;base64,${interFont.base64}) format('woff2'); }
 @page { margin: 14mm; @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt sans-serif; } }
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { margin: 0; color: ${colors.text}; font: 10.5pt/1.45 Inter, -apple-system, Roboto, Helvetica, Arial, sans-serif; }

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {Button, IconButton, Row, Screen, Text, Thumbnail, TitleBar, useIsNarrow} from '../../components';
-import {getClip, usePlayback, VideoPlayer} from '../../components/video';
+import {getClip, useClipPlayback, VideoPlayer} from '../../components/video';
 import {useLocale} from '../../i18n';
 import {useKeepAwake} from '../../platform/useKeepAwake';
 import {SPACING, TARGET_SIZE} from '../../theme';
@@ -44,16 +44,12 @@ export function StepPlayer({sop, onClose, onRefreshUrl, onFinish = onClose, fini
   const index = Math.min(selectedIndex, steps.length - 1);
   const step = steps[index];
   const isLast = index === steps.length - 1;
-  const playback = usePlayback({clip: getClip(step), isPlaying: true});
+  const playback = useClipPlayback(step, {isPlaying: true});
   useKeepAwake();
 
   const describePosition = (stepIndex) => getText('sops.player.position', {number: stepIndex + 1, total: steps.length});
 
   function showStep(nextIndex) {
-    const clip = getClip(steps[nextIndex]);
-    if (clip) {
-      playback.setClip(clip);
-    }
     setSelectedIndex(nextIndex);
     AccessibilityInfo.announceForAccessibility(`${describePosition(nextIndex)}. ${steps[nextIndex].title}`);
   }

@@ -16,8 +16,11 @@ export default {
     reviewedBy: 'Reviewed by {name} on {date}',
     reviewedOn: 'Reviewed on {date}',
     reviewTitle: 'Is every step right?',
-    reviewMessage:
-      'Until you review it, the link and the PDF say “AI draft”. Reviewing records your name and the date.',
+    reviewMessage: 'Your name and today’s date replace “AI draft” here, on the link and in the PDF.',
+    reviewFlagsCleared: {
+      one: '{count} step still needs a wording check. Its flag will be cleared.',
+      other: '{count} steps still need a wording check. Their flags will be cleared.',
+    },
     markReviewed: 'Mark as reviewed',
     markedReviewed: 'Marked as reviewed',
     share: 'Share link',
@@ -73,8 +76,11 @@ export default {
     reviewedBy: 'Vérifiée par {name} le {date}',
     reviewedOn: 'Vérifiée le {date}',
     reviewTitle: 'Chaque étape est-elle juste ?',
-    reviewMessage:
-      'Tant qu’elle n’est pas vérifiée, le lien et le PDF indiquent « Brouillon IA ». Votre nom et la date seront enregistrés.',
+    reviewMessage: 'Votre nom et la date remplacent « Brouillon IA » ici, sur le lien et dans le PDF.',
+    reviewFlagsCleared: {
+      one: '{count} étape reste à relire. Son signalement sera retiré.',
+      other: '{count} étapes restent à relire. Leur signalement sera retiré.',
+    },
     markReviewed: 'Marquer comme vérifiée',
     markedReviewed: 'Marquée comme vérifiée',
     share: 'Partager',
@@ -131,8 +137,11 @@ export default {
     reviewedBy: 'Revisado por {name} el {date}',
     reviewedOn: 'Revisado el {date}',
     reviewTitle: '¿Están bien todos los pasos?',
-    reviewMessage:
-      'Hasta que lo revises, el enlace y el PDF dirán «Borrador de IA». Se registrarán tu nombre y la fecha.',
+    reviewMessage: 'Tu nombre y la fecha reemplazan «Borrador de IA» aquí, en el enlace y en el PDF.',
+    reviewFlagsCleared: {
+      one: 'Queda {count} paso por revisar. Se quitará su aviso.',
+      other: 'Quedan {count} pasos por revisar. Se quitarán sus avisos.',
+    },
     markReviewed: 'Marcar como revisado',
     markedReviewed: 'Marcado como revisado',
     share: 'Compartir',

@@ -50,7 +50,7 @@ export default {
     needsConnection: 'Editing needs a connection.',
     savingNeedsConnection: 'Saving needs a connection.',
     changesKept: 'Your changes are kept on this phone.',
-    changesMerged: 'Both sets of changes are now here. Check them and save again.',
+    changesMerged: 'Its changes are now here too. Where they clash, yours stay. Check and save again.',
     stepTitleRequired: 'Give this step a title',
     tooShort: 'Use at least {limit} characters',
     tooLong: 'Use at most {limit} characters',
@@ -59,6 +59,8 @@ export default {
     detailsInvalid: 'Fix the title, purpose or tools before saving.',
     stepCountInvalid: 'An SOP needs 1 to {limit} steps.',
     stepInvalid: 'Fix step {number} before saving.',
+    showProblem: 'Show',
+    saveFailed: 'Your changes weren’t saved. Try again.',
   },
   fr: {
     title: 'Modifier les étapes',
@@ -111,7 +113,8 @@ export default {
     needsConnection: 'La modification nécessite une connexion.',
     savingNeedsConnection: 'L’enregistrement nécessite une connexion.',
     changesKept: 'Vos modifications restent sur ce téléphone.',
-    changesMerged: 'Les deux séries de modifications sont réunies ici. Vérifiez-les et enregistrez à nouveau.',
+    changesMerged:
+      'Ses modifications sont ajoutées ici. En cas de conflit, les vôtres restent. Vérifiez et enregistrez.',
     stepTitleRequired: 'Donnez un titre à cette étape',
     tooShort: 'Au moins {limit} caractères',
     tooLong: 'Au plus {limit} caractères',
@@ -120,6 +123,8 @@ export default {
     detailsInvalid: 'Corrigez le titre, l’objectif ou les outils avant d’enregistrer.',
     stepCountInvalid: 'Une procédure compte de 1 à {limit} étapes.',
     stepInvalid: 'Corrigez l’étape {number} avant d’enregistrer.',
+    showProblem: 'Voir',
+    saveFailed: 'Vos modifications n’ont pas été enregistrées. Réessayez.',
   },
   es: {
     title: 'Editar pasos',
@@ -172,7 +177,7 @@ export default {
     needsConnection: 'Para editar necesitas conexión.',
     savingNeedsConnection: 'Para guardar necesitas conexión.',
     changesKept: 'Tus cambios se conservan en este teléfono.',
-    changesMerged: 'Los cambios de ambos ya están aquí. Revísalos y guarda de nuevo.',
+    changesMerged: 'Sus cambios ya están aquí. Si hay conflicto, quedan los tuyos. Revisa y guarda de nuevo.',
     stepTitleRequired: 'Ponle un título a este paso',
     tooShort: 'Usa al menos {limit} caracteres',
     tooLong: 'Usa como máximo {limit} caracteres',
@@ -181,5 +186,7 @@ export default {
     detailsInvalid: 'Corrige el título, el objetivo o las herramientas antes de guardar.',
     stepCountInvalid: 'Un procedimiento necesita de 1 a {limit} pasos.',
     stepInvalid: 'Corrige el paso {number} antes de guardar.',
+    showProblem: 'Ver',
+    saveFailed: 'Tus cambios no se guardaron. Inténtalo de nuevo.',
   },
 };
