@@ -1,17 +1,17 @@
-import {Readable} from 'node:stream';
 import {
-  AbortMultipartUploadCommand,
   DeleteObjectCommand,
   DeleteObjectsCommand,
   GetObjectCommand,
   HeadObjectCommand,
-  ListMultipartUploadsCommand,
-  ListPartsCommand,
   paginateListObjectsV2,
+  PutObjectCommand,
 } from '@aws-sdk/client-s3';
-import {Upload} from '@aws-sdk/lib-storage';
+import {isStorageOutage} from './errors.js';
 import {validateKey} from './keys.js';
 import {createS3Client} from './s3Client.js';
+import {withSpoolFile} from './spoolFile.js';
+
+const MAX_PUT_ATTEMPTS = 3;
 
 function ignoreNotFound(error) {
   if (error.$metadata?.httpStatusCode !== 404) {
@@ -34,17 +34,26 @@ export function createS3Storage({bucket, ...connectionSettings}) {
     }
   }
 
-  /** SeaweedFS does not report when a multipart upload started, but it does report the time of each part. */
-  async function getFirstPartDate(uploadAddress) {
-    const response = await client.send(new ListPartsCommand({...uploadAddress, MaxParts: 1})).catch(ignoreNotFound);
-    return response?.Parts?.[0]?.LastModified;
+  /** The SDK retries every request except one whose body is a stream. */
+  async function putObject(address, spoolFile, attemptNumber = 1) {
+    const content = {Body: spoolFile.createReadStream(), ContentLength: spoolFile.sizeBytes};
+    try {
+      await client.send(new PutObjectCommand({...address, ...content}));
+    } catch (error) {
+      // The SDK's retry logic is also what marks a network error as its own.
+      error.$metadata ??= {};
+      if (!isStorageOutage(error) || attemptNumber === MAX_PUT_ATTEMPTS) {
+        throw error;
+      }
+      await putObject(address, spoolFile, attemptNumber + 1);
+    }
   }
 
   return {
+    // A PUT needs its length first. A multipart upload does not, but would hold 5 MiB in memory for each write.
     async write(key, source) {
-      const params = {...getAddress(key), Body: Readable.from(source, {objectMode: false})};
-      // One 5 MiB part at a time bounds the memory of a write.
-      await new Upload({client, params, queueSize: 1}).done();
+      const address = getAddress(key);
+      await withSpoolFile(source, (spoolFile) => putObject(address, spoolFile));
     },
 
     async read(key, range) {
@@ -70,16 +79,7 @@ export function createS3Storage({bucket, ...connectionSettings}) {
       }
     },
 
-    // Reads one page of 1,000 multipart uploads; the sweeper's next call gets the rest.
-    async deleteIncompleteWrites(cutoffDate) {
-      const {Uploads: uploads = []} = await client.send(new ListMultipartUploadsCommand({Bucket: bucket}));
-      for (const {Key, UploadId, Initiated} of uploads) {
-        const uploadAddress = {Bucket: bucket, Key, UploadId};
-        const startDate = Initiated ?? (await getFirstPartDate(uploadAddress));
-        if (startDate && startDate < cutoffDate) {
-          await client.send(new AbortMultipartUploadCommand(uploadAddress)).catch(ignoreNotFound);
-        }
-      }
-    },
+    // The store keeps nothing of an interrupted PUT.
+    async deleteIncompleteWrites() {},
   };
 }

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {text as readText} from 'node:stream/consumers';
 import {test} from 'node:test';
 import {isStorageFull, isStorageOutage} from '../../src/storage/errors.js';
 import {createS3Storage} from '../../src/storage/s3Storage.js';
@@ -76,4 +77,16 @@ test('classifies a dropped connection as an outage', async (context) => {
   const url = await startLoopbackServer(context, (request) => request.socket.destroy());
 
   assert.ok(isStorageOutage(await getWriteError(url)));
+});
+
+test('sends the whole content again after a server error', async (context) => {
+  const bodies = [];
+  const url = await startLoopbackServer(context, async (request, response) => {
+    bodies.push(await readText(request));
+    response.writeHead(bodies.length === 1 ? 500 : 200).end();
+  });
+
+  await createStorage(url).write('file.bin', [Buffer.from('ab'), Buffer.from('cd')]);
+
+  assert.deepEqual(bodies, ['abcd', 'abcd']);
 });

@@ -5,8 +5,7 @@ import {test} from 'node:test';
 
 const createKey = () => `contract/${randomUUID()}/file.bin`;
 
-// More than two parts of an S3 multipart upload.
-const LARGE_SIZE_BYTES = 11 * 1024 * 1024;
+const LARGE_SIZE_BYTES = 5_000_001;
 
 async function* yieldThenFail(buffer) {
   yield buffer;
