@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {Logo} from './components';
 import {ErrorBoundary} from './ErrorBoundary';
 import {RootNavigator} from './navigation/RootNavigator';
+import {useIncomingLinks} from './navigation/useIncomingLinks';
 import {Providers} from './Providers';
 import {createStyles} from './theme';
 
@@ -12,6 +13,9 @@ import {createStyles} from './theme';
  */
 export function App({services, startup, navigationRef, safeAreaMetrics}) {
   const [isStarted, setIsStarted] = useState(false);
+  const [isNavigationReady, setIsNavigationReady] = useState(false);
+  // Above the error boundary, whose reset must not reopen a launch link that crashed its screen.
+  useIncomingLinks({platform: services.platform, navigationRef, isNavigationReady});
 
   useEffect(() => {
     startup.catch(services.platform.crashReports.recordError).then(() => setIsStarted(true));
@@ -20,7 +24,11 @@ export function App({services, startup, navigationRef, safeAreaMetrics}) {
   return (
     <Providers services={services} safeAreaMetrics={safeAreaMetrics}>
       <ErrorBoundary onError={services.platform.crashReports.recordError}>
-        {isStarted ? <RootNavigator navigationRef={navigationRef} /> : <LaunchScreen />}
+        {isStarted ? (
+          <RootNavigator navigationRef={navigationRef} onReady={() => setIsNavigationReady(true)} />
+        ) : (
+          <LaunchScreen />
+        )}
       </ErrorBoundary>
     </Providers>
   );

@@ -4,7 +4,7 @@ import {fetchUser} from '../api/account';
 import {useServices} from '../ServicesContext';
 import {selectToken, selectUser, setUser} from './sessionSlice';
 
-export const USER_QUERY_KEY = ['user'];
+const USER_QUERY_KEY = ['user'];
 
 /** @returns {import('../api/schema').User | null} The signed-in user as last known, also offline. */
 export function useUser() {

@@ -1,19 +1,19 @@
 import {NavigationContext} from '@react-navigation/native';
-import {createContext, useContext, useEffect, useId, useRef, useState} from 'react';
+import {createContext, useContext, useEffect, useRef, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
 import {useLocale} from '../i18n';
 import {usePlatform} from '../platform/PlatformContext';
 import {Text} from './Text';
 
-const OverlayIdsContext = createContext(null);
+const OverlayCountContext = createContext(null);
 
 /** Hosts the sheets and dialogs. Paper's Modal alone leaves the screen behind it within a screen reader's reach. */
 export function OverlayHost({children}) {
-  const [overlayIds, setOverlayIds] = useState([]);
-  const isCovered = overlayIds.length > 0;
+  const [overlayCount, setOverlayCount] = useState(0);
+  const isCovered = overlayCount > 0;
   return (
-    <OverlayIdsContext value={setOverlayIds}>
+    <OverlayCountContext value={setOverlayCount}>
       <Portal.Host>
         <View
           collapsable={false}
@@ -24,7 +24,7 @@ export function OverlayHost({children}) {
           {children}
         </View>
       </Portal.Host>
-    </OverlayIdsContext>
+    </OverlayCountContext>
   );
 }
 
@@ -34,15 +34,14 @@ export function OverlayHost({children}) {
  */
 export function Overlay({onDismiss, maxHeight, style, contentStyle, children}) {
   const {getText} = useLocale();
-  const id = useId();
-  const setOverlayIds = useContext(OverlayIdsContext);
+  const setOverlayCount = useContext(OverlayCountContext);
   const navigation = useContext(NavigationContext);
 
   useEffect(() => {
     Keyboard.dismiss();
-    setOverlayIds((ids) => [...ids, id]);
-    return () => setOverlayIds((ids) => ids.filter((otherId) => otherId !== id));
-  }, [id, setOverlayIds]);
+    setOverlayCount((count) => count + 1);
+    return () => setOverlayCount((count) => count - 1);
+  }, [setOverlayCount]);
 
   // A portal stays above the screen that an incoming link opens.
   useEffect(() => navigation?.addListener('blur', () => onDismiss()), [navigation, onDismiss]);

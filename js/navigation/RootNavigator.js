@@ -12,7 +12,6 @@ import {useLanguageSync} from '../settings/useLanguageSync';
 import {useTheme} from '../theme';
 import {createNavigationTheme} from '../theme/libraryThemes';
 import {ROUTES} from './routes';
-import {useIncomingLinks} from './useIncomingLinks';
 
 const Stack = createStackNavigator();
 const SCREEN_OPTIONS = {headerShown: false, cardStyle: {flex: 1}};
@@ -26,18 +25,22 @@ function getAccess(userId, isSetupPending) {
   return isSetupPending ? 'setup' : 'signedIn';
 }
 
-export function RootNavigator({navigationRef}) {
+export function RootNavigator({navigationRef, onReady}) {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const isMotionReduced = useReducedMotion();
   const [isReady, setIsReady] = useState(false);
   const userId = useSelector(selectUserId);
   const access = getAccess(userId, useSelector(selectIsSetupPending));
-  useIncomingLinks(navigationRef, isReady);
   useSessionExpiryToast();
   useUserRefresh();
   useLanguageSync();
   useUnfinishedPurchases();
+
+  function handleReady() {
+    setIsReady(true);
+    onReady();
+  }
 
   const routes = [access, 'everyone'].flatMap((level) => ROUTES.filter((route) => route.access === level));
   return (
@@ -45,7 +48,7 @@ export function RootNavigator({navigationRef}) {
       ref={navigationRef}
       theme={navigationTheme}
       documentTitle={DOCUMENT_TITLE}
-      onReady={() => setIsReady(true)}
+      onReady={handleReady}
     >
       <Stack.Navigator screenOptions={isMotionReduced ? REDUCED_MOTION_OPTIONS : SCREEN_OPTIONS}>
         {/* A new key closes every screen, including those that are open to everyone. */}

@@ -1,10 +1,8 @@
 import {useEffect} from 'react';
-import {usePlatform} from '../platform/PlatformContext';
 import {parseLink} from './parseLink';
 
 /** Opens the link that launched the app, and each later one, on top of the current screen. */
-export function useIncomingLinks(navigationRef, isNavigationReady) {
-  const {links, crashReports} = usePlatform();
+export function useIncomingLinks({platform: {links, crashReports}, navigationRef, isNavigationReady}) {
   useEffect(() => {
     if (!isNavigationReady) {
       return undefined;

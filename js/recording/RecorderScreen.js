@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {usePreventRemove} from '@react-navigation/native';
+import {StackActions, usePreventRemove} from '@react-navigation/native';
 import {Screen, TitleBar} from '../components';
 import {useLocale} from '../i18n';
 import {useKeepAwake} from '../platform/useKeepAwake';
@@ -29,11 +29,16 @@ export function RecorderScreen({navigation, route}) {
     }
   });
 
+  useEffect(() => navigation.addListener('blur', recorder.interrupt), [navigation, recorder]);
+
   useEffect(() => {
-    if (status === 'finished') {
-      navigation.replace('RecordingDetails', {draftId});
+    const stack = navigation.getState();
+    // A screen that was closed stays mounted while it slides away.
+    if (status === 'finished' && stack.routes.some(({key}) => key === route.key)) {
+      // Without `target`, the action replaces the top screen, which an incoming link may have opened.
+      navigation.dispatch({...StackActions.replace('RecordingDetails', {draftId}), target: stack.key});
     }
-  }, [status, draftId, navigation]);
+  }, [status, draftId, navigation, route.key]);
 
   if (statusByKind && !isGranted) {
     return <PermissionsNotice statusByKind={statusByKind} onRequest={requestPermissions} />;

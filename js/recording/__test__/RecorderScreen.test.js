@@ -142,6 +142,15 @@ describe('ending', () => {
     expect(listUploads(app)).toMatchObject([{status: 'draft', ownerId: app.backend.user.id}]);
   });
 
+  test('a link that opens during a recording ends it, and stays above its form', async () => {
+    const {platform, navigation} = await startRecording(12);
+
+    await act(async () => platform.controls.openLink('stepwright://sign-in/token-1'));
+    await advanceSeconds(1);
+
+    expect(navigation.getRootState().routes.map(({name}) => name)).toEqual(['Home', 'RecordingDetails', 'SignInLink']);
+  });
+
   test('Close asks first, and Keep recording continues', async () => {
     const app = await startRecording(10);
 
