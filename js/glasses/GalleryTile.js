@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import {StyleSheet} from 'react-native';
-import {Card, Chip, Column, Text, Thumbnail} from '../components';
+import {Card, Chip, Column, Row, Text, Thumbnail} from '../components';
 import {useLocale} from '../i18n';
 import {SPACING} from '../theme';
 import {getDurationErrorCode} from './durationLimits';
@@ -31,9 +31,14 @@ export function GalleryTile({file, onPress}) {
       <Thumbnail uri={file.previewUri} badge={getDurationLabel(file)} style={styles.preview} />
       <Column style={styles.texts}>
         <Text variant="label">{formatDay(file.capturedAtMs)}</Text>
-        <Text variant="small" color="secondaryText">
-          {dayjs(file.capturedAtMs).locale(language).format('LT')} · {formatBytes(file.sizeBytes)}
-        </Text>
+        <Row isWrapping style={styles.facts}>
+          <Text variant="small" color="secondaryText">
+            {dayjs(file.capturedAtMs).locale(language).format('LT')}
+          </Text>
+          <Text variant="small" color="secondaryText">
+            {formatBytes(file.sizeBytes)}
+          </Text>
+        </Row>
         {chip && <Chip {...chip} style={styles.chip} />}
       </Column>
     </Card>
@@ -44,5 +49,6 @@ const styles = StyleSheet.create({
   tile: {flex: 1, padding: 6},
   preview: {width: '100%', aspectRatio: 4 / 3},
   texts: {paddingHorizontal: SPACING.xs, paddingTop: SPACING.sm, paddingBottom: SPACING.xs},
+  facts: {justifyContent: 'space-between', columnGap: SPACING.xs, rowGap: 0},
   chip: {marginTop: SPACING.xs},
 });

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Banner, Button, Column, FocusedStatusBar, Row, Text} from '../components';
+import {Banner, Button, Column, FocusedStatusBar, Row, Text, useAnnouncement} from '../components';
 import {useLocale} from '../i18n';
 import {CurrentStep} from '../recording/CurrentStep';
 import {MAX_DURATION_SEC, MAX_STEP_COUNT} from '../recording/limits';
@@ -78,6 +78,7 @@ function Status({state, recording, problemCode, isCompact}) {
   const {title, message} = recording
     ? getRecordingTexts(recording, locale)
     : {title: getText('glasses.readyTitle'), message: getText('glasses.readyMessage')};
+  useAnnouncement(title);
 
   return (
     <Column gap="md" style={styles.status}>
@@ -86,7 +87,7 @@ function Status({state, recording, problemCode, isCompact}) {
       )}
       <ConnectionChip style={styles.chip} />
       {(!isCompact || !isConnected) && (
-        <Column aria-live="polite" gap="xs">
+        <Column gap="xs">
           <Text variant="heading" isCentered>
             {title}
           </Text>

@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {Button, EmptyState, showToast} from '../components';
+import {Button, EmptyState, showToast, useAnnouncement} from '../components';
 import {useLocale} from '../i18n';
 import {useServices} from '../ServicesContext';
 import {selectGlasses} from './glassesSlice';
@@ -23,10 +22,7 @@ export function ProblemState({code, onRetry, dismissal}) {
   const {title, message} = getProblemTexts(shownCode, getText);
   const remedyButtons = useRemedyButtons({code, onRetry, onLocationBlocked: () => setIsLocationBlocked(true)});
   const canRetryAfterRemedy = onRetry && REMEDIES_ON_OTHER_SCREENS.includes(remedy);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <EmptyState icon={icon} tone={tone} title={title} message={message}>

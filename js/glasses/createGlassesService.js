@@ -31,7 +31,7 @@ export function createGlassesService({platform, store, uploadQueue}) {
 
   /** Restores the paired glasses and starts to reconnect. It shows no system prompt. */
   async function start() {
-    await restoreState({store, storage});
+    await restoreState({store, storage}).catch(crashReports.recordError);
     subscriptions = [
       persistState({store, storage, onError: crashReports.recordError}),
       appState.subscribe(handleForegroundChange),

@@ -4,11 +4,17 @@ const STORAGE_KEY = 'glasses';
 const FORMAT_VERSION = 1;
 const PERSISTED_FIELDS = ['device', 'recordings', 'joinedSsid'];
 
+/** Rejects, and leaves the initial state, if the stored entry is unreadable or has another format. */
 export async function restoreState({store, storage}) {
   const text = await storage.getItem(STORAGE_KEY);
-  if (text !== null) {
-    store.dispatch(glassesActions.stateRestored(JSON.parse(text).state));
+  if (text === null) {
+    return;
   }
+  const {version, state} = JSON.parse(text);
+  if (version !== FORMAT_VERSION) {
+    throw new Error(`storage key ${STORAGE_KEY} has version ${version}, expected ${FORMAT_VERSION}`);
+  }
+  store.dispatch(glassesActions.stateRestored(state));
 }
 
 /** Saves the persisted fields after each change. Returns a function that stops saving. */

@@ -1,4 +1,5 @@
 import {createMemoryPlatform} from '../../../../dev/platform/createMemoryPlatform';
+import {pairGlasses, restartService, startUnpairedService} from '../../../../dev/testing/glassesHelpers';
 import {createStore} from '../../../store';
 import {restoreState} from '../persistence';
 
@@ -7,6 +8,9 @@ const VERSION_1_TEXT = `{"version": 1, "state": {
   "recordings": [{"localId": "l1", "markerSecs": [12.5], "wasInterrupted": false, "target": {"kind": "sop"}, "userId": "user-1",
     "recordingId": "r1", "startedAtMs": 1767268800000, "status": "stopping"}],
   "joinedSsid": null}}`;
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
 
 test('restores format version 1, with an unfinished recording marked as interrupted', async () => {
   const {storage} = createMemoryPlatform();
@@ -19,4 +23,18 @@ test('restores format version 1, with an unfinished recording marked as interrup
     device: {name: 'Mentra Live E511'},
     recordings: [{recordingId: 'r1', markerSecs: [12.5], status: 'recording', wasInterrupted: true}],
   });
+});
+
+test.each([
+  ['damaged', '{"version": 1, "sta'],
+  ['of an unknown version', '{"version": 2, "state": {"recordings": null}}'],
+])('saves a new pairing after the stored entry was %s', async (_condition, text) => {
+  const firstRun = await startUnpairedService();
+  await firstRun.platform.storage.setItem('glasses', text);
+  const secondRun = await restartService(firstRun);
+
+  await pairGlasses(secondRun.service);
+  const {getState} = await restartService(secondRun);
+
+  expect(getState().device).toMatchObject({name: 'Mentra Live E511'});
 });
