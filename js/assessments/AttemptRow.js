@@ -5,18 +5,6 @@ import {createStyles, RADIUS, SPACING} from '../theme';
 import {OutcomeChip} from './chips';
 import {getOutcomeStyle} from './outcomes';
 
-/** Returns up to two characters for an avatar: a trailing number, as in "Trainee 07", or else the initials. */
-export function getInitials(name) {
-  const words = name.trim().split(/\s+/);
-  return /^\d{1,2}$/.test(words.at(-1))
-    ? words.at(-1)
-    : words
-        .slice(0, 2)
-        .map((word) => [...word][0])
-        .join('')
-        .toUpperCase();
-}
-
 function describeAttempt(attempt, {getText, getErrorText, formatTimeAgo}) {
   if (attempt.status === 'failed') {
     return getErrorText({code: attempt.errorCode});

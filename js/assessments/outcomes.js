@@ -28,3 +28,10 @@ export function getOutcomeStyle(attempt) {
     ? {tone: 'warning', icon: 'help-circle-outline', labelKey: 'assessments.outcome.passedNeedsReview'}
     : {tone: 'success', icon: 'check-circle', labelKey: 'assessments.outcome.passed'};
 }
+
+/** Returns the newest attempt whose video was sent, so that an abandoned upload hides no result; else the newest. */
+export function findLatestAttempt(attempts) {
+  return (
+    attempts.find(({status, errorCode}) => status !== 'uploading' && errorCode !== 'upload_expired') ?? attempts[0]
+  );
+}

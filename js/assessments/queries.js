@@ -1,6 +1,12 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useInfiniteQuery, useMutation, useQuery} from '@tanstack/react-query';
-import {fetchAssessment, fetchAssessmentPage, fetchInvite, fetchSkillsMatrixPage} from '../api/assessments';
+import {
+  fetchAssessment,
+  fetchAssessmentPage,
+  fetchInvite,
+  fetchSkillsMatrixPage,
+  fetchTraineeNames,
+} from '../api/assessments';
 import {fetchAttempt, fetchOwnAttemptPage} from '../api/attempts';
 import {createPagedQueryOptions, listPageItems} from '../api/pagedQuery';
 import {useServices} from '../ServicesContext';
@@ -15,8 +21,11 @@ const getAttemptKey = (attemptId) => [ROOT_KEY, 'attempt', attemptId];
 /** Returns a `refetchInterval` for a focused screen. `listAttempts` picks the attempts out of the query's data. */
 function usePolling(listAttempts) {
   function getPollInterval({state: {data, error}}) {
-    if (!data || error) {
+    if (!data || error?.status === 404) {
       return false;
+    }
+    if (error) {
+      return IDLE_POLL_INTERVAL_MS;
     }
     const isProcessing = listAttempts(data).some((attempt) => attempt.status === 'processing');
     return (isProcessing ? PROCESSING_POLL_INTERVAL_MS : IDLE_POLL_INTERVAL_MS) * (data.pages?.length ?? 1);
@@ -39,6 +48,9 @@ export function useSkillsMatrixPages() {
   return useInfiniteQuery({
     queryKey: [ROOT_KEY, 'matrix'],
     ...createPagedQueryOptions((page) => fetchSkillsMatrixPage(api, page)),
+    refetchInterval: usePolling((data) =>
+      listPageItems(data).flatMap(({cells}) => cells.flatMap(({attempt}) => attempt ?? [])),
+    ),
   });
 }
 
@@ -49,6 +61,11 @@ export function useOwnAttemptPages() {
     ...createPagedQueryOptions((page) => fetchOwnAttemptPage(api, page)),
     refetchInterval: usePolling(listPageItems),
   });
+}
+
+export function useTraineeNames() {
+  const {api} = useServices();
+  return useQuery({queryKey: [ROOT_KEY, 'trainees'], queryFn: () => fetchTraineeNames(api)}).data ?? [];
 }
 
 export function useAssessment(assessmentId) {

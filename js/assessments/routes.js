@@ -1,7 +1,9 @@
 import {AssessmentScreen} from './AssessmentScreen';
 import {CreateAssessmentScreen} from './create/CreateAssessmentScreen';
 import {InviteLinksScreen} from './create/InviteLinksScreen';
-import {InvitePlayerScreen, InviteScreen} from './invite/InviteScreen';
+import {InvitePlayerScreen} from './invite/InvitePlayerScreen';
+import {InviteScreen} from './invite/InviteScreen';
+import {CommentScreen} from './result/CommentScreen';
 import {CompareScreen} from './result/CompareScreen';
 import {ManualScoreScreen} from './result/ManualScoreScreen';
 import {NoteScreen} from './result/NoteScreen';
@@ -14,6 +16,7 @@ export const routes = [
   {name: 'Result', component: ResultScreen, access: 'signedIn'},
   {name: 'Compare', component: CompareScreen, access: 'signedIn'},
   {name: 'ResultNote', component: NoteScreen, access: 'signedIn'},
+  {name: 'StepComment', component: CommentScreen, access: 'signedIn'},
   {name: 'ManualScore', component: ManualScoreScreen, access: 'signedIn'},
   {name: 'Invite', component: InviteScreen, access: 'everyone'},
   {name: 'InvitePlayer', component: InvitePlayerScreen, access: 'everyone'},

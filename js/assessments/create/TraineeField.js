@@ -1,11 +1,10 @@
-import {useQuery} from '@tanstack/react-query';
 import {useController} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
-import {fetchTraineeNames} from '../../api/assessments';
 import {Button, Column, Row, SectionTitle, TextField} from '../../components';
 import {useLocale} from '../../i18n';
-import {useServices} from '../../ServicesContext';
+import {useTraineeNames} from '../queries';
 import {parseTraineeNames} from './parseTraineeNames';
+import {suggestNames} from './suggestNames';
 
 const MAX_NAME_COUNT = 100;
 const MAX_NAME_LENGTH = 80;
@@ -23,33 +22,17 @@ function validateNames(text, getText) {
   return !longName || getText('assessments.create.nameTooLong', {name: longName.slice(0, 20), limit: MAX_NAME_LENGTH});
 }
 
-/** The earlier names that complete the line being typed. Otherwise, those not yet in the list, to be appended. */
-function suggestNames(text, earlierNames) {
-  const lines = text.split('\n');
-  const enteredNames = parseTraineeNames(text).map((name) => name.toLowerCase());
-  const candidates = earlierNames.filter((name) => !enteredNames.includes(name.toLowerCase()));
-  const lastLine = lines.at(-1).trim().toLowerCase();
-  const completions = candidates.filter((name) => lastLine !== '' && name.toLowerCase().includes(lastLine));
-  const previousLines = completions.length > 0 ? lines.slice(0, -1) : lines;
-  return (completions.length > 0 ? completions : candidates)
-    .slice(0, SUGGESTION_COUNT)
-    .map((name) => ({name, text: [...previousLines.filter((line) => line.trim() !== ''), name, ''].join('\n')}));
-}
-
 /** The form's `names` field, with earlier trainees as suggestions. */
 export function TraineeField({control}) {
   const {getText} = useLocale();
-  const {api} = useServices();
-  const {data: earlierNames = []} = useQuery({
-    queryKey: ['assessments', 'trainees'],
-    queryFn: () => fetchTraineeNames(api),
-  });
+  const earlierNames = useTraineeNames();
   const {field, fieldState} = useController({
     control,
     name: 'names',
     rules: {validate: (text) => validateNames(text, getText)},
   });
-  const suggestions = suggestNames(field.value, earlierNames);
+  const {names, keptLines} = suggestNames(field.value, earlierNames);
+  const addNames = (addedNames) => field.onChange([...keptLines, ...addedNames, ''].join('\n'));
   return (
     <Column gap="sm">
       <TextField
@@ -63,19 +46,27 @@ export function TraineeField({control}) {
         autoCapitalize="words"
         autoCorrect={false}
       />
-      {suggestions.length > 0 && <SectionTitle>{getText('assessments.create.earlierTrainees')}</SectionTitle>}
+      {names.length > 0 && <SectionTitle>{getText('assessments.create.earlierTrainees')}</SectionTitle>}
       <Row isWrapping>
-        {suggestions.map(({name, text}) => (
+        {names.slice(0, SUGGESTION_COUNT).map((name) => (
           <Button
             key={name}
             label={name}
             icon="plus"
             variant="tonal"
             size="compact"
-            onPress={() => field.onChange(text)}
+            onPress={() => addNames([name])}
             style={styles.suggestion}
           />
         ))}
+        {names.length > 1 && (
+          <Button
+            label={getText('assessments.create.addAll', {count: names.length})}
+            variant="text"
+            size="compact"
+            onPress={() => addNames(names)}
+          />
+        )}
       </Row>
     </Column>
   );

@@ -1,13 +1,26 @@
-import {Fragment} from 'react';
 import {StyleSheet} from 'react-native';
-import {Banner, Card, ProgressBar, SectionTitle, Text} from '../../components';
+import {Banner, Card, ProgressBar, Text} from '../../components';
 import {useLocale} from '../../i18n';
 import {SPACING} from '../../theme';
 import {OutcomeChip} from '../chips';
-import {ResultNotices, ResultTexts} from '../result/ResultNotices';
+import {ResultNotices} from '../result/ResultNotices';
+import {ResultTexts} from '../result/ResultTexts';
 import {ScoreCard} from '../result/ScoreCard';
 import {StepHeading} from '../result/StepHeading';
-import {groupByVerdict} from '../result/stepResults';
+import {VerdictGroups} from '../result/VerdictGroups';
+
+function renderFeedback(feedback) {
+  return (
+    <Card key={feedback.stepId} style={styles.card}>
+      <StepHeading {...feedback} />
+      {feedback.comment ? (
+        <Text variant="small" color="secondaryText">
+          {feedback.comment}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}
 
 /** The status or the feedback of one of an invite's attempts, as the trainee sees it. */
 export function AttemptFeedback({attempt, invite}) {
@@ -37,22 +50,8 @@ export function AttemptFeedback({attempt, invite}) {
     <>
       <ScoreCard attempt={attempt} title={invite.traineeName} passMark={invite.passMark} />
       <ResultNotices attempt={attempt} stepResults={attempt.feedback} />
-      <ResultTexts attempt={attempt} />
-      {groupByVerdict(attempt.feedback).map(({titleKey, items}) => (
-        <Fragment key={titleKey}>
-          <SectionTitle>{`${getText(titleKey)} · ${items.length}`}</SectionTitle>
-          {items.map((item) => (
-            <Card key={item.stepId} style={styles.card}>
-              <StepHeading {...item} />
-              {item.comment ? (
-                <Text variant="small" color="secondaryText">
-                  {item.comment}
-                </Text>
-              ) : null}
-            </Card>
-          ))}
-        </Fragment>
-      ))}
+      <ResultTexts managerNote={attempt.managerNote} stepResults={attempt.feedback} />
+      <VerdictGroups stepResults={attempt.feedback} renderStep={renderFeedback} />
     </>
   );
 }

@@ -3,13 +3,13 @@ import {Button, Chip, Column, ListSection, QueryLoader, Screen, SectionTitle, Te
 import {GlassesChoices} from '../../glasses/GlassesChoices';
 import {GlassesRecordingPrompt} from '../../glasses/GlassesRecordingPrompt';
 import {useLocale} from '../../i18n';
-import {StepPlayer} from '../../sops/player/StepPlayer';
 import {StepCard} from '../../sops/StepCard';
 import {ToolChips} from '../../sops/ToolChips';
 import {ConnectionBanner} from '../../uploads/ConnectionBanner';
 import {UploadCard} from '../../uploads/UploadCard';
 import {useUploads} from '../../uploads/useUploads';
 import {AttemptRow} from '../AttemptRow';
+import {findLatestAttempt} from '../outcomes';
 import {useInvite} from '../queries';
 import {AttemptFeedback} from './AttemptFeedback';
 import {Briefing} from './Briefing';
@@ -18,7 +18,7 @@ import {Briefing} from './Briefing';
 export function InviteScreen({
   navigation,
   route: {
-    params: {token},
+    params: {token, attemptId},
   },
 }) {
   const {getText} = useLocale();
@@ -39,6 +39,7 @@ export function InviteScreen({
       {(invite) => (
         <InviteDetail
           token={token}
+          initialAttemptId={attemptId}
           invite={invite}
           uploads={uploads}
           uploadCards={uploadCards}
@@ -49,27 +50,28 @@ export function InviteScreen({
   );
 }
 
-export function InvitePlayerScreen({navigation, route: {params}}) {
-  const result = useInvite(params.token);
+/** The server counts an attempt once it has the video, so the videos queued on this phone are subtracted. */
+function countRemainingAttempts({attempts, remainingAttemptCount}, uploads) {
+  const receivedIds = attempts.filter(({status}) => ['processing', 'scored'].includes(status)).map(({id}) => id);
   return (
-    <QueryLoader result={result}>
-      {(invite) => (
-        <StepPlayer sop={invite} isCached onRefreshUrl={result.refetch} onClose={() => navigation.goBack()} />
-      )}
-    </QueryLoader>
+    remainingAttemptCount - uploads.filter(({id, status}) => status === 'queued' && !receivedIds.includes(id)).length
   );
 }
 
-function InviteDetail({token, invite, uploads, uploadCards, navigation}) {
+function InviteDetail({token, initialAttemptId, invite, uploads, uploadCards, navigation}) {
   const {title, revision, steps} = invite;
   const {getText, formatDate} = useLocale();
-  const [chosenAttemptId, setChosenAttemptId] = useState(null);
+  const [chosenAttemptId, setChosenAttemptId] = useState(initialAttemptId);
   const attempts = invite.attempts.filter((attempt) => !uploads.some((upload) => upload.id === attempt.id));
-  const shownAttempt = attempts.find(({id}) => id === chosenAttemptId) ?? attempts[0];
-  const remainingCount =
-    invite.remainingAttemptCount - uploads.filter(({status, isCreated}) => status === 'queued' && !isCreated).length;
+  const shownAttempt = attempts.find(({id}) => id === chosenAttemptId) ?? findLatestAttempt(attempts);
+  const remainingCount = countRemainingAttempts(invite, uploads);
   const canRecord = invite.isScoringAvailable && remainingCount > 0;
   const target = {kind: 'attempt', inviteToken: token, revision, steps, title};
+
+  function openRecorder() {
+    setChosenAttemptId(undefined);
+    navigation.navigate('Recorder', {target});
+  }
 
   const header = (
     <>
@@ -80,13 +82,7 @@ function InviteDetail({token, invite, uploads, uploadCards, navigation}) {
   const recordLabel = getText(
     attempts.length + uploads.length > 0 ? 'assessments.invite.recordAgain' : 'assessments.invite.record',
   );
-  const footer = canRecord && (
-    <Button
-      label={recordLabel}
-      icon="record-circle-outline"
-      onPress={() => navigation.navigate('Recorder', {target})}
-    />
-  );
+  const footer = canRecord && <Button label={recordLabel} icon="record-circle-outline" onPress={openRecorder} />;
   return (
     <Screen header={header} footer={footer}>
       <Column gap="xs">

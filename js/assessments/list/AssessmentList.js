@@ -1,31 +1,54 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo, useMemo} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {listPageItems} from '../../api/pagedQuery';
 import {useUser} from '../../auth/useUser';
-import {Button, Column, EmptyState, PagedList, Row, Text, Thumbnail} from '../../components';
+import {Button, EmptyState, PagedList} from '../../components';
 import {useLocale} from '../../i18n';
 import {createStyles, RADIUS, SPACING} from '../../theme';
-import {AttemptRow, getInitials} from '../AttemptRow';
+import {AttemptRow} from '../AttemptRow';
+import {findLatestAttempt} from '../outcomes';
 import {useAssessmentPages} from '../queries';
+import {getInitials} from './getInitials';
+import {GroupHeader} from './GroupHeader';
 
-/** One row for each assessment. The first and last rows of an SOP draw the top and bottom of its card. */
-function createRows(data) {
+/** A header row for each SOP, followed by a row for each of its assessments unless the SOP is collapsed. */
+function createRows(data, collapsedSopIds) {
   const groupsBySopId = new Map(data?.pages.flatMap((page) => page.groups).map((group) => [group.sopId, group]));
-  return listPageItems(data).map((assessment, index, assessments) => ({
-    assessment,
-    group: assessments[index - 1]?.sopId === assessment.sopId ? null : groupsBySopId.get(assessment.sopId),
-    isLast: assessments[index + 1]?.sopId !== assessment.sopId,
-  }));
+  return listPageItems(data).flatMap((assessment, index, assessments) => {
+    const {id, sopId} = assessment;
+    const isCollapsed = collapsedSopIds.includes(sopId);
+    const headerRow = assessments[index - 1]?.sopId !== sopId && {
+      key: sopId,
+      group: groupsBySopId.get(sopId),
+      isCollapsed,
+    };
+    const assessmentRow = !isCollapsed && {key: id, assessment, isLast: assessments[index + 1]?.sopId !== sopId};
+    return [headerRow, assessmentRow].filter(Boolean);
+  });
 }
-
-const getRowKey = (row) => row.assessment.id;
 
 export function AssessmentList({toReview}) {
   const styles = useStyles();
   const {getText} = useLocale();
   const result = useAssessmentPages({toReview});
-  const rows = useMemo(() => createRows(result.data), [result.data]);
+  const [collapsedSopIds, setCollapsedSopIds] = useState([]);
+  const rows = useMemo(() => createRows(result.data, collapsedSopIds), [result.data, collapsedSopIds]);
+
+  function toggleGroup(sopId) {
+    setCollapsedSopIds((ids) => (ids.includes(sopId) ? ids.filter((id) => id !== sopId) : [...ids, sopId]));
+  }
+
+  function renderRow({item: {group, isCollapsed, assessment, isLast}}) {
+    return group ? (
+      <View style={[styles.cardPart, styles.cardTop, isCollapsed && styles.cardBottom]}>
+        <GroupHeader group={group} isCollapsed={isCollapsed} onPress={() => toggleGroup(group.sopId)} />
+      </View>
+    ) : (
+      <AssessmentRow assessment={assessment} isLast={isLast} toReview={toReview} />
+    );
+  }
+
   const emptyState = toReview ? (
     <EmptyState
       icon="check-all"
@@ -40,8 +63,7 @@ export function AssessmentList({toReview}) {
     <PagedList
       result={result}
       data={rows}
-      keyExtractor={getRowKey}
-      renderItem={({item}) => <AssessmentRow {...item} toReview={toReview} />}
+      renderItem={renderRow}
       emptyState={emptyState}
       offlineNote={getText('assessments.list.offlineNote')}
       hasFloatingButton={!toReview && rows.length > 0}
@@ -69,12 +91,12 @@ function NoAssessments() {
   );
 }
 
-const AssessmentRow = memo(({assessment, group, isLast, toReview}) => {
+const AssessmentRow = memo(({assessment, isLast, toReview}) => {
   const styles = useStyles();
   const navigation = useNavigation();
   const {getText, formatDate} = useLocale();
   const {id, traineeName, attempts, inviteToken, createdAt} = assessment;
-  const attempt = (toReview && attempts.find((item) => item.toReview)) || attempts[0];
+  const attempt = (toReview && attempts.find((item) => item.toReview)) || findLatestAttempt(attempts);
 
   function openRow() {
     if (attempt) {
@@ -85,8 +107,7 @@ const AssessmentRow = memo(({assessment, group, isLast, toReview}) => {
   }
 
   return (
-    <View style={[styles.cardPart, group && styles.cardTop, isLast && styles.cardBottom]}>
-      {group && <GroupHeader group={group} />}
+    <View style={[styles.cardPart, isLast && styles.cardBottom]}>
       <View style={styles.divider} />
       <AttemptRow
         avatarText={getInitials(traineeName)}
@@ -103,35 +124,10 @@ const AssessmentRow = memo(({assessment, group, isLast, toReview}) => {
   );
 });
 
-function GroupHeader({group: {sopTitle, thumbnailUrl, assessmentCount, passedCount, mostMissedStep}}) {
-  const styles = useStyles();
-  const {getText} = useLocale();
-  return (
-    <Row gap="md" style={styles.groupHeader}>
-      <Thumbnail uri={thumbnailUrl} isCached style={styles.thumbnail} />
-      <Column isFlexible>
-        <Text role="heading" variant="title" numberOfLines={2}>
-          {sopTitle}
-        </Text>
-        <Text variant="small" color="secondaryText">
-          {getText('assessments.list.passedCount', {passedCount, total: assessmentCount})}
-        </Text>
-        {mostMissedStep && (
-          <Text variant="small" color="secondaryText" numberOfLines={2}>
-            {getText('assessments.list.mostMissed', {number: mostMissedStep.index + 1, title: mostMissedStep.title})}
-          </Text>
-        )}
-      </Column>
-    </Row>
-  );
-}
-
 const useStyles = createStyles((colors) => ({
   list: {gap: 0},
   cardPart: {backgroundColor: colors.surface},
   cardTop: {borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card},
   cardBottom: {borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card, marginBottom: SPACING.md},
   divider: {height: 1, marginHorizontal: 14, backgroundColor: colors.outline},
-  groupHeader: {padding: 14},
-  thumbnail: {width: 60, height: 48},
 }));

@@ -15,7 +15,7 @@ export function OwnAttemptList() {
 
   function openAttempt({id, inviteToken}) {
     if (inviteToken) {
-      navigation.navigate('Invite', {token: inviteToken});
+      navigation.navigate('Invite', {token: inviteToken, attemptId: id});
     } else {
       navigation.navigate('Result', {attemptId: id});
     }

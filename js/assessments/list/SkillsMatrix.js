@@ -1,12 +1,11 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {listPageItems} from '../../api/pagedQuery';
-import {Icon, IconButton, PagedList, Row, Text, Touchable} from '../../components';
+import {Icon, IconButton, PagedList, Row, Text} from '../../components';
 import {useLocale} from '../../i18n';
-import {createStyles, RADIUS, SPACING, TARGET_SIZE, useTheme} from '../../theme';
-import {getOutcomeStyle} from '../outcomes';
+import {createStyles, RADIUS, SPACING} from '../../theme';
 import {useSkillsMatrixPages} from '../queries';
+import {MatrixCell} from './MatrixCell';
 
 const MIN_COLUMN_WIDTH = 84;
 const HORIZONTAL_PADDING = 52;
@@ -115,44 +114,6 @@ function TraineeRow({trainee: {traineeName, cells}, columns}) {
   );
 }
 
-function MatrixCell({cell, labelPrefix}) {
-  const styles = useStyles();
-  const {colors} = useTheme();
-  const navigation = useNavigation();
-  const {getText} = useLocale();
-  if (!cell) {
-    return (
-      <Text aria-label={`${labelPrefix}, ${getText('assessments.matrix.notInvited')}`} color="secondaryText" isCentered>
-        –
-      </Text>
-    );
-  }
-  const {attempt, assessmentId} = cell;
-  const {tone, icon, labelKey} = getOutcomeStyle(attempt);
-  const isScored = attempt?.status === 'scored';
-  const labelParts = [
-    labelPrefix,
-    getText(labelKey),
-    isScored && String(attempt.score),
-    attempt?.toReview && getText('assessments.list.notReviewed'),
-  ];
-  return (
-    <Touchable
-      aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('Assessment', {assessmentId})}
-      style={[styles.cell, {backgroundColor: colors[`${tone}Container`]}]}
-    >
-      <Icon name={icon} size={18} color={tone} />
-      {isScored && (
-        <Text variant="title" color={tone}>
-          {attempt.score}
-        </Text>
-      )}
-      {attempt?.toReview && <Icon name="creation" size={14} color={tone} />}
-    </Touchable>
-  );
-}
-
 const useStyles = createStyles((colors) => ({
   list: {gap: SPACING.xs},
   header: {backgroundColor: colors.background},
@@ -162,12 +123,4 @@ const useStyles = createStyles((colors) => ({
   name: {flex: 1.2},
   legend: {flexShrink: 1},
   column: {flex: 1},
-  cell: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 3,
-    minHeight: TARGET_SIZE.regular,
-    borderRadius: 10,
-  },
 }));

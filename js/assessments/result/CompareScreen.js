@@ -5,6 +5,7 @@ import {useLocale} from '../../i18n';
 import {SPACING} from '../../theme';
 import {useAttempt} from '../queries';
 import {ClipPair} from './ClipPair';
+import {CommentButton} from './CommentButton';
 import {Evidence} from './Evidence';
 import {StepHeading} from './StepHeading';
 import {listStepResults} from './stepResults';
@@ -46,7 +47,7 @@ function StepComparison({attempt, stepIndexes = [...attempt.steps.keys()], initi
     </Text>
   );
   const footer = (
-    <Row>
+    <Row isWrapping>
       <Button
         label={getText('assessments.compare.previous')}
         variant="outline"
@@ -87,11 +88,12 @@ function StepComparison({attempt, stepIndexes = [...attempt.steps.keys()], initi
       {attempt.viewerRole === 'manager' && (
         <VerdictEditor key={`verdict:${position}`} attemptId={attempt.id} stepResult={stepResult} />
       )}
-      {stepResult.originalVerdict !== null && (
+      {(stepResult.originalVerdict !== null || stepResult.comment !== '') && (
         <Card style={styles.evidence}>
           <Evidence stepResult={stepResult} />
         </Card>
       )}
+      {attempt.viewerRole === 'manager' && <CommentButton attemptId={attempt.id} stepResult={stepResult} />}
     </Screen>
   );
 }
@@ -99,6 +101,6 @@ function StepComparison({attempt, stepIndexes = [...attempt.steps.keys()], initi
 const styles = StyleSheet.create({
   content: {paddingTop: SPACING.xs},
   score: {paddingHorizontal: SPACING.md},
-  nextButton: {flex: 1},
+  nextButton: {flexGrow: 1},
   evidence: {gap: SPACING.sm, padding: 14},
 });

@@ -16,7 +16,7 @@ export function Evidence({stepResult}) {
   const {getText} = useLocale();
   const {verdict, comment, originalVerdict, originalComment, evidence, needsReview, isCritical} = stepResult;
   const basisChip = BASIS_CHIPS[evidence.basis];
-  const isChanged = originalVerdict !== null && originalVerdict !== verdict;
+  const isChanged = originalVerdict !== null && (originalVerdict !== verdict || originalComment !== comment);
   const changeText =
     isChanged &&
     getText('assessments.evidence.changed', {
@@ -30,7 +30,7 @@ export function Evidence({stepResult}) {
           {text}
         </Text>
       ))}
-      {evidence.quote && !comment.includes(evidence.quote) ? (
+      {evidence.quote && !comment.toLowerCase().includes(evidence.quote.toLowerCase()) ? (
         <Text variant="small" style={styles.quote}>
           {getText('assessments.evidence.quote', {quote: evidence.quote})}
         </Text>

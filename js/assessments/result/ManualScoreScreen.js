@@ -1,7 +1,7 @@
 import {useController, useForm} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import {scoreAttemptManually} from '../../api/attempts';
-import {Banner, Card, FormScreen, QueryLoader, Text} from '../../components';
+import {Banner, Button, Card, FormScreen, QueryLoader, Text} from '../../components';
 import {useLocale} from '../../i18n';
 import {SPACING} from '../../theme';
 import {useAttempt, useAttemptMutation} from '../queries';
@@ -26,6 +26,13 @@ function ManualScoreForm({attempt, onRefreshUrl}) {
   const missingCount = Object.keys(form.formState.errors).length;
   const saveVerdicts = (values) =>
     scoring.mutateAsync(Object.entries(values).map(([stepId, verdict]) => ({stepId, verdict})));
+
+  function markRemainingSteps() {
+    for (const {id} of attempt.steps.filter((step) => !form.getValues(step.id))) {
+      form.setValue(id, 'done', {shouldDirty: true, shouldValidate: true});
+    }
+  }
+
   return (
     <FormScreen
       isModal
@@ -43,6 +50,12 @@ function ManualScoreForm({attempt, onRefreshUrl}) {
       {attempt.steps.map((step) => (
         <StepVerdictField key={step.id} control={form.control} step={step} />
       ))}
+      <Button
+        label={getText('assessments.manual.markRestDone')}
+        icon="check-all"
+        variant="tonal"
+        onPress={markRemainingSteps}
+      />
     </FormScreen>
   );
 }

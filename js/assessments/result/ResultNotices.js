@@ -1,4 +1,4 @@
-import {Banner, Card, Column, SectionTitle, Text} from '../../components';
+import {Banner} from '../../components';
 import {useLocale} from '../../i18n';
 
 /** The review status of a scored attempt, and its critical steps that are not done. `action` leads to the review. */
@@ -35,23 +35,4 @@ export function ResultNotices({attempt, stepResults, action}) {
       )}
     </>
   );
-}
-
-/** The summary and the manager's note, where the attempt has them. */
-export function ResultTexts({attempt: {summary, managerNote}}) {
-  const {getText} = useLocale();
-  const sections = [
-    {title: getText('assessments.result.note'), text: managerNote},
-    {title: getText('assessments.result.summary'), text: summary},
-  ];
-  return sections
-    .filter(({text}) => text)
-    .map(({title, text}) => (
-      <Card key={title}>
-        <Column gap="xs">
-          <SectionTitle hasPadding={false}>{title}</SectionTitle>
-          <Text variant="small">{text}</Text>
-        </Column>
-      </Card>
-    ));
 }

@@ -6,7 +6,8 @@ import {useServices} from '../../ServicesContext';
 import {useAttempt} from '../queries';
 import {useDeletion} from '../useDeletion';
 import {ResultShareSheet} from './ResultShareSheet';
-import {ReviewButtons, ScoredResult} from './ScoredResult';
+import {ReviewButtons} from './ReviewButtons';
+import {ScoredResult} from './ScoredResult';
 import {FailureButtons, UnscoredResult} from './UnscoredResult';
 
 export function ResultScreen({navigation, route: {params}}) {

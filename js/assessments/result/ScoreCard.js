@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 import {Card, Column, Text, useIsNarrow} from '../../components';
 import {useLocale} from '../../i18n';
@@ -6,16 +6,18 @@ import {SPACING, useTheme} from '../../theme';
 import {OutcomeChip} from '../chips';
 import {getOutcomeStyle} from '../outcomes';
 
-const RADIUS = 45;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const MIN_TEXT_WIDTH = 140;
+const RING_RADIUS = 45;
+const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
 
 /** The score and outcome of a scored attempt. */
 export function ScoreCard({attempt, title, subtitle, passMark}) {
   const {getText} = useLocale();
+  const {fontScale} = useWindowDimensions();
   return (
     <Card testID="score-card" style={styles.card}>
       <ScoreRing score={attempt.score} tone={getOutcomeStyle(attempt).tone} />
-      <Column gap="xs" isFlexible>
+      <Column gap="xs" style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
         <OutcomeChip attempt={attempt} />
         <Text variant="barTitle">{title}</Text>
         <Text variant="small" color="secondaryText">
@@ -35,7 +37,7 @@ function ScoreRing({score, tone}) {
   const {colors} = useTheme();
   const {getText} = useLocale();
   const size = useIsNarrow() ? 88 : 104;
-  const circleProps = {cx: 50, cy: 50, r: RADIUS, fill: 'none', strokeWidth: 10};
+  const circleProps = {cx: 50, cy: 50, r: RING_RADIUS, fill: 'none', strokeWidth: 10};
   return (
     <View accessible style={[styles.ring, {width: size, height: size}]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -60,6 +62,7 @@ function ScoreRing({score, tone}) {
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', alignItems: 'center', gap: SPACING.lg},
+  card: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.lg},
+  texts: {flexGrow: 1, flexShrink: 1},
   ring: {alignItems: 'center', justifyContent: 'center'},
 });

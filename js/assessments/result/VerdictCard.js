@@ -3,11 +3,12 @@ import {View} from 'react-native';
 import {Button, Card, Icon, Row, Text, Thumbnail, Touchable} from '../../components';
 import {formatDuration, useLocale} from '../../i18n';
 import {createStyles, RADIUS, SPACING} from '../../theme';
+import {CommentButton} from './CommentButton';
 import {Evidence} from './Evidence';
 import {StepHeading} from './StepHeading';
 
 /** One step of a result. `onCompare` and the optional `onChangeVerdict` take the step's index. */
-export const VerdictCard = memo(({stepResult, onCompare, onChangeVerdict}) => {
+export const VerdictCard = memo(({attemptId, stepResult, onCompare, onChangeVerdict}) => {
   const styles = useStyles();
   const {getText} = useLocale();
   const {index, startSec, traineeSec, imageUrl, evidence} = stepResult;
@@ -46,13 +47,15 @@ export const VerdictCard = memo(({stepResult, onCompare, onChangeVerdict}) => {
         </Row>
       </Touchable>
       {onChangeVerdict && (
-        <Button
-          label={getText('assessments.result.changeVerdict')}
-          variant="text"
-          size="compact"
-          onPress={() => onChangeVerdict(index)}
-          style={styles.button}
-        />
+        <Row gap="xs" isWrapping style={styles.buttons}>
+          <CommentButton attemptId={attemptId} stepResult={stepResult} />
+          <Button
+            label={getText('assessments.result.changeVerdict')}
+            variant="text"
+            size="compact"
+            onPress={() => onChangeVerdict(index)}
+          />
+        </Row>
       )}
     </Card>
   );
@@ -70,5 +73,5 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.outline,
     borderRadius: RADIUS.field,
   },
-  button: {alignSelf: 'flex-end', marginTop: -SPACING.sm, marginRight: -SPACING.sm},
+  buttons: {justifyContent: 'space-between', marginTop: -SPACING.sm, marginHorizontal: -SPACING.sm},
 }));

@@ -1,14 +1,17 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Icon, Text, Touchable} from '../../components';
 import {useLocale} from '../../i18n';
 import {createStyles, RADIUS, SPACING, TARGET_SIZE, useTheme} from '../../theme';
 import {VERDICT_STYLES} from '../outcomes';
+
+const MIN_OPTION_WIDTH = 120;
 
 /** The four verdicts as radio buttons. `label` names the group. */
 export function VerdictPicker({label, value, onChange}) {
   const styles = useStyles();
   const {colors} = useTheme();
   const {getText} = useLocale();
+  const minWidth = MIN_OPTION_WIDTH * useWindowDimensions().fontScale;
   return (
     <View role="radiogroup" aria-label={label} style={styles.picker}>
       {Object.entries(VERDICT_STYLES).map(([verdict, {tone, icon, labelKey}]) => {
@@ -21,7 +24,7 @@ export function VerdictPicker({label, value, onChange}) {
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(verdict)}
-            style={[styles.option, selectedStyle]}
+            style={[styles.option, {minWidth}, selectedStyle]}
           >
             <Icon name={icon} size={20} color={color} />
             <Text variant="label" color={color} style={styles.label}>

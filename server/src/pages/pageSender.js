@@ -1,5 +1,6 @@
 import {fileURLToPath} from 'node:url';
 import {Eta} from 'eta';
+import {composeSummary} from './composeSummary.js';
 import {LANGUAGES, createTranslator} from './i18n/translator.js';
 import {renderIcon} from './icons.js';
 import {formatDuration} from './public/scripts/duration.js';
@@ -7,6 +8,7 @@ import {VERDICT_STYLES, createTimeline, getOutcome, groupByVerdict, listStepResu
 
 const SHARED_HELPERS = {
   VERDICT_STYLES,
+  composeSummary,
   createTimeline,
   formatDuration,
   getOutcome,

@@ -26,11 +26,15 @@ export function listStepResults({steps, verdicts}) {
   return verdicts.map((verdict, index) => ({...steps[index], ...verdict}));
 }
 
-/** Splits `stepResults` into "Needs work" and "Done well", and omits an empty group. */
+export const isDoneWell = ({verdict, needsReview}) => verdict === 'done' && !needsReview;
+export const isUnconfirmed = ({verdict, needsReview}) => verdict === 'done' && needsReview;
+
+/** Splits `stepResults` into "Needs work", "Not yet certain" and "Done well", and omits an empty group. */
 export function groupByVerdict(stepResults) {
   return [
     {messageKey: 'result.needsWork', stepResults: stepResults.filter(({verdict}) => verdict !== 'done')},
-    {messageKey: 'result.doneWell', stepResults: stepResults.filter(({verdict}) => verdict === 'done')},
+    {messageKey: 'result.unconfirmed', stepResults: stepResults.filter(isUnconfirmed)},
+    {messageKey: 'result.doneWell', stepResults: stepResults.filter(isDoneWell)},
   ].filter((group) => group.stepResults.length > 0);
 }
 

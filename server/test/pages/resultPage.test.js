@@ -82,3 +82,28 @@ test('a manually scored attempt has a page without a timeline', async () => {
   assert.match(text, /100 of 100 Passed.*Scored by the manager/);
   assert.doesNotMatch(text, /Order of work/);
 });
+
+test('doubtful steps are not listed as done well', async () => {
+  const {path} = await createSharedResult(server, {needsReview: true});
+
+  const text = await fetchPageText(server, path);
+
+  assert.match(text, /Not yet certain · 4/);
+  assert.doesNotMatch(text, /Done well|All 4 steps/);
+});
+
+test('a changed verdict is labelled as the manager’s', async () => {
+  const {manager, attempt, path} = await createSharedResult(server, {verdicts: ['missed']});
+  const verdicts = [{stepId: attempt.steps[0].id, verdict: 'partly'}];
+  await manager.api.patch(`/attempts/${attempt.id}`).send({verdicts}).expect(200);
+
+  assert.match(await fetchPageText(server, path), /1\. Close the valve Partly Changed by the manager/);
+});
+
+test('the summary is in the reader’s language', async () => {
+  const {path} = await createSharedResult(server, {verdicts: ['done', 'done', 'done', 'missed']});
+
+  const response = await server.request().get(path).set('Accept-Language', 'es').expect(200);
+
+  assert.match(response.text, /Pasos bien hechos: 3 de 4 \(.+\)\. Omitido: «Swap the cartridge»\./);
+});

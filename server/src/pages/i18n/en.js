@@ -89,6 +89,17 @@ export const en = {
   'result.compare': 'Play side by side',
   'result.watchExpert': 'Watch the expert',
   'result.mediaExcluded': 'The videos are not included in this link.',
+  'result.unconfirmed': 'Not yet certain',
+  'result.changed': 'Changed by the manager',
+
+  'summary.allDone': '{count, plural, one {The step was done.} other {All # steps were done, in the right order.}}',
+  'summary.done': 'Done well: {count} of {total} steps ({titles}).',
+  'summary.unconfirmed': 'Not yet certain: {titles}.',
+  'summary.missed': 'Missed: {titles}.',
+  'summary.partly': 'Only partly done: {titles}.',
+  'summary.out_of_order': 'Out of order: {titles}.',
+  'summary.title': '“{title}”',
+  'summary.more': '{count} more',
 
   'invite.heading': 'Assessment for {name}',
   'invite.remainingAttempts': '{count, plural, one {# attempt} other {# attempts}} left of {limit}',

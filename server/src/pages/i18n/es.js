@@ -90,6 +90,17 @@ export const es = {
   'result.compare': 'Ver lado a lado',
   'result.watchExpert': 'Ver al experto',
   'result.mediaExcluded': 'Este enlace no incluye los vídeos.',
+  'result.unconfirmed': 'Aún sin confirmar',
+  'result.changed': 'Cambiado por el responsable',
+
+  'summary.allDone': '{count, plural, one {El paso se hizo.} other {Se hicieron los # pasos, en el orden correcto.}}',
+  'summary.done': 'Pasos bien hechos: {count} de {total} ({titles}).',
+  'summary.unconfirmed': 'Aún sin confirmar: {titles}.',
+  'summary.missed': 'Omitido: {titles}.',
+  'summary.partly': 'Hecho en parte: {titles}.',
+  'summary.out_of_order': 'Fuera de orden: {titles}.',
+  'summary.title': '«{title}»',
+  'summary.more': '{count} más',
 
   'invite.heading': 'Evaluación de {name}',
   'invite.remainingAttempts': '{count, plural, one {Queda # intento} other {Quedan # intentos}} de {limit}',

@@ -92,6 +92,18 @@ export const fr = {
   'result.compare': 'Lire côte à côte',
   'result.watchExpert': 'Voir l’expert',
   'result.mediaExcluded': 'Les vidéos ne sont pas incluses dans ce lien.',
+  'result.unconfirmed': 'Encore incertain',
+  'result.changed': 'Modifié par le responsable',
+
+  'summary.allDone':
+    '{count, plural, one {L’étape a été faite.} other {Les # étapes ont été faites, dans le bon ordre.}}',
+  'summary.done': 'Étapes bien faites : {count} sur {total} ({titles}).',
+  'summary.unconfirmed': 'Encore incertain : {titles}.',
+  'summary.missed': 'Omis : {titles}.',
+  'summary.partly': 'Fait en partie : {titles}.',
+  'summary.out_of_order': 'Dans le désordre : {titles}.',
+  'summary.title': '« {title} »',
+  'summary.more': '{count} de plus',
 
   'invite.heading': 'Évaluation de {name}',
   'invite.remainingAttempts': '{count, plural, one {# tentative restante} other {# tentatives restantes}} sur {limit}',

@@ -1,4 +1,5 @@
-const REQUEST_TIMEOUT_MS = 120_000;
+// A limit on the whole request would fail every chunk of a connection that is slow but working.
+const IDLE_TIMEOUT_MS = 120_000;
 
 export class RequestError extends Error {
   /** `status` is 0 when no response arrived. */
@@ -14,12 +15,17 @@ export function sendRequest({method, path, headers = {}, body, signal, onProgres
   return new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
     const abortRequest = () => request.abort();
+    let timeoutId = setTimeout(abortRequest, IDLE_TIMEOUT_MS);
     request.open(method, path);
     request.responseType = 'json';
-    request.timeout = REQUEST_TIMEOUT_MS;
     Object.entries(headers).forEach(([name, value]) => request.setRequestHeader(name, value));
-    request.upload.addEventListener('progress', (event) => onProgress?.(event.loaded));
+    request.upload.addEventListener('progress', (event) => {
+      clearTimeout(timeoutId);
+      timeoutId = setTimeout(abortRequest, IDLE_TIMEOUT_MS);
+      onProgress?.(event.loaded);
+    });
     request.addEventListener('loadend', () => {
+      clearTimeout(timeoutId);
       signal.removeEventListener('abort', abortRequest);
       const {status, response} = request;
       if (status >= 200 && status < 300 && response) {

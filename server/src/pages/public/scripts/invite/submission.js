@@ -17,7 +17,7 @@ export function createSubmission({inviteToken, draftStore, view, refreshAttempts
   const wakeLock = createWakeLock();
   let draft = null;
   let uploadController = null;
-  // The attempt of a discarded draft already counts toward the limit, so the next draft is sent as that attempt.
+  // The next draft is sent as the attempt of a discarded one, so that no unfinished attempt stays listed.
   let abandonedAttemptId = null;
 
   function reviewDraft(newDraft) {

@@ -1,0 +1,19 @@
+import {useNavigation} from '@react-navigation/native';
+import {Button} from '../../components';
+import {useLocale} from '../../i18n';
+import {getManagerComment} from './stepResults';
+
+export function CommentButton({attemptId, stepResult}) {
+  const navigation = useNavigation();
+  const {getText} = useLocale();
+  return (
+    <Button
+      label={getText(
+        getManagerComment(stepResult) ? 'assessments.result.editComment' : 'assessments.result.addComment',
+      )}
+      variant="text"
+      size="compact"
+      onPress={() => navigation.navigate('StepComment', {attemptId, index: stepResult.index})}
+    />
+  );
+}

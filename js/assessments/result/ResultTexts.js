@@ -1,0 +1,25 @@
+import {Card, Column, SectionTitle, Text} from '../../components';
+import {useLocale} from '../../i18n';
+import {composeSummary} from './composeSummary';
+
+/** The manager's note, if there is one, and the summary. */
+export function ResultTexts({managerNote, stepResults}) {
+  const {getText} = useLocale();
+  return (
+    <>
+      {managerNote ? <TextCard title={getText('assessments.result.note')} text={managerNote} /> : null}
+      <TextCard title={getText('assessments.result.summary')} text={composeSummary(stepResults, getText)} />
+    </>
+  );
+}
+
+function TextCard({title, text}) {
+  return (
+    <Card>
+      <Column gap="xs">
+        <SectionTitle hasPadding={false}>{title}</SectionTitle>
+        <Text variant="small">{text}</Text>
+      </Column>
+    </Card>
+  );
+}
