@@ -1177,7 +1177,7 @@ components:
         sopTitle: {type: string}
         thumbnailUrl: {$ref: '#/components/schemas/NullableString'}
         assessmentCount: {type: integer}
-        passedCount: {type: integer, description: Assessments with a passed attempt.}
+        passedCount: {type: integer, description: Assessments with a confirmed pass.}
         toReviewCount: {type: integer, description: Assessments with an attempt to review.}
         mostMissedStep:
           type: [object, 'null']
@@ -1257,7 +1257,9 @@ components:
         score: {type: [integer, 'null']}
         passed: {type: [boolean, 'null']}
         needsReview: {type: boolean, description: 'Unconfirmed, with a doubtful verdict or a critical step not done.'}
-        toReview: {type: boolean, description: Scored and not yet confirmed.}
+        toReview:
+          type: boolean
+          description: Scored and not yet confirmed; or failed after its video arrived, with no later scored attempt.
         reviewedAt: {type: [string, 'null'], format: date-time, description: When the manager confirmed the result.}
         criticalMissCount: {type: integer, description: Critical steps whose verdict is not `done`.}
         createdAt: {$ref: '#/components/schemas/Timestamp'}
@@ -1417,7 +1419,8 @@ components:
         thumbnailUrl: {type: string}
         durationSec: {type: integer}
         attempts: {type: array, description: Newest first., items: {$ref: '#/components/schemas/InviteAttempt'}}
-        attemptLimit: {type: integer, description: '5. Failed attempts do not count, up to 20 attempts in all.'}
+        attemptLimit:
+          {type: integer, description: '5. Failed and unfinished attempts do not count, up to 20 attempts in all.'}
         remainingAttemptCount: {type: integer}
         isScoringAvailable: {type: boolean, description: False while the assessment's creator is on the free plan.}
     InviteAttempt:
@@ -1434,7 +1437,7 @@ components:
               items:
                 type: object
                 additionalProperties: false
-                required: [stepId, index, title, isCritical, verdict, comment]
+                required: [stepId, index, title, isCritical, verdict, comment, needsReview]
                 properties:
                   stepId: {type: string}
                   index: {type: integer}
@@ -1442,3 +1445,4 @@ components:
                   isCritical: {type: boolean}
                   verdict: {$ref: '#/components/schemas/Verdict'}
                   comment: {type: string}
+                  needsReview: {type: boolean}

@@ -128,7 +128,11 @@ const ASSESSMENTS = `
     manager_note text,
     reviewed_at timestamptz,
     reviewed_by text,
-    to_review boolean generated always as (status = 'scored' and reviewed_at is null) stored,
+    is_superseded boolean not null default false,
+    to_review boolean generated always as (case status
+      when 'scored' then reviewed_at is null
+      when 'failed' then not is_superseded and (video_id is not null or error_code = 'processing_failed')
+      else false end is true) stored,
     include_media boolean not null default false,
     ${PROCESSING_COLUMNS},
     unique (assessment_id, number),

@@ -27,7 +27,7 @@ async function listFeedbackByAttempt(knex, assessmentId) {
     })
     .where({assessmentId})
     .orderBy('index')
-    .select('attemptId', 'stepId', 'index', 'title', 'isCritical', 'verdict', 'comment');
+    .select('attemptId', 'stepId', 'index', 'title', 'isCritical', 'verdict', 'comment', 'stepVerdicts.needsReview');
   return groupRows(rows, 'attemptId');
 }
 

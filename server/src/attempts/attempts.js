@@ -1,10 +1,10 @@
 import {findInvitedAssessment} from '../assessments/invites.js';
 import {createLinkToken} from '../auth/tokens.js';
 import {ApiError, requireFound} from '../errors.js';
-import {canRetryProcessing, serializeMarkers, startProcessing} from '../jobs/processingState.js';
+import {canRetryProcessing, failProcessing, serializeMarkers, startProcessing} from '../jobs/processingState.js';
 import {requireProPlan} from '../users/planLimits.js';
 import {lockUser} from '../users/users.js';
-import {requireAttemptQuota} from './attemptLimits.js';
+import {hasFreeSlot, requireAttemptQuota} from './attemptLimits.js';
 import {lockOwnedAttempt} from './queries.js';
 
 /** Throws `attempt_not_scored` or `attempt_not_failed` unless the attempt has `expectedStatus`. */
@@ -33,6 +33,19 @@ async function repeatAttempt(transaction, attempt, takeColumns) {
   return updatedAttempt ?? attempt;
 }
 
+/** Expires the oldest unfinished upload if it holds the last slot, so that a discarded take costs no attempt. */
+async function reserveSlot(transaction, assessmentId) {
+  const listAttempts = () => transaction('attempts').where({assessmentId}).orderBy('number');
+  if (!hasFreeSlot(await listAttempts())) {
+    const displacedAttempt = await listAttempts().where({status: 'uploading'}).forNoKeyUpdate().first();
+    if (displacedAttempt) {
+      await failProcessing(transaction, 'attempt', displacedAttempt.id, 'upload_expired');
+      await transaction('uploads').where({attemptId: displacedAttempt.id}).delete();
+    }
+    requireAttemptQuota(await listAttempts());
+  }
+}
+
 /** Returns the new attempt, or the one that this assessment already has with `id`. */
 export function createAttempt(knex, {id, inviteToken, revision, markerSecs}, traineeUserId = null) {
   return knex.transaction(async (transaction) => {
@@ -47,7 +60,7 @@ export function createAttempt(knex, {id, inviteToken, revision, markerSecs}, tra
       return repeatAttempt(transaction, repeatedAttempt, takeColumns);
     }
     requireProPlan(assessment.plan);
-    requireAttemptQuota(attempts);
+    await reserveSlot(transaction, assessment.id);
     const [attempt] = await transaction('attempts')
       .insert({
         id,

@@ -3,6 +3,17 @@ import {writeSummary} from '../analysis/comparison/summary.js';
 import {IDLE_PROCESSING_COLUMNS} from '../jobs/processingState.js';
 import {listVerdicts} from './queries.js';
 
+/** A failed attempt needs no review once a later one has a score. */
+async function supersedeFailedAttempts(transaction, {assessmentId, number}) {
+  const failedIds = transaction('attempts')
+    .where({assessmentId, status: 'failed', isSuperseded: false})
+    .where('number', '<', number)
+    .forNoKeyUpdate()
+    .skipLocked()
+    .select('id');
+  await transaction('attempts').whereIn('id', failedIds).update({isSuperseded: true});
+}
+
 /** Derives the locked attempt's outcome from its stored verdicts, and sets it to `scored`. Returns the score. */
 export async function saveOutcome(transaction, attempt, steps) {
   const verdicts = await listVerdicts(transaction, attempt.id, steps);
@@ -22,5 +33,6 @@ export async function saveOutcome(transaction, attempt, steps) {
       needsReview: hasDoubt && !attempt.reviewedAt,
       updatedAt: transaction.fn.now(),
     });
+  await supersedeFailedAttempts(transaction, attempt);
   return score;
 }

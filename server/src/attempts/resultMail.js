@@ -10,12 +10,12 @@ export function enqueueResultMail(transaction, attemptId) {
   return enqueueJob(transaction, 'sendResultMail', {attemptId}, {maxAttempts: MAX_MAIL_ATTEMPTS});
 }
 
-/** Nothing is sent for an attempt that was deleted or confirmed meanwhile, or that has no video to look at. */
+/** Nothing is sent for an attempt that was deleted or confirmed meanwhile, or whose upload was refused. */
 function renderResultMail(attempt) {
-  if (attempt?.toReview) {
-    return renderScoredMail(attempt.language, attempt);
+  if (!attempt?.toReview) {
+    return null;
   }
-  return attempt?.status === 'failed' && attempt.videoId ? renderUnscoredMail(attempt.language, attempt) : null;
+  return (attempt.status === 'scored' ? renderScoredMail : renderUnscoredMail)(attempt.language, attempt);
 }
 
 /** The `sendResultMail` task. */

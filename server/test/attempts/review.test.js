@@ -107,3 +107,28 @@ test('deletes an attempt', async () => {
 
   assert.deepEqual((await manager.api.get(`/assessments/${assessment.id}`)).body.attempts, []);
 });
+
+test('a failed attempt with a video is to be reviewed', async () => {
+  const {assessment: failedAssessment} = await createAssessedSop(server);
+
+  const {toReview} = await createScoredAttempt(server, failedAssessment, {analysisError: 'video_too_dark'});
+
+  assert.equal(toReview, true);
+});
+
+test('a refused file is not to be reviewed', async () => {
+  const {assessment: failedAssessment} = await createAssessedSop(server);
+
+  const {toReview} = await createScoredAttempt(server, failedAssessment, {ingestionError: 'not_a_video'});
+
+  assert.equal(toReview, false);
+});
+
+test('a failed attempt is no longer to be reviewed once a retake is scored', async () => {
+  const {assessment: failedAssessment} = await createAssessedSop(server);
+  const {id} = await createScoredAttempt(server, failedAssessment, {analysisError: 'video_too_dark'});
+
+  await createScoredAttempt(server, failedAssessment);
+
+  assert.equal((await failedAssessment.manager.api.get(`/attempts/${id}`)).body.toReview, false);
+});
