@@ -111,15 +111,15 @@ test('a step seeks the video to its start', async () => {
   expect(await getVideoTime(page)).toBeGreaterThanOrEqual(15);
 });
 
-test('the timeline seeks to the pressed position', async () => {
+test('the timeline seeks to a position pressed at its top edge', async () => {
   const {user, sop} = await prepareSop();
   const page = await openSop(stack, user, sop);
   const timeline = page.getByRole('slider', {name: 'Video position'});
   const {width} = await timeline.boundingBox();
 
-  await timeline.click({position: {x: width / 2, y: 36}});
+  await timeline.click({position: {x: width / 10, y: 2}});
 
-  await expect.poll(async () => Math.abs((await getVideoTime(page)) - sop.durationSec / 2)).toBeLessThan(1);
+  await expect.poll(async () => Math.abs((await getVideoTime(page)) - sop.durationSec / 10)).toBeLessThan(1);
 });
 
 test('the player recovers by itself from an expired video URL', async () => {
@@ -181,6 +181,16 @@ test('markup, quotes, emoji and right-to-left text show as typed in the app and 
   await pdfPage.setContent(await exportPdfHtml(page));
 
   await expect(pdfPage.getByText(UNUSUAL_TEXT, {exact: true})).toHaveCount(3);
+});
+
+test('the PDF embeds its font', async () => {
+  const {user, sop} = await prepareSop();
+  const html = await exportPdfHtml(await openSop(stack, user, sop));
+  const pdfPage = await stack.openPage('about:blank', {offline: true});
+
+  await pdfPage.setContent(html);
+
+  await expect.poll(() => pdfPage.evaluate(() => [...document.fonts].map((font) => font.status))).toEqual(['loaded']);
 });
 
 test('the PDF of a shared SOP embeds its images and QR code', async () => {

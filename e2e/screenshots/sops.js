@@ -1,6 +1,12 @@
-import {createUser, fetchSop, saveSteps} from '../../server/test/support/factories.js';
-import {uploadSample} from '../support/samples.js';
-import {createLongContent, exportPdfHtml, openSop, pressButton} from '../support/sops.js';
+import {fetchSop, saveSteps} from '../../server/test/support/factories.js';
+import {
+  createFlaggedSop,
+  createLongContent,
+  exportPdfHtml,
+  openSop,
+  pressButton,
+  waitForText,
+} from '../support/sops.js';
 
 const A4_VIEWPORT = {width: 794, height: 1123};
 const PHASE_FIELDS = {status: 'processing', phase: 'transcribing', progress: 0.45};
@@ -8,7 +14,6 @@ const FAILURE_FIELDS = {status: 'failed', errorCode: 'generation_failed', canRet
 const EMPTY_FIELDS = {steps: [], stepCount: 0, revision: 0, purpose: '', tools: []};
 const NO_VIDEO_FIELDS = {...EMPTY_FIELDS, videoUrl: null, thumbnailUrl: null, durationSec: null};
 
-const waitForText = (page, text) => page.getByText(text).filter({visible: true}).first().waitFor();
 const waitForVideo = (page) =>
   page
     .getByRole('button', {name: /^(Play|Pause)$/})
@@ -37,55 +42,15 @@ async function captureViewing({stack, user, sop, capture}) {
     await capture(page, captureName);
     await pressButton(page, 'Close');
   }
+  await pressButton(page, 'Mark as reviewed');
+  await capture(page, 'review-confirmation');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Follow step by step');
   await pressButton(page, 'Next step');
   await pressButton(page, 'Pause');
   await capture(page, 'player');
   await pressButton(page, 'All steps');
   await capture(page, 'player-steps');
-}
-
-async function captureEditing({stack, user, sop, capture}) {
-  const page = await openSop(stack, user, sop);
-  await pressButton(page, 'Check');
-  await pressButton(page, 'Pause');
-  await capture(page, 'wording-check');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Edit');
-  await pressButton(page, 'Options for step 3');
-  await capture(page, 'editor-menu');
-  await pressButton(page, 'Delete step');
-  await capture(page, 'editor');
-  await pressButton(page, /Title, purpose and tools/);
-  await capture(page, 'editor-details');
-  await pressButton(page, 'Back');
-  await pressButton(page, /Step 2 ·/);
-  await page.getByRole('textbox', {name: 'Step title'}).fill('');
-  await pressButton(page, 'Save');
-  await capture(page, 'step-invalid');
-  await page.getByRole('textbox', {name: 'Step title'}).fill('Let the pressure out');
-  await capture(page, 'step');
-  await pressButton(page, /Trim or split/);
-  await pressButton(page, 'Forward 5 seconds');
-  await capture(page, 'step-clip');
-  await pressButton(page, 'Done');
-  await pressButton(page, /^Image/);
-  await page.getByRole('radio').first().waitFor();
-  await capture(page, 'step-image');
-  await pressButton(page, 'Back');
-  await saveSteps(user, sop, sop.steps, {tools: [...sop.tools, 'Filter wrench']});
-  await pressButton(page, 'Save');
-  await waitForText(page, 'changed on another device');
-  await capture(page, 'step-conflict');
-  await pressButton(page, 'Save');
-  await pressButton(page, 'More options');
-  await pressButton(page, 'History');
-  await waitForText(page, 'Current');
-  await page.getByText('Changes saved').evaluate((toast) => (toast.parentElement.style.visibility = 'hidden'));
-  await capture(page, 'history');
-  await pressButton(page, /^Revision 4/);
-  await waitForText(page, 'Changes since');
-  await capture(page, 'revision');
 }
 
 async function captureOffline({stack, user, sop, capture}) {
@@ -103,6 +68,7 @@ async function captureOffline({stack, user, sop, capture}) {
 async function captureStatuses({stack, user, sop, capture}) {
   const replyWith = (fields) => (route) => route.fulfill({json: {...sop, ...fields}});
   const flaggedSteps = sop.steps.map((step) => ({...step, needsReview: true}));
+  const reviewedSteps = sop.steps.map((step) => ({...step, needsReview: false}));
   const states = {
     loading: [() => {}],
     error: [(route) => route.fulfill({status: 500, json: {code: 'internal_error'}}), 'Couldn’t load this'],
@@ -113,6 +79,7 @@ async function captureStatuses({stack, user, sop, capture}) {
     failed: [replyWith({...EMPTY_FIELDS, ...FAILURE_FIELDS}), 'Your video is safe'],
     'regeneration-failed': [replyWith(FAILURE_FIELDS), 'haven’t changed'],
     'narration-absent': [replyWith({narrationStatus: 'absent', steps: flaggedSteps}), 'No narration'],
+    reviewed: [replyWith({reviewedAt: sop.updatedAt, reviewedBy: 'Demo Author', steps: reviewedSteps}), 'Reviewed'],
     'video-error': [replyWith({videoUrl: `${stack.server.url}/missing.mp4`}), 'Couldn’t play'],
   };
   for (const [name, [handleRoute, text]] of Object.entries(states)) {
@@ -152,18 +119,8 @@ async function capturePdf({stack, user, sop, capture}) {
 }
 
 export async function captureStates({stack, capture}) {
-  const user = await createUser(stack.server);
-  const generatedSop = await uploadSample(stack, user, 'water-filter', 'Replace the water filter');
-  const steps = generatedSop.steps.map((step, index) => ({...step, needsReview: index === 3, isCritical: index === 1}));
-  const sop = await saveSteps(user, generatedSop, steps);
-  for (const captureGroup of [
-    captureViewing,
-    capturePdf,
-    captureOffline,
-    captureStatuses,
-    captureEditing,
-    captureLongestContent,
-  ]) {
+  const {user, sop} = await createFlaggedSop(stack);
+  for (const captureGroup of [captureViewing, capturePdf, captureOffline, captureStatuses, captureLongestContent]) {
     await captureGroup({stack, user, sop, capture});
     await stack.closePages();
   }

@@ -1,3 +1,6 @@
+import {createUser, saveSteps} from '../../server/test/support/factories.js';
+import {uploadSample} from './samples.js';
+
 const LONG_SENTENCE =
   'Hold the housing with both hands and turn it counterclockwise until the seal lets go, then check the thread. ';
 
@@ -13,6 +16,18 @@ export function openSop(stack, user, sop, options) {
 /** Presses the topmost button whose accessible name is `name`, which is a whole string or a RegExp. */
 export function pressButton(page, name) {
   return page.getByRole('button', {name, exact: true}).last().click();
+}
+
+export function waitForText(page, text) {
+  return page.getByText(text).filter({visible: true}).first().waitFor();
+}
+
+/** Returns a free user and their processed sample, with one critical step and one that is flagged for wording. */
+export async function createFlaggedSop(stack) {
+  const user = await createUser(stack.server);
+  const generatedSop = await uploadSample(stack, user, 'water-filter', 'Replace the water filter');
+  const steps = generatedSop.steps.map((step, index) => ({...step, needsReview: index === 3, isCritical: index === 1}));
+  return {user, sop: await saveSteps(user, generatedSop, steps)};
 }
 
 /** Returns the fields of a save request with 60 long steps that reuse the clips and images of `sop`. */

@@ -1,8 +1,8 @@
-import {NavigationContext} from '@react-navigation/native';
-import {useContext, useEffect, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {View} from 'react-native';
 import {createStyles} from '../../theme';
 import {FullScreenModal} from './FullScreenModal';
+import {useIsCovered} from './useIsCovered';
 import {VideoControls} from './VideoControls';
 import {VideoSurface} from './VideoSurface';
 
@@ -27,11 +27,14 @@ export function VideoPlayer({
   ...props
 }) {
   const styles = useStyles();
-  // Undefined inside a sheet, which renders outside the navigator.
-  const navigation = useContext(NavigationContext);
+  const isCovered = useIsCovered();
   const [isFullScreen, setIsFullScreen] = useState(false);
   const [{durationSec, aspectRatio}, setMetadata] = useState({durationSec: 0, aspectRatio: NaN});
-  useEffect(() => navigation?.addListener('blur', playback.pause), [navigation, playback]);
+  useEffect(() => {
+    if (isCovered) {
+      playback.pause();
+    }
+  }, [playback, isCovered]);
 
   const inlineVariant = (isCompact && 'compact') || (isClipOnly && 'clip') || 'regular';
   const frameHeight = aspectRatio < 1 ? portraitHeight : height;
@@ -43,6 +46,7 @@ export function VideoPlayer({
       captions={captions}
       isCompact={isCompact && !isFullScreen}
       isSharingAudio={isCompact}
+      isCovered={isCovered}
       onMetadata={setMetadata}
       {...props}
     >

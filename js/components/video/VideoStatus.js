@@ -5,12 +5,14 @@ import {Button} from '../Button';
 import {Icon} from '../Icon';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
+import {useAnnouncement} from '../useAnnouncement';
 
 /** Says why the video is not playing. Offline, it leaves the poster uncovered. */
 export function VideoStatus({isOffline, isCompact, hasFailed, onRetry}) {
   const styles = useStyles();
   const {colors} = useTheme();
   const {getText} = useLocale();
+  useAnnouncement(hasFailed && !isOffline ? getText('sops.video.failed') : null);
   if (isOffline) {
     return (
       <View style={styles.notice}>

@@ -18,6 +18,7 @@ export function VideoSurface({
   captions,
   isCompact,
   isSharingAudio,
+  isCovered,
   onRefreshUrl,
   onMetadata,
   children,
@@ -58,6 +59,8 @@ export function VideoSurface({
         muted={isMuted}
         // On Android, a player that takes the audio focus pauses the other one.
         disableFocus={isMuted || isSharingAudio}
+        // On iOS a mounted player forces the playback audio category, which would silence a recording above it.
+        disableAudioSessionManagement={isCovered}
         resizeMode="contain"
         ignoreSilentSwitch="ignore"
         progressUpdateInterval={PROGRESS_INTERVAL_MS}

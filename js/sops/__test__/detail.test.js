@@ -165,9 +165,10 @@ describe('commands', () => {
 });
 
 describe('step player', () => {
+  const getDetailVideo = () => screen.UNSAFE_getAllByType(Video)[0];
+
   test('pauses the detail screen’s video when it opens', async () => {
     const {pressButton} = await renderSop();
-    const getDetailVideo = () => screen.UNSAFE_getAllByType(Video)[0];
     await act(async () => getDetailVideo().props.onLoad({duration: 30}));
     await pressButton('Play');
     expect(getDetailVideo().props.paused).toBe(false);
@@ -175,6 +176,14 @@ describe('step player', () => {
     await pressButton('Follow step by step');
 
     expect(getDetailVideo().props.paused).toBe(true);
+  });
+
+  test('makes the covered video leave the iOS audio session alone', async () => {
+    const {pressButton} = await renderSop();
+
+    await pressButton('Follow step by step');
+
+    expect(getDetailVideo().props.disableAudioSessionManagement).toBe(true);
   });
 
   test('shows the caution before the action', async () => {

@@ -161,6 +161,17 @@ describe('typed text', () => {
     expect(listTitles(sop)).toEqual([NEW_TITLE, STEP_TITLES[1]]);
   });
 
+  test('stays when the notice of a conflict is hidden', async () => {
+    const {sop, pressButton} = await renderEditedTitle();
+    sop.revision = 2;
+    await pressButton('Save');
+
+    await pressButton('Hide');
+
+    await waitFor(() => expect(screen.queryByText('This SOP was changed on another device.')).toBeNull());
+    expect(getTitleField()).toHaveDisplayValue(NEW_TITLE);
+  });
+
   test('is not saved twice when the first response was lost', async () => {
     const {sop, saveChanges} = await renderEditedTitle();
     sop.steps[0].title = NEW_TITLE;

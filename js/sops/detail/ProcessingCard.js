@@ -1,4 +1,4 @@
-import {Card, Column, IconBadge, ProgressBar, Row, Text} from '../../components';
+import {Card, Column, IconBadge, ProgressBar, Row, Text, useAnnouncement} from '../../components';
 import {useLocale} from '../../i18n';
 import {describeSop} from '../../library/describeSop';
 
@@ -6,15 +6,14 @@ import {describeSop} from '../../library/describeSop';
 export function ProcessingCard({sop}) {
   const locale = useLocale();
   const phase = describeSop(sop, locale);
+  useAnnouncement(phase);
   return (
     <Card>
       <Column gap="md">
         <Row gap="md">
           <IconBadge icon="creation" size={44} />
           <Column isFlexible>
-            <Text aria-live="polite" variant="title">
-              {phase}
-            </Text>
+            <Text variant="title">{phase}</Text>
             <Text variant="small" color="secondaryText">
               {locale.getText(sop.steps.length > 0 ? 'sops.detail.regeneratingNote' : 'sops.detail.processingNote')}
             </Text>

@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 import uuid from 'react-native-uuid';
-import {Button, Row, Sheet, Text} from '../../components';
+import {Button, Row, Sheet, Text, useAnnouncement} from '../../components';
 import {formatClip, getClip, usePlayback, usePlaybackState, VideoPlayer} from '../../components/video';
 import {useLocale} from '../../i18n';
 import {RADIUS, SPACING} from '../../theme';
@@ -28,6 +28,8 @@ function ClipEditor({sop, step, steps, editDraft, onRefreshUrl, onClose}) {
   const playback = usePlayback({timeSec: step.startSec ?? previousStep?.endSec ?? 0});
   const canSplit = usePlaybackState(playback, ({timeSec}) => canSplitStep(step, timeSec));
   const clip = getClip(step);
+  const clipText = clip ? getText('sops.editor.clipRange', {range: formatClip(clip)}) : getText('sops.editor.clipHint');
+  useAnnouncement(clipText);
   const getTimeSec = () => playback.getState().timeSec;
 
   function changeClip(moveBoundary) {
@@ -36,7 +38,7 @@ function ClipEditor({sop, step, steps, editDraft, onRefreshUrl, onClose}) {
     editDraft(updateStep, {stepId: step.id, changes: {...times, ...image}});
   }
 
-  function splitHere() {
+  function splitAtPlayhead() {
     editDraft(splitStepAtTime, {stepId: step.id, timeSec: getTimeSec(), newId: uuid.v4(), frames});
     onClose();
   }
@@ -66,21 +68,21 @@ function ClipEditor({sop, step, steps, editDraft, onRefreshUrl, onClose}) {
             variant="tonal"
             size="compact"
             onPress={() => skipBy(offsetSec)}
-            style={styles.button}
+            style={styles.skipButton}
           />
         ))}
       </Row>
-      <Text aria-live="polite" variant="title" isCentered>
-        {clip ? getText('sops.editor.clipRange', {range: formatClip(clip)}) : getText('sops.editor.clipHint')}
+      <Text variant="title" isCentered>
+        {clipText}
       </Text>
-      <Row>
+      <Row isWrapping>
         <Button
           label={getText('sops.editor.startHere')}
           icon="arrow-expand-right"
           variant="outline"
           size="compact"
           onPress={() => changeClip(moveStart)}
-          style={styles.button}
+          style={styles.boundaryButton}
         />
         <Button
           label={getText('sops.editor.endHere')}
@@ -88,7 +90,7 @@ function ClipEditor({sop, step, steps, editDraft, onRefreshUrl, onClose}) {
           variant="outline"
           size="compact"
           onPress={() => changeClip(moveEnd)}
-          style={styles.button}
+          style={styles.boundaryButton}
         />
       </Row>
       <Button
@@ -97,7 +99,7 @@ function ClipEditor({sop, step, steps, editDraft, onRefreshUrl, onClose}) {
         variant="outline"
         size="compact"
         isDisabled={!canSplit || steps.length >= MAX_STEP_COUNT}
-        onPress={splitHere}
+        onPress={splitAtPlayhead}
       />
       <Button label={getText('common.done')} onPress={onClose} />
     </>
@@ -106,5 +108,6 @@ function ClipEditor({sop, step, steps, editDraft, onRefreshUrl, onClose}) {
 
 const styles = StyleSheet.create({
   video: {borderRadius: RADIUS.field},
-  button: {flex: 1, paddingHorizontal: SPACING.xs},
+  skipButton: {flex: 1, paddingHorizontal: SPACING.xs},
+  boundaryButton: {flexGrow: 1},
 });

@@ -23,7 +23,7 @@ export function EditorBar({title, draft, saving}) {
   return (
     <>
       <TitleBar title={title} isModal={isFirstScreen} actions={saveButton} />
-      <SaveNotice draft={draft} error={saving.error} />
+      <SaveNotice draft={draft} error={saving.error} onDismiss={saving.dismissError} />
     </>
   );
 }

@@ -9,10 +9,12 @@ const WARNING_PROPS = {isAlert: true, isFullWidth: true};
 const ERROR_PROPS = {...WARNING_PROPS, tone: 'error', icon: 'alert-circle-outline'};
 
 /** Says why `draft` cannot be saved, or why its save failed with `error`. */
-export function SaveNotice({draft, error}) {
+export function SaveNotice({draft, error, onDismiss}) {
   const {getText, getErrorText} = useLocale();
   const isOffline = useIsOffline();
   const problem = draft.isValidated && findProblem(draft.content);
+  // With the keyboard open, a banner leaves a small phone no room for the fields.
+  const action = {label: getText('sops.editor.dismiss'), onPress: onDismiss};
   if (problem) {
     return <ValidationNotice problem={problem} />;
   }
@@ -33,13 +35,23 @@ export function SaveNotice({draft, error}) {
         icon="call-merge"
         message={getErrorText(error)}
         detail={getText('sops.editor.changesMerged')}
+        action={action}
       />
     );
   }
   if (isSopDeleted(error)) {
     return <Banner {...ERROR_PROPS} message={getText('sops.detail.missingTitle')} />;
   }
-  return error && <Banner {...ERROR_PROPS} message={getErrorText(error)} detail={getText('sops.editor.changesKept')} />;
+  return (
+    error && (
+      <Banner
+        {...ERROR_PROPS}
+        message={getErrorText(error)}
+        detail={getText('sops.editor.changesKept')}
+        action={action}
+      />
+    )
+  );
 }
 
 function ValidationNotice({problem}) {
@@ -47,10 +59,10 @@ function ValidationNotice({problem}) {
   const {name, params} = useRoute();
   const {getText} = useLocale();
   const {routeName, stepId} = problem;
-  const isElsewhere = routeName && (routeName !== name || stepId !== params.stepId);
+  const isOnOtherScreen = routeName && (routeName !== name || stepId !== params.stepId);
   const action = {
     label: getText('sops.editor.showProblem'),
     onPress: () => navigation.navigate(routeName, {sopId: params.sopId, stepId}, {merge: true}),
   };
-  return <Banner {...ERROR_PROPS} message={getText(problem.key, problem)} action={isElsewhere && action} />;
+  return <Banner {...ERROR_PROPS} message={getText(problem.key, problem)} action={isOnOtherScreen && action} />;
 }

@@ -15,7 +15,6 @@ const SKELETON_CELL_COUNT = 6;
 /** Chooses a step's image from the video's frames. */
 export function StepImageScreen({navigation, route}) {
   const {sopId, stepId} = route.params;
-  const styles = useStyles();
   const {getText} = useLocale();
   const {draft, editDraft} = useDraft(sopId);
   const {data: frames, error, refetch} = useFrames(sopId);

@@ -77,5 +77,5 @@ export function useSaveDraft(sopId) {
     }
   }
 
-  return {saveDraft, isSaving: mutation.isPending, error: mutation.error};
+  return {saveDraft, isSaving: mutation.isPending, error: mutation.error, dismissError: mutation.reset};
 }

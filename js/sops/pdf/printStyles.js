@@ -9,7 +9,7 @@ export const PRINT_STYLES = `
 @font-face { font-family: Inter; font-weight: 100 900; font-display: swap; src: url(data:font/woff2;base64,${interFont.base64}) format('woff2'); }
 @page { margin: 14mm; @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt sans-serif; } }
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-body { margin: 0; color: ${colors.text}; font: 10.5pt/1.45 Inter, -apple-system, Roboto, Helvetica, Arial, sans-serif; }
+body { margin: 0; text-rendering: geometricPrecision; color: ${colors.text}; font: 10.5pt/1.45 Inter, -apple-system, Roboto, Helvetica, Arial, sans-serif; }
 h1, h2, h3, p, ol, ul { margin: 0; padding: 0; }
 [dir] { white-space: pre-wrap; overflow-wrap: anywhere; }
 header { overflow: hidden; padding-bottom: 12pt; border-bottom: 2pt solid ${colors.primary}; }

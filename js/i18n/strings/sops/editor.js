@@ -60,6 +60,7 @@ export default {
     stepCountInvalid: 'An SOP needs 1 to {limit} steps.',
     stepInvalid: 'Fix step {number} before saving.',
     showProblem: 'Show',
+    dismiss: 'Hide',
     saveFailed: 'Your changes weren’t saved. Try again.',
   },
   fr: {
@@ -124,6 +125,7 @@ export default {
     stepCountInvalid: 'Une procédure compte de 1 à {limit} étapes.',
     stepInvalid: 'Corrigez l’étape {number} avant d’enregistrer.',
     showProblem: 'Voir',
+    dismiss: 'Masquer',
     saveFailed: 'Vos modifications n’ont pas été enregistrées. Réessayez.',
   },
   es: {
@@ -187,6 +189,7 @@ export default {
     stepCountInvalid: 'Un procedimiento necesita de 1 a {limit} pasos.',
     stepInvalid: 'Corrige el paso {number} antes de guardar.',
     showProblem: 'Ver',
+    dismiss: 'Ocultar',
     saveFailed: 'Tus cambios no se guardaron. Inténtalo de nuevo.',
   },
 };
