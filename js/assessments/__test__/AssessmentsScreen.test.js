@@ -1,0 +1,66 @@
+import {screen} from '@testing-library/react-native';
+import {addAssessment, addAttempt, addScoredAttempt, createInvite} from '../../../dev/testing/assessmentHelpers';
+import {renderApp} from '../../../dev/testing/renderApp';
+
+const renderList = (prepare) =>
+  renderApp({plan: 'pro', route: {name: 'Home', params: {screen: 'Assessments'}}, prepare});
+
+test.each([
+  ['an unfinished upload', {status: 'uploading'}],
+  ['an expired upload', {status: 'failed', errorCode: 'upload_expired'}],
+])("%s does not hide the trainee's score", async (_description, fields) => {
+  await renderList((backend) => {
+    const assessment = addAssessment(backend);
+    addScoredAttempt(backend, assessment);
+    addAttempt(backend, assessment, fields);
+  });
+
+  expect(await screen.findByRole('button', {name: /Trainee 07/})).toHaveTextContent(/Not passed.*63/);
+});
+
+test("an SOP's header counts the results to review", async () => {
+  await renderList((backend) => addScoredAttempt(backend, addAssessment(backend)));
+
+  expect(await screen.findByText('1 to review')).toBeOnTheScreen();
+});
+
+test("pressing an SOP's header hides only its trainees", async () => {
+  const {user} = await renderList((backend) => {
+    addAssessment(backend, {sop: backend.addSop({title: 'Open the store'}), traineeName: 'Trainee 01'});
+    addAssessment(backend, {traineeName: 'Trainee 02'});
+  });
+
+  await user.press(await screen.findByRole('button', {name: /Open the store/, expanded: true}));
+
+  expect(screen.queryByText('Trainee 01')).toBeNull();
+  expect(screen.getByText('Trainee 02')).toBeOnTheScreen();
+});
+
+test('a trainee opens the attempt that they pressed, not their newest', async () => {
+  const {user} = await renderList((backend) => {
+    const assessment = addAssessment(backend);
+    const {inviteToken} = assessment;
+    addScoredAttempt(backend, assessment, {inviteToken, score: 41});
+    addScoredAttempt(backend, assessment, {inviteToken});
+    backend.assessments.clear();
+    backend.on('GET /attempts', () => ({body: {items: assessment.attempts, nextCursor: null}}));
+    backend.on('GET /invites/:token', () => ({body: createInvite(backend, assessment)}));
+  });
+
+  await user.press(await screen.findByText('41'));
+
+  expect(await screen.findByTestId('score-card')).toHaveTextContent(/^41.*Attempt 1/);
+});
+
+test('"Add all" enters every earlier trainee', async () => {
+  const items = Array.from({length: 40}, (_value, index) => ({traineeName: `Trainee ${index + 1}`}));
+  const {user} = await renderApp({
+    plan: 'pro',
+    route: {name: 'CreateAssessment'},
+    prepare: (backend) => backend.on('GET /trainees', () => ({body: {items, nextCursor: null}})),
+  });
+
+  await user.press(await screen.findByRole('button', {name: 'Add all 40'}));
+
+  expect(screen.getByRole('button', {name: 'Create 40 invites'})).toBeOnTheScreen();
+});
