@@ -23,13 +23,13 @@ const COLUMNS = {
   createdAt: 'Submitted at',
   summary: 'Summary',
   managerNote: 'Note',
+  errorCode: 'Reason for no score',
 };
 
-function describeReview({reviewedAt, needsReview}) {
-  if (reviewedAt) {
-    return 'Confirmed';
-  }
-  return needsReview ? 'AI result, not yet reviewed, needs review' : 'AI result, not yet reviewed';
+/** A spreadsheet filter on "Passed" must not include a doubtful result. */
+function describeOutcome({passed, needsReview}) {
+  const outcome = passed ? 'Passed' : 'Not passed';
+  return needsReview ? `${outcome}, needs review` : outcome;
 }
 
 function createAttemptCells(attempt) {
@@ -37,7 +37,7 @@ function createAttemptCells(attempt) {
   return {
     ...attempt,
     ...(isScored
-      ? {outcome: attempt.passed ? 'Passed' : 'Not passed', review: describeReview(attempt)}
+      ? {outcome: describeOutcome(attempt), review: attempt.reviewedAt ? 'Confirmed' : 'AI result, not yet reviewed'}
       : {criticalMissCount: null}),
     reviewedAt: formatTimestamp(attempt.reviewedAt),
     createdAt: formatTimestamp(attempt.createdAt),

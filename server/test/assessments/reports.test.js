@@ -99,3 +99,17 @@ test('the CSV has a row for each of 301 assessments without an attempt', async (
 
   assert.equal(lines.filter((line) => line.includes('"no attempt"')).length, 301);
 });
+
+for (const [description, script, expectedPattern] of [
+  ['marks the outcome of a doubtful pass', {needsReview: true}, /,100,"Passed, needs review",/],
+  ['gives the reason for an attempt without a score', {analysisError: 'video_too_dark'}, /"video_too_dark"/],
+]) {
+  test(`the CSV ${description}`, async () => {
+    const {assessment: exportedAssessment} = await createAssessedSop(server);
+    await createScoredAttempt(server, exportedAssessment, script);
+
+    const {text} = await exportedAssessment.manager.api.get('/reports/results.csv').expect(200);
+
+    assert.match(text, expectedPattern);
+  });
+}
