@@ -7,7 +7,6 @@ import {
   Column,
   EmptyState,
   IconButton,
-  ListSection,
   QueryLoader,
   Row,
   Screen,
@@ -17,7 +16,7 @@ import {
 import {ShareSheet} from '../components/share';
 import {useLocale} from '../i18n';
 import {useServices} from '../ServicesContext';
-import {AttemptRow} from './AttemptRow';
+import {AttemptList} from './AttemptList';
 import {useAssessment, useAssessmentRefresh} from './queries';
 import {useDeletion} from './useDeletion';
 
@@ -92,17 +91,11 @@ function AssessmentDetail({assessment, isInitiallySharing = false, navigation}) 
           message={getText('assessments.detail.noAttemptMessage')}
         />
       ) : (
-        <ListSection title={getText('assessments.detail.attempts')}>
-          {attempts.map((attempt) => (
-            <AttemptRow
-              key={attempt.id}
-              avatarText={attempt.number}
-              title={formatDate(attempt.createdAt)}
-              attempt={attempt}
-              onPress={() => navigation.navigate('Result', {attemptId: attempt.id})}
-            />
-          ))}
-        </ListSection>
+        <AttemptList
+          title={getText('assessments.detail.attempts')}
+          attempts={attempts}
+          onSelect={(attemptId) => navigation.navigate('Result', {attemptId})}
+        />
       )}
       <ShareSheet
         isVisible={isSharing}

@@ -14,6 +14,7 @@ import {
   TextField,
   Thumbnail,
   Touchable,
+  useAnnouncement,
 } from '../../components';
 import {useLocale} from '../../i18n';
 import {SEARCH_DELAY_MS, useSopList} from '../../library/useSopList';
@@ -28,6 +29,7 @@ export function SopPicker({control}) {
     name: 'sop',
     rules: {required: getText('assessments.create.sopRequired')},
   });
+  useAnnouncement(fieldState.error?.message);
 
   function chooseSop(sop) {
     field.onChange(sop);
@@ -41,7 +43,7 @@ export function SopPicker({control}) {
         <Icon name="chevron-down" color="secondaryText" />
       </Card>
       {fieldState.error && (
-        <Text role="alert" variant="small" color="error" style={styles.error}>
+        <Text variant="small" color="error" style={styles.error}>
           {fieldState.error.message}
         </Text>
       )}

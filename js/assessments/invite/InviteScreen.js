@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Button, Chip, Column, ListSection, QueryLoader, Screen, SectionTitle, Text, TitleBar} from '../../components';
+import {Button, Chip, Column, QueryLoader, Screen, SectionTitle, Text, TitleBar} from '../../components';
 import {GlassesChoices} from '../../glasses/GlassesChoices';
 import {GlassesRecordingPrompt} from '../../glasses/GlassesRecordingPrompt';
 import {useLocale} from '../../i18n';
@@ -8,7 +8,7 @@ import {ToolChips} from '../../sops/ToolChips';
 import {ConnectionBanner} from '../../uploads/ConnectionBanner';
 import {UploadCard} from '../../uploads/UploadCard';
 import {useUploads} from '../../uploads/useUploads';
-import {AttemptRow} from '../AttemptRow';
+import {AttemptList} from '../AttemptList';
 import {findLatestAttempt} from '../outcomes';
 import {useInvite} from '../queries';
 import {AttemptFeedback} from './AttemptFeedback';
@@ -60,7 +60,7 @@ function countRemainingAttempts({attempts, remainingAttemptCount}, uploads) {
 
 function InviteDetail({token, initialAttemptId, invite, uploads, uploadCards, navigation}) {
   const {title, revision, steps} = invite;
-  const {getText, formatDate} = useLocale();
+  const {getText} = useLocale();
   const [chosenAttemptId, setChosenAttemptId] = useState(initialAttemptId);
   const attempts = invite.attempts.filter((attempt) => !uploads.some((upload) => upload.id === attempt.id));
   const shownAttempt = attempts.find(({id}) => id === chosenAttemptId) ?? findLatestAttempt(attempts);
@@ -92,17 +92,7 @@ function InviteDetail({token, initialAttemptId, invite, uploads, uploadCards, na
       <GlassesRecordingPrompt inviteToken={token} />
       {uploadCards}
       {attempts.length > 1 && (
-        <ListSection title={getText('assessments.list.own')}>
-          {attempts.map((attempt) => (
-            <AttemptRow
-              key={attempt.id}
-              avatarText={attempt.number}
-              title={formatDate(attempt.createdAt)}
-              attempt={attempt}
-              onPress={() => setChosenAttemptId(attempt.id)}
-            />
-          ))}
-        </ListSection>
+        <AttemptList title={getText('assessments.list.own')} attempts={attempts} onSelect={setChosenAttemptId} />
       )}
       {shownAttempt && <AttemptFeedback attempt={shownAttempt} invite={invite} />}
       <Briefing invite={invite} remainingCount={remainingCount} />

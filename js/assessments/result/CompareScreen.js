@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button, Card, QueryLoader, Row, Screen, Text, TitleBar} from '../../components';
+import {Button, Card, QueryLoader, Row, Screen, Text, TitleBar, useAnnouncement} from '../../components';
 import {useLocale} from '../../i18n';
 import {SPACING} from '../../theme';
 import {useAttempt} from '../queries';
@@ -40,10 +40,12 @@ function StepComparison({attempt, stepIndexes = [...attempt.steps.keys()], initi
   const stepResults = listStepResults(attempt);
   const stepResult = stepResults[stepIndexes[position]];
   const isLast = position === stepIndexes.length - 1;
+  const scoreText = getText('assessments.compare.score', {score: attempt.score});
+  useAnnouncement(scoreText);
 
   const score = (
-    <Text aria-live="polite" variant="label" color="secondaryText" style={styles.score}>
-      {getText('assessments.compare.score', {score: attempt.score})}
+    <Text variant="label" color="secondaryText" style={styles.score}>
+      {scoreText}
     </Text>
   );
   const footer = (

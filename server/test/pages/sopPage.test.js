@@ -66,3 +66,12 @@ for (const [acceptLanguage, language, expectedText] of [
     assert.ok(extractText(response.text).includes(expectedText));
   });
 }
+
+test('a step’s caution precedes its instructions', async () => {
+  const {path} = await createSharedSop(server);
+
+  assert.match(
+    await fetchPageText(server, path),
+    /Steps .*?Water may spray\. Release the pressure slowly\..*Unscrew the housing slowly.*Step 1 of 4/,
+  );
+});

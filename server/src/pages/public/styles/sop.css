@@ -50,7 +50,8 @@
 }
 
 .step .caution {
-  grid-column: 1 / -1;
+  clear: both;
+  margin-block: 8px;
 }
 
 .step-image {
