@@ -91,3 +91,13 @@ test('adds a warning from the introduction to the purpose', () => {
 
   assert.equal(purpose, 'Tank entry. Never do this job alone.');
 });
+
+test('leaves the detail empty when the only sentence repeats the title', () => {
+  assert.equal(generateFromSentences(['Next, close the valve.']).steps[0].detail, '');
+});
+
+test('writes an instruction that holds a warning as the caution only', () => {
+  const [{detail, caution}] = generateFromSentences(['Open the valve slowly because the steam can burn you.']).steps;
+
+  assert.deepEqual([detail, caution], ['', 'Open the valve slowly because the steam can burn you.']);
+});

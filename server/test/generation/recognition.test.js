@@ -74,3 +74,21 @@ test('joins a sentence across a hesitation', () => {
     'Remove the rear cover',
   ]);
 });
+
+test('restores an article that was heard as a preposition', () => {
+  assert.deepEqual(listTitles(generateFromSpeech(['now remove for/0.7 side panel'])), ['Remove the side panel']);
+});
+
+test('reads a contraction after an article as the noun that sounds the same', () => {
+  assert.deepEqual(listTitles(generateFromSpeech(["now spin the front we'll"])), ['Spin the front wheel']);
+});
+
+test('keeps a contraction that opens a clause', () => {
+  const {steps} = generateFromSpeech(["now keep the old one we'll need it"]);
+
+  assert.match(steps[0].detail, /we'll need it/);
+});
+
+test('keeps a preposition that starts a purpose', () => {
+  assert.deepEqual(listTitles(generateFromSpeech(['now remove for/0.8 cleaning'])), ['Remove for cleaning']);
+});

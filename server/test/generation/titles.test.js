@@ -49,3 +49,7 @@ test('flags a title whose object is only a pronoun', () => {
 test('does not flag a clear instruction', () => {
   assert.equal(generateFromSentences(['Now rinse the jar.']).steps[0].needsReview, false);
 });
+
+test('flags a title whose verb has no object', () => {
+  assert.equal(generateFromSentences(['Now place for warning sign.']).steps[0].needsReview, true);
+});

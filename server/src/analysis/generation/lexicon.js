@@ -6,8 +6,8 @@ const createSet = (text) => new Set(text.split(' '));
 
 export const TOOLS = new Set(readList('tools'));
 export const POSSIBLE_TOOLS = new Set(readList('possibleTools'));
-export const THINGS = new Set(readList('things'));
-export const NOUNS = new Set([...THINGS, ...TOOLS, ...POSSIBLE_TOOLS]);
+export const WORK_OBJECTS = new Set(readList('workObjects'));
+export const NOUNS = new Set([...WORK_OBJECTS, ...TOOLS, ...POSSIBLE_TOOLS]);
 
 export const MODIFIERS = new Set(readList('modifiers'));
 export const NON_TOOLS = new Set(readList('nonTools'));

@@ -13,8 +13,8 @@ export function getMedian(values) {
 }
 
 /** Adds up the weights of the `[isPresent, weight]` pairs that are present. */
-export function sumWeights(signs) {
-  return getSum(signs.map(([isPresent, weight]) => (isPresent ? weight : 0)));
+export function sumWeights(indicators) {
+  return getSum(indicators.map(([isPresent, weight]) => (isPresent ? weight : 0)));
 }
 
 export function computeSigmoid(logit) {

@@ -1,12 +1,12 @@
 import {findActionVerb} from '../../text/verbs.js';
-import {THINGS, isListed} from '../lexicon.js';
+import {WORK_OBJECTS, isListed} from '../lexicon.js';
 import {isNumberWord} from '../transcript/numbers.js';
 
 export const BIN_SEC = 1.5;
 
 // Windows before and after a bin, in bins: [-20, -8), [-8, -4) and so on.
 const WINDOW_EDGES = [-19, -7, -3, -1, 0, 1, 2, 4, 8, 20];
-const NEW_THING_SEC = 30;
+const NEW_OBJECT_SEC = 30;
 // Classes of words that occur in every trade. No noun has a feature of its own.
 const WORD_CLASSES = [
   /./,
@@ -31,15 +31,15 @@ function listEvents(sentences) {
   return sentences.flatMap(({words, phrases}) =>
     words.map((word, index) => {
       const {text, startSec} = word;
-      const isThing = isListed(THINGS, text);
-      const isNew = startSec - (lastSecsByText.get(text) ?? -Infinity) > NEW_THING_SEC;
+      const isWorkObject = isListed(WORK_OBJECTS, text);
+      const isNew = startSec - (lastSecsByText.get(text) ?? -Infinity) > NEW_OBJECT_SEC;
       lastSecsByText.set(text, startSec);
       const flags = [
         ...WORD_CLASSES.map((pattern) => pattern.test(text)),
         index === 0,
         isNumberWord(text),
-        isThing,
-        isThing && isNew,
+        isWorkObject,
+        isWorkObject && isNew,
         Boolean(findActionVerb(text)),
         phrases.some((phrase) => phrase.verbWord === word),
       ];

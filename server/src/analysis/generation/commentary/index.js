@@ -9,7 +9,7 @@ const MIN_COMMENTARY_WORD_COUNT = 120;
 const MAX_INSTRUCTION_SHARE = 0.7;
 const MIN_SPAN_SCORE = 0.16;
 
-/** Tells whether the speaker talks throughout the job, mostly about other things than the next action. */
+/** Tells whether the speaker talks throughout the job, mostly on other topics than the next action. */
 export function isCommentary(sentences) {
   const pauseSecs = sentences.slice(1).map(({startSec}, index) => startSec - sentences[index].endSec);
   return (

@@ -5,7 +5,7 @@ import {
   LIGHT_VERBS,
   PARTICLES,
   PREPOSITIONS,
-  THINGS,
+  WORK_OBJECTS,
   isListed,
 } from '../lexicon.js';
 import {joinWords} from '../transcript/words.js';
@@ -39,7 +39,7 @@ const PASSIVE = /\b(is|are|gets?|was|were|(should|must|can|will|shall|to) be|is 
 const SUBORDINATE_CLAUSE =
   /\b(if|when|whenever|once|after|before|until|till|while|as|because|cause|unless|or|otherwise|how|where|why|since|so that|time|not|see|thank) (i|we|you|he|she)( (will|can|could|would|do|am|is|are|have|(going|want|need|have|ready) to))*$/;
 const NEGATION = /\b(not|never|no)( ever| (going|want|need|have|try) to)?$/;
-const THING_AS_SUBJECT = /\b((it|that|this|they|which) (is going|are going|needs|has|is ready) to|they go)$/;
+const INANIMATE_SUBJECT = /\b((it|that|this|they|which) (is going|are going|needs|has|is ready) to|they go)$/;
 const DESCRIPTION = /\b((?!(i|we|you) )\w+ (can|could|will|would|might|may)|not(?! forget)|never|or you)\b[^,]*$/;
 const NON_VERB_POSITION =
   /\b(nobody|as|to|it|they|that|which|who|can|could|will|would|might|may|should|not|never|or|i|we|you|is|are|be|of|helps?|lets?|makes?|people)$/;
@@ -52,7 +52,6 @@ function getContext(words, index) {
     .slice(Math.max(0, index - CONTEXT_WORD_COUNT), index)
     .map(({text, punctuation}) => `${isAdverb(text) ? '' : text} ${punctuation && ','}`)
     .join(' ')
-
     .replace(/\s+/g, ' ')
     .trim();
 }
@@ -79,7 +78,7 @@ function getBaseVerbForm({words, index, context, verb}) {
     return null;
   }
   if (ANNOUNCEMENT.test(context)) {
-    return THING_AS_SUBJECT.test(context) ? null : 'announced';
+    return INANIMATE_SUBJECT.test(context) ? null : 'announced';
   }
   if (CLAUSE_START.test(context) || (CLAUSE_START.test(previous) && !DETERMINERS.has(words[index - 2]?.text))) {
     return following && !beginsNounPhrase(words, index) ? 'imperative' : null;
@@ -91,7 +90,7 @@ function getBaseVerbForm({words, index, context, verb}) {
       ? 'imperative'
       : null;
   }
-  const hasBareObject = previous === 'to' && isListed(THINGS, following ?? '');
+  const hasBareObject = previous === 'to' && isListed(WORK_OBJECTS, following ?? '');
   if (!verb.isListed || !(hasObject || hasBareObject) || DETERMINERS.has(previous)) {
     return null;
   }
@@ -170,8 +169,8 @@ function isLeadIn(action, nextAction, words) {
 }
 
 /**
- * Finds the verbs of a sentence that state something to do. Verbs that are negated, in a subordinate clause or
- * done by a thing ("it can crack") do not count.
+ * Finds the verbs of a sentence that state something to do. Verbs that are negated, are in a subordinate clause or
+ * have an inanimate subject ("it can crack") do not count.
  * @returns {Action[]}
  */
 export function findActions(words) {

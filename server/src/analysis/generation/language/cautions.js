@@ -20,14 +20,14 @@ const listStems = (text) => text.split(' ').map(getStem);
 /** Returns 0 for no warning, and more for each sign of one: an alert word, a prohibition, protection or a named harm. */
 export function scoreCaution(words, phrases) {
   const text = joinWords(words);
-  // In "hang the danger tag" or "cut the damaged part", the harm only names the thing to work on.
+  // In "hang the danger tag" or "cut the damaged part", the harm only names the object to work on.
   const objectWords = new Set(phrases.flatMap((phrase) => getObject(phrase.complement)));
   const remark = joinWords(words.filter((word) => !objectWords.has(word)));
   const clearText = joinWords(
     words.filter((word) => !objectWords.has(word) && word.confidence >= MIN_HAZARD_CONFIDENCE),
   );
   const consequenceIndex = remark.search(CONSEQUENCE);
-  const signs = [
+  const indicators = [
     WARNING.test(text),
     PROHIBITION.test(text),
     PROTECTION.test(text),
@@ -36,5 +36,5 @@ export function scoreCaution(words, phrases) {
     ),
     consequenceIndex >= 0 && listStems(remark.slice(consequenceIndex)).some((stem) => WEAK_HAZARD_STEMS.has(stem)),
   ];
-  return signs.filter(Boolean).length;
+  return indicators.filter(Boolean).length;
 }

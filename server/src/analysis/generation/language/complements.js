@@ -7,7 +7,7 @@ import {
   PARTICLES,
   PREPOSITIONS,
   SUBORDINATORS,
-  THINGS,
+  WORK_OBJECTS,
   isListed,
 } from '../lexicon.js';
 import {findNounPhraseEnd, findNounPhraseStart, isAdverb, isContentWord} from './wordClasses.js';
@@ -29,7 +29,7 @@ const CLAUSE_OPENERS = new Set([
 // These verbs take a whole clause as their object: "check that it is off".
 const CLAUSE_VERBS = new Set(['make', 'check', 'confirm', 'verify', 'ensure', 'ask', 'wait']);
 
-const NO_THING = /^(step|number|time|job|start|begin|minute|second|moment|while|day)/;
+const ABSTRACT_NOUN = /^(step|number|time|job|start|begin|minute|second|moment|while|day)/;
 
 function startsPurpose(words, index) {
   const following = words[index + 1]?.text;
@@ -106,17 +106,19 @@ export function getFrontedObject(words, index) {
   const endIndex = words.slice(0, index).findLastIndex(({text}) => isContentWord(text)) + 1;
   const nounPhrase = getNounPhraseBefore(words, endIndex);
   const isAdverbial =
-    PREPOSITIONS.has(words[endIndex - nounPhrase.length - 1]?.text) || NO_THING.test(nounPhrase.at(-1)?.text);
+    PREPOSITIONS.has(words[endIndex - nounPhrase.length - 1]?.text) || ABSTRACT_NOUN.test(nounPhrase.at(-1)?.text);
   return isAdverbial || nounPhrase.length < 2 || /^(step|number)$/.test(nounPhrase[0].text) ? [] : nounPhrase;
 }
 
 /** Returns the noun phrase that a later "it" most likely means: the last one outside a prepositional phrase. */
-export function findLastThing(words) {
+export function findLastObject(words) {
   const nounPhrases = [...words.keys()]
     .filter(
       (index) => /^(the|a|an|your|my|our|this)$/.test(words[index].text) && !PREPOSITIONS.has(words[index - 1]?.text),
     )
     .map((index) => words.slice(index, findNounPhraseEnd(words, index)))
-    .filter((nounPhrase) => isContentWord(nounPhrase.at(-1).text) && !NO_THING.test(nounPhrase.at(-1).text));
-  return nounPhrases.findLast((nounPhrase) => isListed(THINGS, nounPhrase.at(-1).text)) ?? nounPhrases.at(-1) ?? [];
+    .filter((nounPhrase) => isContentWord(nounPhrase.at(-1).text) && !ABSTRACT_NOUN.test(nounPhrase.at(-1).text));
+  return (
+    nounPhrases.findLast((nounPhrase) => isListed(WORK_OBJECTS, nounPhrase.at(-1).text)) ?? nounPhrases.at(-1) ?? []
+  );
 }

@@ -3,7 +3,7 @@ import {FINITE_AUXILIARIES, LIGHT_VERBS, OBJECT_PRONOUNS, PARTICLES} from '../le
 import {getMean} from '../statistics.js';
 import {joinWords} from '../transcript/words.js';
 import {findActions} from './actions.js';
-import {findLastThing, getComplement, getFrontedObject, getObject, getSubject} from './complements.js';
+import {findLastObject, getComplement, getFrontedObject, getObject, getSubject} from './complements.js';
 import {isContentWord} from './wordClasses.js';
 
 /**
@@ -61,7 +61,7 @@ function replaceLightVerb(phrase) {
   };
 }
 
-/** Returns the verb that the word at `index` implies when a thing is its subject. */
+/** Returns the verb that the word at `index` implies when its subject is inanimate. */
 function getImpliedVerb(words, index) {
   const text = joinWords(words.slice(index, index + 3));
   const verb = findActionVerb(words[index].text);
@@ -76,7 +76,7 @@ function getImpliedVerb(words, index) {
   return VERBS_BY_MOTION.find(([pattern]) => pattern.test(text))?.[1];
 }
 
-/** Reads a sentence whose subject is the thing acted on: "the cap comes off", "the tray needs emptying". */
+/** Reads a sentence whose subject is the object acted on: "the cap comes off", "the tray needs emptying". */
 function listImpliedPhrases(words) {
   const index = words.findIndex((_, wordIndex) => wordIndex > 0 && getImpliedVerb(words, wordIndex));
   const subject =
@@ -95,7 +95,7 @@ function listImpliedPhrases(words) {
 function getAntecedent(words, action, phrase, previousPhrase) {
   if (!previousPhrase) {
     return hasPronounObject(phrase)
-      ? findLastThing(words.slice(0, action.index))
+      ? findLastObject(words.slice(0, action.index))
       : getFrontedObject(words, action.index);
   }
   return hasPronounObject(phrase) ? getObject(previousPhrase.complement) : [];

@@ -16,7 +16,7 @@ export const isToolList = (text) => TOOL_LIST.test(text);
 export const hasSequenceCue = (text) => SEQUENCE_CUE.test(text);
 
 /** Tells whether a sentence greets, names the job or lists its tools, and gives no instruction of its own. */
-export function isTalkAboutJob({text, phrases}) {
+export function isPreamble({text, phrases}) {
   const hasInstruction =
     phrases.some(({form}) => form === 'imperative') || (/\bfirst\b/.test(text) && phrases.length > 0);
   return (isIntroduction(text) && !hasInstruction) || (isToolList(text) && phrases.length === 0);

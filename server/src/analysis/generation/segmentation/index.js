@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import {isCommentary, segmentCommentary} from '../commentary/index.js';
-import {isClosing, isTalkAboutJob} from '../language/sentenceKinds.js';
+import {isClosing, isPreamble} from '../language/sentenceKinds.js';
 import {getActionSec, getMiddleSec} from '../transcript/sentences.js';
 import {scoreAction} from './cues.js';
 import {segmentInstructions} from './instructions.js';
@@ -35,12 +35,12 @@ function findIntervals(sentences, recording) {
 }
 
 /** A warning or an instruction that falls between steps stays with the step before it. Other talk there is dropped. */
-function isWorthKeeping(sentence) {
+function isCautionOrInstruction(sentence) {
   return sentence.cautionScore > 0 || (scoreAction(sentence) > 0 && !isClosing(sentence.text));
 }
 
 /**
- * Divides a recording into 1 to 60 segments, in order and without overlap, and deals its sentences to them.
+ * Divides a recording into 1 to 60 segments, in order and without overlap, and assigns its sentences to them.
  * @returns {{introduction: object[], segments: {startSec: number, endSec: number, sentences: object[]}[]}}
  */
 export function segmentRecording(sentences, recording) {
@@ -52,9 +52,9 @@ export function segmentRecording(sentences, recording) {
   sentences.forEach((sentence, index) => {
     const timeSec = getTimeSec(sentence);
     const segment = segments.findLast(({startSec}) => startSec <= timeSec);
-    if (!segment || (segment === segments[0] && index === introduction.length && isTalkAboutJob(sentence))) {
+    if (!segment || (segment === segments[0] && index === introduction.length && isPreamble(sentence))) {
       introduction.push(sentence);
-    } else if (timeSec < segment.endSec || isWorthKeeping(sentence)) {
+    } else if (timeSec < segment.endSec || isCautionOrInstruction(sentence)) {
       segment.sentences.push(sentence);
     }
   });

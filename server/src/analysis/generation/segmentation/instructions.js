@@ -19,24 +19,24 @@ const getShare = (sentences, isMatch) => getMean(sentences.map((sentence) => Num
 const clampToUnit = (value) => Math.max(0, Math.min(1, value));
 
 /** Returns 0 for a speaker who seldom announces a step with a word such as "next", up to 1 for one who always does. */
-function measureCueHabit(sentences) {
+function measureCueRate(sentences) {
   return clampToUnit((getShare(sentences, ({text}) => hasSequenceCue(text)) - 0.25) / 0.15);
 }
 
 /** Scores each sentence as the opening of a step, by its wording and the speaker's habits. */
 function scoreOpenings(sentences) {
   // A speaker who often says "next" or "then" would also say it at the start of this step.
-  const cueHabit = measureCueHabit(sentences);
+  const cueRate = measureCueRate(sentences);
   return sentences.map(
-    (sentence) => scoreOpening(sentence) + (hasSequenceCue(sentence.text) ? 0 : MISSING_CUE_SCORE * cueHabit),
+    (sentence) => scoreOpening(sentence) + (hasSequenceCue(sentence.text) ? 0 : MISSING_CUE_SCORE * cueRate),
   );
 }
 
 /** Returns a function that scores a step by its number of sentences. */
 function createLengthScorer(sentences) {
   // A speaker who says nothing but instructions gives one sentence to a step.
-  const listHabit = clampToUnit((getShare(sentences, (sentence) => scoreAction(sentence) > 0) - 0.8) / 0.15);
-  const singleSentenceScore = LIST_SCORE * listHabit * (1 - measureCueHabit(sentences));
+  const listRate = clampToUnit((getShare(sentences, (sentence) => scoreAction(sentence) > 0) - 0.8) / 0.15);
+  const singleSentenceScore = LIST_SCORE * listRate * (1 - measureCueRate(sentences));
   return (sentenceCount) =>
     sumWeights([
       [true, LENGTH_SCORES[Math.min(sentenceCount, LENGTH_SCORES.length) - 1]],

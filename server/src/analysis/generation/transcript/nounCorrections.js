@@ -4,10 +4,10 @@ import {isContentWord} from '../language/wordClasses.js';
 import {MODIFIERS, NOUNS, TOOLS, isListed} from '../lexicon.js';
 import {isNumberWord} from './numbers.js';
 import {createVocabulary} from './phonetics.js';
-import {findReplacement, isSure, replaceWords} from './replacements.js';
+import {findReplacement, isConfident, replaceWords} from './replacements.js';
 import {joinWords} from './words.js';
 
-// Limits on the phonetic distance: for an unfamiliar word, for a word that cannot be a noun, and for two words.
+// Limits on the phonetic distance: for an unlisted word, for a word that cannot be a noun, and for two words.
 const MAX_DISTANCE = 0.11;
 const MAX_NON_NOUN_DISTANCE = 0.2;
 const MAX_COMPOUND_DISTANCE = 0.14;
@@ -22,14 +22,16 @@ const NOUN_VOCABULARY = createVocabulary(addPlurals([...NOUNS].filter((noun) => 
 const TOOL_VOCABULARY = createVocabulary([...TOOLS].filter((tool) => !tool.includes(' ')));
 const COMPOUND_VOCABULARY = createVocabulary(addPlurals([...NOUNS].filter((noun) => noun.includes(' '))));
 
-/** Collects the words that are likely in this recording: those of `topicText`, and things that were heard clearly. */
+/** Collects the words that are likely in this recording: those of `topicText`, and nouns that were heard clearly. */
 export function createTopic(words, topicText) {
-  const sureNouns = words.filter((word) => isSure([word]) && isListed(NOUNS, word.text)).map((word) => word.text);
-  const texts = new Set([...splitWords(topicText).filter(isContentWord), ...sureNouns]);
+  const confidentNouns = words
+    .filter((word) => isConfident([word]) && isListed(NOUNS, word.text))
+    .map((word) => word.text);
+  const texts = new Set([...splitWords(topicText).filter(isContentWord), ...confidentNouns]);
   return {texts, vocabulary: [...createVocabulary([...texts], TOPIC_BONUS), ...NOUN_VOCABULARY]};
 }
 
-function isFamiliar(text, topic) {
+function isKnownWord(text, topic) {
   return isListed(NOUNS, text) || topic.texts.has(text) || MODIFIERS.has(text) || isNumberWord(text);
 }
 
@@ -37,16 +39,16 @@ function isFamiliar(text, topic) {
 function findSplitNoun(pair) {
   const [first, second] = pair.map((word) => word.text);
   const text = [first + second, first.replace(/e$/, '') + second].find((joined) => isListed(NOUNS, joined));
-  const canJoin = isContentWord(first) && (isContentWord(second) || (second === 'or' && !isSure(pair)));
+  const canJoin = isContentWord(first) && (isContentWord(second) || (second === 'or' && !isConfident(pair)));
   return text && canJoin ? {text, wordCount: 2} : null;
 }
 
 /** "Pipe ranch" → "pipe wrench". One of the words must be right, so that no tool is made of two guesses. */
 function findCompound(pair, followsArticle, topic) {
   const [first, second] = pair.map((word) => word.text);
-  const areFamiliar = isFamiliar(first, topic) && isFamiliar(second, topic);
+  const areKnownWords = isKnownWord(first, topic) && isKnownWord(second, topic);
   const isNounPair = isContentWord(second) && (isContentWord(first) || NON_NOUN.test(first)) && !isNumberWord(first);
-  if (!isNounPair || isListed(NOUNS, joinWords(pair)) || (areFamiliar && isSure(pair))) {
+  if (!isNounPair || isListed(NOUNS, joinWords(pair)) || (areKnownWords && isConfident(pair))) {
     return null;
   }
   const vocabulary = COMPOUND_VOCABULARY.filter(
@@ -56,7 +58,7 @@ function findCompound(pair, followsArticle, topic) {
   return findReplacement(
     pair,
     vocabulary,
-    areFamiliar || isSure(pair) ? MAX_PLAUSIBLE_COMPOUND_DISTANCE : MAX_COMPOUND_DISTANCE,
+    areKnownWords || isConfident(pair) ? MAX_PLAUSIBLE_COMPOUND_DISTANCE : MAX_COMPOUND_DISTANCE,
   );
 }
 
@@ -68,12 +70,12 @@ function findSingleNoun(words, index, topic) {
     return findReplacement([words[index]], topic.vocabulary, MAX_NON_NOUN_DISTANCE);
   }
   const isInstrument = followsArticle && /^(with|using)$/.test(words[index - 2]?.text);
-  if (isInstrument && isSure([words[index]]) && !isFamiliar(text, topic)) {
+  if (isInstrument && isConfident([words[index]]) && !isKnownWord(text, topic)) {
     return findReplacement([words[index]], TOOL_VOCABULARY, MAX_COMPOUND_DISTANCE);
   }
   const followsModifier =
     isContentWord(words[index - 1].text) && ARTICLE.test(words[index - 2]?.text) && !findActionVerb(text);
-  const isDoubtful = !isSure([words[index]]) && isContentWord(text) && !isFamiliar(text, topic);
+  const isDoubtful = !isConfident([words[index]]) && isContentWord(text) && !isKnownWord(text, topic);
   return isDoubtful && (followsArticle || followsModifier)
     ? findReplacement([words[index]], topic.vocabulary, MAX_DISTANCE)
     : null;

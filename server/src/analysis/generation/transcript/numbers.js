@@ -48,3 +48,9 @@ export function restoreNumbers(text) {
 export function isNumberWord(text) {
   return VALUES.has(text) || /^(\d|hundred$|thousand$)/.test(text);
 }
+
+/** Returns the numbers that `text` holds as digits or as English words. */
+export function listNumbers(text) {
+  const tokens = restoreNumbers(text.toLowerCase()).match(/\d+(\.\d+)?|[a-z]+/g) ?? [];
+  return tokens.map((token) => VALUES.get(token) ?? parseFloat(token)).filter(Number.isFinite);
+}

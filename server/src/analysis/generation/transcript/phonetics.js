@@ -13,7 +13,7 @@ const CONFUSION_GROUPS = [
   [0.7, 'P T K B D G, F V TH DH S Z SH HH, M N NG L, N D, M B, HH K, HH P, HH T, V L'],
   [0.8, 'AA AE AH AO AW AY EH ER EY IH IY OW OY UH UW'],
 ];
-const UNLIKE_COST = 1.2;
+const DISSIMILAR_COST = 1.2;
 // Unstressed vowels and unreleased consonants are the phonemes most often missed or imagined.
 const WEAK_PHONEMES = new Set(['AH', 'IH', 'T', 'D', 'HH', 'L', 'R', 'P', 'DH']);
 const WEAK_GAP_COST = 0.55;
@@ -35,7 +35,7 @@ function createSubstitutionCosts() {
 
 const getGapCost = (phoneme) => (WEAK_PHONEMES.has(phoneme) ? WEAK_GAP_COST : GAP_COST);
 const getSubstitutionCost = (first, second) =>
-  first === second ? 0 : (SUBSTITUTION_COSTS[first]?.[second] ?? UNLIKE_COST);
+  first === second ? 0 : (SUBSTITUTION_COSTS[first]?.[second] ?? DISSIMILAR_COST);
 
 /** Returns the phonemes of one or more lower-case words, or null if the dictionary lacks one of them. */
 export function getPhonemes(text) {
@@ -68,7 +68,7 @@ export function measurePhoneticDistance(first, second) {
 }
 
 /**
- * Prepares texts for `findSoundAlike`.
+ * Prepares texts for `findPhoneticMatch`.
  * @param {number} [bonus] Subtracted from the distance of these texts, because they are more likely than others.
  */
 export function createVocabulary(texts, bonus = 0) {
@@ -76,7 +76,7 @@ export function createVocabulary(texts, bonus = 0) {
 }
 
 /** Returns the entry of `vocabulary` that sounds most like `text`, with its distance per phoneme, or null. */
-export function findSoundAlike(text, vocabulary) {
+export function findPhoneticMatch(text, vocabulary) {
   const phonemes = getPhonemes(text);
   const entries = phonemes ? vocabulary.filter((entry) => Math.abs(entry.phonemes.length - phonemes.length) <= 2) : [];
   return entries.reduce((best, entry) => {

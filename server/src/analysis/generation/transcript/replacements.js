@@ -1,16 +1,14 @@
 import {getMean} from '../statistics.js';
-import {findSoundAlike} from './phonetics.js';
-import {joinWords} from './words.js';
+import {findPhoneticMatch} from './phonetics.js';
+import {CORRECTED_CONFIDENCE, joinWords} from './words.js';
 
-const MIN_SURE_CONFIDENCE = 0.99;
-const DISTANCE_PER_DOUBT = 0.2;
-// Low enough that a step whose title holds a corrected word needs review.
-const CORRECTED_CONFIDENCE = 0.65;
+const CONFIDENCE_THRESHOLD = 0.99;
+const DISTANCE_PER_UNCERTAINTY = 0.2;
 
 const getConfidence = (words) => Math.min(...words.map((word) => word.confidence));
 
-export function isSure(words) {
-  return getConfidence(words) >= MIN_SURE_CONFIDENCE;
+export function isConfident(words) {
+  return getConfidence(words) >= CONFIDENCE_THRESHOLD;
 }
 
 /**
@@ -19,8 +17,8 @@ export function isSure(words) {
  * @returns {{text: string, wordCount: number, margin: number}|null}
  */
 export function findReplacement(words, vocabulary, maxDistance) {
-  const match = findSoundAlike(joinWords(words), vocabulary);
-  const margin = match ? maxDistance + DISTANCE_PER_DOUBT * (1 - getConfidence(words)) - match.distance : 0;
+  const match = findPhoneticMatch(joinWords(words), vocabulary);
+  const margin = match ? maxDistance + DISTANCE_PER_UNCERTAINTY * (1 - getConfidence(words)) - match.distance : 0;
   return margin > 0 ? {text: match.text, wordCount: words.length, margin} : null;
 }
 

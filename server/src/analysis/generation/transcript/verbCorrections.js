@@ -1,14 +1,15 @@
 import {findActionVerb} from '../../text/verbs.js';
 import {findActionAt, findActions} from '../language/actions.js';
-import {isAdverb, isContentWord, isObjectStart} from '../language/wordClasses.js';
-import {AGENT_PRONOUNS, COMMON_VERBS, FINITE_AUXILIARIES, MODIFIERS} from '../lexicon.js';
+import {findNounPhraseEnd, isAdverb, isContentWord, isObjectStart} from '../language/wordClasses.js';
+import {AGENT_PRONOUNS, COMMON_VERBS, FINITE_AUXILIARIES, MODIFIERS, NOUNS, isListed} from '../lexicon.js';
 import {createVocabulary} from './phonetics.js';
-import {findReplacement, isSure, replaceWords} from './replacements.js';
+import {findReplacement, isConfident, replaceWords} from './replacements.js';
 
 // Limits on the phonetic distance: for one word that is no verb, and for two words.
 const MAX_DISTANCE = 0.22;
 const MAX_PAIR_DISTANCE = 0.12;
 
+const TRANSITIVE_VERB = /^(put|place|remove|insert|install|attach|replace|loosen|tighten|unscrew)$/;
 const LEAD_IN =
   /^(and|so|okay|alright|now|next|then|first|finally|lastly|i|we|you|will|am|are|going|want|need|to|let|us|can|go|ahead|after|that|forget)$/;
 const SENTENCE_OPENER =
@@ -56,7 +57,7 @@ function replaceWithVerb(words, index) {
   const vocabulary = /^(am|are)$/.test(words[index - 1]?.text) ? GERUND_VOCABULARY : VERB_VOCABULARY;
   const corrections = [MAX_DISTANCE, MAX_PAIR_DISTANCE]
     .map((maxDistance, extraWordCount) => ({maxDistance, heard: words.slice(index, index + 1 + extraWordCount)}))
-    .filter(({heard}) => !isSure(heard) || (heard.length === 1 && isObjectStart(words, index + 1)))
+    .filter(({heard}) => !isConfident(heard) || (heard.length === 1 && isObjectStart(words, index + 1)))
     .map(({heard, maxDistance}) => findReplacement(heard, vocabulary, maxDistance))
     .filter(Boolean)
     .toSorted((first, second) => second.margin - first.margin)
@@ -86,6 +87,19 @@ function correctOpeningVerb(words) {
   return isComplete ? words : replaceWithVerb(words, index);
 }
 
+/** "Place for sign" → "place the sign": a transitive verb needs an object, which "for" cannot start. */
+function correctArticle(words) {
+  const index = words.findIndex(
+    (word, wordIndex) =>
+      word.text === 'for' &&
+      !isConfident([word]) &&
+      TRANSITIVE_VERB.test(words[wordIndex - 1]?.text) &&
+      findActionAt(words, wordIndex - 1) &&
+      isListed(NOUNS, words[findNounPhraseEnd(words, wordIndex + 1) - 1].text),
+  );
+  return index < 0 ? words : replaceWords(words, index, {text: 'the', wordCount: 1});
+}
+
 export function correctVerbs(words) {
-  return correctOpeningVerb(correctGrammar(words));
+  return correctArticle(correctOpeningVerb(correctGrammar(words)));
 }

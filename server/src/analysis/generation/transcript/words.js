@@ -1,5 +1,5 @@
 import {splitWords} from '../../text/tokens.js';
-import {OBSCENITIES} from '../lexicon.js';
+import {MODIFIERS, OBSCENITIES} from '../lexicon.js';
 
 /**
  * @typedef {object} Word
@@ -13,10 +13,21 @@ import {OBSCENITIES} from '../lexicon.js';
  * @property {boolean} [isCorrected] The recognizer heard another word.
  */
 
+/** Low enough that a step whose title holds a corrected word needs review. */
+export const CORRECTED_CONFIDENCE = 0.65;
+
 const UNCLEAR_WORD = '[unclear]';
 const FILLERS = new Set(['um', 'uh', 'er', 'erm', 'ah', 'hmm', 'mm-hmm', 'huh', 'unk']);
 const STAMMERED_WORDS = new Set(['the', 'a', 'and', 'i', 'we', 'you', 'to', 'so', 'this', 'your', 'my']);
+const NOUNS_BY_HOMOPHONE = new Map([
+  ["we'll", 'wheel'],
+  ["he'll", 'heel'],
+  ["i'll", 'aisle'],
+  ["we'd", 'weed'],
+]);
 const ABBREVIATION_PATTERN = /^(approx|e\.g|i\.e|etc|vs|mr|mrs|dr)\.$/i;
+
+const isArticle = (token) => /^(the|an?|your|each)$/.test(token?.text);
 
 /** Spreads the tokens of an utterance evenly over its duration, for transcribers that give no word times. */
 function estimateTokenTimes({text, startSec, endSec}) {
@@ -49,6 +60,16 @@ function expandToken({text: token, startSec, endSec, confidence = 1}) {
   }));
 }
 
+/** An article is never followed by a pronoun, so "the we'll" and "the spare we'll" at a pause name a wheel. */
+function correctHomophone(token, index, tokens) {
+  const noun = NOUNS_BY_HOMOPHONE.get(token.text);
+  const endsNounPhrase =
+    index === tokens.length - 1 && isArticle(tokens[index - 2]) && MODIFIERS.has(tokens[index - 1].text);
+  return noun && (isArticle(tokens[index - 1]) || endsNounPhrase)
+    ? {...token, text: noun, confidence: Math.min(token.confidence, CORRECTED_CONFIDENCE)}
+    : token;
+}
+
 /** Drops a stammered word: "the the nut". Other repeats stay, since "zero zero five" is a value. */
 function removeRepetitions(words) {
   return words.filter(
@@ -68,9 +89,8 @@ function removeHedges(words) {
 /** @returns {Word[]} The words of all utterances, without fillers such as "um". */
 export function listWords(transcript) {
   return transcript.flatMap((utterance) => {
-    const words = removeHedges(
-      removeRepetitions((utterance.words ?? estimateTokenTimes(utterance)).flatMap(expandToken)),
-    );
+    const tokens = utterance.words?.map(correctHomophone) ?? estimateTokenTimes(utterance);
+    const words = removeHedges(removeRepetitions(tokens.flatMap(expandToken)));
     return words.map((word, index) => ({...word, endsUtterance: index === words.length - 1}));
   });
 }

@@ -33,7 +33,7 @@ export function selectMainPhrase(sentences) {
   return candidates.toSorted((first, second) => second.score - first.score)[0]?.phrase ?? null;
 }
 
-/** Returns the action that the speaker joined to `phrase` with "and" or "then", if it names a thing of its own. */
+/** Returns the action that the speaker joined to `phrase` with "and" or "then", if it has an object of its own. */
 export function findSecondPhrase(phrase, sentences) {
   const index = sentences.findIndex((sentence) => sentence.phrases.includes(phrase));
   const nextSentences = sentences

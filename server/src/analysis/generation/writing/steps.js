@@ -1,6 +1,6 @@
 import {splitWords} from '../../text/tokens.js';
 import {findActionVerb} from '../../text/verbs.js';
-import {hasPronounObject} from '../language/phrases.js';
+import {getObject} from '../language/complements.js';
 import {selectImageSec} from '../segmentation/picture.js';
 import {getMeanConfidence} from '../transcript/sentences.js';
 import {selectMainPhrase} from './phraseSelection.js';
@@ -16,27 +16,26 @@ const LEAD_IN =
   /^(and|so|okay|alright|now|next|then|first|finally|just|i|we|you|am|are|will|going|want|to|let|us|go|ahead)$/;
 
 function isDoubtful(phrase, sentences) {
-  const isVague = phrase.complement.length === 0 || hasPronounObject(phrase) || !findActionVerb(phrase.verb);
+  const isVague = getObject(phrase.complement).length === 0 || !findActionVerb(phrase.verb);
   const hasDoubtfulWord = [phrase.verbWord, ...phrase.complement].some(
     ({confidence}) => confidence < MIN_TITLE_WORD_CONFIDENCE,
   );
   return isVague || hasDoubtfulWord || getMeanConfidence(sentences) < MIN_MEAN_CONFIDENCE;
 }
 
-/** Drops an opening sentence that says no more than the title, unless it is the only one. */
+/** Drops an opening sentence that says no more than the title. */
 function removeTitleSentence(sentences, title) {
   const titleWords = new Set(splitWords(title));
   const addsNothing = ({words}) => words.every(({text}) => titleWords.has(text) || LEAD_IN.test(text));
-  return sentences.length > 1 && addsNothing(sentences[0]) ? sentences.slice(1) : sentences;
+  return sentences.length > 0 && addsNothing(sentences[0]) ? sentences.slice(1) : sentences;
 }
 
 function writeStep(segment, {frames, isNarrationUnclear}) {
   const {sentences, startSec, endSec} = segment;
   const phrase = selectMainPhrase(sentences);
-
   const title = selectTitle(phrase, segment, isNarrationUnclear);
   const cautions = sentences.filter(({cautionScore}) => cautionScore > 0);
-  const details = sentences.filter(({cautionScore, phrases}) => cautionScore === 0 || phrases.includes(phrase));
+  const details = sentences.filter(({cautionScore}) => cautionScore === 0);
   return {
     title,
     detail: writeParagraph(removeTitleSentence(details, title), MAX_DETAIL_LENGTH),

@@ -1,6 +1,6 @@
 import {isToolList} from '../language/sentenceKinds.js';
 import {isContentWord} from '../language/wordClasses.js';
-import {NON_TOOLS, POSSIBLE_TOOLS, THINGS, TOOLS, isListed, getSingular} from '../lexicon.js';
+import {NON_TOOLS, POSSIBLE_TOOLS, WORK_OBJECTS, TOOLS, isListed, getSingular} from '../lexicon.js';
 import {isNumberWord} from '../transcript/numbers.js';
 import {joinWords} from '../transcript/words.js';
 import {capitalize, truncateText} from './prose.js';
@@ -50,7 +50,6 @@ function getToolName(words, index) {
     return words[index].text;
   }
   const isCompound = isListed(TOOLS, joinWords([modifier, words[index]]));
-
   const isInformative =
     !VAGUE_MODIFIERS.test(modifier.text) &&
     !isKnownTool(words, index - 1) &&
@@ -65,7 +64,7 @@ function isCuedTool({words, context}, isInList) {
     return isInList || INSTRUMENT_CUE.test(context);
   }
   // Many tools are named after what they do: "with the pusher".
-  const isAgentNoun = /...(er|or)s?$/.test(text) && !isListed(THINGS, text) && INSTRUMENT_CUE.test(context);
+  const isAgentNoun = /...(er|or)s?$/.test(text) && !isListed(WORK_OBJECTS, text) && INSTRUMENT_CUE.test(context);
   const hasStrongCue =
     isAgentNoun || STRONG_INSTRUMENT_CUE.test(context) || (isInList && /\b(a|an|the|your|my|some|and)$/.test(context));
   return hasStrongCue && words.length <= 2 && confidence >= MIN_UNLISTED_CONFIDENCE && !isListed(NON_TOOLS, text);
@@ -82,7 +81,7 @@ function findTools(nounPhrase, isInList) {
 }
 
 /** Keeps one of the names that mean the same tool: "wrench" beside "torque wrench" adds nothing. */
-function removeRepeats(names) {
+function removeDuplicates(names) {
   const keys = names.map(getSingular);
   return names.filter(
     (_, index) => keys.indexOf(keys[index]) === index && !keys.some((key) => key.endsWith(` ${keys[index]}`)),
@@ -98,7 +97,7 @@ export function listTools(sentences) {
     );
     return nounPhrases.flatMap((nounPhrase) => findTools(nounPhrase, namesTool && isToolList(sentence.text)));
   });
-  return removeRepeats(names)
+  return removeDuplicates(names)
     .slice(0, MAX_TOOL_COUNT)
     .map((name) => truncateText(capitalize(name), MAX_TOOL_LENGTH));
 }
