@@ -1,3 +1,4 @@
+import {listNumbers} from '../generation/transcript/numbers.js';
 import {createClosedObjectSchema} from '../schemas.js';
 import {validateSopPart} from '../validation.js';
 import {clampToWindow} from './session.js';
@@ -46,6 +47,14 @@ function readWindowReply(reply, slots, durationSec) {
   return {...sop, continuesPreviousStep: reply.continuesPreviousStep};
 }
 
+/** Tells whether a step has narration, and every number in its text was said there. A model can make up a value. */
+function isSupported(step, transcript) {
+  const texts = transcript.filter((segment) => isOverlapping(segment, step)).map((segment) => segment.text);
+  const spokenNumbers = listNumbers(texts.join('. '));
+  const writtenNumbers = listNumbers([step.title, step.detail, step.caution].join('. '));
+  return texts.length > 0 && writtenNumbers.every((number) => spokenNumbers.includes(number));
+}
+
 function requestPurpose(session, {title, description}, sop, durationSec) {
   const stepTitles = sop.steps.map((step) => step.title);
   return session.request({
@@ -81,11 +90,13 @@ export async function generateSop({title, description, recording, signal}, sessi
     steps = appendWindowSteps(steps, window, markerSecs);
   }
 
-  const isNarrated = (step) => transcript.some((segment) => isOverlapping(segment, step));
   const sop = {
     purpose: '',
     tools: listDistinctTools(tools),
-    steps: limitStepCount(steps).map((step) => ({...step, needsReview: step.needsReview || !isNarrated(step)})),
+    steps: limitStepCount(steps).map((step) => ({
+      ...step,
+      needsReview: step.needsReview || !isSupported(step, transcript),
+    })),
   };
   if (steps.length === 0) {
     return sop;

@@ -63,7 +63,7 @@ test('lists a tool of two windows once', async (context) => {
 });
 
 test('flags a step that has no narration', async (context) => {
-  const {sop} = await generateSop(context, {transcript: [{startSec: 1, endSec: 3, text: 'open the door'}]});
+  const {sop} = await generateSop(context, {transcript: [{startSec: 1, endSec: 3, text: 'set it to zero'}]});
 
   assert.deepEqual(
     sop.steps.map((step) => step.needsReview),
@@ -103,3 +103,17 @@ test('fits a 20-minute video into the default context and 60 steps', async (cont
   assert.ok(requests.every(({promptTokens, body}) => promptTokens + body.max_tokens <= 4096));
   assert.deepEqual([sop.steps.length, sop.steps[0].startSec, sop.steps.at(-1).endSec], [60, 0, 1200]);
 });
+
+for (const [detail, expected] of [
+  ['Tighten the 4 bolts to 40 Nm.', false],
+  ['Tighten the 4 bolts to 45 Nm.', true],
+]) {
+  test(`sets needsReview to ${expected} for "${detail}" when the narration says forty`, async (context) => {
+    const transcript = [{startSec: 1, endSec: 5, text: 'tighten the four bolts to forty newton meters'}];
+    const createReply = (request) => createGenerationReply(request, {step: {title: 'Tighten the bolts', detail}});
+
+    const {sop} = await generateSop(context, {createReply, transcript});
+
+    assert.equal(sop.steps[0].needsReview, expected);
+  });
+}
