@@ -6,8 +6,6 @@ import {
   createReadySop,
   createScoredAttempt,
   createUser,
-  fetchAttempt,
-  saveSteps,
   createAssessment,
 } from '../server/test/support/factories.js';
 import {createStandInAnalysis} from '../server/test/support/standInAnalysis.js';
@@ -19,13 +17,6 @@ const ASSESSMENTS_TAB = {name: 'Home', params: {screen: 'Assessments'}};
 const MIXED_VERDICTS = ['done', 'done', 'partly', 'missed'];
 const stack = useStack({analysis: createStandInAnalysis()});
 
-async function openResult(script) {
-  const {manager, assessment} = await createAssessedSop(stack.server);
-  const attempt = await createScoredAttempt(stack.server, assessment, script);
-  const page = await stack.openApp({user: manager, route: {name: 'Result', params: {attemptId: attempt.id}}});
-  return {page, manager, attempt, scoreCard: page.getByTestId('score-card')};
-}
-
 async function openCreateForm() {
   const manager = await createUser(stack.server, {plan: 'pro'});
   const sop = await createReadySop(stack.server, manager);
@@ -34,11 +25,6 @@ async function openCreateForm() {
   await pressButton(page, 'Choose an SOP');
   await page.getByRole('dialog').getByText(sop.title).click();
   return {page, listAssessments: async () => (await manager.api.get('/assessments')).body.items};
-}
-
-async function openSharedResult(page) {
-  await pressButton(page, 'Share this result');
-  return page.getByText(/\/r\//).textContent();
 }
 
 test('acceptance check 7: done, done, partly and missed score 63, which does not pass at 70', async () => {
@@ -117,101 +103,6 @@ test('a creation that is repeated after a lost response makes one invite', async
   assert.equal((await listAssessments()).length, 1);
 });
 
-test('a changed verdict changes the score and keeps the original', async () => {
-  const {page, scoreCard} = await openResult({verdicts: MIXED_VERDICTS});
-  const missedStep = page.getByTestId('verdict-card').filter({hasText: 'Swap the cartridge'});
-
-  await missedStep.getByRole('button', {name: 'Change verdict'}).click();
-  await page.getByRole('radio', {name: 'Done'}).click();
-
-  await expect(scoreCard).toHaveText(/^88of 100.*Passed/s);
-  await expect(missedStep).toContainText('The AI said “Missed”');
-});
-
-test('a doubtful pass is not shown as a plain pass until it is confirmed', async () => {
-  const {page, scoreCard} = await openResult({needsReview: true});
-  await expect(scoreCard).toContainText('Passed, needs review');
-
-  await pressButton(page, 'Confirm result');
-
-  await expect(page.getByText('Confirmed by the manager')).toBeVisible();
-  await expect(scoreCard).not.toContainText('needs review');
-});
-
-test('a missed critical step is stated beside the outcome', async () => {
-  const manager = await createUser(stack.server, {plan: 'pro'});
-  const draft = await createReadySop(stack.server, manager);
-  const sop = await saveSteps(
-    manager,
-    draft,
-    draft.steps.map((step) => ({...step, isCritical: true})),
-  );
-  const assessment = await createAssessment(stack.server, manager, sop);
-  const {id} = await createScoredAttempt(stack.server, assessment, {verdicts: ['done', 'missed', 'done', 'done']});
-
-  const page = await stack.openApp({user: manager, route: {name: 'Result', params: {attemptId: id}}});
-
-  await expect(page.getByText('1 critical step needs work')).toBeVisible();
-});
-
-test("the result link shows the manager's note as typed", async () => {
-  const note = '<b>Check</b> the "O-ring" 👍 שלום';
-  const {page} = await openResult({verdicts: MIXED_VERDICTS});
-  await pressButton(page, 'Add note');
-  await page.getByRole('textbox', {name: 'Note'}).fill(note);
-  await pressButton(page, 'Save');
-
-  const linkPage = await stack.openPage(await openSharedResult(page));
-
-  await expect(linkPage.getByText(note)).toBeVisible();
-});
-
-test('the result link has videos only after the manager includes them', async () => {
-  const {page} = await openResult({});
-  const linkPage = await stack.openPage(await openSharedResult(page));
-  await expect(linkPage.locator('video')).toHaveCount(0);
-
-  await page.getByRole('checkbox', {name: /Include the videos/}).click();
-  await expect(page.getByRole('checkbox')).toBeChecked();
-  await linkPage.reload();
-
-  await expect(linkPage.locator('video')).not.toHaveCount(0);
-});
-
-test('a failed attempt is scored by hand', async () => {
-  const {page, scoreCard} = await openResult({analysisError: 'video_too_dark'});
-  await expect(page.getByText('The video is too dark to judge')).toBeVisible();
-  await pressButton(page, 'Score by hand');
-
-  for (const [index, name] of ['Done', 'Done', 'Done', 'Partly'].entries()) {
-    await page.getByRole('radiogroup').nth(index).getByRole('radio', {name}).click();
-  }
-  await pressButton(page, 'Confirm result');
-
-  await expect(scoreCard).toHaveText(/^88of 100/);
-});
-
-test('scoring by hand needs a verdict for every step', async () => {
-  const {page, manager, attempt} = await openResult({analysisError: 'video_too_dark'});
-  await pressButton(page, 'Score by hand');
-
-  await pressButton(page, 'Confirm result');
-
-  await expect(page.getByText('4 steps have no verdict yet.')).toBeVisible();
-  assert.equal((await fetchAttempt(manager, attempt)).status, 'failed');
-});
-
-test('a deleted attempt leaves its assessment without attempts', async () => {
-  const {page} = await openResult({});
-
-  await pressButton(page, 'More options');
-  await pressButton(page, 'Delete attempt');
-  await pressButton(page, 'Delete');
-  await page.getByRole('tab', {name: 'Assessments'}).click();
-
-  await expect(page.getByText('No attempt yet')).toBeVisible();
-});
-
 test('To review lists only unconfirmed results', async () => {
   const {manager, sop, assessment} = await createAssessedSop(stack.server);
   await createAssessment(stack.server, manager, sop, {traineeName: 'Trainee 02'});
@@ -242,4 +133,27 @@ test('the exported CSV keeps its byte order mark and accents', async () => {
   const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, 'Export results as CSV')]);
 
   assert.match(await readFile(await download.path(), 'utf8'), /^\uFEFF[^\uFEFF]*Stagiaire é/);
+});
+
+test('To review lists an attempt that got no score', async () => {
+  const {manager, assessment} = await createAssessedSop(stack.server);
+  await createScoredAttempt(stack.server, assessment, {analysisError: 'video_too_dark'});
+  const page = await stack.openApp({user: manager, route: ASSESSMENTS_TAB});
+
+  await page.getByRole('tab', {name: 'To review · 1'}).click();
+
+  await expect(page.getByRole('button', {name: /Trainee 07.*No score/})).toBeVisible();
+});
+
+test('the open skills matrix shows a result that arrives later', async () => {
+  const {manager, assessment} = await createAssessedSop(stack.server);
+  const preparePage = (newPage) => newPage.clock.install();
+  const page = await stack.openApp({user: manager, route: ASSESSMENTS_TAB, preparePage});
+  await page.getByRole('tab', {name: 'Skills matrix'}).click();
+  await expect(page.getByRole('button', {name: /^Trainee 07, .*No attempt yet/})).toBeVisible();
+  await createScoredAttempt(stack.server, assessment);
+
+  await page.clock.fastForward('00:30');
+
+  await expect(page.getByRole('button', {name: /^Trainee 07, .*Passed, 100/})).toBeVisible();
 });

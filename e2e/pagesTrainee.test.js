@@ -9,6 +9,7 @@ import {
   FAKE_CAMERA_ARGUMENTS,
   chooseVideo,
   createClient,
+  discardVideo,
   getButton,
   getSamplePath,
   startRecording,
@@ -33,11 +34,6 @@ async function createLargeVideo() {
 function countStoredEntries(page) {
   return page.evaluate(`import('/assets/idb-keyval/index.js').then(
     async ({createStore, keys}) => (await keys(createStore('stepwright', 'drafts'))).length)`);
-}
-
-async function discardVideo(page) {
-  await getButton(page, 'Discard').click();
-  await getButton(page.getByRole('dialog'), 'Discard').click();
 }
 
 async function waitUntilPreviewIsPlayable(page) {

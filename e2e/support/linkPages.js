@@ -23,6 +23,11 @@ export async function chooseVideo(page, file) {
   await (await fileChooser).setFiles(file);
 }
 
+export async function discardVideo(page) {
+  await getButton(page, 'Discard').click();
+  await getButton(page.getByRole('dialog'), 'Discard').click();
+}
+
 export async function startRecording(page) {
   await page.getByRole('button', {name: /^Record/}).click();
   await getButton(page, 'Start').click();
