@@ -18,10 +18,15 @@ import {deleteStaleEntries, ignoreMissingFile} from './staleEntries.js';
  * @property {(cutoffDate: Date) => Promise<void>} deleteIncompleteWrites Removes what killed processes left behind.
  */
 
-/** Without this, a power cut can undo a rename that the database has already recorded. */
-async function syncDirectory(path) {
-  const directory = await open(path);
-  await directory.sync().finally(() => directory.close());
+/** Without this, a power cut can remove a file, or a new directory above it, that the database has already recorded. */
+async function syncParentDirectories(rootDirectory, key) {
+  const parentKey = dirname(key);
+  // The directory is missing when its prefix was deleted during the write.
+  const directory = await open(join(rootDirectory, parentKey)).catch(ignoreMissingFile);
+  await directory?.sync().finally(() => directory.close());
+  if (parentKey !== '.') {
+    await syncParentDirectories(rootDirectory, parentKey);
+  }
 }
 
 /** @returns {Storage} */
@@ -38,7 +43,7 @@ export function createDirectoryStorage(rootDirectory) {
         await pipeline(source, createWriteStream(temporaryPath, {flush: true}));
         await mkdir(dirname(path), {recursive: true});
         await rename(temporaryPath, path);
-        await syncDirectory(dirname(path));
+        await syncParentDirectories(rootDirectory, key);
       } catch (error) {
         await rm(temporaryPath, {force: true});
         throw error;
