@@ -3,6 +3,7 @@ import {createOfflineCache} from './api/createOfflineCache';
 import {createQueryClient} from './api/createQueryClient';
 import {monitorConnection} from './api/monitorConnection';
 import {restoreSession, selectSession, selectUserId} from './auth/sessionSlice';
+import {createStorageWriter} from './createStorageWriter';
 import {createGlassesService} from './glasses/createGlassesService';
 import {restorePreferences, selectPreferences} from './settings/preferencesSlice';
 import {restoreSopDrafts, selectChangedSopDrafts} from './sops/editor/draftsSlice';
@@ -35,9 +36,7 @@ export function createServices({platform, apiUrl, httpAdapter}) {
       // The slice keeps its initial state. The other services, above all the upload queue, must still start.
       platform.crashReports.recordError(error);
     }
-    return observeStore(store, selectState, (state) =>
-      platform.storage.setItem(storageKey, JSON.stringify(state)).catch(platform.crashReports.recordError),
-    );
+    return observeStore(store, selectState, createStorageWriter(platform, storageKey));
   }
 
   function clearAccountData() {

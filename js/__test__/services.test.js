@@ -1,3 +1,4 @@
+import {waitFor} from '@testing-library/react-native';
 import {startServices} from '../../dev/testing/renderApp';
 import {setLanguage} from '../settings/preferencesSlice';
 
@@ -16,6 +17,6 @@ describe.each(['session.v1', 'preferences.v1', 'sopDrafts.v1'])('when the stored
 
     services.store.dispatch(setLanguage('fr'));
 
-    expect(JSON.parse(await platform.storage.getItem('preferences.v1'))).toEqual({language: 'fr'});
+    await waitFor(async () => expect(await platform.storage.getItem('preferences.v1')).toBe('{"language":"fr"}'));
   });
 });

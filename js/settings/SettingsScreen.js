@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
 import {useSignOut} from '../auth/useSignOut';
 import {useUser} from '../auth/useUser';
 import {Card, Column, Icon, IconBadge, ListRow, ListSection, Screen, TabHeader, Text, useConfirm} from '../components';
@@ -7,6 +8,7 @@ import {GlassesSettingsSection} from '../glasses/GlassesSettingsSection';
 import {useLocale} from '../i18n';
 import {LANGUAGE_NAMES} from '../i18n/stringTable';
 import {PlanCard} from '../plan/PlanCard';
+import {selectChangedSopDrafts} from '../sops/editor/draftsSlice';
 import {SPACING} from '../theme';
 import {useUnsentCount} from '../uploads/useUploads';
 import {LanguageSheet} from './LanguageSheet';
@@ -15,15 +17,19 @@ export function SettingsScreen({navigation}) {
   const {getText, language} = useLocale();
   const user = useUser();
   const unsentCount = useUnsentCount();
+  const editedSopCount = useSelector((state) => Object.keys(selectChangedSopDrafts(state)).length);
   const confirmAction = useConfirm();
   const signOut = useSignOut();
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
 
   async function confirmSignOut() {
+    const paragraphs = [
+      editedSopCount > 0 && getText('settings.signOutUnsaved', {count: editedSopCount}),
+      unsentCount > 0 ? getText('settings.signOutUnsent', {count: unsentCount}) : getText('settings.signOutMessage'),
+    ];
     const isConfirmed = await confirmAction({
       title: getText('settings.signOutTitle'),
-      message:
-        unsentCount > 0 ? getText('settings.signOutUnsent', {count: unsentCount}) : getText('settings.signOutMessage'),
+      message: paragraphs.filter(Boolean).join('\n\n'),
       confirmLabel: getText('auth.signOut'),
     });
     if (isConfirmed) {

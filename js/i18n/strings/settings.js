@@ -13,6 +13,10 @@ export default {
     currentPasswordWrong: 'That isn’t your current password.',
     passwordSaved: 'Password saved',
     signOutTitle: 'Sign out?',
+    signOutUnsaved: {
+      one: 'Unsaved changes to {count} SOP will be lost.',
+      other: 'Unsaved changes to {count} SOPs will be lost.',
+    },
     signOutMessage: 'SOPs saved for offline use will be removed from this phone.',
     signOutUnsent: {
       one: '{count} recording hasn’t been uploaded. It stays on this phone and uploads when you sign in again.',
@@ -51,6 +55,10 @@ export default {
     currentPasswordWrong: 'Ce n’est pas votre mot de passe actuel.',
     passwordSaved: 'Mot de passe enregistré',
     signOutTitle: 'Se déconnecter ?',
+    signOutUnsaved: {
+      one: 'Les modifications non enregistrées de {count} procédure seront perdues.',
+      other: 'Les modifications non enregistrées de {count} procédures seront perdues.',
+    },
     signOutMessage: 'Les procédures disponibles hors ligne seront retirées de ce téléphone.',
     signOutUnsent: {
       one: '{count} enregistrement n’a pas été envoyé. Il reste sur ce téléphone et partira à votre prochaine connexion.',
@@ -90,6 +98,10 @@ export default {
     currentPasswordWrong: 'Esa no es tu contraseña actual.',
     passwordSaved: 'Contraseña guardada',
     signOutTitle: '¿Cerrar sesión?',
+    signOutUnsaved: {
+      one: 'Se perderán los cambios sin guardar de {count} procedimiento.',
+      other: 'Se perderán los cambios sin guardar de {count} procedimientos.',
+    },
     signOutMessage: 'Los procedimientos guardados para usar sin conexión se quitarán de este teléfono.',
     signOutUnsent: {
       one: '{count} grabación no se ha subido. Se queda en este teléfono y se subirá cuando vuelvas a iniciar sesión.',

@@ -1,6 +1,7 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createErrorReply} from '../../../dev/backend/routes';
 import {renderApp} from '../../../dev/testing/renderApp';
+import {rebaseDraft, updateDetails} from '../../sops/editor/draftsSlice';
 
 const SIGN_IN_TEXT = 'Record it once. Teach it to everyone.';
 
@@ -66,6 +67,19 @@ test('sign-out revokes the token', async () => {
 
   await screen.findByText(SIGN_IN_TEXT);
   expect(listCalls(backend)).toContain('POST /auth/logout');
+});
+
+test('signing out warns that unsaved SOP edits will be lost', async () => {
+  const {user, backend, services} = await renderSettings();
+  const sop = backend.addSop({title: 'Replace the filter'});
+  await act(async () => {
+    services.store.dispatch(rebaseDraft({sop}));
+    services.store.dispatch(updateDetails({sopId: sop.id, changes: {title: 'Change the filter'}}));
+  });
+
+  await pressLastButton(user, 'Sign out');
+
+  expect(await screen.findByText(/Unsaved changes to 1 SOP will be lost/)).toBeOnTheScreen();
 });
 
 test('a confirmed deletion deletes the account', async () => {
