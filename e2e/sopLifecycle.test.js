@@ -113,6 +113,15 @@ test('deleting the account cancels its queued upload', async () => {
   await expect.poll(() => listStorage(page)).not.toContain(TITLE);
 });
 
+test('signing out warns about a queued upload', async () => {
+  const {page} = await startHeldUpload();
+  await page.getByRole('tab', {name: 'Settings'}).click();
+
+  await pressButton(page, 'Sign out');
+
+  await expect(page.getByRole('alertdialog')).toContainText('1 recording hasn’t been uploaded');
+});
+
 test('the next account on a phone finds no SOP or unsaved text of an expired session', async () => {
   const author = await createAuthor();
   const {email} = await createUser(stack.server, {password: PASSWORD});
