@@ -1,4 +1,4 @@
-// sops and attempts share the columns that src/jobs/processing.js reads and writes.
+// sops and attempts share the columns that src/jobs/processingState.js reads and writes.
 const PROCESSING_COLUMNS = `
   owner_id uuid not null references users on delete cascade,
   sequence bigint generated always as identity,

@@ -1,7 +1,7 @@
 import {cleanEnv, host, makeValidator, str} from 'envalid';
 import {readAnalysisSettings} from './analysis/settings.js';
 import {readStoreSettings} from './plans/settings.js';
-import {throwOnInvalidSettings} from './settingsReporter.js';
+import {readAllSettings, throwOnInvalidSettings} from './settingsReporter.js';
 import {readStorageSettings} from './storage/settings.js';
 
 const MIN_SECRET_LENGTH = 32;
@@ -59,9 +59,18 @@ function splitList(text) {
   return text.split(/[\s,]+/).filter(Boolean);
 }
 
+function readCoreSettings(environment) {
+  return cleanEnv(environment, SETTINGS, {reporter: throwOnInvalidSettings});
+}
+
 /** Validates the environment variables. Throws an Error that names each missing or invalid one. */
 export function readConfig(environment) {
-  const settings = cleanEnv(environment, SETTINGS, {reporter: throwOnInvalidSettings});
+  const [settings, storage, analysis, stores] = readAllSettings(environment, [
+    readCoreSettings,
+    readStorageSettings,
+    readAnalysisSettings,
+    readStoreSettings,
+  ]);
   return {
     databaseUrl: settings.DATABASE_URL,
     databasePoolSize: settings.DATABASE_POOL_SIZE,
@@ -71,13 +80,13 @@ export function readConfig(environment) {
     signingSecret: settings.SIGNING_SECRET,
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,
-    ...readStorageSettings(environment),
+    ...storage,
     trustedProxies: splitList(settings.TRUSTED_PROXIES),
     workerConcurrency: settings.WORKER_CONCURRENCY,
     logLevel: settings.LOG_LEVEL,
     appleTeamId: settings.APPLE_TEAM_ID,
     androidCertificateFingerprints: splitList(settings.ANDROID_CERTIFICATE_FINGERPRINTS),
-    analysis: readAnalysisSettings(environment),
-    stores: readStoreSettings(environment),
+    analysis,
+    stores,
   };
 }

@@ -1,6 +1,31 @@
+import {Socket} from 'node:net';
 import createKnex from 'knex';
 
-export const CONNECTION_TIMEOUT_MS = 10_000;
+const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+// Longer than the slowest request, the deletion of a large account, and than the 30 s that an unused connection is kept.
+export const QUERY_TIMEOUT_MS = 120_000;
+
+/** The options that every connection of the driver has. */
+export function createConnectionOptions(databaseUrl) {
+  return {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+  };
+}
+
+/**
+ * A socket that closes after `timeoutMs` without traffic. The driver's `query_timeout` would keep the connection, and
+ * Knex would reuse it with its transaction still open.
+ */
+function createSocket(timeoutMs) {
+  const socket = new Socket();
+  return socket.setTimeout(timeoutMs, () => {
+    socket.destroy(Object.assign(new Error(`database sent nothing for ${timeoutMs} ms`), {code: 'ETIMEDOUT'}));
+  });
+}
 
 const toSnakeCase = (name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 const toCamelCase = (name) => name.replace(/_([a-z])/g, (_match, letter) => letter.toUpperCase());
@@ -30,11 +55,11 @@ function renameResultColumns(result) {
   return renameColumns([result])[0];
 }
 
-/** A Knex instance that maps camelCase identifiers to snake_case, and result columns back. */
-export function createDatabase(databaseUrl, {poolSize = 10, logger} = {}) {
+/** A Knex instance that maps camelCase identifiers to snake_case, and result columns back. `timeoutMs` 0 is no limit. */
+export function createDatabase(databaseUrl, {poolSize = 10, timeoutMs = QUERY_TIMEOUT_MS, logger} = {}) {
   return createKnex({
     client: 'pg',
-    connection: {connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, keepAlive: true},
+    connection: {...createConnectionOptions(databaseUrl), stream: () => createSocket(timeoutMs)},
     pool: {min: 0, max: poolSize},
     acquireConnectionTimeout: CONNECTION_TIMEOUT_MS,
     // Keeps bound values, such as tokens, out of error messages.

@@ -10,7 +10,7 @@ const NETWORK_ERROR_CODES = [
 // SQLSTATE classes: connection exception, transaction rollback (deadlock), insufficient resources, operator intervention.
 const TRANSIENT_SQL_STATE = /^(08|40|53|57)\w{3}$/;
 // pg and Knex report a lost connection without a code.
-const LOST_CONNECTION_MESSAGE = /Connection terminated|not queryable|timeout expired/;
+const LOST_CONNECTION_MESSAGE = /Connection terminated|not queryable|timeout expired|Query read timeout/;
 
 /** Whether the same request can succeed later without a change. */
 export function isDatabaseOutage(error) {

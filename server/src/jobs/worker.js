@@ -1,7 +1,7 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {runTaskList} from 'graphile-worker';
 import pg from 'pg';
-import {CONNECTION_TIMEOUT_MS} from '../database/connection.js';
+import {createConnectionOptions, QUERY_TIMEOUT_MS} from '../database/connection.js';
 import {HEARTBEAT_INTERVAL_MS, recordHeartbeats, releaseOrphanedJobs} from './heartbeats.js';
 import {createLostJobDetector} from './lostJobs.js';
 import {createPoolOptions} from './queue.js';
@@ -23,9 +23,10 @@ async function repeatUntilAborted({logger, signal, intervalMs}, action) {
 
 function createQueueConnections({config, logger}) {
   const connections = new pg.Pool({
-    connectionString: config.databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
+    ...createConnectionOptions(config.databaseUrl),
+    // The queue listens on an idle connection, so its sockets cannot time out. The lifetime retires one that hangs.
+    query_timeout: QUERY_TIMEOUT_MS,
+    maxLifetimeSeconds: QUERY_TIMEOUT_MS / 1000,
   });
   const logError = (error) => logger.warn({err: error}, 'queue connection failed');
   connections.on('error', logError);

@@ -9,6 +9,12 @@ for (const name of Object.keys(PRODUCTION_SETTINGS)) {
   });
 }
 
+test('names all missing settings at once', () => {
+  assert.throws(() => readConfig({}), {
+    problems: Object.keys(PRODUCTION_SETTINGS).map((name) => `${name}: is required`),
+  });
+});
+
 for (const [name, value] of [
   ['SIGNING_SECRET', 'short'],
   ['PORT', '70000'],
