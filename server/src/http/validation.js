@@ -29,10 +29,19 @@ function ignoreEmptyForm(request, response, next) {
   next();
 }
 
+/** A chunk is bytes whatever its Content-Type: fetch sends none, curl that of a form, and a browser the file's. */
+function labelChunkAsBytes(request, response, next) {
+  if (request.method === 'PUT' && request.path.startsWith('/uploads/')) {
+    request.headers['content-type'] = 'application/octet-stream';
+  }
+  next();
+}
+
 /** Parses the body, then checks credentials, parameters and body against openapi.yaml. Follows `identifyCaller`. */
 export function createRequestValidation({validateResponses}) {
   return [
     ignoreEmptyForm,
+    labelChunkAsBytes,
     express.json({limit: '1mb'}),
     rejectInvalidText,
     createOpenApiValidator({

@@ -85,6 +85,13 @@ for (const contentType of ['application/json', 'application/x-www-form-urlencode
   });
 }
 
+test('accepts an empty object where no body is defined', async () => {
+  const user = await createUser(server);
+  const sop = await createReadySop(server, user);
+
+  await user.api.post(`/sops/${sop.id}/share`).send({}).expect(200);
+});
+
 for (const path of ['/unknown', '/me/unknown']) {
   test(`answers GET ${path} with 404`, async () => {
     assertError(await server.request().get(path), 404, 'not_found');

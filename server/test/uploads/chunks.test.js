@@ -108,6 +108,21 @@ test('accepts only a final chunk at the chunk limit', async () => {
   await user.api.delete(`/sops/${upload.sop.id}`).expect(204);
 });
 
+for (const contentType of [undefined, 'video/mp4', 'application/x-www-form-urlencoded', 'application/json']) {
+  test(`stores a chunk whose Content-Type is ${contentType}`, async () => {
+    const upload = await startUpload(8);
+    const headers = {
+      Authorization: `Bearer ${user.token}`,
+      'Upload-Offset': 0,
+      ...(contentType && {'Content-Type': contentType}),
+    };
+
+    await fetch(`${server.url}/uploads/${upload.id}`, {method: 'PUT', headers, body: Buffer.from('abcd')});
+
+    assert.equal(await fetchOffset(upload), 4);
+  });
+}
+
 test('refuses an empty chunk', async () => {
   assertError(await send(await startUpload(8), 0, ''), 400, 'invalid_request');
 });
