@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
 import {test} from 'node:test';
 import {
@@ -156,4 +157,21 @@ test('the open skills matrix shows a result that arrives later', async () => {
   await page.clock.fastForward('00:30');
 
   await expect(page.getByRole('button', {name: /^Trainee 07, .*Passed, 100/})).toBeVisible();
+});
+
+test('collapsing an SOP with several pages of trainees reveals the next SOP', async () => {
+  const {manager} = await createAssessedSop(stack.server);
+  const {id: sopId} = await createReadySop(stack.server, manager, {title: 'Open the store'});
+  for (const prefix of ['Apprentice', 'Contractor']) {
+    const trainees = Array.from({length: 100}, (_value, index) => ({
+      id: randomUUID(),
+      traineeName: `${prefix} ${index}`,
+    }));
+    await manager.api.post('/assessment-batches').send({sopId, trainees}).expect(201);
+  }
+  const page = await stack.openApp({user: manager, route: ASSESSMENTS_TAB});
+
+  await page.getByRole('button', {name: /Open the store/, expanded: true}).click();
+
+  await expect(page.getByRole('button', {name: /Trainee 07/})).toBeVisible();
 });

@@ -35,6 +35,21 @@ test('a signed-out trainee records in the app and gets feedback', requireSpeechM
   await expect(page.getByText('AI result, not yet reviewed')).toBeVisible();
 });
 
+test('a signed-out trainee records offline, and the attempt is scored later', requireSpeechModel(), async () => {
+  const {inviteUrl} = await createInvite();
+  const page = await stack.openApp({link: inviteUrl});
+  await expect(page.getByText('5 attempts left')).toBeVisible();
+  const serverPattern = `${stack.server.url}/**`;
+  await page.route(serverPattern, (route) => route.abort());
+  await submitRecording(page, 'water-filter-faithful');
+  await expect(page.getByText('Waiting for connection').filter({visible: true}).first()).toBeVisible();
+
+  await page.unroute(serverPattern);
+
+  await expect(page.getByTestId('score-card')).toContainText('Passed');
+  await expect(page.getByText('4 attempts left')).toBeVisible();
+});
+
 test('a signed-in trainee finds the attempt under Assessments', requireSpeechModel(), async () => {
   const {inviteToken} = await createInvite();
   const page = await stack.openApp({user: await createUser(stack.server), link: `stepwright://invite/${inviteToken}`});

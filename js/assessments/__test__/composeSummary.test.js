@@ -12,7 +12,7 @@ test('says so when every step was done', () => {
 
 test('names the steps of each verdict', () => {
   expect(summarize(['done', 'partly', 'missed', 'out_of_order'])).toBe(
-    'Done well: 1 of 4 steps (“Step 1”). Missed: “Step 3”. Only partly done: “Step 2”. Out of order: “Step 4”.',
+    'Done well: 1 of 4 steps (“Step 1”).\nMissed: “Step 3”.\nOnly partly done: “Step 2”.\nOut of order: “Step 4”.',
   );
 });
 

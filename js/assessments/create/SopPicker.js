@@ -15,6 +15,7 @@ import {
   Thumbnail,
   Touchable,
   useAnnouncement,
+  useIsNarrow,
 } from '../../components';
 import {useLocale} from '../../i18n';
 import {SEARCH_DELAY_MS, useSopList} from '../../library/useSopList';
@@ -56,14 +57,17 @@ export function SopPicker({control}) {
 
 function SopSummary({sop}) {
   const {getText} = useLocale();
+  const isNarrow = useIsNarrow();
   return (
     <>
-      <Thumbnail
-        uri={sop?.thumbnailUrl}
-        isCached
-        placeholderIcon="book-open-variant-outline"
-        style={styles.thumbnail}
-      />
+      {!isNarrow && (
+        <Thumbnail
+          uri={sop?.thumbnailUrl}
+          isCached
+          placeholderIcon="book-open-variant-outline"
+          style={styles.thumbnail}
+        />
+      )}
       <Column isFlexible>
         <Text variant="title" numberOfLines={2}>
           {sop?.title ?? getText('assessments.create.chooseSop')}

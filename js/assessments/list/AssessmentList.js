@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo, useMemo, useState} from 'react';
+import {memo, useEffect, useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {listPageItems} from '../../api/pagedQuery';
 import {useUser} from '../../auth/useUser';
@@ -34,6 +34,15 @@ export function AssessmentList({toReview}) {
   const result = useAssessmentPages({toReview});
   const [collapsedSopIds, setCollapsedSopIds] = useState([]);
   const rows = useMemo(() => createRows(result.data, collapsedSopIds), [result.data, collapsedSopIds]);
+
+  // A page of collapsed rows does not lengthen the list, so it would not trigger the request for the next one.
+  const {data, fetchNextPage, hasNextPage, isFetching, isError} = result;
+  const needsNextPage = rows.at(-1)?.isCollapsed && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (needsNextPage) {
+      fetchNextPage();
+    }
+  }, [needsNextPage, data, fetchNextPage]);
 
   function toggleGroup(sopId) {
     setCollapsedSopIds((ids) => (ids.includes(sopId) ? ids.filter((id) => id !== sopId) : [...ids, sopId]));

@@ -55,6 +55,7 @@ function StepComparison({attempt, stepIndexes = [...attempt.steps.keys()], initi
         variant="outline"
         isDisabled={position === 0}
         onPress={() => setPosition(position - 1)}
+        style={styles.previousButton}
       />
       <Button
         label={getText(isLast ? 'common.done' : 'assessments.compare.next')}
@@ -103,6 +104,7 @@ function StepComparison({attempt, stepIndexes = [...attempt.steps.keys()], initi
 const styles = StyleSheet.create({
   content: {paddingTop: SPACING.xs},
   score: {paddingHorizontal: SPACING.md},
-  nextButton: {flexGrow: 1},
+  previousButton: {flexGrow: 1},
+  nextButton: {flexGrow: 3},
   evidence: {gap: SPACING.sm, padding: 14},
 });

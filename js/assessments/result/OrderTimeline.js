@@ -3,7 +3,7 @@ import {Card, Row, SectionTitle, Text} from '../../components';
 import {useLocale} from '../../i18n';
 import {SPACING, useTheme} from '../../theme';
 import {VERDICT_STYLES} from '../outcomes';
-import {listPerformedSteps} from './stepResults';
+import {isUnconfirmed, listPerformedSteps} from './stepResults';
 
 // A longer procedure wraps into equal cells, because its durations would leave no room for the numbers.
 const MAX_PROPORTIONAL_STEP_COUNT = 8;
@@ -40,12 +40,12 @@ function Lane({label, steps, clipName, isProportional}) {
   const getDurationSec = ({[clipName]: clip}) => (clip ? clip.endSec - clip.startSec : 1);
   return (
     <Row accessible role="img" aria-label={`${label}: ${steps.map(({index}) => index + 1).join(', ')}`} isWrapping>
-      <Text variant="small" color="secondaryText" style={styles.label}>
+      <Text variant="small" color="secondaryText" style={isProportional ? styles.label : styles.fullWidthLabel}>
         {label}
       </Text>
       <View style={styles.segments}>
         {steps.map((step) => {
-          const {tone} = VERDICT_STYLES[step.verdict];
+          const tone = isUnconfirmed(step) ? 'neutral' : VERDICT_STYLES[step.verdict].tone;
           const segmentStyle = {
             backgroundColor: colors[`${tone}Container`],
             flexGrow: isProportional ? getDurationSec(step) : 0,
@@ -71,6 +71,7 @@ function Lane({label, steps, clipName, isProportional}) {
 const styles = StyleSheet.create({
   card: {gap: SPACING.sm},
   label: {minWidth: 72},
+  fullWidthLabel: {width: '100%'},
   segments: {flexGrow: 1, flexBasis: 160, flexDirection: 'row', flexWrap: 'wrap', gap: 3},
   segment: {width: 22, height: 28, alignItems: 'center', justifyContent: 'center', borderRadius: 6},
   missed: {textDecorationLine: 'line-through'},

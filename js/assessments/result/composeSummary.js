@@ -27,5 +27,5 @@ export function composeSummary(stepResults, getText) {
   return SENTENCES.map(({key, isIncluded}) => ({key, steps: stepResults.filter(isIncluded)}))
     .filter(({steps}) => steps.length > 0)
     .map(({key, steps}) => getText(key, {count: steps.length, total, titles: formatTitles(steps, getText)}))
-    .join(' ');
+    .join('\n');
 }

@@ -26,5 +26,5 @@ export function composeSummary(stepResults, {translate, language}) {
     const steps = stepResults.filter(isIncluded);
     const values = {count: steps.length, total, titles: formatTitles(steps, translate, language)};
     return steps.length > 0 ? translate(messageKey, values) : [];
-  }).join(' ');
+  }).join('\n');
 }

@@ -43,6 +43,7 @@ function createSegments(stepResults, getDurationSec) {
   return stepResults.map((stepResult) => ({
     number: stepResult.index + 1,
     verdict: stepResult.verdict,
+    tone: isUnconfirmed(stepResult) ? 'neutral' : VERDICT_STYLES[stepResult.verdict].tone,
     weight: Math.max(1, Math.round((MAX_SEGMENT_WEIGHT * getDurationSec(stepResult)) / longestSec)),
   }));
 }
@@ -54,7 +55,7 @@ function getSpanSec(startSec, endSec) {
 /**
  * Lists the steps in the SOP's order and in the order in which the trainee did them.
  *
- * @returns {{expert: Segment[], trainee: Segment[]}} A Segment is `{number, verdict, weight}`, where `weight` is its
+ * @returns {{expert: Segment[], trainee: Segment[]}} A Segment is `{number, verdict, tone, weight}`, where `weight` is its
  *   relative duration from 1 to 4.
  */
 export function createTimeline(stepResults) {

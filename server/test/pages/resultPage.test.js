@@ -105,5 +105,5 @@ test('the summary is in the reader’s language', async () => {
 
   const response = await server.request().get(path).set('Accept-Language', 'es').expect(200);
 
-  assert.match(response.text, /Pasos bien hechos: 3 de 4 \(.+\)\. Omitido: «Swap the cartridge»\./);
+  assert.match(response.text, /Pasos bien hechos: 3 de 4 \(.+\)\.\nOmitido: «Swap the cartridge»\./);
 });

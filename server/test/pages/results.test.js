@@ -50,3 +50,9 @@ test('a pass that needs review is not shown as a plain pass', () => {
 
   assert.deepEqual({tone, messageKey}, {tone: 'warning', messageKey: 'outcome.passedNeedsReview'});
 });
+
+test('a doubtful step does not get the color of a done one', () => {
+  const {expert} = createTimeline(createStepResults([{needsReview: true}]));
+
+  assert.equal(expert[0].tone, 'neutral');
+});

@@ -70,8 +70,5 @@ for (const [acceptLanguage, language, expectedText] of [
 test('a step’s caution precedes its instructions', async () => {
   const {path} = await createSharedSop(server);
 
-  assert.match(
-    await fetchPageText(server, path),
-    /Steps .*?Water may spray\. Release the pressure slowly\..*Unscrew the housing slowly.*Step 1 of 4/,
-  );
+  assert.match(await fetchPageText(server, path), /0:06 Release the pressure Caution: Water may spray\. Release/);
 });

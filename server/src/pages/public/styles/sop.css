@@ -59,7 +59,7 @@
   float: right;
   width: clamp(88px, 29vw, 168px);
   aspect-ratio: 4 / 3;
-  margin: 0 0 2px 12px;
+  margin: 0 0 6px 12px;
   overflow: hidden;
   border-radius: 12px;
   background: var(--neutral-container);
