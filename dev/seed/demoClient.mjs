@@ -6,7 +6,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 const POLL_INTERVAL_MS = 200;
 const PROCESSING_TIMEOUT_MS = 300_000;
 
-export const SAMPLE_TITLES = {
+const SAMPLE_TITLES = {
   'water-filter': 'Replace the water filter',
   'coffee-machine': 'Clean the coffee machine',
   'flat-tire': 'Change a flat tire',

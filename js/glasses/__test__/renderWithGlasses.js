@@ -2,7 +2,7 @@ import {act, screen, userEvent} from '@testing-library/react-native';
 import {advanceTime, pairGlasses} from '../../../dev/testing/glassesHelpers';
 import {renderApp} from '../../../dev/testing/renderApp';
 
-export const SOP_TARGET = {kind: 'sop'};
+const SOP_TARGET = {kind: 'sop'};
 const STEP_MS = 500;
 
 /** Advances in steps, because React runs effects only when `act` ends. */

@@ -19,7 +19,7 @@ function normalizeName(name) {
 }
 
 /** Names with the same key are one trainee in suggestions and in the skills matrix. */
-export function getTraineeKey(name) {
+function getTraineeKey(name) {
   return normalizeName(name).normalize('NFC').toLowerCase();
 }
 
