@@ -5,6 +5,8 @@ import {Button, Column, ErrorBanner, FocusedStatusBar, Logo, Row, Screen, Text, 
 import {GlassesRecordingPrompt} from '../glasses/GlassesRecordingPrompt';
 import {useLocale} from '../i18n';
 import {createStyles, SPACING} from '../theme';
+import {UploadCard} from '../uploads/UploadCard';
+import {useUploads} from '../uploads/useUploads';
 import {CurrentPasswordField, EmailField} from './accountFields';
 import {usePasswordSignIn, useSignInMail} from './useSignIn';
 
@@ -16,6 +18,7 @@ export function SignInScreen({navigation}) {
   const {control, handleSubmit, getValues, setFocus, trigger, clearErrors} = useForm({
     defaultValues: {email: '', password: ''},
   });
+  const traineeUploads = useUploads({kind: 'attempt'});
   const passwordSignIn = usePasswordSignIn();
   const signInMail = useSignInMail();
 
@@ -49,6 +52,9 @@ export function SignInScreen({navigation}) {
       </Column>
       <Column gap="md" style={styles.form}>
         <GlassesRecordingPrompt />
+        {traineeUploads.map((upload) => (
+          <UploadCard key={upload.id} upload={upload} />
+        ))}
         <Text variant="heading">{getText('auth.signIn')}</Text>
         <EmailField
           control={control}

@@ -193,6 +193,16 @@ describe('for a trainee', () => {
     expect(listUploads(app)[0].markerSecs).toEqual([]);
   });
 
+  test('Sign-in lists a recording that was not submitted', async () => {
+    const app = await startAttempt();
+    await pressButton(app, 'Stop');
+    await screen.findByRole('button', {name: 'Submit'});
+
+    await act(async () => app.navigation.goBack());
+
+    expect(await screen.findByRole('button', {name: /Not sent yet/})).toBeOnTheScreen();
+  });
+
   test('Submit creates the attempt for the revision that was shown', async () => {
     const app = await startAttempt();
     await pressButton(app, 'Stop');
