@@ -24,7 +24,7 @@ export function sanitizeError(error) {
  * Crash reports on Firebase Crashlytics, which holds them on the device while it is unreachable. A build without
  * Firebase's configuration files has no Firebase app, and reports nothing.
  */
-export function createCrashReports({firebase, crashlyticsLibrary, errorUtils}) {
+export function createCrashReports({firebase, crashlyticsLibrary, errorUtils, enableRejectionTracker}) {
   if (firebase.getApps().length === 0) {
     return {recordError() {}};
   }
@@ -34,5 +34,9 @@ export function createCrashReports({firebase, crashlyticsLibrary, errorUtils}) {
   const handleError = errorUtils.getGlobalHandler();
   errorUtils.setGlobalHandler((error, isFatal) => handleError(sanitizeError(error), isFatal));
 
-  return {recordError: (error) => crashlyticsLibrary.recordError(crashlytics, sanitizeError(error))};
+  const recordError = (error) => crashlyticsLibrary.recordError(crashlytics, sanitizeError(error));
+  // The library tracks only the promise polyfill, which Hermes does not use.
+  enableRejectionTracker?.({allRejections: true, onUnhandled: (_id, error) => recordError(error), onHandled() {}});
+
+  return {recordError};
 }

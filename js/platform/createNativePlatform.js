@@ -37,7 +37,13 @@ export function createNativePlatform({apiUrl}) {
   const files = createFiles({blobUtil, fileSystem});
 
   return {
-    crashReports: createCrashReports({firebase, crashlyticsLibrary, errorUtils: global.ErrorUtils}),
+    crashReports: createCrashReports({
+      firebase,
+      crashlyticsLibrary,
+      errorUtils: global.ErrorUtils,
+      // Debug builds keep React Native's own tracker, which shows each rejection on screen.
+      enableRejectionTracker: __DEV__ ? undefined : global.HermesInternal.enablePromiseRejectionTracker,
+    }),
     storage: AsyncStorage,
     files,
     bluetooth: createBluetooth({library: bleLibrary}),

@@ -4,8 +4,14 @@ function setUp({apps}) {
   const crashlyticsLibrary = {getCrashlytics: jest.fn(), recordError: jest.fn()};
   const globalHandler = jest.fn();
   const errorUtils = {getGlobalHandler: () => globalHandler, setGlobalHandler: jest.fn()};
-  const crashReports = createCrashReports({firebase: {getApps: () => apps}, crashlyticsLibrary, errorUtils});
-  return {crashReports, crashlyticsLibrary, errorUtils, globalHandler};
+  const enableRejectionTracker = jest.fn();
+  const crashReports = createCrashReports({
+    firebase: {getApps: () => apps},
+    crashlyticsLibrary,
+    errorUtils,
+    enableRejectionTracker,
+  });
+  return {crashReports, crashlyticsLibrary, errorUtils, globalHandler, enableRejectionTracker};
 }
 
 test.each([
@@ -45,4 +51,12 @@ test('does not use Crashlytics in a build without Firebase configuration', () =>
 
   expect(crashlyticsLibrary.getCrashlytics).not.toHaveBeenCalled();
   expect(crashlyticsLibrary.recordError).not.toHaveBeenCalled();
+});
+
+test('reports an unhandled promise rejection, redacted', () => {
+  const {crashlyticsLibrary, enableRejectionTracker} = setUp({apps: [{}]});
+
+  enableRejectionTracker.mock.lastCall[0].onUnhandled(1, new Error('no account for author@example.com'));
+
+  expect(crashlyticsLibrary.recordError.mock.lastCall[1].message).toBe('no account for [e-mail]');
 });
