@@ -4,13 +4,12 @@ import {createDemoClient} from '../dev/seed/demoClient.mjs';
 import {createReadySop, createUser} from '../server/test/support/factories.js';
 import {createStandInAnalysis} from '../server/test/support/standInAnalysis.js';
 import {expect} from './support/expect.js';
+import {fillField, pressButton} from './support/page.js';
 import {useStack} from './support/stack.js';
 
 const PASSWORD = 'a long password';
 const stack = useStack({analysis: createStandInAnalysis()});
 
-const pressButton = (page, name) => page.getByRole('button', {name, exact: true}).click();
-const fillField = (page, label, text) => page.getByLabel(label, {exact: true}).last().fill(text);
 const findLastMail = (email) => stack.server.mails.findLast((mail) => mail.to === email);
 const expectLibrary = (page) => expect(page.getByRole('heading', {name: 'Library'})).toBeVisible();
 

@@ -8,7 +8,8 @@ import {
   pairGlasses,
   waitForMinimumDuration,
 } from './support/glasses.js';
-import {pressButton, submitTitle} from './support/recorder.js';
+import {pressButton} from './support/page.js';
+import {submitTitle} from './support/recorder.js';
 import {uploadSample} from './support/samples.js';
 import {useStack} from './support/stack.js';
 

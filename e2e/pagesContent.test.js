@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {before, describe, test} from 'node:test';
-import axe from 'axe-core';
 import {requireSpeechModel} from '../server/test/media/support/speechModel.js';
 import {createUser} from '../server/test/support/factories.js';
+import {listViolations} from './support/accessibility.js';
 import {expect} from './support/expect.js';
 import {
   CAMERA_PERMISSIONS,
@@ -47,12 +47,6 @@ async function createLinks() {
     unavailable: `${stack.server.url}/s/unknown`,
     signIn: `${stack.server.url}/a/token`,
   };
-}
-
-async function listViolations(page) {
-  await page.evaluate(axe.source);
-  const {violations} = await page.evaluate(() => window.axe.run({preload: false}));
-  return violations.flatMap(({id, nodes}) => nodes.map(({target}) => `${id}: ${target}`));
 }
 
 async function openDraft(page) {

@@ -3,7 +3,8 @@ import {readFile} from 'node:fs/promises';
 import {test} from 'node:test';
 import {createUser} from '../server/test/support/factories.js';
 import {expect} from './support/expect.js';
-import {holdUploadRequests, pressButton, recordSample, recordUnreadableFile, submitTitle} from './support/recorder.js';
+import {pressButton} from './support/page.js';
+import {holdUploadRequests, recordSample, recordUnreadableFile, submitTitle} from './support/recorder.js';
 import {useStack} from './support/stack.js';
 
 const TITLE = 'Replace the water filter';

@@ -11,7 +11,7 @@ import {
 } from '../server/test/support/factories.js';
 import {createStandInAnalysis} from '../server/test/support/standInAnalysis.js';
 import {expect} from './support/expect.js';
-import {pressButton} from './support/recorder.js';
+import {pressButton} from './support/page.js';
 import {useStack} from './support/stack.js';
 
 const MIXED_VERDICTS = ['done', 'done', 'partly', 'missed'];

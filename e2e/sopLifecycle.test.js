@@ -2,8 +2,9 @@ import {test} from 'node:test';
 import {createReadySop, createUser, fetchSop} from '../server/test/support/factories.js';
 import {createStandInAnalysis} from '../server/test/support/standInAnalysis.js';
 import {expect} from './support/expect.js';
+import {pressButton, waitForText} from './support/page.js';
 import {holdUploadRequests, recordSample, submitTitle} from './support/recorder.js';
-import {openSop, pressButton, waitForText} from './support/sops.js';
+import {openSop} from './support/sops.js';
 import {useStack} from './support/stack.js';
 
 const TITLE = 'Descale the kettle';

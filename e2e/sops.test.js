@@ -1,8 +1,9 @@
 import {test} from 'node:test';
 import {createUser, fetchSop, saveSteps} from '../server/test/support/factories.js';
 import {expect} from './support/expect.js';
+import {pressButton} from './support/page.js';
 import {uploadSample} from './support/samples.js';
-import {exportPdfHtml, openSop, pressButton} from './support/sops.js';
+import {exportPdfHtml, openSop} from './support/sops.js';
 import {useStack} from './support/stack.js';
 
 const DESKTOP_VIEWPORT = {width: 1280, height: 800};

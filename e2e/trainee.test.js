@@ -2,7 +2,8 @@ import {test} from 'node:test';
 import {createAssessment, createUser} from '../server/test/support/factories.js';
 import {requireSpeechModel} from '../server/test/media/support/speechModel.js';
 import {expect} from './support/expect.js';
-import {pressButton, recordSample} from './support/recorder.js';
+import {pressButton} from './support/page.js';
+import {recordSample} from './support/recorder.js';
 import {submitSample, uploadSample} from './support/samples.js';
 import {useStack} from './support/stack.js';
 

@@ -1,8 +1,4 @@
-import {expect} from '../support/expect.js';
-
-const pressButton = (page, name) => page.getByRole('button', {name, exact: true}).click();
-const fillField = (page, label, text) => page.getByLabel(label, {exact: true}).last().fill(text);
-const waitForText = (page, text) => expect(page.getByText(text).last()).toBeVisible();
+import {fillField, pressButton, waitForText} from '../support/page.js';
 
 async function captureSignIn({stack, openApp, capture}) {
   const page = await openApp();

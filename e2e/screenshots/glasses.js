@@ -3,12 +3,11 @@ import {
   controlGlasses,
   expectHeading,
   getGalleryTiles,
-  openRoute,
   pairGlasses,
   SOP_TARGET,
   waitForMinimumDuration,
 } from '../support/glasses.js';
-import {pressButton} from '../support/recorder.js';
+import {openRoute, pressButton} from '../support/page.js';
 
 const ATTEMPT_TARGET = {
   kind: 'attempt',

@@ -1,9 +1,7 @@
-import {expect} from '../support/expect.js';
+import {waitForText} from '../support/page.js';
 
 const SOP_LIST_PATTERN = /\/sops(\?.*)?$/;
 const LONGEST_TITLE = 'Disassemble, descale, inspect and reassemble the walk-in freezer condensate pump';
-
-const waitForText = (page, text) => expect(page.getByText(text).first()).toBeVisible();
 
 /** Shows the demo account's SOPs in each status. */
 async function fulfillWithEveryStatus(route) {

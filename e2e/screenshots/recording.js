@@ -1,5 +1,6 @@
 import {expect} from '../support/expect.js';
-import {holdUploadRequests, pressButton, recordSample, recordUnreadableFile, submitTitle} from '../support/recorder.js';
+import {pressButton} from '../support/page.js';
+import {holdUploadRequests, recordSample, recordUnreadableFile, submitTitle} from '../support/recorder.js';
 
 const SOP_RECORDER = {name: 'Recorder', params: {target: {kind: 'sop'}}};
 const LONG_TITLE = 'Replace the water filter cartridge behind the ice machine in the back kitchen';

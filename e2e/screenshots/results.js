@@ -1,6 +1,6 @@
 import {expect} from '../support/expect.js';
-import {pressButton} from '../support/recorder.js';
-import {LARGE_TEXT_VIEWPORTS, LONGEST_NAME, scrollToText, waitForText} from '../support/screenshots.js';
+import {pressButton, scrollToText, waitForText} from '../support/page.js';
+import {LARGE_TEXT_VIEWPORTS, LONGEST_NAME} from '../support/screenshots.js';
 
 const ATTEMPT_PATTERN = /\/attempts\/[\w-]+$/;
 const LONG_TITLE = 'Inspect the gasket and the O-ring of the high-pressure housing before tightening it again';

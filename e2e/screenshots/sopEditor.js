@@ -1,5 +1,6 @@
 import {saveSteps} from '../../server/test/support/factories.js';
-import {createFlaggedSop, openSop, pressButton, waitForText} from '../support/sops.js';
+import {pressButton, waitForText} from '../support/page.js';
+import {createFlaggedSop, openSop} from '../support/sops.js';
 
 async function captureEditing({stack, user, sop, capture}) {
   const page = await openSop(stack, user, sop);

@@ -1,12 +1,6 @@
 import {fetchSop, saveSteps} from '../../server/test/support/factories.js';
-import {
-  createFlaggedSop,
-  createLongContent,
-  exportPdfHtml,
-  openSop,
-  pressButton,
-  waitForText,
-} from '../support/sops.js';
+import {pressButton, waitForText} from '../support/page.js';
+import {createFlaggedSop, createLongContent, exportPdfHtml, openSop} from '../support/sops.js';
 
 const A4_VIEWPORT = {width: 794, height: 1123};
 const PHASE_FIELDS = {status: 'processing', phase: 'transcribing', progress: 0.45};

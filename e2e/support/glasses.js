@@ -1,5 +1,5 @@
 import {expect} from './expect.js';
-import {pressButton} from './recorder.js';
+import {pressButton} from './page.js';
 
 export const SOP_TARGET = {kind: 'sop'};
 
@@ -10,10 +10,6 @@ export function expectHeading(page, name) {
 /** Calls the simulated glasses' control `name`. */
 export function controlGlasses(page, name, argument) {
   return page.evaluate((call) => window.stepwright.glasses[call.name](call.argument), {name, argument});
-}
-
-export function openRoute(page, name, params) {
-  return page.evaluate((route) => window.stepwright.navigation.navigate(route.name, route.params), {name, params});
 }
 
 /** Pairs as a user does, starting and ending on the Library. */

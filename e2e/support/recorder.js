@@ -1,6 +1,5 @@
 import {expect} from './expect.js';
-
-export const pressButton = (page, name) => page.getByRole('button', {name, exact: typeof name === 'string'}).click();
+import {pressButton} from './page.js';
 
 /** From the open recorder, records dev/samples/`sampleName`.mp4. The stand-in camera yields the whole sample. */
 export async function recordSample(page, sampleName) {

@@ -1,4 +1,5 @@
 import {createUser, saveSteps} from '../../server/test/support/factories.js';
+import {pressButton} from './page.js';
 import {uploadSample} from './samples.js';
 
 const LONG_SENTENCE =
@@ -11,15 +12,6 @@ const createText = (length) =>
 
 export function openSop(stack, user, sop, options) {
   return stack.openApp({user, route: {name: 'SopDetail', params: {sopId: sop.id}}, ...options});
-}
-
-/** Presses the topmost button whose accessible name is `name`, which is a whole string or a RegExp. */
-export function pressButton(page, name) {
-  return page.getByRole('button', {name, exact: true}).last().click();
-}
-
-export function waitForText(page, text) {
-  return page.getByText(text).filter({visible: true}).first().waitFor();
 }
 
 /** Returns a free user and their processed sample, with one critical step and one that is flagged for wording. */

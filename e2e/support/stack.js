@@ -3,6 +3,7 @@ import {createDemoClient} from '../../dev/seed/demoClient.mjs';
 import {startTestServer} from '../../server/test/support/testServer.js';
 import {launchBrowser} from './browser.js';
 import {WAIT_TIMEOUT_MS} from './expect.js';
+import {openRoute} from './page.js';
 import {startPreviewServer} from './previewServer.js';
 
 export const PHONE_VIEWPORT = {width: 390, height: 844};
@@ -54,7 +55,7 @@ export async function startStack({browserArguments, ...serverOptions} = {}) {
     });
     await page.waitForFunction(() => window.stepwright?.navigation.isReady());
     if (route) {
-      await page.evaluate(({name, params}) => window.stepwright.navigation.navigate(name, params), route);
+      await openRoute(page, route.name, route.params);
     }
     return page;
   }
