@@ -16,7 +16,7 @@ export function createTransfer({id, repository, uploadApi, platform, chunkBytes,
   const saveCompressionCount = (unfinishedCompressionCount) =>
     repository.update(id, {unfinishedCompressionCount}).catch(platform.crashReports.recordError);
 
-  async function prepare() {
+  async function compressRecording() {
     repository.setProgress(id, {phase: 'compressing', fraction: 0});
     const onProgress = (fraction) => repository.setProgress(id, {fraction});
     const upload = getUpload();
@@ -122,7 +122,7 @@ export function createTransfer({id, repository, uploadApi, platform, chunkBytes,
   /** Returns true when the server has stored the video, and false when it must be asked again later. */
   async function run() {
     if (!getUpload().file) {
-      await prepare();
+      await compressRecording();
     }
     throwIfAborted(signal);
     if (!getUpload().isCreated) {

@@ -2,6 +2,7 @@ import {cleanEnv, host, makeValidator, str} from 'envalid';
 import {readAnalysisSettings} from './analysis/settings.js';
 import {readStoreSettings} from './plans/settings.js';
 import {readAllSettings, throwOnInvalidSettings} from './settingsReporter.js';
+import {httpUrl, integerBetween, urlWithScheme} from './settingsValidators.js';
 import {readStorageSettings} from './storage/settings.js';
 
 const MIN_SECRET_LENGTH = 32;
@@ -12,24 +13,6 @@ const secret = makeValidator((value) => {
   }
   return value;
 });
-
-const integerBetween = (min, max) =>
-  makeValidator((value) => {
-    if (!/^\d+$/.test(value) || Number(value) < min || Number(value) > max) {
-      throw new Error(`must be an integer from ${min} to ${max}, got "${value}"`);
-    }
-    return Number(value);
-  });
-
-// The message leaves out the value, which can hold a password.
-const urlWithScheme = (...schemes) =>
-  makeValidator((value) => {
-    const prefixes = schemes.map((scheme) => `${scheme}://`);
-    if (!prefixes.some((prefix) => value.startsWith(prefix)) || !URL.canParse(value)) {
-      throw new Error(`must be a URL that starts with ${prefixes.join(' or ')}`);
-    }
-    return value;
-  });
 
 const nonEmptyText = makeValidator((value) => {
   if (value.trim() === '') {
@@ -43,7 +26,7 @@ const SETTINGS = {
   DATABASE_POOL_SIZE: integerBetween(2, 500)({default: 10}),
   HOST: host({default: '127.0.0.1'}),
   PORT: integerBetween(0, 65535)({default: 3000}),
-  PUBLIC_URL: urlWithScheme('https', 'http')(),
+  PUBLIC_URL: httpUrl(),
   SIGNING_SECRET: secret(),
   SMTP_URL: urlWithScheme('smtp', 'smtps')(),
   MAIL_FROM: nonEmptyText(),

@@ -3,7 +3,7 @@ import createKnex from 'knex';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
-// Longer than the slowest request, the deletion of a large account, and than the 30 s that an unused connection is kept.
+// Leaves time to delete a large account, and exceeds the 30 s for which the pool keeps an unused connection.
 export const QUERY_TIMEOUT_MS = 120_000;
 
 /** The options that every connection of the driver has. */

@@ -1,13 +1,7 @@
 import {resolve} from 'node:path';
 import {cleanEnv, makeValidator, str} from 'envalid';
 import {throwOnInvalidSettings} from '../settingsReporter.js';
-
-const httpUrl = makeValidator((value) => {
-  if (!/^https?:\/\//.test(value) || !URL.canParse(value)) {
-    throw new Error('must be a URL that starts with http:// or https://');
-  }
-  return value;
-});
+import {httpUrl, omitEmptyVariables} from '../settingsValidators.js';
 
 // The SDK also takes an ARN as a bucket, and derives another host from it.
 const bucketName = makeValidator((value) => {
@@ -32,7 +26,7 @@ const S3_SETTINGS = {
  * `{mediaDirectory}`. An empty variable counts as unset.
  */
 export function readStorageSettings(environment) {
-  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const variables = omitEmptyVariables(environment);
   const readSettings = (validators) => cleanEnv(variables, validators, {reporter: throwOnInvalidSettings});
   if (!Object.keys(S3_SETTINGS).some((name) => name in variables)) {
     return {mediaDirectory: resolve(readSettings(DIRECTORY_SETTINGS).MEDIA_DIRECTORY)};
