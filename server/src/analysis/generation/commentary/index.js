@@ -7,7 +7,7 @@ import {listSpans, selectSpans} from './spans.js';
 const MAX_COMMENTARY_PAUSE_SEC = 1;
 const MIN_COMMENTARY_WORD_COUNT = 120;
 const MAX_INSTRUCTION_SHARE = 0.7;
-const MIN_SPAN_SCORE = 0.16;
+const MIN_SPAN_SCORE = 0.19;
 
 /** Tells whether the speaker talks throughout the job, mostly on other topics than the next action. */
 export function isCommentary(sentences) {
