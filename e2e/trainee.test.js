@@ -77,7 +77,7 @@ test("a step plays the expert's and the trainee's clips side by side", requireSp
   const {id, steps, verdicts} = await submitSample(stack, assessment.manager, assessment, 'water-filter-faithful');
   const page = await stack.openApp({user: assessment.manager, route: {name: 'Result', params: {attemptId: id}}});
 
-  await pressButton(page, 'Play step 3 side by side');
+  await pressButton(page, /^Play step 3 side by side/);
 
   const isInClip = (video, [startSec, endSec]) =>
     !video.paused && video.currentTime > startSec && video.currentTime < endSec;

@@ -72,7 +72,7 @@ async function captureScoredResult(context) {
 async function captureReview(context) {
   const {demo, capture} = context;
   const comparePage = await openResult(context, demo.attempts.stepMoved);
-  await pressButton(comparePage, 'Play step 2 side by side');
+  await pressButton(comparePage, /^Play step 2 side by side/);
   await expect(comparePage.getByRole('button', {name: 'Full screen'})).toHaveCount(2);
   await pressButton(comparePage, 'Pause both');
   await capture(comparePage, 'compare', {viewports: LARGE_TEXT_VIEWPORTS});

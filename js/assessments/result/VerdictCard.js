@@ -14,18 +14,21 @@ export const VerdictCard = memo(({attemptId, stepResult, onCompare, onChangeVerd
   const {index, startSec, traineeSec, imageUrl, evidence} = stepResult;
   const createBadge = (labelKey, timeSec) =>
     [getText(labelKey), timeSec !== null && formatDuration(timeSec)].filter(Boolean).join(' ');
+  const expertCaption = createBadge('assessments.expert', startSec);
+  const missingClipKey = stepResult.verdict === 'missed' ? 'assessments.result.notFound' : 'assessments.result.noClip';
+  const traineeCaption = traineeSec === null ? getText(missingClipKey) : createBadge('assessments.trainee', traineeSec);
   return (
     <Card testID="verdict-card" style={[styles.card, onChangeVerdict && styles.cardWithButton]}>
       <StepHeading {...stepResult} />
       <Evidence stepResult={stepResult} />
       <Touchable
-        aria-label={getText('assessments.result.compareStep', {number: index + 1})}
+        aria-label={`${getText('assessments.result.compareStep', {number: index + 1})}: ${expertCaption} ${traineeCaption}`}
         onPress={() => onCompare(index)}
       >
         <Row>
           <Thumbnail
             uri={evidence.referenceFrameUrl ?? imageUrl}
-            badge={createBadge('assessments.expert', startSec)}
+            badge={expertCaption}
             badgeIcon="play"
             style={styles.frame}
           />
@@ -33,16 +36,11 @@ export const VerdictCard = memo(({attemptId, stepResult, onCompare, onChangeVerd
             <View style={[styles.frame, styles.missingFrame]}>
               <Icon name="eye-off-outline" size={18} color="secondaryText" />
               <Text variant="small" color="secondaryText" isCentered>
-                {getText(stepResult.verdict === 'missed' ? 'assessments.result.notFound' : 'assessments.result.noClip')}
+                {traineeCaption}
               </Text>
             </View>
           ) : (
-            <Thumbnail
-              uri={evidence.traineeFrameUrl}
-              badge={createBadge('assessments.trainee', traineeSec)}
-              badgeIcon="play"
-              style={styles.frame}
-            />
+            <Thumbnail uri={evidence.traineeFrameUrl} badge={traineeCaption} badgeIcon="play" style={styles.frame} />
           )}
         </Row>
       </Touchable>
