@@ -5,7 +5,7 @@ import {monitorConnection} from './api/monitorConnection';
 import {restoreSession, selectSession, selectUserId} from './auth/sessionSlice';
 import {createStorageWriter} from './createStorageWriter';
 import {createGlassesService} from './glasses/createGlassesService';
-import {restorePreferences, selectPreferences} from './settings/preferencesSlice';
+import {restorePreferences, selectLanguage, selectPreferences} from './settings/preferencesSlice';
 import {restoreSopDrafts, selectChangedSopDrafts} from './sops/editor/draftsSlice';
 import {createStore, observeStore} from './store';
 import {createUploadQueue} from './uploads/createUploadQueue';
@@ -23,7 +23,8 @@ const PERSISTED_SLICES = [
 export function createServices({platform, apiUrl, httpAdapter}) {
   const store = createStore();
   const queryClient = createQueryClient();
-  const api = createApiClient({apiUrl, store, httpAdapter});
+  const getLanguageTag = () => selectLanguage(store.getState()) ?? platform.device.getLanguageTag();
+  const api = createApiClient({apiUrl, store, httpAdapter, getLanguageTag});
   const offlineCache = createOfflineCache({queryClient, platform});
   const uploadQueue = createUploadQueue({store, api, platform, queryClient});
   const glasses = createGlassesService({platform, store, uploadQueue});
@@ -48,6 +49,8 @@ export function createServices({platform, apiUrl, httpAdapter}) {
     stopFunctions.push(...(await Promise.all(PERSISTED_SLICES.map(persistSlice))));
     stopFunctions.push(
       observeStore(store, selectUserId, clearAccountData),
+      // The server writes a result's summary in the app's language.
+      observeStore(store, selectLanguage, () => queryClient.invalidateQueries()),
       offlineCache.start(),
       monitorConnection({api, store, queryClient, platform}),
       uploadQueue.stop,

@@ -6,6 +6,7 @@ info:
     A resource is returned bare; a list is `{items, nextCursor}`. Every error is an `Error`.
     401 means only that the session token is missing or invalid, and 403 is never sent.
     Another user's resource, and a revoked or expired invite, upload token or media URL, is 404.
+    An attempt's `summary` is in the language of `Accept-Language`: English, French or Spanish.
     JSON bodies are limited to 1 MB. Text with NUL or a lone surrogate is refused with 400.
     Media URLs are signed, support Range, and are valid for 6 to 12 hours; fetch the resource again for new ones.
     Their path is stable, so it can serve as a cache key. docs/api.md lists the rate limits.

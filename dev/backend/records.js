@@ -117,5 +117,13 @@ export function createScoredFields({steps, passMark}) {
     needsReview: false,
     evidence: {basis: 'none', quote: null, ...frameFields},
   }));
-  return {status: 'scored', score, originalScore: score, passed: score >= passMark, toReview: true, verdicts};
+  return {
+    status: 'scored',
+    score,
+    originalScore: score,
+    passed: score >= passMark,
+    toReview: true,
+    summary: 'A canned summary of the in-memory backend.',
+    verdicts,
+  };
 }

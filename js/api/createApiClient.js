@@ -10,10 +10,11 @@ export const SESSION_REJECTED_STATUSES = [401, 403];
  * Returns the axios instance for the backend. It adds the session token, unless the request sets its own
  * Authorization header (`false` sends none), and rejects with an ApiError.
  */
-export function createApiClient({apiUrl, store, httpAdapter}) {
+export function createApiClient({apiUrl, store, httpAdapter, getLanguageTag}) {
   const api = axios.create({baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, adapter: httpAdapter});
 
   api.interceptors.request.use((config) => {
+    config.headers.set('Accept-Language', getLanguageTag());
     const token = selectToken(store.getState());
     if (token && !config.headers.has('Authorization')) {
       config.headers.set('Authorization', `Bearer ${token}`);

@@ -64,3 +64,11 @@ test('marks the server unreachable when a request gets no response', async () =>
 
   expect(selectIsReachable(store.getState())).toBe(false);
 });
+
+test("asks for the app's language", async () => {
+  const {services, backend} = await startServices({platformOptions: {languageTag: 'fr-CA'}});
+
+  await services.api.get('/me');
+
+  expect(backend.requests.at(-1).headers['Accept-Language']).toBe('fr-CA');
+});

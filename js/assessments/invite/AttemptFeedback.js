@@ -50,7 +50,7 @@ export function AttemptFeedback({attempt, invite}) {
     <>
       <ScoreCard attempt={attempt} title={invite.traineeName} passMark={invite.passMark} />
       <ResultNotices attempt={attempt} stepResults={attempt.feedback} />
-      <ResultTexts managerNote={attempt.managerNote} stepResults={attempt.feedback} />
+      <ResultTexts attempt={attempt} />
       <VerdictGroups stepResults={attempt.feedback} renderStep={renderFeedback} />
     </>
   );

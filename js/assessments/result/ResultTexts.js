@@ -1,14 +1,13 @@
 import {Card, Column, SectionTitle, Text} from '../../components';
 import {useLocale} from '../../i18n';
-import {composeSummary} from './composeSummary';
 
 /** The manager's note, if there is one, and the summary. */
-export function ResultTexts({managerNote, stepResults}) {
+export function ResultTexts({attempt: {managerNote, summary}}) {
   const {getText} = useLocale();
   return (
     <>
       {managerNote ? <TextCard title={getText('assessments.result.note')} text={managerNote} /> : null}
-      <TextCard title={getText('assessments.result.summary')} text={composeSummary(stepResults, getText)} />
+      <TextCard title={getText('assessments.result.summary')} text={summary} />
     </>
   );
 }

@@ -43,7 +43,7 @@ export function ScoredResult({attempt}) {
         }
       />
       <OrderTimeline stepResults={stepResults} />
-      <ResultTexts managerNote={attempt.managerNote} stepResults={stepResults} />
+      <ResultTexts attempt={attempt} />
       <VerdictGroups
         stepResults={stepResults}
         renderStep={(stepResult) => (

@@ -1,4 +1,5 @@
 import {ATTEMPT_LIMIT, countRemainingAttempts} from '../attempts/attemptLimits.js';
+import {composeSummary} from '../attempts/summary.js';
 import {getTraineeNote, serializeAttemptSummary} from '../attempts/views.js';
 import {isLinkToken} from '../auth/tokens.js';
 import {groupRows} from '../database/rows.js';
@@ -32,7 +33,7 @@ async function listFeedbackByAttempt(knex, assessmentId) {
 }
 
 /** The OpenAPI `Invite`, or null when `token` is unknown or revoked. */
-export async function findInvite(dependencies, token) {
+export async function findInvite(dependencies, token, language = 'en') {
   const {knex} = dependencies;
   const assessment = await findInvitedAssessment(knex, token);
   const sop = assessment && (await findSopWithVideo(knex, {'sops.id': assessment.sopId}));
@@ -52,7 +53,7 @@ export async function findInvite(dependencies, token) {
     passMark: assessment.passMark,
     attempts: attempts.map((attempt) => ({
       ...serializeAttemptSummary(attempt),
-      summary: attempt.summary,
+      summary: composeSummary(feedbackByAttempt.get(attempt.id) ?? [], language),
       managerNote: getTraineeNote(attempt),
       feedback: (feedbackByAttempt.get(attempt.id) ?? []).map(({attemptId, ...feedback}) => feedback),
     })),

@@ -1,6 +1,7 @@
 import {Router} from 'express';
 import {createLinkToken} from '../auth/tokens.js';
 import {requireFound} from '../errors.js';
+import {getRequestLanguage} from '../pages/i18n/translator.js';
 import {listAssessments} from './assessmentList.js';
 import {
   createAssessments,
@@ -58,8 +59,9 @@ export function createAssessmentsRouter(dependencies) {
     response.status(204).end();
   });
 
-  router.get('/invites/:token', async ({params}, response) => {
-    response.json(requireFound(await findInvite(dependencies, params.token), 'invite'));
+  router.get('/invites/:token', async (request, response) => {
+    const invite = await findInvite(dependencies, request.params.token, getRequestLanguage(request));
+    response.json(requireFound(invite, 'invite'));
   });
 
   router.get('/trainees', async ({user, query}, response) => {

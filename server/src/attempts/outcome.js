@@ -1,7 +1,7 @@
 import {computeScore} from '../analysis/comparison/score.js';
-import {writeSummary} from '../analysis/comparison/summary.js';
 import {IDLE_PROCESSING_COLUMNS} from '../jobs/processingState.js';
 import {listVerdicts} from './queries.js';
+import {composeSummary, listStepResults} from './summary.js';
 
 /** A failed attempt needs no review once a later one has a score. */
 async function supersedeFailedAttempts(transaction, {assessmentId, number}) {
@@ -28,7 +28,8 @@ export async function saveOutcome(transaction, attempt, steps) {
       status: 'scored',
       score,
       passed: score >= passMark,
-      summary: writeSummary(steps, verdicts),
+      // The stored summary is for the CSV export; other readers get one in their language.
+      summary: composeSummary(listStepResults({steps, verdicts}), 'en'),
       criticalMissCount,
       needsReview: hasDoubt && !attempt.reviewedAt,
       updatedAt: transaction.fn.now(),

@@ -1,5 +1,6 @@
 import {Router} from 'express';
 import {ApiError} from '../errors.js';
+import {getRequestLanguage} from '../pages/i18n/translator.js';
 import {createUploadToken} from '../uploads/uploadTokens.js';
 import {createAttempt, deleteAttempt, retryAttempt, shareAttempt, stopSharingAttempt} from './attempts.js';
 import {listOwnAttempts} from './queries.js';
@@ -9,6 +10,13 @@ import {describeAttempt, getResultShareUrl, serializeAttemptSummary, serializeOw
 export function createAttemptsRouter(dependencies) {
   const {config, knex, rateLimiter} = dependencies;
   const router = Router();
+
+  /** Replies with the attempt that the request's path names. */
+  async function sendAttempt(response) {
+    const {user, params} = response.req;
+    const language = getRequestLanguage(response.req);
+    response.json(await describeAttempt(dependencies, {userId: user.id, attemptId: params.id, language}));
+  }
 
   router.get('/attempts', async ({user, query}, response) => {
     const {rows, nextCursor} = await listOwnAttempts(knex, user.id, query);
@@ -27,13 +35,13 @@ export function createAttemptsRouter(dependencies) {
     });
   });
 
-  router.get('/attempts/:id', async ({user, params}, response) => {
-    response.json(await describeAttempt(dependencies, user.id, params.id));
+  router.get('/attempts/:id', async (_request, response) => {
+    await sendAttempt(response);
   });
 
   router.patch('/attempts/:id', async ({user, params, body}, response) => {
     await updateAttempt(knex, user, params.id, body);
-    response.json(await describeAttempt(dependencies, user.id, params.id));
+    await sendAttempt(response);
   });
 
   router.delete('/attempts/:id', async ({user, params}, response) => {
@@ -43,18 +51,18 @@ export function createAttemptsRouter(dependencies) {
 
   router.post('/attempts/:id/confirm', async ({user, params}, response) => {
     await confirmAttempt(knex, user, params.id);
-    response.json(await describeAttempt(dependencies, user.id, params.id));
+    await sendAttempt(response);
   });
 
   router.post('/attempts/:id/manual-score', async ({user, params, body}, response) => {
     await scoreAttemptManually(knex, user, params.id, body.verdicts);
-    response.json(await describeAttempt(dependencies, user.id, params.id));
+    await sendAttempt(response);
   });
 
   router.post('/attempts/:id/retry', async ({user, params}, response) => {
     await rateLimiter.consume('reprocessingPerUser', user.id);
     await retryAttempt(knex, user, params.id);
-    response.status(202).json(await describeAttempt(dependencies, user.id, params.id));
+    await sendAttempt(response.status(202));
   });
 
   router.post('/attempts/:id/share', async ({user, params, body = {}}, response) => {

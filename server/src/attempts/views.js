@@ -5,6 +5,7 @@ import {serializeStep} from '../sops/views.js';
 import {ACCOUNT_GRANT, createMediaUrls, NO_MEDIA_URLS} from '../videos/mediaUrls.js';
 import {findVideo, roundDuration} from '../videos/videos.js';
 import {getVisibleAttempt, listVerdicts} from './queries.js';
+import {composeSummary, listStepResults} from './summary.js';
 
 export function getResultShareUrl(config, shareToken) {
   return shareToken && `${config.publicUrl}/r/${shareToken}`;
@@ -69,7 +70,6 @@ export async function describeResult({config, knex}, attempt, {referenceGrant, t
     sopTitle: attempt.sopTitle,
     traineeName: attempt.traineeName,
     passMark: attempt.passMark,
-    summary: attempt.summary,
     managerNote: attempt.managerNote,
     reviewedBy: attempt.reviewedBy,
     originalScore: attempt.originalScore,
@@ -109,7 +109,8 @@ async function describeForTrainee(dependencies, attempt) {
 }
 
 /** The OpenAPI `Attempt`, as `userId` may see it. */
-export async function describeAttempt(dependencies, userId, attemptId) {
+export async function describeAttempt(dependencies, {userId, attemptId, language}) {
   const attempt = await getVisibleAttempt(dependencies.knex, userId, attemptId);
-  return (attempt.ownerId === userId ? describeForManager : describeForTrainee)(dependencies, attempt);
+  const result = await (attempt.ownerId === userId ? describeForManager : describeForTrainee)(dependencies, attempt);
+  return {...result, summary: composeSummary(listStepResults(result), language)};
 }

@@ -1,10 +1,10 @@
 import {fileURLToPath} from 'node:url';
 import {Eta} from 'eta';
-import {composeSummary} from './composeSummary.js';
-import {LANGUAGES, createTranslator} from './i18n/translator.js';
+import {composeSummary, listStepResults} from '../attempts/summary.js';
+import {LANGUAGES, TRANSLATORS, getRequestLanguage} from './i18n/translator.js';
 import {renderIcon} from './icons.js';
 import {formatDuration} from './public/scripts/duration.js';
-import {VERDICT_STYLES, createTimeline, getOutcome, groupByVerdict, listStepResults} from './results.js';
+import {VERDICT_STYLES, createTimeline, getOutcome, groupByVerdict} from './results.js';
 
 const SHARED_HELPERS = {
   VERDICT_STYLES,
@@ -19,7 +19,7 @@ const SHARED_HELPERS = {
 
 function createHelpers(language) {
   const dateFormat = new Intl.DateTimeFormat(language, {dateStyle: 'medium', timeZone: 'UTC'});
-  return {...SHARED_HELPERS, language, translate: createTranslator(language), formatDate: dateFormat.format};
+  return {...SHARED_HELPERS, language, translate: TRANSLATORS[language], formatDate: dateFormat.format};
 }
 
 /**
@@ -36,7 +36,7 @@ export function createPageSender() {
   });
 
   return function sendPage(response, templateName, data = {}) {
-    const language = response.req.acceptsLanguages(LANGUAGES) || 'en';
+    const language = getRequestLanguage(response.req);
     const html = eta.render(templateName, {...data, helpers: helpersByLanguage[language]});
     response.vary('Accept-Language').set('Content-Language', language).send(html);
   };

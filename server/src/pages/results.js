@@ -1,3 +1,5 @@
+import {isDoneWell, isUnconfirmed} from '../attempts/summary.js';
+
 const MAX_SEGMENT_WEIGHT = 4;
 
 export const VERDICT_STYLES = {
@@ -20,14 +22,6 @@ export function getOutcome({passed, needsReview}) {
     ? {tone: 'warning', icon: 'HelpCircleOutline', messageKey: 'outcome.passedNeedsReview'}
     : {tone: 'success', icon: 'CheckCircle', messageKey: 'outcome.passed'};
 }
-
-/** Merges each verdict of an `Attempt` with its step. */
-export function listStepResults({steps, verdicts}) {
-  return verdicts.map((verdict, index) => ({...steps[index], ...verdict}));
-}
-
-export const isDoneWell = ({verdict, needsReview}) => verdict === 'done' && !needsReview;
-export const isUnconfirmed = ({verdict, needsReview}) => verdict === 'done' && needsReview;
 
 /** Splits `stepResults` into "Needs work", "Not yet certain" and "Done well", and omits an empty group. */
 export function groupByVerdict(stepResults) {

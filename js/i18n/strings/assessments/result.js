@@ -42,15 +42,6 @@ export default {
       commentLabel: 'Comment',
       commentHint: 'The trainee sees it at once, in place of the AI’s comment.',
     },
-    summary: {
-      allDone: {one: 'The step was done.', other: 'All {count} steps were done, in the right order.'},
-      done: 'Done well: {count} of {total} steps ({titles}).',
-      unconfirmed: 'Not yet certain: {titles}.',
-      missed: 'Missed: {titles}.',
-      partly: 'Only partly done: {titles}.',
-      outOfOrder: 'Out of order: {titles}.',
-      more: '{titles} and {count} more',
-    },
     evidence: {
       saidAndSeen: 'Said and seen',
       saidOnly: 'Said, not seen',
@@ -105,15 +96,6 @@ export default {
       commentLabel: 'Commentaire',
       commentHint: 'L’apprenant le voit aussitôt, à la place de celui de l’IA.',
     },
-    summary: {
-      allDone: {one: 'L’étape a été faite.', other: 'Les {count} étapes ont été faites, dans le bon ordre.'},
-      done: 'Étapes bien faites : {count} sur {total} ({titles}).',
-      unconfirmed: 'Encore incertain : {titles}.',
-      missed: 'Omis : {titles}.',
-      partly: 'Fait en partie : {titles}.',
-      outOfOrder: 'Dans le mauvais ordre : {titles}.',
-      more: '{titles} et {count} de plus',
-    },
     evidence: {
       saidAndSeen: 'Dit et vu',
       saidOnly: 'Dit, pas vu',
@@ -167,15 +149,6 @@ export default {
       commentTitle: 'Comentar el paso {number}',
       commentLabel: 'Comentario',
       commentHint: 'El aprendiz lo ve de inmediato, en lugar del de la IA.',
-    },
-    summary: {
-      allDone: {one: 'El paso se hizo.', other: 'Se hicieron los {count} pasos, en el orden correcto.'},
-      done: 'Pasos bien hechos: {count} de {total} ({titles}).',
-      unconfirmed: 'Aún sin confirmar: {titles}.',
-      missed: 'Omitido: {titles}.',
-      partly: 'Hecho en parte: {titles}.',
-      outOfOrder: 'Fuera de orden: {titles}.',
-      more: '{titles} y {count} más',
     },
     evidence: {
       saidAndSeen: 'Dicho y visto',

@@ -19,3 +19,10 @@ export function createTranslator(language) {
     return formats.get(key).format(values);
   };
 }
+
+export const TRANSLATORS = Object.fromEntries(LANGUAGES.map((language) => [language, createTranslator(language)]));
+
+/** The supported language that the request's Accept-Language header prefers. */
+export function getRequestLanguage(request) {
+  return request.acceptsLanguages(LANGUAGES) || LANGUAGES[0];
+}
