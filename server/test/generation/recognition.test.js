@@ -92,3 +92,15 @@ test('keeps a contraction that opens a clause', () => {
 test('keeps a preposition that starts a purpose', () => {
   assert.deepEqual(listTitles(generateFromSpeech(['now remove for/0.8 cleaning'])), ['Remove for cleaning']);
 });
+
+test('ends a title before unclear words when the narration is unclear', () => {
+  const sop = generateFromSpeech(['now/0.5 pull the plug out for/0.5 the/0.5 senators/0.7']);
+
+  assert.deepEqual(listTitles(sop), ['Pull the plug out']);
+});
+
+test('separates a warning from the instruction that runs into it', () => {
+  const {steps} = generateFromSpeech(['now press the red button be careful the water may spray']);
+
+  assert.equal(steps[0].caution, 'Be careful, the water may spray.');
+});

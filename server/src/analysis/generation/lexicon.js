@@ -23,7 +23,6 @@ export const DETERMINERS = createSet(
 );
 export const OBJECT_PRONOUNS = createSet('it them this that these those everything one him');
 export const AGENT_PRONOUNS = createSet('i we you');
-export const OTHER_SUBJECTS = createSet('it they that this which who he she there');
 export const PARTICLES = createSet('up down on off in out back over away together apart aside through around');
 export const PREPOSITIONS = createSet(
   'of to in into on onto round at by for from with without about over under through around across along against above below behind between inside outside near beside underneath beneath toward towards past using like',
@@ -34,7 +33,6 @@ export const SUBORDINATORS = createSet(
 export const FINITE_AUXILIARIES = createSet(
   'is are was were has have had will would can could should may might must does did am',
 );
-export const NEGATIONS = createSet('not never no');
 export const CONNECTIVES = createSet(
   'and but so then now next first second third finally lastly last okay ok alright right well afterwards yeah um uh',
 );

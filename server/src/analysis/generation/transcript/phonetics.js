@@ -38,7 +38,7 @@ const getSubstitutionCost = (first, second) =>
   first === second ? 0 : (SUBSTITUTION_COSTS[first]?.[second] ?? DISSIMILAR_COST);
 
 /** Returns the phonemes of one or more lower-case words, or null if the dictionary lacks one of them. */
-export function getPhonemes(text) {
+function getPhonemes(text) {
   // The dictionary lacks many technical nouns in -or, which sound like their -er spelling.
   const words = text.split(' ').map((word) => (Object.hasOwn(dictionary, word) ? word : word.replace(/or$/, 'er')));
   if (!words.every((word) => Object.hasOwn(dictionary, word))) {
@@ -48,7 +48,7 @@ export function getPhonemes(text) {
 }
 
 /** Returns the edit distance between two phoneme sequences, in which similar sounds cost less than 1. */
-export function measurePhoneticDistance(first, second) {
+function measurePhoneticDistance(first, second) {
   const row = [0];
   second.forEach((phoneme, index) => row.push(row[index] + getGapCost(phoneme)));
   for (const phoneme of first) {

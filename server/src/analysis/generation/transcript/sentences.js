@@ -24,7 +24,7 @@ const UNFINISHED_ENDING = /^(to|of|and|or|with|the|a|an|your|my|our|from|for|i|w
 const CONTINUATION = /^(of|from|into|onto|which|than)\b/;
 const WEAK_CONTINUATION = /^(is|are|to|with|in|as|or|because|until|so that|and (the|a|an|some))\b/;
 const NEW_CLAUSE =
-  /^(and (then|now|next|finally)|(and )?after that|(okay|alright|all right)( so| now)?|so (now|next|then|first|what)|(now|next|then) (i|we|you|let)|(and )?once (you|we|that|it)|(and |so )?(i am|we are|you are) going to|the next (step|thing))\b/;
+  /^(and (then|now|next|finally)|(and )?after that|(okay|alright|all right)( so| now)?|so (now|next|then|first|what)|(now|next|then) (i|we|you|let)|(and )?once (you|we|that|it)|(and |so )?(i am|we are|you are) going to|the next (step|thing)|be careful|watch out)\b/;
 const LEAD_IN = /^(so|then|now|okay|alright|right|next|that|what|if|when|because|but)$/;
 
 /** Tells whether the words after a pause go on with the sentence before it. */

@@ -2,7 +2,7 @@ import {findActionVerb} from '../../text/verbs.js';
 import {getObject} from '../language/complements.js';
 import {getPhraseConfidence, isLightPhrase} from '../language/phrases.js';
 import {isContentWord} from '../language/wordClasses.js';
-import {MODIFIERS, NOUNS, isListed} from '../lexicon.js';
+import {MODIFIERS, NOUNS, PARTICLES, PREPOSITIONS, isListed} from '../lexicon.js';
 import {findSecondPhrase} from './phraseSelection.js';
 import {capitalize} from './prose.js';
 import {writeTitle} from './titles.js';
@@ -16,11 +16,24 @@ function formatTime(timeSec) {
   return `${Math.floor(timeSec / 60)}:${String(Math.floor(timeSec % 60)).padStart(2, '0')}`;
 }
 
+const isDirection = (text) => PARTICLES.has(text) && !PREPOSITIONS.has(text);
+
 function isUnclearNoun({text, confidence, isCorrected}) {
   if (isListed(NOUNS, text)) {
     return Boolean(isCorrected) && confidence < MIN_CORRECTED_NOUN_CONFIDENCE;
   }
   return isContentWord(text) && !MODIFIERS.has(text) && confidence < MIN_UNLISTED_NOUN_CONFIDENCE;
+}
+
+/** Drops the unclear words of `object`, and what follows it if any of that is unclear. */
+function removeUnclearWords(complement, object) {
+  const objectEndIndex = complement.indexOf(object.at(-1)) + 1;
+  const ending = complement.slice(objectEndIndex);
+  const isEndingUnclear = ending.some((word) => word.isCorrected || isUnclearNoun(word));
+  return [
+    ...complement.slice(0, objectEndIndex).filter((word) => !isUnclearNoun(word)),
+    ...(isEndingUnclear ? ending.filter(({text}, index) => index === 0 && isDirection(text)) : ending),
+  ];
 }
 
 /** Writes only the words of a phrase that can be trusted in unclear narration, or returns null if too few can. */
@@ -30,8 +43,7 @@ function writeGuardedTitle(phrase, time) {
     return null;
   }
   if (object.length > 0 && !isUnclearNoun(object.at(-1)) && !MODIFIERS.has(object.at(-1).text)) {
-    const complement = phrase.complement.filter((word) => !(object.includes(word) && isUnclearNoun(word)));
-    return writeTitle({...phrase, complement});
+    return writeTitle({...phrase, complement: removeUnclearWords(phrase.complement, object)});
   }
   // A recognizer easily loses the "un" of "unscrew", and a verb alone would then state the opposite.
   return isLightPhrase(phrase) || findActionVerb(`un${phrase.verb}`)
