@@ -27,7 +27,7 @@ for (const [environment, expectedMessage] of [
   [{TRANSCRIPTION_SERVER_URL: SERVER_URL}, /TRANSCRIPTION_MODEL: is required/],
   [{ANALYZER_SERVER_URL: 'localhost:11434', ANALYZER_MODEL: 'vision'}, /ANALYZER_SERVER_URL/],
   [{ANALYZER_CONTEXT_TOKENS: '32k'}, /ANALYZER_CONTEXT_TOKENS.*"32k"/],
-  [{ANALYSIS_THREAD_COUNT: '0'}, /ANALYSIS_THREAD_COUNT.*at least 1/],
+  [{ANALYSIS_THREAD_COUNT: '0'}, /ANALYSIS_THREAD_COUNT.*integer from 1/],
 ]) {
   test(`refuses ${JSON.stringify(environment)}`, () => {
     assert.throws(() => readAnalysisSettings(environment), expectedMessage);

@@ -15,7 +15,7 @@ const IMAGE_SIDE_PIXELS = 640;
  * @property {boolean} startsAtMarker
  */
 
-export const roundSec = (timeSec) => Number(timeSec.toFixed(1));
+const roundSec = (timeSec) => Number(timeSec.toFixed(1));
 
 async function readFrames(videoPath, signal) {
   const media = await probeMedia(videoPath, {signal});
