@@ -105,7 +105,13 @@ describe('the analysis service with the sample videos', requireSpeechModel(), ()
   });
 
   test("gives the expert's video no score after trimming and re-encoding", async () => {
-    const videoPath = await convertSample('water-filter', ['-ss', '2', '-vf', 'scale=480:-2', '-b:a', '48k']);
+    const videoPath = await convertSample('water-filter', ['-ss', '9', '-vf', 'scale=480:-2', '-b:a', '48k']);
+
+    await assert.rejects(compareVideo(videoPath), {code: 'video_is_reference'});
+  });
+
+  test("gives the expert's video no score after trimming without sound", async () => {
+    const videoPath = await convertSample('water-filter', ['-ss', '9.4', '-an', '-vf', 'scale=480:-2']);
 
     await assert.rejects(compareVideo(videoPath), {code: 'video_is_reference'});
   });

@@ -59,6 +59,10 @@ test("refuses the expert's speech over another picture", async () => {
   await assert.rejects(compareScenes(EXPERT_SCENES, {take: 1, room: 2}), {code: 'video_is_reference'});
 });
 
+test("refuses a part of the expert's speech", async () => {
+  await assert.rejects(compareScenes(removePictures(EXPERT_SCENES).slice(2), {take: 1}), {code: 'video_is_reference'});
+});
+
 test('scores a second take with the same room, words and length', async () => {
   assert.deepEqual(getValues(await compareScenes(EXPERT_SCENES)), ALL_DONE);
 });

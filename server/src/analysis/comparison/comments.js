@@ -18,71 +18,82 @@ export function formatQuote(clauses) {
   return text.length > MAX_QUOTE_LENGTH ? `${text.slice(0, text.lastIndexOf(' ', MAX_QUOTE_LENGTH))} …` : text;
 }
 
-const describeSpeech = (clauses) => `“${formatQuote(clauses)}” at ${formatTime(clauses[0].startSec)}`;
-
-function describeClaim({basis}, {account, sighting, isInReference}, sources) {
-  const speech = describeSpeech(account.bestClaims);
+function describeClaim({basis}, {speechMatch, visualMatch, isInReference}, sources) {
+  const time = formatTime(speechMatch.bestClaims[0].startSec);
   if (basis === 'said_and_seen') {
-    return `Said ${speech}, and the picture ${sighting.isClear ? 'matches' : 'resembles'} the expert’s.`;
+    return `Described at ${time}, and the picture ${visualMatch.isClear ? 'matches' : 'resembles'} the expert’s.`;
   }
   if (!sources.hasPicture) {
-    return `Said ${speech}.`;
+    return `Described at ${time}.`;
   }
   const reason = isInReference
-    ? 'The picture could not be matched to the expert’s.'
-    : 'This step has no part in the expert’s video to compare with.';
-  return `Said but not seen: ${speech}. ${reason}`;
+    ? 'the picture could not be matched to the expert’s'
+    : 'this step has no part in the expert’s video to compare with';
+  return `Said but not seen: described at ${time}, but ${reason}.`;
 }
 
-function describeShortfall({account, coverage}) {
-  if (account.decline) {
-    return `Also said ${describeSpeech([account.decline])}, so a part may have been left out.`;
+function describeShortfall({speechMatch: {decline}, coverage: {missingAction}}) {
+  if (decline) {
+    return `Also said “${formatQuote([decline])}” at ${formatTime(decline.startSec)}, so a part may have been left out.`;
   }
-  return coverage.missingAction
-    ? `Did not mention “${formatQuote([coverage.missingAction])}”.`
-    : 'The words cover only a part of the step.';
+  return missingAction
+    ? `Nothing that was heard matches “${formatQuote([missingAction])}”.`
+    : 'The words may cover only a part of the step.';
 }
 
-function describeSighting({location, sighting}, sources) {
+function listClaimSentences(judgement, evidence, sources) {
+  const {valueMismatch, isDoubtful} = evidence.speechMatch;
+  const isPartial = judgement.completeness === 'partly';
+  return [
+    describeClaim(judgement, evidence, sources),
+    isPartial && describeShortfall(evidence),
+    isDoubtful && !isPartial && 'The words leave a doubt that it was done.',
+    valueMismatch && `The number heard was ${valueMismatch.said}, where the step says ${valueMismatch.expected}.`,
+  ];
+}
+
+function listDeclineSentences({speechMatch, visualMatch}) {
+  return [
+    `A remark at ${formatTime(speechMatch.decline.startSec)} suggests that this step was left out.`,
+    visualMatch?.isClear && 'Yet the picture there looks like the expert’s.',
+  ];
+}
+
+function describeVisualMatch({location, visualMatch}, sources) {
   const interval = `from ${formatTime(location.startSec)} to ${formatTime(location.endSec)}`;
-  const picture = sighting.isSeen
+  const picture = visualMatch.isSeen
     ? `The picture ${interval} looks like the expert’s for this step.`
     : `The picture ${interval} is only a weak match for this step.`;
-  return sources.hasNarration ? `${picture} Nothing was heard about it.` : picture;
+  return sources.hasNarration ? `${picture} Nothing that was heard matches it.` : picture;
 }
 
 function describeAbsence({isInReference}, sources) {
   const wasPictureCompared = sources.usesPicture && isInReference;
   if (sources.usesNarration) {
     return wasPictureCompared
-      ? 'Nothing was heard about this step, and no part of the video was matched to it.'
-      : 'Nothing was heard about this step.';
+      ? 'Nothing that was heard matches this step, and no part of the video was matched to it.'
+      : 'Nothing that was heard matches this step.';
   }
   return wasPictureCompared
     ? 'No part of the video was matched to this step.'
-    : 'This step could not be checked: nothing was heard about it, and it has no part in the expert’s video.';
+    : 'This step could not be checked: nothing that was heard matches it, and it has no part in the expert’s video.';
 }
 
-/** Takes the arguments and the result of `judgeStep`. */
-export function writeComment(judgement, evidence, sources) {
+function listSentences(judgement, evidence, sources) {
   switch (judgement.basis) {
-    case 'declined': {
-      const comment = `Said ${describeSpeech([evidence.account.decline])}, which suggests that this step was left out.`;
-      return evidence.sighting?.isClear ? `${comment} Yet the picture there looks like the expert’s.` : comment;
-    }
+    case 'declined':
+      return listDeclineSentences(evidence);
     case 'seen_only':
-      return describeSighting(evidence, sources);
+      return [describeVisualMatch(evidence, sources)];
     case 'none':
-      return describeAbsence(evidence, sources);
-    default: {
-      const {valueMismatch} = evidence.account;
-      return [
-        describeClaim(judgement, evidence, sources),
-        judgement.completeness === 'partly' && describeShortfall(evidence),
-        valueMismatch && `The number heard was ${valueMismatch.said}, where the step says ${valueMismatch.expected}.`,
-      ]
-        .filter(Boolean)
-        .join(' ');
-    }
+      return [describeAbsence(evidence, sources)];
+    default:
+      return listClaimSentences(judgement, evidence, sources);
   }
+}
+
+/** Takes the result and the arguments of `judgeStep`. The comment omits `evidence.quote`, which is shown beside it. */
+export function writeComment(judgement, evidence, sources) {
+  const warning = sources.mayBeUnrelated && 'Check that this video shows the right procedure.';
+  return [...listSentences(judgement, evidence, sources), warning].filter(Boolean).join(' ');
 }

@@ -1,12 +1,12 @@
 import {formatQuote, writeComment} from './comments.js';
 import {judgeStep} from './judgement.js';
-import {createAccount} from './narration/account.js';
+import {createSpeechMatch} from './narration/speechMatch.js';
 import {assessCoverage} from './narration/coverage.js';
 import {createStatements} from './narration/statements.js';
 import {createStepProfiles, hasEnoughWords} from './narration/stepProfiles.js';
 import {addFramesIfSparse} from './picture/density.js';
-import {assessSighting} from './picture/sighting.js';
-import {createViews, hasTimes, listStepFrames} from './picture/views.js';
+import {assessVisualMatch} from './picture/visualMatch.js';
+import {scoreFrames, hasTimes, listStepFrames} from './picture/scoredFrames.js';
 import {assertStepsShown, screenAttempt} from './screening.js';
 import {locateSteps} from './timeline.js';
 
@@ -16,14 +16,15 @@ const FRAMES_PER_SILENT_STEP = 10;
 /**
  * @typedef {object} Evidence All that is known about one step of the attempt.
  * @property {import('./timeline.js').Location} location
- * @property {import('./narration/account.js').Account} account
+ * @property {import('./narration/speechMatch.js').SpeechMatch} speechMatch
  * @property {ReturnType<typeof assessCoverage>} coverage
- * @property {?import('./picture/sighting.js').Sighting} sighting
+ * @property {?import('./picture/visualMatch.js').VisualMatch} visualMatch
  * @property {boolean} isInReference The step has times in the expert's video.
  *
  * @typedef {object} Sources What the attempt has, and what of it is about this procedure.
  * @property {boolean} hasNarration
  * @property {boolean} isOnTopic The narration alone shows that this is the right procedure.
+ * @property {boolean} mayBeUnrelated Neither the narration nor the picture shows that beyond doubt.
  * @property {boolean} usesNarration
  * @property {boolean} hasPicture
  * @property {boolean} usesPicture
@@ -31,27 +32,27 @@ const FRAMES_PER_SILENT_STEP = 10;
 
 async function comparePictures({steps, reference, attempt}, {usesNarration, usesPicture}) {
   if (!usesPicture) {
-    return {framesByStep: steps.map(() => []), views: []};
+    return {framesByStep: steps.map(() => []), scoredFrames: []};
   }
   const frameCount = steps.length * (usesNarration ? FRAMES_PER_NARRATED_STEP : FRAMES_PER_SILENT_STEP);
   const denseReference = await addFramesIfSparse(reference, frameCount);
   const denseAttempt = await addFramesIfSparse(attempt, frameCount);
   const framesByStep = listStepFrames(steps, denseReference.frames);
   const meanStepSec = reference.durationSec / steps.length;
-  return {framesByStep, views: createViews({attempt: denseAttempt, framesByStep, meanStepSec, usesNarration})};
+  return {framesByStep, scoredFrames: scoreFrames({attempt: denseAttempt, framesByStep, meanStepSec, usesNarration})};
 }
 
-function createQuote(basis, account) {
+function createQuote(basis, speechMatch) {
   if (basis === 'declined') {
-    return formatQuote([account.decline]);
+    return formatQuote([speechMatch.decline]);
   }
-  return basis === 'said_and_seen' || basis === 'said_only' ? formatQuote(account.bestClaims) : null;
+  return basis === 'said_and_seen' || basis === 'said_only' ? formatQuote(speechMatch.bestClaims) : null;
 }
 
 const getMiddleSec = ({startSec, endSec}) => (startSec + endSec) / 2;
 
 function createFinding(step, evidence, sources) {
-  const {location, account, sighting, isInReference} = evidence;
+  const {location, speechMatch, visualMatch, isInReference} = evidence;
   const judgement = judgeStep(evidence, sources);
   const {completeness, basis, needsReview} = judgement;
   const isLocated = basis !== 'none';
@@ -63,9 +64,9 @@ function createFinding(step, evidence, sources) {
     needsReview,
     evidence: {
       basis,
-      quote: createQuote(basis, account),
-      referenceFrameSec: isInReference ? (sighting?.referenceFrameSec ?? getMiddleSec(step)) : null,
-      traineeFrameSec: isLocated ? (sighting?.traineeFrameSec ?? getMiddleSec(location)) : null,
+      quote: createQuote(basis, speechMatch),
+      referenceFrameSec: isInReference ? (visualMatch?.referenceFrameSec ?? getMiddleSec(step)) : null,
+      traineeFrameSec: isLocated ? (visualMatch?.traineeFrameSec ?? getMiddleSec(location)) : null,
     },
   };
 }
@@ -81,23 +82,33 @@ function createFinding(step, evidence, sources) {
  * @throws {import('../AnalysisError.js').AnalysisError} If the attempt cannot be scored.
  */
 export async function compareAttempt({steps, reference, attempt}) {
-  const {profiles, asideProfile} = createStepProfiles(steps, reference.transcript);
-  const allStatements = hasEnoughWords(profiles) ? createStatements(attempt.transcript, profiles, asideProfile) : [];
-  const sources = await screenAttempt({reference, attempt, profiles, statements: allStatements});
+  const {profiles, backgroundProfile} = createStepProfiles(steps, reference.transcript);
+  const allStatements = hasEnoughWords(profiles)
+    ? createStatements(attempt.transcript, profiles, backgroundProfile)
+    : [];
+  const sources = await screenAttempt({reference, attempt, profiles, backgroundProfile, statements: allStatements});
   const statements = sources.usesNarration ? allStatements : [];
-  const {framesByStep, views} = await comparePictures({steps, reference, attempt}, sources);
+  const {framesByStep, scoredFrames} = await comparePictures({steps, reference, attempt}, sources);
 
-  const locations = locateSteps({steps, reference, attempt, statements, views});
-  const sightings = locations.map((location, index) => assessSighting(location.views, index, framesByStep[index]));
-  assertStepsShown(sightings, sources);
+  const locations = locateSteps({steps, reference, attempt, statements, scoredFrames});
+  const visualMatches = locations.map((location, index) =>
+    assessVisualMatch(location.scoredFrames, index, framesByStep[index]),
+  );
+  assertStepsShown(visualMatches, sources);
 
   return steps.map((step, stepIndex) => {
     const location = locations[stepIndex];
     const profile = profiles[stepIndex];
     const otherStatements = statements.filter((statement) => !location.statements.includes(statement));
-    const account = createAccount({statements: location.statements, otherStatements, stepIndex, profile});
-    const coverage = assessCoverage(account.claims, profile);
-    const evidence = {location, account, coverage, sighting: sightings[stepIndex], isInReference: hasTimes(step)};
+    const speechMatch = createSpeechMatch({statements: location.statements, otherStatements, stepIndex, profile});
+    const coverage = assessCoverage(speechMatch.claims, profile);
+    const evidence = {
+      location,
+      speechMatch,
+      coverage,
+      visualMatch: visualMatches[stepIndex],
+      isInReference: hasTimes(step),
+    };
     return createFinding(step, evidence, sources);
   });
 }

@@ -7,23 +7,25 @@ const MIN_MISSED_MARGIN = 2;
 const MIN_SAID_SCORE = 0.3;
 const MIN_DECLINED_SCORE = 2;
 const PARTLY_LOG_ODDS = -0.7;
-const POSSIBLY_PARTLY_LOG_ODDS = -2;
+const POSSIBLY_PARTLY_LOG_ODDS = -2.1;
 // People do more than they say. A step that is clearly seen is less likely to be partial than its words suggest.
-const CLEAR_SIGHTING_LOG_ODDS = -2;
+const CLEAR_MATCH_LOG_ODDS = -2;
 
-function judgeDeclined({location, account, sighting}) {
+function judgeDeclined({location, speechMatch, visualMatch}) {
   return {
     completeness: 'missed',
     basis: 'declined',
-    needsReview: location.margin < MIN_SAID_MARGIN || account.score < MIN_DECLINED_SCORE || Boolean(sighting?.isClear),
+    needsReview:
+      location.margin < MIN_SAID_MARGIN || speechMatch.score < MIN_DECLINED_SCORE || Boolean(visualMatch?.isClear),
   };
 }
 
-function judgeClaimed({location, account, coverage, sighting}, sources) {
-  const partialLogOdds = coverage.partialLogOdds + (sighting?.isClear ? CLEAR_SIGHTING_LOG_ODDS : 0);
-  const isPartial = account.decline !== null || partialLogOdds > PARTLY_LOG_ODDS;
-  const isSeen = Boolean(sighting?.isSeen);
-  const isCertain = location.margin >= MIN_SAID_MARGIN && !isPartial && partialLogOdds <= POSSIBLY_PARTLY_LOG_ODDS;
+function judgeClaimed({location, speechMatch, coverage, visualMatch}, sources) {
+  const partialLogOdds = coverage.partialLogOdds + (visualMatch?.isClear ? CLEAR_MATCH_LOG_ODDS : 0);
+  const isPartial = speechMatch.decline !== null || partialLogOdds > PARTLY_LOG_ODDS;
+  const isSeen = Boolean(visualMatch?.isSeen);
+  const isCertain =
+    location.margin >= MIN_SAID_MARGIN && speechMatch.decline === null && partialLogOdds <= POSSIBLY_PARTLY_LOG_ODDS;
   return {
     completeness: isPartial ? 'partly' : 'done',
     basis: isSeen ? 'said_and_seen' : 'said_only',
@@ -31,11 +33,11 @@ function judgeClaimed({location, account, coverage, sighting}, sources) {
   };
 }
 
-function judgeUnspoken({location, sighting}, sources) {
+function judgeUnspoken({location, visualMatch}, sources) {
   // A trainee who narrates the other steps and is silent on this one is believed only on a good match of the picture.
-  const isShown = sighting !== null && (sighting.isSeen || !sources.usesNarration);
+  const isShown = visualMatch !== null && (visualMatch.isSeen || !sources.usesNarration);
   if (isShown) {
-    const isCertain = sighting.isSeen && location.margin >= MIN_SEEN_MARGIN && !sources.hasNarration;
+    const isCertain = visualMatch.isSeen && location.margin >= MIN_SEEN_MARGIN && !sources.hasNarration;
     return {completeness: 'done', basis: 'seen_only', needsReview: !isCertain};
   }
   // The picture alone is weak evidence that something did not happen.
@@ -48,11 +50,11 @@ function judgeUnspoken({location, sighting}, sources) {
 }
 
 function judgeEvidence(evidence, sources) {
-  const {account} = evidence;
-  if (account.isDeclined) {
+  const {speechMatch} = evidence;
+  if (speechMatch.isDeclined) {
     return judgeDeclined(evidence);
   }
-  const isClaimed = account.claims.length > 0 && account.score >= MIN_SAID_SCORE;
+  const isClaimed = speechMatch.claims.length > 0 && speechMatch.score >= MIN_SAID_SCORE;
   return isClaimed ? judgeClaimed(evidence, sources) : judgeUnspoken(evidence, sources);
 }
 
@@ -63,6 +65,7 @@ function judgeEvidence(evidence, sources) {
  */
 export function judgeStep(evidence, sources) {
   const judgement = judgeEvidence(evidence, sources);
-  const {isDoubtful, valueMismatch} = evidence.account;
-  return {...judgement, needsReview: judgement.needsReview || isDoubtful || valueMismatch !== null};
+  const {isDoubtful, valueMismatch} = evidence.speechMatch;
+  const needsReview = judgement.needsReview || isDoubtful || valueMismatch !== null || sources.mayBeUnrelated;
+  return {...judgement, needsReview};
 }

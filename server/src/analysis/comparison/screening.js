@@ -1,15 +1,17 @@
 // Decides whether an attempt can be scored at all, and which of its narration and picture can be used.
 import {AnalysisError} from '../AnalysisError.js';
 import {isCopyOfReference} from './copyDetection.js';
-import {measureRelevance} from './narration/relevance.js';
+import {scoreRelevance} from './narration/relevance.js';
 import {hasActivity, measureSceneSimilarity} from './picture/scene.js';
 import {computeQuantile} from './selection.js';
 
 const MIN_BRIGHTNESS = 0.08;
 const MIN_SCENE_SIMILARITY = 0.38;
-const MIN_RELEVANCE = 0.25;
+// Relevance is in log odds. Between these two limits an attempt is scored, and every verdict needs review.
+const MIN_RELEVANCE = 0.2;
+const MIN_CERTAIN_RELEVANCE = 1.5;
 // A loose paraphrase cannot show that this is the right job, but it still helps once the picture has shown that.
-const MIN_USEFUL_RELEVANCE = 0.17;
+const MIN_USEFUL_RELEVANCE = -3;
 const MIN_SEEN_SHARE = 0.5;
 
 function isDark({frames}) {
@@ -38,7 +40,7 @@ export async function assertUsableAttempt({reference, attempt}) {
  * @returns {Promise<import('./index.js').Sources>} At least one source is used.
  * @throws {AnalysisError} video_is_reference, video_too_dark, video_unusable or video_unrelated.
  */
-export async function screenAttempt({reference, attempt, profiles, statements}) {
+export async function screenAttempt({reference, attempt, profiles, backgroundProfile, statements}) {
   await assertUsableAttempt({reference, attempt});
   const canComparePicture = hasActivity(reference.frames) && hasActivity(attempt.frames);
   if (statements.length === 0 && !canComparePicture) {
@@ -46,7 +48,7 @@ export async function screenAttempt({reference, attempt, profiles, statements}) 
     throw new AnalysisError('video_unusable', message);
   }
   const sceneSimilarity = canComparePicture ? measureSceneSimilarity(reference.frames, attempt.frames) : 0;
-  const relevance = measureRelevance(statements, profiles);
+  const relevance = scoreRelevance(statements, profiles, backgroundProfile);
   if (relevance < MIN_RELEVANCE && sceneSimilarity < MIN_SCENE_SIMILARITY) {
     throw new AnalysisError(
       'video_unrelated',
@@ -57,6 +59,7 @@ export async function screenAttempt({reference, attempt, profiles, statements}) 
   return {
     hasNarration: statements.length > 0,
     isOnTopic: relevance >= MIN_RELEVANCE,
+    mayBeUnrelated: relevance < MIN_CERTAIN_RELEVANCE && sceneSimilarity < MIN_SCENE_SIMILARITY,
     usesNarration: relevance >= MIN_USEFUL_RELEVANCE,
     hasPicture: attempt.frames.length > 0,
     usesPicture: sceneSimilarity >= MIN_SCENE_SIMILARITY,
@@ -68,11 +71,11 @@ export async function screenAttempt({reference, attempt, profiles, statements}) 
  * picture must show a step, and half of the steps if the trainee talks about something else.
  * @throws {AnalysisError} video_unrelated.
  */
-export function assertStepsShown(sightings, {hasNarration, isOnTopic}) {
-  const seenCount = sightings.filter((sighting) => sighting?.isSeen).length;
-  const minSeenCount = hasNarration ? MIN_SEEN_SHARE * sightings.length : 1;
+export function assertStepsShown(visualMatches, {hasNarration, isOnTopic}) {
+  const seenCount = visualMatches.filter((visualMatch) => visualMatch?.isSeen).length;
+  const minSeenCount = hasNarration ? MIN_SEEN_SHARE * visualMatches.length : 1;
   if (!isOnTopic && seenCount < minSeenCount) {
-    const message = `no narration is about the procedure, and the frames show ${seenCount} of ${sightings.length} steps`;
+    const message = `no narration is about the procedure, and the frames show ${seenCount} of ${visualMatches.length} steps`;
     throw new AnalysisError('video_unrelated', message);
   }
 }

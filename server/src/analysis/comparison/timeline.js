@@ -1,6 +1,6 @@
 import {alignSteps} from './alignment/alignSteps.js';
 import {createSegmentTable} from './alignment/segmentTable.js';
-import {hasTimes} from './picture/views.js';
+import {hasTimes} from './picture/scoredFrames.js';
 
 // Costs of starting a step, in natural logarithms of odds.
 const MID_SENTENCE_COST = 3;
@@ -18,7 +18,7 @@ function listExpectedSecs(steps, reference, attempt) {
 }
 
 /** Merges statements and frames into one sequence. Each lasts until the next, so a segment has no holes. */
-function listObservations({statements, views, stepCount, durationSec}) {
+function listObservations({statements, scoredFrames, stepCount, durationSec}) {
   const sentenceCount = statements.filter(({startsSentence}) => startsSentence).length;
   const talkCost = TALK_COST_WEIGHT * Math.log(Math.max(1, sentenceCount / stepCount));
   const observations = [
@@ -28,10 +28,15 @@ function listObservations({statements, views, stepCount, durationSec}) {
       stepScores: statement.stepScores,
       startCost: talkCost + (statement.startsSentence ? 0 : MID_SENTENCE_COST),
     })),
-    ...views.map((view) => ({view, timeSec: view.timeSec, stepScores: view.stepScores, startCost: FRAME_COST})),
+    ...scoredFrames.map((frame) => ({
+      frame,
+      timeSec: frame.timeSec,
+      stepScores: frame.stepScores,
+      startCost: FRAME_COST,
+    })),
   ].sort((first, second) => first.timeSec - second.timeSec);
-  const startSecs = observations.map(({view, timeSec}, index) =>
-    view ? ((observations[index - 1]?.timeSec ?? 0) + timeSec) / 2 : timeSec,
+  const startSecs = observations.map(({frame, timeSec}, index) =>
+    frame ? ((observations[index - 1]?.timeSec ?? 0) + timeSec) / 2 : timeSec,
   );
   return observations.map((observation, index) => ({
     ...observation,
@@ -45,7 +50,7 @@ function listObservations({statements, views, stepCount, durationSec}) {
  * @property {?number} startSec Null if the step was not found.
  * @property {?number} endSec
  * @property {import('./narration/statements.js').Statement[]} statements
- * @property {import('./picture/views.js').View[]} views
+ * @property {import('./picture/scoredFrames.js').ScoredFrame[]} scoredFrames
  * @property {number} margin The log odds of this result against the next best: in order, moved or skipped.
  */
 
@@ -53,8 +58,13 @@ function listObservations({statements, views, stepCount, durationSec}) {
  * Finds when the trainee worked on each step, from the narration and the picture together.
  * @returns {Location[]}
  */
-export function locateSteps({steps, reference, attempt, statements, views}) {
-  const observations = listObservations({statements, views, stepCount: steps.length, durationSec: attempt.durationSec});
+export function locateSteps({steps, reference, attempt, statements, scoredFrames}) {
+  const observations = listObservations({
+    statements,
+    scoredFrames,
+    stepCount: steps.length,
+    durationSec: attempt.durationSec,
+  });
   const expectedSecs = listExpectedSecs(steps, reference, attempt);
   const table = createSegmentTable({observations, expectedSecs, markerSecs: attempt.markerSecs});
   return alignSteps(table).map(({segment, margin}) => {
@@ -63,7 +73,7 @@ export function locateSteps({steps, reference, attempt, statements, views}) {
       startSec: members[0]?.startSec ?? null,
       endSec: members.at(-1)?.endSec ?? null,
       statements: members.flatMap(({statement}) => statement ?? []),
-      views: members.flatMap(({view}) => view ?? []),
+      scoredFrames: members.flatMap(({frame}) => frame ?? []),
       margin,
     };
   });

@@ -2,7 +2,7 @@ import {findAmbiguousIndexes, findLongestIncreasingSubsequence} from './order.js
 
 const hasTime = (finding) => finding.completeness !== 'missed' && typeof finding.traineeSec === 'number';
 
-// When two orders explain the times equally well, the blame goes to a step that is already partial or doubtful.
+// When two orders explain the times equally well, a step that is already partial or flagged is the misordered one.
 const getOrderPriority = (finding) => (finding.completeness === 'done' ? 2 : 0) + (finding.needsReview ? 0 : 1);
 
 function analyzeOrder(findings) {

@@ -1,7 +1,7 @@
 import {computePrefixScores, computeSuffixScores, findBestPath, findBestSegment} from './segmentation.js';
 
 // Scores and costs are natural logarithms of odds.
-const MOVE_COST = 4.5;
+const MOVE_COST = 3.8;
 const MAX_PASS_COUNT = 4;
 
 /** A position is in order if it has no earlier step after it and no later step before it, moved steps aside. */
@@ -37,7 +37,7 @@ function computeMargin(hypotheses) {
 
 const computeMoveGain = ({inOrder, moved, skipped}) => moved.score - Math.max(inOrder.score, skipped.score);
 
-function placeStep(sequence, stepIndex, hypotheses) {
+function repositionStep(sequence, stepIndex, hypotheses) {
   const otherMovedSteps = [...sequence.movedSteps].filter((movedStep) => movedStep !== stepIndex);
   return computeMoveGain(hypotheses) > 0
     ? {order: hypotheses.moved.order, movedSteps: new Set([...otherMovedSteps, stepIndex])}
@@ -59,14 +59,14 @@ export function alignSteps(table) {
   for (let passCount = 0; passCount < MAX_PASS_COUNT; passCount += 1) {
     hypothesesByStep = stepIndexes.map((stepIndex) => scoreHypotheses(table, stepIndex, sequence));
     const gains = hypothesesByStep.map(computeMoveGain);
-    const misplacedSteps = stepIndexes
+    const changedSteps = stepIndexes
       .filter((stepIndex) => gains[stepIndex] > 0 !== sequence.movedSteps.has(stepIndex))
       .sort((first, second) => gains[second] - gains[first]);
-    if (misplacedSteps.length === 0) {
+    if (changedSteps.length === 0) {
       break;
     }
-    for (const stepIndex of misplacedSteps) {
-      sequence = placeStep(sequence, stepIndex, scoreHypotheses(table, stepIndex, sequence));
+    for (const stepIndex of changedSteps) {
+      sequence = repositionStep(sequence, stepIndex, scoreHypotheses(table, stepIndex, sequence));
     }
   }
   const segments = findBestPath(table, sequence.order);

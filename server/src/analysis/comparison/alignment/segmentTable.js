@@ -1,7 +1,7 @@
 import {getSegmentIndex} from './segmentation.js';
 
 // Scores and costs are natural logarithms of odds.
-const SKIP_COST = 3;
+const SKIP_COST = 3.4;
 const DURATION_WEIGHT = 1.5;
 const MAX_DURATION_COST = 4;
 const MARKER_TOLERANCE_SEC = 3;
@@ -18,7 +18,7 @@ function computeDurationCost(durationSec, expectedSec) {
   return Math.min(MAX_DURATION_COST, DURATION_WEIGHT * Math.log(durationSec / expectedSec) ** 2);
 }
 
-/** A marker earns a step nothing: it only makes a start at another time dearer, so it cannot stand in for evidence. */
+/** A marker adds no score. It only adds a cost to a start at another time, so it is never evidence of a step. */
 function computeMarkerCost(startSec, markerSecs) {
   const isMarked = [0, ...markerSecs].some((markerSec) => Math.abs(markerSec - startSec) <= MARKER_TOLERANCE_SEC);
   return markerSecs.length === 0 || isMarked ? 0 : UNMARKED_START_COST;

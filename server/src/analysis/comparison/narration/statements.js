@@ -24,15 +24,15 @@ const MISLEADING_SHARE = 0.1;
 const DECLINE_BONUS = 1;
 const MIN_NAMING_MATCH = 0.7;
 
-const MIN_ECHO_OVERLAP = 0.7;
+const MIN_CAUTION_OVERLAP = 0.7;
 
-function matchTerm(term, profile) {
+function matchProfile(term, profile) {
   return Math.max(0, ...[...profile.weightsByTerm].map(([stepTerm, weight]) => weight * compareTerms(term, stepTerm)));
 }
 
 /** A term counts for less the more steps it matches, and counts against a step whose title says the opposite. */
 function scoreTerm(term, profiles) {
-  const matches = profiles.map((profile) => matchTerm(term, profile));
+  const matches = profiles.map((profile) => matchProfile(term, profile));
   const scale = TERM_SCALE / Math.sqrt(Math.max(1, getSum(matches.map((match) => match ** 2))));
   return profiles.map(({weightsByTerm, titleTerms}, stepIndex) => {
     const match = getTermWeight(term) * matches[stepIndex];
@@ -50,11 +50,11 @@ function contrastSteps(logits) {
 }
 
 /** "Never touch the blade" repeats a caution of the SOP, and declines nothing. */
-function echoesCaution(clause, profiles) {
+function repeatsCaution(clause, profiles) {
   return (
     !/\b(i|we) (am|are|did|have|will|forgot)\b/.test(clause.text) &&
     profiles.some(({negativeClauses}) =>
-      negativeClauses.some(({terms}) => measureOverlap(clause.terms, terms) >= MIN_ECHO_OVERLAP),
+      negativeClauses.some(({terms}) => measureOverlap(clause.terms, terms) >= MIN_CAUTION_OVERLAP),
     )
   );
 }
@@ -72,7 +72,7 @@ function createStatement(clause, {profiles, scoresByTerm, stepTopics, procedure}
   );
   const namesStep = match >= MIN_NAMING_MATCH;
   const declines =
-    (isDecline(clause.text) || (namesStep && isQuestion(clause.text))) && !echoesCaution(clause, profiles);
+    (isDecline(clause.text) || (namesStep && isQuestion(clause.text))) && !repeatsCaution(clause, profiles);
   const clauseScore = scoreWorkTalk(clause, match, procedure) + (declines && namesStep ? DECLINE_BONUS : 0);
   const stepContrasts = contrastSteps(logits).slice(0, -1);
   return {...clause, stepScores: stepContrasts.map((contrast) => clauseScore + contrast), isDecline: declines};
@@ -81,11 +81,11 @@ function createStatement(clause, {profiles, scoresByTerm, stepTopics, procedure}
 /**
  * @param {object[]} transcript Of the attempt.
  * @param {import('./stepProfiles.js').StepProfile[]} stepProfiles
- * @param {import('./stepProfiles.js').StepProfile} asideProfile It competes with the steps for each clause.
+ * @param {import('./stepProfiles.js').StepProfile} backgroundProfile It competes with the steps for each clause.
  * @returns {Statement[]}
  */
-export function createStatements(transcript, stepProfiles, asideProfile) {
-  const profiles = [...stepProfiles, asideProfile];
+export function createStatements(transcript, stepProfiles, backgroundProfile) {
+  const profiles = [...stepProfiles, backgroundProfile];
   const clauses = splitClauses(transcript).filter(({terms, text}) => terms.length > 0 || isDecline(text));
   const terms = new Set(clauses.flatMap((clause) => clause.terms));
   const procedureTerms = profiles.flatMap(({weightsByTerm}) => [...weightsByTerm.keys()]);

@@ -56,16 +56,16 @@ function createStepProfile(step, expertClauses) {
 /**
  * The written step counts most, because the author may have corrected it. What the expert said adds vocabulary.
  *
- * @returns {{profiles: StepProfile[], asideProfile: StepProfile}} `asideProfile` holds what the expert said outside the
+ * @returns {{profiles: StepProfile[], backgroundProfile: StepProfile}} `backgroundProfile` holds what the expert said outside the
  *   steps, such as an introduction or a step that the author deleted. The same words from a trainee show no step.
  */
 export function createStepProfiles(steps, referenceTranscript) {
   const clauses = splitClauses(referenceTranscript);
   const listClauses = (step) => clauses.filter((clause) => isWithinStep(clause, step));
-  const asideClauses = clauses.filter((clause) => !steps.some((step) => isWithinStep(clause, step)));
+  const backgroundClauses = clauses.filter((clause) => !steps.some((step) => isWithinStep(clause, step)));
   return {
     profiles: steps.map((step) => createStepProfile(step, listClauses(step))),
-    asideProfile: createStepProfile({title: '', detail: asideClauses.map(({quote}) => quote).join('\n')}, []),
+    backgroundProfile: createStepProfile({title: '', detail: backgroundClauses.map(({quote}) => quote).join('\n')}, []),
   };
 }
 

@@ -41,6 +41,9 @@ const OPPOSITES = indexPairs(
     ]),
 );
 
+/** Words that all trades use. The synonym list is the project's list of them. */
+export const GENERIC_TERMS = [...SYNONYMS.keys()];
+
 function isParticle(words, index) {
   if (!PREPOSITIONS.has(words[index])) {
     return PARTICLES.has(words[index]);
@@ -66,6 +69,10 @@ export function getTermWeight(term) {
 
 export function isParticleTerm(term) {
   return PARTICLES.has(term);
+}
+
+export function isGenericTerm(term) {
+  return SYNONYMS.has(term) || findActionVerb(term) !== null;
 }
 
 export function isNumberTerm(term) {
@@ -106,9 +113,13 @@ export function compareTerms(firstTerm, secondTerm) {
   return (VECTOR_WEIGHT * Math.max(0, excess)) / (1 - MIN_VECTOR_SIMILARITY);
 }
 
+/** Returns the similarity of `term` to the closest of `otherTerms`. */
+export function matchTerm(term, otherTerms) {
+  return Math.max(0, ...otherTerms.map((otherTerm) => compareTerms(term, otherTerm)));
+}
+
 /** Returns the weighted share of `terms`, from 0 to 1, that have a counterpart in `otherTerms`. */
 export function measureOverlap(terms, otherTerms) {
-  const matchTerm = (term) => Math.max(0, ...otherTerms.map((otherTerm) => compareTerms(term, otherTerm)));
-  const matchedWeight = getSum(terms.map((term) => getTermWeight(term) * matchTerm(term)));
+  const matchedWeight = getSum(terms.map((term) => getTermWeight(term) * matchTerm(term, otherTerms)));
   return terms.length === 0 ? 0 : matchedWeight / getSum(terms.map(getTermWeight));
 }

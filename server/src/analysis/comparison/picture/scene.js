@@ -1,6 +1,6 @@
 // Measures of whole recordings. An embedding is a 3 × 3 grid of cells, each with the same channels.
 import {getMean} from '../../generation/statistics.js';
-import {computeQuantile} from '../selection.js';
+import {computeQuantile, pickEvenly} from '../selection.js';
 import {averageVectors, computeDotProduct, normalizeVector, subtractVectors} from '../vectors.js';
 
 const CELL_COUNT = 9;
@@ -9,8 +9,7 @@ const MAX_SAMPLE_COUNT = 60;
 const MIN_ACTIVITY = 0.025;
 
 function sampleEmbeddings(frames) {
-  const stride = Math.ceil(frames.length / MAX_SAMPLE_COUNT);
-  return frames.filter((_, index) => index % stride === 0).map(({embedding}) => embedding);
+  return pickEvenly(frames, MAX_SAMPLE_COUNT).map(({embedding}) => embedding);
 }
 
 function listDeviations(embeddings) {

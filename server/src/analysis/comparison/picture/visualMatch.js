@@ -7,26 +7,26 @@ const MIN_CLEAR_SIMILARITY = 0.4;
 const MIN_SHARE_OF_BEST = 0.7;
 
 /**
- * @typedef {object} Sighting What the frames of a step's segment show.
+ * @typedef {object} VisualMatch What the frames of a step's segment show.
  * @property {boolean} isSeen
  * @property {boolean} isClear Strong enough to stand against the narration.
  * @property {number} traineeFrameSec The best matching pair of frames.
  * @property {number} referenceFrameSec
  */
 
-/** @returns {?Sighting} Null if either video has no frame for the step. */
-export function assessSighting(views, stepIndex, stepFrames) {
-  if (views.length === 0 || stepFrames.length === 0) {
+/** @returns {?VisualMatch} Null if either video has no frame for the step. */
+export function assessVisualMatch(scoredFrames, stepIndex, stepFrames) {
+  if (scoredFrames.length === 0 || stepFrames.length === 0) {
     return null;
   }
   const getSupport = ({similarities}) =>
     similarities[stepIndex] >= MIN_SHARE_OF_BEST * Math.max(...similarities) ? similarities[stepIndex] : 0;
-  const supports = views.map(getSupport);
-  const bestView = findBest(views, ({similarities}) => similarities[stepIndex]);
+  const supports = scoredFrames.map(getSupport);
+  const bestFrame = findBest(scoredFrames, ({similarities}) => similarities[stepIndex]);
   return {
     isSeen: computeQuantile(supports, 0.75) >= MIN_SEEN_SIMILARITY || Math.max(...supports) >= MIN_CLEAR_SIMILARITY,
     isClear: computeQuantile(supports, 0.5) >= MIN_CLEAR_SIMILARITY,
-    traineeFrameSec: bestView.timeSec,
-    referenceFrameSec: findBest(stepFrames, ({vector}) => computeDotProduct(vector, bestView.vector)).timeSec,
+    traineeFrameSec: bestFrame.timeSec,
+    referenceFrameSec: findBest(stepFrames, ({vector}) => computeDotProduct(vector, bestFrame.vector)).timeSec,
   };
 }

@@ -5,11 +5,11 @@ import {areOpposites, extractTerms, isNumberTerm, isParticleTerm, measureOverlap
 
 const MIN_SUPPORT_SCORE = 0;
 const MIN_CORRECTION_OVERLAP = 0.5;
-const MIN_STRAY_SCORE = 4;
+const MIN_OUTLIER_SCORE = 4;
 const MAX_QUOTED_COUNT = 3;
 
 /**
- * @typedef {object} Account What the trainee said about one step.
+ * @typedef {object} SpeechMatch What the trainee said about one step.
  * @property {import('./statements.js').Statement[]} claims Statements that describe doing it.
  * @property {import('./statements.js').Statement[]} bestClaims The few that fit best, in time order.
  * @property {?{said: string, expected: string}} valueMismatch Set if they name a number, but none of the step's.
@@ -48,17 +48,17 @@ function isCorrected(decline, claims, profile) {
  * @param {import('./statements.js').Statement[]} input.otherStatements All others.
  * @param {number} input.stepIndex
  * @param {import('./stepProfiles.js').StepProfile} input.profile
- * @returns {Account}
+ * @returns {SpeechMatch}
  */
-export function createAccount({statements, otherStatements, stepIndex, profile}) {
+export function createSpeechMatch({statements, otherStatements, stepIndex, profile}) {
   const getScore = (statement) => statement.stepScores[stepIndex];
-  const isRefusal = (statement) => statement.isDecline || declinesStep(statement.text, profile);
+  const isStepDecline = (statement) => statement.isDecline || declinesStep(statement.text, profile);
   const score = Math.max(...statements.map(getScore));
   const relevant = statements.filter((statement) => getScore(statement) >= Math.min(MIN_SUPPORT_SCORE, score));
-  const claims = relevant.filter((statement) => !isRefusal(statement));
-  const declines = relevant.filter((statement) => isRefusal(statement) && !isCorrected(statement, claims, profile));
-  const strays = otherStatements.filter(
-    (statement) => getScore(statement) >= Math.max(MIN_STRAY_SCORE, ...statement.stepScores),
+  const claims = relevant.filter((statement) => !isStepDecline(statement));
+  const declines = relevant.filter((statement) => isStepDecline(statement) && !isCorrected(statement, claims, profile));
+  const outliers = otherStatements.filter(
+    (statement) => getScore(statement) >= Math.max(MIN_OUTLIER_SCORE, ...statement.stepScores),
   );
   const isDeclined = declines.length > 0 && getSum(declines.map(getScore)) >= getSum(claims.map(getScore));
   const isClaimed = claims.length > 0 && !isDeclined;
@@ -71,8 +71,8 @@ export function createAccount({statements, otherStatements, stepIndex, profile})
     isDeclined,
     score,
     isDoubtful:
-      strays.some((stray) => isRefusal(stray) === isClaimed) ||
+      outliers.some((outlier) => isStepDecline(outlier) === isClaimed) ||
       (isClaimed && statesOpposite(claims, profile)) ||
-      (isClaimed && statements.some((statement) => isRefusal(statement) || mayBeDecline(statement.text))),
+      (isClaimed && (statements.some(isStepDecline) || claims.some(({text}) => mayBeDecline(text)))),
   };
 }

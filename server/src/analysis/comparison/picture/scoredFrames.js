@@ -1,10 +1,10 @@
 import {getMean} from '../../generation/statistics.js';
-import {findBest} from '../selection.js';
+import {findNearestFrame} from '../selection.js';
 import {averageVectors, computeDotProduct, normalizeVector} from '../vectors.js';
 import {centerFrames} from './scene.js';
 
 /**
- * @typedef {object} View A frame of the attempt, compared with each step of the expert's video.
+ * @typedef {object} ScoredFrame A frame of the attempt, compared with each step of the expert's video.
  * @property {number} timeSec
  * @property {Float32Array} vector
  * @property {number[]} similarities Per step, the cosine similarity with the step's mean frame.
@@ -30,7 +30,7 @@ export function listStepFrames(steps, referenceFrames) {
     }
     const stepFrames = frames.filter(({timeSec}) => timeSec >= step.startSec && timeSec < step.endSec);
     const middleSec = (step.startSec + step.endSec) / 2;
-    return stepFrames.length > 0 ? stepFrames : [findBest(frames, ({timeSec}) => -Math.abs(timeSec - middleSec))];
+    return stepFrames.length > 0 ? stepFrames : [findNearestFrame(frames, middleSec)];
   });
 }
 
@@ -42,8 +42,8 @@ function computeStepScales(similaritiesByStep) {
   return spreads.map((spread) => (getMean(spreads) / spread) ** BALANCE_EXPONENT);
 }
 
-/** @returns {View[]} */
-export function createViews({attempt: {frames: attemptFrames, durationSec}, framesByStep, meanStepSec, usesNarration}) {
+/** @returns {ScoredFrame[]} */
+export function scoreFrames({attempt: {frames: attemptFrames, durationSec}, framesByStep, meanStepSec, usesNarration}) {
   const scorePerSec = (SCORE_PER_ROOT_SEC / Math.sqrt(meanStepSec)) * (usesNarration ? NARRATED_WEIGHT : 1);
   const frames = centerFrames(attemptFrames);
   const similaritiesByStep = framesByStep.map((stepFrames) => {
