@@ -1,7 +1,6 @@
 // What happens around every analyzer: validation, a single retry, ordering and scoring.
 import {AnalysisError} from './AnalysisError.js';
 import {computeScore} from './comparison/score.js';
-import {writeSummary} from './comparison/summary.js';
 import {createVerdicts} from './comparison/verdicts.js';
 import {findNearestFrameSec} from './files.js';
 import {COMPARISON_FAILURE, GENERATION_FAILURE, retryInvalidOutput} from './retry.js';
@@ -47,5 +46,5 @@ export async function scoreAttempt(request, {analyzer, logger}) {
     },
   }));
   const verdicts = createVerdicts(findings, steps);
-  return {verdicts, score: computeScore(verdicts.map(({verdict}) => verdict)), summary: writeSummary(steps, verdicts)};
+  return {verdicts, score: computeScore(verdicts.map(({verdict}) => verdict))};
 }

@@ -65,7 +65,7 @@ export function createAnalysisService(settings, {logger} = {}) {
     /** Takes `{title, description, recording, signal}`; resolves to `{purpose, tools, steps}`. */
     generateSop: (request) => generateValidSop(request, {analyzer, logger}),
 
-    /** Takes `{steps, reference, attempt, signal}`; resolves to `{verdicts, score, summary}`. */
+    /** Takes `{steps, reference, attempt, signal}`; resolves to `{verdicts, score}`. */
     compareAttempt: (request) => scoreAttempt(request, {analyzer, logger}),
 
     async close() {

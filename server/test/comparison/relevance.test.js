@@ -28,7 +28,7 @@ test('scores the right words in the reverse order', async () => {
 });
 
 test('requests review of every step when the narration may be about other work', async () => {
-  const verdicts = await compareScenes(LOOSE_PARAPHRASE.slice(1, 3));
+  const verdicts = await compareScenes([LOOSE_PARAPHRASE[0], LOOSE_PARAPHRASE[1], LOOSE_PARAPHRASE[3]]);
 
   assert.ok(verdicts.every(({needsReview, comment}) => needsReview && comment.endsWith('the right procedure.')));
 });

@@ -48,7 +48,7 @@ function listClaimSentences(judgement, evidence, sources) {
     describeClaim(judgement, evidence, sources),
     isPartial && describeShortfall(evidence),
     isDoubtful && !isPartial && 'The words leave a doubt that it was done.',
-    valueMismatch && `The number heard was ${valueMismatch.said}, where the step says ${valueMismatch.expected}.`,
+    valueMismatch && `The number heard was ${valueMismatch.spoken}, where the step says ${valueMismatch.expected}.`,
   ];
 }
 

@@ -3,7 +3,7 @@
 // Margins and log odds are natural logarithms.
 const MIN_SAID_MARGIN = 1.5;
 const MIN_SEEN_MARGIN = 2.5;
-const MIN_MISSED_MARGIN = 2;
+const MIN_MISSED_MARGIN = 1.6;
 const MIN_SAID_SCORE = 0.3;
 const MIN_DECLINED_SCORE = 2;
 const PARTLY_LOG_ODDS = -0.7;

@@ -8,8 +8,8 @@ import {computeQuantile} from './selection.js';
 const MIN_BRIGHTNESS = 0.08;
 const MIN_SCENE_SIMILARITY = 0.38;
 // Relevance is in log odds. Between these two limits an attempt is scored, and every verdict needs review.
-const MIN_RELEVANCE = 0.2;
-const MIN_CERTAIN_RELEVANCE = 1.5;
+const MIN_RELEVANCE = 0.5;
+const MIN_CERTAIN_RELEVANCE = 3;
 // A loose paraphrase cannot show that this is the right job, but it still helps once the picture has shown that.
 const MIN_USEFUL_RELEVANCE = -3;
 const MIN_SEEN_SHARE = 0.5;

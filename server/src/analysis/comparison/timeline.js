@@ -6,7 +6,7 @@ import {hasTimes} from './picture/scoredFrames.js';
 const MID_SENTENCE_COST = 3;
 // The more a trainee talks, the likelier it is that some sentence fits a step by chance.
 const TALK_COST_WEIGHT = 1.5;
-// Any stretch of video has frames, so that a step can claim some says less than that it can claim a sentence.
+// Every interval has frames, so a segment that starts at a frame is weaker evidence than one that starts at a sentence.
 const FRAME_COST = 2.5;
 
 // An attempt may be shorter because the trainee is quick or because steps are missing. This splits the difference.
@@ -17,7 +17,7 @@ function listExpectedSecs(steps, reference, attempt) {
   return steps.map((step) => (hasTimes(step) ? pace * (step.endSec - step.startSec) : null));
 }
 
-/** Merges statements and frames into one sequence. Each lasts until the next, so a segment has no holes. */
+/** Merges statements and frames into one sequence. Each lasts until the next, so a segment has no gaps. */
 function listObservations({statements, scoredFrames, stepCount, durationSec}) {
   const sentenceCount = statements.filter(({startsSentence}) => startsSentence).length;
   const talkCost = TALK_COST_WEIGHT * Math.log(Math.max(1, sentenceCount / stepCount));

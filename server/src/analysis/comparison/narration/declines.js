@@ -104,8 +104,8 @@ function negatesTitle(text, {title, titleTerms}) {
 }
 
 function keepsOppositeState(text, {titleTerms}) {
-  const keptTerms = extractTerms(text.match(UNCHANGED_STATE)?.[1] ?? '');
-  return keptTerms.some(
+  const unchangedTerms = extractTerms(text.match(UNCHANGED_STATE)?.[1] ?? '');
+  return unchangedTerms.some(
     (term) => !titleTerms.includes(term) && titleTerms.some((titleTerm) => areOpposites(term, titleTerm)),
   );
 }

@@ -12,7 +12,7 @@ const MAX_QUOTED_COUNT = 3;
  * @typedef {object} SpeechMatch What the trainee said about one step.
  * @property {import('./statements.js').Statement[]} claims Statements that describe doing it.
  * @property {import('./statements.js').Statement[]} bestClaims The few that fit best, in time order.
- * @property {?{said: string, expected: string}} valueMismatch Set if they name a number, but none of the step's.
+ * @property {?{spoken: string, expected: string}} valueMismatch Set if they name a number, but none of the step's.
  * @property {?import('./statements.js').Statement} decline A statement that says it was left out.
  * @property {boolean} isDeclined The decline outweighs the claims.
  * @property {number} score The highest log odds among these statements that one is about the step.
@@ -28,11 +28,13 @@ function statesOpposite(claims, {titleTerms, weightsByTerm}) {
 }
 
 function findValueMismatch(claims, {text}) {
-  const saidValues = claims.flatMap(({terms}) => terms.filter(isNumberTerm));
+  const spokenValues = claims.flatMap(({terms}) => terms.filter(isNumberTerm));
   const expectedValues = extractTerms(text).filter(isNumberTerm);
   const isMismatch =
-    saidValues.length > 0 && expectedValues.length > 0 && !saidValues.some((value) => expectedValues.includes(value));
-  return isMismatch ? {said: saidValues[0], expected: expectedValues[0]} : null;
+    spokenValues.length > 0 &&
+    expectedValues.length > 0 &&
+    !spokenValues.some((value) => expectedValues.includes(value));
+  return isMismatch ? {spoken: spokenValues[0], expected: expectedValues[0]} : null;
 }
 
 /** True for "I forgot the pin" followed by "putting the pin in now". */
