@@ -104,3 +104,13 @@ test('separates a warning from the instruction that runs into it', () => {
 
   assert.equal(steps[0].caution, 'Be careful, the water may spray.');
 });
+
+test('flags a step whose detail holds an unclear word', () => {
+  const {steps} = generateFromSpeech(['now close the valve', 'it takes about forty/0.5 seconds to stop']);
+
+  assert.equal(steps[0].needsReview, true);
+});
+
+test('makes no title of a vague verb when the narration is unclear', () => {
+  assert.deepEqual(listTitles(generateFromSpeech(['now/0.3 get the/0.6 cable'])), ['Follow the video from 0:01']);
+});

@@ -39,16 +39,14 @@ function removeUnclearWords(complement, object) {
 /** Writes only the words of a phrase that can be trusted in unclear narration, or returns null if too few can. */
 function writeGuardedTitle(phrase, time) {
   const object = getObject(phrase.complement);
-  if (phrase.verbWord.confidence < MIN_VERB_CONFIDENCE) {
+  if (phrase.verbWord.confidence < MIN_VERB_CONFIDENCE || isLightPhrase(phrase)) {
     return null;
   }
   if (object.length > 0 && !isUnclearNoun(object.at(-1)) && !MODIFIERS.has(object.at(-1).text)) {
     return writeTitle({...phrase, complement: removeUnclearWords(phrase.complement, object)});
   }
   // A recognizer easily loses the "un" of "unscrew", and a verb alone would then state the opposite.
-  return isLightPhrase(phrase) || findActionVerb(`un${phrase.verb}`)
-    ? null
-    : `${capitalize(phrase.verb)} as shown at ${time}`;
+  return findActionVerb(`un${phrase.verb}`) ? null : `${capitalize(phrase.verb)} as shown at ${time}`;
 }
 
 /**

@@ -10,6 +10,7 @@ import {selectTitle} from './stepTitle.js';
 const MAX_DETAIL_LENGTH = 2000;
 const MAX_CAUTION_LENGTH = 500;
 const MIN_TITLE_WORD_CONFIDENCE = 0.7;
+const MIN_WORD_CONFIDENCE = 0.55;
 const MIN_MEAN_CONFIDENCE = 0.88;
 
 const LEAD_IN =
@@ -20,7 +21,8 @@ function isDoubtful(phrase, sentences) {
   const hasDoubtfulWord = [phrase.verbWord, ...phrase.complement].some(
     ({confidence}) => confidence < MIN_TITLE_WORD_CONFIDENCE,
   );
-  return isVague || hasDoubtfulWord || getMeanConfidence(sentences) < MIN_MEAN_CONFIDENCE;
+  const hasUnclearWord = sentences.some(({words}) => words.some(({confidence}) => confidence < MIN_WORD_CONFIDENCE));
+  return isVague || hasDoubtfulWord || hasUnclearWord || getMeanConfidence(sentences) < MIN_MEAN_CONFIDENCE;
 }
 
 /** Drops an opening sentence that says no more than the title. */
