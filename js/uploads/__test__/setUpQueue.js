@@ -52,7 +52,12 @@ export function interceptOnce(server, {method, occurrence = 1}, handler) {
 export async function setUpQueue({userId = 'user-1', server = createUploadServer(), ...options} = {}) {
   const platform = options.platform ?? createMemoryPlatform({sendRequest: server.sendRequest});
   const store = createStore();
-  const api = createApiClient({apiUrl: 'http://127.0.0.1', store, httpAdapter: createAxiosAdapter(server.sendRequest)});
+  const api = createApiClient({
+    apiUrl: 'http://127.0.0.1',
+    store,
+    httpAdapter: createAxiosAdapter(server.sendRequest),
+    getLanguageTag: () => 'en',
+  });
   const queue = createUploadQueue({store, api, platform, queryClient: {invalidateQueries() {}}});
 
   function signIn(id) {
