@@ -12,6 +12,7 @@ const MAX_CAUTION_LENGTH = 500;
 const MIN_TITLE_WORD_CONFIDENCE = 0.7;
 const MIN_WORD_CONFIDENCE = 0.55;
 const MIN_MEAN_CONFIDENCE = 0.88;
+const MIN_NARRATION_CONFIDENCE = 0.9;
 
 const LEAD_IN =
   /^(and|so|okay|alright|now|next|then|first|finally|just|i|we|you|am|are|will|going|want|to|let|us|go|ahead)$/;
@@ -51,6 +52,6 @@ function writeStep(segment, {frames, isNarrationUnclear}) {
 
 /** Writes one step for each segment. Where most of the narration is unclear, even confident words need review. */
 export function writeSteps(segments, frames) {
-  const isNarrationUnclear = getMeanConfidence(segments.flatMap(({sentences}) => sentences)) < MIN_MEAN_CONFIDENCE;
+  const isNarrationUnclear = getMeanConfidence(segments.flatMap(({sentences}) => sentences)) < MIN_NARRATION_CONFIDENCE;
   return segments.map((segment) => writeStep(segment, {frames, isNarrationUnclear}));
 }
