@@ -1281,6 +1281,8 @@ components:
           required:
             [
               viewerRole,
+              traineeUserId,
+              videoAssetId,
               sopId,
               sopTitle,
               traineeName,
@@ -1309,6 +1311,8 @@ components:
               description: |
                 A trainee can change nothing, gets no share link, sees the note once the result is confirmed,
                 and sees the expert's media while the invite is valid.
+            traineeUserId: {$ref: '#/components/schemas/NullableString'}
+            videoAssetId: {$ref: '#/components/schemas/NullableString'}
             sopId: {type: string}
             sopTitle: {type: string, description: The title of the attempt's revision.}
             traineeName: {type: string}

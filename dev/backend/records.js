@@ -98,7 +98,10 @@ export function createAttemptRecord({id, assessment, sop}) {
     ...createFields(['needsReview', 'toReview', 'isScoredManually', 'canRetry', 'includeMedia'], false),
     ...createFields(['phase', 'progress', 'errorCode', 'score', 'originalScore', 'passed', 'summary'], null),
     ...createFields(['videoUrl', 'durationSec', 'referenceVideoUrl', 'referenceDurationSec', 'narrationStatus'], null),
-    ...createFields(['managerNote', 'reviewedAt', 'reviewedBy', 'shareToken', 'shareUrl'], null),
+    ...createFields(
+      ['traineeUserId', 'videoAssetId', 'managerNote', 'reviewedAt', 'reviewedBy', 'shareToken', 'shareUrl'],
+      null,
+    ),
   };
 }
 

@@ -112,5 +112,6 @@ async function describeForTrainee(dependencies, attempt) {
 export async function describeAttempt(dependencies, {userId, attemptId, language}) {
   const attempt = await getVisibleAttempt(dependencies.knex, userId, attemptId);
   const result = await (attempt.ownerId === userId ? describeForManager : describeForTrainee)(dependencies, attempt);
-  return {...result, summary: composeSummary(listStepResults(result), language)};
+  const summary = composeSummary(listStepResults(result), language);
+  return {...result, summary, traineeUserId: attempt.traineeUserId, videoAssetId: attempt.videoId};
 }
