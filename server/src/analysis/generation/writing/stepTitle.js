@@ -3,6 +3,7 @@ import {getObject} from '../language/complements.js';
 import {getPhraseConfidence, isLightPhrase} from '../language/phrases.js';
 import {isContentWord} from '../language/wordClasses.js';
 import {MODIFIERS, NOUNS, PARTICLES, PREPOSITIONS, isListed} from '../lexicon.js';
+import {isNumberWord} from '../transcript/numbers.js';
 import {findSecondPhrase} from './phraseSelection.js';
 import {capitalize} from './prose.js';
 import {writeTitle} from './titles.js';
@@ -22,7 +23,9 @@ function isUnclearNoun({text, confidence, isCorrected}) {
   if (isListed(NOUNS, text)) {
     return Boolean(isCorrected) && confidence < MIN_CORRECTED_NOUN_CONFIDENCE;
   }
-  return isContentWord(text) && !MODIFIERS.has(text) && confidence < MIN_UNLISTED_NOUN_CONFIDENCE;
+  return (
+    isContentWord(text) && !MODIFIERS.has(text) && !isNumberWord(text) && confidence < MIN_UNLISTED_NOUN_CONFIDENCE
+  );
 }
 
 /** Drops the unclear words of `object`, and what follows it if any of that is unclear. */

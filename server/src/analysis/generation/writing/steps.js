@@ -12,7 +12,7 @@ const MAX_CAUTION_LENGTH = 500;
 const MIN_TITLE_WORD_CONFIDENCE = 0.7;
 const MIN_WORD_CONFIDENCE = 0.55;
 const MIN_MEAN_CONFIDENCE = 0.88;
-const MIN_NARRATION_CONFIDENCE = 0.9;
+const MIN_NARRATION_CONFIDENCE = 0.89;
 
 const LEAD_IN =
   /^(and|so|okay|alright|now|next|then|first|finally|just|i|we|you|am|are|will|going|want|to|let|us|go|ahead)$/;
