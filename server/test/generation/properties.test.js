@@ -80,12 +80,12 @@ test('names only tools whose words were said', () => {
   fc.assert(
     fc.property(fc.array(fc.array(fc.constantFrom(...WORDS), {minLength: 1})), (wordLists) => {
       const sentences = wordLists.map((words) => words.join(' '));
-      const saidWords = new Set(sentences.flatMap(splitWords));
+      const transcriptWords = new Set(sentences.flatMap(splitWords));
 
       const {tools} = generateFromRecording({transcript: createTranscript(sentences), durationSec: 600});
 
       assert.deepEqual(
-        tools.flatMap(splitWords).filter((word) => !saidWords.has(word)),
+        tools.flatMap(splitWords).filter((word) => !transcriptWords.has(word)),
         [],
       );
     }),

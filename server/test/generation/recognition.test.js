@@ -114,3 +114,12 @@ test('flags a step whose detail holds an unclear word', () => {
 test('makes no title of a vague verb when the narration is unclear', () => {
   assert.deepEqual(listTitles(generateFromSpeech(['now/0.3 get the/0.6 cable'])), ['Follow the video from 0:01']);
 });
+
+test('restores "how to" in the introduction', () => {
+  const sop = generateFromSpeech([
+    'this is how can drain the boiler to keep the pipes from freezing',
+    'first open the tap',
+  ]);
+
+  assert.equal(sop.purpose, 'How to drain the boiler to keep the pipes from freezing.');
+});

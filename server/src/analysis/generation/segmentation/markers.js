@@ -7,13 +7,13 @@ const MIN_ADDED_STEP_SEC = 10;
 
 /** Sorts markers, and drops double taps and those at either end of the video. */
 export function cleanMarkers(markerSecs, durationSec) {
-  const kept = [];
+  const acceptedSecs = [];
   for (const markerSec of markerSecs.toSorted((first, second) => first - second)) {
-    if (markerSec - (kept.at(-1) ?? 0) >= MIN_MARKER_GAP_SEC && durationSec - markerSec >= MIN_MARKER_GAP_SEC) {
-      kept.push(markerSec);
+    if (markerSec - (acceptedSecs.at(-1) ?? 0) >= MIN_MARKER_GAP_SEC && durationSec - markerSec >= MIN_MARKER_GAP_SEC) {
+      acceptedSecs.push(markerSec);
     }
   }
-  return kept;
+  return acceptedSecs;
 }
 
 /** Cuts the video at every marker. Only a very long part is cut further, where the narration starts a step. */

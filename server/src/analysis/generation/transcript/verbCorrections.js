@@ -38,6 +38,10 @@ function findGrammaticalPair(words, index) {
   ) {
     return `un${second}`;
   }
+  const followsHow = previous === 'how' && words[index - 2]?.text === 'is';
+  if (followsHow && /^(can|two|too)$/.test(first) && findActionVerb(second)?.form === 'base') {
+    return `to ${second}`;
+  }
   const lacksVerb =
     first === 'as' &&
     isContentWord(previous) &&

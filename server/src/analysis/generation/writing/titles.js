@@ -53,8 +53,8 @@ function shortenComplement(complement, maxWordCount) {
   // A check such as "make sure the cap is on the drain" loses its meaning when cut.
   const isShortClause = words.length <= MAX_CLAUSE_WORD_COUNT && words.some(({text}) => FINITE_AUXILIARIES.has(text));
   const cutIndex = words.length > maxWordCount && !isShortClause ? words.findLastIndex(isCutPoint) : words.length;
-  const kept = words.slice(0, cutIndex < 0 ? MAX_COMPLEMENT_WORD_COUNT : cutIndex);
-  return kept.slice(0, kept.findLastIndex(canEndTitle) + 1);
+  const remainingWords = words.slice(0, cutIndex < 0 ? MAX_COMPLEMENT_WORD_COUNT : cutIndex);
+  return remainingWords.slice(0, remainingWords.findLastIndex(canEndTitle) + 1);
 }
 
 function writeWord({text, written}, index, words) {
