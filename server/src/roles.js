@@ -5,8 +5,7 @@ import {startWorker} from './jobs/worker.js';
 
 /** Each start function returns its stop function. */
 async function startApiRole(dependencies) {
-  const server = await startHttpServer(dependencies.config);
-  server.on('request', createApp(dependencies));
+  const server = await startHttpServer(dependencies.config, createApp(dependencies));
   dependencies.logger.info({port: server.address().port}, 'API is listening');
   return () => stopHttpServer(server);
 }
