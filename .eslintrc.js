@@ -14,6 +14,7 @@ module.exports = {
       rules: {'react-hooks/rules-of-hooks': 'off'},
     },
     {files: ['dev/**/*.js'], env: {browser: true}},
+    {files: ['web/*.js'], env: {node: true}},
     // The protocol's byte codecs need bitwise operators.
     {files: ['js/glasses/**', 'dev/glasses/**'], rules: {'no-bitwise': 'off'}},
   ],
