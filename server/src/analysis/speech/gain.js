@@ -4,6 +4,10 @@ const LOUD_BLOCK_QUANTILE = 0.9;
 const TARGET_AMPLITUDE = 4000;
 const MAX_GAIN = 100;
 const MAX_SAMPLE = 2 ** 15 - 1;
+/** The acoustic model was not trained on digital silence, so faint noise is added, from a MINSTD generator. */
+const DITHER_AMPLITUDE = 2;
+const DITHER_MULTIPLIER = 48271;
+const DITHER_MODULUS = 2 ** 31 - 1;
 
 function measureLoudAmplitude(samples) {
   const amplitudes = Float32Array.from({length: Math.ceil(samples.length / BLOCK_SIZE)}, (_, blockIndex) => {
@@ -21,8 +25,11 @@ function measureLoudAmplitude(samples) {
 export function normalizeGain(samples) {
   const gain = Math.min(MAX_GAIN, TARGET_AMPLITUDE / measureLoudAmplitude(samples));
   const output = new Int16Array(samples.length);
+  let state = 1;
   for (let index = 0; index < samples.length; index++) {
-    output[index] = Math.max(-MAX_SAMPLE, Math.min(MAX_SAMPLE, samples[index] * gain));
+    state = (state * DITHER_MULTIPLIER) % DITHER_MODULUS;
+    const dither = DITHER_AMPLITUDE * ((2 * state) / DITHER_MODULUS - 1);
+    output[index] = Math.max(-MAX_SAMPLE, Math.min(MAX_SAMPLE, Math.round(samples[index] * gain + dither)));
   }
   return output;
 }

@@ -5,11 +5,14 @@ import {withTemporaryDirectory} from '../../media/temporaryDirectory.js';
 import * as vosk from './libvosk.js';
 
 const CONFIGURATION_DIRECTORY = 'conf';
-const DECODER_OPTIONS_FILE = 'model.conf';
 /** Vosk's small models have this file. They build their search graph while decoding, which is most of their cost. */
 const DYNAMIC_GRAPH_FILE = 'graph/HCLr.fst';
-/** Larger batches for the acoustic model and fewer hypotheses: less CPU time at the same word error rate. */
-const DYNAMIC_GRAPH_OPTIONS = ['--frames-per-chunk=51', '--max-active=1000'];
+const DYNAMIC_GRAPH_OPTIONS = {
+  // Larger batches for the acoustic model and fewer hypotheses: less CPU time at about the same word error rate.
+  'model.conf': ['--frames-per-chunk=51', '--max-active=1000'],
+  // Kaldi's dither differs from run to run, and so would the transcript. `normalizeGain` adds a repeatable one.
+  'mfcc.conf': ['--dither=0'],
+};
 
 /** Vosk reads decoder options only from the model's directory, so `outputDirectory` mirrors it with `options` added. */
 async function mirrorModel(modelDirectory, outputDirectory, options) {
@@ -20,7 +23,7 @@ async function mirrorModel(modelDirectory, outputDirectory, options) {
   await fs.mkdir(path.join(outputDirectory, CONFIGURATION_DIRECTORY));
   for (const name of await fs.readdir(path.join(modelDirectory, CONFIGURATION_DIRECTORY))) {
     const text = await fs.readFile(path.join(modelDirectory, CONFIGURATION_DIRECTORY, name), 'utf8');
-    const lines = name === DECODER_OPTIONS_FILE ? [text, ...options, ''] : [text];
+    const lines = [text, ...(options[name] ?? []), ''];
     await fs.writeFile(path.join(outputDirectory, CONFIGURATION_DIRECTORY, name), lines.join('\n'));
   }
 }
