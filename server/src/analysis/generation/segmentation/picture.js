@@ -36,12 +36,10 @@ export function findPictureChanges(allFrames, interval, minGapSec) {
   // Steps grow with the square root of the interval, so that a 20-minute video does not become a hundred of them.
   const gapSec = minGapSec ?? Math.max(MIN_STEP_SEC, Math.sqrt(endSec - startSec));
   const frames = listFramesIn(allFrames, interval);
-  const changes = frames
-    .slice(1)
-    .map((frame, index) => ({
-      timeSec: (frames[index].timeSec + frame.timeSec) / 2,
-      size: measureChange(frames, index + 1),
-    }));
+  const changes = frames.slice(1).map((frame, index) => ({
+    timeSec: (frames[index].timeSec + frame.timeSec) / 2,
+    size: measureChange(frames, index + 1),
+  }));
   const minSize = Math.max(MIN_CHANGE, getMedian(changes.map(({size}) => size)));
   const peaks = changes.filter(
     ({size}, index) =>
