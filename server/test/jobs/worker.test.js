@@ -42,7 +42,7 @@ test('continues after all database connections are cut', async (context) => {
   await waitUntilReady(user, await createProcessingSop(user));
 
   await server.knex.raw(`select pg_terminate_backend(pid, 5000) from pg_stat_activity
-    where datname = current_database() and pid <> pg_backend_pid()`);
+    where datname = current_database() and usename = current_user and pid <> pg_backend_pid()`);
   await waitUntil(async () => (await server.request().get('/health')).status === 200);
 
   await waitUntilReady(user, await createProcessingSop(user));
