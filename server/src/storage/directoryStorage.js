@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {once} from 'node:events';
 import {createWriteStream} from 'node:fs';
 import {mkdir, open, rename, rm, stat} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
@@ -40,7 +41,10 @@ export function createDirectoryStorage(rootDirectory) {
       const temporaryPath = join(temporaryDirectory, randomUUID());
       await mkdir(temporaryDirectory, {recursive: true});
       try {
-        await pipeline(source, createWriteStream(temporaryPath, {flush: true}));
+        const output = createWriteStream(temporaryPath, {flush: true});
+        // `pipeline` can reject while the file is still being created, and `rm` would then miss it.
+        await once(output, 'open');
+        await pipeline(source, output);
         await mkdir(dirname(path), {recursive: true});
         await rename(temporaryPath, path);
         await syncParentDirectories(rootDirectory, key);
