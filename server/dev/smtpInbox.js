@@ -18,6 +18,8 @@ export async function startSmtpInbox({onMail, port = 0} = {}) {
         .then(() => callback(), callback);
     },
   });
+  // A client that is killed while it sends a mail causes this event, which would end the process without a listener.
+  smtpServer.on('error', (error) => console.warn(`SMTP inbox: ${error.message}`));
   const listener = smtpServer.listen(port, '127.0.0.1');
   await once(listener, 'listening');
   return {
