@@ -5,8 +5,10 @@ function encodeCursor(values) {
   return Buffer.from(values.join('\n')).toString('base64url');
 }
 
-/** Returns the sort key values in `cursor`, which must match `pattern` when joined by newlines. */
-function decodeCursor(cursor, pattern) {
+/** Returns the value in `cursor` of each column of the sort key. */
+export function decodeCursor(cursor, {columns, type = 'bigint'}) {
+  const valuePattern = type === 'text' ? '([^\\0\\n]+)' : '(\\d{1,18})';
+  const pattern = new RegExp(`^${columns.map(() => valuePattern).join('\\n')}$`);
   const match = Buffer.from(cursor, 'base64url').toString().match(pattern);
   if (!match) {
     throw new ApiError('invalid_request', `cursor "${cursor}" is not a nextCursor of this list`);
@@ -28,8 +30,7 @@ export async function fetchPage(
   {isPrepared = false} = {},
 ) {
   if (cursor) {
-    const valuePattern = type === 'text' ? '([^\\0\\n]+)' : '(\\d{1,18})';
-    const values = decodeCursor(cursor, new RegExp(`^${columns.map(() => valuePattern).join('\\n')}$`));
+    const values = decodeCursor(cursor, {columns, type});
     const comparison = `(${columns.map(() => '??')}) ${order === 'desc' ? '<' : '>'} (${columns.map(() => `?::${type}`)})`;
     query.whereRaw(comparison, [...columns, ...values]);
   }

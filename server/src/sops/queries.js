@@ -1,7 +1,7 @@
-import {fetchPage} from '../database/paging.js';
+import {decodeCursor, fetchPage} from '../database/paging.js';
 import {prepareStatement} from '../database/prepareStatement.js';
 import {requireFound} from '../errors.js';
-import {filterBySearchText} from './search.js';
+import {selectMatchingSops} from './search.js';
 
 const SOP_COLUMNS = `
   sops.id, sequence, sops.title, sops.description, sops.revision, sops.created_at, updated_at, video_id, share_token,
@@ -39,10 +39,16 @@ export async function lockOwnedSop(transaction, ownerId, sopId) {
   return getOwnedSop(transaction, ownerId, sopId);
 }
 
-export function listSops(knex, ownerId, {q: searchText, ...page}) {
-  const query = knex('sops').select(knex.raw(SUMMARY_COLUMNS)).where({ownerId}).modify(filterBySearchText, searchText);
-  // The best index for a search depends on how common its words are, so each search gets its own plan.
-  return fetchPage(query, page, {columns: ['sops.sequence']}, {isPrepared: !searchText});
+export function listSops(knex, ownerId, {q: searchText = '', ...page}) {
+  const sortKey = {columns: ['sops.sequence']};
+  const [beforeSequence] = page.cursor ? decodeCursor(page.cursor, sortKey) : [];
+  // fetchPage reads one row beyond the page.
+  const matchingSops = selectMatchingSops(knex, {ownerId, searchText, beforeSequence, rowCount: page.limit + 1});
+  const query = knex
+    .from(matchingSops ?? 'sops')
+    .select(knex.raw(SUMMARY_COLUMNS))
+    .where({ownerId});
+  return fetchPage(query, page, sortKey, {isPrepared: true});
 }
 
 export function listSteps(knex, sopId, revision) {
