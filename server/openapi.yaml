@@ -469,14 +469,14 @@ paths:
                 additionalProperties: false
                 required: [items, nextCursor, groups, toReviewCount]
                 properties:
-                  items: {type: array, items: {$ref: '#/components/schemas/Assessment'}}
+                  items: {type: array, items: {$ref: '#/components/schemas/AssessmentSummary'}}
                   nextCursor: {$ref: '#/components/schemas/NextCursor'}
                   groups:
                     type: array
                     description: One for each SOP on this page, in order.
                     items: {$ref: '#/components/schemas/AssessmentGroup'}
                   toReviewCount:
-                    {type: integer, description: 'Assessments of the account with an attempt to review, up to 999.'}
+                    {type: integer, description: 'Assessments of the account with an attempt to review, up to 1000.'}
         default: {$ref: '#/components/responses/Error'}
     post:
       operationId: createAssessment
@@ -1168,6 +1168,24 @@ components:
         inviteUrl: {$ref: '#/components/schemas/NullableString'}
         attempts: {type: array, description: Newest first., items: {$ref: '#/components/schemas/AttemptSummary'}}
         attemptLimit: {type: integer}
+        createdAt: {$ref: '#/components/schemas/Timestamp'}
+    AssessmentSummary:
+      type: object
+      additionalProperties: false
+      required: [id, sopId, creatorId, traineeName, passMark, inviteToken, inviteUrl, attempt, createdAt]
+      properties:
+        id: {type: string}
+        sopId: {type: string}
+        creatorId: {type: string}
+        traineeName: {type: string}
+        passMark: {type: integer}
+        inviteToken: {type: [string, 'null'], description: Null when revoked.}
+        inviteUrl: {$ref: '#/components/schemas/NullableString'}
+        attempt:
+          description: >-
+            The newest attempt whose video was sent, otherwise the newest, otherwise null. With `toReview`, the newest
+            one to review.
+          oneOf: [{$ref: '#/components/schemas/AttemptSummary'}, {type: 'null'}]
         createdAt: {$ref: '#/components/schemas/Timestamp'}
     AssessmentGroup:
       type: object

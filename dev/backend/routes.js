@@ -1,3 +1,4 @@
+import {findLatestAttempt} from '../../js/assessments/outcomes';
 import {
   createAssessmentRecord,
   createAttemptRecord,
@@ -127,6 +128,10 @@ export function createUploadRoutes({sops, attempts, uploads}) {
   };
 }
 
+function summarizeAssessment({attempts, attemptLimit, sopTitle, ...fields}) {
+  return {...fields, attempt: findLatestAttempt(attempts) ?? null};
+}
+
 export function createAssessmentRoutes({user, sops, assessments, attempts}) {
   function describeGroup(sopId) {
     const items = [...assessments.values()].filter((assessment) => assessment.sopId === sopId);
@@ -148,7 +153,7 @@ export function createAssessmentRoutes({user, sops, assessments, attempts}) {
       const groups = [...new Set(items.map((item) => item.sopId))].map(describeGroup);
       return {
         body: {
-          ...createPage(items),
+          ...createPage(items.map(summarizeAssessment)),
           groups,
           toReviewCount: groups.reduce((sum, group) => sum + group.toReviewCount, 0),
         },

@@ -14,6 +14,9 @@ import {OwnAttemptList} from './list/OwnAttemptList';
 import {SkillsMatrix} from './list/SkillsMatrix';
 import {useAssessmentPages, useOwnAttemptPages} from './queries';
 
+// The server stops counting one above this.
+const MAX_BADGE_COUNT = 999;
+
 const VIEWS = {
   all: <AssessmentList key="all" toReview={false} />,
   toReview: <AssessmentList key="toReview" toReview />,
@@ -30,7 +33,8 @@ export function AssessmentsScreen({navigation}) {
   const hasOwnAttempts = ownAttempts.length > 0 || uploads.length > 0;
   const [chosenView, setChosenView] = useState(null);
 
-  const toReviewLabel = [getText('assessments.list.toReview'), firstPage?.toReviewCount].filter(Boolean).join(' · ');
+  const badge = firstPage?.toReviewCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : firstPage?.toReviewCount;
+  const toReviewLabel = [getText('assessments.list.toReview'), badge].filter(Boolean).join(' · ');
   const tabs = [
     {name: 'all', label: getText('assessments.list.all')},
     hasAssessments && {name: 'toReview', label: toReviewLabel},

@@ -38,7 +38,7 @@ export function useAssessmentPages({toReview}) {
   return useInfiniteQuery({
     queryKey: [ROOT_KEY, 'list', toReview],
     ...createPagedQueryOptions((page) => fetchAssessmentPage(api, {toReview, ...page})),
-    refetchInterval: usePolling((data) => listPageItems(data).flatMap((assessment) => assessment.attempts)),
+    refetchInterval: usePolling((data) => listPageItems(data).flatMap(({attempt}) => attempt ?? [])),
     meta: {isAvailableOffline: true},
   });
 }

@@ -1,21 +1,25 @@
 import {screen} from '@testing-library/react-native';
-import {addAssessment, addAttempt, addScoredAttempt, createInvite} from '../../../dev/testing/assessmentHelpers';
+import {addAssessment, addScoredAttempt, createInvite} from '../../../dev/testing/assessmentHelpers';
 import {renderApp} from '../../../dev/testing/renderApp';
 
 const renderList = (prepare) =>
   renderApp({plan: 'pro', route: {name: 'Home', params: {screen: 'Assessments'}}, prepare});
 
-test.each([
-  ['an unfinished upload', {status: 'uploading'}],
-  ['an expired upload', {status: 'failed', errorCode: 'upload_expired'}],
-])("%s does not hide the trainee's score", async (_description, fields) => {
-  await renderList((backend) => {
-    const assessment = addAssessment(backend);
-    addScoredAttempt(backend, assessment);
-    addAttempt(backend, assessment, fields);
-  });
+test("a trainee's row shows the outcome and score of their attempt", async () => {
+  await renderList((backend) => addScoredAttempt(backend, addAssessment(backend)));
 
   expect(await screen.findByRole('button', {name: /Trainee 07/})).toHaveTextContent(/Not passed.*63/);
+});
+
+test('the "To review" tab says that its count is capped', async () => {
+  await renderList((backend) => {
+    const assessment = addAssessment(backend);
+    const groups = [{sopId: assessment.sopId, sopTitle: 'Open the store', assessmentCount: 1, passedCount: 0}];
+    const body = {items: [{...assessment, attempt: null}], nextCursor: null, groups, toReviewCount: 1000};
+    backend.on('GET /assessments', () => ({body}));
+  });
+
+  expect(await screen.findByRole('tab', {name: 'To review · 999+'})).toBeOnTheScreen();
 });
 
 test("an SOP's header counts the results to review", async () => {

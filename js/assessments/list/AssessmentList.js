@@ -7,7 +7,6 @@ import {Button, EmptyState, PagedList} from '../../components';
 import {useLocale} from '../../i18n';
 import {createStyles, RADIUS, SPACING} from '../../theme';
 import {AttemptRow} from '../AttemptRow';
-import {findLatestAttempt} from '../outcomes';
 import {useAssessmentPages} from '../queries';
 import {getInitials} from './getInitials';
 import {GroupHeader} from './GroupHeader';
@@ -54,7 +53,7 @@ export function AssessmentList({toReview}) {
         <GroupHeader group={group} isCollapsed={isCollapsed} onPress={() => toggleGroup(group.sopId)} />
       </View>
     ) : (
-      <AssessmentRow assessment={assessment} isLast={isLast} toReview={toReview} />
+      <AssessmentRow assessment={assessment} isLast={isLast} />
     );
   }
 
@@ -100,12 +99,11 @@ function NoAssessments() {
   );
 }
 
-const AssessmentRow = memo(({assessment, isLast, toReview}) => {
+const AssessmentRow = memo(({assessment, isLast}) => {
   const styles = useStyles();
   const navigation = useNavigation();
   const {getText, formatDate} = useLocale();
-  const {id, traineeName, attempts, inviteToken, createdAt} = assessment;
-  const attempt = (toReview && attempts.find((item) => item.toReview)) || findLatestAttempt(attempts);
+  const {id, traineeName, attempt, inviteToken, createdAt} = assessment;
 
   function openRow() {
     if (attempt) {

@@ -43,7 +43,7 @@ function FollowUpButton({attemptId, onShare}) {
   const navigation = useNavigation();
   const {getText} = useLocale();
   const nextAttempt = listPageItems(useAssessmentPages({toReview: true}).data)
-    .flatMap((assessment) => assessment.attempts)
+    .flatMap(({attempt}) => attempt ?? [])
     .find(({id, toReview}) => toReview && id !== attemptId);
   return (
     <Button

@@ -1,65 +1,84 @@
+import {SUMMARY_COLUMNS} from '../attempts/queries.js';
+import {serializeAttemptSummary} from '../attempts/views.js';
 import {fetchPage} from '../database/paging.js';
-import {prepareStatement} from '../database/prepareStatement.js';
-import {groupRows} from '../database/rows.js';
+import {formatTimestamp} from '../database/rows.js';
 import {ACCOUNT_GRANT, createMediaUrls} from '../videos/mediaUrls.js';
-import {selectAssessments} from './assessments.js';
-import {describeAssessments} from './views.js';
+import {getInviteUrl} from './views.js';
 
 // The count is a badge, and an exact one would take time in proportion to the backlog.
-const MAX_TO_REVIEW_COUNT = 999;
+const MAX_TO_REVIEW_COUNT = 1000;
+const TO_REVIEW_COUNT = `
+  select count(*)::int as to_review_count
+  from (select from assessment_outcomes where creator_id = ? and to_review limit ${MAX_TO_REVIEW_COUNT}) pending`;
 
-// The ids are in a subquery so that the planner cannot count them; otherwise it would plan each execution anew.
-const SOP_STATISTICS = `
-  select sops.id as "sopId", passed_count as "passedCount", to_review_count as "toReviewCount",
-    (select count(*)::int from assessments where sop_id = sops.id) as "assessmentCount",
-    (select json_build_object('stepId', id, 'index', index, 'title', title, 'missedCount', missed_count)
-     from (select step_id, count(*) as missed_count from step_verdicts
-           where attempt_id = any(attempt_ids) and verdict = 'missed' group by step_id) misses
-       join sop_steps steps on (steps.sop_id, steps.revision, steps.id) = (sops.id, sops.revision, step_id)
-     order by missed_count desc, index limit 1) as "mostMissedStep"
-  from unnest((select ?::uuid[])) id join sops using (id), lateral (
-    select array_agg(attempts.id) as attempt_ids,
-      count(distinct assessment_id) filter (where passed and not to_review)::int as passed_count,
-      count(distinct assessment_id) filter (where to_review)::int as to_review_count
-    from attempts where sop_id = sops.id) counts`;
+// Triggers keep sop_totals current.
+const SOP_GROUP = `
+  select json_build_object(
+    'sopId', sop_id, 'sopTitle', title, 'videoId', video_id, 'assessmentCount', assessment_count,
+    'passedCount', passed_count, 'toReviewCount', to_review_count, 'mostMissedStep', most_missed_step)
+  from sops join sop_totals on sop_id = sops.id where sops.id = assessments.sop_id`;
 
-const TOTALS = `
-  select (select coalesce(json_object_agg("sopId", statistics), '{}') from (${SOP_STATISTICS}) statistics) as statistics_by_sop,
-    count(*)::int as to_review_count
-  from (select distinct assessment_id from attempts where owner_id = ? and to_review limit ${MAX_TO_REVIEW_COUNT}) pending`;
+const selectNewestAttempt = (condition) => `
+  (select ${SUMMARY_COLUMNS} from attempts where assessment_id = assessments.id and ${condition}
+   order by number desc limit 1)`;
+const ATTEMPT_TO_REVIEW = selectNewestAttempt('to_review');
+// An abandoned upload must not hide a result. PostgreSQL runs the second query only if the first has no row.
+const LATEST_ATTEMPT = `(
+  ${selectNewestAttempt("status <> 'uploading' and error_code is distinct from 'upload_expired'")}
+  union all ${selectNewestAttempt('true')} limit 1)`;
 
-/** The `groups` of one page of `assessments`, and the account's `toReviewCount`. */
-async function describeTotals({config, knex}, creatorId, assessments) {
-  const assessmentsBySop = groupRows(assessments, 'sopId');
-  const {rows} = await prepareStatement(knex.raw(TOTALS, [[...assessmentsBySop.keys()], creatorId]));
-  const [{statisticsBySop, toReviewCount}] = rows;
-  const groups = [...assessmentsBySop]
-    // An SOP can be deleted between the two queries.
-    .filter(([sopId]) => sopId in statisticsBySop)
-    .map(([sopId, [{sopTitle, sopVideoId}]]) => ({
-      ...statisticsBySop[sopId],
-      sopTitle,
-      thumbnailUrl: createMediaUrls(config, {id: sopVideoId}, ACCOUNT_GRANT).thumbnailUrl,
-    }));
-  return {groups, toReviewCount};
+/** Only the first row of each SOP has a `sopGroup`. `table` supplies the list order. */
+const listColumns = (table) => `
+  attempt.*, assessments.id as item_id, assessments.sequence, assessments.sop_id, assessments.sop_sequence,
+  assessments.created_at as invited_at, trainee_name, pass_mark, invite_token, (${TO_REVIEW_COUNT}),
+  case when assessments.sop_id is distinct from
+    lag(assessments.sop_id) over (order by ${table}.sop_sequence desc, ${table}.sequence desc)
+  then (${SOP_GROUP}) end as sop_group`;
+
+function fetchRows(knex, creatorId, {toReview, sopId, ...page}) {
+  // Each of the two tables has an index in list order.
+  const table = toReview ? 'outcomes' : 'assessments';
+  const query = knex('assessments')
+    .select(knex.raw(listColumns(table), [creatorId]))
+    .joinRaw(`left join lateral ${toReview ? ATTEMPT_TO_REVIEW : LATEST_ATTEMPT} attempt on true`)
+    .where(`${table}.creatorId`, creatorId);
+  if (toReview) {
+    query.joinRaw(
+      'join assessment_outcomes outcomes on outcomes.assessment_id = assessments.id and outcomes.to_review',
+    );
+  }
+  if (sopId) {
+    query.where(`${table}.sopSequence`, knex('sops').where({id: sopId}).select('sequence'));
+  }
+  return fetchPage(query, page, {columns: [`${table}.sopSequence`, `${table}.sequence`]}, {isPrepared: true});
+}
+
+function serializeItem(config, creatorId, row) {
+  return {
+    id: row.itemId,
+    sopId: row.sopId,
+    creatorId,
+    traineeName: row.traineeName,
+    passMark: row.passMark,
+    inviteToken: row.inviteToken,
+    inviteUrl: getInviteUrl(config, row.inviteToken),
+    attempt: row.id && serializeAttemptSummary(row),
+    createdAt: formatTimestamp(row.invitedAt),
+  };
+}
+
+function serializeGroup(config, {videoId, ...group}) {
+  return {thumbnailUrl: createMediaUrls(config, {id: videoId}, ACCOUNT_GRANT).thumbnailUrl, ...group};
 }
 
 /** The response of `listAssessments`. */
-export async function listAssessments(dependencies, creatorId, {toReview, sopId, ...page}) {
-  const {knex} = dependencies;
-  const query = selectAssessments(knex).where({creatorId, ...(sopId && {sopId})});
-  if (toReview) {
-    query.whereIn(
-      'assessments.id',
-      knex('attempts').where({ownerId: creatorId}).whereRaw('to_review').select('assessmentId'),
-    );
-  }
-  const sortKey = {columns: ['sopSequence', 'assessments.sequence']};
-  // The best index for a filter depends on the account's data, so each filtered list gets its own plan.
-  const {rows, nextCursor} = await fetchPage(query, page, sortKey, {isPrepared: !toReview && !sopId});
-  const [items, totals] = await Promise.all([
-    describeAssessments(dependencies, rows),
-    describeTotals(dependencies, creatorId, rows),
-  ]);
-  return {items, nextCursor, ...totals};
+export async function listAssessments({config, knex}, creatorId, parameters) {
+  const {rows, nextCursor} = await fetchRows(knex, creatorId, parameters);
+  const [{toReviewCount}] = rows.length > 0 ? rows : (await knex.raw(TO_REVIEW_COUNT, [creatorId])).rows;
+  return {
+    items: rows.map((row) => serializeItem(config, creatorId, row)),
+    nextCursor,
+    groups: rows.filter((row) => row.sopGroup).map((row) => serializeGroup(config, row.sopGroup)),
+    toReviewCount,
+  };
 }

@@ -9,7 +9,7 @@ import {lockUser} from '../users/users.js';
 
 const ASSESSMENT_COLUMNS = `
   assessments.id, assessments.sequence, assessments.created_at, sop_id, sop_sequence, creator_id, trainee_name,
-  trainee_key, pass_mark, invite_token, sops.title as sop_title, sops.video_id as sop_video_id`;
+  trainee_key, pass_mark, invite_token, sops.title as sop_title`;
 const DEFAULT_PASS_MARK = 70;
 const MAX_SUGGESTION_COUNT = 50;
 const SUGGESTION_SOURCE_COUNT = 1000;

@@ -3,6 +3,10 @@ import {listAttemptsByAssessment} from '../attempts/queries.js';
 import {serializeAttemptSummary} from '../attempts/views.js';
 import {formatTimestamp} from '../database/rows.js';
 
+export function getInviteUrl(config, inviteToken) {
+  return inviteToken && `${config.publicUrl}/i/${inviteToken}`;
+}
+
 /** The OpenAPI `Assessment` of each row of `selectAssessments`. */
 export async function describeAssessments({config, knex}, assessments) {
   const assessmentIds = assessments.map((assessment) => assessment.id);
@@ -15,7 +19,7 @@ export async function describeAssessments({config, knex}, assessments) {
     traineeName,
     passMark,
     inviteToken,
-    inviteUrl: inviteToken && `${config.publicUrl}/i/${inviteToken}`,
+    inviteUrl: getInviteUrl(config, inviteToken),
     attempts: (attemptsByAssessment.get(id) ?? []).map(serializeAttemptSummary),
     attemptLimit: ATTEMPT_LIMIT,
     createdAt: formatTimestamp(createdAt),

@@ -4,7 +4,8 @@ import {groupRows} from '../database/rows.js';
 import {requireFound} from '../errors.js';
 import {lockParent} from '../jobs/processingState.js';
 
-const SUMMARY_COLUMNS = `
+/** What `serializeAttemptSummary` reads. */
+export const SUMMARY_COLUMNS = `
   id, assessment_id, number, revision, status, phase, progress, error_code, created_at, score, passed,
   critical_miss_count, needs_review, to_review, reviewed_at`;
 

@@ -75,26 +75,32 @@ export function createUpload(knex, {id, kind, parentId, sizeBytes}) {
   });
 }
 
+function selectAbandonedParents(knex, kind) {
+  const {table, uploadColumn} = PARENT_KINDS[kind];
+  const cutoff = knex.raw('now() - ?::interval', [ABANDONMENT_TIMEOUT]);
+  return knex(table)
+    .where({status: 'uploading'})
+    .where('updatedAt', '<', cutoff)
+    .whereNotExists(
+      knex('uploads')
+        .where(uploadColumn, knex.ref(`${table}.id`))
+        .where('uploads.updatedAt', '>=', cutoff),
+    );
+}
+
+async function expireAbandonedUpload(transaction, kind, id) {
+  if (await selectAbandonedParents(transaction, kind).where({id}).forNoKeyUpdate().skipLocked().first('id')) {
+    await failProcessing(transaction, kind, id, 'upload_expired');
+    await transaction('uploads').where(PARENT_KINDS[kind].uploadColumn, id).delete();
+  }
+}
+
 /** Fails the SOPs and attempts whose upload has stopped, and deletes what was received. A new upload revives them. */
 export async function expireAbandonedUploads(knex) {
-  const cutoff = knex.raw('now() - ?::interval', [ABANDONMENT_TIMEOUT]);
-  for (const [kind, {table, uploadColumn}] of Object.entries(PARENT_KINDS)) {
-    await knex.transaction(async (transaction) => {
-      const parentIds = await transaction(table)
-        .where({status: 'uploading'})
-        .where('updatedAt', '<', cutoff)
-        .whereNotExists(
-          knex('uploads')
-            .where(uploadColumn, knex.ref(`${table}.id`))
-            .where('uploads.updatedAt', '>=', cutoff),
-        )
-        .forNoKeyUpdate()
-        .skipLocked()
-        .pluck('id');
-      for (const id of parentIds) {
-        await failProcessing(transaction, kind, id, 'upload_expired');
-        await transaction('uploads').where(uploadColumn, id).delete();
-      }
-    });
+  for (const kind of Object.keys(PARENT_KINDS)) {
+    // One transaction for each, because a transaction may change the attempts of one SOP only (see sop_totals).
+    for (const id of await selectAbandonedParents(knex, kind).pluck('id')) {
+      await knex.transaction((transaction) => expireAbandonedUpload(transaction, kind, id));
+    }
   }
 }

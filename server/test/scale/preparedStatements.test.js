@@ -3,7 +3,18 @@ import {createAssessedSop, createScoredAttempt} from '../support/factories.js';
 import {useTestServer} from '../support/testServer.js';
 
 const POOL_SIZE = 2;
-const TABLES = ['users', 'sessions', 'sops', 'sop_revisions', 'sop_steps', 'videos', 'assessments', 'attempts'];
+const TABLES = [
+  'users',
+  'sessions',
+  'sops',
+  'sop_revisions',
+  'sop_steps',
+  'videos',
+  'assessments',
+  'attempts',
+  'sop_totals',
+  'assessment_outcomes',
+];
 
 const server = useTestServer({environment: {DATABASE_POOL_SIZE: String(POOL_SIZE)}});
 
@@ -12,7 +23,7 @@ test('prepared reads still work after a migration adds a column to each table', 
   await createScoredAttempt(server, assessment);
   // Concurrent requests prepare each statement on every connection of the pool.
   const paths = Array(POOL_SIZE * 2)
-    .fill(['/sops', `/sops/${sop.id}`, '/assessments'])
+    .fill(['/sops', '/sops?q=water', '/assessments?toReview=true', `/sops/${sop.id}`, '/assessments'])
     .flat();
   const requestAllPaths = () => Promise.all(paths.map((path) => manager.api.get(path).expect(200)));
   await requestAllPaths();
