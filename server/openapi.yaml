@@ -802,7 +802,7 @@ components:
       in: query
       description: The previous page's `nextCursor`.
       schema: {type: string, maxLength: 1000}
-    Limit: {name: limit, in: query, schema: {type: integer, minimum: 1, maximum: 100, default: 30}}
+    Limit: {name: limit, in: query, schema: {type: integer, minimum: 1, maximum: 100, default: 20}}
 
   responses:
     Error:

@@ -9,7 +9,7 @@ import {getInviteUrl} from './views.js';
 const MAX_TO_REVIEW_COUNT = 1000;
 const TO_REVIEW_COUNT = `
   select count(*)::int as to_review_count
-  from (select from assessment_outcomes where creator_id = ? and to_review limit ${MAX_TO_REVIEW_COUNT}) pending`;
+  from (select from assessment_outcomes where creator_id = (select ?::uuid) and to_review limit ${MAX_TO_REVIEW_COUNT}) pending`;
 
 // Triggers keep sop_totals current.
 const SOP_GROUP = `
@@ -41,7 +41,7 @@ function fetchRows(knex, creatorId, {toReview, sopId, ...page}) {
   const query = knex('assessments')
     .select(knex.raw(listColumns(table), [creatorId]))
     .joinRaw(`left join lateral ${toReview ? ATTEMPT_TO_REVIEW : LATEST_ATTEMPT} attempt on true`)
-    .where(`${table}.creatorId`, creatorId);
+    .whereRaw(`${table}.creator_id = (select ?::uuid)`, [creatorId]);
   if (toReview) {
     query.joinRaw(
       'join assessment_outcomes outcomes on outcomes.assessment_id = assessments.id and outcomes.to_review',

@@ -31,11 +31,13 @@ export async function fetchPage(
 ) {
   if (cursor) {
     const values = decodeCursor(cursor, {columns, type});
-    const comparison = `(${columns.map(() => '??')}) ${order === 'desc' ? '<' : '>'} (${columns.map(() => `?::${type}`)})`;
+    const comparison = `(${columns.map(() => '??')}) ${order === 'desc' ? '<' : '>'} (${columns.map(() => `(select ?::${type})`)})`;
     query.whereRaw(comparison, [...columns, ...values]);
   }
-  query.orderBy(columns.map((column) => ({column, order}))).limit(limit + 1);
-  const rows = await (isPrepared ? prepareStatement(query) : query);
+  query.orderBy(columns.map((column) => ({column, order})));
+  // A limit that the planner cannot see makes it prefer the index order to a sort, whatever it estimates for the list.
+  const limitedQuery = query.client.raw('? limit (select ?::int)', [query, limit + 1]);
+  const {rows} = await (isPrepared ? prepareStatement(limitedQuery) : limitedQuery);
   if (rows.length <= limit) {
     return {rows, nextCursor: null};
   }

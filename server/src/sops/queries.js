@@ -47,7 +47,7 @@ export function listSops(knex, ownerId, {q: searchText = '', ...page}) {
   const query = knex
     .from(matchingSops ?? 'sops')
     .select(knex.raw(SUMMARY_COLUMNS))
-    .where({ownerId});
+    .whereRaw('owner_id = (select ?::uuid)', [ownerId]);
   return fetchPage(query, page, sortKey, {isPrepared: true});
 }
 
