@@ -476,7 +476,7 @@ paths:
                     description: One for each SOP on this page, in order.
                     items: {$ref: '#/components/schemas/AssessmentGroup'}
                   toReviewCount:
-                    {type: integer, description: 'Assessments of the account with an attempt to review, up to 1000.'}
+                    {type: integer, description: 'Assessments of the account with an attempt to review, up to 100.'}
         default: {$ref: '#/components/responses/Error'}
     post:
       operationId: createAssessment

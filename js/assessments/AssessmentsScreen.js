@@ -15,7 +15,7 @@ import {SkillsMatrix} from './list/SkillsMatrix';
 import {useAssessmentPages, useOwnAttemptPages} from './queries';
 
 // The server stops counting one above this.
-const MAX_BADGE_COUNT = 999;
+const MAX_BADGE_COUNT = 99;
 
 const VIEWS = {
   all: <AssessmentList key="all" toReview={false} />,

@@ -15,11 +15,11 @@ test('the "To review" tab says that its count is capped', async () => {
   await renderList((backend) => {
     const assessment = addAssessment(backend);
     const groups = [{sopId: assessment.sopId, sopTitle: 'Open the store', assessmentCount: 1, passedCount: 0}];
-    const body = {items: [{...assessment, attempt: null}], nextCursor: null, groups, toReviewCount: 1000};
+    const body = {items: [{...assessment, attempt: null}], nextCursor: null, groups, toReviewCount: 100};
     backend.on('GET /assessments', () => ({body}));
   });
 
-  expect(await screen.findByRole('tab', {name: 'To review · 999+'})).toBeOnTheScreen();
+  expect(await screen.findByRole('tab', {name: 'To review · 99+'})).toBeOnTheScreen();
 });
 
 test("an SOP's header counts the results to review", async () => {

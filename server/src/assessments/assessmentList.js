@@ -6,7 +6,7 @@ import {ACCOUNT_GRANT, createMediaUrls} from '../videos/mediaUrls.js';
 import {getInviteUrl} from './views.js';
 
 // The count is a badge, and an exact one would take time in proportion to the backlog.
-const MAX_TO_REVIEW_COUNT = 1000;
+const MAX_TO_REVIEW_COUNT = 100;
 const TO_REVIEW_COUNT = `
   select count(*)::int as to_review_count
   from (select from assessment_outcomes where creator_id = (select ?::uuid) and to_review limit ${MAX_TO_REVIEW_COUNT}) pending`;

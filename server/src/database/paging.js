@@ -34,9 +34,9 @@ export async function fetchPage(
     const comparison = `(${columns.map(() => '??')}) ${order === 'desc' ? '<' : '>'} (${columns.map(() => `(select ?::${type})`)})`;
     query.whereRaw(comparison, [...columns, ...values]);
   }
-  query.orderBy(columns.map((column) => ({column, order})));
+  const {sql, bindings} = query.orderBy(columns.map((column) => ({column, order}))).toSQL();
   // A limit that the planner cannot see makes it prefer the index order to a sort, whatever it estimates for the list.
-  const limitedQuery = query.client.raw('? limit (select ?::int)', [query, limit + 1]);
+  const limitedQuery = query.client.raw(`${sql} limit (select ?::int)`, [...bindings, limit + 1]);
   const {rows} = await (isPrepared ? prepareStatement(limitedQuery) : limitedQuery);
   if (rows.length <= limit) {
     return {rows, nextCursor: null};
