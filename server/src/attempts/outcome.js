@@ -14,26 +14,30 @@ async function supersedeFailedAttempts(transaction, {assessmentId, number}) {
   await transaction('attempts').whereIn('id', failedIds).update({isSuperseded: true});
 }
 
-/** Derives the locked attempt's outcome from its stored verdicts, and sets it to `scored`. Returns the score. */
-export async function saveOutcome(transaction, attempt, steps) {
+/** The columns of a scored attempt that follow from its stored verdicts. */
+export async function computeOutcome(transaction, attempt, steps) {
   const verdicts = await listVerdicts(transaction, attempt.id, steps);
   const {passMark} = await transaction('assessments').where({id: attempt.assessmentId}).first('passMark');
   const score = computeScore(verdicts.map(({verdict}) => verdict));
   const criticalMissCount = steps.filter((step, index) => step.isCritical && verdicts[index].verdict !== 'done').length;
   const hasDoubt = criticalMissCount > 0 || verdicts.some((verdict) => verdict.needsReview);
+  return {
+    score,
+    passed: score >= passMark,
+    // The stored summary is for the CSV export; other readers get one in their language.
+    summary: composeSummary(listStepResults({steps, verdicts}), 'en'),
+    criticalMissCount,
+    needsReview: hasDoubt && !attempt.reviewedAt,
+  };
+}
+
+/**
+ * Sets the locked attempt to `scored`. `columns` are those of `computeOutcome` and all others that the transaction
+ * changes: at a second update of a row PostgreSQL rechecks its foreign keys, which deadlocks with a parent's deletion.
+ */
+export async function saveOutcome(transaction, attempt, columns) {
   await transaction('attempts')
     .where({id: attempt.id})
-    .update({
-      ...IDLE_PROCESSING_COLUMNS,
-      status: 'scored',
-      score,
-      passed: score >= passMark,
-      // The stored summary is for the CSV export; other readers get one in their language.
-      summary: composeSummary(listStepResults({steps, verdicts}), 'en'),
-      criticalMissCount,
-      needsReview: hasDoubt && !attempt.reviewedAt,
-      updatedAt: transaction.fn.now(),
-    });
+    .update({...IDLE_PROCESSING_COLUMNS, status: 'scored', ...columns, updatedAt: transaction.fn.now()});
   await supersedeFailedAttempts(transaction, attempt);
-  return score;
 }

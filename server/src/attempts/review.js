@@ -3,7 +3,7 @@ import {ApiError} from '../errors.js';
 import {listSteps} from '../sops/queries.js';
 import {requireProPlan} from '../users/planLimits.js';
 import {requireStatus} from './attempts.js';
-import {saveOutcome} from './outcome.js';
+import {computeOutcome, saveOutcome} from './outcome.js';
 import {listVerdicts, lockOwnedAttempt} from './queries.js';
 
 /** @returns {Map<string, {verdict: string, comment?: string}>} By step id. */
@@ -26,6 +26,7 @@ function chooseComment(row, {verdict, comment}) {
   return verdict === row.originalVerdict ? row.originalComment : '';
 }
 
+/** Returns the attempt's new outcome, which the caller must save. */
 async function changeVerdicts(transaction, attempt, inputs) {
   requireStatus(attempt, 'scored');
   const steps = await listSteps(transaction, attempt.sopId, attempt.revision);
@@ -37,26 +38,22 @@ async function changeVerdicts(transaction, attempt, inputs) {
       .where({attemptId: attempt.id, stepId: row.stepId})
       .update({verdict: input.verdict, comment: chooseComment(row, input), needsReview: false});
   }
-  await saveOutcome(transaction, attempt, steps);
+  return computeOutcome(transaction, attempt, steps);
 }
 
-async function recordReview(transaction, attemptId, manager) {
-  await transaction('stepVerdicts').where({attemptId}).update({needsReview: false});
-  await transaction('attempts')
-    .where({id: attemptId})
-    .update({needsReview: false, reviewedAt: transaction.fn.now(), reviewedBy: manager.displayName});
+function getReviewColumns(transaction, manager) {
+  return {needsReview: false, reviewedAt: transaction.fn.now(), reviewedBy: manager.displayName};
 }
 
 export async function updateAttempt(knex, manager, id, {managerNote, verdicts}) {
   await knex.transaction(async (transaction) => {
     const attempt = await lockOwnedAttempt(transaction, manager.id, id);
+    const noteColumns = {managerNote: managerNote === undefined ? attempt.managerNote : trimToNull(managerNote)};
     if (verdicts) {
-      await changeVerdicts(transaction, attempt, verdicts);
-    }
-    if (managerNote !== undefined) {
-      await transaction('attempts')
-        .where({id})
-        .update({managerNote: trimToNull(managerNote)});
+      const outcome = await changeVerdicts(transaction, attempt, verdicts);
+      await saveOutcome(transaction, attempt, {...outcome, ...noteColumns});
+    } else {
+      await transaction('attempts').where({id}).update(noteColumns);
     }
   });
 }
@@ -64,7 +61,8 @@ export async function updateAttempt(knex, manager, id, {managerNote, verdicts}) 
 export async function confirmAttempt(knex, manager, id) {
   await knex.transaction(async (transaction) => {
     requireStatus(await lockOwnedAttempt(transaction, manager.id, id), 'scored');
-    await recordReview(transaction, id, manager);
+    await transaction('stepVerdicts').where({attemptId: id}).update({needsReview: false});
+    await transaction('attempts').where({id}).update(getReviewColumns(transaction, manager));
   });
 }
 
@@ -83,7 +81,7 @@ export async function scoreAttemptManually(knex, manager, id, inputs) {
       return {attemptId: id, stepId: step.id, verdict, comment: comment.trim(), referenceFrameSec: step.imageSec};
     });
     await transaction('stepVerdicts').insert(rows);
-    await saveOutcome(transaction, attempt, steps);
-    await recordReview(transaction, id, manager);
+    const outcome = await computeOutcome(transaction, attempt, steps);
+    await saveOutcome(transaction, attempt, {...outcome, ...getReviewColumns(transaction, manager)});
   });
 }

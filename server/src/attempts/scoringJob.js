@@ -3,7 +3,7 @@ import {runProcessingJob} from '../jobs/processingJob.js';
 import {listSteps} from '../sops/queries.js';
 import {canAssess} from '../users/planLimits.js';
 import {loadRecording} from '../videos/recordings.js';
-import {saveOutcome} from './outcome.js';
+import {computeOutcome, saveOutcome} from './outcome.js';
 import {enqueueResultMail} from './resultMail.js';
 
 function createVerdictRow(attemptId, step, {verdict, comment, traineeSec, traineeEndSec, needsReview, evidence}) {
@@ -53,8 +53,8 @@ export function runScoringJob(dependencies, payload, helpers) {
     await run.commit(async (transaction, attempt) => {
       const rows = steps.map((step, index) => createVerdictRow(attempt.id, step, verdicts[index]));
       await transaction('stepVerdicts').insert(rows);
-      const originalScore = await saveOutcome(transaction, attempt, steps);
-      await transaction('attempts').where({id: attempt.id}).update({originalScore});
+      const outcome = await computeOutcome(transaction, attempt, steps);
+      await saveOutcome(transaction, attempt, {...outcome, originalScore: outcome.score});
       await notifyManager(transaction);
     });
   }
