@@ -1,4 +1,7 @@
 const MAX_WORD_LENGTH = 64;
+// The limit of a tsvector. In the index, each word also has the owner's id as a prefix.
+const MAX_VECTOR_BYTES = 2 ** 20 - 1;
+const OWNER_ID_BYTES = 36;
 const LIGATURES = {œ: 'oe', æ: 'ae', ß: 'ss'};
 const MAX_SEQUENCE = '9223372036854775807';
 const SCANNED_SOP_COUNT = 100;
@@ -33,11 +36,20 @@ function splitWords(text) {
   return [...new Set(words.map((word) => [...word].slice(0, MAX_WORD_LENGTH).join('')))];
 }
 
+/** The first of `words` that fit in the index entry of one SOP: about 24,000 of ordinary length. */
+function limitWords(words) {
+  let byteCount = 0;
+  return words.filter((word) => {
+    byteCount += OWNER_ID_BYTES + Buffer.byteLength(word);
+    return byteCount <= MAX_VECTOR_BYTES;
+  });
+}
+
 /** The value of `sops.search_vector`. */
 export function createSearchVector(knex, {title, description, purpose, tools = [], steps = []}) {
   const stepTexts = steps.flatMap((step) => [step.title, step.detail, step.caution]);
   const words = splitWords([title, description, purpose, ...tools, ...stepTexts].join(' '));
-  return knex.raw('array_to_tsvector(?::text[])', [words]);
+  return knex.raw('array_to_tsvector(?::text[])', [limitWords(words)]);
 }
 
 /**

@@ -4,7 +4,7 @@ import {test} from 'node:test';
 import fc from 'fast-check';
 import {createSearchVector} from '../../src/sops/search.js';
 import {fetchAllPages} from '../support/assertions.js';
-import {createUser} from '../support/factories.js';
+import {createReadySop, createUser, saveSteps} from '../support/factories.js';
 import {useTestServer} from '../support/testServer.js';
 
 const server = useTestServer();
@@ -18,9 +18,8 @@ const TITLES = Array.from({length: SOP_COUNT}, (_value, index) => {
   return [...words, `n${index}`].join(' ');
 });
 
-async function createLibrary() {
+async function addTitles(user) {
   const {knex} = server;
-  const user = await createUser(server);
   await knex('sops').insert(
     TITLES.map((title) => ({
       id: randomUUID(),
@@ -29,12 +28,12 @@ async function createLibrary() {
       searchVector: createSearchVector(knex, {title}),
     })),
   );
-  return user;
 }
 
 test("the pages of any search hold each of the owner's matches once, newest first", async () => {
-  const user = await createLibrary();
-  await createLibrary();
+  const user = await createUser(server);
+  await addTitles(user);
+  await addTitles(await createUser(server));
   const prefix = fc.constantFrom(...Object.keys(WORD_INTERVALS), 'val', 'fil', 'фи', '1', 'n1', 'n14', 'absent');
 
   async function compareResults(prefixes, limit) {
@@ -58,4 +57,23 @@ test("the pages of any search hold each of the owner's matches once, newest firs
       [['n150'], 5],
     ],
   });
+});
+
+test('an SOP with more distinct words than a tsvector holds is saved, and found by its title', async () => {
+  const user = await createUser(server, {plan: 'pro'});
+  const sop = await createReadySop(server, user, {title: 'Zero the scale'});
+  const steps = Array.from({length: 60}, (_step, stepIndex) => {
+    const words = Array.from({length: 700}, (_word, index) => (stepIndex * 700 + index).toString(16));
+    return {...sop.steps[0], id: randomUUID(), detail: words.join(' ')};
+  });
+  await saveSteps(user, sop, steps);
+  // With these newer SOPs, the search reaches `sop` through the index.
+  await addTitles(user);
+
+  const {body} = await user.api.get('/sops').query({q: 'zero'}).expect(200);
+
+  assert.deepEqual(
+    body.items.map(({id}) => id),
+    [sop.id],
+  );
 });
