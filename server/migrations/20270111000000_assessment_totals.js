@@ -136,11 +136,15 @@ export async function up(knex) {
   for (const statements of [TABLES, FUNCTIONS, TRIGGERS, 'select rebuild_sop_totals()']) {
     await knex.raw(statements);
   }
-  await knex.raw('drop index attempts_owner_id_assessment_id_idx');
+  await knex.raw(`
+    drop index attempts_owner_id_assessment_id_idx, attempts_sop_id_revision_id_assessment_id_passed_to_review_idx;
+    create index on attempts (sop_id, revision)`);
 }
 
 export async function down(knex) {
   await knex.raw(`
+    drop index attempts_sop_id_revision_idx;
+    create index on attempts (sop_id, revision) include (id, assessment_id, passed, to_review);
     create index on attempts (owner_id, assessment_id) where to_review;
     drop function rebuild_sop_totals, delete_sop_totals, update_most_missed_step, update_assessment_outcome,
       lock_sop_totals, find_most_missed_step, add_outcome_to_totals cascade;
