@@ -54,7 +54,12 @@ export function PagedList({result, data, emptyState, offlineNote, hasFloatingBut
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       windowSize={9}
-      contentContainerStyle={[styles.content, hasFloatingButton && styles.contentAboveButton, contentStyle]}
+      contentContainerStyle={[
+        styles.content,
+        data.length === 0 && styles.emptyContent,
+        hasFloatingButton && styles.contentAboveButton,
+        contentStyle,
+      ]}
       {...listProps}
     />
   );
@@ -85,7 +90,9 @@ function ListFooter({result, offlineNote}) {
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, gap: SPACING.md, padding: SPACING.lg},
+  content: {gap: SPACING.md, padding: SPACING.lg},
+  // Not for rows: FlatList checks for its end when the content's height changes, so a tall screen would stay at one page.
+  emptyContent: {flexGrow: 1},
   contentAboveButton: {paddingBottom: FLOATING_BUTTON_CLEARANCE},
   footer: {marginTop: SPACING.sm},
 });
