@@ -1,5 +1,5 @@
 import {spawn, spawnSync} from 'node:child_process';
-import {randomUUID} from 'node:crypto';
+import {randomInt, randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {mkdtemp, rm, writeFile} from 'node:fs/promises';
 import {createServer} from 'node:net';
@@ -14,18 +14,37 @@ import {waitUntil} from '../../support/waitUntil.js';
 
 const SERVICE_NAMES = ['master', 'volume', 'filer', 's3'];
 const PORT_OPTIONS = SERVICE_NAMES.flatMap((name) => [`${name}.port`, `${name}.port.grpc`]);
+// Below the ephemeral range, from which another test could get a port in the seconds before SeaweedFS binds it.
+const MIN_FIRST_PORT = 20_000;
+const MAX_FIRST_PORT = 30_000;
 
 /** The options of a test that starts SeaweedFS. */
 export function requireSeaweedFs() {
   return requirePrerequisite(!spawnSync('weed', ['version']).error, 'SeaweedFS ("weed") is not on PATH');
 }
 
+async function isPortFree(port) {
+  const server = createServer().listen(port, '127.0.0.1');
+  try {
+    await once(server, 'listening');
+  } catch (error) {
+    if (error.code === 'EADDRINUSE') {
+      return false;
+    }
+    throw error;
+  }
+  await once(server.close(), 'close');
+  return true;
+}
+
 /** SeaweedFS does not take port 0. */
 async function findFreePorts(count) {
-  const servers = Array.from({length: count}, () => createServer().listen(0, '127.0.0.1'));
-  await Promise.all(servers.map((server) => once(server, 'listening')));
-  const ports = servers.map((server) => server.address().port);
-  await Promise.all(servers.map((server) => once(server.close(), 'close')));
+  const ports = [];
+  for (let port = randomInt(MIN_FIRST_PORT, MAX_FIRST_PORT); ports.length < count; port++) {
+    if (await isPortFree(port)) {
+      ports.push(port);
+    }
+  }
   return ports;
 }
 
