@@ -206,6 +206,8 @@ describe('the browser trainee', requireSpeechModel(), () => {
   test('can save the video when the invite was revoked', async () => {
     const {page, assessment} = await openInvite();
     await chooseVideo(page, getSamplePath('water-filter-wall'));
+    // Until it has a draft, the page reloads when a media request reveals the revocation.
+    await expect(getButton(page, 'Send for scoring')).toBeVisible();
     await client.delete(`/assessments/${assessment.id}/invite`);
     await getButton(page, 'Send for scoring').click();
     await expect(page.getByRole('alert').filter({hasText: 'This link is no longer available'})).toBeVisible();
