@@ -175,3 +175,13 @@ test('collapsing an SOP with several pages of trainees reveals the next SOP', as
 
   await expect(page.getByRole('button', {name: /Trainee 07/})).toBeVisible();
 });
+
+test('a screen that is taller than one page of trainees loads the next page', async () => {
+  const {manager, sop} = await createAssessedSop(stack.server, {traineeName: 'First Hire'});
+  const trainees = Array.from({length: 20}, (_value, index) => ({id: randomUUID(), traineeName: `Trainee ${index}`}));
+  await manager.api.post('/assessment-batches').send({sopId: sop.id, trainees}).expect(201);
+
+  const page = await stack.openApp({user: manager, route: ASSESSMENTS_TAB, viewport: {width: 1024, height: 2400}});
+
+  await expect(page.getByText('First Hire')).toBeVisible();
+});
