@@ -22,13 +22,14 @@ const selectNewestAttempt = (condition) => `
   (select ${SUMMARY_COLUMNS} from attempts where assessment_id = assessments.id and ${condition}
    order by number desc limit 1)`;
 const ATTEMPT_TO_REVIEW = selectNewestAttempt('to_review');
-// An abandoned upload must not hide a result. PostgreSQL runs the second query only if the first has no row.
+// An abandoned upload must not hide a result, as in the app's findLatestAttempt.
+// PostgreSQL runs the second query only if the first has no row.
 const LATEST_ATTEMPT = `(
   ${selectNewestAttempt("status <> 'uploading' and error_code is distinct from 'upload_expired'")}
   union all ${selectNewestAttempt('true')} limit 1)`;
 
 /** Only the first row of each SOP has a `sopGroup`. `table` supplies the list order. */
-const listColumns = (table) => `
+const getListColumns = (table) => `
   attempt.*, assessments.id as item_id, assessments.sequence, assessments.sop_id, assessments.sop_sequence,
   assessments.created_at as invited_at, trainee_name, pass_mark, invite_token, (${TO_REVIEW_COUNT}),
   case when assessments.sop_id is distinct from
@@ -39,7 +40,7 @@ function fetchRows(knex, creatorId, {toReview, sopId, ...page}) {
   // Each of the two tables has an index in list order.
   const table = toReview ? 'outcomes' : 'assessments';
   const query = knex('assessments')
-    .select(knex.raw(listColumns(table), [creatorId]))
+    .select(knex.raw(getListColumns(table), [creatorId]))
     .joinRaw(`left join lateral ${toReview ? ATTEMPT_TO_REVIEW : LATEST_ATTEMPT} attempt on true`)
     .whereRaw(`${table}.creator_id = (select ?::uuid)`, [creatorId]);
   if (toReview) {

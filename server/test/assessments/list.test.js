@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {assertFields, fetchAllPages} from '../support/assertions.js';
 import {
@@ -116,6 +117,17 @@ test('filters and counts the assessments that have an unconfirmed result', async
   assert.deepEqual(getIds(items), [unconfirmed.id]);
   assert.equal(toReviewCount, 1);
   assertFields(groups[0], {assessmentCount: 3, passedCount: 1, toReviewCount: 1, mostMissedStep: null});
+});
+
+test('the count to review stops at 100', async () => {
+  const {manager, sop, assessment} = await createAssessedSop(server);
+  const trainees = Array.from({length: 100}, (_value, index) => ({traineeName: `Trainee ${index}`}));
+  const {body} = await manager.api.post('/assessment-batches').send({sopId: sop.id, trainees}).expect(201);
+  const columns = {ownerId: manager.id, sopId: sop.id, revision: sop.revision, number: 1, status: 'scored'};
+  const createRow = ({id, inviteToken}) => ({...columns, id: randomUUID(), assessmentId: id, inviteToken});
+  await server.knex('attempts').insert([assessment, ...body.items].map(createRow));
+
+  assert.equal((await fetchList(manager)).toReviewCount, 100);
 });
 
 test('does not filter with toReview=false', async () => {
