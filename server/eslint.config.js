@@ -1,5 +1,26 @@
 import js from '@eslint/js';
+import importPlugin from 'eslint-plugin-import';
 import globals from 'globals';
+
+/** From the top down. A directory imports only from those after it; the rest of src/ is above all. */
+const LAYERS = [
+  'features/assessments',
+  'features/trainees',
+  'features/sops',
+  'features/videos',
+  'features/plans',
+  'features/workspaces',
+  'features/accounts',
+  'analysis',
+  'base',
+];
+
+const layerZones = LAYERS.map((layer, index) => ({
+  target: `src/${layer}`,
+  from: 'src',
+  except: LAYERS.slice(index),
+  message: `src/${layer} may import only from the layers after it in LAYERS.`,
+}));
 
 export default [
   js.configs.recommended,
@@ -11,6 +32,11 @@ export default [
       'no-unused-vars': ['error', {argsIgnorePattern: '^_', ignoreRestSiblings: true}],
       'prefer-const': 'error',
     },
+  },
+  {
+    files: ['src/**'],
+    plugins: {import: importPlugin},
+    rules: {'import/no-restricted-paths': ['error', {basePath: import.meta.dirname, zones: layerZones}]},
   },
   {files: ['src/pages/public/**'], languageOptions: {globals: globals.browser}},
 ];

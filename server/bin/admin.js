@@ -1,7 +1,7 @@
 #!/usr/bin/env node
-import {normalizeEmail} from '../src/auth/email.js';
-import {createDatabase} from '../src/database/connection.js';
-import {setPlan} from '../src/plans/purchases.js';
+import {normalizeEmail} from '../src/features/accounts/auth/email.js';
+import {createDatabase} from '../src/base/database/connection.js';
+import {setPlan} from '../src/features/plans/purchases.js';
 
 const USAGE = 'Usage: DATABASE_URL=URL admin.js set-plan EMAIL free|pro';
 

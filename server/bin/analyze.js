@@ -5,7 +5,7 @@ import pino from 'pino';
 import {createRequestHandler} from '../src/analysis/protocol.js';
 import {createAnalysisService} from '../src/analysis/service.js';
 import {hasTranscriber, readAnalysisSettings} from '../src/analysis/settings.js';
-import {withTemporaryDirectory} from '../src/media/temporaryDirectory.js';
+import {withTemporaryDirectory} from '../src/base/media/temporaryDirectory.js';
 
 const logger = pino(process.stderr);
 const settings = readAnalysisSettings(process.env);

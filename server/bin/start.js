@@ -1,9 +1,9 @@
 #!/usr/bin/env node
 // Usage: start.js [api|worker]   Migrates the database, then runs the API, a worker, or by default both.
 import {readConfig} from '../src/config.js';
-import {migrateDatabase} from '../src/database/migrate.js';
+import {migrateDatabase} from '../src/base/database/migrate.js';
 import {createDependencies} from '../src/dependencies.js';
-import {parseRoleNames, startRoles} from '../src/roles.js';
+import {parseComponentNames, startComponents} from '../src/components.js';
 import {requireWorkerPrerequisites, requireWritableStorage, waitForDatabase} from '../src/startupChecks.js';
 
 async function loadAnalysis({config, logger}) {
@@ -16,13 +16,13 @@ async function loadAnalysis({config, logger}) {
 }
 
 try {
-  const roleNames = parseRoleNames(process.argv.slice(2));
+  const componentNames = parseComponentNames(process.argv.slice(2));
   const dependencies = createDependencies(readConfig(process.env));
-  const analysis = roleNames.includes('worker') ? await loadAnalysis(dependencies) : undefined;
+  const analysis = componentNames.includes('worker') ? await loadAnalysis(dependencies) : undefined;
   await requireWritableStorage(dependencies);
   await waitForDatabase(dependencies);
   await migrateDatabase(dependencies);
-  await startRoles({...dependencies, analysis}, roleNames);
+  await startComponents({...dependencies, analysis}, componentNames);
 } catch (error) {
   console.error(error.message || error);
   process.exit(1);

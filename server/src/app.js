@@ -1,18 +1,18 @@
 import express from 'express';
 import helmet from 'helmet';
-import {createAssessmentsRouter} from './assessments/routes.js';
-import {createAttemptsRouter} from './attempts/routes.js';
-import {identifyCaller} from './auth/identifyCaller.js';
-import {createAuthRouter} from './auth/routes.js';
-import {handleError, handleUnknownRoute} from './http/errorHandler.js';
-import {createRequestValidation} from './http/validation.js';
-import {createRequestLogger} from './logger.js';
+import {createAssessmentsRouter} from './features/assessments/routes.js';
+import {createAttemptsRouter} from './features/assessments/attempts/routes.js';
+import {identifyCaller} from './identifyCaller.js';
+import {createAuthRouter} from './features/accounts/auth/routes.js';
+import {handleError, handleUnknownRoute} from './base/http/errorHandler.js';
+import {createRequestValidation} from './base/http/validation.js';
+import {createRequestLogger} from './base/logger.js';
 import {createPagesRouter} from './pages/index.js';
-import {createPlansRouter} from './plans/routes.js';
-import {createSopsRouter} from './sops/routes.js';
-import {createUploadsRouter} from './uploads/routes.js';
-import {createUsersRouter} from './users/routes.js';
-import {createMediaRouter} from './videos/routes.js';
+import {createPlansRouter} from './features/plans/routes.js';
+import {createSopsRouter} from './features/sops/routes.js';
+import {createUploadsRouter} from './features/videos/uploads/routes.js';
+import {createUsersRouter} from './features/accounts/routes.js';
+import {createMediaRouter} from './features/videos/routes.js';
 
 function disableCaching(request, response, next) {
   response.set('Cache-Control', 'no-store');

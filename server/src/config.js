@@ -1,9 +1,9 @@
 import {cleanEnv, host, makeValidator, str} from 'envalid';
 import {readAnalysisSettings} from './analysis/settings.js';
-import {readStoreSettings} from './plans/settings.js';
-import {readAllSettings, throwOnInvalidSettings} from './settingsReporter.js';
-import {httpUrl, integerBetween, urlWithScheme} from './settingsValidators.js';
-import {readStorageSettings} from './storage/settings.js';
+import {readStoreSettings} from './features/plans/settings.js';
+import {readAllSettings, throwOnInvalidSettings} from './base/settings/reporter.js';
+import {httpUrl, integerBetween, urlWithScheme} from './base/settings/validators.js';
+import {readStorageSettings} from './base/storage/settings.js';
 
 const MIN_SECRET_LENGTH = 32;
 

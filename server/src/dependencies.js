@@ -1,8 +1,8 @@
-import {createDatabase} from './database/connection.js';
-import {createRateLimiter} from './http/rateLimiter.js';
-import {createLogger} from './logger.js';
-import {createMailer} from './mail/mailer.js';
-import {createStorage} from './storage/createStorage.js';
+import {createDatabase} from './base/database/connection.js';
+import {createRateLimiter} from './base/http/rateLimiter.js';
+import {createLogger} from './base/logger.js';
+import {createMailer} from './base/mail/mailer.js';
+import {createStorage} from './base/storage/createStorage.js';
 
 /** The services that routes and jobs receive. `overrides` replace or add to them; the worker also needs `analysis`. */
 export function createDependencies(config, overrides = {}) {

@@ -2,8 +2,8 @@ import {execFile} from 'node:child_process';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {promisify} from 'node:util';
 import {hasTranscriber} from './analysis/settings.js';
-import {isDatabaseOutage} from './database/errors.js';
-import {isTransientError} from './transientErrors.js';
+import {isDatabaseOutage} from './base/database/errors.js';
+import {isTransientError} from './base/transientErrors.js';
 
 const DATABASE_RETRY_INTERVAL_MS = 2000;
 const WRITE_CHECK_KEY = 'write-check';

@@ -2,7 +2,7 @@ import 'reflect-metadata';
 import {X509Certificate} from 'node:crypto';
 import {BasicConstraintsExtension, Extension, X509CertificateGenerator} from '@peculiar/x509';
 import {CompactSign} from 'jose';
-import {INTERMEDIATE_EXTENSION_OID, LEAF_EXTENSION_OID} from '../../src/plans/appleSignature.js';
+import {INTERMEDIATE_EXTENSION_OID, LEAF_EXTENSION_OID} from '../../src/features/plans/appleSignature.js';
 
 const ALGORITHM = {name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256'};
 const DER_NULL = Uint8Array.of(5, 0);

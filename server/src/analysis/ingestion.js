@@ -1,11 +1,11 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import pLimit from 'p-limit';
-import {extractAudio} from '../media/audio.js';
-import {extractFrames} from '../media/frames.js';
-import {assertDurationAllowed, probeMedia} from '../media/probe.js';
-import {writeWebVideo} from '../media/webVideo.js';
-import {AnalysisError} from './AnalysisError.js';
+import {extractAudio} from '../base/media/audio.js';
+import {extractFrames} from '../base/media/frames.js';
+import {assertDurationAllowed, probeMedia} from '../base/media/probe.js';
+import {writeWebVideo} from '../base/media/webVideo.js';
+import {AnalysisError} from '../base/AnalysisError.js';
 import {FRAME_DIRECTORY, getFrameFile, RECORDING_FILE, THUMBNAIL_FILE, VIDEO_FILE} from './files.js';
 import {createRecording, serializeRecording} from './recording.js';
 

@@ -1,5 +1,5 @@
 // What happens around every analyzer: validation, a single retry, ordering and scoring.
-import {AnalysisError} from './AnalysisError.js';
+import {AnalysisError} from '../base/AnalysisError.js';
 import {computeScore} from './comparison/score.js';
 import {createVerdicts} from './comparison/verdicts.js';
 import {findNearestFrameSec} from './files.js';

@@ -1,7 +1,7 @@
 // The JSON Lines protocol of bin/analyze.js; docs/analysis.md describes it.
 import path from 'node:path';
 import Ajv from 'ajv';
-import {AnalysisError} from './AnalysisError.js';
+import {AnalysisError} from '../base/AnalysisError.js';
 import {VIDEO_FILE} from './files.js';
 import {OutageError} from './OutageError.js';
 import {createRecording} from './recording.js';

@@ -1,4 +1,4 @@
-import {AnalysisError} from './AnalysisError.js';
+import {AnalysisError} from '../base/AnalysisError.js';
 import {InvalidOutputError} from './InvalidOutputError.js';
 
 const MAX_RUN_COUNT = 2;

@@ -1,5 +1,5 @@
 import os from 'node:os';
-import {probeMedia} from '../media/probe.js';
+import {probeMedia} from '../base/media/probe.js';
 import {ingestVideo, transcribeMedia} from './ingestion.js';
 import {createServerAnalyzer} from './modelServers/analyzer.js';
 import {createServerTranscriber} from './modelServers/transcriber.js';

@@ -1,6 +1,6 @@
 import {cleanEnv, str} from 'envalid';
-import {throwOnInvalidSettings} from '../settingsReporter.js';
-import {httpUrl, integerBetween, omitEmptyVariables} from '../settingsValidators.js';
+import {throwOnInvalidSettings} from '../base/settings/reporter.js';
+import {httpUrl, integerBetween, omitEmptyVariables} from '../base/settings/validators.js';
 import {findSpeechModel} from './speech/modelDownload.js';
 
 const MIN_CONTEXT_TOKENS = 4096;

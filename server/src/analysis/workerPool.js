@@ -1,5 +1,5 @@
 import Piscina from 'piscina';
-import {AnalysisError} from './AnalysisError.js';
+import {AnalysisError} from '../base/AnalysisError.js';
 
 /** Runs the tasks of workerTasks.js off the event loop. Threads start on demand and keep their models loaded. */
 export function createWorkerPool({threadCount}) {

@@ -1,5 +1,5 @@
 // The entry point of the analysis threads. Each export is a task; see workerPool.js.
-import {AnalysisError} from './AnalysisError.js';
+import {AnalysisError} from '../base/AnalysisError.js';
 import {attachFrameSampler} from './vision/frameSampler.js';
 import {createLazyLoader} from './lazyLoader.js';
 

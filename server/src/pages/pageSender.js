@@ -1,7 +1,7 @@
 import {fileURLToPath} from 'node:url';
 import {Eta} from 'eta';
-import {composeSummary, listStepResults} from '../attempts/summary.js';
-import {LANGUAGES, TRANSLATORS, getRequestLanguage} from './i18n/translator.js';
+import {composeSummary, listStepResults} from '../features/assessments/attempts/summary.js';
+import {LANGUAGES, TRANSLATORS, getRequestLanguage} from '../base/strings/translator.js';
 import {renderIcon} from './icons.js';
 import {formatDuration} from './public/scripts/duration.js';
 import {VERDICT_STYLES, createTimeline, getOutcome, groupByVerdict} from './results.js';

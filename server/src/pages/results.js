@@ -1,4 +1,4 @@
-import {isDoneWell, isUnconfirmed} from '../attempts/summary.js';
+import {isDoneWell, isUnconfirmed} from '../features/assessments/attempts/summary.js';
 
 const MAX_SEGMENT_WEIGHT = 4;
 

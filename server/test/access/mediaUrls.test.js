@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {URL_PERIOD_SEC} from '../../src/videos/mediaUrls.js';
+import {URL_PERIOD_SEC} from '../../src/features/videos/mediaUrls.js';
 import {fetchStatus} from '../support/assertions.js';
 import {createAssessedSop, createScoredAttempt, createUser} from '../support/factories.js';
 import {useTestServer} from '../support/testServer.js';

@@ -1,8 +1,8 @@
 // Adds to test/http/access.test.js: that its requests are valid, and that a refused request has no effect.
 import assert from 'node:assert/strict';
 import {before, describe, test} from 'node:test';
-import {createSession} from '../../src/auth/sessions.js';
-import {hashToken} from '../../src/auth/tokens.js';
+import {createSession} from '../../src/features/accounts/auth/sessions.js';
+import {hashToken} from '../../src/base/tokens.js';
 import {createResources, getOperationRequests, sendOperation} from '../http/operationRequests.js';
 import {assertError, getLinkToken} from '../support/assertions.js';
 import {dumpTables} from '../support/database.js';

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
-import {ATTEMPT_LIMIT} from '../../src/attempts/attemptLimits.js';
-import {RATE_LIMITS} from '../../src/http/rateLimiter.js';
-import {MAX_OPEN_SOP_UPLOADS} from '../../src/uploads/uploads.js';
+import {ATTEMPT_LIMIT} from '../../src/features/videos/uploads/attemptLimits.js';
+import {RATE_LIMITS} from '../../src/base/http/rateLimiter.js';
+import {MAX_OPEN_SOP_UPLOADS} from '../../src/features/videos/uploads/uploads.js';
 import {assertError} from '../support/assertions.js';
 import {
   createAssessedSop,

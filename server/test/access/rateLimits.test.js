@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, before, describe, test} from 'node:test';
-import {createRateLimiter, RATE_LIMITS} from '../../src/http/rateLimiter.js';
+import {createRateLimiter, RATE_LIMITS} from '../../src/base/http/rateLimiter.js';
 import {assertError} from '../support/assertions.js';
 import {createDeployment} from '../support/deployment.js';
 import {createEmail, createUser} from '../support/factories.js';

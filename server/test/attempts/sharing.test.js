@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {beforeEach, test} from 'node:test';
-import {findSharedResult} from '../../src/attempts/sharedResult.js';
+import {findSharedResult} from '../../src/features/assessments/attempts/sharedResult.js';
 import {assertError, assertFields, fetchStatus, getLinkToken} from '../support/assertions.js';
 import {createAssessedSop, createAttempt, createScoredAttempt} from '../support/factories.js';
 import {useTestServer} from '../support/testServer.js';

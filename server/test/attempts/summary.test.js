@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {composeSummary} from '../../src/attempts/summary.js';
+import {composeSummary} from '../../src/features/assessments/attempts/summary.js';
 import {createAssessedSop, createScoredAttempt} from '../support/factories.js';
 import {useTestServer} from '../support/testServer.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {MAX_CODE_ATTEMPTS} from '../../src/auth/signInCodes.js';
-import {RATE_LIMITS} from '../../src/http/rateLimiter.js';
+import {MAX_CODE_ATTEMPTS} from '../../src/features/accounts/auth/signInCodes.js';
+import {RATE_LIMITS} from '../../src/base/http/rateLimiter.js';
 import {assertError, assertFields, fetchStatus} from '../support/assertions.js';
 import {createEmail, createUser} from '../support/factories.js';
 import {requestSignInMail, signInByCode} from '../support/signIn.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {RATE_LIMITS} from '../../src/http/rateLimiter.js';
+import {RATE_LIMITS} from '../../src/base/http/rateLimiter.js';
 import {assertError} from '../support/assertions.js';
 import {createEmail, createUser} from '../support/factories.js';
 import {signInByCode} from '../support/signIn.js';

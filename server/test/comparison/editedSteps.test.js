@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {AnalysisError} from '../../src/analysis/AnalysisError.js';
+import {AnalysisError} from '../../src/base/AnalysisError.js';
 import {validateFindings} from '../../src/analysis/validation.js';
 import {compareScenes, getValues, removeNarration, SCENE_SEC, STEPS, TRAINEE_SCENES} from './support.js';
 

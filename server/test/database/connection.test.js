@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, before, describe, test} from 'node:test';
-import {createDatabase} from '../../src/database/connection.js';
-import {isDatabaseOutage} from '../../src/database/errors.js';
+import {createDatabase} from '../../src/base/database/connection.js';
+import {isDatabaseOutage} from '../../src/base/database/errors.js';
 import {createTemporaryDatabase} from '../support/database.js';
 
 const TIMEOUT_MS = 3000;

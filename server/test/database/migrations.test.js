@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {createDatabase} from '../../src/database/connection.js';
-import {migrateDatabase, MIGRATIONS_DIRECTORY} from '../../src/database/migrate.js';
-import {createLogger} from '../../src/logger.js';
+import {createDatabase} from '../../src/base/database/connection.js';
+import {migrateDatabase, MIGRATIONS_DIRECTORY} from '../../src/base/database/migrate.js';
+import {createLogger} from '../../src/base/logger.js';
 import {assertFields} from '../support/assertions.js';
 import {createTemporaryDatabase} from '../support/database.js';
 import {createAssessedSop, createAssessment, createScoredAttempt, fetchAttempt} from '../support/factories.js';

@@ -4,7 +4,7 @@ import {connect} from 'node:net';
 import {text as readText} from 'node:stream/consumers';
 import {after, before, describe, test} from 'node:test';
 import fc from 'fast-check';
-import {MAX_CHUNKS_IN_FLIGHT} from '../../src/uploads/chunksInFlight.js';
+import {MAX_CHUNKS_IN_FLIGHT} from '../../src/features/videos/uploads/chunksInFlight.js';
 import {createDeployment} from '../support/deployment.js';
 import {createUser, sendChunk} from '../support/factories.js';
 import {holdLock, waitForBlockedQueries} from '../support/locks.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {releaseOrphanedJobs} from '../../src/jobs/heartbeats.js';
+import {releaseOrphanedJobs} from '../../src/base/jobs/heartbeats.js';
 import {assertFields} from '../support/assertions.js';
 import {createTestDeployment} from '../support/deployment.js';
 import {createAssessedSop} from '../support/factories.js';

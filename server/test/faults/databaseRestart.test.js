@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, afterEach, before, describe, test} from 'node:test';
-import {createLinkToken} from '../../src/auth/tokens.js';
+import {createLinkToken} from '../../src/base/tokens.js';
 import {assertError, assertFields} from '../support/assertions.js';
 import {createDeployment, getRequestPath} from '../support/deployment.js';
 import {createProcessingSop, createReadySop, createUser, sendChunk} from '../support/factories.js';
@@ -114,7 +114,7 @@ describe('a PostgreSQL restart', requirePostgresPrograms(), () => {
 
   test('makes a process that starts meanwhile wait instead of exiting', async () => {
     await cluster.stop('fast');
-    const lateApi = deployment.spawnProcess({roleNames: ['api']});
+    const lateApi = deployment.spawnProcess({componentNames: ['api']});
     await lateApi.waitForOutput('DATABASE_URL').finally(startCluster);
 
     await lateApi.waitUntilStarted();

@@ -6,7 +6,7 @@ import {request as createHttpRequest} from 'node:http';
 import {json as readJson} from 'node:stream/consumers';
 import {pipeline} from 'node:stream/promises';
 import {test} from 'node:test';
-import {MAX_VIDEO_BYTES} from '../../src/uploads/uploads.js';
+import {MAX_VIDEO_BYTES} from '../../src/features/videos/uploads/uploads.js';
 import {createTestDeployment} from '../support/deployment.js';
 import {createUser} from '../support/factories.js';
 import {requirePrerequisite} from '../support/prerequisites.js';

@@ -1,5 +1,5 @@
 import {test} from 'node:test';
-import {startWorker} from '../../src/jobs/worker.js';
+import {startWorker} from '../../src/worker/worker.js';
 import {assertFields} from '../support/assertions.js';
 import {createProcessingSop, createUser} from '../support/factories.js';
 import {useTestServer} from '../support/testServer.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {readdirSync} from 'node:fs';
 import {before, describe, test} from 'node:test';
-import {migrateDatabase, MIGRATIONS_DIRECTORY} from '../../src/database/migrate.js';
+import {migrateDatabase, MIGRATIONS_DIRECTORY} from '../../src/base/database/migrate.js';
 import {createResources} from '../http/operationRequests.js';
 import {assertFields} from '../support/assertions.js';
 import {dumpTables} from '../support/database.js';

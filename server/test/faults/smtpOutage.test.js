@@ -4,7 +4,7 @@ import {connect, createServer} from 'node:net';
 import {pipeline} from 'node:stream';
 import {after, before, describe, test} from 'node:test';
 import {startSmtpInbox} from '../../dev/smtpInbox.js';
-import {RATE_LIMITS} from '../../src/http/rateLimiter.js';
+import {RATE_LIMITS} from '../../src/base/http/rateLimiter.js';
 import {assertError} from '../support/assertions.js';
 import {createDeployment} from '../support/deployment.js';
 import {createAssessedSop, createEmail, createScoredAttempt, createUser} from '../support/factories.js';

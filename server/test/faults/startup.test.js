@@ -15,8 +15,8 @@ describe('bin/start.js', () => {
   });
   after(() => deployment.close());
 
-  async function assertRefusesToStart(roleName, environment, expectedMessage) {
-    const serverProcess = deployment.spawnProcess({roleNames: [roleName], environment});
+  async function assertRefusesToStart(componentName, environment, expectedMessage) {
+    const serverProcess = deployment.spawnProcess({componentNames: [componentName], environment});
 
     await assert.rejects(serverProcess.waitUntilStarted());
 
@@ -59,7 +59,7 @@ describe('bin/start.js', () => {
     const emptyDeployment = await createTestDeployment(context, {environment: {DATABASE_POOL_SIZE: '2'}});
     // The uncommitted table makes the migration that creates the same name wait.
     const lock = await holdLock(emptyDeployment.knex, 'create table uploads ()');
-    const killedApi = emptyDeployment.spawnProcess({roleNames: ['api']});
+    const killedApi = emptyDeployment.spawnProcess({componentNames: ['api']});
     await waitForBlockedQueries(emptyDeployment.knex, 1);
     await killedApi.kill('SIGKILL');
     await lock.release();

@@ -3,7 +3,7 @@ import {existsSync} from 'node:fs';
 import {mkdir, readdir, stat, utimes} from 'node:fs/promises';
 import {join} from 'node:path';
 import {after, before, describe, test} from 'node:test';
-import {SCRATCH_DIRECTORY_PREFIX} from '../../src/media/temporaryDirectory.js';
+import {SCRATCH_DIRECTORY_PREFIX} from '../../src/base/media/temporaryDirectory.js';
 import {createDeployment} from '../support/deployment.js';
 import {createProcessingSop, createUser} from '../support/factories.js';
 import {createVideoBytes, openPartialChunk, waitForPartialFile} from '../support/partialChunk.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {createLogger} from '../../src/logger.js';
+import {createLogger} from '../../src/base/logger.js';
 import {fetchStatus, getLinkToken} from '../support/assertions.js';
 import {createAssessedSop} from '../support/factories.js';
 import {requestSignInMail} from '../support/signIn.js';

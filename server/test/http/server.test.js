@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {once} from 'node:events';
 import {test} from 'node:test';
 import express from 'express';
-import {startHttpServer, stopHttpServer} from '../../src/http/server.js';
+import {startHttpServer, stopHttpServer} from '../../src/base/http/server.js';
 
 async function startPendingRequest() {
   const server = await startHttpServer({host: '127.0.0.1', port: 0});

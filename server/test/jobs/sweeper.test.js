@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {sweepExpiredData} from '../../src/jobs/sweeper.js';
+import {sweepExpiredData} from '../../src/worker/sweeper.js';
 import {assertError, assertFields} from '../support/assertions.js';
 import {
   createAssessedSop,

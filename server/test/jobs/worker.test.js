@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {once} from 'node:events';
 import {test} from 'node:test';
-import {recordHeartbeats, releaseOrphanedJobs} from '../../src/jobs/heartbeats.js';
-import {startWorker} from '../../src/jobs/worker.js';
+import {recordHeartbeats, releaseOrphanedJobs} from '../../src/base/jobs/heartbeats.js';
+import {startWorker} from '../../src/worker/worker.js';
 import {createProcessingSop, createUser, fetchSop} from '../support/factories.js';
 import {listJobs, skipJobDelays} from '../support/jobs.js';
 import {useTestServer} from '../support/testServer.js';

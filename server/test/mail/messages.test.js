@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {renderScoredMail, renderSignInMail} from '../../src/mail/messages.js';
-import {LANGUAGES, MAIL_STRINGS} from '../../src/mail/strings.js';
+import {renderScoredMail, renderSignInMail} from '../../src/base/mail/messages.js';
+import {LANGUAGES, MAIL_STRINGS} from '../../src/base/mail/strings.js';
 import {OPENAPI} from '../support/openApi.js';
 
 const ATTEMPT = {traineeName: 'Trainee 07', sopTitle: 'Title', score: 88, passed: true, passMark: 70};

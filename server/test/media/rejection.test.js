@@ -4,8 +4,8 @@ import path from 'node:path';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import sharp from 'sharp';
-import {AnalysisError} from '../../src/analysis/AnalysisError.js';
-import {assertDurationAllowed, probeMedia} from '../../src/media/probe.js';
+import {AnalysisError} from '../../src/base/AnalysisError.js';
+import {assertDurationAllowed, probeMedia} from '../../src/base/media/probe.js';
 import {useAnalysis} from './support/analysis.js';
 import {
   createSource,

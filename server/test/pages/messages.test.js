@@ -3,7 +3,7 @@ import {readFileSync, readdirSync} from 'node:fs';
 import test from 'node:test';
 import {IntlMessageFormat} from 'intl-messageformat';
 import {parse} from 'yaml';
-import {LANGUAGES, MESSAGES, createTranslator} from '../../src/pages/i18n/translator.js';
+import {LANGUAGES, MESSAGES, createTranslator} from '../../src/base/strings/translator.js';
 
 const TEMPLATE_DIRECTORY = new URL('../../src/pages/templates/', import.meta.url);
 const {schemas} = parse(readFileSync(new URL('../../openapi.yaml', import.meta.url), 'utf8')).components;

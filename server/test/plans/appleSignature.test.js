@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {createAppleSigner} from '../../dev/store/appleSigner.js';
-import {APPLE_ROOT_CERTIFICATE, verifyAppleSignature} from '../../src/plans/appleSignature.js';
+import {APPLE_ROOT_CERTIFICATE, verifyAppleSignature} from '../../src/features/plans/appleSignature.js';
 
 const encodePart = (value) => Buffer.from(JSON.stringify(value)).toString('base64url');
 const signer = await createAppleSigner();

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {createApp} from '../../src/app.js';
-import {readStoreSettings} from '../../src/plans/settings.js';
+import {readStoreSettings} from '../../src/features/plans/settings.js';
 import {createUser} from '../support/factories.js';
 import {createClient, useTestServer} from '../support/testServer.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {AnalysisError} from '../../src/analysis/AnalysisError.js';
-import {RATE_LIMITS} from '../../src/http/rateLimiter.js';
+import {AnalysisError} from '../../src/base/AnalysisError.js';
+import {RATE_LIMITS} from '../../src/base/http/rateLimiter.js';
 import {assertError, assertFields} from '../support/assertions.js';
 import {
   createProcessingSop,

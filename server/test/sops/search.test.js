@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {createSearchVector} from '../../src/sops/search.js';
+import {createSearchVector} from '../../src/features/sops/search.js';
 import {fetchAllPages} from '../support/assertions.js';
 import {createReadySop, createUser, saveSteps} from '../support/factories.js';
 import {useTestServer} from '../support/testServer.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {beforeEach, test} from 'node:test';
-import {findSharedSop} from '../../src/sops/sharedSop.js';
+import {findSharedSop} from '../../src/features/sops/sharedSop.js';
 import {assertError, assertFields, fetchStatus, getLinkToken} from '../support/assertions.js';
 import {createReadySop, createSop, createUser, fetchSop} from '../support/factories.js';
 import {useTestServer} from '../support/testServer.js';

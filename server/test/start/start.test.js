@@ -11,9 +11,9 @@ import {PRODUCTION_SETTINGS} from './settings.js';
 
 const START_PATH = fileURLToPath(new URL('../../bin/start.js', import.meta.url));
 
-async function spawnServer(context, roleNames, settings) {
+async function spawnServer(context, componentNames, settings) {
   const {databaseUrl, drop} = await createTemporaryDatabase();
-  const child = spawn(process.execPath, [START_PATH, ...roleNames], {
+  const child = spawn(process.execPath, [START_PATH, ...componentNames], {
     env: {...process.env, ...PRODUCTION_SETTINGS, DATABASE_URL: databaseUrl, PORT: '0', LOG_LEVEL: 'info', ...settings},
   });
   context.after(() => {

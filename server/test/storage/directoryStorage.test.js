@@ -4,7 +4,7 @@ import {mkdir, readdir, rm, utimes, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {after, test} from 'node:test';
-import {createDirectoryStorage} from '../../src/storage/directoryStorage.js';
+import {createDirectoryStorage} from '../../src/base/storage/directoryStorage.js';
 import {defineStorageContract} from './storageContract.js';
 
 const rootDirectory = mkdtempSync(join(tmpdir(), 'stepwright-test-storage-'));

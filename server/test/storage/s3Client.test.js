@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {text as readText} from 'node:stream/consumers';
 import {test} from 'node:test';
-import {isStorageFull, isStorageOutage} from '../../src/storage/errors.js';
-import {createS3Storage} from '../../src/storage/s3Storage.js';
+import {isStorageFull, isStorageOutage} from '../../src/base/storage/errors.js';
+import {createS3Storage} from '../../src/base/storage/s3Storage.js';
 import {startLoopbackServer} from '../media/support/loopbackServer.js';
 
 function createStorage(endpoint) {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomBytes} from 'node:crypto';
 import {after, before, describe, test} from 'node:test';
-import {createS3Storage} from '../../src/storage/s3Storage.js';
+import {createS3Storage} from '../../src/base/storage/s3Storage.js';
 import {createReadySop, createSop, createUpload, createUser, fetchSop, sendChunk} from '../support/factories.js';
 import {startTestServer} from '../support/testServer.js';
 import {defineStorageContract} from './storageContract.js';

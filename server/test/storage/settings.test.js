@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {readStorageSettings} from '../../src/storage/settings.js';
+import {readStorageSettings} from '../../src/base/storage/settings.js';
 
 const S3_VARIABLES = {
   S3_ENDPOINT: 'https://s3.invalid',

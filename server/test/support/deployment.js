@@ -2,8 +2,8 @@ import {mkdir, mkdtemp, readdir, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join, relative} from 'node:path';
 import {startSmtpInbox} from '../../dev/smtpInbox.js';
-import {createDatabase} from '../../src/database/connection.js';
-import {createLogger} from '../../src/logger.js';
+import {createDatabase} from '../../src/base/database/connection.js';
+import {createLogger} from '../../src/base/logger.js';
 import {createTemporaryDatabase} from './database.js';
 import {waitForJobs} from './jobs.js';
 import {spawnServerProcess} from './serverProcess.js';
@@ -65,8 +65,8 @@ export async function createDeployment({databaseUrl, environment} = {}) {
     mails: inbox.mails,
     spawnProcess,
     startProcess,
-    startApi: (options) => startProcess({roleNames: ['api'], ...options}),
-    startWorker: (options) => startProcess({roleNames: ['worker'], hasStandInAnalysis: true, ...options}),
+    startApi: (options) => startProcess({componentNames: ['api'], ...options}),
+    startWorker: (options) => startProcess({componentNames: ['worker'], hasStandInAnalysis: true, ...options}),
     getApi,
     request: (token) => getApi().request(token),
     drainJobs: () => waitForJobs(knex),

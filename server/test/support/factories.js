@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {hashPassword} from '../../src/auth/passwords.js';
-import {createSession} from '../../src/auth/sessions.js';
+import {hashPassword} from '../../src/features/accounts/auth/passwords.js';
+import {createSession} from '../../src/features/accounts/auth/sessions.js';
 import {createScriptedVideo} from './standInAnalysis.js';
 
 export function createEmail() {

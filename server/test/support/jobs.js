@@ -1,6 +1,6 @@
 import {runOnce} from 'graphile-worker';
-import {createPoolOptions} from '../../src/jobs/queue.js';
-import {createShortTasks, createVideoTasks} from '../../src/jobs/tasks.js';
+import {createPoolOptions} from '../../src/base/jobs/queue.js';
+import {createShortTasks, createVideoTasks} from '../../src/worker/tasks.js';
 import {waitUntil} from './waitUntil.js';
 
 /** Waits until no job is running or due. */

@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
 import {parse as parseYaml} from 'yaml';
-import {OPENAPI_PATH} from '../../src/http/validation.js';
+import {OPENAPI_PATH} from '../../src/base/http/validation.js';
 
 export const OPENAPI = parseYaml(readFileSync(OPENAPI_PATH, 'utf8'));
 

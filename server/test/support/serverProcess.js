@@ -11,11 +11,11 @@ const STAND_IN_ENTRY_PATH = fileURLToPath(new URL('standInProcess.js', import.me
 
 /**
  * Spawns bin/start.js, or with `hasStandInAnalysis` standInProcess.js. It inherits only PATH and the PG* variables.
- * @param {{roleNames?: string[], environment: object, hasStandInAnalysis?: boolean, commandPrefix?: string[]}} options
+ * @param {{componentNames?: string[], environment: object, hasStandInAnalysis?: boolean, commandPrefix?: string[]}} options
  */
-export function spawnServerProcess({roleNames = [], environment, hasStandInAnalysis = false, commandPrefix = []}) {
+export function spawnServerProcess({componentNames = [], environment, hasStandInAnalysis = false, commandPrefix = []}) {
   const entryPath = hasStandInAnalysis ? STAND_IN_ENTRY_PATH : PRODUCTION_ENTRY_PATH;
-  const [command, ...commandArguments] = [...commandPrefix, process.execPath, entryPath, ...roleNames];
+  const [command, ...commandArguments] = [...commandPrefix, process.execPath, entryPath, ...componentNames];
   const inheritedEntries = Object.entries(process.env).filter(([name]) => /^(PATH$|PG)/.test(name));
   const child = spawn(command, commandArguments, {
     env: {...Object.fromEntries(inheritedEntries), ...environment},
@@ -57,7 +57,7 @@ export function spawnServerProcess({roleNames = [], environment, hasStandInAnaly
     waitForOutput,
     request: (token) => createClient(serverProcess.url, token),
 
-    /** Sets `url` if the process has the API role. */
+    /** Sets `url` if the process has the API component. */
     async waitUntilStarted() {
       await waitForOutput('"msg":"started"');
       const listeningLine = findLine('"msg":"API is listening"');

@@ -1,6 +1,6 @@
 import {mkdir, readFile, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
-import {AnalysisError} from '../../src/analysis/AnalysisError.js';
+import {AnalysisError} from '../../src/base/AnalysisError.js';
 import {FRAME_DIRECTORY, getFrameFile, RECORDING_FILE, THUMBNAIL_FILE, VIDEO_FILE} from '../../src/analysis/files.js';
 import {createRecording, serializeRecording} from '../../src/analysis/recording.js';
 

@@ -1,8 +1,8 @@
 // Usage: standInProcess.js [api|worker]   Like bin/start.js, with the stand-in analysis. serverProcess.js starts it.
 import {readConfig} from '../../src/config.js';
-import {migrateDatabase} from '../../src/database/migrate.js';
+import {migrateDatabase} from '../../src/base/database/migrate.js';
 import {createDependencies} from '../../src/dependencies.js';
-import {parseRoleNames, startRoles} from '../../src/roles.js';
+import {parseComponentNames, startComponents} from '../../src/components.js';
 import {createStandInAnalysis} from './standInAnalysis.js';
 
 const dependencies = createDependencies(readConfig(process.env), {analysis: createStandInAnalysis()});
@@ -35,4 +35,4 @@ process.on('disconnect', () => process.exit(1));
 process.channel.unref();
 
 await migrateDatabase(dependencies);
-await startRoles(dependencies, parseRoleNames(process.argv.slice(2)));
+await startComponents(dependencies, parseComponentNames(process.argv.slice(2)));

@@ -4,7 +4,7 @@ import {once} from 'node:events';
 import {request as sendHttpRequest} from 'node:http';
 import {beforeEach, test} from 'node:test';
 import fc from 'fast-check';
-import {MAX_CHUNK_COUNT} from '../../src/uploads/chunks.js';
+import {MAX_CHUNK_COUNT} from '../../src/features/videos/uploads/chunks.js';
 import {assertError} from '../support/assertions.js';
 import {createSop, createUpload, createUser, fetchSop, sendChunk} from '../support/factories.js';
 import {listJobs} from '../support/jobs.js';

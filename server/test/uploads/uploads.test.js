@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {beforeEach, test} from 'node:test';
-import {MAX_OPEN_SOP_UPLOADS, MAX_VIDEO_BYTES} from '../../src/uploads/uploads.js';
+import {MAX_OPEN_SOP_UPLOADS, MAX_VIDEO_BYTES} from '../../src/features/videos/uploads/uploads.js';
 import {assertError} from '../support/assertions.js';
 import {createProcessingSop, createSop, createUpload, createUser, sendChunk} from '../support/factories.js';
 import {useTestServer} from '../support/testServer.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {createCaptions, formatWebVtt} from '../../src/videos/captions.js';
+import {createCaptions, formatWebVtt} from '../../src/features/videos/captions.js';
 
 function createSegment(wordCount) {
   const words = Array.from({length: wordCount}, (_, index) => ({

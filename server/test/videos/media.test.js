@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {beforeEach, test} from 'node:test';
-import {ACCOUNT_GRANT, createMediaUrls, URL_PERIOD_SEC} from '../../src/videos/mediaUrls.js';
+import {ACCOUNT_GRANT, createMediaUrls, URL_PERIOD_SEC} from '../../src/features/videos/mediaUrls.js';
 import {fetchStatus} from '../support/assertions.js';
 import {createReadySop, createUser} from '../support/factories.js';
 import {useTestServer} from '../support/testServer.js';

@@ -79,7 +79,7 @@ function createFinding(step, evidence, sources) {
  * @param {import('../recording.js').Recording} request.reference
  * @param {import('../recording.js').Recording} request.attempt
  * @returns {Promise<object[]>} One finding per step, for `createVerdicts`.
- * @throws {import('../AnalysisError.js').AnalysisError} If the attempt cannot be scored.
+ * @throws {import('../../base/AnalysisError.js').AnalysisError} If the attempt cannot be scored.
  */
 export async function compareAttempt({steps, reference, attempt}) {
   const {profiles, backgroundProfile} = createStepProfiles(steps, reference.transcript);

@@ -1,5 +1,5 @@
 // Decides whether an attempt can be scored at all, and which of its narration and picture can be used.
-import {AnalysisError} from '../AnalysisError.js';
+import {AnalysisError} from '../../base/AnalysisError.js';
 import {isCopyOfReference} from './copyDetection.js';
 import {scoreRelevance} from './narration/relevance.js';
 import {hasActivity, measureSceneSimilarity} from './picture/scene.js';

@@ -1,4 +1,4 @@
-import {AnalysisError} from '../AnalysisError.js';
+import {AnalysisError} from '../../base/AnalysisError.js';
 import {validateFindings} from '../validation.js';
 import {locateSteps} from './stepLocation.js';
 import {createFrameParts, createSlots, isOverlapping} from './timeline.js';

@@ -1,8 +1,8 @@
 import fs from 'node:fs/promises';
 import sharp from 'sharp';
-import {extractFrames, FRAME_INTERVAL_SEC} from '../../media/frames.js';
-import {probeMedia} from '../../media/probe.js';
-import {withTemporaryDirectory} from '../../media/temporaryDirectory.js';
+import {extractFrames, FRAME_INTERVAL_SEC} from '../../base/media/frames.js';
+import {probeMedia} from '../../base/media/probe.js';
+import {withTemporaryDirectory} from '../../base/media/temporaryDirectory.js';
 
 const IMAGE_SIDE_PIXELS = 640;
 

@@ -1,5 +1,5 @@
 import {toFile} from 'openai';
-import {encodeWav, SAMPLE_RATE} from '../../media/audio.js';
+import {encodeWav, SAMPLE_RATE} from '../../base/media/audio.js';
 import {findSoundRanges, groupRanges} from '../speech/soundRanges.js';
 import {createModelServerClient} from './client.js';
 

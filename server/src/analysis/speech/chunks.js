@@ -1,4 +1,4 @@
-import {SAMPLE_RATE} from '../../media/audio.js';
+import {SAMPLE_RATE} from '../../base/media/audio.js';
 import {findSoundRanges, groupRanges} from './soundRanges.js';
 
 /** Long enough for the recognizer to adapt to the speaker, short enough to keep every core busy. */

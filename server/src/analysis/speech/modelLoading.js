@@ -1,7 +1,7 @@
 import {existsSync} from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import {withTemporaryDirectory} from '../../media/temporaryDirectory.js';
+import {withTemporaryDirectory} from '../../base/media/temporaryDirectory.js';
 import * as vosk from './libvosk.js';
 
 const CONFIGURATION_DIRECTORY = 'conf';

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import {SAMPLE_RATE} from '../../media/audio.js';
+import {SAMPLE_RATE} from '../../base/media/audio.js';
 import * as vosk from './libvosk.js';
 import {loadSpeechModel} from './modelLoading.js';
 

@@ -1,4 +1,4 @@
-import {SAMPLE_RATE} from '../../media/audio.js';
+import {SAMPLE_RATE} from '../../base/media/audio.js';
 
 /** Sound is measured in blocks of 0.1 s. */
 const BLOCK_SIZE = SAMPLE_RATE / 10;

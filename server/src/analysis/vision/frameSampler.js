@@ -1,6 +1,6 @@
-import {extractFrames} from '../../media/frames.js';
-import {probeMedia} from '../../media/probe.js';
-import {withTemporaryDirectory} from '../../media/temporaryDirectory.js';
+import {extractFrames} from '../../base/media/frames.js';
+import {probeMedia} from '../../base/media/probe.js';
+import {withTemporaryDirectory} from '../../base/media/temporaryDirectory.js';
 
 /** Adds `sampleFrames({startSec, endSec, intervalSec})` to a recording that has a `videoPath`. */
 export function attachFrameSampler(recording, embedFrames) {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import {countSamples, planChunks, restoreWordTimes} from '../../../src/analysis/speech/chunks.js';
-import {SAMPLE_RATE} from '../../../src/media/audio.js';
+import {SAMPLE_RATE} from '../../../src/base/media/audio.js';
 
 /** Returns samples with a tone that pulses like syllables during the seconds for which `hasSound` is true. */
 function createSamples(durationSec, hasSound) {

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {createVoskTranscriber} from '../../../src/analysis/speech/voskTranscriber.js';
-import {extractAudio} from '../../../src/media/audio.js';
-import {probeMedia} from '../../../src/media/probe.js';
+import {extractAudio} from '../../../src/base/media/audio.js';
+import {probeMedia} from '../../../src/base/media/probe.js';
 import {getTestAnalysisSettings, requireSpeechModel} from '../../media/support/speechModel.js';
 import {NARRATED_SCENES, renderVideo} from '../../media/support/videos.js';
 

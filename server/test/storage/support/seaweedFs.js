@@ -6,9 +6,9 @@ import {createServer} from 'node:net';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {CreateBucketCommand, ListObjectsV2Command} from '@aws-sdk/client-s3';
-import {createS3Client} from '../../../src/storage/s3Client.js';
-import {createS3Storage} from '../../../src/storage/s3Storage.js';
-import {readStorageSettings} from '../../../src/storage/settings.js';
+import {createS3Client} from '../../../src/base/storage/s3Client.js';
+import {createS3Storage} from '../../../src/base/storage/s3Storage.js';
+import {readStorageSettings} from '../../../src/base/storage/settings.js';
 import {requirePrerequisite} from '../../support/prerequisites.js';
 import {waitUntil} from '../../support/waitUntil.js';
 

@@ -1,0 +1,13 @@
+import {ApiError} from '../../../base/errors.js';
+
+// Excludes the characters that would make a mail header name another or a second recipient.
+const EMAIL_PATTERN = /^[^\s\p{C}@<>()[\],;:"\\]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u;
+
+/** Returns the trimmed, lower-case address. Throws `invalid_request` when `text` is not an address. */
+export function normalizeEmail(text) {
+  const email = text.trim().toLowerCase();
+  if (!EMAIL_PATTERN.test(email)) {
+    throw new ApiError('invalid_request', 'email is not of the form name@example.com');
+  }
+  return email;
+}

@@ -1,0 +1,124 @@
+import {findInvitedAssessment} from '../invites.js';
+import {createLinkToken} from '../../../base/tokens.js';
+import {ApiError, requireFound} from '../../../base/errors.js';
+import {
+  canRetryProcessing,
+  failProcessing,
+  serializeMarkers,
+  startProcessing,
+} from '../../videos/processing/processingState.js';
+import {requireProPlan} from '../../accounts/planLimits.js';
+import {lockUser} from '../../accounts/users.js';
+import {hasFreeSlot, requireAttemptQuota} from '../../videos/uploads/attemptLimits.js';
+import {lockOwnedAttempt} from './queries.js';
+
+/** Throws `attempt_not_scored` or `attempt_not_failed` unless the attempt has `expectedStatus`. */
+export function requireStatus({id, status}, expectedStatus) {
+  if (status !== expectedStatus) {
+    const code = expectedStatus === 'scored' ? 'attempt_not_scored' : 'attempt_not_failed';
+    throw new ApiError(code, `attempt ${id} has status "${status}", expected "${expectedStatus}"`);
+  }
+}
+
+/** Locks the manager, the SOP and the assessment, in the same order as a deletion. Returns the last two. */
+async function lockInvite(transaction, inviteToken) {
+  const assessment = requireFound(await findInvitedAssessment(transaction, inviteToken), 'invite');
+  await lockUser(transaction, assessment.creatorId);
+  const sop = await transaction('sops').where({id: assessment.sopId}).forKeyShare().first('revision');
+  requireFound(await transaction('assessments').where({inviteToken}).forNoKeyUpdate().first('id'), 'invite');
+  return {assessment, sop};
+}
+
+/** A trainee who discards a take reuses the attempt, so its markers and revision can change until the video is in. */
+async function repeatAttempt(transaction, attempt, takeColumns) {
+  const [updatedAttempt] = await transaction('attempts')
+    .where({id: attempt.id, videoId: null})
+    .whereIn('status', ['uploading', 'failed'])
+    .update(takeColumns, '*');
+  return updatedAttempt ?? attempt;
+}
+
+/** Expires the oldest unfinished upload if it holds the last slot, so that a discarded take costs no attempt. */
+async function reserveSlot(transaction, assessmentId) {
+  const listAttempts = () => transaction('attempts').where({assessmentId}).orderBy('number');
+  if (!hasFreeSlot(await listAttempts())) {
+    const displacedAttempt = await listAttempts().where({status: 'uploading'}).forNoKeyUpdate().first();
+    if (displacedAttempt) {
+      await failProcessing(transaction, 'attempt', displacedAttempt.id, 'upload_expired');
+      await transaction('uploads').where({attemptId: displacedAttempt.id}).delete();
+    }
+    requireAttemptQuota(await listAttempts());
+  }
+}
+
+/** Returns the new attempt, or the one that this assessment already has with `id`. */
+export function createAttempt(knex, {id, inviteToken, revision, markerSecs}, traineeUserId = null) {
+  return knex.transaction(async (transaction) => {
+    const {assessment, sop} = await lockInvite(transaction, inviteToken);
+    if (revision < 1 || revision > sop.revision) {
+      throw new ApiError('invalid_request', `revision ${revision} is not between 1 and ${sop.revision}`);
+    }
+    const takeColumns = {revision, markerSecs: serializeMarkers(markerSecs)};
+    const attempts = await transaction('attempts').where({assessmentId: assessment.id});
+    const repeatedAttempt = attempts.find((attempt) => attempt.id === id.toLowerCase());
+    if (repeatedAttempt) {
+      return repeatAttempt(transaction, repeatedAttempt, takeColumns);
+    }
+    requireProPlan(assessment.plan);
+    await reserveSlot(transaction, assessment.id);
+    const [attempt] = await transaction('attempts')
+      .insert({
+        id,
+        assessmentId: assessment.id,
+        ownerId: assessment.creatorId,
+        sopId: assessment.sopId,
+        number: Math.max(0, ...attempts.map((earlierAttempt) => earlierAttempt.number)) + 1,
+        inviteToken,
+        traineeUserId,
+        ...takeColumns,
+      })
+      .onConflict('id')
+      .ignore()
+      .returning('*');
+    if (!attempt) {
+      throw new ApiError('id_conflict', `id ${id} is already in use`);
+    }
+    return attempt;
+  });
+}
+
+/** Does nothing when the attempt is already processing. */
+export async function retryAttempt(knex, manager, id) {
+  await knex.transaction(async (transaction) => {
+    const attempt = await lockOwnedAttempt(transaction, manager.id, id);
+    if (attempt.status === 'processing') {
+      return;
+    }
+    requireProPlan(manager.plan);
+    requireStatus(attempt, 'failed');
+    if (!canRetryProcessing(attempt)) {
+      throw new ApiError('video_missing', `attempt ${id} has no stored video`);
+    }
+    await startProcessing(transaction, 'attempt', attempt);
+  });
+}
+
+/** Returns the share token. With `shouldRotate` it is always a new one. */
+export function shareAttempt(knex, ownerId, id, {includeMedia, shouldRotate = false}) {
+  return knex.transaction(async (transaction) => {
+    const attempt = await lockOwnedAttempt(transaction, ownerId, id);
+    requireStatus(attempt, 'scored');
+    const shareToken = shouldRotate || !attempt.shareToken ? createLinkToken() : attempt.shareToken;
+    await transaction('attempts').where({id}).update({shareToken, includeMedia});
+    return shareToken;
+  });
+}
+
+export async function stopSharingAttempt(knex, ownerId, id) {
+  const updatedCount = await knex('attempts').where({id, ownerId}).update({shareToken: null, includeMedia: false});
+  requireFound(updatedCount, `attempt ${id}`);
+}
+
+export async function deleteAttempt(knex, ownerId, id) {
+  requireFound(await knex('attempts').where({id, ownerId}).delete(), `attempt ${id}`);
+}

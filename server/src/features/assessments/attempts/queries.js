@@ -1,0 +1,51 @@
+import {fetchPage} from '../../../base/database/paging.js';
+import {prepareStatement} from '../../../base/database/prepareStatement.js';
+import {groupRows} from '../../../base/database/rows.js';
+import {requireFound} from '../../../base/errors.js';
+import {lockParent} from '../../videos/processing/processingState.js';
+
+/** What `serializeAttemptSummary` reads. */
+export const SUMMARY_COLUMNS = `
+  id, assessment_id, number, revision, status, phase, progress, error_code, created_at, score, passed,
+  critical_miss_count, needs_review, to_review, reviewed_at`;
+
+/** Attempt rows with their assessment's fields. `sopTitle` is that of the attempt's revision. */
+export function selectAttempts(knex) {
+  return knex('attempts')
+    .join('assessments', 'assessments.id', 'attempts.assessmentId')
+    .join('sops', 'sops.id', 'attempts.sopId')
+    .join('sopRevisions', {'sopRevisions.sopId': 'attempts.sopId', 'sopRevisions.revision': 'attempts.revision'})
+    .select('attempts.*', 'traineeName', 'passMark', 'sopRevisions.title as sopTitle')
+    .select('sops.videoId as referenceVideoId')
+    .select(knex.raw('coalesce(attempts.invite_token = assessments.invite_token, false) as is_invite_valid'));
+}
+
+/** The attempt, if `userId` is its manager or its signed-in trainee. */
+export async function getVisibleAttempt(knex, userId, id) {
+  const attempt = await selectAttempts(knex).where('attempts.id', id).first();
+  requireFound(attempt && [attempt.ownerId, attempt.traineeUserId].includes(userId), `attempt ${id}`);
+  return attempt;
+}
+
+export async function lockOwnedAttempt(transaction, ownerId, id) {
+  return requireFound(await lockParent(transaction, 'attempt', {id, ownerId}), `attempt ${id}`);
+}
+
+export function listOwnAttempts(knex, traineeUserId, page) {
+  return fetchPage(selectAttempts(knex).where({traineeUserId}), page, {columns: ['attempts.sequence']});
+}
+
+/** @returns {Promise<Map<string, object[]>>} Each assessment's attempts, newest first. */
+export async function listAttemptsByAssessment(knex, assessmentIds, extraColumns = []) {
+  const query = knex('attempts')
+    .whereRaw('assessment_id = any(?)', [assessmentIds])
+    .orderBy('number', 'desc')
+    .select(knex.raw(SUMMARY_COLUMNS), ...extraColumns);
+  return groupRows(await prepareStatement(query), 'assessmentId');
+}
+
+/** The attempt's verdicts in the order of `steps`; empty unless it is scored. */
+export async function listVerdicts(knex, attemptId, steps) {
+  const verdictsByStep = groupRows(await knex('stepVerdicts').where({attemptId}), 'stepId');
+  return steps.flatMap((step) => verdictsByStep.get(step.id) ?? []);
+}

@@ -1,0 +1,117 @@
+import {formatTimestamp} from '../../../base/database/rows.js';
+import {canRetryProcessing, serializeProcessingState} from '../../videos/processing/processingState.js';
+import {listSteps} from '../../sops/queries.js';
+import {serializeStep} from '../../sops/views.js';
+import {ACCOUNT_GRANT, createMediaUrls, NO_MEDIA_URLS} from '../../videos/mediaUrls.js';
+import {findVideo, roundDuration} from '../../videos/videos.js';
+import {getVisibleAttempt, listVerdicts} from './queries.js';
+import {composeSummary, listStepResults} from './summary.js';
+
+export function getResultShareUrl(config, shareToken) {
+  return shareToken && `${config.publicUrl}/r/${shareToken}`;
+}
+
+/** A note on an unconfirmed result may be the manager's draft. */
+export function getTraineeNote({reviewedAt, managerNote}) {
+  return reviewedAt ? managerNote : null;
+}
+
+export function serializeAttemptSummary(attempt) {
+  return {
+    id: attempt.id,
+    assessmentId: attempt.assessmentId,
+    number: attempt.number,
+    revision: attempt.revision,
+    ...serializeProcessingState(attempt),
+    score: attempt.score,
+    passed: attempt.passed,
+    needsReview: attempt.needsReview,
+    toReview: attempt.toReview,
+    reviewedAt: formatTimestamp(attempt.reviewedAt),
+    criticalMissCount: attempt.criticalMissCount,
+    createdAt: formatTimestamp(attempt.createdAt),
+  };
+}
+
+export function serializeOwnAttempt(attempt) {
+  const {sopTitle, traineeName, passMark} = attempt;
+  const inviteToken = attempt.isInviteValid ? attempt.inviteToken : null;
+  return {...serializeAttemptSummary(attempt), sopTitle, traineeName, passMark, inviteToken};
+}
+
+function serializeVerdict(row, referenceUrls, traineeUrls) {
+  const {attemptId, basis, quote, referenceFrameSec, traineeFrameSec, ...verdict} = row;
+  return {
+    ...verdict,
+    evidence: {
+      basis,
+      quote,
+      referenceFrameSec,
+      referenceFrameUrl: referenceUrls.getFrameUrl(referenceFrameSec),
+      traineeFrameSec,
+      traineeFrameUrl: traineeUrls.getFrameUrl(traineeFrameSec),
+    },
+  };
+}
+
+/** What every reader of a result may see. A null grant withholds that video's URLs. */
+export async function describeResult({config, knex}, attempt, {referenceGrant, traineeGrant}) {
+  const [steps, referenceVideo, traineeVideo] = await Promise.all([
+    listSteps(knex, attempt.sopId, attempt.revision),
+    findVideo(knex, attempt.referenceVideoId),
+    findVideo(knex, attempt.videoId),
+  ]);
+  const verdicts = await listVerdicts(knex, attempt.id, steps);
+  const referenceUrls = referenceGrant ? createMediaUrls(config, referenceVideo, referenceGrant) : NO_MEDIA_URLS;
+  const traineeUrls = traineeGrant ? createMediaUrls(config, traineeVideo, traineeGrant) : NO_MEDIA_URLS;
+  return {
+    ...serializeAttemptSummary(attempt),
+    sopId: attempt.sopId,
+    sopTitle: attempt.sopTitle,
+    traineeName: attempt.traineeName,
+    passMark: attempt.passMark,
+    managerNote: attempt.managerNote,
+    reviewedBy: attempt.reviewedBy,
+    originalScore: attempt.originalScore,
+    isScoredManually: attempt.status === 'scored' && attempt.originalScore === null,
+    narrationStatus: traineeVideo?.narrationStatus ?? null,
+    videoUrl: traineeUrls.videoUrl,
+    durationSec: roundDuration(traineeVideo?.durationSec),
+    referenceVideoUrl: referenceUrls.videoUrl,
+    referenceDurationSec: roundDuration(referenceVideo?.durationSec),
+    steps: steps.map((step) => serializeStep(step, referenceUrls)),
+    verdicts: verdicts.map((verdict) => serializeVerdict(verdict, referenceUrls, traineeUrls)),
+    includeMedia: attempt.includeMedia,
+  };
+}
+
+async function describeForManager(dependencies, attempt) {
+  return {
+    ...(await describeResult(dependencies, attempt, {referenceGrant: ACCOUNT_GRANT, traineeGrant: ACCOUNT_GRANT})),
+    viewerRole: 'manager',
+    canRetry: canRetryProcessing(attempt),
+    shareToken: attempt.shareToken,
+    shareUrl: getResultShareUrl(dependencies.config, attempt.shareToken),
+  };
+}
+
+async function describeForTrainee(dependencies, attempt) {
+  const inviteGrant = {type: 'invite', id: attempt.assessmentId, token: attempt.inviteToken};
+  const grants = {referenceGrant: attempt.isInviteValid ? inviteGrant : null, traineeGrant: ACCOUNT_GRANT};
+  return {
+    ...(await describeResult(dependencies, attempt, grants)),
+    viewerRole: 'trainee',
+    managerNote: getTraineeNote(attempt),
+    canRetry: false,
+    shareToken: null,
+    shareUrl: null,
+  };
+}
+
+/** The OpenAPI `Attempt`, as `userId` may see it. */
+export async function describeAttempt(dependencies, {userId, attemptId, language}) {
+  const attempt = await getVisibleAttempt(dependencies.knex, userId, attemptId);
+  const result = await (attempt.ownerId === userId ? describeForManager : describeForTrainee)(dependencies, attempt);
+  const summary = composeSummary(listStepResults(result), language);
+  return {...result, summary, traineeUserId: attempt.traineeUserId, videoAssetId: attempt.videoId};
+}

@@ -1,0 +1,64 @@
+import {ATTEMPT_LIMIT, countRemainingAttempts} from '../videos/uploads/attemptLimits.js';
+import {composeSummary} from './attempts/summary.js';
+import {getTraineeNote, serializeAttemptSummary} from './attempts/views.js';
+import {isLinkToken} from '../../base/tokens.js';
+import {groupRows} from '../../base/database/rows.js';
+import {findSopWithVideo} from '../sops/queries.js';
+import {describeSopContent} from '../sops/views.js';
+import {canAssess} from '../accounts/planLimits.js';
+
+/** The assessment of a valid invite token, with its creator's `plan` and `managerName`. */
+export async function findInvitedAssessment(knex, inviteToken) {
+  if (!isLinkToken(inviteToken)) {
+    return undefined;
+  }
+  return knex('assessments')
+    .join('users', 'users.id', 'creatorId')
+    .where({inviteToken})
+    .first('assessments.*', 'users.plan', 'users.displayName as managerName');
+}
+
+async function listFeedbackByAttempt(knex, assessmentId) {
+  const rows = await knex('attempts')
+    .join('stepVerdicts', 'attemptId', 'attempts.id')
+    .join('sopSteps', {
+      'sopSteps.sopId': 'attempts.sopId',
+      'sopSteps.revision': 'attempts.revision',
+      'sopSteps.id': 'stepId',
+    })
+    .where({assessmentId})
+    .orderBy('index')
+    .select('attemptId', 'stepId', 'index', 'title', 'isCritical', 'verdict', 'comment', 'stepVerdicts.needsReview');
+  return groupRows(rows, 'attemptId');
+}
+
+/** The OpenAPI `Invite`, or null when `token` is unknown or revoked. */
+export async function findInvite(dependencies, token, language = 'en') {
+  const {knex} = dependencies;
+  const assessment = await findInvitedAssessment(knex, token);
+  const sop = assessment && (await findSopWithVideo(knex, {'sops.id': assessment.sopId}));
+  if (!sop) {
+    return null;
+  }
+  const attempts = await knex('attempts').where({assessmentId: assessment.id}).orderBy('number', 'desc');
+  const [content, feedbackByAttempt] = await Promise.all([
+    describeSopContent(dependencies, sop, {type: 'invite', id: assessment.id, token}),
+    listFeedbackByAttempt(knex, assessment.id),
+  ]);
+  return {
+    ...content,
+    assessmentId: assessment.id,
+    traineeName: assessment.traineeName,
+    managerName: assessment.managerName,
+    passMark: assessment.passMark,
+    attempts: attempts.map((attempt) => ({
+      ...serializeAttemptSummary(attempt),
+      summary: composeSummary(feedbackByAttempt.get(attempt.id) ?? [], language),
+      managerNote: getTraineeNote(attempt),
+      feedback: (feedbackByAttempt.get(attempt.id) ?? []).map(({attemptId, ...feedback}) => feedback),
+    })),
+    attemptLimit: ATTEMPT_LIMIT,
+    remainingAttemptCount: countRemainingAttempts(attempts),
+    isScoringAvailable: canAssess(assessment.plan),
+  };
+}

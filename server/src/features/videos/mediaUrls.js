@@ -1,0 +1,66 @@
+import {findNearestFrameSec, getFrameFile, THUMBNAIL_FILE, VIDEO_FILE} from '../../analysis/files.js';
+import {areTokensEqual, signValues} from '../../base/tokens.js';
+
+/**
+ * Why a media URL was issued. The signature covers `token`, which is not part of the URL, so the URL stops working
+ * when the row `id` has another token or none.
+ * @typedef {{type: 'account'|'sop'|'invite'|'result', id?: string, token?: string}} Grant
+ */
+
+export const CAPTIONS_FILE = 'captions.vtt';
+export const ACCOUNT_GRANT = {type: 'account'};
+// URLs issued in the same period are identical, so clients can cache them. They expire one period after it ends.
+export const URL_PERIOD_SEC = 6 * 60 * 60;
+
+const CURRENT_TOKEN_QUERIES = {
+  account: (knex, id) => knex('videos').where({id}).first('id as token'),
+  sop: (knex, id) => knex('sops').where({id}).first('shareToken as token'),
+  invite: (knex, id) => knex('assessments').where({id}).first('inviteToken as token'),
+  result: (knex, id) => knex('attempts').where({id, includeMedia: true}).first('shareToken as token'),
+};
+
+const UUID = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
+const ACCESS_PATTERN = new RegExp(`^(account|sop|invite|result)\\.(${UUID})\\.(\\d{1,12})\\.([\\w-]+)$`);
+
+export const NO_MEDIA_URLS = {videoUrl: null, thumbnailUrl: null, captionsUrl: null, getFrameUrl: () => null};
+
+function signAccess(config, {videoId, type, id, token, expiresAtSec}) {
+  return signValues(config.signingSecret, ['media', videoId, type, id, token, expiresAtSec]);
+}
+
+/**
+ * Signed URLs of one video's files; all are null when there is no video.
+ * @param {{id: string, frameSecs?: number[], captions?: object[]}|null} video
+ * @param {Grant} grant
+ */
+export function createMediaUrls(config, video, grant, nowMs = Date.now()) {
+  if (!video?.id) {
+    return NO_MEDIA_URLS;
+  }
+  const {type, id = video.id, token = video.id} = grant;
+  const expiresAtSec = (Math.floor(nowMs / 1000 / URL_PERIOD_SEC) + 2) * URL_PERIOD_SEC;
+  const signature = signAccess(config, {videoId: video.id, type, id, token, expiresAtSec});
+  const getUrl = (fileName) =>
+    `${config.publicUrl}/media/${video.id}/${fileName}?access=${type}.${id}.${expiresAtSec}.${signature}`;
+  return {
+    videoUrl: getUrl(VIDEO_FILE),
+    thumbnailUrl: getUrl(THUMBNAIL_FILE),
+    captionsUrl: video.captions?.length > 0 ? getUrl(CAPTIONS_FILE) : null,
+    /** The URL of the stored frame nearest to `timeSec`, or null when `timeSec` is null. */
+    getFrameUrl(timeSec) {
+      const frameSec = findNearestFrameSec(video.frameSecs, timeSec);
+      return frameSec === null ? null : getUrl(getFrameFile(frameSec));
+    },
+  };
+}
+
+/** Whether `access`, the query parameter of a media URL, is valid for `videoId` now. */
+export async function hasMediaAccess({config, knex}, videoId, access) {
+  const [, type, id, expiryText, signature] = String(access).match(ACCESS_PATTERN) ?? [];
+  const expiresAtSec = Number(expiryText);
+  if (!type || expiresAtSec * 1000 <= Date.now()) {
+    return false;
+  }
+  const token = (await CURRENT_TOKEN_QUERIES[type](knex, id))?.token;
+  return Boolean(token) && areTokensEqual(signature, signAccess(config, {videoId, type, id, token, expiresAtSec}));
+}

@@ -1,0 +1,34 @@
+import {createWriteStream} from 'node:fs';
+import {join} from 'node:path';
+import {text as readText} from 'node:stream/consumers';
+import {pipeline} from 'node:stream/promises';
+import {RECORDING_FILE, VIDEO_FILE} from '../../analysis/files.js';
+import {deserializeRecording, serializeRecording} from '../../analysis/recording.js';
+import {getAssetKey} from '../../base/storage/keys.js';
+import {getNarrationColumns} from './videos.js';
+
+async function transcribeAndSave({analysis, knex, storage}, run, {videoId, recording, videoPath}) {
+  run.reportProgress('transcribing', 0);
+  const transcribed = await analysis.transcribeRecording({recording, videoPath, signal: run.signal});
+  await knex('videos').where({id: videoId}).update(getNarrationColumns(transcribed));
+  await storage.write(getAssetKey(videoId, RECORDING_FILE), [Buffer.from(serializeRecording(transcribed))]);
+  return transcribed;
+}
+
+/**
+ * Returns the transcript and embeddings that were stored with the video, and `videoPath`, a copy in the run's
+ * directory. The video is transcribed only if no transcriber was available at ingestion.
+ */
+export async function loadRecording(dependencies, run, videoId) {
+  const {analysis, storage} = dependencies;
+  const videoPath = join(run.directory, `${videoId}.mp4`);
+  const videoStream = await storage.read(getAssetKey(videoId, VIDEO_FILE));
+  await pipeline(videoStream, createWriteStream(videoPath), {signal: run.signal});
+
+  let recording = deserializeRecording(await readText(await storage.read(getAssetKey(videoId, RECORDING_FILE))));
+  if (analysis.needsTranscript(recording)) {
+    recording = await transcribeAndSave(dependencies, run, {videoId, recording, videoPath});
+  }
+  run.reportProgress('analyzing', 0);
+  return {...recording, videoPath};
+}

@@ -1,0 +1,66 @@
+import {extname} from 'node:path';
+import {pipeline} from 'node:stream/promises';
+import {Router} from 'express';
+import {FRAME_DIRECTORY, THUMBNAIL_FILE, VIDEO_FILE} from '../../analysis/files.js';
+import {ApiError, requireFound} from '../../base/errors.js';
+import {getAssetKey} from '../../base/storage/keys.js';
+import {formatWebVtt} from './captions.js';
+import {CAPTIONS_FILE, hasMediaAccess, URL_PERIOD_SEC} from './mediaUrls.js';
+import {findVideo} from './videos.js';
+
+const FRAME_FILE_PATTERN = new RegExp(`^${FRAME_DIRECTORY}/\\d{8}\\.jpg$`);
+const UNSATISFIABLE_RANGE = -1;
+
+/** The original upload, which can hold location metadata, and the analyzers' data are never served. */
+function isServedFile(fileName) {
+  return [VIDEO_FILE, THUMBNAIL_FILE, CAPTIONS_FILE].includes(fileName) || FRAME_FILE_PATTERN.test(fileName);
+}
+
+/** The single byte range that the request asks for. Several ranges or a malformed header get the whole file. */
+function getRequestedRange(request, response, sizeBytes) {
+  const ranges = request.range(sizeBytes, {combine: true});
+  if (ranges === UNSATISFIABLE_RANGE) {
+    response.set('Content-Range', `bytes */${sizeBytes}`);
+    throw new ApiError('range_not_satisfiable', `Range is outside the file's ${sizeBytes} bytes`);
+  }
+  return ranges?.type === 'bytes' && ranges.length === 1 ? ranges[0] : undefined;
+}
+
+async function sendStoredFile(storage, key, request, response) {
+  const sizeBytes = requireFound(await storage.getSize(key), 'media file');
+  const range = getRequestedRange(request, response, sizeBytes);
+  const content = request.method === 'HEAD' ? [] : await storage.read(key, range);
+  response.type(extname(key)).set({
+    'Accept-Ranges': 'bytes',
+    'Cache-Control': `private, max-age=${URL_PERIOD_SEC}, immutable`,
+    'Content-Length': range ? range.end - range.start + 1 : sizeBytes,
+  });
+  if (range) {
+    response.status(206).set('Content-Range', `bytes ${range.start}-${range.end}/${sizeBytes}`);
+  }
+  await pipeline(content, response);
+}
+
+export function createMediaRouter(dependencies) {
+  const {knex, storage} = dependencies;
+  const router = Router();
+
+  router.get('/media/:videoId/*path', async (request, response) => {
+    const {videoId} = request.params;
+    const fileName = request.params.path.join('/');
+    requireFound(
+      isServedFile(fileName) && (await hasMediaAccess(dependencies, videoId, request.query.access)),
+      'media file',
+    );
+    // The signature is the credential, so other origins may embed the file.
+    response.set({'Cross-Origin-Resource-Policy': 'cross-origin', 'X-Robots-Tag': 'noindex'});
+    if (fileName === CAPTIONS_FILE) {
+      const video = requireFound(await findVideo(knex, videoId), 'media file');
+      response.type('vtt').set('Cache-Control', 'no-store').send(formatWebVtt(video.captions));
+    } else {
+      await sendStoredFile(storage, getAssetKey(videoId, fileName), request, response);
+    }
+  });
+
+  return router;
+}

@@ -1,0 +1,36 @@
+import {Router} from 'express';
+import {requireFound} from '../../../base/errors.js';
+import {canUpload, getAccessibleUpload} from './access.js';
+import {appendChunk} from './chunks.js';
+import {createChunkTracker} from './chunksInFlight.js';
+import {createUpload, serializeUpload} from './uploads.js';
+
+export function createUploadsRouter(dependencies) {
+  const {knex, rateLimiter} = dependencies;
+  const router = Router();
+  const trackChunk = createChunkTracker();
+
+  router.post('/uploads', async ({user, uploadToken, body}, response) => {
+    requireFound(await canUpload(dependencies, {user, uploadToken}, body), `${body.kind} ${body.parentId}`);
+    if (!(await knex('uploads').where({id: body.id}).first('id'))) {
+      await rateLimiter.consume('uploadsPerParent', body.parentId.toLowerCase());
+    }
+    response.status(201).json(serializeUpload(await createUpload(knex, body)));
+  });
+
+  router.get('/uploads/:id', async ({user, uploadToken, params}, response) => {
+    response.json(serializeUpload(await getAccessibleUpload(dependencies, {user, uploadToken}, params.id)));
+  });
+
+  router.put('/uploads/:id', async (request, response) => {
+    const {user, uploadToken, params} = request;
+    const upload = await getAccessibleUpload(dependencies, {user, uploadToken}, params.id);
+    trackChunk(upload.assetId, response);
+    const offset = Number(request.get('Upload-Offset'));
+    // The connection must outlive a refused chunk, or the client could not read the error.
+    const source = request.iterator({destroyOnReturn: false});
+    response.json(serializeUpload(await appendChunk(dependencies, upload, {offset, source})));
+  });
+
+  return router;
+}

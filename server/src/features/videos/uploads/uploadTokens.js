@@ -1,0 +1,17 @@
+import {areTokensEqual, signValues} from '../../../base/tokens.js';
+
+// A session token has no period.
+const UPLOAD_TOKEN_PREFIX = 'upload.';
+
+/** Derived rather than stored, so a repeated POST /attempts returns the same token, and it ends with the invite. */
+export function createUploadToken(config, attemptId, inviteToken) {
+  return UPLOAD_TOKEN_PREFIX + signValues(config.signingSecret, ['upload', attemptId, inviteToken]);
+}
+
+export function isUploadToken(token) {
+  return token.startsWith(UPLOAD_TOKEN_PREFIX);
+}
+
+export function isUploadTokenValid(config, token, {attemptId, inviteToken}) {
+  return inviteToken !== null && areTokensEqual(token, createUploadToken(config, attemptId, inviteToken));
+}

@@ -1,0 +1,106 @@
+import {requireAttemptQuota} from './attemptLimits.js';
+import {ApiError, requireFound} from '../../../base/errors.js';
+import {failProcessing, IDLE_PROCESSING_COLUMNS, lockParent, PARENT_KINDS} from '../processing/processingState.js';
+import {lockUser} from '../../accounts/users.js';
+
+export const MAX_VIDEO_BYTES = 500 * 1024 * 1024;
+export const MAX_OPEN_SOP_UPLOADS = 20;
+const ABANDONMENT_TIMEOUT = '7 days';
+
+export function serializeUpload({id, receivedBytes, status, errorCode}) {
+  return {id, offset: receivedBytes, status, ...(errorCode && {errorCode})};
+}
+
+/** The attempt limit bounds the open uploads of trainees. */
+async function requireUploadQuota(transaction, ownerId) {
+  const [{count}] = await transaction('uploads').where({ownerId, status: 'receiving'}).whereNotNull('sopId').count();
+  if (Number(count) >= MAX_OPEN_SOP_UPLOADS) {
+    throw new ApiError(
+      'too_many_uploads',
+      `the account has ${count} open uploads; the limit is ${MAX_OPEN_SOP_UPLOADS}`,
+    );
+  }
+}
+
+async function lockOwnerAndParent(transaction, kind, id) {
+  const resourceName = `${kind} ${id}`;
+  const {ownerId} = requireFound(
+    await transaction(PARENT_KINDS[kind].table).where({id}).first('ownerId'),
+    resourceName,
+  );
+  await lockUser(transaction, ownerId);
+  return requireFound(await lockParent(transaction, kind, {id}), resourceName);
+}
+
+/** Creates the upload of an SOP or attempt in place of its unfinished or rejected one. A repeated call returns the row. */
+export function createUpload(knex, {id, kind, parentId, sizeBytes}) {
+  if (sizeBytes > MAX_VIDEO_BYTES) {
+    throw new ApiError('video_too_large', `sizeBytes ${sizeBytes} exceeds the limit of ${MAX_VIDEO_BYTES}`);
+  }
+  const {table, uploadColumn} = PARENT_KINDS[kind];
+  const parentReference = {[uploadColumn]: parentId};
+  return knex.transaction(async (transaction) => {
+    const parent = await lockOwnerAndParent(transaction, kind, parentId);
+    const repeatedUpload = await transaction('uploads')
+      .where({id, sizeBytes, ...parentReference})
+      .first();
+    if (repeatedUpload) {
+      return repeatedUpload;
+    }
+    if (parent.videoId || !['uploading', 'failed'].includes(parent.status)) {
+      throw new ApiError('video_exists', `${kind} ${parentId} has already received its video`);
+    }
+    await transaction('uploads').where(parentReference).delete();
+    if (kind === 'sop') {
+      await requireUploadQuota(transaction, parent.ownerId);
+    } else if (parent.status === 'failed') {
+      // With a new video, a failed attempt counts against the limit again.
+      const {assessmentId} = parent;
+      requireAttemptQuota(
+        await transaction('attempts').where({assessmentId}).whereNot({id: parentId}).select('status'),
+      );
+    }
+    await transaction(table)
+      .where({id: parentId})
+      .update({...IDLE_PROCESSING_COLUMNS, status: 'uploading', updatedAt: transaction.fn.now()});
+    const [upload] = await transaction('uploads')
+      .insert({id, ownerId: parent.ownerId, sizeBytes, ...parentReference})
+      .onConflict('id')
+      .ignore()
+      .returning('*');
+    if (!upload) {
+      throw new ApiError('id_conflict', `id ${id} is already in use`);
+    }
+    return upload;
+  });
+}
+
+function selectAbandonedParents(knex, kind) {
+  const {table, uploadColumn} = PARENT_KINDS[kind];
+  const cutoff = knex.raw('now() - ?::interval', [ABANDONMENT_TIMEOUT]);
+  return knex(table)
+    .where({status: 'uploading'})
+    .where('updatedAt', '<', cutoff)
+    .whereNotExists(
+      knex('uploads')
+        .where(uploadColumn, knex.ref(`${table}.id`))
+        .where('uploads.updatedAt', '>=', cutoff),
+    );
+}
+
+async function expireAbandonedUpload(transaction, kind, id) {
+  if (await selectAbandonedParents(transaction, kind).where({id}).forNoKeyUpdate().skipLocked().first('id')) {
+    await failProcessing(transaction, kind, id, 'upload_expired');
+    await transaction('uploads').where(PARENT_KINDS[kind].uploadColumn, id).delete();
+  }
+}
+
+/** Fails the SOPs and attempts whose upload has stopped, and deletes what was received. A new upload revives them. */
+export async function expireAbandonedUploads(knex) {
+  for (const kind of Object.keys(PARENT_KINDS)) {
+    // One transaction for each, because a transaction may change the attempts of one SOP only (see sop_totals).
+    for (const id of await selectAbandonedParents(knex, kind).pluck('id')) {
+      await knex.transaction((transaction) => expireAbandonedUpload(transaction, kind, id));
+    }
+  }
+}

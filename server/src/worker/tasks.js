@@ -1,0 +1,19 @@
+import {sendResultMail} from '../features/assessments/attempts/resultMail.js';
+import {runScoringJob} from '../features/assessments/attempts/scoringJob.js';
+import {runGenerationJob} from '../features/sops/generationJob.js';
+
+/** Tasks that take minutes and several cores. */
+export function createVideoTasks(dependencies) {
+  return {
+    generateSop: (payload, helpers) => runGenerationJob(dependencies, payload, helpers),
+    scoreAttempt: (payload, helpers) => runScoringJob(dependencies, payload, helpers),
+  };
+}
+
+/** Tasks that must not wait behind video tasks. */
+export function createShortTasks(dependencies) {
+  return {
+    deleteFiles: ({prefix}) => dependencies.storage.deletePrefix(prefix),
+    sendResultMail: ({attemptId}) => sendResultMail(dependencies, attemptId),
+  };
+}
