@@ -1,5 +1,5 @@
 import {API_URL} from '@env';
-import {createNativePlatform} from './js/platform/createNativePlatform';
+import {createNativePlatform} from './js/base/platform/createNativePlatform';
 import {registerApp} from './js/registerApp';
 
 registerApp({apiUrl: API_URL, platform: createNativePlatform({apiUrl: API_URL})});

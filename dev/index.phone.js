@@ -1,5 +1,5 @@
 import {API_URL, SIMULATE_GLASSES} from '@env';
-import {createNativePlatform} from '../js/platform/createNativePlatform';
+import {createNativePlatform} from '../js/base/platform/createNativePlatform';
 import {registerApp} from '../js/registerApp';
 import {createFakeBilling} from './billing/createFakeBilling';
 import {createPhoneGlasses} from './glasses/createPhoneGlasses';

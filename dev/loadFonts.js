@@ -3,7 +3,7 @@ import boldUrl from '../assets/fonts/Inter-Bold.ttf';
 import mediumUrl from '../assets/fonts/Inter-Medium.ttf';
 import regularUrl from '../assets/fonts/Inter-Regular.ttf';
 import semiBoldUrl from '../assets/fonts/Inter-SemiBold.ttf';
-import {FONTS} from '../js/theme';
+import {FONTS} from '../js/base/theme';
 
 const FONT_URLS = {
   [FONTS.regular]: regularUrl,

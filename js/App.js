@@ -1,11 +1,11 @@
 import {useEffect, useState} from 'react';
 import {View} from 'react-native';
-import {Logo} from './components';
+import {Logo} from './base/components';
 import {ErrorBoundary} from './ErrorBoundary';
 import {RootNavigator} from './navigation/RootNavigator';
 import {useIncomingLinks} from './navigation/useIncomingLinks';
 import {Providers} from './Providers';
-import {createStyles} from './theme';
+import {createStyles} from './base/theme';
 
 /**
  * `startup` is the promise of `services.start()`. The entry point starts the services once, because Android can

@@ -1,6 +1,6 @@
 import {ErrorBoundary as LibraryErrorBoundary} from 'react-error-boundary';
-import {Button, EmptyState, Screen} from './components';
-import {useLocale} from './i18n';
+import {Button, EmptyState, Screen} from './base/components';
+import {useLocale} from './base/i18n';
 
 /** Reports a rendering error to `onError` and offers to mount its children again. */
 export function ErrorBoundary({onError, children}) {

@@ -5,13 +5,13 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider, useSelector} from 'react-redux';
-import {ConfirmProvider, ToastHost} from './components';
-import {createLocale, LocaleContext} from './i18n';
-import {PlatformProvider, usePlatform} from './platform/PlatformContext';
-import {ServicesContext} from './ServicesContext';
-import {selectLanguage} from './settings/preferencesSlice';
-import {ThemeProvider, useTheme} from './theme';
-import {createPaperTheme} from './theme/libraryThemes';
+import {ConfirmProvider, ToastHost} from './base/components';
+import {createLocale, LocaleContext} from './base/i18n';
+import {PlatformProvider, usePlatform} from './base/platform/PlatformContext';
+import {ServicesContext} from './base/ServicesContext';
+import {selectLanguage} from './features/settings/preferencesSlice';
+import {ThemeProvider, useTheme} from './base/theme';
+import {createPaperTheme} from './base/theme/libraryThemes';
 
 /** Every context that a screen relies on. `safeAreaMetrics` applies until the real insets are measured. */
 export function Providers({services, safeAreaMetrics = initialWindowMetrics, children}) {

@@ -1,14 +1,15 @@
-import {createApiClient} from './api/createApiClient';
-import {createOfflineCache} from './api/createOfflineCache';
-import {createQueryClient} from './api/createQueryClient';
-import {monitorConnection} from './api/monitorConnection';
-import {restoreSession, selectSession, selectUserId} from './auth/sessionSlice';
-import {createStorageWriter} from './createStorageWriter';
-import {createGlassesService} from './glasses/createGlassesService';
-import {restorePreferences, selectLanguage, selectPreferences} from './settings/preferencesSlice';
-import {restoreSopDrafts, selectChangedSopDrafts} from './sops/editor/draftsSlice';
-import {createStore, observeStore} from './store';
-import {createUploadQueue} from './uploads/createUploadQueue';
+import {createApiClient} from './base/api/createApiClient';
+import {createOfflineCache} from './base/api/createOfflineCache';
+import {createQueryClient} from './base/api/createQueryClient';
+import {monitorConnection} from './base/api/monitorConnection';
+import {restoreSession, selectSession, selectUserId} from './base/api/sessionSlice';
+import {createStorageWriter} from './base/createStorageWriter';
+import {observeStore} from './base/observeStore';
+import {createGlassesService} from './features/glasses/createGlassesService';
+import {restorePreferences, selectLanguage, selectPreferences} from './features/settings/preferencesSlice';
+import {restoreSopDrafts, selectChangedSopDrafts} from './features/sops/editor/draftsSlice';
+import {createStore} from './store';
+import {createUploadQueue} from './features/uploads/createUploadQueue';
 
 const PERSISTED_SLICES = [
   {storageKey: 'session.v1', selectState: selectSession, restoreState: restoreSession},

@@ -1,10 +1,10 @@
 import {configureStore} from '@reduxjs/toolkit';
-import {connectionReducer} from './api/connectionSlice';
-import {sessionReducer} from './auth/sessionSlice';
-import {glassesReducer} from './glasses/glassesSlice';
-import {preferencesReducer} from './settings/preferencesSlice';
-import {sopDraftsReducer} from './sops/editor/draftsSlice';
-import {uploadsReducer} from './uploads/uploadsSlice';
+import {connectionReducer} from './base/api/connectionSlice';
+import {sessionReducer} from './base/api/sessionSlice';
+import {glassesReducer} from './features/glasses/glassesSlice';
+import {preferencesReducer} from './features/settings/preferencesSlice';
+import {sopDraftsReducer} from './features/sops/editor/draftsSlice';
+import {uploadsReducer} from './features/uploads/uploadsSlice';
 
 export function createStore() {
   return configureStore({
@@ -16,17 +16,5 @@ export function createStore() {
       uploads: uploadsReducer,
       glasses: glassesReducer,
     },
-  });
-}
-
-/** Calls `listener(value, previousValue)` whenever the selected value changes. Returns the unsubscribe function. */
-export function observeStore(store, selectValue, listener) {
-  let value = selectValue(store.getState());
-  return store.subscribe(() => {
-    const previousValue = value;
-    value = selectValue(store.getState());
-    if (value !== previousValue) {
-      listener(value, previousValue);
-    }
   });
 }

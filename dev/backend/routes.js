@@ -1,4 +1,4 @@
-import {findLatestAttempt} from '../../js/assessments/outcomes';
+import {findLatestAttempt} from '../../js/features/assessments/outcomes';
 import {
   createAssessmentRecord,
   createAttemptRecord,

@@ -6,7 +6,7 @@ const BUYER_KEY = 'fakeBilling.buyerId';
 /**
  * A store that charges nothing. The dev server signs its receipts (server/dev/store), so the real verifier runs.
  * Like a store account, it remembers one purchase across sign-outs.
- * @returns {import('../../js/plan/billing').Billing}
+ * @returns {import('../../js/features/plan/billing').Billing}
  */
 export function createFakeBilling({apiUrl, storage}) {
   async function fetchReceipt(accountId) {

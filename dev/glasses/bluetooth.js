@@ -1,8 +1,8 @@
-import {sleep} from '../../js/glasses/async';
-import {GATT_PROFILE} from '../../js/glasses/mentra/connection';
-import {parseJsonObject} from '../../js/glasses/mentra/envelopes';
-import {decodeFrame} from '../../js/glasses/mentra/frames';
-import {createMessageDecoder} from '../../js/glasses/mentra/messageDecoder';
+import {sleep} from '../../js/features/glasses/async';
+import {GATT_PROFILE} from '../../js/features/glasses/mentra/connection';
+import {parseJsonObject} from '../../js/features/glasses/mentra/envelopes';
+import {decodeFrame} from '../../js/features/glasses/mentra/frames';
+import {createMessageDecoder} from '../../js/features/glasses/mentra/messageDecoder';
 import {DEVICE_ID} from './deviceState';
 
 const ADVERTISING_INTERVAL_MS = 300;
@@ -14,7 +14,7 @@ function createManufacturerData(isInPairingMode) {
   return Uint8Array.of(0x22, 0xb8, 0, 0, 0, 0, 0, Number(isInPairingMode), 4, 0x09, 0x11, 0xe5, 0x4d, 0x50, 7, 1);
 }
 
-/** The phone's BLE adapter (js/platform/bluetooth.js), wired to the glasses' Bluetooth controller. */
+/** The phone's BLE adapter (js/base/platform/bluetooth.js), wired to the glasses' Bluetooth controller. */
 export function createSimulatedBluetooth({device, transmitter, firmware}) {
   const {getState, setState} = device;
   const isReachable = () => getState().isInRange && getState().bluetoothState === 'on';

@@ -1,7 +1,7 @@
 import {fromByteArray, toByteArray} from 'base64-js';
 import {Image, Platform} from 'react-native';
 import blobUtil from 'react-native-blob-util';
-import {createFileSystem} from '../../js/platform/fileSystem';
+import {createFileSystem} from '../../js/base/platform/fileSystem';
 import {createSimulatedGlasses} from './createSimulatedGlasses';
 import {createSamples} from './samples';
 

@@ -1,5 +1,5 @@
-import {createPayloads} from '../../js/glasses/mentra/chunks';
-import {encodeFrame} from '../../js/glasses/mentra/frames';
+import {createPayloads} from '../../js/features/glasses/mentra/chunks';
+import {encodeFrame} from '../../js/features/glasses/mentra/frames';
 
 const MAX_FRAME_BYTES = 240;
 

@@ -1,5 +1,5 @@
-import {sleep} from '../../js/glasses/async';
-import {throwIfAborted} from '../../js/platform/abort';
+import {sleep} from '../../js/features/glasses/async';
+import {throwIfAborted} from '../../js/base/platform/abort';
 import {HOTSPOT} from './hotspot';
 
 const BASE_URL = `http://${HOTSPOT.address}:8089`;
@@ -12,7 +12,7 @@ function parseUrl(url) {
   return {path, query: Object.fromEntries(queryText.split('&').map((pair) => pair.split('=').map(decodeURIComponent)))};
 }
 
-/** The phone's Wi-Fi adapter (js/platform/wifi.js), wired to the glasses' HTTP server. It opens no socket. */
+/** The phone's Wi-Fi adapter (js/base/platform/wifi.js), wired to the glasses' HTTP server. It opens no socket. */
 export function createSimulatedWifi({device, files, hotspot, handleRequest}) {
   const {getState, setState} = device;
   const receivedRequests = [];

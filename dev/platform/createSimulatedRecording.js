@@ -1,4 +1,4 @@
-/** A CameraRecording (js/platform/camera.js) that calls `writeFile(durationSec)` when it stops or reaches its limit. */
+/** A CameraRecording (js/base/platform/camera.js) that calls `writeFile(durationSec)` when it stops or reaches its limit. */
 export function createSimulatedRecording({maxDurationSec, writeFile}) {
   let finish;
   const finished = new Promise((resolve) => (finish = resolve));

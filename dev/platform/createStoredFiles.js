@@ -1,6 +1,6 @@
 import {fromByteArray} from 'base64-js';
-import {throwIfAborted} from '../../js/platform/abort';
-import {withImageCache} from '../../js/platform/imageCache';
+import {throwIfAborted} from '../../js/base/platform/abort';
+import {withImageCache} from '../../js/base/platform/imageCache';
 
 const FREE_BYTES = 8e9;
 
@@ -24,7 +24,7 @@ export async function sendWithFetch({method, url, headers, body, signal}) {
 }
 
 /**
- * The files service (js/platform/files.js) on `store`, which maps names to Uint8Arrays with the `get`, `set`,
+ * The files service (js/base/platform/files.js) on `store`, which maps names to Uint8Arrays with the `get`, `set`,
  * `delete` and `keys` of a Map, each optionally asynchronous. It adds `readBytes` and `writeBytes` for simulators.
  */
 export function createStoredFiles({store, sendRequest, createUri}) {

@@ -1,6 +1,6 @@
 /* eslint-env jest */
 // Helpers for tests that run the glasses service against the simulator on Jest's fake timers.
-import {createGlassesService} from '../../js/glasses/createGlassesService';
+import {createGlassesService} from '../../js/features/glasses/createGlassesService';
 import {createStore} from '../../js/store';
 import {createSimulatedGlasses} from '../glasses/createSimulatedGlasses';
 import {createMemoryPlatform} from '../platform/createMemoryPlatform';

@@ -3,7 +3,7 @@ import {createNavigationContainerRef, NavigationContainer} from '@react-navigati
 import {createStackNavigator} from '@react-navigation/stack';
 import {act, render, userEvent} from '@testing-library/react-native';
 import {App} from '../../js/App';
-import {startSession} from '../../js/auth/sessionSlice';
+import {startSession} from '../../js/base/api/sessionSlice';
 import {Providers} from '../../js/Providers';
 import {createServices} from '../../js/services';
 import {createAxiosAdapter} from '../backend/createAxiosAdapter';

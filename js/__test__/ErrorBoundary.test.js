@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {renderComponent} from '../../dev/testing/renderApp';
-import {Text} from '../components';
+import {Text} from '../base/components';
 import {ErrorBoundary} from '../ErrorBoundary';
 
 async function renderFailingScreen() {

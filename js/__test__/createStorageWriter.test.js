@@ -1,4 +1,4 @@
-import {createStorageWriter} from '../createStorageWriter';
+import {createStorageWriter} from '../base/createStorageWriter';
 
 function setUp() {
   const setItem = jest.fn(async () => {});

@@ -1,6 +1,6 @@
 import {waitFor} from '@testing-library/react-native';
 import {startServices} from '../../dev/testing/renderApp';
-import {setLanguage} from '../settings/preferencesSlice';
+import {setLanguage} from '../features/settings/preferencesSlice';
 
 const startWithDamagedEntry = (storageKey) =>
   startServices({prepare: (_backend, platform) => platform.storage.setItem(storageKey, '{"tok')});

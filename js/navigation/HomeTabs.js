@@ -1,7 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import {AssessmentsScreen} from '../assessments/AssessmentsScreen';
-import {LibraryScreen} from '../library/LibraryScreen';
-import {SettingsScreen} from '../settings/SettingsScreen';
+import {AssessmentsScreen} from '../features/assessments/AssessmentsScreen';
+import {LibraryScreen} from '../features/library/LibraryScreen';
+import {SettingsScreen} from '../features/settings/SettingsScreen';
 import {TabBar} from './TabBar';
 
 const Tabs = createBottomTabNavigator();

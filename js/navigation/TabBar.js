@@ -1,7 +1,7 @@
 import {View} from 'react-native';
-import {Icon, Text, Touchable} from '../components';
-import {useLocale} from '../i18n';
-import {createStyles, FONTS, RADIUS, SPACING} from '../theme';
+import {Icon, Text, Touchable} from '../base/components';
+import {useLocale} from '../base/i18n';
+import {createStyles, FONTS, RADIUS, SPACING} from '../base/theme';
 
 const TABS = {
   Library: {labelKey: 'common.libraryTab', icon: 'book-open-variant-outline', selectedIcon: 'book-open-variant'},

@@ -1,10 +1,11 @@
-import {routes as assessmentRoutes} from '../assessments/routes';
-import {routes as authRoutes} from '../auth/routes';
-import {routes as glassesRoutes} from '../glasses/routes';
-import {routes as planRoutes} from '../plan/routes';
-import {routes as recordingRoutes} from '../recording/routes';
-import {routes as settingsRoutes} from '../settings/routes';
-import {routes as sopRoutes} from '../sops/routes';
+import {routes as assessmentRoutes} from '../features/assessments/routes';
+import {routes as authRoutes} from '../features/auth/routes';
+import {routes as glassesRoutes} from '../features/glasses/routes';
+import {routes as libraryRoutes} from '../features/library/routes';
+import {routes as planRoutes} from '../features/plan/routes';
+import {routes as recordingRoutes} from '../features/recording/routes';
+import {routes as settingsRoutes} from '../features/settings/routes';
+import {routes as sopRoutes} from '../features/sops/routes';
 import {HomeTabs} from './HomeTabs';
 
 /**
@@ -15,6 +16,7 @@ import {HomeTabs} from './HomeTabs';
 export const ROUTES = [
   {name: 'Home', component: HomeTabs, access: 'signedIn'},
   ...authRoutes,
+  ...libraryRoutes,
   ...recordingRoutes,
   ...sopRoutes,
   ...assessmentRoutes,

@@ -1,5 +1,5 @@
 import axios from 'axios';
-import {expireSession, selectToken} from '../auth/sessionSlice';
+import {expireSession, selectToken} from './sessionSlice';
 import {ApiError} from './ApiError';
 import {setIsReachable} from './connectionSlice';
 

@@ -1,4 +1,4 @@
-import {observeStore} from '../store';
+import {observeStore} from '../observeStore';
 import {selectIsReachable} from './connectionSlice';
 
 const PROBE_INTERVAL_MS = 10_000;

@@ -1,4 +1,4 @@
-import {expireSession, selectToken} from '../auth/sessionSlice';
+import {expireSession, selectToken} from './sessionSlice';
 import {throwIfAborted} from '../platform/abort';
 import {ApiError} from './ApiError';
 import {setIsReachable} from './connectionSlice';
@@ -15,7 +15,7 @@ function parseBody(text) {
   }
 }
 
-/** The requests of the upload queue. Each takes the local upload (js/uploads/uploadsSlice.js) and rejects with an ApiError. */
+/** The requests of the upload queue. Each takes the local upload (js/features/uploads/uploadsSlice.js) and rejects with an ApiError. */
 export function createUploadApi({api, store, files}) {
   const getToken = (upload) => upload.uploadToken ?? selectToken(store.getState());
   const getHeaders = (upload) => ({Authorization: `Bearer ${getToken(upload)}`});

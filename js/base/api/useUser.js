@@ -1,12 +1,12 @@
 import {useQuery} from '@tanstack/react-query';
 import {useDispatch, useSelector} from 'react-redux';
-import {fetchUser} from '../api/account';
+import {fetchUser} from './account';
 import {useServices} from '../ServicesContext';
 import {selectToken, selectUser, setUser} from './sessionSlice';
 
 const USER_QUERY_KEY = ['user'];
 
-/** @returns {import('../api/schema').User | null} The signed-in user as last known, also offline. */
+/** @returns {import('./schema').User | null} The signed-in user as last known, also offline. */
 export function useUser() {
   return useSelector(selectUser);
 }

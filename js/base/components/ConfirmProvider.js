@@ -2,7 +2,7 @@ import {createContext, useCallback, useContext, useEffect, useState} from 'react
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
-import {selectUserId} from '../auth/sessionSlice';
+import {selectUserId} from '../api/sessionSlice';
 import {useLocale} from '../i18n';
 import {createStyles, RADIUS, SPACING} from '../theme';
 import {Button} from './Button';

@@ -1,5 +1,11 @@
 import {StyleSheet} from 'react-native';
-import {Card, Column, ProgressBar, Row, Text, Thumbnail, Touchable, useIsNarrow} from '../components';
+import {Card} from './Card';
+import {ProgressBar} from './ProgressBar';
+import {Column, Row} from './Stack';
+import {Text} from './Text';
+import {Thumbnail} from './Thumbnail';
+import {Touchable} from './Touchable';
+import {useIsNarrow} from './useIsNarrow';
 import {formatDuration} from '../i18n';
 import {SPACING} from '../theme';
 

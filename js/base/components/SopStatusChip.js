@@ -1,4 +1,4 @@
-import {Chip} from '../components';
+import {Chip} from './Chip';
 import {useLocale} from '../i18n';
 
 const STATUS_CHIPS = {

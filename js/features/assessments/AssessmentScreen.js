@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {deleteAssessment, renewInvite, revokeInvite} from '../api/assessments';
+import {deleteAssessment, renewInvite, revokeInvite} from '../../base/api/assessments';
 import {
   Button,
   Card,
@@ -12,10 +12,10 @@ import {
   Screen,
   Text,
   TitleBar,
-} from '../components';
-import {ShareSheet} from '../components/share';
-import {useLocale} from '../i18n';
-import {useServices} from '../ServicesContext';
+} from '../../base/components';
+import {ShareSheet} from '../../base/components/share';
+import {useLocale} from '../../base/i18n';
+import {useServices} from '../../base/ServicesContext';
 import {AttemptList} from './AttemptList';
 import {useAssessment, useAssessmentRefresh} from './queries';
 import {useDeletion} from './useDeletion';

@@ -1,11 +1,11 @@
 import {useMutation} from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import {useState} from 'react';
-import {fetchResultsCsv} from '../api/assessments';
-import {listPageItems} from '../api/pagedQuery';
-import {FloatingButton, IconButton, Screen, showToast, TabHeader} from '../components';
-import {useLocale} from '../i18n';
-import {useServices} from '../ServicesContext';
+import {fetchResultsCsv} from '../../base/api/assessments';
+import {listPageItems} from '../../base/api/pagedQuery';
+import {FloatingButton, IconButton, Screen, showToast, TabHeader} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {useServices} from '../../base/ServicesContext';
 import {ConnectionBanner} from '../uploads/ConnectionBanner';
 import {useUploads} from '../uploads/useUploads';
 import {AssessmentList} from './list/AssessmentList';

@@ -1,5 +1,5 @@
-import {ListSection} from '../components';
-import {useLocale} from '../i18n';
+import {ListSection} from '../../base/components';
+import {useLocale} from '../../base/i18n';
 import {AttemptRow} from './AttemptRow';
 
 /** The attempts of one assessment, by number and date. `onSelect` takes an attempt's id. */

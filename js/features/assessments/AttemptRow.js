@@ -1,7 +1,7 @@
 import {View} from 'react-native';
-import {Column, Text, Touchable, useIsNarrow} from '../components';
-import {useLocale} from '../i18n';
-import {createStyles, RADIUS, SPACING} from '../theme';
+import {Column, Text, Touchable, useIsNarrow} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {createStyles, RADIUS, SPACING} from '../../base/theme';
 import {OutcomeChip} from './chips';
 import {getOutcomeStyle} from './outcomes';
 

@@ -1,5 +1,5 @@
-import {Chip} from '../components';
-import {useLocale} from '../i18n';
+import {Chip} from '../../base/components';
+import {useLocale} from '../../base/i18n';
 import {getOutcomeStyle, VERDICT_STYLES} from './outcomes';
 
 function StyledChip({labelKey, ...chipProps}) {

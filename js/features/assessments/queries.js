@@ -6,10 +6,10 @@ import {
   fetchInvite,
   fetchSkillsMatrixPage,
   fetchTraineeNames,
-} from '../api/assessments';
-import {fetchAttempt, fetchOwnAttemptPage} from '../api/attempts';
-import {createPagedQueryOptions, listPageItems} from '../api/pagedQuery';
-import {useServices} from '../ServicesContext';
+} from '../../base/api/assessments';
+import {fetchAttempt, fetchOwnAttemptPage} from '../../base/api/attempts';
+import {createPagedQueryOptions, listPageItems} from '../../base/api/pagedQuery';
+import {useServices} from '../../base/ServicesContext';
 
 const ROOT_KEY = 'assessments';
 const PROCESSING_POLL_INTERVAL_MS = 1500;

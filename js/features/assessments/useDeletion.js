@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {showToast, useConfirm} from '../components';
-import {useLocale} from '../i18n';
+import {showToast, useConfirm} from '../../base/components';
+import {useLocale} from '../../base/i18n';
 import {useAssessmentRefresh} from './queries';
 
 /** Returns a function that asks `{title, message}`, sends the deletion, and leaves the deleted resource's screen. */

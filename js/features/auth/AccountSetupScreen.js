@@ -2,14 +2,14 @@ import {useMutation} from '@tanstack/react-query';
 import {useForm} from 'react-hook-form';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
-import {setPassword, updateUser} from '../api/account';
-import {Button, ErrorBanner, FocusedStatusBar, Screen} from '../components';
-import {useLocale} from '../i18n';
-import {useServices} from '../ServicesContext';
-import {SPACING} from '../theme';
+import {setPassword, updateUser} from '../../base/api/account';
+import {Button, ErrorBanner, FocusedStatusBar, Screen} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {useServices} from '../../base/ServicesContext';
+import {SPACING} from '../../base/theme';
 import {NameField, NewPasswordField} from './accountFields';
 import {FormIntroduction} from './FormIntroduction';
-import {completeSetup, selectSession, setUser} from './sessionSlice';
+import {completeSetup, selectSession, setUser} from '../../base/api/sessionSlice';
 
 /** Follows the proof of an address: asks a new account for its name and password, or a reset for the new password. */
 export function AccountSetupScreen() {

@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
-import {Column, IconBadge, Text} from '../components';
-import {SPACING} from '../theme';
+import {Column, IconBadge, Text} from '../../base/components';
+import {SPACING} from '../../base/theme';
 
 /** The icon, heading and explanation above an account form. */
 export function FormIntroduction({icon, title, message}) {

@@ -1,9 +1,9 @@
 import {useEffect} from 'react';
-import {Button, EmptyState, ErrorState, Screen, TitleBar} from '../components';
-import {useLocale} from '../i18n';
+import {Button, EmptyState, ErrorState, Screen, TitleBar} from '../../base/components';
+import {useLocale} from '../../base/i18n';
 import {useSignInVerification} from './useSignIn';
 import {useSignOut} from './useSignOut';
-import {useUser} from './useUser';
+import {useUser} from '../../base/api/useUser';
 
 /** Opened by the mailed link. It never replaces a session, so a stranger's link cannot redirect later recordings. */
 export function SignInLinkScreen({navigation, route: {params}}) {

@@ -1,10 +1,20 @@
 import {useForm} from 'react-hook-form';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Button, Column, ErrorBanner, FocusedStatusBar, Logo, Row, Screen, Text, useIsShortWindow} from '../components';
+import {
+  Button,
+  Column,
+  ErrorBanner,
+  FocusedStatusBar,
+  Logo,
+  Row,
+  Screen,
+  Text,
+  useIsShortWindow,
+} from '../../base/components';
 import {GlassesRecordingPrompt} from '../glasses/GlassesRecordingPrompt';
-import {useLocale} from '../i18n';
-import {createStyles, SPACING} from '../theme';
+import {useLocale} from '../../base/i18n';
+import {createStyles, SPACING} from '../../base/theme';
 import {UploadCard} from '../uploads/UploadCard';
 import {useUploads} from '../uploads/useUploads';
 import {CurrentPasswordField, EmailField} from './accountFields';

@@ -1,6 +1,6 @@
 import {useForm} from 'react-hook-form';
-import {Button, ErrorBanner, FormField, Screen, showToast, TitleBar} from '../components';
-import {useLocale} from '../i18n';
+import {Button, ErrorBanner, FormField, Screen, showToast, TitleBar} from '../../base/components';
+import {useLocale} from '../../base/i18n';
 import {FormIntroduction} from './FormIntroduction';
 import {useSignInMail, useSignInVerification} from './useSignIn';
 

@@ -1,5 +1,5 @@
-import {FormField} from '../components';
-import {useLocale} from '../i18n';
+import {FormField} from '../../base/components';
+import {useLocale} from '../../base/i18n';
 
 const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/;
 const MIN_PASSWORD_LENGTH = 8;

@@ -1,8 +1,8 @@
 import {useEffect} from 'react';
 import {useSelector} from 'react-redux';
-import {showToast} from '../components';
-import {useLocale} from '../i18n';
-import {selectSession} from './sessionSlice';
+import {showToast} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {selectSession} from '../../base/api/sessionSlice';
 
 export function useSessionExpiryToast() {
   const {getText} = useLocale();

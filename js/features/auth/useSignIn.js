@@ -1,9 +1,9 @@
 import {useMutation} from '@tanstack/react-query';
 import {useDispatch} from 'react-redux';
-import {requestSignInLink, signInWithPassword, verifySignIn} from '../api/account';
-import {useLocale} from '../i18n';
-import {useServices} from '../ServicesContext';
-import {setIsResettingPassword, startSession} from './sessionSlice';
+import {requestSignInLink, signInWithPassword, verifySignIn} from '../../base/api/account';
+import {useLocale} from '../../base/i18n';
+import {useServices} from '../../base/ServicesContext';
+import {setIsResettingPassword, startSession} from '../../base/api/sessionSlice';
 
 export function usePasswordSignIn() {
   const {api} = useServices();

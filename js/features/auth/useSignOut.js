@@ -1,6 +1,6 @@
-import {revokeSession} from '../api/account';
-import {useServices} from '../ServicesContext';
-import {endSession, selectToken} from './sessionSlice';
+import {revokeSession} from '../../base/api/account';
+import {useServices} from '../../base/ServicesContext';
+import {endSession, selectToken} from '../../base/api/sessionSlice';
 
 /** Returns a function that signs out at once, also offline: a token that was not revoked expires unused. */
 export function useSignOut() {

@@ -1,6 +1,6 @@
 import {useSelector} from 'react-redux';
-import {Chip} from '../components';
-import {useLocale} from '../i18n';
+import {Chip} from '../../base/components';
+import {useLocale} from '../../base/i18n';
 import {selectGlasses} from './glassesSlice';
 
 const LOW_BATTERY_PERCENT = 20;

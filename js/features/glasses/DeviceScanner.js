@@ -1,10 +1,10 @@
 import {useEffect, useState} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {shallowEqual} from 'react-redux';
-import {Card, Column, ListRow, ListSection, Row, Text} from '../components';
-import {useLocale} from '../i18n';
-import {useServices} from '../ServicesContext';
-import {createStyles, RADIUS, SPACING, useTheme} from '../theme';
+import {Card, Column, ListRow, ListSection, Row, Text} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {useServices} from '../../base/ServicesContext';
+import {createStyles, RADIUS, SPACING, useTheme} from '../../base/theme';
 import {GlassesIllustration} from './GlassesIllustration';
 
 const STEP_KEYS = ['glasses.pairStepPower', 'glasses.pairStepButton', 'glasses.pairStepChoose'];

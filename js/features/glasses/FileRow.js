@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
-import {Card, Column, Icon, Text, Thumbnail} from '../components';
-import {useLocale} from '../i18n';
-import {SPACING, useTheme} from '../theme';
+import {Card, Column, Icon, Text, Thumbnail} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {SPACING, useTheme} from '../../base/theme';
 import {getAccessibleFileLabel, getDurationLabel, getFileName} from './fileLabels';
 
 export function FileRow({file, isSelected, isDisabled, onToggle}) {

@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 import {StyleSheet} from 'react-native';
-import {Card, Chip, Column, Row, Text, Thumbnail} from '../components';
-import {useLocale} from '../i18n';
-import {SPACING} from '../theme';
+import {Card, Chip, Column, Row, Text, Thumbnail} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {SPACING} from '../../base/theme';
 import {getDurationErrorCode} from './durationLimits';
 import {getAccessibleFileLabel, getDurationLabel} from './fileLabels';
 

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {Banner, Chip} from '../components';
-import {useLocale} from '../i18n';
-import {usePlatform} from '../platform/PlatformContext';
+import {Banner, Chip} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {usePlatform} from '../../base/platform/PlatformContext';
 import {SourceCard} from '../recording/SourceCard';
 import {ConnectionChip} from './ConnectionChip';
 import {getBluetoothProblemCode, getProblemTexts} from './problems';

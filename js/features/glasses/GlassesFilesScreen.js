@@ -12,9 +12,9 @@ import {
   SkeletonList,
   Text,
   TitleBar,
-} from '../components';
-import {useLocale} from '../i18n';
-import {SPACING} from '../theme';
+} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {SPACING} from '../../base/theme';
 import {FileRow} from './FileRow';
 import {GlassesIllustration} from './GlassesIllustration';
 import {ProblemState} from './ProblemState';

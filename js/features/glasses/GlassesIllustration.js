@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import Svg, {Circle, Ellipse, G, Path} from 'react-native-svg';
-import {useTheme} from '../theme';
+import {useTheme} from '../../base/theme';
 
 const LEFT_LENS = 'M44 56h52a10 10 0 0 1 10 11l-2 15a24 24 0 0 1-24 21H64a24 24 0 0 1-24-20l-3-19a7 7 0 0 1 7-8z';
 const LEFT_TEMPLE = 'M27 58l27-29a12 12 0 0 1 16-1l5 5';

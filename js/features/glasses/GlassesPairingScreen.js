@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {ActivityIndicator} from 'react-native';
-import {EmptyState, Screen, showToast, SkeletonList, TitleBar, useConfirm} from '../components';
-import {useLocale} from '../i18n';
-import {useServices} from '../ServicesContext';
-import {useTheme} from '../theme';
+import {EmptyState, Screen, showToast, SkeletonList, TitleBar, useConfirm} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {useServices} from '../../base/ServicesContext';
+import {useTheme} from '../../base/theme';
 import {DeviceScanner} from './DeviceScanner';
 import {GlassesIllustration} from './GlassesIllustration';
 import {PairedDevice} from './PairedDevice';

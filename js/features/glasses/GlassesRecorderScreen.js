@@ -1,6 +1,6 @@
-import {Button, EmptyState, Screen, TitleBar} from '../components';
-import {useLocale} from '../i18n';
-import {ThemeProvider} from '../theme';
+import {Button, EmptyState, Screen, TitleBar} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {ThemeProvider} from '../../base/theme';
 import {GlassesIllustration} from './GlassesIllustration';
 import {GlassesRecorderView} from './GlassesRecorderView';
 import {isInProgress} from './glassesSlice';

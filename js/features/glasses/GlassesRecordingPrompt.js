@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {selectUserId} from '../auth/sessionSlice';
-import {Button, Card, Column, IconBadge, Row, Text} from '../components';
-import {useLocale} from '../i18n';
-import {useServices} from '../ServicesContext';
-import {SPACING} from '../theme';
+import {selectUserId} from '../../base/api/sessionSlice';
+import {Button, Card, Column, IconBadge, Row, Text} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {useServices} from '../../base/ServicesContext';
+import {SPACING} from '../../base/theme';
 import {selectRecordings} from './glassesSlice';
 import {getProblemTexts} from './problems';
 import {getRecordingTexts} from './recordingTexts';

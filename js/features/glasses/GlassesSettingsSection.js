@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {ListRow, ListSection} from '../components';
-import {useLocale} from '../i18n';
+import {ListRow, ListSection} from '../../base/components';
+import {useLocale} from '../../base/i18n';
 import {getConnectionLabelKey} from './ConnectionChip';
 import {getProblemTexts} from './problems';
 import {useGlassesState} from './useGlassesState';

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {Button, Column, ProgressBar, Text, Thumbnail} from '../components';
-import {useLocale} from '../i18n';
-import {SPACING} from '../theme';
+import {Button, Column, ProgressBar, Text, Thumbnail} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {SPACING} from '../../base/theme';
 import {GlassesIllustration} from './GlassesIllustration';
 
 /** `progress` is `{receivedBytes, totalBytes}`, or null until the transfer starts. */

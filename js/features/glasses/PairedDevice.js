@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
-import {Banner, Button, Card, Icon, ListRow, ListSection, Row, Text, useConfirm} from '../components';
-import {useLocale} from '../i18n';
-import {useServices} from '../ServicesContext';
-import {SPACING} from '../theme';
+import {Banner, Button, Card, Icon, ListRow, ListSection, Row, Text, useConfirm} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {useServices} from '../../base/ServicesContext';
+import {SPACING} from '../../base/theme';
 import {ConnectionChip, isBatteryLow} from './ConnectionChip';
 import {GlassesIllustration} from './GlassesIllustration';
 import {getConnectionProblemCode, getProblemTexts} from './problems';

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {Button, EmptyState, showToast, useAnnouncement} from '../components';
-import {useLocale} from '../i18n';
-import {useServices} from '../ServicesContext';
+import {Button, EmptyState, showToast, useAnnouncement} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {useServices} from '../../base/ServicesContext';
 import {selectGlasses} from './glassesSlice';
 import {getConnectionProblemCode, getProblemTexts, PROBLEMS} from './problems';
 

@@ -1,4 +1,4 @@
-import {MAX_DURATION_SEC, MIN_DURATION_SEC} from '../recording/limits';
+import {MAX_DURATION_SEC, MIN_DURATION_SEC} from '../../base/limits';
 
 // The glasses check their time limit once a second. The server allows the same excess.
 const DURATION_TOLERANCE_SEC = 2;

@@ -1,4 +1,4 @@
-import {formatDuration} from '../i18n';
+import {formatDuration} from '../../base/i18n';
 
 /** The glasses' file names mean nothing to a user, so a file is named by its kind and time. */
 export function getFileName({isVideo, capturedAtMs}, {getText, formatDateTime}) {

@@ -1,8 +1,8 @@
 import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
-import {showToast, useConfirm} from '../components';
-import {useLocale} from '../i18n';
-import {useServices} from '../ServicesContext';
+import {showToast, useConfirm} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {useServices} from '../../base/ServicesContext';
 import {getFileName} from './fileLabels';
 import {getProblemCode, getProblemTexts} from './problems';
 

@@ -1,5 +1,5 @@
 import {useCallback, useEffect, useEffectEvent, useState} from 'react';
-import {useServices} from '../ServicesContext';
+import {useServices} from '../../base/ServicesContext';
 import {ignoreError} from './async';
 import {INITIAL_DETAIL_COUNT} from './service/fileManager';
 

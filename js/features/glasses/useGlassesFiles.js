@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
-import {useServices} from '../ServicesContext';
+import {useServices} from '../../base/ServicesContext';
 import {getConnectionProblemCode, getProblemCode} from './problems';
 import {useFileDetails} from './useFileDetails';
 import {useGlassesState} from './useGlassesState';

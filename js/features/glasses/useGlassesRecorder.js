@@ -1,9 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useSelector} from 'react-redux';
-import {selectUserId} from '../auth/sessionSlice';
-import {useKeepAwake} from '../platform/useKeepAwake';
-import {useServices} from '../ServicesContext';
+import {selectUserId} from '../../base/api/sessionSlice';
+import {useKeepAwake} from '../../base/platform/useKeepAwake';
+import {useServices} from '../../base/ServicesContext';
 import {isInProgress, isRecordingOwnedBy, selectGlasses, selectRecordings} from './glassesSlice';
 import {getProblemCode} from './problems';
 import {useImport} from './useImport';

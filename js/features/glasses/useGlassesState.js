@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {useSelector} from 'react-redux';
-import {useServices} from '../ServicesContext';
+import {useServices} from '../../base/ServicesContext';
 import {selectGlasses} from './glassesSlice';
 
 /** Returns the store's glasses state, after checking the Bluetooth permission without a prompt. */

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
-import {usePlatform} from '../platform/PlatformContext';
-import {useKeepAwake} from '../platform/useKeepAwake';
+import {usePlatform} from '../../base/platform/PlatformContext';
+import {useKeepAwake} from '../../base/platform/useKeepAwake';
 import {getProblemCode} from './problems';
 
 /**

@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {usePlatform} from '../platform/PlatformContext';
+import {usePlatform} from '../../base/platform/PlatformContext';
 
 export function useIsForeground() {
   const {appState} = usePlatform();

@@ -1,8 +1,8 @@
 import {View} from 'react-native';
 import Svg, {Circle, Ellipse, G, Path, Rect} from 'react-native-svg';
-import {Button, EmptyState} from '../components';
-import {useLocale} from '../i18n';
-import {COLORS, useTheme} from '../theme';
+import {Button, EmptyState} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {COLORS, useTheme} from '../../base/theme';
 
 const STEP_LINE_WIDTHS = [54, 38, 30];
 

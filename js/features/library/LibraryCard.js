@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {memo} from 'react';
-import {regenerateSop} from '../api/sops';
-import {Button, Chip, showToast} from '../components';
-import {useLocale} from '../i18n';
-import {useServices} from '../ServicesContext';
-import {describeSop} from './describeSop';
-import {SopCard} from './SopCard';
-import {SopStatusChip} from './SopStatusChip';
+import {regenerateSop} from '../../base/api/sops';
+import {Button, Chip, showToast} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {useServices} from '../../base/ServicesContext';
+import {describeSop} from '../sops/describeSop';
+import {SopCard} from '../../base/components/SopCard';
+import {SopStatusChip} from '../../base/components/SopStatusChip';
 
 /** The card of an SOP that the server has. */
 export const LibraryCard = memo(({sop}) => {

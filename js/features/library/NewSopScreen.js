@@ -1,12 +1,12 @@
 import {View} from 'react-native';
-import {useUser} from '../auth/useUser';
-import {Icon, Row, Screen, Text, TitleBar} from '../components';
+import {useUser} from '../../base/api/useUser';
+import {Icon, Row, Screen, Text, TitleBar} from '../../base/components';
 import {GlassesChoices} from '../glasses/GlassesChoices';
-import {useLocale} from '../i18n';
+import {useLocale} from '../../base/i18n';
 import {UpgradePrompt} from '../plan/UpgradePrompt';
-import {createStyles, RADIUS, SPACING} from '../theme';
+import {createStyles, RADIUS, SPACING} from '../../base/theme';
 import {useUsedSopCount} from '../uploads/useUploads';
-import {SourceCard} from './SourceCard';
+import {SourceCard} from '../recording/SourceCard';
 
 const TARGET = {kind: 'sop'};
 const TIPS = [

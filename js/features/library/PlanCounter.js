@@ -1,8 +1,8 @@
 import {View} from 'react-native';
-import {useUser} from '../auth/useUser';
-import {Text} from '../components';
-import {useLocale} from '../i18n';
-import {createStyles, RADIUS, SPACING} from '../theme';
+import {useUser} from '../../base/api/useUser';
+import {Text} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {createStyles, RADIUS, SPACING} from '../../base/theme';
 import {useUsedSopCount} from '../uploads/useUploads';
 
 export function PlanCounter() {

@@ -1,7 +1,7 @@
 import {TextInput, View} from 'react-native';
-import {Icon, IconButton} from '../components';
-import {useLocale} from '../i18n';
-import {createStyles, FONTS, RADIUS, SPACING, TARGET_SIZE, useTheme} from '../theme';
+import {Icon, IconButton} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {createStyles, FONTS, RADIUS, SPACING, TARGET_SIZE, useTheme} from '../../base/theme';
 
 export function SearchField({value, onChangeText}) {
   const styles = useStyles();

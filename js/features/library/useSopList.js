@@ -1,8 +1,8 @@
 import {keepPreviousData, useInfiniteQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
-import {fetchSopPage} from '../api/library';
-import {createPagedQueryOptions, listPageItems} from '../api/pagedQuery';
-import {useServices} from '../ServicesContext';
+import {fetchSopPage} from '../../base/api/library';
+import {createPagedQueryOptions, listPageItems} from '../../base/api/pagedQuery';
+import {useServices} from '../../base/ServicesContext';
 
 export const SEARCH_DELAY_MS = 250;
 const POLL_INTERVALS_MS = {processing: 1000, uploading: 10_000};

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
-import {useUser} from '../auth/useUser';
-import {Button, Card, Chip, ProgressBar, Row, Text} from '../components';
-import {useLocale} from '../i18n';
-import {SPACING} from '../theme';
+import {useUser} from '../../base/api/useUser';
+import {Button, Card, Chip, ProgressBar, Row, Text} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {SPACING} from '../../base/theme';
 import {useUsedSopCount} from '../uploads/useUploads';
 
 export function PlanCard() {

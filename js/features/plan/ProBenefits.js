@@ -1,5 +1,5 @@
-import {Column, IconBadge, Row, Text} from '../components';
-import {useLocale} from '../i18n';
+import {Column, IconBadge, Row, Text} from '../../base/components';
+import {useLocale} from '../../base/i18n';
 
 const BENEFITS = [
   {icon: 'infinity', titleKey: 'plan.unlimitedTitle', messageKey: 'plan.unlimitedMessage'},

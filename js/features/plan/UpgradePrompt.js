@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
-import {Button, Card, Column, IconBadge, Sheet, Text} from '../components';
-import {useLocale} from '../i18n';
-import {SPACING} from '../theme';
+import {Button, Card, Column, IconBadge, Sheet, Text} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {SPACING} from '../../base/theme';
 import {ProBenefits} from './ProBenefits';
 
 const REASONS = {

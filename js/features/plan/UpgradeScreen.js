@@ -1,6 +1,6 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {StyleSheet} from 'react-native';
-import {useUser} from '../auth/useUser';
+import {useUser} from '../../base/api/useUser';
 import {
   Banner,
   Button,
@@ -13,10 +13,10 @@ import {
   showToast,
   Text,
   TitleBar,
-} from '../components';
-import {useLocale} from '../i18n';
-import {useServices} from '../ServicesContext';
-import {SPACING} from '../theme';
+} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {useServices} from '../../base/ServicesContext';
+import {SPACING} from '../../base/theme';
 import {redeemReceipts} from './billing';
 import {ProBenefits} from './ProBenefits';
 

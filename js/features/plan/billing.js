@@ -1,7 +1,7 @@
-import {submitReceipt} from '../api/plan';
-import {setUser} from '../auth/sessionSlice';
+import {submitReceipt} from '../../base/api/plan';
+import {setUser} from '../../base/api/sessionSlice';
 
-/** @typedef {import('../api/schema').Receipt} Receipt */
+/** @typedef {import('../../base/api/schema').Receipt} Receipt */
 
 /**
  * @typedef {object} Billing The store behind `platform.billing`. A build without one has only `isAvailable: false`.

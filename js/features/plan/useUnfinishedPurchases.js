@@ -1,7 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 import {useSelector} from 'react-redux';
-import {selectUserId} from '../auth/sessionSlice';
-import {useServices} from '../ServicesContext';
+import {selectUserId} from '../../base/api/sessionSlice';
+import {useServices} from '../../base/ServicesContext';
 import {redeemReceipts} from './billing';
 
 /** Redeems a purchase that was paid but not confirmed: at sign-in, and whenever the app refreshes its queries. */

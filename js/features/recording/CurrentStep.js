@@ -1,7 +1,7 @@
 import {ScrollView, View} from 'react-native';
-import {Banner, Column, Text, useAnnouncement} from '../components';
-import {useLocale} from '../i18n';
-import {createStyles, RADIUS, SPACING} from '../theme';
+import {Banner, Column, Text, useAnnouncement} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {createStyles, RADIUS, SPACING} from '../../base/theme';
 import {RecorderButton} from './RecorderButton';
 
 /** The step that a trainee is performing. With `onPrevious`, it has a button that goes back one step. */

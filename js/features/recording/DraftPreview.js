@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import Video from 'react-native-video';
-import {Banner, Chip, IconButton, Row, Thumbnail} from '../components';
-import {formatDuration, useLocale} from '../i18n';
-import {useFileUri} from '../platform/useFileUri';
-import {createStyles, RADIUS, TARGET_SIZE} from '../theme';
+import {Banner, Chip, IconButton, Row, Thumbnail} from '../../base/components';
+import {formatDuration, useLocale} from '../../base/i18n';
+import {useFileUri} from '../../base/platform/useFileUri';
+import {createStyles, RADIUS, TARGET_SIZE} from '../../base/theme';
 import {getOriginalName, getThumbnailName} from '../uploads/fileNames';
 
 const END_MESSAGE_KEYS = {limit: 'recording.endedAtLimit', interrupted: 'recording.endedByInterruption'};

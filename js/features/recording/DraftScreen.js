@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {Button, IconButton, Screen, showToast, TitleBar} from '../components';
-import {useLocale} from '../i18n';
-import {useServices} from '../ServicesContext';
+import {Button, IconButton, Screen, showToast, TitleBar} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {useServices} from '../../base/ServicesContext';
 import {DraftPreview} from './DraftPreview';
 import {leaveDraft} from './leaveDraft';
-import {useConfirmDiscard} from './useConfirmDiscard';
+import {useConfirmDiscard} from '../uploads/useConfirmDiscard';
 
 /** The frame of the title form and the submit confirmation. Closing it keeps the draft; only Discard deletes it. */
 export function DraftScreen({draft, title, submitLabel, onSubmit, children}) {

@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
-import {Button, Card, Chip, Column, IconBadge, Row, Screen, Text, TitleBar} from '../components';
-import {useLocale} from '../i18n';
-import {usePlatform} from '../platform/PlatformContext';
-import {SPACING} from '../theme';
+import {Button, Card, Chip, Column, IconBadge, Row, Screen, Text, TitleBar} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {usePlatform} from '../../base/platform/PlatformContext';
+import {SPACING} from '../../base/theme';
 
 const DESCRIPTIONS = {
   camera: {icon: 'video-outline', titleKey: 'recording.camera', reasonKey: 'recording.cameraReason'},

@@ -1,5 +1,5 @@
-import {IconButton} from '../components';
-import {createStyles, TARGET_SIZE} from '../theme';
+import {IconButton} from '../../base/components';
+import {createStyles, TARGET_SIZE} from '../../base/theme';
 
 /** A round button over the camera's picture, large enough for a gloved hand. */
 export function RecorderButton({isActive = false, style, ...props}) {

@@ -1,8 +1,8 @@
 import {ActivityIndicator, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Icon, Row, Text, Touchable, useAnnouncement} from '../components';
-import {useLocale} from '../i18n';
-import {createStyles, RADIUS, SPACING, TARGET_SIZE, useTheme} from '../theme';
+import {Icon, Row, Text, Touchable, useAnnouncement} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {createStyles, RADIUS, SPACING, TARGET_SIZE, useTheme} from '../../base/theme';
 
 const SHUTTER_SIZE = 80;
 

@@ -1,12 +1,12 @@
 import {useEffect} from 'react';
 import {StackActions, usePreventRemove} from '@react-navigation/native';
-import {Screen, TitleBar} from '../components';
-import {useLocale} from '../i18n';
-import {useKeepAwake} from '../platform/useKeepAwake';
-import {ThemeProvider} from '../theme';
+import {Screen, TitleBar} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {useKeepAwake} from '../../base/platform/useKeepAwake';
+import {ThemeProvider} from '../../base/theme';
 import {PermissionsNotice} from './PermissionsNotice';
 import {useCapturePermissions} from './useCapturePermissions';
-import {useConfirmDiscard} from './useConfirmDiscard';
+import {useConfirmDiscard} from '../uploads/useConfirmDiscard';
 import {useRecorder} from './useRecorder';
 import {Viewfinder} from './Viewfinder';
 

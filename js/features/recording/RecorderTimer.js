@@ -1,9 +1,9 @@
 import {useEffect, useState} from 'react';
 import {View} from 'react-native';
-import {Text, useAnnouncement} from '../components';
-import {formatDuration, useLocale} from '../i18n';
-import {createStyles, RADIUS, SPACING, TARGET_SIZE} from '../theme';
-import {MAX_DURATION_SEC} from './limits';
+import {Text, useAnnouncement} from '../../base/components';
+import {formatDuration, useLocale} from '../../base/i18n';
+import {createStyles, RADIUS, SPACING, TARGET_SIZE} from '../../base/theme';
+import {MAX_DURATION_SEC} from '../../base/limits';
 
 const TICK_INTERVAL_MS = 250;
 const WARNING_SEC = MAX_DURATION_SEC - 60;

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {EmptyState, Screen, TitleBar} from '../components';
-import {useLocale} from '../i18n';
-import {useServices} from '../ServicesContext';
+import {EmptyState, Screen, TitleBar} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {useServices} from '../../base/ServicesContext';
 import {SubmitConfirmation} from './SubmitConfirmation';
 import {TitleForm} from './TitleForm';
 

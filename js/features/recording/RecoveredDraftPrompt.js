@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {useConfirm} from '../components';
-import {useLocale} from '../i18n';
+import {useConfirm} from '../../base/components';
+import {useLocale} from '../../base/i18n';
 import {uploadActions} from '../uploads/uploadsSlice';
 import {useUploads} from '../uploads/useUploads';
 

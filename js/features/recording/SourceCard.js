@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
-import {Card, Column, Icon, IconBadge, Row, Text} from '../components';
-import {SPACING} from '../theme';
+import {Card, Column, Icon, IconBadge, Row, Text} from '../../base/components';
+import {SPACING} from '../../base/theme';
 
 /** One way to get a video. `children` show its status, or the reason why it is `disabled`. */
 export function SourceCard({icon, title, description, onPress, disabled = false, children}) {

@@ -1,5 +1,5 @@
-import {Card, Column, Icon, Row, Text} from '../components';
-import {useLocale} from '../i18n';
+import {Card, Column, Icon, Row, Text} from '../../base/components';
+import {useLocale} from '../../base/i18n';
 import {DraftScreen} from './DraftScreen';
 import {useSubmitDraft} from './useSubmitDraft';
 

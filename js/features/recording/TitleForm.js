@@ -1,8 +1,8 @@
 import {useEffect} from 'react';
 import {useForm} from 'react-hook-form';
-import {FormField} from '../components';
-import {useLocale} from '../i18n';
-import {useServices} from '../ServicesContext';
+import {FormField} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {useServices} from '../../base/ServicesContext';
 import {DraftScreen} from './DraftScreen';
 import {useSubmitDraft} from './useSubmitDraft';
 

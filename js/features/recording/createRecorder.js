@@ -1,5 +1,5 @@
 import {createStopwatch} from './createStopwatch';
-import {MAX_DURATION_SEC} from './limits';
+import {MAX_DURATION_SEC} from '../../base/limits';
 
 const MIN_FREE_BYTES = 100 * 1024 * 1024;
 const INITIAL_STATE = {status: 'idle', markerSecs: [], problem: null, draftId: null};
@@ -69,7 +69,7 @@ export function createRecorder({target, uploadQueue, platform: {files, crashRepo
     return finishRecording(await recording.finished);
   }
 
-  /** @param {import('../platform/camera').CameraController} camera */
+  /** @param {import('../../base/platform/camera').CameraController} camera */
   function start(camera) {
     if (state.status === 'idle') {
       requestedEnd = null;

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import {usePlatform} from '../platform/PlatformContext';
+import {usePlatform} from '../../base/platform/PlatformContext';
 
 const READY_TIMEOUT_MS = 10000;
 

@@ -1,5 +1,5 @@
 import {useCallback, useEffect, useState} from 'react';
-import {usePlatform} from '../platform/PlatformContext';
+import {usePlatform} from '../../base/platform/PlatformContext';
 
 const KINDS = ['camera', 'microphone'];
 

@@ -1,6 +1,6 @@
 import {useEffect, useState, useSyncExternalStore} from 'react';
-import {usePlatform} from '../platform/PlatformContext';
-import {useServices} from '../ServicesContext';
+import {usePlatform} from '../../base/platform/PlatformContext';
+import {useServices} from '../../base/ServicesContext';
 import {createRecorder} from './createRecorder';
 
 /** Returns a recorder for `target` and its state. Leaving the foreground or unmounting ends a recording and keeps it. */

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useServices} from '../ServicesContext';
+import {useServices} from '../../base/ServicesContext';
 import {leaveDraft} from './leaveDraft';
 
 /** Returns a function that queues `draft` with `details` and leaves its form. */

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useDispatch} from 'react-redux';
-import {setUser} from '../auth/sessionSlice';
-import {FormScreen, showToast} from '../components';
+import {setUser} from '../../base/api/sessionSlice';
+import {FormScreen, showToast} from '../../base/components';
 
 /** A FormScreen whose `saveValues` resolves with the updated user. */
 export function AccountForm({successMessage, ...formProps}) {

@@ -1,13 +1,24 @@
 import {useMutation} from '@tanstack/react-query';
 import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
-import {deleteUser} from '../api/account';
-import {endSession} from '../auth/sessionSlice';
-import {useUser} from '../auth/useUser';
-import {Button, Card, ErrorBanner, Icon, Row, Screen, showToast, Text, TitleBar, useConfirm} from '../components';
-import {useLocale} from '../i18n';
-import {useServices} from '../ServicesContext';
-import {SPACING} from '../theme';
+import {deleteUser} from '../../base/api/account';
+import {endSession} from '../../base/api/sessionSlice';
+import {useUser} from '../../base/api/useUser';
+import {
+  Button,
+  Card,
+  ErrorBanner,
+  Icon,
+  Row,
+  Screen,
+  showToast,
+  Text,
+  TitleBar,
+  useConfirm,
+} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {useServices} from '../../base/ServicesContext';
+import {SPACING} from '../../base/theme';
 import {useUnsentCount} from '../uploads/useUploads';
 
 export function DeleteAccountScreen() {

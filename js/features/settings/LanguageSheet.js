@@ -1,8 +1,8 @@
 import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {ListRow, Sheet} from '../components';
-import {useLocale} from '../i18n';
-import {LANGUAGE_NAMES} from '../i18n/stringTable';
+import {ListRow, Sheet} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {LANGUAGE_NAMES} from '../../base/i18n/stringTable';
 import {selectLanguage, setLanguage} from './preferencesSlice';
 
 export function LanguageSheet({isVisible, onClose}) {

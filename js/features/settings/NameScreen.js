@@ -1,9 +1,9 @@
 import {useForm} from 'react-hook-form';
-import {updateUser} from '../api/account';
+import {updateUser} from '../../base/api/account';
 import {NameField} from '../auth/accountFields';
-import {useUser} from '../auth/useUser';
-import {useLocale} from '../i18n';
-import {useServices} from '../ServicesContext';
+import {useUser} from '../../base/api/useUser';
+import {useLocale} from '../../base/i18n';
+import {useServices} from '../../base/ServicesContext';
 import {AccountForm} from './AccountForm';
 
 export function NameScreen() {

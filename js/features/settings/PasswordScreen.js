@@ -1,10 +1,10 @@
 import {useForm} from 'react-hook-form';
-import {setPassword} from '../api/account';
+import {setPassword} from '../../base/api/account';
 import {CurrentPasswordField, NewPasswordField} from '../auth/accountFields';
-import {useUser} from '../auth/useUser';
-import {Text} from '../components';
-import {useLocale} from '../i18n';
-import {useServices} from '../ServicesContext';
+import {useUser} from '../../base/api/useUser';
+import {Text} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {useServices} from '../../base/ServicesContext';
 import {AccountForm} from './AccountForm';
 
 export function PasswordScreen() {

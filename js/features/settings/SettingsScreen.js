@@ -2,14 +2,25 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useSignOut} from '../auth/useSignOut';
-import {useUser} from '../auth/useUser';
-import {Card, Column, Icon, IconBadge, ListRow, ListSection, Screen, TabHeader, Text, useConfirm} from '../components';
+import {useUser} from '../../base/api/useUser';
+import {
+  Card,
+  Column,
+  Icon,
+  IconBadge,
+  ListRow,
+  ListSection,
+  Screen,
+  TabHeader,
+  Text,
+  useConfirm,
+} from '../../base/components';
 import {GlassesSettingsSection} from '../glasses/GlassesSettingsSection';
-import {useLocale} from '../i18n';
-import {LANGUAGE_NAMES} from '../i18n/stringTable';
+import {useLocale} from '../../base/i18n';
+import {LANGUAGE_NAMES} from '../../base/i18n/stringTable';
 import {PlanCard} from '../plan/PlanCard';
 import {selectChangedSopDrafts} from '../sops/editor/draftsSlice';
-import {SPACING} from '../theme';
+import {SPACING} from '../../base/theme';
 import {useUnsentCount} from '../uploads/useUploads';
 import {LanguageSheet} from './LanguageSheet';
 

@@ -1,9 +1,9 @@
 import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {updateUser} from '../api/account';
-import {selectUser, selectUserId, setUser} from '../auth/sessionSlice';
-import {useLocale} from '../i18n';
-import {useServices} from '../ServicesContext';
+import {updateUser} from '../../base/api/account';
+import {selectUser, selectUserId, setUser} from '../../base/api/sessionSlice';
+import {useLocale} from '../../base/i18n';
+import {useServices} from '../../base/ServicesContext';
 
 /** Tells the server the app's language, which it uses for mail. After a failure, the next launch tries again. */
 export function useLanguageSync() {

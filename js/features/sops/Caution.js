@@ -1,7 +1,7 @@
 import {View} from 'react-native';
-import {Icon, Text} from '../components';
-import {useLocale} from '../i18n';
-import {createStyles, FONTS, RADIUS, SPACING} from '../theme';
+import {Icon, Text} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {createStyles, FONTS, RADIUS, SPACING} from '../../base/theme';
 
 export function Caution({text, isLarge = false}) {
   const styles = useStyles();

@@ -1,5 +1,5 @@
-import {QueryLoader} from '../components';
-import {useLocale} from '../i18n';
+import {QueryLoader} from '../../base/components';
+import {useLocale} from '../../base/i18n';
 import {SopSkeleton} from './SopSkeleton';
 import {useSop} from './useSop';
 

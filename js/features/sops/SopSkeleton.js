@@ -1,6 +1,6 @@
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {Column, Screen, SkeletonBlock, SkeletonList, TitleBar} from '../components';
-import {SPACING} from '../theme';
+import {Column, Screen, SkeletonBlock, SkeletonList, TitleBar} from '../../base/components';
+import {SPACING} from '../../base/theme';
 
 /** The loading screen of an SOP: the shapes of its video, title and steps. */
 export function SopSkeleton() {

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
-import {Card, Column, Text, Thumbnail, Touchable, useIsNarrow} from '../components';
-import {formatDuration, useLocale} from '../i18n';
-import {createStyles, RADIUS, SPACING} from '../theme';
+import {Card, Column, Text, Thumbnail, Touchable, useIsNarrow} from '../../base/components';
+import {formatDuration, useLocale} from '../../base/i18n';
+import {createStyles, RADIUS, SPACING} from '../../base/theme';
 import {Caution} from './Caution';
 import {StepFlags} from './StepFlags';
 

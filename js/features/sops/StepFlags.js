@@ -1,5 +1,5 @@
-import {Chip, Row} from '../components';
-import {useLocale} from '../i18n';
+import {Chip, Row} from '../../base/components';
+import {useLocale} from '../../base/i18n';
 
 /** The chips of a step. The wording flag is for the author, so it needs `isAuthor`. */
 export function StepFlags({step, isAuthor = false}) {

@@ -1,5 +1,5 @@
-import {Chip, Row} from '../components';
-import {useLocale} from '../i18n';
+import {Chip, Row} from '../../base/components';
+import {useLocale} from '../../base/i18n';
 
 export function ToolChips({tools}) {
   const {getText} = useLocale();

@@ -1,7 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
-import {isNetworkError} from '../api/ApiError';
-import {fetchSop} from '../api/sops';
-import {useServices} from '../ServicesContext';
+import {isNetworkError} from '../../base/api/ApiError';
+import {fetchSop} from '../../base/api/sops';
+import {useServices} from '../../base/ServicesContext';
 
 const POLL_INTERVALS_MS = {processing: 1000, uploading: 3000};
 

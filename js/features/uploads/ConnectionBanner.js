@@ -1,6 +1,6 @@
-import {useIsOffline} from '../api/connectionSlice';
-import {Banner} from '../components';
-import {useLocale} from '../i18n';
+import {useIsOffline} from '../../base/api/connectionSlice';
+import {Banner} from '../../base/components';
+import {useLocale} from '../../base/i18n';
 
 /** Shown while requests get no response, whatever the system reports about the network. */
 export function ConnectionBanner({isFullWidth = true}) {

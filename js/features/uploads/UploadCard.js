@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {Button, Chip, IconButton, MenuSheet} from '../components';
-import {useLocale} from '../i18n';
-import {SopCard} from '../library/SopCard';
-import {SopStatusChip} from '../library/SopStatusChip';
-import {useFileUri} from '../platform/useFileUri';
+import {Button, Chip, IconButton, MenuSheet} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {SopCard} from '../../base/components/SopCard';
+import {SopStatusChip} from '../../base/components/SopStatusChip';
+import {useFileUri} from '../../base/platform/useFileUri';
 import {describeUpload} from './describeUpload';
 import {getThumbnailName} from './fileNames';
 import {useUploadActions} from './useUploadActions';

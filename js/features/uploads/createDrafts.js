@@ -1,5 +1,5 @@
 import uuid from 'react-native-uuid';
-import {MIN_DURATION_SEC} from '../recording/limits';
+import {MIN_DURATION_SEC} from '../../base/limits';
 import {getOriginalName, getThumbnailName, RECORDINGS_DIRECTORY} from './fileNames';
 
 // Several times the size of a recording of MIN_DURATION_SEC.

@@ -1,5 +1,5 @@
 import uuid from 'react-native-uuid';
-import {throwIfAborted} from '../platform/abort';
+import {throwIfAborted} from '../../base/platform/abort';
 import {getCompressedName} from './fileNames';
 import {prepareFile} from './prepareFile';
 import {UploadFailure} from './UploadFailure';

@@ -1,4 +1,4 @@
-import {ApiError, isNetworkError} from '../api/ApiError';
+import {ApiError, isNetworkError} from '../../base/api/ApiError';
 import {createTransfer} from './createTransfer';
 import {getChunkBytes, getRetryDelayMs, isPermanentError, POLL_INTERVAL_MS} from './retryPolicy';
 

@@ -1,6 +1,6 @@
 import uuid from 'react-native-uuid';
-import {throwIfAborted} from '../platform/abort';
-import {MAX_UPLOAD_BYTES} from '../recording/limits';
+import {throwIfAborted} from '../../base/platform/abort';
+import {MAX_UPLOAD_BYTES} from '../../base/limits';
 import {getCompressedName, getOriginalName} from './fileNames';
 import {UploadFailure} from './UploadFailure';
 

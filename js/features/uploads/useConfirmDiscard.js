@@ -1,5 +1,5 @@
-import {useConfirm} from '../components';
-import {useLocale} from '../i18n';
+import {useConfirm} from '../../base/components';
+import {useLocale} from '../../base/i18n';
 
 /** Returns a function that asks before a recording is deleted, and resolves to true when the user confirms. */
 export function useConfirmDiscard() {

@@ -1,7 +1,7 @@
-import {showToast} from '../components';
-import {useLocale} from '../i18n';
-import {useConfirmDiscard} from '../recording/useConfirmDiscard';
-import {useServices} from '../ServicesContext';
+import {showToast} from '../../base/components';
+import {useLocale} from '../../base/i18n';
+import {useConfirmDiscard} from './useConfirmDiscard';
+import {useServices} from '../../base/ServicesContext';
 
 /** What the user can do with a queued or failed upload, as MenuSheet items; false where it does not apply. */
 export function useUploadActions({id, status, errorCode}) {

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
-import {selectUserId} from '../auth/sessionSlice';
-import {useUser} from '../auth/useUser';
+import {selectUserId} from '../../base/api/sessionSlice';
+import {useUser} from '../../base/api/useUser';
 import {isAvailableTo} from './uploadsSlice';
 
 const LISTED_STATUSES = ['draft', 'queued', 'failed'];

@@ -1,6 +1,6 @@
-import {createErrorReply} from '../../../dev/backend/routes';
-import {startServices} from '../../../dev/testing/renderApp';
-import {selectToken, startSession} from '../../auth/sessionSlice';
+import {createErrorReply} from '../../../../dev/backend/routes';
+import {startServices} from '../../../../dev/testing/renderApp';
+import {selectToken, startSession} from '../sessionSlice';
 import {selectIsReachable} from '../connectionSlice';
 
 async function startWithReply(createReply) {

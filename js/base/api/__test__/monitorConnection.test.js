@@ -1,6 +1,6 @@
 import {QueryObserver} from '@tanstack/react-query';
 import {waitFor} from '@testing-library/react-native';
-import {startServices} from '../../../dev/testing/renderApp';
+import {startServices} from '../../../../dev/testing/renderApp';
 import {selectIsReachable} from '../connectionSlice';
 
 function observeQuery({queryClient, api}, path) {

@@ -1,7 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Keyboard} from 'react-native';
-import {renderApp, renderComponent} from '../../../dev/testing/renderApp';
-import {endSession} from '../../auth/sessionSlice';
+import {renderApp, renderComponent} from '../../../../dev/testing/renderApp';
+import {endSession} from '../../api/sessionSlice';
 import {Button, Sheet, Text, useConfirm} from '..';
 
 const SHEET = <Sheet isVisible title="Steps" onClose={() => {}} />;

@@ -3,7 +3,7 @@ import path from 'node:path';
 import {parse} from 'yaml';
 import {STRING_TABLE} from '../stringTable';
 
-const SOURCE_DIRECTORY = path.join(__dirname, '../..');
+const SOURCE_DIRECTORY = path.join(__dirname, '../../..');
 // Matches 'section.key', and the constant start of a template such as `errors.${code}`, which ends with a period.
 const KEY_PATTERN = new RegExp(`['"\`]((?:${Object.keys(STRING_TABLE.en).join('|')})\\.(?!v\\d)[\\w.]*)['"$]`, 'g');
 

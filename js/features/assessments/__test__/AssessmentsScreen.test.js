@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {addAssessment, addScoredAttempt, createInvite} from '../../../dev/testing/assessmentHelpers';
-import {renderApp} from '../../../dev/testing/renderApp';
+import {addAssessment, addScoredAttempt, createInvite} from '../../../../dev/testing/assessmentHelpers';
+import {renderApp} from '../../../../dev/testing/renderApp';
 
 const renderList = (prepare) =>
   renderApp({plan: 'pro', route: {name: 'Home', params: {screen: 'Assessments'}}, prepare});

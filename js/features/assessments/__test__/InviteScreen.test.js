@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {addAssessment, addAttempt, addScoredAttempt, createInvite} from '../../../dev/testing/assessmentHelpers';
-import {renderApp} from '../../../dev/testing/renderApp';
+import {addAssessment, addAttempt, addScoredAttempt, createInvite} from '../../../../dev/testing/assessmentHelpers';
+import {renderApp} from '../../../../dev/testing/renderApp';
 
 function renderInvite({addAttempts, ...inviteFields}) {
   return renderApp({

@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
-import {addAssessment, addScoredAttempt} from '../../../dev/testing/assessmentHelpers';
-import {renderApp} from '../../../dev/testing/renderApp';
+import {addAssessment, addScoredAttempt} from '../../../../dev/testing/assessmentHelpers';
+import {renderApp} from '../../../../dev/testing/renderApp';
 
 const ATTEMPT_ID = 'attempt-1';
 const SERVER_ERROR = {status: 500, body: {code: 'internal_error', message: 'internal error'}};

@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import uuid from 'react-native-uuid';
-import {createAssessments} from '../../api/assessments';
-import {useUser} from '../../auth/useUser';
-import {Banner, FormField, FormScreen, Screen, TitleBar} from '../../components';
-import {useLocale} from '../../i18n';
+import {createAssessments} from '../../../base/api/assessments';
+import {useUser} from '../../../base/api/useUser';
+import {Banner, FormField, FormScreen, Screen, TitleBar} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
 import {UpgradePrompt} from '../../plan/UpgradePrompt';
-import {useServices} from '../../ServicesContext';
+import {useServices} from '../../../base/ServicesContext';
 import {getSopQueryKey} from '../../sops/useSop';
 import {useAssessmentRefresh} from '../queries';
 import {parseTraineeNames} from './parseTraineeNames';

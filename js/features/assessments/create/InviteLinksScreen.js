@@ -1,7 +1,7 @@
-import {Button, Card, Column, IconButton, Row, Screen, showToast, Text, TitleBar} from '../../components';
-import {useLocale} from '../../i18n';
-import {usePlatform} from '../../platform/PlatformContext';
-import {createStyles, SPACING} from '../../theme';
+import {Button, Card, Column, IconButton, Row, Screen, showToast, Text, TitleBar} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
+import {usePlatform} from '../../../base/platform/PlatformContext';
+import {createStyles, SPACING} from '../../../base/theme';
 
 /** The links of several new assessments, to hand out one by one or as a list. */
 export function InviteLinksScreen({

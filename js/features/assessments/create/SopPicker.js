@@ -16,10 +16,10 @@ import {
   Touchable,
   useAnnouncement,
   useIsNarrow,
-} from '../../components';
-import {useLocale} from '../../i18n';
+} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
 import {SEARCH_DELAY_MS, useSopList} from '../../library/useSopList';
-import {SPACING} from '../../theme';
+import {SPACING} from '../../../base/theme';
 
 /** The form's `sop` field: a card that opens a searchable list of the SOPs that have steps. */
 export function SopPicker({control}) {

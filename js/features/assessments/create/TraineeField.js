@@ -1,7 +1,7 @@
 import {useController} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
-import {Button, Column, Row, SectionTitle, TextField} from '../../components';
-import {useLocale} from '../../i18n';
+import {Button, Column, Row, SectionTitle, TextField} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
 import {useTraineeNames} from '../queries';
 import {parseTraineeNames} from './parseTraineeNames';
 import {suggestNames} from './suggestNames';

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
-import {Banner, Card, ProgressBar, Text} from '../../components';
-import {useLocale} from '../../i18n';
-import {SPACING} from '../../theme';
+import {Banner, Card, ProgressBar, Text} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
+import {SPACING} from '../../../base/theme';
 import {OutcomeChip} from '../chips';
 import {ResultNotices} from '../result/ResultNotices';
 import {ResultTexts} from '../result/ResultTexts';

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
-import {Banner, Card, Icon, Row, Text} from '../../components';
-import {useLocale} from '../../i18n';
-import {SPACING} from '../../theme';
+import {Banner, Card, Icon, Row, Text} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
+import {SPACING} from '../../../base/theme';
 
 /** What a trainee should know before recording, or the reason why they cannot record. */
 export function Briefing({invite: {managerName, passMark, isScoringAvailable}, remainingCount}) {

@@ -1,4 +1,4 @@
-import {QueryLoader} from '../../components';
+import {QueryLoader} from '../../../base/components';
 import {StepPlayer} from '../../sops/player/StepPlayer';
 import {useInvite} from '../queries';
 

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {Button, Chip, Column, QueryLoader, Screen, SectionTitle, Text, TitleBar} from '../../components';
+import {Button, Chip, Column, QueryLoader, Screen, SectionTitle, Text, TitleBar} from '../../../base/components';
 import {GlassesChoices} from '../../glasses/GlassesChoices';
 import {GlassesRecordingPrompt} from '../../glasses/GlassesRecordingPrompt';
-import {useLocale} from '../../i18n';
+import {useLocale} from '../../../base/i18n';
 import {StepCard} from '../../sops/StepCard';
 import {ToolChips} from '../../sops/ToolChips';
 import {ConnectionBanner} from '../../uploads/ConnectionBanner';

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, useEffect, useMemo, useState} from 'react';
 import {View} from 'react-native';
-import {listPageItems} from '../../api/pagedQuery';
-import {useUser} from '../../auth/useUser';
-import {Button, EmptyState, PagedList} from '../../components';
-import {useLocale} from '../../i18n';
-import {createStyles, RADIUS, SPACING} from '../../theme';
+import {listPageItems} from '../../../base/api/pagedQuery';
+import {useUser} from '../../../base/api/useUser';
+import {Button, EmptyState, PagedList} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
+import {createStyles, RADIUS, SPACING} from '../../../base/theme';
 import {AttemptRow} from '../AttemptRow';
 import {useAssessmentPages} from '../queries';
 import {getInitials} from './getInitials';

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
-import {Column, Icon, Text, Thumbnail, Touchable, useIsNarrow} from '../../components';
-import {useLocale} from '../../i18n';
-import {SPACING} from '../../theme';
+import {Column, Icon, Text, Thumbnail, Touchable, useIsNarrow} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
+import {SPACING} from '../../../base/theme';
 
 /** The title and totals of one SOP's assessments. Pressing it hides or shows them. */
 export function GroupHeader({group, isCollapsed, onPress}) {

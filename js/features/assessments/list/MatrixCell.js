@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
-import {Icon, Text, Touchable} from '../../components';
-import {useLocale} from '../../i18n';
-import {TARGET_SIZE, useTheme} from '../../theme';
+import {Icon, Text, Touchable} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
+import {TARGET_SIZE, useTheme} from '../../../base/theme';
 import {getOutcomeStyle} from '../outcomes';
 
 /** One trainee's state for one SOP. `cell` is undefined without an assessment. */

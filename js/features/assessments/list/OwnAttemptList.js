@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {listPageItems} from '../../api/pagedQuery';
-import {Card, PagedList} from '../../components';
+import {listPageItems} from '../../../base/api/pagedQuery';
+import {Card, PagedList} from '../../../base/components';
 import {UploadCard} from '../../uploads/UploadCard';
 import {useUploads} from '../../uploads/useUploads';
 import {AttemptRow} from '../AttemptRow';

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
-import {listPageItems} from '../../api/pagedQuery';
-import {Icon, IconButton, PagedList, Row, Text} from '../../components';
-import {useLocale} from '../../i18n';
-import {createStyles, RADIUS, SPACING} from '../../theme';
+import {listPageItems} from '../../../base/api/pagedQuery';
+import {Icon, IconButton, PagedList, Row, Text} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
+import {createStyles, RADIUS, SPACING} from '../../../base/theme';
 import {useSkillsMatrixPages} from '../queries';
 import {MatrixCell} from './MatrixCell';
 

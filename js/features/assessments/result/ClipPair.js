@@ -1,8 +1,8 @@
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {Button, Column, Row, Text, Thumbnail} from '../../components';
-import {formatClip, usePlayback, usePlaybackState, VideoPlayer} from '../../components/video';
-import {useLocale} from '../../i18n';
-import {RADIUS} from '../../theme';
+import {Button, Column, Row, Text, Thumbnail} from '../../../base/components';
+import {formatClip, usePlayback, usePlaybackState, VideoPlayer} from '../../../base/components/video';
+import {useLocale} from '../../../base/i18n';
+import {RADIUS} from '../../../base/theme';
 
 const VIDEO_HEIGHT_RATIO = 0.24;
 

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {Button} from '../../components';
-import {useLocale} from '../../i18n';
+import {Button} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
 import {getManagerComment} from './stepResults';
 
 export function CommentButton({attemptId, stepResult}) {

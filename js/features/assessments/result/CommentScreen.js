@@ -1,5 +1,5 @@
-import {QueryLoader} from '../../components';
-import {useLocale} from '../../i18n';
+import {QueryLoader} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
 import {useAttempt} from '../queries';
 import {RemarkForm} from './RemarkForm';
 import {StepHeading} from './StepHeading';

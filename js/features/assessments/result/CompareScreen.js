@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button, Card, QueryLoader, Row, Screen, Text, TitleBar, useAnnouncement} from '../../components';
-import {useLocale} from '../../i18n';
-import {SPACING} from '../../theme';
+import {Button, Card, QueryLoader, Row, Screen, Text, TitleBar, useAnnouncement} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
+import {SPACING} from '../../../base/theme';
 import {useAttempt} from '../queries';
 import {ClipPair} from './ClipPair';
 import {CommentButton} from './CommentButton';

@@ -1,6 +1,6 @@
-import {Chip, Row, Text} from '../../components';
-import {useLocale} from '../../i18n';
-import {createStyles, SPACING} from '../../theme';
+import {Chip, Row, Text} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
+import {createStyles, SPACING} from '../../../base/theme';
 import {VERDICT_STYLES} from '../outcomes';
 
 const BASIS_CHIPS = {

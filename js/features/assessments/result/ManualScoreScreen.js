@@ -1,9 +1,9 @@
 import {useController, useForm} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
-import {scoreAttemptManually} from '../../api/attempts';
-import {Banner, Button, Card, FormScreen, QueryLoader, Text} from '../../components';
-import {useLocale} from '../../i18n';
-import {SPACING} from '../../theme';
+import {scoreAttemptManually} from '../../../base/api/attempts';
+import {Banner, Button, Card, FormScreen, QueryLoader, Text} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
+import {SPACING} from '../../../base/theme';
 import {useAttempt, useAttemptMutation} from '../queries';
 import {StepHeading} from './StepHeading';
 import {TraineeVideo} from './TraineeVideo';

@@ -1,4 +1,4 @@
-import {useLocale} from '../../i18n';
+import {useLocale} from '../../../base/i18n';
 import {RemarkForm} from './RemarkForm';
 
 const MAX_NOTE_LENGTH = 2000;

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {Card, Row, SectionTitle, Text} from '../../components';
-import {useLocale} from '../../i18n';
-import {SPACING, useTheme} from '../../theme';
+import {Card, Row, SectionTitle, Text} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
+import {SPACING, useTheme} from '../../../base/theme';
 import {VERDICT_STYLES} from '../outcomes';
 import {isUnconfirmed, listPerformedSteps} from './stepResults';
 

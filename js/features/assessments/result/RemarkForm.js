@@ -1,7 +1,7 @@
 import {useForm} from 'react-hook-form';
-import {updateAttempt} from '../../api/attempts';
-import {FormField, FormScreen} from '../../components';
-import {useLocale} from '../../i18n';
+import {updateAttempt} from '../../../base/api/attempts';
+import {FormField, FormScreen} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
 import {useAttemptMutation} from '../queries';
 
 /** A screen for one text of the manager. `createChanges(trimmedText)` returns the body of `updateAttempt`. */

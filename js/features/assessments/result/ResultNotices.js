@@ -1,5 +1,5 @@
-import {Banner} from '../../components';
-import {useLocale} from '../../i18n';
+import {Banner} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
 
 /** The review status of a scored attempt, and its critical steps that are not done. `action` leads to the review. */
 export function ResultNotices({attempt, stepResults, action}) {

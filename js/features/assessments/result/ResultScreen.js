@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {deleteAttempt} from '../../api/attempts';
-import {IconButton, MenuSheet, QueryLoader, Screen, TitleBar} from '../../components';
-import {useLocale} from '../../i18n';
-import {useServices} from '../../ServicesContext';
+import {deleteAttempt} from '../../../base/api/attempts';
+import {IconButton, MenuSheet, QueryLoader, Screen, TitleBar} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
+import {useServices} from '../../../base/ServicesContext';
 import {useAttempt} from '../queries';
 import {useDeletion} from '../useDeletion';
 import {ResultShareSheet} from './ResultShareSheet';

@@ -1,10 +1,10 @@
 import {useMutation} from '@tanstack/react-query';
 import {StyleSheet} from 'react-native';
-import {rotateAttemptLink, shareAttempt, stopSharingAttempt} from '../../api/attempts';
-import {ErrorBanner, ListRow} from '../../components';
-import {ShareSheet} from '../../components/share';
-import {useLocale} from '../../i18n';
-import {useServices} from '../../ServicesContext';
+import {rotateAttemptLink, shareAttempt, stopSharingAttempt} from '../../../base/api/attempts';
+import {ErrorBanner, ListRow} from '../../../base/components';
+import {ShareSheet} from '../../../base/components/share';
+import {useLocale} from '../../../base/i18n';
+import {useServices} from '../../../base/ServicesContext';
 import {useAssessmentRefresh} from '../queries';
 
 export function ResultShareSheet({attempt: {id, shareUrl, includeMedia, sopTitle}, isVisible, onClose}) {

@@ -1,5 +1,5 @@
-import {Card, Column, SectionTitle, Text} from '../../components';
-import {useLocale} from '../../i18n';
+import {Card, Column, SectionTitle, Text} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
 
 /** The manager's note, if there is one, and the summary. */
 export function ResultTexts({attempt: {managerNote, summary}}) {

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
-import {confirmAttempt} from '../../api/attempts';
-import {listPageItems} from '../../api/pagedQuery';
-import {Button, ErrorBanner, Row, showToast} from '../../components';
-import {useLocale} from '../../i18n';
+import {confirmAttempt} from '../../../base/api/attempts';
+import {listPageItems} from '../../../base/api/pagedQuery';
+import {Button, ErrorBanner, Row, showToast} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
 import {useAssessmentPages, useAttemptMutation} from '../queries';
 
 /** The manager's footer for a scored attempt: the note, and Confirm until it is confirmed. */

@@ -1,8 +1,8 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
-import {Card, Column, Text, useIsNarrow} from '../../components';
-import {useLocale} from '../../i18n';
-import {SPACING, useTheme} from '../../theme';
+import {Card, Column, Text, useIsNarrow} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
+import {SPACING, useTheme} from '../../../base/theme';
 import {OutcomeChip} from '../chips';
 import {getOutcomeStyle} from '../outcomes';
 

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, useState} from 'react';
-import {Sheet, Text} from '../../components';
-import {useLocale} from '../../i18n';
+import {Sheet, Text} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
 import {OrderTimeline} from './OrderTimeline';
 import {ResultNotices} from './ResultNotices';
 import {ResultTexts} from './ResultTexts';

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {Row, Text} from '../../components';
+import {Row, Text} from '../../../base/components';
 import {VerdictChip} from '../chips';
 
 /** A step's number and title, with its verdict if it has one. */

@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
-import {usePlayback, VideoPlayer} from '../../components/video';
-import {RADIUS} from '../../theme';
+import {usePlayback, VideoPlayer} from '../../../base/components/video';
+import {RADIUS} from '../../../base/theme';
 
 /** The attempt's whole video, if the server has it. */
 export function TraineeVideo({attempt, onRefreshUrl, isPinned = false}) {

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {retryAttempt} from '../../api/attempts';
-import {Button, Column, EmptyState, ErrorBanner, ProgressBar, Text} from '../../components';
-import {useLocale} from '../../i18n';
+import {retryAttempt} from '../../../base/api/attempts';
+import {Button, Column, EmptyState, ErrorBanner, ProgressBar, Text} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
 import {getOutcomeStyle} from '../outcomes';
 import {useAttemptMutation} from '../queries';
 import {TraineeVideo} from './TraineeVideo';

@@ -1,8 +1,8 @@
 import {memo} from 'react';
 import {View} from 'react-native';
-import {Button, Card, Icon, Row, Text, Thumbnail, Touchable} from '../../components';
-import {formatDuration, useLocale} from '../../i18n';
-import {createStyles, RADIUS, SPACING} from '../../theme';
+import {Button, Card, Icon, Row, Text, Thumbnail, Touchable} from '../../../base/components';
+import {formatDuration, useLocale} from '../../../base/i18n';
+import {createStyles, RADIUS, SPACING} from '../../../base/theme';
 import {CommentButton} from './CommentButton';
 import {Evidence} from './Evidence';
 import {StepHeading} from './StepHeading';

@@ -1,6 +1,6 @@
 import {Fragment} from 'react';
-import {SectionTitle} from '../../components';
-import {useLocale} from '../../i18n';
+import {SectionTitle} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
 import {groupByVerdict} from './stepResults';
 
 /** The steps of a result under their groups' headings. `renderStep` returns a keyed element. */

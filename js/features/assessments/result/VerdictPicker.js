@@ -1,7 +1,7 @@
 import {useWindowDimensions, View} from 'react-native';
-import {Icon, Text, Touchable} from '../../components';
-import {useLocale} from '../../i18n';
-import {createStyles, RADIUS, SPACING, TARGET_SIZE, useTheme} from '../../theme';
+import {Icon, Text, Touchable} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
+import {createStyles, RADIUS, SPACING, TARGET_SIZE, useTheme} from '../../../base/theme';
 import {VERDICT_STYLES} from '../outcomes';
 
 const MIN_OPTION_WIDTH = 120;

@@ -1,4 +1,4 @@
-import {getClip} from '../../components/video';
+import {getClip} from '../../../base/components/video';
 
 /** Merges each verdict of an attempt with its step, and adds the clip of each video, or null. */
 export function listStepResults({steps, verdicts}) {

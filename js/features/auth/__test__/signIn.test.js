@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {createErrorReply} from '../../../dev/backend/routes';
-import {renderApp} from '../../../dev/testing/renderApp';
+import {createErrorReply} from '../../../../dev/backend/routes';
+import {renderApp} from '../../../../dev/testing/renderApp';
 
 const LIBRARY_TEXT = 'Record your first procedure';
 const SIGN_IN_LINK = 'stepwright://sign-in/link-token';

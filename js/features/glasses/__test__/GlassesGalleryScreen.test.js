@@ -1,5 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import {selectUserId} from '../../auth/sessionSlice';
+import {selectUserId} from '../../../base/api/sessionSlice';
 import {passTime, pressControl, renderWithGlasses} from './renderWithGlasses';
 
 const FIRST_VIDEO = /^Video, .*, 0:30, 0\.2 MB/;

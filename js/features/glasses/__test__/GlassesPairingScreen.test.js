@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {renderApp} from '../../../dev/testing/renderApp';
+import {renderApp} from '../../../../dev/testing/renderApp';
 import {passTime, pressControl, renderWithGlasses} from './renderWithGlasses';
 
 beforeEach(() => jest.useFakeTimers());

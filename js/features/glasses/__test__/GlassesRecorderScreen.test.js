@@ -1,5 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import {endSession} from '../../auth/sessionSlice';
+import {endSession} from '../../../base/api/sessionSlice';
 import {passTime, pressControl, renderWithGlasses} from './renderWithGlasses';
 
 const ATTEMPT_TARGET = {

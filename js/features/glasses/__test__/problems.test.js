@@ -1,4 +1,4 @@
-import strings from '../../i18n/strings/glasses';
+import strings from '../../../base/i18n/strings/glasses';
 import {PROBLEMS} from '../problems';
 
 test.each(Object.keys(strings))('language %s describes exactly the known problems', (language) => {

@@ -1,6 +1,6 @@
 import {act, screen, userEvent} from '@testing-library/react-native';
-import {advanceTime, pairGlasses} from '../../../dev/testing/glassesHelpers';
-import {renderApp} from '../../../dev/testing/renderApp';
+import {advanceTime, pairGlasses} from '../../../../dev/testing/glassesHelpers';
+import {renderApp} from '../../../../dev/testing/renderApp';
 
 const SOP_TARGET = {kind: 'sop'};
 const STEP_MS = 500;

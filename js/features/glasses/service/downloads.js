@@ -1,4 +1,4 @@
-import {throwIfAborted} from '../../platform/abort';
+import {throwIfAborted} from '../../../base/platform/abort';
 import {retryOperation} from '../async';
 import {GlassesError} from '../GlassesError';
 

@@ -1,8 +1,8 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {FlatList} from 'react-native';
-import {createErrorReply} from '../../../dev/backend/routes';
-import {renderApp} from '../../../dev/testing/renderApp';
-import {endSession} from '../../auth/sessionSlice';
+import {createErrorReply} from '../../../../dev/backend/routes';
+import {renderApp} from '../../../../dev/testing/renderApp';
+import {endSession} from '../../../base/api/sessionSlice';
 
 const renderLibrary = (sops, options) => renderApp({prepare: (backend) => sops.forEach(backend.addSop), ...options});
 

@@ -1,6 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {createErrorReply} from '../../../dev/backend/routes';
-import {renderApp} from '../../../dev/testing/renderApp';
+import {createErrorReply} from '../../../../dev/backend/routes';
+import {renderApp} from '../../../../dev/testing/renderApp';
 
 const RECEIPT = {platform: 'ios', signedTransaction: 'signed'};
 

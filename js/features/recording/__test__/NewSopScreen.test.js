@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
-import {createVideoBytes} from '../../../dev/platform/memoryVideo';
-import {renderApp} from '../../../dev/testing/renderApp';
+import {createVideoBytes} from '../../../../dev/platform/memoryVideo';
+import {renderApp} from '../../../../dev/testing/renderApp';
 import {pressButton} from './recorderActions';
 
 const queryPhoneChoice = () => screen.queryByRole('button', {name: /Record on phone/});

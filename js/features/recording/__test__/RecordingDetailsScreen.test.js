@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {renderApp} from '../../../dev/testing/renderApp';
+import {renderApp} from '../../../../dev/testing/renderApp';
 import {advanceSeconds, listUploads, openTitleForm, pressButton} from './recorderActions';
 
 const enterTitle = (text) => fireEvent.changeText(screen.getByLabelText('Title'), text);

@@ -1,6 +1,6 @@
 /* eslint-env jest */
 import {act, screen} from '@testing-library/react-native';
-import {renderApp} from '../../../dev/testing/renderApp';
+import {renderApp} from '../../../../dev/testing/renderApp';
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {createErrorReply} from '../../../dev/backend/routes';
-import {renderApp} from '../../../dev/testing/renderApp';
+import {createErrorReply} from '../../../../dev/backend/routes';
+import {renderApp} from '../../../../dev/testing/renderApp';
 import {rebaseDraft, updateDetails} from '../../sops/editor/draftsSlice';
 
 const SIGN_IN_TEXT = 'Record it once. Teach it to everyone.';

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {renderComponent} from '../../../dev/testing/renderApp';
+import {renderComponent} from '../../../../dev/testing/renderApp';
 import {ChangeCard} from '../history/ChangeCard';
 import {buildStep} from './factories';
 

@@ -1,7 +1,7 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import Video from 'react-native-video';
-import {createErrorReply} from '../../../dev/backend/routes';
-import {setIsReachable} from '../../api/connectionSlice';
+import {createErrorReply} from '../../../../dev/backend/routes';
+import {setIsReachable} from '../../../base/api/connectionSlice';
 import {buildSteps, renderSop, STEP_TITLES} from './renderSop';
 
 const FAILURE_FIELDS = {status: 'failed', errorCode: 'generation_failed', canRetry: true};

@@ -1,8 +1,8 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import Video from 'react-native-video';
-import {SESSION_TOKEN} from '../../../dev/backend/routes';
-import {renderApp} from '../../../dev/testing/renderApp';
-import {endSession, expireSession, startSession} from '../../auth/sessionSlice';
+import {SESSION_TOKEN} from '../../../../dev/backend/routes';
+import {renderApp} from '../../../../dev/testing/renderApp';
+import {endSession, expireSession, startSession} from '../../../base/api/sessionSlice';
 import {selectHasChanges} from '../editor/draftsSlice';
 import {buildSteps, renderSop, STEP_TITLES} from './renderSop';
 

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {createStepRecord} from '../../../dev/backend/records';
+import {createStepRecord} from '../../../../dev/backend/records';
 import {MAX_STEP_COUNT} from '../editor/validation';
 import {renderSop} from './renderSop';
 

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {createStepRecord} from '../../../dev/backend/records';
-import {renderApp} from '../../../dev/testing/renderApp';
+import {createStepRecord} from '../../../../dev/backend/records';
+import {renderApp} from '../../../../dev/testing/renderApp';
 
 export const STEP_TITLES = ['Close the valve', 'Release the pressure', 'Swap the cartridge'];
 

@@ -1,6 +1,6 @@
 import {useSelector} from 'react-redux';
-import {Button, EmptyState, SkeletonList} from '../../components';
-import {useLocale} from '../../i18n';
+import {Button, EmptyState, SkeletonList} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
 import {UploadCard} from '../../uploads/UploadCard';
 import {useUploads} from '../../uploads/useUploads';
 import {selectHasChanges} from '../editor/draftsSlice';

@@ -1,6 +1,6 @@
-import {Card, Column, IconBadge, ProgressBar, Row, Text, useAnnouncement} from '../../components';
-import {useLocale} from '../../i18n';
-import {describeSop} from '../../library/describeSop';
+import {Card, Column, IconBadge, ProgressBar, Row, Text, useAnnouncement} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
+import {describeSop} from '../describeSop';
 
 /** The phase and progress of generation. */
 export function ProcessingCard({sop}) {

@@ -1,5 +1,5 @@
-import {Banner, Column} from '../../components';
-import {useLocale} from '../../i18n';
+import {Banner, Column} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
 
 const NARRATION_KEYS = {
   absent: 'sops.detail.narrationAbsent',

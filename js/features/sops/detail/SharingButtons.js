@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {rotateSopLink, shareSop, stopSharingSop} from '../../api/sops';
-import {useUser} from '../../auth/useUser';
-import {Button, Row} from '../../components';
-import {ShareSheet} from '../../components/share';
-import {useLocale} from '../../i18n';
+import {rotateSopLink, shareSop, stopSharingSop} from '../../../base/api/sops';
+import {useUser} from '../../../base/api/useUser';
+import {Button, Row} from '../../../base/components';
+import {ShareSheet} from '../../../base/components/share';
+import {useLocale} from '../../../base/i18n';
 import {UpgradeSheet} from '../../plan/UpgradePrompt';
-import {useServices} from '../../ServicesContext';
+import {useServices} from '../../../base/ServicesContext';
 import {getSopQueryKey, useSopCacheUpdate} from '../useSop';
 
 /** Share link and Create assessment, with their sheets. */

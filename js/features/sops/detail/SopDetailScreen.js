@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
-import {Banner, Button, IconButton, Screen, TitleBar} from '../../components';
-import {usePlayback, VideoPlayer} from '../../components/video';
-import {useLocale} from '../../i18n';
-import {SPACING} from '../../theme';
+import {Banner, Button, IconButton, Screen, TitleBar} from '../../../base/components';
+import {usePlayback, VideoPlayer} from '../../../base/components/video';
+import {useLocale} from '../../../base/i18n';
+import {SPACING} from '../../../base/theme';
 import {describeReview} from '../describeReview';
 import {SopLoader} from '../SopLoader';
 import {useOpenEditor} from '../editor/useOpenEditor';

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {MenuSheet} from '../../components';
-import {useLocale} from '../../i18n';
+import {MenuSheet} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
 
 export function SopMenu({isVisible, onClose, sop, actions}) {
   const navigation = useNavigation();

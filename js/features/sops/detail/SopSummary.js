@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
-import {Chip, Column, Row, Text} from '../../components';
-import {formatDuration, useLocale} from '../../i18n';
+import {Chip, Column, Row, Text} from '../../../base/components';
+import {formatDuration, useLocale} from '../../../base/i18n';
 import {ToolChips} from '../ToolChips';
 
 export function SopSummary({sop}) {

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components';
-import {findIntervalIndex, usePlaybackState} from '../../components/video';
-import {useLocale} from '../../i18n';
-import {SPACING} from '../../theme';
+import {Button} from '../../../base/components';
+import {findIntervalIndex, usePlaybackState} from '../../../base/components/video';
+import {useLocale} from '../../../base/i18n';
+import {SPACING} from '../../../base/theme';
 import {StepCard} from '../StepCard';
 
 export function StepList({steps, playback, openEditor}) {

@@ -1,4 +1,4 @@
-import {getCachedImageName} from '../../components/useCachedImage';
+import {getCachedImageName} from '../../../base/components/useCachedImage';
 import {removeDraft} from '../editor/draftsSlice';
 import {getSopQueryKey} from '../useSop';
 

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
-import {useServices} from '../../ServicesContext';
+import {useServices} from '../../../base/ServicesContext';
 import {isSopDeleted, useSop} from '../useSop';
 import {removeLocalCopies} from './removeLocalCopies';
 

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
-import {deleteSop, regenerateSop, reviewSop} from '../../api/sops';
-import {showToast, useConfirm} from '../../components';
-import {useLocale} from '../../i18n';
-import {useServices} from '../../ServicesContext';
+import {deleteSop, regenerateSop, reviewSop} from '../../../base/api/sops';
+import {showToast, useConfirm} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
+import {useServices} from '../../../base/ServicesContext';
 import {exportSopPdf} from '../pdf/exportSopPdf';
 import {getSopQueryKey, useSopCacheUpdate} from '../useSop';
 import {removeLocalCopies} from './removeLocalCopies';

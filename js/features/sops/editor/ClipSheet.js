@@ -1,9 +1,9 @@
 import {StyleSheet} from 'react-native';
 import uuid from 'react-native-uuid';
-import {Button, Row, Sheet, Text, useAnnouncement} from '../../components';
-import {formatClip, getClip, usePlayback, usePlaybackState, VideoPlayer} from '../../components/video';
-import {useLocale} from '../../i18n';
-import {RADIUS, SPACING} from '../../theme';
+import {Button, Row, Sheet, Text, useAnnouncement} from '../../../base/components';
+import {formatClip, getClip, usePlayback, usePlaybackState, VideoPlayer} from '../../../base/components/video';
+import {useLocale} from '../../../base/i18n';
+import {RADIUS, SPACING} from '../../../base/theme';
 import {splitStepAtTime, updateStep} from './draftsSlice';
 import {canSplitStep, chooseImage, moveEnd, moveStart} from './stepOperations';
 import {useFrames} from './useFrames';

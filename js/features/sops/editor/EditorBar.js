@@ -1,8 +1,8 @@
 import {useRoute} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
-import {Button, TitleBar} from '../../components';
-import {useLocale} from '../../i18n';
-import {SPACING} from '../../theme';
+import {Button, TitleBar} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
+import {SPACING} from '../../../base/theme';
 import {SaveNotice} from './SaveNotice';
 import {useLeaveGuard} from './useLeaveGuard';
 

@@ -1,7 +1,7 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
-import {useIsOffline} from '../../api/connectionSlice';
-import {Banner} from '../../components';
-import {useLocale} from '../../i18n';
+import {useIsOffline} from '../../../base/api/connectionSlice';
+import {Banner} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
 import {isSopDeleted} from '../useSop';
 import {findProblem} from './validation';
 

@@ -1,5 +1,5 @@
-import {Screen, TextField} from '../../components';
-import {useLocale} from '../../i18n';
+import {Screen, TextField} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
 import {createFieldProps} from './createFieldProps';
 import {updateDetails} from './draftsSlice';
 import {EditorBar} from './EditorBar';

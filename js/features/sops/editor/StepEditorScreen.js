@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
-import {Button, EmptyState, IconButton, Row, Screen} from '../../components';
-import {useLocale} from '../../i18n';
+import {Button, EmptyState, IconButton, Row, Screen} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
 import {undoEdit, updateStep} from './draftsSlice';
 import {EditorBar} from './EditorBar';
 import {StepForm} from './StepForm';

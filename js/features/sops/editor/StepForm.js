@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, useEffect, useState} from 'react';
 import {Keyboard, StyleSheet} from 'react-native';
-import {Banner, Card, ListRow, TextField} from '../../components';
-import {formatClip, getClip, useClipPlayback, VideoPlayer} from '../../components/video';
-import {formatDuration, useLocale} from '../../i18n';
-import {RADIUS} from '../../theme';
+import {Banner, Card, ListRow, TextField} from '../../../base/components';
+import {formatClip, getClip, useClipPlayback, VideoPlayer} from '../../../base/components/video';
+import {formatDuration, useLocale} from '../../../base/i18n';
+import {RADIUS} from '../../../base/theme';
 import {useSop} from '../useSop';
 import {ClipSheet} from './ClipSheet';
 import {createFieldProps} from './createFieldProps';

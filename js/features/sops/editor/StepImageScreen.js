@@ -1,8 +1,8 @@
 import {FlatList, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {ErrorState, IconBadge, Screen, SkeletonBlock, Thumbnail, TitleBar, Touchable} from '../../components';
-import {formatDuration, useLocale} from '../../i18n';
-import {createStyles, RADIUS, SPACING} from '../../theme';
+import {ErrorState, IconBadge, Screen, SkeletonBlock, Thumbnail, TitleBar, Touchable} from '../../../base/components';
+import {formatDuration, useLocale} from '../../../base/i18n';
+import {createStyles, RADIUS, SPACING} from '../../../base/theme';
 import {updateStep} from './draftsSlice';
 import {findNearestFrameIndex} from './stepOperations';
 import {useDraft} from './useDraft';

@@ -1,5 +1,5 @@
-import {MenuSheet} from '../../components';
-import {useLocale} from '../../i18n';
+import {MenuSheet} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
 import {deleteStep, mergeWithNextStep, moveStep} from './draftsSlice';
 import {MAX_STEP_COUNT} from './validation';
 

@@ -1,10 +1,10 @@
 import {memo} from 'react';
 import {Pressable} from 'react-native';
 import {useIsActive, useReorderableDrag} from 'react-native-reorderable-list';
-import {Card, Column, Icon, IconButton, Text, Thumbnail, Touchable, useIsNarrow} from '../../components';
-import {formatClip, getClip} from '../../components/video';
-import {useLocale} from '../../i18n';
-import {createStyles, SHADOWS, SPACING, TARGET_SIZE} from '../../theme';
+import {Card, Column, Icon, IconButton, Text, Thumbnail, Touchable, useIsNarrow} from '../../../base/components';
+import {formatClip, getClip} from '../../../base/components/video';
+import {useLocale} from '../../../base/i18n';
+import {createStyles, SHADOWS, SPACING, TARGET_SIZE} from '../../../base/theme';
 import {StepFlags} from '../StepFlags';
 
 /** A draggable row. Its callbacks take the step's id, so that they stay the same between renders. */

@@ -1,8 +1,8 @@
 import {useEffect} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
-import {Text, Touchable} from '../../components';
-import {useLocale} from '../../i18n';
-import {createStyles, RADIUS, SHADOWS, SPACING, TARGET_SIZE} from '../../theme';
+import {Text, Touchable} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
+import {createStyles, RADIUS, SHADOWS, SPACING, TARGET_SIZE} from '../../../base/theme';
 
 const MESSAGE_KEYS = {
   deleted: 'sops.editor.stepDeleted',

@@ -3,7 +3,7 @@ import uuid from 'react-native-uuid';
 /**
  * The editable part of an SOP. Optional text is '' rather than null, and `tools` holds one tool on each line.
  * @typedef {{title: string, description: string, purpose: string, tools: string, steps: DraftStep[]}} Content
- * @typedef {Omit<import('../../api/schema').Step, 'index'>} DraftStep
+ * @typedef {Omit<import('../../../base/api/schema').Step, 'index'>} DraftStep
  */
 
 export const DETAIL_FIELDS = ['title', 'description', 'purpose', 'tools'];

@@ -1,5 +1,5 @@
 import {createSelector, createSlice} from '@reduxjs/toolkit';
-import {endSession, startSession} from '../../auth/sessionSlice';
+import {endSession, startSession} from '../../../base/api/sessionSlice';
 import {createContent, isSameContent, STEP_TEXT_FIELDS} from './content';
 import {mergeContent} from './mergeContent';
 import {mergeSteps, splitStep} from './stepOperations';

@@ -1,4 +1,4 @@
-import {getClip} from '../../components/video/intervals';
+import {getClip} from '../../../base/components/video/intervals';
 
 const MIN_CLIP_SEC = 0.5;
 const DEFAULT_CLIP_SEC = 5;

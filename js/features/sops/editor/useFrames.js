@@ -1,6 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
-import {fetchFrames} from '../../api/sops';
-import {useServices} from '../../ServicesContext';
+import {fetchFrames} from '../../../base/api/sops';
+import {useServices} from '../../../base/ServicesContext';
 
 /** The query of the frames that a step can use as its image. */
 export function useFrames(sopId) {

@@ -1,7 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useConfirm} from '../../components';
-import {useLocale} from '../../i18n';
-import {useServices} from '../../ServicesContext';
+import {useConfirm} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
+import {useServices} from '../../../base/ServicesContext';
 import {discardChanges, selectHasChanges} from './draftsSlice';
 
 /** Asks before the editor closes with unsaved changes. It reads the store, because a save closes it before a render. */

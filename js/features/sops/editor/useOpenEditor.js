@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useDispatch} from 'react-redux';
-import {useIsOffline} from '../../api/connectionSlice';
-import {showToast} from '../../components';
-import {useLocale} from '../../i18n';
-import {useServices} from '../../ServicesContext';
+import {useIsOffline} from '../../../base/api/connectionSlice';
+import {showToast} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
+import {useServices} from '../../../base/ServicesContext';
 import {rebaseDraft, selectHasChanges} from './draftsSlice';
 
 /** Returns `openEditor()` for the list of steps, or `openEditor({stepId, flaggedIds?})` for one step. */

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {Keyboard} from 'react-native';
-import {fetchSop, saveSop} from '../../api/sops';
-import {selectToken} from '../../auth/sessionSlice';
-import {showToast} from '../../components';
-import {useLocale} from '../../i18n';
-import {useServices} from '../../ServicesContext';
+import {fetchSop, saveSop} from '../../../base/api/sops';
+import {selectToken} from '../../../base/api/sessionSlice';
+import {showToast} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
+import {useServices} from '../../../base/ServicesContext';
 import {getSopQueryKey, isSopDeleted, useSopCacheUpdate} from '../useSop';
 import {createSaveRequest} from './content';
 import {markValidated, rebaseDraft, selectDraft, selectHasChanges} from './draftsSlice';

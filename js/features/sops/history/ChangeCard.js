@@ -1,6 +1,6 @@
-import {Card, Chip, Column, Icon, Row, Text} from '../../components';
-import {formatDuration, useLocale} from '../../i18n';
-import {createStyles, SPACING} from '../../theme';
+import {Card, Chip, Column, Icon, Row, Text} from '../../../base/components';
+import {formatDuration, useLocale} from '../../../base/i18n';
+import {createStyles, SPACING} from '../../../base/theme';
 
 const KINDS = {
   details: {key: 'sops.editor.details', icon: 'text-box-edit-outline', tone: 'info'},

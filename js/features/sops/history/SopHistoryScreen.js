@@ -1,11 +1,11 @@
 import {useInfiniteQuery} from '@tanstack/react-query';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {fetchRevisionPage} from '../../api/sops';
-import {Card, Chip, Column, Icon, IconBadge, Row, Screen, PagedList, Text, TitleBar} from '../../components';
-import {useLocale} from '../../i18n';
-import {useServices} from '../../ServicesContext';
-import {SPACING} from '../../theme';
+import {fetchRevisionPage} from '../../../base/api/sops';
+import {Card, Chip, Column, Icon, IconBadge, Row, Screen, PagedList, Text, TitleBar} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
+import {useServices} from '../../../base/ServicesContext';
+import {SPACING} from '../../../base/theme';
 import {describeSource} from './describeSource';
 
 export function SopHistoryScreen({navigation, route}) {

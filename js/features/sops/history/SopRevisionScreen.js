@@ -1,5 +1,5 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
-import {fetchRevision, restoreRevision} from '../../api/sops';
+import {fetchRevision, restoreRevision} from '../../../base/api/sops';
 import {
   Button,
   Column,
@@ -12,9 +12,9 @@ import {
   Text,
   TitleBar,
   useConfirm,
-} from '../../components';
-import {useLocale} from '../../i18n';
-import {useServices} from '../../ServicesContext';
+} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
+import {useServices} from '../../../base/ServicesContext';
 import {describeReview} from '../describeReview';
 import {StepCard} from '../StepCard';
 import {ToolChips} from '../ToolChips';

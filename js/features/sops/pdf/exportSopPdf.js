@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import {getCachedImageName} from '../../components/useCachedImage';
+import {getCachedImageName} from '../../../base/components/useCachedImage';
 import {renderSopHtml} from './renderSopHtml';
 
 const MAX_CONCURRENT_DOWNLOADS = 4;

@@ -1,4 +1,4 @@
-import {COLORS} from '../../theme/tokens';
+import {COLORS} from '../../../base/theme/tokens';
 import interFont from './interFont.json';
 
 const colors = COLORS.light;

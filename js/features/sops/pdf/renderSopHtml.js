@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
-import {createQrPath} from '../../components/share/createQrPath';
-import {formatClip, getClip} from '../../components/video/intervals';
+import {createQrPath} from '../../../base/components/share/createQrPath';
+import {formatClip, getClip} from '../../../base/components/video/intervals';
 import {describeReview} from '../describeReview';
 import {PRINT_STYLES} from './printStyles';
 

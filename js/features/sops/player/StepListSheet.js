@@ -1,5 +1,5 @@
-import {Icon, Sheet, Text, Touchable} from '../../components';
-import {createStyles, SPACING, TARGET_SIZE} from '../../theme';
+import {Icon, Sheet, Text, Touchable} from '../../../base/components';
+import {createStyles, SPACING, TARGET_SIZE} from '../../../base/theme';
 
 export function StepListSheet({isVisible, onClose, sop, currentIndex, onSelect}) {
   const styles = useStyles();

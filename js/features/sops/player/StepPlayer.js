@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
-import {Button, IconButton, Row, Screen, Text, Thumbnail, TitleBar, useIsNarrow} from '../../components';
-import {getClip, useClipPlayback, VideoPlayer} from '../../components/video';
-import {useLocale} from '../../i18n';
-import {useKeepAwake} from '../../platform/useKeepAwake';
-import {SPACING, TARGET_SIZE} from '../../theme';
+import {Button, IconButton, Row, Screen, Text, Thumbnail, TitleBar, useIsNarrow} from '../../../base/components';
+import {getClip, useClipPlayback, VideoPlayer} from '../../../base/components/video';
+import {useLocale} from '../../../base/i18n';
+import {useKeepAwake} from '../../../base/platform/useKeepAwake';
+import {SPACING, TARGET_SIZE} from '../../../base/theme';
 import {Caution} from '../Caution';
 import {StepFlags} from '../StepFlags';
 import {ToolChips} from '../ToolChips';

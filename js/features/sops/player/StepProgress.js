@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {createStyles, RADIUS, SPACING} from '../../theme';
+import {createStyles, RADIUS, SPACING} from '../../../base/theme';
 
 const MAX_WIDELY_SPACED_COUNT = 20;
 

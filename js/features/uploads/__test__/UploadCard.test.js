@@ -1,8 +1,8 @@
 import {act, renderHook, screen} from '@testing-library/react-native';
 import {Provider} from 'react-redux';
-import {createErrorReply} from '../../../dev/backend/routes';
-import {createVideoBytes} from '../../../dev/platform/memoryVideo';
-import {renderApp} from '../../../dev/testing/renderApp';
+import {createErrorReply} from '../../../../dev/backend/routes';
+import {createVideoBytes} from '../../../../dev/platform/memoryVideo';
+import {renderApp} from '../../../../dev/testing/renderApp';
 import {advanceSeconds, listUploads, pressButton} from '../../recording/__test__/recorderActions';
 import {uploadActions} from '../uploadsSlice';
 import {useUploads} from '../useUploads';

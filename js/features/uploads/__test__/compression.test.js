@@ -1,4 +1,4 @@
-import {createVideoBytes} from '../../../dev/platform/memoryVideo';
+import {createVideoBytes} from '../../../../dev/platform/memoryVideo';
 import {flushQueue, MEGABYTE, settleQueue, setUpQueue} from './setUpQueue';
 
 const createCompressorWriting =

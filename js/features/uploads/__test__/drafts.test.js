@@ -1,5 +1,5 @@
-import {createMemoryPlatform} from '../../../dev/platform/createMemoryPlatform';
-import {createVideoBytes} from '../../../dev/platform/memoryVideo';
+import {createMemoryPlatform} from '../../../../dev/platform/createMemoryPlatform';
+import {createVideoBytes} from '../../../../dev/platform/memoryVideo';
 import {createUploadServer} from './createUploadServer';
 import {flushQueue, MEGABYTE, settleQueue, setUpQueue} from './setUpQueue';
 

@@ -1,4 +1,4 @@
-import {endSession, selectSession} from '../../auth/sessionSlice';
+import {endSession, selectSession} from '../../../base/api/sessionSlice';
 import {createError} from './createUploadServer';
 import {
   ATTEMPT_TARGET,

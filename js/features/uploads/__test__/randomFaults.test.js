@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {selectToken} from '../../auth/sessionSlice';
+import {selectToken} from '../../../base/api/sessionSlice';
 import {createError} from './createUploadServer';
 import {
   ATTEMPT_TARGET,

@@ -1,10 +1,10 @@
 /* eslint-env jest */
-import {createAxiosAdapter} from '../../../dev/backend/createAxiosAdapter';
-import {createMemoryPlatform} from '../../../dev/platform/createMemoryPlatform';
-import {createVideoBytes} from '../../../dev/platform/memoryVideo';
-import {createApiClient} from '../../api/createApiClient';
-import {startSession} from '../../auth/sessionSlice';
-import {createStore} from '../../store';
+import {createAxiosAdapter} from '../../../../dev/backend/createAxiosAdapter';
+import {createMemoryPlatform} from '../../../../dev/platform/createMemoryPlatform';
+import {createVideoBytes} from '../../../../dev/platform/memoryVideo';
+import {createApiClient} from '../../../base/api/createApiClient';
+import {startSession} from '../../../base/api/sessionSlice';
+import {createStore} from '../../../store';
 import {createUploadQueue} from '../createUploadQueue';
 import {createUploadServer} from './createUploadServer';
 

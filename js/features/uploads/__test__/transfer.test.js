@@ -1,4 +1,4 @@
-import {selectIsReachable} from '../../api/connectionSlice';
+import {selectIsReachable} from '../../../base/api/connectionSlice';
 import {createError} from './createUploadServer';
 import {
   failRequest,

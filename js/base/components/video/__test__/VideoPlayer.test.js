@@ -2,7 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {useState} from 'react';
 import {NativeModules} from 'react-native';
 import Video from 'react-native-video';
-import {renderComponent} from '../../../../dev/testing/renderApp';
+import {renderComponent} from '../../../../../dev/testing/renderApp';
 import {createPlayback} from '../playback';
 import {VideoPlayer} from '../VideoPlayer';
 

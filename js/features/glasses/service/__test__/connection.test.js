@@ -5,7 +5,7 @@ import {
   runUntilSettled,
   startPairedService,
   startUnpairedService,
-} from '../../../../dev/testing/glassesHelpers';
+} from '../../../../../dev/testing/glassesHelpers';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());

@@ -1,11 +1,11 @@
-import {createMemorySample} from '../../../../dev/glasses/createSimulatedGlasses';
+import {createMemorySample} from '../../../../../dev/glasses/createSimulatedGlasses';
 import {
   advanceTime,
   createImportOptions,
   restartService,
   runUntilSettled,
   startPairedService,
-} from '../../../../dev/testing/glassesHelpers';
+} from '../../../../../dev/testing/glassesHelpers';
 
 const SIZE_BYTES = 1_000_000;
 const LONGEST_SAMPLE = createMemorySample({durationSec: 1200.8, sizeBytes: SIZE_BYTES});

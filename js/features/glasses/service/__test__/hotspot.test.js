@@ -1,4 +1,9 @@
-import {advanceTime, runUntilSettled, startPairedService, startService} from '../../../../dev/testing/glassesHelpers';
+import {
+  advanceTime,
+  runUntilSettled,
+  startPairedService,
+  startService,
+} from '../../../../../dev/testing/glassesHelpers';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());

@@ -1,11 +1,11 @@
-import {createCaptureId} from '../../../../dev/glasses/captures';
+import {createCaptureId} from '../../../../../dev/glasses/captures';
 import {
   createImportOptions,
   importRecording,
   recordFor,
   runUntilSettled,
   startPairedService,
-} from '../../../../dev/testing/glassesHelpers';
+} from '../../../../../dev/testing/glassesHelpers';
 import {INITIAL_DETAIL_COUNT} from '../fileManager';
 
 const CAPTURE_COUNT = 450;

@@ -1,6 +1,6 @@
-import {createMemoryPlatform} from '../../../../dev/platform/createMemoryPlatform';
-import {pairGlasses, restartService, startUnpairedService} from '../../../../dev/testing/glassesHelpers';
-import {createStore} from '../../../store';
+import {createMemoryPlatform} from '../../../../../dev/platform/createMemoryPlatform';
+import {pairGlasses, restartService, startUnpairedService} from '../../../../../dev/testing/glassesHelpers';
+import {createStore} from '../../../../store';
 import {restoreState} from '../persistence';
 
 const VERSION_1_TEXT = `{"version": 1, "state": {

@@ -7,7 +7,7 @@ import {
   runUntilSettled,
   SOP_OWNER,
   startPairedService,
-} from '../../../../dev/testing/glassesHelpers';
+} from '../../../../../dev/testing/glassesHelpers';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());

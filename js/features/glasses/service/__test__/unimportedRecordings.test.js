@@ -6,7 +6,7 @@ import {
   recordFor,
   runUntilSettled,
   SOP_OWNER,
-} from '../../../../dev/testing/glassesHelpers';
+} from '../../../../../dev/testing/glassesHelpers';
 
 const OTHER_OWNER = {...SOP_OWNER, userId: 'user-2'};
 

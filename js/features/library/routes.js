@@ -1,0 +1,3 @@
+import {NewSopScreen} from './NewSopScreen';
+
+export const routes = [{name: 'NewSop', component: NewSopScreen, access: 'signedIn'}];
