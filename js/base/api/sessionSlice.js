@@ -1,10 +1,18 @@
 import {createSlice} from '@reduxjs/toolkit';
 
 /**
+ * `workspaceId` is the selected workspace, or null for the user's own, whose id is the user's id.
  * `isResettingPassword` lasts from "Forgot your password?" until the new password is saved.
  * `isSetupPending` is true while a new account is asked for its name and password.
  */
-const INITIAL_STATE = {token: null, user: null, isExpired: false, isResettingPassword: false, isSetupPending: false};
+const INITIAL_STATE = {
+  token: null,
+  user: null,
+  workspaceId: null,
+  isExpired: false,
+  isResettingPassword: false,
+  isSetupPending: false,
+};
 
 const sessionSlice = createSlice({
   name: 'session',
@@ -23,6 +31,9 @@ const sessionSlice = createSlice({
         state.user = payload;
       }
     },
+    setWorkspaceId(state, {payload}) {
+      state.workspaceId = payload;
+    },
     setIsResettingPassword(state, {payload}) {
       state.isResettingPassword = payload;
     },
@@ -33,11 +44,21 @@ const sessionSlice = createSlice({
     selectToken: (state) => state.token,
     selectUser: (state) => state.user,
     selectUserId: (state) => state.user?.id ?? null,
+    selectWorkspaceId: (state) => state.workspaceId ?? state.user?.id ?? null,
     selectIsSetupPending: (state) => state.isSetupPending,
   },
 });
 
 export const sessionReducer = sessionSlice.reducer;
-export const {restoreSession, startSession, endSession, expireSession, setUser, setIsResettingPassword, completeSetup} =
-  sessionSlice.actions;
-export const {selectSession, selectToken, selectUser, selectUserId, selectIsSetupPending} = sessionSlice.selectors;
+export const {
+  restoreSession,
+  startSession,
+  endSession,
+  expireSession,
+  setUser,
+  setWorkspaceId,
+  setIsResettingPassword,
+  completeSetup,
+} = sessionSlice.actions;
+export const {selectSession, selectToken, selectUser, selectUserId, selectWorkspaceId, selectIsSetupPending} =
+  sessionSlice.selectors;
