@@ -1,30 +1,44 @@
 #!/usr/bin/env node
-import {normalizeEmail} from '../src/features/accounts/auth/email.js';
+// Commands for the operator. Each module of commands/ exports a `Command`.
 import {createDatabase} from '../src/base/database/connection.js';
-import {setPlan} from '../src/features/plans/purchases.js';
+import {setPlanCommand} from './commands/setPlan.js';
 
-const USAGE = 'Usage: DATABASE_URL=URL admin.js set-plan EMAIL free|pro';
+/**
+ * @typedef {object} Command
+ * @property {string[]} parameters As shown in the usage text. One with `|` accepts only the values that it lists.
+ * @property {(context: {knex, environment: object}, commandArguments: string[]) => Promise<string>} execute Resolves to
+ *   the text to print.
+ */
 
-async function runCommand([command, emailText, plan]) {
-  if (command !== 'set-plan' || !['free', 'pro'].includes(plan) || !process.env.DATABASE_URL) {
-    throw new Error(USAGE);
+const COMMANDS = {
+  'set-plan': setPlanCommand,
+};
+
+function formatUsage() {
+  const lines = Object.entries(COMMANDS).map(([name, {parameters}]) => `  ${[name, ...parameters].join(' ')}`);
+  return ['Usage: DATABASE_URL=URL admin.js COMMAND', ...lines].join('\n');
+}
+
+function matchesParameters({parameters}, commandArguments) {
+  const isAccepted = (value, index) => !parameters[index].includes('|') || parameters[index].split('|').includes(value);
+  return commandArguments.length === parameters.length && commandArguments.every(isAccepted);
+}
+
+async function runCommand([name, ...commandArguments], environment) {
+  const isValid = Object.hasOwn(COMMANDS, name) && matchesParameters(COMMANDS[name], commandArguments);
+  if (!isValid || !environment.DATABASE_URL) {
+    throw new Error(formatUsage());
   }
-  const email = normalizeEmail(emailText);
-  const knex = createDatabase(process.env.DATABASE_URL);
+  const knex = createDatabase(environment.DATABASE_URL, {timeoutMs: 0});
   try {
-    const user = await knex('users').where({email}).first('id');
-    if (!user) {
-      throw new Error(`no account has the email ${email}`);
-    }
-    await setPlan(knex, user.id, plan);
-    console.log(`${email} is on the ${plan} plan`);
+    return await COMMANDS[name].execute({knex, environment}, commandArguments);
   } finally {
     await knex.destroy();
   }
 }
 
 try {
-  await runCommand(process.argv.slice(2));
+  console.log(await runCommand(process.argv.slice(2), process.env));
 } catch (error) {
   console.error(error.message || error);
   process.exitCode = 1;

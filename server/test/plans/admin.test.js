@@ -1,19 +1,15 @@
 import assert from 'node:assert/strict';
-import {execFile} from 'node:child_process';
 import {test} from 'node:test';
-import {fileURLToPath} from 'node:url';
-import {promisify} from 'node:util';
+import {runAdminCommand} from '../support/admin.js';
 import {createUser} from '../support/factories.js';
 import {useTestServer} from '../support/testServer.js';
 
-const ADMIN_PATH = fileURLToPath(new URL('../../bin/admin.js', import.meta.url));
 const server = useTestServer();
 
 const fetchPlan = async (user) => (await user.api.get('/me')).body.plan;
 
 function runAdmin(...commandArguments) {
-  const env = {...process.env, DATABASE_URL: server.dependencies.config.databaseUrl};
-  return promisify(execFile)(process.execPath, [ADMIN_PATH, ...commandArguments], {env});
+  return runAdminCommand({DATABASE_URL: server.dependencies.config.databaseUrl}, commandArguments);
 }
 
 test('set-plan pro upgrades the account, whatever the case of the address', async () => {
