@@ -5,13 +5,13 @@
 //
 // The source takes 300 MB on disk and over 1 GB in memory. The result keeps frequent stems only, at 1 byte a value.
 import fs from 'node:fs';
-import {averageVectors, normalizeVector, subtractVectors} from '../src/analysis/comparison/vectors.js';
+import {averageVectors, normalizeVector, subtractVectors} from '../src/analysis/vectors.js';
 import {getStem} from '../src/analysis/text/tokens.js';
 
 const SOURCE_WORD_COUNT = 40000;
 const COMMON_WORD_COUNT = 10000;
 const MAX_BYTE_VALUE = 127;
-const OUTPUT_DIRECTORY = new URL('../src/analysis/comparison/narration/wordVectors/', import.meta.url);
+const OUTPUT_DIRECTORY = new URL('../src/analysis/language/wordVectors/', import.meta.url);
 
 function quantizeVector(vector) {
   const scale = MAX_BYTE_VALUE / Math.max(...vector.map(Math.abs));

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {compareAttempt} from '../../src/analysis/comparison/index.js';
-import {normalizeVector} from '../../src/analysis/comparison/vectors.js';
+import {normalizeVector} from '../../src/analysis/vectors.js';
 import {createVerdicts} from '../../src/analysis/comparison/verdicts.js';
 import {createRecording} from '../../src/analysis/recording.js';
 

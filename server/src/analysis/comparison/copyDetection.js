@@ -4,7 +4,7 @@ import {getSum} from '../generation/statistics.js';
 import {listWords} from '../generation/transcript/words.js';
 import {centerFrames, hasActivity, measureSceneSimilarity} from './picture/scene.js';
 import {computeQuantile, findBest, findNearestFrame, pickEvenly} from './selection.js';
-import {computeDotProduct} from './vectors.js';
+import {computeDotProduct} from '../vectors.js';
 
 const MIN_WORD_COUNT = 12;
 const WORD_TOLERANCE_SEC = 0.15;

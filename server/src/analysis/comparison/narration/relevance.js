@@ -1,8 +1,8 @@
 import {computeLogit, getMean, getSum} from '../../generation/statistics.js';
-import {computeDotProduct, normalizeVector} from '../vectors.js';
+import {computeDotProduct, normalizeVector} from '../../vectors.js';
 import {measureStepOrder} from './stepOrder.js';
 import {GENERIC_TERMS, getTermWeight, isGenericTerm, isParticleTerm, matchTerm} from './terms.js';
-import {createTopicVector} from './wordVectors.js';
+import {createTopicVector} from '../../language/wordVectors.js';
 
 // Weights of a logistic model, in the order of the features in `scoreRelevance`; the last is the bias.
 // benchmark/comparison.js measures a change.

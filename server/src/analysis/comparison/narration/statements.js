@@ -1,9 +1,9 @@
 import {getMean, getSum} from '../../generation/statistics.js';
-import {computeDotProduct} from '../vectors.js';
+import {computeDotProduct} from '../../vectors.js';
 import {splitClauses} from './clauses.js';
 import {isDecline, isQuestion} from './declines.js';
 import {areOpposites, compareTerms, getTermWeight, measureOverlap} from './terms.js';
-import {createTopicVector} from './wordVectors.js';
+import {createTopicVector} from '../../language/wordVectors.js';
 import {scoreWorkTalk} from './workTalk.js';
 
 /**

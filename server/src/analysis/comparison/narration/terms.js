@@ -1,9 +1,9 @@
 import {getSum} from '../../generation/statistics.js';
 import {restoreNumbers} from '../../generation/transcript/numbers.js';
-import {readWordList} from '../../text/readWordList.js';
+import {areOpposites, areSynonyms, GENERIC_STEMS} from '../../language/relations.js';
 import {getStem, isStopWord, splitWords} from '../../text/tokens.js';
 import {findActionVerb} from '../../text/verbs.js';
-import {compareWords, getRarity} from './wordVectors.js';
+import {compareWords, getRarity} from '../../language/wordVectors.js';
 
 const SYNONYM_SIMILARITY = 0.7;
 const MIN_VECTOR_SIMILARITY = 0.35;
@@ -18,31 +18,8 @@ const PREPOSITIONS = new Set(['on', 'in']);
 const WORDS_BEFORE_PARTICLE = new Set(['back', 'it', 'them', 'is', 'are', 'go', 'goes', 'going']);
 const WORDS_AFTER_PARTICLE = new Set([undefined, 'and', 'now', 'again', 'then', 'with', 'so', 'first', 'until']);
 
-const readEntries = (name) => readWordList(new URL(`wordLists/${name}.txt`, import.meta.url));
-const getStems = (words) => words.trim().split(' ').map(getStem);
-
-function indexPairs(groupPairs) {
-  const partnersByStem = new Map();
-  for (const [stems, partners] of groupPairs) {
-    for (const stem of stems) {
-      partnersByStem.set(stem, new Set([...(partnersByStem.get(stem) ?? []), ...partners]));
-    }
-  }
-  return partnersByStem;
-}
-
-const SYNONYMS = indexPairs(readEntries('synonyms').map((entry) => [getStems(entry), getStems(entry)]));
-const OPPOSITES = indexPairs(
-  readEntries('opposites')
-    .map((entry) => entry.split('/').map(getStems))
-    .flatMap(([first, second]) => [
-      [first, second],
-      [second, first],
-    ]),
-);
-
-/** Words that all trades use. The synonym list is the project's list of them. */
-export const GENERIC_TERMS = [...SYNONYMS.keys()];
+export const GENERIC_TERMS = [...GENERIC_STEMS];
+export {areOpposites, areSynonyms};
 
 function isParticle(words, index) {
   if (!PREPOSITIONS.has(words[index])) {
@@ -72,19 +49,11 @@ export function isParticleTerm(term) {
 }
 
 export function isGenericTerm(term) {
-  return SYNONYMS.has(term) || findActionVerb(term) !== null;
+  return GENERIC_STEMS.has(term) || findActionVerb(term) !== null;
 }
 
 export function isNumberTerm(term) {
   return /^\d/.test(term);
-}
-
-export function areSynonyms(firstTerm, secondTerm) {
-  return SYNONYMS.get(firstTerm)?.has(secondTerm) ?? false;
-}
-
-export function areOpposites(firstTerm, secondTerm) {
-  return OPPOSITES.get(firstTerm)?.has(secondTerm) ?? false;
 }
 
 /** True for "brake" in "handbrake", and for "screw" where the recognizer heard "unscrew" as two words. */

@@ -1,8 +1,8 @@
 import {readWordList} from '../../text/readWordList.js';
 import {getStem} from '../../text/tokens.js';
 import {findActionVerb} from '../../text/verbs.js';
-import {computeDotProduct} from '../vectors.js';
-import {createTopicVector} from './wordVectors.js';
+import {computeDotProduct} from '../../vectors.js';
+import {createTopicVector} from '../../language/wordVectors.js';
 
 // Weights of a logistic model. benchmark/comparison.js measures a change.
 const BASE_SCORE = -1.5;

@@ -1,7 +1,7 @@
 // Measures of whole recordings. An embedding is a 3 × 3 grid of cells, each with the same channels.
 import {getMean} from '../../generation/statistics.js';
 import {computeQuantile, pickEvenly} from '../selection.js';
-import {averageVectors, computeDotProduct, normalizeVector, subtractVectors} from '../vectors.js';
+import {averageVectors, computeDotProduct, normalizeVector, subtractVectors} from '../../vectors.js';
 
 const CELL_COUNT = 9;
 const MAX_SAMPLE_COUNT = 60;

@@ -1,6 +1,6 @@
 import {getMean} from '../../generation/statistics.js';
 import {findNearestFrame} from '../selection.js';
-import {averageVectors, computeDotProduct, normalizeVector} from '../vectors.js';
+import {averageVectors, computeDotProduct, normalizeVector} from '../../vectors.js';
 import {centerFrames} from './scene.js';
 
 /**

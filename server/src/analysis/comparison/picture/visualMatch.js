@@ -1,5 +1,5 @@
 import {computeQuantile, findBest} from '../selection.js';
-import {computeDotProduct} from '../vectors.js';
+import {computeDotProduct} from '../../vectors.js';
 
 const MIN_SEEN_SIMILARITY = 0.15;
 const MIN_CLEAR_SIMILARITY = 0.4;

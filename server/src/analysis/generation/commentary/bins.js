@@ -1,5 +1,5 @@
-import {createTopicVector} from '../../comparison/narration/wordVectors.js';
-import {averageVectors, subtractVectors} from '../../comparison/vectors.js';
+import {createTopicVector} from '../../language/wordVectors.js';
+import {averageVectors, subtractVectors} from '../../vectors.js';
 import {getStem} from '../../text/tokens.js';
 import {findActionVerb} from '../../text/verbs.js';
 import {WORK_OBJECTS, isListed} from '../lexicon.js';
