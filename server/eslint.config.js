@@ -9,8 +9,8 @@ const LAYERS = [
   'features/sops',
   'features/videos',
   'features/plans',
-  'features/workspaces',
   'features/accounts',
+  'features/workspaces',
   'analysis',
   'base',
 ];

@@ -1,4 +1,4 @@
-import {normalizeEmail} from '../../src/features/accounts/auth/email.js';
+import {normalizeEmail} from '../../src/base/emailAddress.js';
 import {setPlan} from '../../src/features/plans/purchases.js';
 
 export const setPlanCommand = {

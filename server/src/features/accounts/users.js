@@ -1,6 +1,6 @@
 import {formatTimestamp} from '../../base/database/rows.js';
 import {requireFound} from '../../base/errors.js';
-import {getSopLimit} from './planLimits.js';
+import {getSopLimit} from '../workspaces/planLimits.js';
 
 export async function findOrCreateUser(knex, {email, language}) {
   await knex('users').insert({email, language}).onConflict('email').ignore();

@@ -4,7 +4,7 @@ import {groupRows} from '../../base/database/rows.js';
 import {ApiError, requireFound} from '../../base/errors.js';
 import {lockOwnedSop} from '../sops/queries.js';
 import {requireSteps} from '../sops/sops.js';
-import {requireProPlan} from '../accounts/planLimits.js';
+import {requireProPlan} from '../workspaces/planLimits.js';
 import {lockUser} from '../accounts/users.js';
 
 const ASSESSMENT_COLUMNS = `

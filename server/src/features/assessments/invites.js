@@ -5,7 +5,7 @@ import {isLinkToken} from '../../base/tokens.js';
 import {groupRows} from '../../base/database/rows.js';
 import {findSopWithVideo} from '../sops/queries.js';
 import {describeSopContent} from '../sops/views.js';
-import {canAssess} from '../accounts/planLimits.js';
+import {canAssess} from '../workspaces/planLimits.js';
 
 /** The assessment of a valid invite token, with its creator's `plan` and `managerName`. */
 export async function findInvitedAssessment(knex, inviteToken) {

@@ -2,7 +2,7 @@ import {createLinkToken} from '../../base/tokens.js';
 import {trimToNull} from '../../base/database/rows.js';
 import {ApiError, requireFound} from '../../base/errors.js';
 import {canRetryProcessing, serializeMarkers, startProcessing} from '../videos/processing/processingState.js';
-import {getSopLimit} from '../accounts/planLimits.js';
+import {getSopLimit} from '../workspaces/planLimits.js';
 import {lockUser} from '../accounts/users.js';
 import {lockOwnedSop} from './queries.js';
 import {createSearchVector} from './search.js';

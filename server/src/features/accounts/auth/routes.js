@@ -2,7 +2,7 @@ import {Router} from 'express';
 import {getClientAddress} from '../../../base/http/clientAddress.js';
 import {LANGUAGES} from '../../../base/mail/strings.js';
 import {describeUser, findOrCreateUser} from '../users.js';
-import {normalizeEmail} from './email.js';
+import {normalizeEmail} from '../../../base/emailAddress.js';
 import {resetPasswordLimits, verifyPassword} from './passwords.js';
 import {createSession, deleteSession} from './sessions.js';
 import {consumeSignInCode, sendSignInCode} from './signInCodes.js';

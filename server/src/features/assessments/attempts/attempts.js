@@ -7,7 +7,7 @@ import {
   serializeMarkers,
   startProcessing,
 } from '../../videos/processing/processingState.js';
-import {requireProPlan} from '../../accounts/planLimits.js';
+import {requireProPlan} from '../../workspaces/planLimits.js';
 import {lockUser} from '../../accounts/users.js';
 import {hasFreeSlot, requireAttemptQuota} from '../../videos/uploads/attemptLimits.js';
 import {lockOwnedAttempt} from './queries.js';

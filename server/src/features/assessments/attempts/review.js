@@ -1,7 +1,7 @@
 import {trimToNull} from '../../../base/database/rows.js';
 import {ApiError} from '../../../base/errors.js';
 import {listSteps} from '../../sops/queries.js';
-import {requireProPlan} from '../../accounts/planLimits.js';
+import {requireProPlan} from '../../workspaces/planLimits.js';
 import {requireStatus} from './attempts.js';
 import {computeOutcome, saveOutcome} from './outcome.js';
 import {listVerdicts, lockOwnedAttempt} from './queries.js';

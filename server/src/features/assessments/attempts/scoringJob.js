@@ -1,7 +1,7 @@
 import {AnalysisError} from '../../../base/AnalysisError.js';
 import {runProcessingJob} from '../../videos/processing/processingJob.js';
 import {listSteps} from '../../sops/queries.js';
-import {canAssess} from '../../accounts/planLimits.js';
+import {canAssess} from '../../workspaces/planLimits.js';
 import {loadRecording} from '../../videos/recordings.js';
 import {computeOutcome, saveOutcome} from './outcome.js';
 import {enqueueResultMail} from './resultMail.js';

@@ -1,4 +1,4 @@
-import {ApiError} from '../../../base/errors.js';
+import {ApiError} from './errors.js';
 
 // Excludes the characters that would make a mail header name another or a second recipient.
 const EMAIL_PATTERN = /^[^\s\p{C}@<>()[\],;:"\\]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u;
