@@ -6,7 +6,7 @@
 // The source takes 300 MB on disk and over 1 GB in memory. The result keeps frequent stems only, at 1 byte a value.
 import fs from 'node:fs';
 import {averageVectors, normalizeVector, subtractVectors} from '../src/analysis/vectors.js';
-import {getStem} from '../src/analysis/text/tokens.js';
+import {getStem} from '../src/analysis/language/words.js';
 
 const SOURCE_WORD_COUNT = 40000;
 const COMMON_WORD_COUNT = 10000;

@@ -1,4 +1,4 @@
-import {computeLogit, computeSigmoid, getMean} from '../src/analysis/generation/statistics.js';
+import {computeLogit, computeSigmoid, getMean} from '../src/analysis/statistics.js';
 
 const UPDATE_COUNT = 500_000;
 const LEARNING_RATE = 0.002;

@@ -5,7 +5,7 @@ import fs from 'node:fs';
 import {listBinFeatures} from '../src/analysis/generation/commentary/bins.js';
 import {segmentCommentary} from '../src/analysis/generation/commentary/index.js';
 import {getBinSec, listSpans} from '../src/analysis/generation/commentary/spans.js';
-import {getMean} from '../src/analysis/generation/statistics.js';
+import {getMean} from '../src/analysis/statistics.js';
 import {readSentences} from '../src/analysis/generation/transcript/index.js';
 import {fitLogisticRegression} from './logisticRegression.js';
 

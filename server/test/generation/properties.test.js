@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {splitWords} from '../../src/analysis/text/tokens.js';
+import {splitWords} from '../../src/analysis/language/words.js';
 import {
   createFrames,
   createRecognizedTranscript,

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {restoreNumbers} from '../../src/analysis/generation/transcript/numbers.js';
-import {getContentStems, getStem, splitWords} from '../../src/analysis/text/tokens.js';
-import {findActionVerb} from '../../src/analysis/text/verbs.js';
+import {getContentStems, getStem, splitWords} from '../../src/analysis/language/words.js';
+import {findActionVerb} from '../../src/analysis/language/verbs.js';
 
 test('expands contractions into words', () => {
   assert.deepEqual(splitWords('I’m gonna, don’t'), ['i', 'am', 'going', 'to', 'do', 'not']);

@@ -1,6 +1,6 @@
 // Recognizes the expert's own video after re-encoding or trimming. A second take may have the same room, words and
 // length, but nobody repeats the timing of every word or movement.
-import {getSum} from '../generation/statistics.js';
+import {getSum} from '../statistics.js';
 import {listWords} from '../generation/transcript/words.js';
 import {centerFrames, hasActivity, measureSceneSimilarity} from './picture/scene.js';
 import {computeQuantile, findBest, findNearestFrame, pickEvenly} from './selection.js';

@@ -1,5 +1,5 @@
-import {readWordList} from '../text/readWordList.js';
-import {getStem} from '../text/tokens.js';
+import {readWordList} from '../language/wordLists.js';
+import {getStem} from '../language/words.js';
 
 const readList = (name) => readWordList(new URL(`wordLists/${name}.txt`, import.meta.url));
 const createSet = (text) => new Set(text.split(' '));

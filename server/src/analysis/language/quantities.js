@@ -1,4 +1,4 @@
-import {readWordList} from '../text/readWordList.js';
+import {readWordList} from './wordLists.js';
 import {BARE_FRACTION, formatNumber, NUMBER, parseNumber, SHORT_HUNDREDS} from './numbers.js';
 
 /**

@@ -1,6 +1,6 @@
 // Synonyms and opposites, by stem.
-import {readWordList} from '../text/readWordList.js';
-import {getStem} from '../text/tokens.js';
+import {readWordList} from './wordLists.js';
+import {getStem} from './words.js';
 
 const readEntries = (name) => readWordList(new URL(`wordLists/${name}.txt`, import.meta.url));
 const getStems = (words) => words.trim().split(' ').map(getStem);

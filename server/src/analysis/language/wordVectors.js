@@ -1,6 +1,6 @@
 // GloVe word vectors by stem, most frequent first. scripts/build-word-vectors.js writes the two files.
 import fs from 'node:fs';
-import {readWordList} from '../text/readWordList.js';
+import {readWordList} from './wordLists.js';
 import {averageVectors, computeDotProduct, normalizeVector} from '../vectors.js';
 
 const DIMENSION_COUNT = 100;

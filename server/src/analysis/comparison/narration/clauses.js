@@ -1,5 +1,5 @@
 import {joinWords, listWords} from '../../generation/transcript/words.js';
-import {findActionVerb} from '../../text/verbs.js';
+import {findActionVerb} from '../../language/verbs.js';
 import {extractTerms} from './terms.js';
 
 /**

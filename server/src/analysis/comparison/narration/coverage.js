@@ -1,4 +1,4 @@
-import {computeLogit, getSum} from '../../generation/statistics.js';
+import {computeLogit, getSum} from '../../statistics.js';
 import {extractTerms, getTermWeight, matchTerm, measureOverlap} from './terms.js';
 
 // Weights of a logistic model, in the order of the features in `assessCoverage`; the last is the bias.

@@ -1,4 +1,4 @@
-import {computeLogit, getMean, getSum} from '../../generation/statistics.js';
+import {computeLogit, getMean, getSum} from '../../statistics.js';
 import {computeDotProduct, normalizeVector} from '../../vectors.js';
 import {measureStepOrder} from './stepOrder.js';
 import {GENERIC_TERMS, getTermWeight, isGenericTerm, isParticleTerm, matchTerm} from './terms.js';

@@ -1,4 +1,4 @@
-import {getSum} from '../../generation/statistics.js';
+import {getSum} from '../../statistics.js';
 import {findBest} from '../selection.js';
 import {declinesStep, mayBeDecline} from './declines.js';
 import {areOpposites, extractTerms, isNumberTerm, isParticleTerm, measureOverlap} from './terms.js';

@@ -1,4 +1,4 @@
-import {getMean, getSum} from '../../generation/statistics.js';
+import {getMean, getSum} from '../../statistics.js';
 import {computeDotProduct} from '../../vectors.js';
 import {splitClauses} from './clauses.js';
 import {isDecline, isQuestion} from './declines.js';

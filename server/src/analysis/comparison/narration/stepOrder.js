@@ -1,5 +1,5 @@
 // A hidden Markov model whose states are the steps. Its transitions favour the order of the SOP.
-import {getMean, getSum} from '../../generation/statistics.js';
+import {getMean, getSum} from '../../statistics.js';
 
 // Weights relative to moving on to the next step.
 const STAY_WEIGHT = 0.25;

@@ -1,8 +1,8 @@
-import {getSum} from '../../generation/statistics.js';
+import {getSum} from '../../statistics.js';
 import {restoreNumbers} from '../../generation/transcript/numbers.js';
 import {areOpposites, areSynonyms, GENERIC_STEMS} from '../../language/relations.js';
-import {getStem, isStopWord, splitWords} from '../../text/tokens.js';
-import {findActionVerb} from '../../text/verbs.js';
+import {getStem, isStopWord, splitWords} from '../../language/words.js';
+import {findActionVerb} from '../../language/verbs.js';
 import {compareWords, getRarity} from '../../language/wordVectors.js';
 
 const SYNONYM_SIMILARITY = 0.7;

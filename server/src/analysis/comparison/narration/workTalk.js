@@ -1,6 +1,6 @@
-import {readWordList} from '../../text/readWordList.js';
-import {getStem} from '../../text/tokens.js';
-import {findActionVerb} from '../../text/verbs.js';
+import {readWordList} from '../../language/wordLists.js';
+import {getStem} from '../../language/words.js';
+import {findActionVerb} from '../../language/verbs.js';
 import {computeDotProduct} from '../../vectors.js';
 import {createTopicVector} from '../../language/wordVectors.js';
 

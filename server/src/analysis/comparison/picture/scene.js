@@ -1,5 +1,5 @@
 // Measures of whole recordings. An embedding is a 3 × 3 grid of cells, each with the same channels.
-import {getMean} from '../../generation/statistics.js';
+import {getMean} from '../../statistics.js';
 import {computeQuantile, pickEvenly} from '../selection.js';
 import {averageVectors, computeDotProduct, normalizeVector, subtractVectors} from '../../vectors.js';
 

@@ -1,4 +1,4 @@
-import {getMean} from '../../generation/statistics.js';
+import {getMean} from '../../statistics.js';
 import {findNearestFrame} from '../selection.js';
 import {averageVectors, computeDotProduct, normalizeVector} from '../../vectors.js';
 import {centerFrames} from './scene.js';

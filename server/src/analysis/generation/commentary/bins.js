@@ -1,7 +1,7 @@
 import {createTopicVector} from '../../language/wordVectors.js';
 import {averageVectors, subtractVectors} from '../../vectors.js';
-import {getStem} from '../../text/tokens.js';
-import {findActionVerb} from '../../text/verbs.js';
+import {getStem} from '../../language/words.js';
+import {findActionVerb} from '../../language/verbs.js';
 import {WORK_OBJECTS, isListed} from '../lexicon.js';
 import {isNumberWord} from '../transcript/numbers.js';
 

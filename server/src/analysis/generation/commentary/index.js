@@ -1,5 +1,5 @@
 import {scoreOpening} from '../segmentation/cues.js';
-import {computeLogit, computeSigmoid, getMean, getMedian, getSum} from '../statistics.js';
+import {computeLogit, computeSigmoid, getMean, getMedian, getSum} from '../../statistics.js';
 import {getActionSec} from '../transcript/sentences.js';
 import {listBinFeatures} from './bins.js';
 import {listSpans, selectSpans} from './spans.js';

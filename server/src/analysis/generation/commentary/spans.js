@@ -1,4 +1,4 @@
-import {computeLogit, computeSigmoid} from '../statistics.js';
+import {computeLogit, computeSigmoid} from '../../statistics.js';
 import {BIN_SEC, createRangeSummer} from './bins.js';
 
 const SPAN_BIN_COUNTS = [3, 4, 5, 6, 7, 8, 10, 12, 14, 16, 19, 22, 26, 30, 36, 44];

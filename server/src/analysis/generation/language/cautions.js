@@ -1,4 +1,4 @@
-import {getStem} from '../../text/tokens.js';
+import {getStem} from '../../language/words.js';
 import {HAZARD_STEMS, WEAK_HAZARD_STEMS} from '../lexicon.js';
 import {joinWords} from '../transcript/words.js';
 import {getObject} from './complements.js';

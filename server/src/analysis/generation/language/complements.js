@@ -1,4 +1,4 @@
-import {findActionVerb} from '../../text/verbs.js';
+import {findActionVerb} from '../../language/verbs.js';
 import {
   AGENT_PRONOUNS,
   DETERMINERS,

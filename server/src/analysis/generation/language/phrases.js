@@ -1,6 +1,6 @@
-import {findActionVerb} from '../../text/verbs.js';
+import {findActionVerb} from '../../language/verbs.js';
 import {FINITE_AUXILIARIES, LIGHT_VERBS, OBJECT_PRONOUNS, PARTICLES} from '../lexicon.js';
-import {getMean} from '../statistics.js';
+import {getMean} from '../../statistics.js';
 import {joinWords} from '../transcript/words.js';
 import {findActions} from './actions.js';
 import {findLastObject, getComplement, getFrontedObject, getObject, getSubject} from './complements.js';

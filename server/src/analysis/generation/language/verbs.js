@@ -1,6 +1,6 @@
 import model from 'wink-eng-lite-web-model';
 import winkNlp from 'wink-nlp';
-import {findActionVerb} from '../../text/verbs.js';
+import {findActionVerb} from '../../language/verbs.js';
 import {NON_ACTION_VERBS} from '../lexicon.js';
 import {isContentWord} from './wordClasses.js';
 

@@ -1,5 +1,5 @@
-import {isStopWord} from '../../text/tokens.js';
-import {findActionVerb} from '../../text/verbs.js';
+import {isStopWord} from '../../language/words.js';
+import {findActionVerb} from '../../language/verbs.js';
 import {
   ADVERBS,
   CONNECTIVES,

@@ -1,9 +1,9 @@
-import {getContentStems} from '../../text/tokens.js';
-import {findActionVerb} from '../../text/verbs.js';
+import {getContentStems} from '../../language/words.js';
+import {findActionVerb} from '../../language/verbs.js';
 import {getObject} from '../language/complements.js';
 import {getPhraseConfidence, hasPronounObject, isCheckPhrase, isLightPhrase} from '../language/phrases.js';
 import {hasSequenceCue, isClosing, isIntroduction, isToolList} from '../language/sentenceKinds.js';
-import {sumWeights} from '../statistics.js';
+import {sumWeights} from '../../statistics.js';
 
 // All scores are log-odds.
 const MIN_PHRASE_CONFIDENCE = 0.55;

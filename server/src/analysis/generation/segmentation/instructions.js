@@ -1,5 +1,5 @@
 import {hasSequenceCue} from '../language/sentenceKinds.js';
-import {getMean, getSum, sumWeights} from '../statistics.js';
+import {getMean, getSum, sumWeights} from '../../statistics.js';
 import {scoreAction, scoreClosing, scoreIntroduction, scoreOpening} from './cues.js';
 
 const MAX_INTRODUCTION_SENTENCE_COUNT = 12;

@@ -1,4 +1,4 @@
-import {getMean, getMedian} from '../statistics.js';
+import {getMean, getMedian} from '../../statistics.js';
 
 const WINDOW_FRAME_COUNTS = [1, 4];
 const MIN_STEP_SEC = 4;

@@ -1,5 +1,5 @@
-import {splitWords} from '../../text/tokens.js';
-import {findActionVerb} from '../../text/verbs.js';
+import {splitWords} from '../../language/words.js';
+import {findActionVerb} from '../../language/verbs.js';
 import {isContentWord} from '../language/wordClasses.js';
 import {MODIFIERS, NOUNS, TOOLS, isListed} from '../lexicon.js';
 import {isNumberWord} from './numbers.js';

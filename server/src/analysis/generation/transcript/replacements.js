@@ -1,4 +1,4 @@
-import {getMean} from '../statistics.js';
+import {getMean} from '../../statistics.js';
 import {findPhoneticMatch} from './phonetics.js';
 import {CORRECTED_CONFIDENCE, joinWords} from './words.js';
 

@@ -1,8 +1,8 @@
-import {findActionVerb} from '../../text/verbs.js';
+import {findActionVerb} from '../../language/verbs.js';
 import {listPhrases} from '../language/phrases.js';
 import {scoreCaution} from '../language/cautions.js';
 import {AGENT_PRONOUNS, DETERMINERS, FINITE_AUXILIARIES} from '../lexicon.js';
-import {getMean} from '../statistics.js';
+import {getMean} from '../../statistics.js';
 import {joinWords} from './words.js';
 
 /**

@@ -1,4 +1,4 @@
-import {findActionVerb} from '../../text/verbs.js';
+import {findActionVerb} from '../../language/verbs.js';
 import {findActionAt, findActions} from '../language/actions.js';
 import {findNounPhraseEnd, isAdverb, isContentWord, isObjectStart} from '../language/wordClasses.js';
 import {AGENT_PRONOUNS, COMMON_VERBS, FINITE_AUXILIARIES, MODIFIERS, NOUNS, isListed} from '../lexicon.js';

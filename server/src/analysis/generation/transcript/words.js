@@ -1,4 +1,4 @@
-import {splitWords} from '../../text/tokens.js';
+import {splitWords} from '../../language/words.js';
 import {MODIFIERS, OBSCENITIES} from '../lexicon.js';
 
 /**

@@ -1,8 +1,8 @@
-import {findActionVerb} from '../../text/verbs.js';
+import {findActionVerb} from '../../language/verbs.js';
 import {getObject} from '../language/complements.js';
 import {getPhraseConfidence, hasPronounObject, isCheckPhrase, isLightPhrase} from '../language/phrases.js';
 import {isContentWord} from '../language/wordClasses.js';
-import {sumWeights} from '../statistics.js';
+import {sumWeights} from '../../statistics.js';
 
 const MIN_SECOND_PHRASE_CONFIDENCE = 0.6;
 

@@ -1,5 +1,5 @@
-import {splitWords} from '../../text/tokens.js';
-import {findActionVerb} from '../../text/verbs.js';
+import {splitWords} from '../../language/words.js';
+import {findActionVerb} from '../../language/verbs.js';
 import {getMeanConfidence} from '../transcript/sentences.js';
 import {truncateText, writeSentence} from './prose.js';
 

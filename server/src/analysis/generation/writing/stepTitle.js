@@ -1,4 +1,4 @@
-import {findActionVerb} from '../../text/verbs.js';
+import {findActionVerb} from '../../language/verbs.js';
 import {getObject} from '../language/complements.js';
 import {getPhraseConfidence, isLightPhrase} from '../language/phrases.js';
 import {isContentWord} from '../language/wordClasses.js';

@@ -14,3 +14,8 @@ export function readWordList(fileUrl) {
     .map((entry) => entry.trim())
     .filter(Boolean);
 }
+
+/** Creates a set from words that are separated by whitespace. */
+export function createWordSet(text) {
+  return new Set(text.trim().split(/\s+/));
+}

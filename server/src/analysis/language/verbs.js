@@ -1,4 +1,4 @@
-import {readWordList} from './readWordList.js';
+import {readWordList} from './wordLists.js';
 
 const BASE_FORMS = readWordList(new URL('wordLists/actionVerbs.txt', import.meta.url));
 const IRREGULAR_VERBS = readWordList(new URL('wordLists/irregularVerbs.txt', import.meta.url));

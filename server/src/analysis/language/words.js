@@ -1,6 +1,6 @@
 import stem from 'wink-porter2-stemmer';
-import {readWordList} from './readWordList.js';
 import {findActionVerb} from './verbs.js';
+import {readWordList} from './wordLists.js';
 
 const STOP_WORDS = new Set(readWordList(new URL('wordLists/stopWords.txt', import.meta.url)));
 const CONTRACTIONS = new Map(
@@ -9,10 +9,10 @@ const CONTRACTIONS = new Map(
     .map(([contraction, ...words]) => [contraction, words]),
 );
 const WORDS_BY_SUFFIX = {"n't": 'not', "'ll": 'will', "'re": 'are', "'ve": 'have', "'m": 'am', "'d": 'would'};
-const WORD_PATTERN = /[\p{L}\p{N}]+(?:(?:['-]|(?<=\d)[./](?=\d))[\p{L}\p{N}]+)*/gu;
+const WORD_PATTERN = /[\p{L}\p{N}]+(?:(?:['-]|(?<=\d)[.,/](?=\d))[\p{L}\p{N}]+)*/gu;
 
 function expandContraction(word) {
-  const suffix = Object.keys(WORDS_BY_SUFFIX).find((candidate) => word.endsWith(candidate));
+  const suffix = Object.keys(WORDS_BY_SUFFIX).find((candidate) => word.endsWith(candidate) && word !== candidate);
   return CONTRACTIONS.get(word) ?? (suffix ? [word.slice(0, -suffix.length), WORDS_BY_SUFFIX[suffix]] : [word]);
 }
 

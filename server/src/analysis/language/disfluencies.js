@@ -1,0 +1,56 @@
+import {joinWords} from './tokens.js';
+
+const FILLER = /^(u+[mh]+|erm?|ah|hmm+|you know(?! (how|what|where|when|that|if|it|the)\b)|(kind|sort) of)( |$)/;
+const EDITING_TERM = /^((no |oh )?sorry|no wait|i mean|or rather|correction)( |$)/;
+const MAX_REPAIR_WORD_COUNT = 4;
+const MAX_REPEAT_WORD_COUNT = 3;
+
+/** Returns how many of the tokens from `index` on match `pattern`. */
+function countMatchingTokens(pattern, tokens, index) {
+  const [match] = joinWords(tokens.slice(index, index + 3)).match(pattern) ?? [];
+  return match ? match.trim().split(' ').length : 0;
+}
+
+/** Returns how many of the last `fluentTokens` the speaker says again at `index`. A number may repeat: "one one". */
+function countRepeatedTokens(fluentTokens, tokens, index) {
+  for (let count = Math.min(MAX_REPEAT_WORD_COUNT, fluentTokens.length); count > 0; count -= 1) {
+    const repeat = tokens.slice(index, index + count);
+    const isFunctionWords = repeat.every(({tag}) => ['DET', 'PRON', 'AUX', 'CCONJ', 'TO'].includes(tag));
+    if (isFunctionWords && joinWords(repeat) === joinWords(fluentTokens.slice(-count))) {
+      return count;
+    }
+  }
+  return 0;
+}
+
+/** Returns the index in `fluentTokens` of the words that `repair` replaces, or -1: "to 50, sorry, 40" replaces "50". */
+function findRepairedIndex(fluentTokens, repair) {
+  const isRecent = (index) => index >= fluentTokens.length - MAX_REPAIR_WORD_COUNT;
+  let index = fluentTokens.findLastIndex(({tag}, tokenIndex) => tag === repair?.tag && isRecent(tokenIndex));
+  while (repair?.tag === 'NUM' && fluentTokens[index - 1]?.tag === 'NUM') {
+    index -= 1;
+  }
+  return repair?.tag === 'PRON' ? -1 : index;
+}
+
+/** Removes fillers, repeated function words, and words that the speaker corrects. */
+export function removeDisfluencies(tokens) {
+  let fluentTokens = [];
+  for (let index = 0; index < tokens.length;) {
+    const isNounPhrase = /^(kind|sort)$/.test(tokens[index].word) && /DET|ADJ/.test(fluentTokens.at(-1)?.tag);
+    const fillerCount = isNounPhrase ? 0 : countMatchingTokens(FILLER, tokens, index);
+    const editingCount = countMatchingTokens(EDITING_TERM, tokens, index);
+    const repairedIndex = editingCount > 0 ? findRepairedIndex(fluentTokens, tokens[index + editingCount]) : -1;
+    if (fillerCount > 0) {
+      index += fillerCount;
+    } else if (repairedIndex >= 0) {
+      fluentTokens = fluentTokens.slice(0, repairedIndex);
+      index += editingCount;
+    } else {
+      fluentTokens.length -= countRepeatedTokens(fluentTokens, tokens, index);
+      fluentTokens.push(tokens[index]);
+      index += 1;
+    }
+  }
+  return fluentTokens;
+}

@@ -1,0 +1,44 @@
+// The language layer: English narration or text, parsed once into sentences and clauses.
+import {getMean} from '../statistics.js';
+import {parseClauses} from './clauses.js';
+import {removeDisfluencies} from './disfluencies.js';
+import {markPredicates} from './predicates.js';
+import {tagTokens} from './tagger.js';
+import {joinTokens, tokenizeTranscript} from './tokens.js';
+
+/**
+ * @typedef {object} Sentence
+ * @property {string} text Without disfluencies and final punctuation.
+ * @property {number} startSec
+ * @property {number} endSec
+ * @property {number} confidence The recognizer's mean.
+ * @property {Token[]} tokens
+ * @property {Clause[]} clauses At least one.
+ */
+
+function parseSentence(spokenTokens) {
+  const tokens = markPredicates(removeDisfluencies(tagTokens(spokenTokens)));
+  return {
+    text: joinTokens(tokens),
+    startSec: spokenTokens[0].startSec,
+    endSec: spokenTokens.at(-1).endSec,
+    confidence: getMean(tokens.map(({confidence}) => confidence)),
+    tokens,
+    clauses: tokens.length > 0 ? parseClauses(tokens) : [],
+  };
+}
+
+/**
+ * @param {{startSec: number, endSec: number, text: string, words?: object[]}[]} transcript
+ * @returns {Sentence[]}
+ */
+export function parseTranscript(transcript) {
+  return tokenizeTranscript(transcript)
+    .map(parseSentence)
+    .filter(({tokens}) => tokens.length > 0);
+}
+
+/** Parses written text, such as the title of a step. All times are 0. */
+export function parseText(text) {
+  return parseTranscript([{startSec: 0, endSec: 0, text}]);
+}
