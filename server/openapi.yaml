@@ -892,6 +892,7 @@ components:
         - processing_failed
         - pro_plan_required
         - video_too_dark
+        - video_still
         - video_unrelated
         - video_unusable
         - video_is_reference

@@ -1,5 +1,6 @@
 // The rules that the output of every analyzer must meet.
 import Ajv from 'ajv';
+import {FACT_MESSAGES} from '../base/strings/comments.js';
 import {InvalidOutputError} from './InvalidOutputError.js';
 import {createObjectSchema} from './schemas.js';
 
@@ -36,13 +37,19 @@ const matchesSopSchema = ajv.compile(
   }),
 );
 
+const FACT_SCHEMA = {
+  type: 'object',
+  required: ['code'],
+  properties: {code: {enum: Object.keys(FACT_MESSAGES.en)}, text: createNameSchema(MAX_LENGTHS.comment)},
+};
+
 const matchesFindingsSchema = ajv.compile({
   type: 'array',
   items: createObjectSchema({
     completeness: {enum: ['done', 'partly', 'missed']},
     traineeSec: allowNull(TIME_SCHEMA),
     traineeEndSec: allowNull(TIME_SCHEMA),
-    comment: createNameSchema(MAX_LENGTHS.comment),
+    facts: {type: 'array', minItems: 1, items: FACT_SCHEMA},
     needsReview: {type: 'boolean'},
     evidence: createObjectSchema({
       basis: {enum: ['said_and_seen', 'said_only', 'seen_only', 'declined', 'none']},

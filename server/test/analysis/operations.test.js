@@ -13,7 +13,14 @@ function createSop(stepFields) {
 
 function createFinding(completeness, traineeSec) {
   const evidence = {basis: 'said_only', quote: null, referenceFrameSec: null, traineeFrameSec: traineeSec};
-  return {completeness, traineeSec, traineeEndSec: traineeSec, comment: 'Said.', needsReview: false, evidence};
+  return {
+    completeness,
+    traineeSec,
+    traineeEndSec: traineeSec,
+    facts: [{code: 'said', timeSec: 0}],
+    needsReview: false,
+    evidence,
+  };
 }
 
 /** Returns an analyzer whose calls give `outputs` in turn. */

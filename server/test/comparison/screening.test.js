@@ -18,6 +18,7 @@ const OTHER_WORK = [
   'the loaf goes in the oven',
 ].map((narration, index) => ({narration, picture: 20 + index}));
 const ALL_DONE = Array(STEPS.length).fill('done');
+const makeStill = (scenes) => scenes.map((scene) => ({...scene, picture: -1}));
 
 test('refuses a dark video even if the steps are narrated', async () => {
   await assert.rejects(compareScenes(TRAINEE_SCENES, {brightness: 0.02}), {code: 'video_too_dark'});
@@ -30,7 +31,25 @@ test('scores a dark video of work that the expert also did in the dark', async (
 });
 
 test('refuses a silent video in which nothing happens', async () => {
-  await assert.rejects(compareScenes([{picture: -1}, {picture: -1}]), {code: 'video_unusable'});
+  await assert.rejects(compareScenes([{picture: -1}, {picture: -1}]), {code: 'video_still'});
+});
+
+test('refuses the steps read aloud to a still picture', async () => {
+  await assert.rejects(compareScenes(makeStill(TRAINEE_SCENES)), {code: 'video_still'});
+});
+
+test("requests review of every step of a still picture when the expert's picture is still too", async () => {
+  const reference = createSceneRecording(makeStill(EXPERT_SCENES));
+
+  const verdicts = await compareScenes(makeStill(TRAINEE_SCENES), {reference});
+
+  assert.ok(verdicts.every(({needsReview, evidence}) => needsReview && evidence.basis === 'said_only'));
+});
+
+test("refuses a silent still video when the expert's picture is still too", async () => {
+  const reference = createSceneRecording(makeStill(EXPERT_SCENES));
+
+  await assert.rejects(compareScenes([{picture: -1}, {picture: -1}], {reference}), {code: 'video_unusable'});
 });
 
 test('refuses the narration of other work', async () => {

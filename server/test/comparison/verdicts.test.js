@@ -6,7 +6,7 @@ import {createVerdicts} from '../../src/analysis/comparison/verdicts.js';
 const createFinding = (traineeSec, completeness = 'done') => ({
   completeness,
   traineeSec,
-  comment: 'Evidence.',
+  facts: [{code: 'free_text', text: 'Evidence.'}],
   needsReview: false,
 });
 const createSteps = (count) => Array.from({length: count}, (_, index) => ({title: `Task ${index + 1}`}));
@@ -28,12 +28,15 @@ test('marks only the moved step as out of order', () => {
   assert.deepEqual(getValues(judgeTimes([35, 10, 20, 30, 40])), ['out_of_order', 'done', 'done', 'done', 'done']);
 });
 
-test('names the step that a late step came after', () => {
-  assert.equal(judgeTimes([35, 10, 20, 30, 40])[0].comment, 'This came too late: after step 4, “Task 4”. Evidence.');
+test('names the step that a late step belongs before', () => {
+  assert.equal(
+    judgeTimes([35, 10, 20, 30, 40])[0].comment,
+    'This came too late. Do it before step 2, “Task 2”. Evidence.',
+  );
 });
 
-test('names the step that an early step came before', () => {
-  assert.equal(judgeTimes([10, 20, 30, 5])[3].comment, 'This came too early: before step 1, “Task 1”. Evidence.');
+test('names the step that an early step belongs after', () => {
+  assert.equal(judgeTimes([10, 20, 30, 5])[3].comment, 'This came too early. Do it after step 3, “Task 3”. Evidence.');
 });
 
 test('keeps partly for a partial step that is also out of order', () => {

@@ -1,4 +1,4 @@
-import {formatQuote, writeComment} from './comments.js';
+import {formatQuote, listFacts} from './facts.js';
 import {judgeStep} from './judgement.js';
 import {createSpeechMatch} from './narration/speechMatch.js';
 import {assessCoverage} from './narration/coverage.js';
@@ -60,7 +60,7 @@ function createFinding(step, evidence, sources) {
     completeness,
     traineeSec: isLocated ? location.startSec : null,
     traineeEndSec: isLocated ? location.endSec : null,
-    comment: writeComment(judgement, evidence, sources),
+    facts: listFacts(judgement, evidence, sources),
     needsReview,
     evidence: {
       basis,

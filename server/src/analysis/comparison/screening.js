@@ -21,7 +21,7 @@ function isDark({frames}) {
 
 /**
  * The checks that hold for any analyzer.
- * @throws {AnalysisError} video_is_reference or video_too_dark.
+ * @throws {AnalysisError} video_is_reference, video_too_dark or video_still.
  */
 export async function assertUsableAttempt({reference, attempt}) {
   if (await isCopyOfReference(reference, attempt)) {
@@ -33,6 +33,10 @@ export async function assertUsableAttempt({reference, attempt}) {
   // Some work is done in the dark. Then the expert's video is dark too.
   if (isDark(attempt) && !isDark(reference)) {
     throw new AnalysisError('video_too_dark', `brightness is below ${MIN_BRIGHTNESS} in most frames of the attempt`);
+  }
+  // Some work hardly changes the picture, such as typing on a screen. Then the expert's video is still too.
+  if (attempt.frames.length > 0 && !hasActivity(attempt.frames) && hasActivity(reference.frames)) {
+    throw new AnalysisError('video_still', 'the frames of the attempt show no activity');
   }
 }
 

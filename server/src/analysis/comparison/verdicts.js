@@ -1,3 +1,4 @@
+import {composeComment} from '../../base/strings/comments.js';
 import {findAmbiguousIndexes, findLongestIncreasingSubsequence} from './order.js';
 
 const hasTime = (finding) => finding.completeness !== 'missed' && typeof finding.traineeSec === 'number';
@@ -16,22 +17,23 @@ function analyzeOrder(findings) {
   };
 }
 
-function describeOrder(index, {findings, steps, orderedIndexes}) {
+function createOrderFact(index, {findings, steps, orderedIndexes}) {
   const {traineeSec} = findings[index];
-  const formatStep = (stepIndex) => `step ${stepIndex + 1}, “${steps[stepIndex].title}”`;
-  const overtakingIndex = orderedIndexes.findLast((other) => other > index && findings[other].traineeSec < traineeSec);
+  const createFact = (code, stepIndex) => ({code, stepNumber: stepIndex + 1, title: steps[stepIndex].title});
+  const overtakingIndex = orderedIndexes.find((other) => other > index && findings[other].traineeSec < traineeSec);
   if (overtakingIndex !== undefined) {
-    return `This came too late: after ${formatStep(overtakingIndex)}.`;
+    return createFact('too_late', overtakingIndex);
   }
-  const overtakenIndex = orderedIndexes.find((other) => other < index && findings[other].traineeSec > traineeSec);
-  return `This came too early: before ${formatStep(overtakenIndex)}.`;
+  const overtakenIndex = orderedIndexes.findLast((other) => other < index && findings[other].traineeSec > traineeSec);
+  return createFact('too_early', overtakenIndex);
 }
 
 /**
- * Adds `verdict` to each finding. A step outside the longest increasing subsequence of `traineeSec` is `out_of_order`,
+ * Adds `verdict` and an English `comment` to each finding.
+ * A step outside the longest increasing subsequence of `traineeSec` is `out_of_order`,
  * unless it is `partly`. An ambiguous order, or a critical step that is not `done`, sets `needsReview`.
  *
- * @param {{completeness: 'done'|'partly'|'missed', traineeSec: ?number, comment: string, needsReview: boolean}[]} findings
+ * @param {{completeness: 'done'|'partly'|'missed', traineeSec: ?number, facts: object[], needsReview: boolean}[]} findings
  * @param {{title: string, isCritical?: boolean}[]} steps One per finding, in the order of the SOP.
  */
 export function createVerdicts(findings, steps) {
@@ -43,12 +45,13 @@ export function createVerdicts(findings, steps) {
     const isMisordered = hasTime(finding) && !orderedIndexes.includes(index);
     const verdict = isMisordered && finding.completeness === 'done' ? 'out_of_order' : finding.completeness;
     const isCriticalFailure = Boolean(steps[index].isCritical) && verdict !== 'done';
+    const orderFacts = isMisordered ? [createOrderFact(index, {findings, steps, orderedIndexes})] : [];
+    const facts = [...orderFacts, ...finding.facts];
     return {
       ...finding,
       verdict,
-      comment: isMisordered
-        ? `${describeOrder(index, {findings, steps, orderedIndexes})} ${finding.comment}`
-        : finding.comment,
+      facts,
+      comment: composeComment(facts, 'en'),
       needsReview: finding.needsReview || isCriticalFailure || ambiguousIndexes.includes(index),
     };
   });

@@ -75,7 +75,7 @@ function createFinding(reply, {location, expert, trainee}) {
     completeness: reply.completeness,
     traineeSec: isLocated ? location.startSec : null,
     traineeEndSec: isLocated ? location.endSec : null,
-    comment: reply.comment.trim(),
+    facts: [{code: 'free_text', text: reply.comment.trim()}],
     needsReview: !(reply.isCertain && reply.completeness === 'done' && basis === 'said_and_seen'),
     evidence: {
       basis,
@@ -91,7 +91,7 @@ function createMissedFinding(expert) {
     completeness: 'missed',
     traineeSec: null,
     traineeEndSec: null,
-    comment: 'This step was not found in the video.',
+    facts: [{code: 'not_found'}],
     needsReview: true,
     evidence: {basis: 'none', quote: null, referenceFrameSec: getMiddleFrameSec(expert), traineeFrameSec: null},
   };

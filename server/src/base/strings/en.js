@@ -181,6 +181,7 @@ export const en = {
   'failure.comparison_failed':
     'We couldn’t compare this video with the expert’s. Record again, or ask your manager to score it.',
   'failure.video_too_dark': 'The video is too dark to score. Record again with more light.',
+  'failure.video_still': 'The picture is still or empty. Record again with your hands and the work in view.',
   'failure.video_unrelated':
     'The video doesn’t seem to show this procedure. Record again, or ask your manager to score it.',
   'failure.video_unusable': 'We couldn’t make out the work in this video. Keep your hands in view and say what you do.',

@@ -185,6 +185,7 @@ export const es = {
   'failure.comparison_failed':
     'No pudimos comparar este vídeo con el del experto. Graba de nuevo o pide a tu responsable que lo puntúe.',
   'failure.video_too_dark': 'El vídeo es demasiado oscuro para puntuarlo. Graba de nuevo con más luz.',
+  'failure.video_still': 'La imagen está fija o vacía. Graba de nuevo con tus manos y el trabajo a la vista.',
   'failure.video_unrelated':
     'El vídeo no parece mostrar este procedimiento. Graba de nuevo o pide a tu responsable que lo puntúe.',
   'failure.video_unusable': 'No se distingue el trabajo en este vídeo. Mantén las manos a la vista y di lo que haces.',

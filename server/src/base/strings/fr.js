@@ -192,6 +192,7 @@ export const fr = {
   'failure.comparison_failed':
     'Nous n’avons pas pu comparer cette vidéo à celle de l’expert. Filmez à nouveau, ou demandez à votre responsable de la noter.',
   'failure.video_too_dark': 'La vidéo est trop sombre pour être notée. Filmez à nouveau avec plus de lumière.',
+  'failure.video_still': 'L’image est fixe ou vide. Filmez à nouveau en gardant vos mains et le travail dans le cadre.',
   'failure.video_unrelated':
     'La vidéo ne semble pas montrer cette procédure. Filmez à nouveau, ou demandez à votre responsable de la noter.',
   'failure.video_unusable':
