@@ -107,6 +107,27 @@ describe('the SOP link page', () => {
     await expect(player).toBeHidden();
   });
 
+  test('the player is at the same step after a reload', async () => {
+    const {page, player} = await openPlayer();
+    await getButton(page, 'Next step').click();
+
+    await page.reload();
+
+    await expect(player.getByText('Step 2 of 3')).toBeVisible();
+  });
+
+  test('Back closes the player, which reopens at the same step', async () => {
+    const {page, player} = await openPlayer();
+    await getButton(page, 'Next step').click();
+
+    await page.goBack();
+    await expect(player).toBeHidden();
+    await page.reload();
+    await getButton(page, 'Follow step by step').click();
+
+    await expect(player.getByText('Step 2 of 3')).toBeVisible();
+  });
+
   test('the player holds a wake lock only while it is open', async () => {
     const trackWakeLock = () => {
       navigator.wakeLock.request = async () => {

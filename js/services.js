@@ -5,6 +5,7 @@ import {monitorConnection} from './base/api/monitorConnection';
 import {restoreSession, selectSession, selectUserId} from './base/api/sessionSlice';
 import {createStorageWriter} from './base/createStorageWriter';
 import {observeStore} from './base/observeStore';
+import {restoreSignOuts, selectSignOuts, sendSignOuts} from './features/auth/signOuts';
 import {createGlassesService} from './features/glasses/createGlassesService';
 import {restorePreferences, selectLanguage, selectPreferences} from './features/settings/preferencesSlice';
 import {restoreSopDrafts, selectChangedSopDrafts} from './features/sops/editor/draftsSlice';
@@ -13,6 +14,7 @@ import {createUploadQueue} from './features/uploads/createUploadQueue';
 
 const PERSISTED_SLICES = [
   {storageKey: 'session.v1', selectState: selectSession, restoreState: restoreSession},
+  {storageKey: 'signOuts.v1', selectState: selectSignOuts, restoreState: restoreSignOuts},
   {storageKey: 'preferences.v1', selectState: selectPreferences, restoreState: restorePreferences},
   {storageKey: 'sopDrafts.v1', selectState: selectChangedSopDrafts, restoreState: restoreSopDrafts},
 ];
@@ -54,6 +56,7 @@ export function createServices({platform, apiUrl, httpAdapter}) {
       observeStore(store, selectLanguage, () => queryClient.invalidateQueries()),
       offlineCache.start(),
       monitorConnection({api, store, queryClient, platform}),
+      sendSignOuts({api, store, platform}),
       uploadQueue.stop,
       glasses.stop,
     );

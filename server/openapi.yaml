@@ -44,13 +44,15 @@ paths:
               properties:
                 email: {$ref: '#/components/schemas/EmailInput'}
                 language: {$ref: '#/components/schemas/Language'}
+                isPasswordReset: {type: boolean, description: Returned with the session that this mail starts.}
       responses:
         '202': {description: The mail was sent.}
         default: {$ref: '#/components/responses/Error'}
   /auth/verify:
     post:
       operationId: verifySignIn
-      summary: Exchanges a code or link token for a session, creating the account if needed. 400 `invalid_code`.
+      summary: Exchanges a code or link token for a session, creating the account if needed.
+      description: 400 `invalid_code`, or `code_attempts_exhausted` from the fifth wrong code until a new mail is sent.
       security: []
       requestBody:
         required: true
@@ -838,6 +840,7 @@ components:
         - invalid_request
         - invalid_credentials
         - invalid_code
+        - code_attempts_exhausted
         - current_password_required
         - invalid_receipt
         - purchase_pending
@@ -969,6 +972,7 @@ components:
       properties:
         token: {type: string}
         user: {$ref: '#/components/schemas/User'}
+        isPasswordReset: {type: boolean, description: True when the mail was requested for a password reset.}
     Receipt:
       oneOf:
         - type: object

@@ -27,16 +27,20 @@ function withRecord(records, handleRecord) {
 
 export function createAccountRoutes({user, sops}) {
   const describeUser = () => ({...user, sopCount: sops.size});
-  const startSession = () => ({body: {token: SESSION_TOKEN, user: describeUser()}});
+  const startSession = (fields) => ({body: {token: SESSION_TOKEN, user: describeUser(), ...fields}});
+  const lastMail = {isPasswordReset: false};
   function updateUser(fields) {
     Object.assign(user, fields);
     return {body: describeUser()};
   }
   return {
     'GET /health': () => ({body: {status: 'ok'}}),
-    'POST /auth/link': () => ({status: 202}),
-    'POST /auth/verify': startSession,
-    'POST /auth/login': startSession,
+    'POST /auth/link': ({body: {isPasswordReset = false}}) => {
+      lastMail.isPasswordReset = isPasswordReset;
+      return {status: 202};
+    },
+    'POST /auth/verify': () => startSession(lastMail),
+    'POST /auth/login': () => startSession(),
     'POST /auth/logout': () => NO_CONTENT,
     'GET /me': () => ({body: describeUser()}),
     'PATCH /me': ({body}) => updateUser(body),
@@ -64,6 +68,7 @@ export function createSopRoutes({user, sops, assessments}) {
     Object.assign(sop, {
       shareToken,
       shareEnabled: shareToken !== null,
+      isSharingStopped: shareToken === null,
       shareUrl: shareToken && `https://example.com/s/${shareToken}`,
     });
     return shareToken ? {body: {url: sop.shareUrl}} : NO_CONTENT;

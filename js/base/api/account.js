@@ -3,8 +3,8 @@
 
 const WITHOUT_SESSION = {headers: {Authorization: false}};
 
-export async function requestSignInLink(api, {email, language}) {
-  await api.post('/auth/link', {email, language}, WITHOUT_SESSION);
+export async function requestSignInLink(api, {email, language, isPasswordReset}) {
+  await api.post('/auth/link', {email, language, isPasswordReset}, WITHOUT_SESSION);
 }
 
 /**

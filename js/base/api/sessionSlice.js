@@ -2,7 +2,7 @@ import {createSlice} from '@reduxjs/toolkit';
 
 /**
  * `workspaceId` is the selected workspace, or null for the user's own, whose id is the user's id.
- * `isResettingPassword` lasts from "Forgot your password?" until the new password is saved.
+ * `isResettingPassword` lasts from a sign-in with a password reset mail until the new password is saved.
  * `isSetupPending` is true while a new account is asked for its name and password.
  */
 const INITIAL_STATE = {
@@ -19,9 +19,9 @@ const sessionSlice = createSlice({
   initialState: INITIAL_STATE,
   reducers: {
     restoreSession: (state, {payload}) => ({...state, ...payload, isExpired: false}),
-    startSession(state, {payload: {token, user}}) {
-      const isSetupPending = state.isResettingPassword || !user.displayName;
-      return {...state, token, user, isExpired: false, isSetupPending};
+    startSession(state, {payload: {token, user, isPasswordReset = false}}) {
+      const isSetupPending = isPasswordReset || !user.displayName;
+      return {...INITIAL_STATE, token, user, isResettingPassword: isPasswordReset, isSetupPending};
     },
     endSession: () => INITIAL_STATE,
     /** The payload is the token that the server rejected. A late rejection of a previous token is ignored. */
@@ -33,9 +33,6 @@ const sessionSlice = createSlice({
     },
     setWorkspaceId(state, {payload}) {
       state.workspaceId = payload;
-    },
-    setIsResettingPassword(state, {payload}) {
-      state.isResettingPassword = payload;
     },
     completeSetup: (state) => ({...state, isResettingPassword: false, isSetupPending: false}),
   },
@@ -50,15 +47,7 @@ const sessionSlice = createSlice({
 });
 
 export const sessionReducer = sessionSlice.reducer;
-export const {
-  restoreSession,
-  startSession,
-  endSession,
-  expireSession,
-  setUser,
-  setWorkspaceId,
-  setIsResettingPassword,
-  completeSetup,
-} = sessionSlice.actions;
+export const {restoreSession, startSession, endSession, expireSession, setUser, setWorkspaceId, completeSetup} =
+  sessionSlice.actions;
 export const {selectSession, selectToken, selectUser, selectUserId, selectWorkspaceId, selectIsSetupPending} =
   sessionSlice.selectors;

@@ -1,13 +1,13 @@
-import {revokeSession} from '../../base/api/account';
-import {useServices} from '../../base/ServicesContext';
 import {endSession, selectToken} from '../../base/api/sessionSlice';
+import {useServices} from '../../base/ServicesContext';
+import {queueSignOut} from './signOuts';
 
-/** Returns a function that signs out at once, also offline: a token that was not revoked expires unused. */
+/** Returns a function that signs out at once. The token is revoked as soon as the server can be reached. */
 export function useSignOut() {
-  const {api, store} = useServices();
+  const {store} = useServices();
   return function signOut() {
     const token = selectToken(store.getState());
     store.dispatch(endSession());
-    revokeSession(api, token).catch(() => {});
+    store.dispatch(queueSignOut(token));
   };
 }

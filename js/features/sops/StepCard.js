@@ -9,19 +9,19 @@ import {StepFlags} from './StepFlags';
 const MAX_SHORT_TITLE_LENGTH = 70;
 const MAX_SHORT_DETAIL_LENGTH = 50;
 
-/** A numbered step. `onPress` plays it, if it has a time. `children` are buttons under it. */
+/** A numbered step. `onPress` plays it, or only selects it if it has no time. `children` are buttons under it. */
 export function StepCard({step, index, onPress, isActive = false, isCached = false, isAuthor = false, children}) {
   const styles = useStyles();
   const {getText} = useLocale();
   const isNarrow = useIsNarrow();
   const time = step.startSec === null ? null : formatDuration(step.startSec);
   const isPlayable = Boolean(onPress && time);
-  const Body = isPlayable ? Touchable : View;
+  const Body = onPress ? Touchable : View;
   const buttonProps = {
     onPress,
     'aria-current': isActive,
     accessibilityState: {selected: isActive},
-    accessibilityHint: getText('sops.detail.playFrom', {time}),
+    accessibilityHint: isPlayable ? getText('sops.detail.playFrom', {time}) : undefined,
   };
   const isTitleShort = step.title.length <= MAX_SHORT_TITLE_LENGTH;
   const title = <Text variant="title">{step.title}</Text>;
@@ -34,7 +34,7 @@ export function StepCard({step, index, onPress, isActive = false, isCached = fal
 
   return (
     <Card testID="step-card" hasPadding={false} style={[styles.card, isActive && styles.active]}>
-      <Body style={styles.body} {...(isPlayable && buttonProps)}>
+      <Body style={styles.body} {...(onPress && buttonProps)}>
         <View style={styles.header}>
           <View style={styles.number}>
             <Text variant="label" color="info" maxFontSizeMultiplier={1.3}>

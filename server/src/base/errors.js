@@ -3,6 +3,7 @@ export const ERROR_STATUSES = {
   invalid_request: 400,
   invalid_credentials: 400,
   invalid_code: 400,
+  code_attempts_exhausted: 400,
   current_password_required: 400,
   invalid_receipt: 400,
   purchase_pending: 400,

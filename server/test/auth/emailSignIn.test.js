@@ -107,7 +107,42 @@ test('refuses the right code after too many wrong ones', async () => {
   const {code} = await requestSignInMail(server, email);
   await exhaustCodeAttempts(email);
 
-  assertError(await verify({email, code}), 400, 'invalid_code');
+  assertError(await verify({email, code}), 400, 'code_attempts_exhausted');
+});
+
+test('says with the fifth wrong code that a new one is needed', async () => {
+  const email = createEmail();
+  await requestSignInMail(server, email);
+
+  const errorCodes = [];
+  for (let count = 0; count < MAX_CODE_ATTEMPTS; count++) {
+    errorCodes.push((await verify({email, code: 'wrong'})).body.code);
+  }
+
+  assert.deepEqual(errorCodes, [...Array(4).fill('invalid_code'), 'code_attempts_exhausted']);
+});
+
+test('accepts a new code after too many wrong ones', async () => {
+  const email = createEmail();
+  await requestSignInMail(server, email);
+  await exhaustCodeAttempts(email);
+  const {code} = await requestSignInMail(server, email);
+
+  await verify({email, code}).expect(200);
+});
+
+test('marks the session of a password reset mail', async () => {
+  const {linkToken} = await requestSignInMail(server, createEmail(), {isPasswordReset: true});
+
+  assert.equal((await verify({linkToken})).body.isPasswordReset, true);
+});
+
+test('does not mark the session of another mail to the same address', async () => {
+  const email = createEmail();
+  const {linkToken} = await requestSignInMail(server, email);
+  await requestSignInMail(server, email, {isPasswordReset: true});
+
+  assert.equal((await verify({linkToken})).body.isPasswordReset, false);
 });
 
 test('keeps the link valid after too many wrong codes', async () => {

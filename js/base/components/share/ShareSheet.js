@@ -17,7 +17,7 @@ import {QR_CODE_SIZE} from './QrCode';
 
 /**
  * Shares `url`, which is null while there is no link. `onCreate`, `onRotate` and `onStop` return promises and lead to
- * a new `url`; the last two are optional. `isCreatedOnOpen` calls `onCreate` when the sheet opens without a link.
+ * a new `url`; the last two are optional. The optional `onOpen` runs in the same way when the sheet opens.
  * `children` are extra options.
  */
 export function ShareSheet({isVisible, onClose, title, ...contentProps}) {
@@ -28,11 +28,11 @@ export function ShareSheet({isVisible, onClose, title, ...contentProps}) {
   );
 }
 
-function ShareContent({description, url, subject, isCreatedOnOpen = false, onCreate, onRotate, onStop, children}) {
+function ShareContent({description, url, subject, onOpen, onCreate, onRotate, onStop, children}) {
   const {getText} = useLocale();
   const confirmAction = useConfirm();
   const {mutate: changeLink, isPending, error} = useMutation({mutationFn: (sendRequest) => sendRequest()});
-  const [initialRequest] = useState(() => (isCreatedOnOpen && !url ? onCreate : null));
+  const [initialRequest] = useState(() => onOpen);
   useEffect(() => {
     if (initialRequest) {
       changeLink(initialRequest);

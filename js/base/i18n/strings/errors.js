@@ -42,6 +42,7 @@ export default {
     video_unrelated: 'The video doesn’t seem to show this procedure',
     video_unusable: 'The work can’t be seen or heard in this video',
     video_is_reference: 'This is the expert’s own video',
+    code_attempts_exhausted: 'Too many wrong codes. Ask for a new one, or tap the link in the e-mail.',
   },
   fr: {
     unknown: 'Un problème est survenu. Veuillez réessayer.',
@@ -87,6 +88,7 @@ export default {
     video_unrelated: 'La vidéo ne semble pas montrer cette procédure',
     video_unusable: 'Le travail n’est ni visible ni audible dans cette vidéo',
     video_is_reference: 'Il s’agit de la vidéo de l’expert',
+    code_attempts_exhausted: 'Trop de codes incorrects. Demandez-en un nouveau ou touchez le lien de l’e-mail.',
   },
   es: {
     unknown: 'Algo salió mal. Inténtalo de nuevo.',
@@ -131,5 +133,6 @@ export default {
     video_unrelated: 'El video no parece mostrar este procedimiento',
     video_unusable: 'El trabajo no se ve ni se oye en este video',
     video_is_reference: 'Este es el video del experto',
+    code_attempts_exhausted: 'Demasiados códigos incorrectos. Pide uno nuevo o toca el enlace del correo.',
   },
 };

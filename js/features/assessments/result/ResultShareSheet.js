@@ -22,7 +22,6 @@ export function ResultShareSheet({attempt: {id, shareUrl, includeMedia, sopTitle
       description={getText('assessments.share.description')}
       url={shareUrl}
       subject={sopTitle}
-      isCreatedOnOpen
       onCreate={() => shareAttempt(api, id).then(refreshAssessments)}
       onRotate={() => rotateAttemptLink(api, id).then(refreshAssessments)}
       onStop={() => stopSharingAttempt(api, id).then(refreshAssessments)}

@@ -1,5 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {createErrorReply} from '../../../../dev/backend/routes';
+import {createErrorReply, SESSION_TOKEN} from '../../../../dev/backend/routes';
 import {renderApp} from '../../../../dev/testing/renderApp';
 
 const LIBRARY_TEXT = 'Record your first procedure';
@@ -70,6 +70,28 @@ test('a forgotten password is replaced after the code', async () => {
 
   await screen.findByText(LIBRARY_TEXT);
   expect(findRequest(backend, '/me/password').body).toEqual({password: 'another long password'});
+});
+
+test('a password reset link asks for a password on a phone that did not request it', async () => {
+  const prepare = (backend) =>
+    backend.on('POST /auth/verify', () => ({body: {token: SESSION_TOKEN, user: backend.user, isPasswordReset: true}}));
+
+  await renderApp({isSignedIn: false, prepare, platformOptions: {initialUrl: SIGN_IN_LINK}});
+
+  expect(await screen.findByLabelText('New password')).toBeOnTheScreen();
+});
+
+test('a password reset that was begun does not apply to another link', async () => {
+  const {user, backend, platform} = await renderApp({isSignedIn: false});
+  fillField('E-mail', 'other@example.com');
+  await pressButton(user, 'Forgot your password?');
+  await pressButton(user, 'Send the code');
+  await screen.findByLabelText('8-digit code');
+  backend.on('POST /auth/verify', () => ({body: {token: SESSION_TOKEN, user: backend.user, isPasswordReset: false}}));
+
+  await act(async () => platform.controls.openLink(SIGN_IN_LINK));
+
+  expect(await screen.findByText(LIBRARY_TEXT)).toBeOnTheScreen();
 });
 
 test('a link that launches the app signs in', async () => {

@@ -145,6 +145,38 @@ describe('commands', () => {
     expect(sop.shareUrl).toBeNull();
   });
 
+  test('does not share again when the sheet is reopened after Stop sharing', async () => {
+    const {sop, pressButton} = await renderSop({isSharingStopped: true});
+
+    await pressButton('Share link');
+
+    expect(await screen.findByText('Not shared')).toBeOnTheScreen();
+    expect(sop.shareUrl).toBeNull();
+  });
+
+  test.each([
+    ['after it was revoked on another device', ({sop}) => (sop.shareUrl = null)],
+    ['offline', ({backend}) => (backend.faults.isOffline = true)],
+  ])('exports the PDF without the cached link %s', async (_description, prepare) => {
+    const app = await renderSop({shareUrl: SHARE_URL});
+    prepare(app);
+
+    await app.pressButton('More options');
+    await app.pressButton('Export PDF');
+
+    await waitFor(() => expect(app.platform.controls.outputs.pdfs).toHaveLength(1));
+    expect(app.platform.controls.outputs.pdfs[0].html).not.toContain(SHARE_URL);
+  });
+
+  test('opens a step without a clip in the editor', async () => {
+    const {pressButton} = await renderSop({steps: buildSteps({1: {startSec: null, endSec: null}})});
+
+    await pressButton(new RegExp(STEP_TITLES[1]));
+    await pressButton('Edit this step');
+
+    expect(screen.getByLabelText('Step title')).toHaveDisplayValue(STEP_TITLES[1]);
+  });
+
   test('opens Create assessment on the pro plan', async () => {
     const {sop, navigation, pressButton} = await renderSop({}, {plan: 'pro'});
 

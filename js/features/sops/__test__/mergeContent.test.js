@@ -42,10 +42,16 @@ test.each([
   expect(joinIds(mergeContent(BASE, buildContent(localIds), buildContent(remoteIds)))).toBe(expectedIds);
 });
 
-test('keeps only the edited steps beside regenerated ones', () => {
-  const merged = mergeContent(BASE, buildContent('abc', {b: {detail: 'Typed'}}), buildContent('xy'));
+test('keeps edited steps whole, without the regenerated ones', () => {
+  const local = buildContent('abc', {b: {detail: 'Typed'}});
 
-  expect([...joinIds(merged)].sort()).toEqual(['b', 'x', 'y']);
+  expect(mergeContent(BASE, local, buildContent('xy'))).toEqual(local);
+});
+
+test('takes regenerated steps when only the title was edited', () => {
+  const merged = mergeContent(BASE, {...BASE, title: 'Typed'}, buildContent('xy'));
+
+  expect(merged).toEqual({...buildContent('xy'), title: 'Typed'});
 });
 
 test('never loses locally typed text', () => {

@@ -47,6 +47,12 @@ describe('mergeSteps', () => {
     });
   });
 
+  test('keeps the first clip when another step lies between the two', () => {
+    const steps = [0, 20, 10].map((startSec) => buildStep(`${startSec}`, {startSec, endSec: startSec + 10}));
+
+    expect(mergeSteps(steps[0], steps[1], steps)).toMatchObject({startSec: 0, endSec: 10});
+  });
+
   test('spans clips that are out of order', () => {
     const merged = mergeSteps(buildStep('a', {startSec: 10, endSec: 20}), buildStep('b', {startSec: 2, endSec: 6}));
 

@@ -1,20 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {rotateSopLink, shareSop, stopSharingSop} from '../../../base/api/sops';
+import {fetchSop, rotateSopLink, shareSop, stopSharingSop} from '../../../base/api/sops';
 import {useUser} from '../../../base/api/useUser';
 import {Button, Row} from '../../../base/components';
 import {ShareSheet} from '../../../base/components/share';
 import {useLocale} from '../../../base/i18n';
 import {UpgradeSheet} from '../../plan/UpgradePrompt';
 import {useServices} from '../../../base/ServicesContext';
-import {getSopQueryKey, useSopCacheUpdate} from '../useSop';
+import {useSopCacheUpdate} from '../useSop';
 
 /** Share link and Create assessment, with their sheets. */
 export function SharingButtons({sop, playback}) {
   const navigation = useNavigation();
   const {getText} = useLocale();
-  const {api, queryClient} = useServices();
+  const {api} = useServices();
   const updateCachedSop = useSopCacheUpdate(sop.id);
   const isLocked = useUser()?.plan !== 'pro';
   const [sheetName, setSheetName] = useState(null);
@@ -26,16 +26,23 @@ export function SharingButtons({sop, playback}) {
     setSheetName(name);
   }
 
-  function openShareSheet() {
-    // Another device may have revoked the cached link.
-    queryClient.invalidateQueries({queryKey: getSopQueryKey(sop.id)});
-    openSheet('share');
+  const createLink = () => shareSop(api, sop.id).then(storeLink);
+
+  /** Another device may have revoked the cached link. Only an SOP that was never shared gets one without a tap. */
+  async function prepareLink() {
+    const {shareUrl, isSharingStopped} = await fetchSop(api, sop.id);
+    await (shareUrl || isSharingStopped ? storeLink(shareUrl) : createLink());
   }
 
   const buttonProps = {variant: 'tonal', size: 'compact', style: styles.button};
   return (
     <Row isWrapping>
-      <Button label={getText('sops.detail.share')} icon="link-variant" onPress={openShareSheet} {...buttonProps} />
+      <Button
+        label={getText('sops.detail.share')}
+        icon="link-variant"
+        onPress={() => openSheet('share')}
+        {...buttonProps}
+      />
       <Button
         label={getText('sops.detail.createAssessment')}
         aria-label={getText(isLocked ? 'sops.detail.createAssessmentLocked' : 'sops.detail.createAssessment')}
@@ -50,8 +57,8 @@ export function SharingButtons({sop, playback}) {
         description={getText('sops.detail.shareDescription')}
         subject={sop.title}
         url={sop.shareUrl}
-        isCreatedOnOpen
-        onCreate={() => shareSop(api, sop.id).then(storeLink)}
+        onOpen={prepareLink}
+        onCreate={createLink}
         onRotate={() => rotateSopLink(api, sop.id).then(storeLink)}
         onStop={() => stopSharingSop(api, sop.id).then(() => storeLink(null))}
       />

@@ -24,7 +24,9 @@ function PlayableStep({step, index, playback, openEditor}) {
 
   function playStep() {
     setWasPressed(true);
-    playback.playFrom(step.startSec);
+    if (step.startSec !== null) {
+      playback.playFrom(step.startSec);
+    }
   }
 
   return (

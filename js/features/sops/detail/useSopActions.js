@@ -4,6 +4,8 @@ import {deleteSop, regenerateSop, reviewSop} from '../../../base/api/sops';
 import {showToast, useConfirm} from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
 import {useServices} from '../../../base/ServicesContext';
+import {removeDraft, selectHasChanges} from '../editor/draftsSlice';
+import {useConfirmReplacement} from '../editor/useConfirmReplacement';
 import {exportSopPdf} from '../pdf/exportSopPdf';
 import {getSopQueryKey, useSopCacheUpdate} from '../useSop';
 import {removeLocalCopies} from './removeLocalCopies';
@@ -14,9 +16,10 @@ export function useSopActions(sop) {
   const locale = useLocale();
   const services = useServices();
   const confirmAction = useConfirm();
+  const confirmReplacement = useConfirmReplacement(sop.id);
   const updateCachedSop = useSopCacheUpdate(sop.id);
   const {getText, getErrorText} = locale;
-  const {api, queryClient, platform, uploadQueue} = services;
+  const {api, store, queryClient, platform, uploadQueue} = services;
   const {mutate, isPending, variables} = useMutation({
     mutationFn: ({runCommand}) => runCommand(),
     onError(error, {failureMessage}) {
@@ -41,18 +44,29 @@ export function useSopActions(sop) {
     });
   }
 
-  function retryGeneration() {
+  function startGeneration() {
     startCommand({
       busyMessage: getText('sops.detail.starting'),
-      runCommand: async () => updateCachedSop(await regenerateSop(api, sop.id)),
+      async runCommand() {
+        await updateCachedSop(await regenerateSop(api, sop.id));
+        store.dispatch(removeDraft({sopId: sop.id}));
+      },
     });
+  }
+
+  function retryGeneration() {
+    if (selectHasChanges(store.getState(), sop.id)) {
+      confirmRegeneration();
+    } else {
+      startGeneration();
+    }
   }
 
   function exportPdf() {
     startCommand({
       busyMessage: getText('sops.pdf.preparing'),
       failureMessage: getText('sops.pdf.failed'),
-      runCommand: () => exportSopPdf({sop, platform, locale}),
+      runCommand: () => exportSopPdf({api, cachedSop: sop, platform, locale}),
     });
   }
 
@@ -82,13 +96,13 @@ export function useSopActions(sop) {
   }
 
   async function confirmRegeneration() {
-    const isConfirmed = await confirmAction({
+    const isConfirmed = await confirmReplacement({
       title: getText('sops.detail.regenerateTitle'),
       message: getText('sops.detail.regenerateMessage'),
       confirmLabel: getText('sops.detail.regenerate'),
     });
     if (isConfirmed) {
-      retryGeneration();
+      startGeneration();
     }
   }
 

@@ -7,6 +7,7 @@ import {createStyles, RADIUS, SHADOWS, SPACING, TARGET_SIZE} from '../../../base
 const MESSAGE_KEYS = {
   deleted: 'sops.editor.stepDeleted',
   merged: 'sops.editor.stepsMerged',
+  mergedApart: 'sops.editor.stepsMergedApart',
   split: 'sops.editor.stepSplit',
 };
 

@@ -65,12 +65,14 @@ export function isSameStep(first, second) {
   return first.id === second.id && listChangedFields(STEP_FIELDS, first, second).length === 0;
 }
 
-export function isSameContent(first, second) {
+export function areSameSteps(firstSteps, secondSteps) {
   return (
-    listChangedFields(DETAIL_FIELDS, first, second).length === 0 &&
-    first.steps.length === second.steps.length &&
-    first.steps.every((step, index) => isSameStep(step, second.steps[index]))
+    firstSteps.length === secondSteps.length && firstSteps.every((step, index) => isSameStep(step, secondSteps[index]))
   );
+}
+
+export function isSameContent(first, second) {
+  return listChangedFields(DETAIL_FIELDS, first, second).length === 0 && areSameSteps(first.steps, second.steps);
 }
 
 export function indexById(steps) {

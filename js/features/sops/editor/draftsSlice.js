@@ -2,7 +2,7 @@ import {createSelector, createSlice} from '@reduxjs/toolkit';
 import {endSession, startSession} from '../../../base/api/sessionSlice';
 import {createContent, isSameContent, STEP_TEXT_FIELDS} from './content';
 import {mergeContent} from './mergeContent';
-import {mergeSteps, splitStep} from './stepOperations';
+import {areClipsApart, mergeSteps, splitStep} from './stepOperations';
 
 /**
  * The editor's state for each SOP id. Drafts with changes are stored, so they outlive the process and an expired
@@ -12,7 +12,7 @@ import {mergeSteps, splitStep} from './stepOperations';
  * @property {number} baseRevision
  * @property {import('./content').Content} base The content of `baseRevision`.
  * @property {import('./content').Content} content
- * @property {{kind: 'deleted' | 'merged' | 'split', steps: object[]} | null} undo Lasts until the next edit.
+ * @property {{kind: 'deleted' | 'merged' | 'mergedApart' | 'split', steps: object[]} | null} undo Lasts until the next edit.
  * @property {boolean} isValidated True after a save was refused for invalid fields, which then show their errors.
  */
 
@@ -24,15 +24,18 @@ function hasChanges(draft) {
   return !isSameContent(draft.base, draft.content);
 }
 
-/** Returns a reducer that applies `editSteps(steps, index, payload)`, where `index` is that of `payload.stepId`. */
-function createStepReducer(editSteps, undoKind) {
+/**
+ * Returns a reducer that applies `editSteps(steps, index, payload)`, where `index` is that of `payload.stepId`.
+ * With `getUndoKind(steps, index)` the edit can be undone.
+ */
+function createStepReducer(editSteps, getUndoKind) {
   return (drafts, {payload}) => {
     const draft = drafts[payload.sopId];
     const {steps} = draft.content;
     const index = steps.findIndex(({id}) => id === payload.stepId);
     // A merge with a newer revision can remove the step that an open screen is editing.
     if (index !== -1) {
-      draft.undo = undoKind ? {kind: undoKind, steps: [...steps]} : null;
+      draft.undo = getUndoKind ? {kind: getUndoKind(steps, index), steps: [...steps]} : null;
       editSteps(steps, index, payload);
     }
   };
@@ -84,14 +87,17 @@ const draftsSlice = createSlice({
     moveStep: createStepReducer((steps, index, {targetIndex}) =>
       steps.splice(targetIndex, 0, ...steps.splice(index, 1)),
     ),
-    deleteStep: createStepReducer((steps, index) => steps.splice(index, 1), 'deleted'),
+    deleteStep: createStepReducer(
+      (steps, index) => steps.splice(index, 1),
+      () => 'deleted',
+    ),
     mergeWithNextStep: createStepReducer(
-      (steps, index) => steps.splice(index, 2, mergeSteps(steps[index], steps[index + 1])),
-      'merged',
+      (steps, index) => steps.splice(index, 2, mergeSteps(steps[index], steps[index + 1], steps)),
+      (steps, index) => (areClipsApart(steps[index], steps[index + 1], steps) ? 'mergedApart' : 'merged'),
     ),
     splitStepAtTime: createStepReducer(
       (steps, index, options) => steps.splice(index, 1, ...splitStep(steps[index], options)),
-      'split',
+      () => 'split',
     ),
     undoEdit(drafts, {payload: {sopId}}) {
       const draft = drafts[sopId];

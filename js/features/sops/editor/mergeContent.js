@@ -1,4 +1,12 @@
-import {DETAIL_FIELDS, indexById, isReordered, isSameStep, listChangedFields, STEP_FIELDS} from './content';
+import {
+  areSameSteps,
+  DETAIL_FIELDS,
+  indexById,
+  isReordered,
+  isSameStep,
+  listChangedFields,
+  STEP_FIELDS,
+} from './content';
 
 // Fields that are only valid together.
 const LINKED_FIELDS = {startSec: ['endSec'], endSec: ['startSec'], imageSec: ['imageUrl']};
@@ -34,15 +42,24 @@ function mergeOrder(primarySteps, secondarySteps) {
   return ids;
 }
 
+function mergeStepLists(base, local, remote) {
+  const [baseById, localById, remoteById] = [base, local, remote].map(indexById);
+  // A regeneration, or a restore from before one, describes the same job in other steps. A mix would say it twice.
+  const isReplaced = !remote.some(({id}) => baseById.has(id) || localById.has(id));
+  if (isReplaced) {
+    return areSameSteps(base, local) ? remote : local;
+  }
+  const ids = isReordered(base, local) ? mergeOrder(local, remote) : mergeOrder(remote, local);
+  return ids.map((id) => mergeStep(baseById.get(id), localById.get(id), remoteById.get(id))).filter(Boolean);
+}
+
 /**
  * Three-way merge of the `local` and `remote` descendants of the content `base`.
  * Where both changed a field, `local` wins: the remote value is still in the history, and the local one is not.
  */
 export function mergeContent(base, local, remote) {
-  const [baseById, localById, remoteById] = [base.steps, local.steps, remote.steps].map(indexById);
-  const ids = isReordered(base.steps, local.steps)
-    ? mergeOrder(local.steps, remote.steps)
-    : mergeOrder(remote.steps, local.steps);
-  const steps = ids.map((id) => mergeStep(baseById.get(id), localById.get(id), remoteById.get(id))).filter(Boolean);
-  return {...mergeFields(DETAIL_FIELDS, base, local, remote), steps};
+  return {
+    ...mergeFields(DETAIL_FIELDS, base, local, remote),
+    steps: mergeStepLists(base.steps, local.steps, remote.steps),
+  };
 }

@@ -56,9 +56,20 @@ function joinTexts(texts) {
   return [...new Set(texts.map((text) => text.trim()))].filter(Boolean).join('\n');
 }
 
-/** Returns one step with the text of both. The second title moves into the detail unless either already says it. */
-export function mergeSteps(first, second) {
-  const clips = [first, second].map(getClip).filter(Boolean);
+/** Returns true when the footage between the clips of `first` and `second` belongs to one of `steps`. */
+export function areClipsApart(first, second, steps) {
+  const gapStartSec = Math.min(first.endSec, second.endSec);
+  const gapEndSec = Math.max(first.startSec, second.startSec);
+  const isInGap = (clip) => Math.min(clip.endSec, gapEndSec) - Math.max(clip.startSec, gapStartSec) >= MIN_CLIP_SEC;
+  return [first, second].every(getClip) && steps.filter(getClip).some(isInGap);
+}
+
+/**
+ * Returns one step with the text of both. The second title moves into the detail unless either already says it.
+ * Its clip spans both clips, or is the first one when they are apart among `steps`.
+ */
+export function mergeSteps(first, second, steps = []) {
+  const clips = (areClipsApart(first, second, steps) ? [first] : [first, second]).map(getClip).filter(Boolean);
   const title = first.title || second.title;
   const isTitleRepeated = [title, second.detail].some((text) =>
     text.toLowerCase().includes(second.title.toLowerCase()),

@@ -4,7 +4,7 @@ import {useIsOffline} from '../../../base/api/connectionSlice';
 import {showToast} from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
 import {useServices} from '../../../base/ServicesContext';
-import {rebaseDraft, selectHasChanges} from './draftsSlice';
+import {rebaseDraft, selectDraft, selectHasChanges} from './draftsSlice';
 
 /** Returns `openEditor()` for the list of steps, or `openEditor({stepId, flaggedIds?})` for one step. */
 export function useOpenEditor(sop) {
@@ -20,9 +20,14 @@ export function useOpenEditor(sop) {
     } else if (sop.status === 'processing') {
       showToast(getErrorText({code: 'sop_processing'}), 'info');
     } else {
+      const isOutdated = selectDraft(store.getState(), sop.id)?.baseRevision < sop.revision;
       dispatch(rebaseDraft({sop}));
+      const hasChanges = selectHasChanges(store.getState(), sop.id);
+      if (hasChanges && isOutdated) {
+        showToast(getText('sops.editor.changedMeanwhile'), 'info');
+      }
       // Unsaved changes may have deleted the step, so they resume at the list.
-      const isListShown = !stepParams || selectHasChanges(store.getState(), sop.id);
+      const isListShown = !stepParams || hasChanges;
       navigation.navigate(isListShown ? 'SopEditor' : 'StepEditor', {
         sopId: sop.id,
         isFirstScreen: true,

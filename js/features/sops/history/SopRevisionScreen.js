@@ -11,11 +11,12 @@ import {
   SkeletonList,
   Text,
   TitleBar,
-  useConfirm,
 } from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
 import {useServices} from '../../../base/ServicesContext';
 import {describeReview} from '../describeReview';
+import {removeDraft} from '../editor/draftsSlice';
+import {useConfirmReplacement} from '../editor/useConfirmReplacement';
 import {StepCard} from '../StepCard';
 import {ToolChips} from '../ToolChips';
 import {useSop, useSopCacheUpdate} from '../useSop';
@@ -27,8 +28,8 @@ import {describeSource} from './describeSource';
 export function SopRevisionScreen({navigation, route}) {
   const {sopId, revision} = route.params;
   const {getText} = useLocale();
-  const {api} = useServices();
-  const confirmAction = useConfirm();
+  const {api, store} = useServices();
+  const confirmReplacement = useConfirmReplacement(sopId);
   const {data: sop, refetch: refetchSop} = useSop(sopId);
   const updateCachedSop = useSopCacheUpdate(sopId);
   const {data, error, refetch} = useQuery({
@@ -38,7 +39,10 @@ export function SopRevisionScreen({navigation, route}) {
   });
   const restoring = useMutation({
     mutationFn: () => restoreRevision(api, sopId, revision, sop.revision),
-    onSuccess: updateCachedSop,
+    async onSuccess(restoredSop) {
+      store.dispatch(removeDraft({sopId}));
+      await updateCachedSop(restoredSop);
+    },
     onError: () => refetchSop(),
   });
 
@@ -48,7 +52,7 @@ export function SopRevisionScreen({navigation, route}) {
   }
 
   async function confirmRestore() {
-    const isConfirmed = await confirmAction({
+    const isConfirmed = await confirmReplacement({
       title: getText('sops.history.restoreTitle', {number: revision}),
       message: getText('sops.history.restoreMessage'),
       confirmLabel: getText('sops.history.restore'),

@@ -1,4 +1,6 @@
 import pLimit from 'p-limit';
+import {isNetworkError} from '../../../base/api/ApiError';
+import {fetchSop} from '../../../base/api/sops';
 import {getCachedImageName} from '../../../base/components/useCachedImage';
 import {renderSopHtml} from './renderSopHtml';
 
@@ -10,11 +12,24 @@ async function readImage(files, url) {
   return files.readDataUri(name);
 }
 
+/** Offline there is no way to know whether the cached link was revoked, so the copy has none. */
+async function fetchCurrentSop(api, cachedSop) {
+  try {
+    return await fetchSop(api, cachedSop.id);
+  } catch (error) {
+    if (!isNetworkError(error)) {
+      throw error;
+    }
+    return {...cachedSop, shareUrl: null};
+  }
+}
+
 /**
- * Prints `sop` and opens the system share sheet. Images are embedded from the offline cache, because the print
+ * Prints the SOP and opens the system share sheet. Images are embedded from the offline cache, because the print
  * engine does not wait for network images. Rejects when an image is neither cached nor reachable.
  */
-export async function exportSopPdf({sop, platform: {files, pdf, share}, locale}) {
+export async function exportSopPdf({api, cachedSop, platform: {files, pdf, share}, locale}) {
+  const sop = await fetchCurrentSop(api, cachedSop);
   const limitConcurrency = pLimit(MAX_CONCURRENT_DOWNLOADS);
   const imageUris = await Promise.all(
     sop.steps.map(({imageUrl}) => imageUrl && limitConcurrency(() => readImage(files, imageUrl))),

@@ -62,6 +62,9 @@ export default {
     showProblem: 'Show',
     dismiss: 'Hide',
     saveFailed: 'Your changes weren’t saved. Try again.',
+    changesDiscarded: 'Your unsaved changes on this phone will be discarded.',
+    changedMeanwhile: 'This SOP changed since you edited it. Check the steps before saving.',
+    stepsMergedApart: 'Steps merged. Their clips were apart, so only the first is kept.',
   },
   fr: {
     title: 'Modifier les étapes',
@@ -127,6 +130,9 @@ export default {
     showProblem: 'Voir',
     dismiss: 'Masquer',
     saveFailed: 'Vos modifications n’ont pas été enregistrées. Réessayez.',
+    changesDiscarded: 'Vos modifications non enregistrées sur ce téléphone seront perdues.',
+    changedMeanwhile: 'Cette procédure a changé depuis vos modifications. Vérifiez les étapes avant d’enregistrer.',
+    stepsMergedApart: 'Étapes fusionnées. Leurs extraits étaient séparés : seul le premier est gardé.',
   },
   es: {
     title: 'Editar pasos',
@@ -191,5 +197,8 @@ export default {
     showProblem: 'Ver',
     dismiss: 'Ocultar',
     saveFailed: 'Tus cambios no se guardaron. Inténtalo de nuevo.',
+    changesDiscarded: 'Se descartarán los cambios sin guardar de este teléfono.',
+    changedMeanwhile: 'Este procedimiento cambió desde que lo editaste. Revisa los pasos antes de guardar.',
+    stepsMergedApart: 'Pasos unidos. Sus clips estaban separados, así que solo queda el primero.',
   },
 };

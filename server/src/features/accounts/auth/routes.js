@@ -18,7 +18,7 @@ export function createAuthRouter(dependencies) {
     await rateLimiter.consume('signInMailPerEmail', email);
     try {
       await rateLimiter.consume('signInMailPerAddress', ipAddress);
-      await sendSignInCode(dependencies, {email, language});
+      await sendSignInCode(dependencies, {email, language, isPasswordReset: request.body.isPasswordReset});
     } catch (error) {
       // No mail was sent. An SMTP outage must leave neither the user nor the site locked out once it ends.
       await rateLimiter.refund('signInMailPerEmail', email);
@@ -35,11 +35,12 @@ export function createAuthRouter(dependencies) {
     const proof = linkToken === undefined ? {email: normalizeEmail(email), code} : {linkToken};
     const ipAddress = getClientAddress(request);
     await rateLimiter.consume('signInPerAddress', ipAddress);
-    const user = await findOrCreateUser(knex, await consumeSignInCode(dependencies, proof));
+    const {isPasswordReset, ...account} = await consumeSignInCode(dependencies, proof);
+    const user = await findOrCreateUser(knex, account);
     await rateLimiter.reset('signInMailPerEmail', user.email);
     await resetPasswordLimits(rateLimiter, {email: user.email, ipAddress});
     const token = await createSession(knex, user.id, {isEmailVerified: true});
-    response.json({token, user: await describeUser(knex, user.id)});
+    response.json({token, user: await describeUser(knex, user.id), isPasswordReset});
   });
 
   router.post('/auth/login', async (request, response) => {

@@ -14,7 +14,7 @@ function hashCode(config, email, code) {
 }
 
 /** Mails a new code and link. Earlier ones stay valid, since mail can arrive late or out of order. */
-export async function sendSignInCode({config, knex, logger, mailer}, {email, language}) {
+export async function sendSignInCode({config, knex, logger, mailer}, {email, language, isPasswordReset = false}) {
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const linkToken = createSecretToken();
   const linkTokenHash = hashToken(linkToken);
@@ -23,6 +23,7 @@ export async function sendSignInCode({config, knex, logger, mailer}, {email, lan
     email,
     codeHash: hashCode(config, email, code),
     language,
+    isPasswordReset,
     expiresAt: knex.raw('now() + make_interval(mins => ?)', [LIFETIME_MINUTES]),
   });
   const url = `${config.publicUrl}/a/${linkToken}`;
@@ -42,7 +43,10 @@ function selectUnexpiredCodes(knex) {
   return knex('signInCodes').where('expiresAt', '>', knex.fn.now());
 }
 
-/** Counts an attempt against each of the address's codes, and returns the one that matches. */
+/**
+ * Counts an attempt against each of the address's codes, and returns the one that matches.
+ * Throws `code_attempts_exhausted` when the address has codes and none has an attempt left.
+ */
 async function findByCode({config, knex}, email, typedCode) {
   const candidates = await selectUnexpiredCodes(knex)
     .where({email})
@@ -50,13 +54,18 @@ async function findByCode({config, knex}, email, typedCode) {
     .increment('attemptCount')
     .returning('*');
   const codeHash = hashCode(config, email, typedCode.replace(/[\s-]/g, ''));
-  return candidates.find((candidate) => areTokensEqual(candidate.codeHash, codeHash));
+  const match = candidates.find((candidate) => areTokensEqual(candidate.codeHash, codeHash));
+  const hasAttemptsLeft = candidates.some(({attemptCount}) => attemptCount < MAX_CODE_ATTEMPTS);
+  if (!match && !hasAttemptsLeft && (await selectUnexpiredCodes(knex).where({email}).first())) {
+    throw new ApiError('code_attempts_exhausted', `every code of email was tried ${MAX_CODE_ATTEMPTS} times`);
+  }
+  return match;
 }
 
 /**
  * Spends a code or link token, and with it all others of the same address. Throws `invalid_code`.
  * @param {{email: string, code: string}|{linkToken: string}} proof
- * @returns {Promise<{email: string, language: string}>}
+ * @returns {Promise<{email: string, language: string, isPasswordReset: boolean}>}
  */
 export async function consumeSignInCode(dependencies, {email, code, linkToken}) {
   const {knex} = dependencies;
@@ -71,7 +80,7 @@ export async function consumeSignInCode(dependencies, {email, code, linkToken}) 
   if (!deletedRows.some((row) => row.linkTokenHash === match.linkTokenHash)) {
     throw new ApiError('invalid_code', 'code or linkToken is wrong, expired or already used');
   }
-  return {email: match.email, language: match.language};
+  return {email: match.email, language: match.language, isPasswordReset: match.isPasswordReset};
 }
 
 export async function deleteExpiredSignInCodes(knex) {

@@ -2,14 +2,18 @@ import {bindActions, showOnlyIndex} from './dom.js';
 import {createVideoController, readClip} from './videoController.js';
 import {createWakeLock} from './wakeLock.js';
 
-/** Shows one step at a time in `dialog`, with its clip looping. */
+/**
+ * Shows one step at a time in `dialog`, with its clip looping. The open player has a history entry of its own, and
+ * `history.state` holds the step, so Back closes the player and a reload keeps the step.
+ */
 export function createStepPlayer(dialog, renewUrl) {
   const video = dialog.querySelector('video');
   const steps = dialog.querySelectorAll('.player-step');
   const getButton = (action) => dialog.querySelector(`[data-action="${action}"]`);
   const controller = createVideoController(video, renewUrl);
   const wakeLock = createWakeLock();
-  let stepIndex = 0;
+  // A newer revision can have fewer steps than the one that stored the state.
+  let stepIndex = Math.min(history.state?.stepIndex ?? 0, steps.length - 1);
   let isPaused = matchMedia('(prefers-reduced-motion: reduce)').matches;
 
   function updatePlayback() {
@@ -25,6 +29,7 @@ export function createStepPlayer(dialog, renewUrl) {
 
   function showStep(index) {
     stepIndex = index;
+    history.replaceState({stepIndex, isPlayerOpen: true}, '');
     const isLastStep = index === steps.length - 1;
     showOnlyIndex(steps, index);
     dialog.querySelector('.player-position').textContent = steps[index].dataset.position;
@@ -54,6 +59,22 @@ export function createStepPlayer(dialog, renewUrl) {
     }
   }
 
+  function showPlayer() {
+    video.preload = 'auto';
+    showStep(stepIndex);
+    dialog.showModal();
+    wakeLock.acquire();
+  }
+
+  function followHistory() {
+    if (history.state?.isPlayerOpen) {
+      showPlayer();
+    } else {
+      history.replaceState({stepIndex}, '');
+      dialog.close();
+    }
+  }
+
   bindActions(dialog, {
     close: () => dialog.close(),
     'previous-step': () => moveBy(-1),
@@ -76,15 +97,18 @@ export function createStepPlayer(dialog, renewUrl) {
   dialog.addEventListener('close', () => {
     controller.pause();
     wakeLock.release();
+    if (history.state?.isPlayerOpen) {
+      history.back();
+    }
   });
+  window.addEventListener('popstate', followHistory);
+  followHistory();
 
   return {
     /** Opens at the step where the player was last closed. */
     open() {
-      video.preload = 'auto';
-      showStep(stepIndex);
-      dialog.showModal();
-      wakeLock.acquire();
+      history.pushState(null, '');
+      showPlayer();
     },
   };
 }
