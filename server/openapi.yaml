@@ -724,7 +724,16 @@ paths:
       - $ref: '#/components/parameters/Id'
     post:
       operationId: confirmAttempt
-      summary: Records the manager's review. 409 `attempt_not_scored`.
+      summary: Records the manager's review. 409 `attempt_not_scored`, or `verdicts_need_review` while `outcome` is `needs_review`.
+      responses:
+        '200': {$ref: '#/components/responses/Attempt'}
+        default: {$ref: '#/components/responses/Error'}
+  /attempts/{id}/reopen:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: reopenAttempt
+      summary: Withdraws the confirmation, if there is one. 409 `attempt_not_scored`.
       responses:
         '200': {$ref: '#/components/responses/Attempt'}
         default: {$ref: '#/components/responses/Error'}
@@ -733,7 +742,7 @@ paths:
       - $ref: '#/components/parameters/Id'
     post:
       operationId: scoreAttemptManually
-      summary: Scores and confirms a failed attempt, given one verdict for each step. 409 `attempt_not_failed`.
+      summary: Scores and confirms a failed attempt, given one verdict for each step. 409 `attempt_not_failed` or `video_missing`.
       requestBody:
         required: true
         content:
@@ -864,6 +873,7 @@ components:
         - attempt_limit_reached
         - attempt_not_scored
         - attempt_not_failed
+        - verdicts_need_review
         - purchase_in_use
         # 413, 415, 416
         - body_too_large
@@ -1188,8 +1198,8 @@ components:
         inviteUrl: {$ref: '#/components/schemas/NullableString'}
         attempt:
           description: >-
-            The newest attempt whose video was sent, otherwise the newest, otherwise null. With `toReview`, the newest
-            one to review.
+            The current result; without one, the newest attempt whose video was sent, otherwise the newest, otherwise
+            null. With `toReview`, the newest one to review.
           oneOf: [{$ref: '#/components/schemas/AttemptSummary'}, {type: 'null'}]
         createdAt: {$ref: '#/components/schemas/Timestamp'}
     AssessmentGroup:
@@ -1201,7 +1211,7 @@ components:
         sopTitle: {type: string}
         thumbnailUrl: {$ref: '#/components/schemas/NullableString'}
         assessmentCount: {type: integer}
-        passedCount: {type: integer, description: Assessments with a confirmed pass.}
+        passedCount: {type: integer, description: Assessments whose current result is confirmed and `passed`.}
         toReviewCount: {type: integer, description: Assessments with an attempt to review.}
         mostMissedStep:
           type: [object, 'null']
@@ -1245,7 +1255,7 @@ components:
                     sopId: {type: string}
                     assessmentId: {type: string}
                     attempt:
-                      description: The latest scored attempt, otherwise the latest attempt, otherwise null.
+                      description: As in `AssessmentSummary`, among the trainee's assessments of this SOP.
                       oneOf: [{$ref: '#/components/schemas/AttemptSummary'}, {type: 'null'}]
         nextCursor: {$ref: '#/components/schemas/NextCursor'}
 
@@ -1263,6 +1273,9 @@ components:
           errorCode,
           score,
           passed,
+          outcome,
+          isCurrent,
+          isScoredManually,
           needsReview,
           toReview,
           reviewedAt,
@@ -1279,11 +1292,20 @@ components:
         progress: {$ref: '#/components/schemas/Progress'}
         errorCode: {$ref: '#/components/schemas/FailureCode'}
         score: {type: [integer, 'null']}
-        passed: {type: [boolean, 'null']}
+        passed: {type: [boolean, 'null'], description: '`score >= passMark`. Show `outcome` to people.'}
+        outcome:
+          type: [string, 'null']
+          enum: [not_passed, critical_step_missed, needs_review, passed, null]
+          description: |
+            The first that applies: the score is below the pass mark; a critical step is not done; the result is
+            unconfirmed and would not pass if its doubtful verdicts were missed; otherwise passed. Null without a score.
+        isCurrent:
+          {type: boolean, description: "The assessment's current result, which is its newest attempt with a score."}
+        isScoredManually: {type: boolean}
         needsReview: {type: boolean, description: 'Unconfirmed, with a doubtful verdict or a critical step not done.'}
         toReview:
           type: boolean
-          description: Scored and not yet confirmed; or failed after its video arrived, with no later scored attempt.
+          description: Unconfirmed, with no confirmed retake; or failed after its video arrived, with no scored retake.
         reviewedAt: {type: [string, 'null'], format: date-time, description: When the manager confirmed the result.}
         criticalMissCount: {type: integer, description: Critical steps whose verdict is not `done`.}
         createdAt: {$ref: '#/components/schemas/Timestamp'}
@@ -1314,7 +1336,8 @@ components:
               managerNote,
               reviewedBy,
               originalScore,
-              isScoredManually,
+              history,
+              workOrder,
               canRetry,
               narrationStatus,
               videoUrl,
@@ -1344,7 +1367,14 @@ components:
             managerNote: {$ref: '#/components/schemas/NullableString'}
             reviewedBy: {$ref: '#/components/schemas/NullableString'}
             originalScore: {type: [integer, 'null'], description: The analyzer's score before any change.}
-            isScoredManually: {type: boolean}
+            history:
+              type: array
+              description: Newest first; empty for a trainee.
+              items: {$ref: '#/components/schemas/AttemptEvent'}
+            workOrder:
+              type: array
+              description: Ids of the steps that were not missed, in the trainee's order; empty when no step has a time.
+              items: {type: string}
             canRetry: {type: boolean, description: The attempt failed and the server has its video.}
             narrationStatus: {$ref: '#/components/schemas/NarrationStatus'}
             videoUrl: {$ref: '#/components/schemas/NullableString'}
@@ -1359,6 +1389,21 @@ components:
             shareToken: {$ref: '#/components/schemas/NullableString'}
             shareUrl: {$ref: '#/components/schemas/NullableString'}
             includeMedia: {type: boolean}
+    AttemptEvent:
+      type: object
+      additionalProperties: false
+      required: [type, stepId, previousVerdict, verdict, userId, userName, createdAt]
+      properties:
+        type:
+          type: string
+          enum: [verdict_changed, verdict_checked, scored_manually, confirmed, reopened]
+          description: '`verdict_checked` accepts a doubtful verdict as it is.'
+        stepId: {$ref: '#/components/schemas/NullableString'}
+        previousVerdict: {oneOf: [{$ref: '#/components/schemas/Verdict'}, {type: 'null'}]}
+        verdict: {oneOf: [{$ref: '#/components/schemas/Verdict'}, {type: 'null'}]}
+        userId: {type: string}
+        userName: {type: string, description: The display name at that time; may be empty.}
+        createdAt: {$ref: '#/components/schemas/Timestamp'}
     StepVerdict:
       type: object
       additionalProperties: false
@@ -1375,7 +1420,8 @@ components:
         originalComment: {$ref: '#/components/schemas/NullableString'}
         traineeSec: {$ref: '#/components/schemas/NullableSeconds'}
         traineeEndSec: {$ref: '#/components/schemas/NullableSeconds'}
-        needsReview: {type: boolean, description: False once the manager sets this verdict or confirms the result.}
+        needsReview:
+          {type: boolean, description: 'False once the manager sets this verdict, and while the result is confirmed.'}
         evidence:
           type: object
           additionalProperties: false
@@ -1399,9 +1445,11 @@ components:
           stepId: {$ref: '#/components/schemas/Id'}
           verdict: {$ref: '#/components/schemas/Verdict'}
           comment:
-            type: string
+            type: [string, 'null']
             maxLength: 1000
-            description: When omitted, a changed verdict has no comment and the original verdict has its own.
+            description: |
+              Null removes the manager's comment, as does omitting it with a changed verdict. The analyzer's verdict then
+              has its own comment, and any other has none.
 
     Invite:
       type: object

@@ -1,6 +1,7 @@
 import express from 'express';
 import helmet from 'helmet';
 import {createAssessmentsRouter} from './features/assessments/routes.js';
+import {eraseTraineeRecordings} from './features/assessments/attempts/erasure.js';
 import {createAttemptsRouter} from './features/assessments/attempts/routes.js';
 import {identifyCaller} from './identifyCaller.js';
 import {createAuthRouter} from './features/accounts/auth/routes.js';
@@ -44,7 +45,7 @@ export function createApp(dependencies, {validateResponses = false} = {}) {
     response.json({status: 'ok'});
   });
   app.use(createAuthRouter(dependencies));
-  app.use(createUsersRouter(dependencies));
+  app.use(createUsersRouter(dependencies, eraseTraineeRecordings));
   app.use(createPlansRouter(dependencies));
   app.use(createSopsRouter(dependencies));
   app.use(createUploadsRouter(dependencies));

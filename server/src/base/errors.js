@@ -23,6 +23,7 @@ export const ERROR_STATUSES = {
   attempt_limit_reached: 409,
   attempt_not_scored: 409,
   attempt_not_failed: 409,
+  verdicts_need_review: 409,
   purchase_in_use: 409,
   body_too_large: 413,
   chunk_too_large: 413,

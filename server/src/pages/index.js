@@ -2,6 +2,7 @@ import {Router} from 'express';
 import {findInvite} from '../features/assessments/invites.js';
 import {findSharedResult} from '../features/assessments/attempts/sharedResult.js';
 import {isDatabaseOutage} from '../base/database/errors.js';
+import {getRequestLanguage} from '../base/strings/translator.js';
 import {findSharedSop} from '../features/sops/sharedSop.js';
 import {createAppLinksRouter} from './appLinks.js';
 import {createAssetsRouter} from './assets.js';
@@ -21,7 +22,7 @@ export function createPagesRouter(dependencies) {
   function createLinkHandler(templateName, findResource) {
     return async (request, response) => {
       const {token} = request.params;
-      const resource = await findResource(dependencies, token);
+      const resource = await findResource(dependencies, token, getRequestLanguage(request));
       if (resource) {
         sendPage(response, templateName, {resource, token});
       } else {

@@ -9,18 +9,16 @@ export const VERDICT_STYLES = {
   out_of_order: {tone: 'order', icon: 'SwapHorizontal'},
 };
 
-/** Returns the tone, icon and message key of a scored attempt. A doubtful pass is never shown as a plain pass. */
-export function getOutcome({passed, needsReview}) {
-  if (!passed) {
-    return {
-      tone: 'error',
-      icon: 'CloseCircle',
-      messageKey: needsReview ? 'outcome.notPassedNeedsReview' : 'outcome.notPassed',
-    };
-  }
-  return needsReview
-    ? {tone: 'warning', icon: 'HelpCircleOutline', messageKey: 'outcome.passedNeedsReview'}
-    : {tone: 'success', icon: 'CheckCircle', messageKey: 'outcome.passed'};
+const OUTCOME_STYLES = {
+  not_passed: {tone: 'error', icon: 'CloseCircle'},
+  critical_step_missed: {tone: 'error', icon: 'ShieldAlertOutline'},
+  needs_review: {tone: 'warning', icon: 'HelpCircleOutline'},
+  passed: {tone: 'success', icon: 'CheckCircle'},
+};
+
+/** Returns the tone, icon and message key of a scored attempt. */
+export function getOutcome({outcome}) {
+  return {...OUTCOME_STYLES[outcome], messageKey: `outcome.${outcome}`};
 }
 
 /** Splits `stepResults` into "Needs work", "Not yet certain" and "Done well", and omits an empty group. */
@@ -52,10 +50,8 @@ function getSpanSec(startSec, endSec) {
  * @returns {{expert: Segment[], trainee: Segment[]}} A Segment is `{number, verdict, tone, weight}`, where `weight` is its
  *   relative duration from 1 to 4.
  */
-export function createTimeline(stepResults) {
-  const performedSteps = stepResults
-    .filter(({verdict, traineeSec}) => verdict !== 'missed' && traineeSec !== null)
-    .sort((first, second) => first.traineeSec - second.traineeSec);
+export function createTimeline(stepResults, workOrder) {
+  const performedSteps = workOrder.map((id) => stepResults.find(({stepId}) => stepId === id));
   return {
     expert: createSegments(stepResults, ({startSec, endSec}) => getSpanSec(startSec, endSec)),
     trainee: createSegments(performedSteps, ({traineeSec, traineeEndSec}) => getSpanSec(traineeSec, traineeEndSec)),

@@ -72,12 +72,12 @@ for (const [description, columns] of [
   });
 }
 
-test('shows the attempt to review in the filtered list, even when a newer one is confirmed', async () => {
+test('shows a retake without a score in the filtered list, since it is the attempt to review', async () => {
   const {manager, assessment} = await createAssessedSop(server);
-  const unconfirmed = await createScoredAttempt(server, assessment);
-  await manager.api.post(`/attempts/${(await createScoredAttempt(server, assessment)).id}/confirm`).expect(200);
+  await createScoredAttempt(server, assessment);
+  const darkRetake = await createScoredAttempt(server, assessment, {analysisError: 'video_too_dark'});
 
-  assert.equal((await fetchList(manager, {toReview: true})).items[0].attempt.id, unconfirmed.id);
+  assert.equal((await fetchList(manager, {toReview: true})).items[0].attempt.id, darkRetake.id);
 });
 
 test('pages through the assessments to review', async () => {

@@ -29,7 +29,7 @@ test('the page says that the result is unreviewed until the manager confirms it'
 test('the outcome of a doubtful pass says that it needs review', async () => {
   const {path} = await createSharedResult(server, {needsReview: true});
 
-  assert.match(await fetchPageText(server, path), /100 of 100 Passed, needs review/);
+  assert.match(await fetchPageText(server, path), /100 of 100 Needs review/);
 });
 
 test('a missed critical step is named beside the outcome', async () => {

@@ -1,3 +1,4 @@
+import {EventEmitter} from 'node:events';
 import {runOnce} from 'graphile-worker';
 import {createPoolOptions} from '../../src/base/jobs/queue.js';
 import {createShortTasks, createVideoTasks} from '../../src/worker/tasks.js';
@@ -12,13 +13,21 @@ export async function waitForJobs(knex) {
   });
 }
 
-/** Runs the jobs that are due, and those that they enqueue, one at a time. For a server without a worker. */
-export async function drainJobs(dependencies) {
+/**
+ * Runs the jobs that are due, and those that they enqueue, one at a time. For a server without a worker. Unless
+ * `allowsFailures` is set, it then throws the error of the first job that failed.
+ */
+export async function drainJobs(dependencies, {allowsFailures = false} = {}) {
+  const errors = [];
   await runOnce({
+    events: new EventEmitter().on('job:error', ({error}) => errors.push(error)),
     ...createPoolOptions(dependencies.logger),
     connectionString: dependencies.config.databaseUrl,
     taskList: {...createVideoTasks(dependencies), ...createShortTasks(dependencies)},
   });
+  if (errors.length > 0 && !allowsFailures) {
+    throw errors[0];
+  }
 }
 
 /** Makes the jobs that wait for a retry or a delay due now. */

@@ -25,13 +25,12 @@ export function renderSignInMail(language, {code, url, lifetimeMinutes}) {
 }
 
 export function renderScoredMail(language, attempt) {
-  const {traineeName, sopTitle, score, passed, passMark, criticalMissCount, needsReview} = attempt;
+  const {traineeName, sopTitle, score, outcome, passMark, criticalMissCount} = attempt;
   const strings = MAIL_STRINGS[language];
   return renderMessage(language, strings.scoredSubject(traineeName, sopTitle), [
     {text: strings.scored(traineeName, sopTitle, score)},
-    {text: passed ? strings.passed(passMark) : strings.notPassed(passMark)},
+    {text: strings.outcomes[outcome](passMark)},
     ...(criticalMissCount > 0 ? [{text: strings.criticalMisses(criticalMissCount)}] : []),
-    ...(needsReview ? [{text: strings.needsReview}] : []),
     {text: strings.unreviewed},
   ]);
 }

@@ -8,11 +8,15 @@ export const MAIL_STRINGS = {
       `The code and the link work once, for ${minutes} minutes. If you did not ask for them, you can ignore this e-mail.`,
     scoredSubject: (trainee, title) => `Result ready: ${trainee}, ${title}`,
     scored: (trainee, title, score) => `${trainee} scored ${score} out of 100 on “${title}”.`,
-    passed: (passMark) => `Passed (pass mark ${passMark}).`,
-    notPassed: (passMark) => `Not passed (pass mark ${passMark}).`,
+    outcomes: {
+      passed: (passMark) => `Passed (pass mark ${passMark}).`,
+      not_passed: (passMark) => `Not passed (pass mark ${passMark}).`,
+      critical_step_missed: (passMark) => `Not passed, because a critical step was not done (pass mark ${passMark}).`,
+      needs_review: (passMark) =>
+        `Needs review: this result depends on steps that the AI is unsure about (pass mark ${passMark}).`,
+    },
     criticalMisses: (count) =>
       count === 1 ? '1 critical step was not done correctly.' : `${count} critical steps were not done correctly.`,
-    needsReview: 'Some steps need your check before you rely on this outcome.',
     unreviewed: 'AI result, not yet reviewed. Open Assessments in Stepwright to check and confirm it.',
     failedSubject: (trainee, title) => `No score: ${trainee}, ${title}`,
     failed: (trainee, title) => `The video that ${trainee} sent for “${title}” could not be scored.`,
@@ -28,13 +32,18 @@ export const MAIL_STRINGS = {
       `Le code et le lien sont valables une fois, pendant ${minutes} minutes. Si vous ne les avez pas demandés, ignorez cet e-mail.`,
     scoredSubject: (trainee, title) => `Résultat disponible : ${trainee}, ${title}`,
     scored: (trainee, title, score) => `${trainee} a obtenu ${score} sur 100 pour « ${title} ».`,
-    passed: (passMark) => `Réussi (seuil de réussite : ${passMark}).`,
-    notPassed: (passMark) => `Non réussi (seuil de réussite : ${passMark}).`,
+    outcomes: {
+      passed: (passMark) => `Réussi (seuil de réussite : ${passMark}).`,
+      not_passed: (passMark) => `Non réussi (seuil de réussite : ${passMark}).`,
+      critical_step_missed: (passMark) =>
+        `Non réussi, car une étape critique n’a pas été réalisée (seuil de réussite : ${passMark}).`,
+      needs_review: (passMark) =>
+        `À vérifier : ce résultat dépend d’étapes sur lesquelles l’IA a un doute (seuil de réussite : ${passMark}).`,
+    },
     criticalMisses: (count) =>
       count === 1
         ? '1 étape critique n’a pas été réalisée correctement.'
         : `${count} étapes critiques n’ont pas été réalisées correctement.`,
-    needsReview: 'Certaines étapes sont à vérifier avant de vous fier à ce résultat.',
     unreviewed:
       'Résultat de l’IA, pas encore vérifié. Ouvrez Évaluations dans Stepwright pour le vérifier et le confirmer.',
     failedSubject: (trainee, title) => `Aucune note : ${trainee}, ${title}`,
@@ -51,13 +60,17 @@ export const MAIL_STRINGS = {
       `El código y el enlace sirven una vez, durante ${minutes} minutos. Si no los pediste, puedes ignorar este correo.`,
     scoredSubject: (trainee, title) => `Resultado listo: ${trainee}, ${title}`,
     scored: (trainee, title, score) => `${trainee} obtuvo ${score} de 100 en «${title}».`,
-    passed: (passMark) => `Aprobado (nota mínima: ${passMark}).`,
-    notPassed: (passMark) => `No aprobado (nota mínima: ${passMark}).`,
+    outcomes: {
+      passed: (passMark) => `Aprobado (nota mínima: ${passMark}).`,
+      not_passed: (passMark) => `No aprobado (nota mínima: ${passMark}).`,
+      critical_step_missed: (passMark) => `No aprobado, porque no se hizo un paso crítico (nota mínima: ${passMark}).`,
+      needs_review: (passMark) =>
+        `Por revisar: este resultado depende de pasos en los que la IA duda (nota mínima: ${passMark}).`,
+    },
     criticalMisses: (count) =>
       count === 1
         ? '1 paso crítico no se hizo correctamente.'
         : `${count} pasos críticos no se hicieron correctamente.`,
-    needsReview: 'Comprueba algunos pasos antes de confiar en este resultado.',
     unreviewed: 'Resultado de IA, aún sin revisar. Abre Evaluaciones en Stepwright para revisarlo y confirmarlo.',
     failedSubject: (trainee, title) => `Sin puntuación: ${trainee}, ${title}`,
     failed: (trainee, title) => `No se pudo puntuar el vídeo que ${trainee} envió para «${title}».`,

@@ -53,9 +53,9 @@ export const en = {
   'player.sound': 'Sound',
 
   'outcome.passed': 'Passed',
-  'outcome.notPassed': 'Not passed',
-  'outcome.passedNeedsReview': 'Passed, needs review',
-  'outcome.notPassedNeedsReview': 'Not passed, needs review',
+  'outcome.not_passed': 'Not passed',
+  'outcome.critical_step_missed': 'Critical step missed',
+  'outcome.needs_review': 'Needs review',
 
   'verdict.done': 'Done',
   'verdict.partly': 'Partly',
@@ -75,6 +75,7 @@ export const en = {
   'result.confirmed': 'Confirmed by the manager',
   'result.confirmedBy': 'Confirmed by {name}',
   'result.manual': 'Scored by the manager',
+  'result.manualUnconfirmed': 'Scored by hand, not yet confirmed',
   'result.criticalMisses': '{count, plural, one {# critical step needs work} other {# critical steps need work}}',
   'result.summary': 'Summary',
   'result.note': 'Manager’s note',

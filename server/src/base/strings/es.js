@@ -54,9 +54,9 @@ export const es = {
   'player.sound': 'Sonido',
 
   'outcome.passed': 'Aprobado',
-  'outcome.notPassed': 'No aprobado',
-  'outcome.passedNeedsReview': 'Aprobado, por revisar',
-  'outcome.notPassedNeedsReview': 'No aprobado, por revisar',
+  'outcome.not_passed': 'No aprobado',
+  'outcome.critical_step_missed': 'Paso crítico omitido',
+  'outcome.needs_review': 'Por revisar',
 
   'verdict.done': 'Hecho',
   'verdict.partly': 'En parte',
@@ -76,6 +76,7 @@ export const es = {
   'result.confirmed': 'Confirmado por el responsable',
   'result.confirmedBy': 'Confirmado por {name}',
   'result.manual': 'Puntuado por el responsable',
+  'result.manualUnconfirmed': 'Puntuado a mano, aún sin confirmar',
   'result.criticalMisses': '{count, plural, one {# paso crítico por mejorar} other {# pasos críticos por mejorar}}',
   'result.summary': 'Resumen',
   'result.note': 'Nota del responsable',

@@ -55,9 +55,9 @@ export const fr = {
   'player.sound': 'Son',
 
   'outcome.passed': 'Réussi',
-  'outcome.notPassed': 'Non réussi',
-  'outcome.passedNeedsReview': 'Réussi, à vérifier',
-  'outcome.notPassedNeedsReview': 'Non réussi, à vérifier',
+  'outcome.not_passed': 'Non réussi',
+  'outcome.critical_step_missed': 'Étape critique manquée',
+  'outcome.needs_review': 'À vérifier',
 
   'verdict.done': 'Fait',
   'verdict.partly': 'En partie',
@@ -77,6 +77,7 @@ export const fr = {
   'result.confirmed': 'Confirmé par le responsable',
   'result.confirmedBy': 'Confirmé par {name}',
   'result.manual': 'Noté par le responsable',
+  'result.manualUnconfirmed': 'Noté à la main, pas encore confirmé',
   'result.criticalMisses':
     '{count, plural, one {# étape critique à retravailler} other {# étapes critiques à retravailler}}',
   'result.summary': 'Résumé',

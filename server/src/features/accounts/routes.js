@@ -3,7 +3,8 @@ import {setPassword} from './auth/passwords.js';
 import {getClientAddress} from '../../base/http/clientAddress.js';
 import {deleteUser, describeUser, updateUser} from './users.js';
 
-export function createUsersRouter(dependencies) {
+/** `eraseUserData(transaction, userId)` removes what other features hold of an account that is being deleted. */
+export function createUsersRouter(dependencies, eraseUserData) {
   const {knex} = dependencies;
   const router = Router();
 
@@ -22,7 +23,7 @@ export function createUsersRouter(dependencies) {
   });
 
   router.delete('/me', async ({user}, response) => {
-    await deleteUser(knex, user);
+    await deleteUser(knex, user, eraseUserData);
     response.status(204).end();
   });
 

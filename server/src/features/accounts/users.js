@@ -37,8 +37,10 @@ export async function updateUser(knex, userId, {displayName, language}) {
 }
 
 /** Foreign keys delete the user's other rows, and a trigger on `uploads` enqueues the deletion of the files. */
-export async function deleteUser(knex, {id, email}) {
+export async function deleteUser(knex, {id, email}, eraseUserData) {
   await knex.transaction(async (transaction) => {
+    await lockUser(transaction, id);
+    await eraseUserData(transaction, id);
     await transaction('signInCodes').where({email}).delete();
     await transaction('users').where({id}).delete();
   });

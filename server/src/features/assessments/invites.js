@@ -1,5 +1,6 @@
 import {ATTEMPT_LIMIT, countRemainingAttempts} from '../videos/uploads/attemptLimits.js';
 import {composeSummary} from './attempts/summary.js';
+import {presentVerdict} from './attempts/verdicts.js';
 import {getTraineeNote, serializeAttemptSummary} from './attempts/views.js';
 import {isLinkToken} from '../../base/tokens.js';
 import {groupRows} from '../../base/database/rows.js';
@@ -18,7 +19,7 @@ export async function findInvitedAssessment(knex, inviteToken) {
     .first('assessments.*', 'users.plan', 'users.displayName as managerName');
 }
 
-async function listFeedbackByAttempt(knex, assessmentId) {
+async function listVerdictRowsByAttempt(knex, assessmentId) {
   const rows = await knex('attempts')
     .join('stepVerdicts', 'attemptId', 'attempts.id')
     .join('sopSteps', {
@@ -28,8 +29,21 @@ async function listFeedbackByAttempt(knex, assessmentId) {
     })
     .where({assessmentId})
     .orderBy('index')
-    .select('attemptId', 'stepId', 'index', 'title', 'isCritical', 'verdict', 'comment', 'stepVerdicts.needsReview');
+    .select('stepVerdicts.*', 'index', 'title', 'isCritical');
   return groupRows(rows, 'attemptId');
+}
+
+function serializeInviteAttempt(attempt, verdictRows, language) {
+  const feedback = verdictRows.map((row) => {
+    const {stepId, index, title, isCritical, verdict, comment, needsReview} = presentVerdict(row, attempt, language);
+    return {stepId, index, title, isCritical, verdict, comment, needsReview};
+  });
+  return {
+    ...serializeAttemptSummary(attempt),
+    summary: composeSummary(feedback, language),
+    managerNote: getTraineeNote(attempt),
+    feedback,
+  };
 }
 
 /** The OpenAPI `Invite`, or null when `token` is unknown or revoked. */
@@ -41,9 +55,9 @@ export async function findInvite(dependencies, token, language = 'en') {
     return null;
   }
   const attempts = await knex('attempts').where({assessmentId: assessment.id}).orderBy('number', 'desc');
-  const [content, feedbackByAttempt] = await Promise.all([
+  const [content, verdictRowsByAttempt] = await Promise.all([
     describeSopContent(dependencies, sop, {type: 'invite', id: assessment.id, token}),
-    listFeedbackByAttempt(knex, assessment.id),
+    listVerdictRowsByAttempt(knex, assessment.id),
   ]);
   return {
     ...content,
@@ -51,12 +65,9 @@ export async function findInvite(dependencies, token, language = 'en') {
     traineeName: assessment.traineeName,
     managerName: assessment.managerName,
     passMark: assessment.passMark,
-    attempts: attempts.map((attempt) => ({
-      ...serializeAttemptSummary(attempt),
-      summary: composeSummary(feedbackByAttempt.get(attempt.id) ?? [], language),
-      managerNote: getTraineeNote(attempt),
-      feedback: (feedbackByAttempt.get(attempt.id) ?? []).map(({attemptId, ...feedback}) => feedback),
-    })),
+    attempts: attempts.map((attempt) =>
+      serializeInviteAttempt(attempt, verdictRowsByAttempt.get(attempt.id) ?? [], language),
+    ),
     attemptLimit: ATTEMPT_LIMIT,
     remainingAttemptCount: countRemainingAttempts(attempts),
     isScoringAvailable: canAssess(assessment.plan),

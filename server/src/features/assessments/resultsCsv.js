@@ -1,8 +1,9 @@
 import {pipeline} from 'node:stream/promises';
 import {stringify} from 'csv-stringify';
-import {listAttemptsByAssessment} from './attempts/queries.js';
+import {selectAttempts} from './attempts/queries.js';
 import {fetchPage} from '../../base/database/paging.js';
-import {formatTimestamp} from '../../base/database/rows.js';
+import {formatTimestamp, groupRows} from '../../base/database/rows.js';
+import {TRANSLATORS} from '../../base/strings/translator.js';
 import {selectAssessments} from './assessments.js';
 
 const BATCH_SIZE = 200;
@@ -15,7 +16,7 @@ const COLUMNS = {
   revision: 'SOP revision',
   status: 'Status',
   score: 'Score',
-  outcome: 'Outcome',
+  outcomeText: 'Outcome',
   criticalMissCount: 'Critical steps not done',
   review: 'Review',
   reviewedBy: 'Reviewed by',
@@ -24,21 +25,28 @@ const COLUMNS = {
   summary: 'Summary',
   managerNote: 'Note',
   errorCode: 'Reason for no score',
+  errorText: 'Reason in words',
+  outcome: 'Outcome code',
+  currentText: 'Current result',
 };
 
-/** A spreadsheet filter on "Passed" must not include a doubtful result. */
-function describeOutcome({passed, needsReview}) {
-  const outcome = passed ? 'Passed' : 'Not passed';
-  return needsReview ? `${outcome}, needs review` : outcome;
+const translate = TRANSLATORS.en;
+
+function describeReview({reviewedAt, originalScore}) {
+  if (reviewedAt) {
+    return 'Confirmed';
+  }
+  return translate(originalScore === null ? 'result.manualUnconfirmed' : 'result.unreviewed');
 }
 
 function createAttemptCells(attempt) {
-  const isScored = attempt.status === 'scored';
   return {
     ...attempt,
-    ...(isScored
-      ? {outcome: describeOutcome(attempt), review: attempt.reviewedAt ? 'Confirmed' : 'AI result, not yet reviewed'}
+    ...(attempt.status === 'scored'
+      ? {outcomeText: translate(`outcome.${attempt.outcome}`), review: describeReview(attempt)}
       : {criticalMissCount: null}),
+    errorText: attempt.errorCode && translate(`failure.${attempt.errorCode}`),
+    currentText: attempt.isCurrent ? 'Yes' : 'No',
     reviewedAt: formatTimestamp(attempt.reviewedAt),
     createdAt: formatTimestamp(attempt.createdAt),
   };
@@ -54,11 +62,8 @@ async function* readRecords(knex, creatorId) {
       {columns: ['sopSequence', 'assessments.sequence']},
     );
     const assessmentIds = page.rows.map((assessment) => assessment.id);
-    const attemptsByAssessment = await listAttemptsByAssessment(knex, assessmentIds, [
-      'summary',
-      'managerNote',
-      'reviewedBy',
-    ]);
+    const attempts = await selectAttempts(knex).whereIn('assessmentId', assessmentIds).orderBy('number', 'desc');
+    const attemptsByAssessment = groupRows(attempts, 'assessmentId');
     for (const {id, sopTitle, traineeName, passMark} of page.rows) {
       const cellsOfAttempts = attemptsByAssessment.get(id)?.map(createAttemptCells) ?? [{status: 'no attempt'}];
       yield* cellsOfAttempts.map((cells) => ({sopTitle, traineeName, passMark, ...cells}));

@@ -1,4 +1,5 @@
 import {listAttemptsByAssessment} from './attempts/queries.js';
+import {findShownAttempt} from './attempts/results.js';
 import {serializeAttemptSummary} from './attempts/views.js';
 import {fetchPage} from '../../base/database/paging.js';
 import {groupRows} from '../../base/database/rows.js';
@@ -9,7 +10,7 @@ function createCell(assessments, attemptsByAssessment) {
   const attempts = assessments
     .flatMap((assessment) => attemptsByAssessment.get(assessment.id) ?? [])
     .sort((first, second) => second.createdAt - first.createdAt);
-  const attempt = attempts.find(({status}) => status === 'scored') ?? attempts[0];
+  const attempt = findShownAttempt(attempts);
   return {
     sopId: assessments[0].sopId,
     assessmentId: attempt?.assessmentId ?? assessments[0].id,

@@ -11,6 +11,7 @@ import {requireProPlan} from '../../workspaces/planLimits.js';
 import {lockUser} from '../../accounts/users.js';
 import {hasFreeSlot, requireAttemptQuota} from '../../videos/uploads/attemptLimits.js';
 import {lockOwnedAttempt} from './queries.js';
+import {lockAssessmentOfAttempt, updateCurrentResult} from './results.js';
 
 /** Throws `attempt_not_scored` or `attempt_not_failed` unless the attempt has `expectedStatus`. */
 export function requireStatus({id, status}, expectedStatus) {
@@ -120,5 +121,10 @@ export async function stopSharingAttempt(knex, ownerId, id) {
 }
 
 export async function deleteAttempt(knex, ownerId, id) {
-  requireFound(await knex('attempts').where({id, ownerId}).delete(), `attempt ${id}`);
+  await knex.transaction(async (transaction) => {
+    await lockAssessmentOfAttempt(transaction, id);
+    const {assessmentId} = await lockOwnedAttempt(transaction, ownerId, id);
+    await transaction('attempts').where({id}).delete();
+    await updateCurrentResult(transaction, assessmentId);
+  });
 }

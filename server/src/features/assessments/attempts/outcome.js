@@ -1,43 +1,40 @@
 import {computeScore} from '../../../analysis/comparison/score.js';
-import {IDLE_PROCESSING_COLUMNS} from '../../videos/processing/processingState.js';
-import {listVerdicts} from './queries.js';
-import {composeSummary, listStepResults} from './summary.js';
 
-/** A failed attempt needs no review once a later one has a score. */
-async function supersedeFailedAttempts(transaction, {assessmentId, number}) {
-  const failedIds = transaction('attempts')
-    .where({assessmentId, status: 'failed', isSuperseded: false})
-    .where('number', '<', number)
-    .forNoKeyUpdate()
-    .skipLocked()
-    .select('id');
-  await transaction('attempts').whereIn('id', failedIds).update({isSuperseded: true});
+function countCriticalMisses(stepResults) {
+  return stepResults.filter(({isCritical, verdict}) => isCritical && verdict !== 'done').length;
 }
 
-/** The columns of a scored attempt that follow from its stored verdicts. */
-export async function computeOutcome(transaction, attempt, steps) {
-  const verdicts = await listVerdicts(transaction, attempt.id, steps);
-  const {passMark} = await transaction('assessments').where({id: attempt.assessmentId}).first('passMark');
-  const score = computeScore(verdicts.map(({verdict}) => verdict));
-  const criticalMissCount = steps.filter((step, index) => step.isCritical && verdicts[index].verdict !== 'done').length;
-  const hasDoubt = criticalMissCount > 0 || verdicts.some((verdict) => verdict.needsReview);
-  return {
-    score,
-    passed: score >= passMark,
-    // The stored summary is for the CSV export; other readers get one in their language.
-    summary: composeSummary(listStepResults({steps, verdicts}), 'en'),
-    criticalMissCount,
-    needsReview: hasDoubt && !attempt.reviewedAt,
-  };
+function scoreSteps(stepResults) {
+  return computeScore(stepResults.map(({verdict}) => verdict));
+}
+
+function findFailure(stepResults, passMark) {
+  if (scoreSteps(stepResults) < passMark) {
+    return 'not_passed';
+  }
+  return countCriticalMisses(stepResults) > 0 ? 'critical_step_missed' : null;
 }
 
 /**
- * Sets the locked attempt to `scored`. `columns` are those of `computeOutcome` and all others that the transaction
- * changes: at a second update of a row PostgreSQL rechecks its foreign keys, which deadlocks with a parent's deletion.
+ * The only definition of an attempt's outcome.
+ * @param {{verdict: string, isCritical: boolean, needsReview: boolean}[]} stepResults No step of a confirmed result
+ *   needs review.
+ * @returns {'not_passed'|'critical_step_missed'|'needs_review'|'passed'}
  */
-export async function saveOutcome(transaction, attempt, columns) {
-  await transaction('attempts')
-    .where({id: attempt.id})
-    .update({...IDLE_PROCESSING_COLUMNS, status: 'scored', ...columns, updatedAt: transaction.fn.now()});
-  await supersedeFailedAttempts(transaction, attempt);
+export function computeOutcome(stepResults, passMark) {
+  const worstCase = stepResults.map((step) => (step.needsReview ? {...step, verdict: 'missed'} : step));
+  return findFailure(stepResults, passMark) ?? (findFailure(worstCase, passMark) ? 'needs_review' : 'passed');
+}
+
+/** The columns of a scored attempt that follow from its verdicts. */
+export function computeResultColumns(stepResults, {passMark, isConfirmed}) {
+  const score = scoreSteps(stepResults);
+  const criticalMissCount = countCriticalMisses(stepResults);
+  return {
+    score,
+    passed: score >= passMark,
+    outcome: computeOutcome(stepResults, passMark),
+    criticalMissCount,
+    needsReview: !isConfirmed && (criticalMissCount > 0 || stepResults.some((step) => step.needsReview)),
+  };
 }

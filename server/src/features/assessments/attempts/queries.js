@@ -1,13 +1,12 @@
 import {fetchPage} from '../../../base/database/paging.js';
-import {prepareStatement} from '../../../base/database/prepareStatement.js';
 import {groupRows} from '../../../base/database/rows.js';
 import {requireFound} from '../../../base/errors.js';
 import {lockParent} from '../../videos/processing/processingState.js';
 
 /** What `serializeAttemptSummary` reads. */
-export const SUMMARY_COLUMNS = `
-  id, assessment_id, number, revision, status, phase, progress, error_code, created_at, score, passed,
-  critical_miss_count, needs_review, to_review, reviewed_at`;
+const SUMMARY_COLUMNS = `
+  id, assessment_id, number, revision, status, phase, progress, error_code, created_at, score, original_score,
+  passed, outcome, is_current, critical_miss_count, needs_review, to_review, reviewed_at`;
 
 /** Attempt rows with their assessment's fields. `sopTitle` is that of the attempt's revision. */
 export function selectAttempts(knex) {
@@ -36,16 +35,10 @@ export function listOwnAttempts(knex, traineeUserId, page) {
 }
 
 /** @returns {Promise<Map<string, object[]>>} Each assessment's attempts, newest first. */
-export async function listAttemptsByAssessment(knex, assessmentIds, extraColumns = []) {
-  const query = knex('attempts')
+export async function listAttemptsByAssessment(knex, assessmentIds) {
+  const attempts = await knex('attempts')
     .whereRaw('assessment_id = any(?)', [assessmentIds])
     .orderBy('number', 'desc')
-    .select(knex.raw(SUMMARY_COLUMNS), ...extraColumns);
-  return groupRows(await prepareStatement(query), 'assessmentId');
-}
-
-/** The attempt's verdicts in the order of `steps`; empty unless it is scored. */
-export async function listVerdicts(knex, attemptId, steps) {
-  const verdictsByStep = groupRows(await knex('stepVerdicts').where({attemptId}), 'stepId');
-  return steps.flatMap((step) => verdictsByStep.get(step.id) ?? []);
+    .select(knex.raw(SUMMARY_COLUMNS));
+  return groupRows(attempts, 'assessmentId');
 }

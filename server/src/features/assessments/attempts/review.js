@@ -3,10 +3,11 @@ import {ApiError} from '../../../base/errors.js';
 import {listSteps} from '../../sops/queries.js';
 import {requireProPlan} from '../../workspaces/planLimits.js';
 import {requireStatus} from './attempts.js';
-import {computeOutcome, saveOutcome} from './outcome.js';
-import {listVerdicts, lockOwnedAttempt} from './queries.js';
+import {recordEvent} from './events.js';
+import {lockOwnedAttempt} from './queries.js';
+import {lockAssessmentOfAttempt, saveResult} from './results.js';
 
-/** @returns {Map<string, {verdict: string, comment?: string}>} By step id. */
+/** @returns {Map<string, {verdict: string, comment?: string|null}>} By step id. */
 function indexVerdictInputs(inputs, steps) {
   const inputsByStep = new Map(inputs.map((input) => [input.stepId.toLowerCase(), input]));
   if (steps.filter((step) => inputsByStep.has(step.id)).length < inputs.length) {
@@ -15,73 +16,105 @@ function indexVerdictInputs(inputs, steps) {
   return inputsByStep;
 }
 
-/** The analyzer's comment explains its own verdict, so it does not stay with another. */
-function chooseComment(row, {verdict, comment}) {
-  if (comment !== undefined) {
-    return comment.trim();
-  }
-  if (verdict === row.verdict) {
-    return row.comment;
-  }
-  return verdict === row.originalVerdict ? row.originalComment : '';
+/** Runs `review(transaction, attempt)` with the attempt and its assessment locked. */
+function runReview(knex, manager, id, review) {
+  return knex.transaction(async (transaction) => {
+    await lockAssessmentOfAttempt(transaction, id);
+    await review(transaction, await lockOwnedAttempt(transaction, manager.id, id));
+  });
 }
 
-/** Returns the attempt's new outcome, which the caller must save. */
-async function changeVerdicts(transaction, attempt, inputs) {
+/** A comment explains one verdict, so it stays with another only when it is sent again. */
+function chooseManagerComment(row, {verdict, comment}) {
+  if (comment === undefined) {
+    return verdict === row.verdict ? row.managerComment : null;
+  }
+  return comment?.trim() ?? null;
+}
+
+async function changeVerdict(transaction, manager, row, input) {
+  const {attemptId, stepId, verdict: previousVerdict} = row;
+  const {verdict} = input;
+  await transaction('stepVerdicts')
+    .where({attemptId, stepId})
+    .update({verdict, managerComment: chooseManagerComment(row, input), needsReview: false});
+  if (verdict !== previousVerdict || row.needsReview) {
+    const type = verdict === previousVerdict ? 'verdict_checked' : 'verdict_changed';
+    await recordEvent(transaction, attemptId, manager, {type, stepId, previousVerdict, verdict});
+  }
+}
+
+async function changeVerdicts(transaction, manager, attempt, inputs) {
   requireStatus(attempt, 'scored');
   const steps = await listSteps(transaction, attempt.sopId, attempt.revision);
-  const inputsByStep = indexVerdictInputs(inputs, steps);
-  const rows = await listVerdicts(transaction, attempt.id, steps);
-  for (const row of rows.filter(({stepId}) => inputsByStep.has(stepId))) {
-    const input = inputsByStep.get(row.stepId);
-    await transaction('stepVerdicts')
-      .where({attemptId: attempt.id, stepId: row.stepId})
-      .update({verdict: input.verdict, comment: chooseComment(row, input), needsReview: false});
+  const rows = await transaction('stepVerdicts').where({attemptId: attempt.id});
+  for (const [stepId, input] of indexVerdictInputs(inputs, steps)) {
+    const row = rows.find((candidate) => candidate.stepId === stepId);
+    await changeVerdict(transaction, manager, row, input);
   }
-  return computeOutcome(transaction, attempt, steps);
+  await saveResult(transaction, attempt);
 }
 
-function getReviewColumns(transaction, manager) {
-  return {needsReview: false, reviewedAt: transaction.fn.now(), reviewedBy: manager.displayName};
+function getConfirmationColumns(transaction, manager) {
+  return {reviewedAt: transaction.fn.now(), reviewedBy: manager.displayName};
 }
 
-export async function updateAttempt(knex, manager, id, {managerNote, verdicts}) {
-  await knex.transaction(async (transaction) => {
-    const attempt = await lockOwnedAttempt(transaction, manager.id, id);
-    const noteColumns = {managerNote: managerNote === undefined ? attempt.managerNote : trimToNull(managerNote)};
+export function updateAttempt(knex, manager, id, {managerNote, verdicts}) {
+  return runReview(knex, manager, id, async (transaction, attempt) => {
     if (verdicts) {
-      const outcome = await changeVerdicts(transaction, attempt, verdicts);
-      await saveOutcome(transaction, attempt, {...outcome, ...noteColumns});
-    } else {
-      await transaction('attempts').where({id}).update(noteColumns);
+      await changeVerdicts(transaction, manager, attempt, verdicts);
+    }
+    if (managerNote !== undefined) {
+      await transaction('attempts')
+        .where({id})
+        .update({managerNote: trimToNull(managerNote)});
     }
   });
 }
 
-export async function confirmAttempt(knex, manager, id) {
-  await knex.transaction(async (transaction) => {
-    requireStatus(await lockOwnedAttempt(transaction, manager.id, id), 'scored');
-    await transaction('stepVerdicts').where({attemptId: id}).update({needsReview: false});
-    await transaction('attempts').where({id}).update(getReviewColumns(transaction, manager));
+/** Does nothing when the result is already confirmed. */
+export function confirmAttempt(knex, manager, id) {
+  return runReview(knex, manager, id, async (transaction, attempt) => {
+    requireStatus(attempt, 'scored');
+    if (attempt.outcome === 'needs_review') {
+      throw new ApiError('verdicts_need_review', `attempt ${id} passes only with verdicts that have needsReview`);
+    }
+    if (!attempt.reviewedAt) {
+      await saveResult(transaction, attempt, getConfirmationColumns(transaction, manager));
+      await recordEvent(transaction, id, manager, {type: 'confirmed'});
+    }
   });
 }
 
-export async function scoreAttemptManually(knex, manager, id, inputs) {
-  await knex.transaction(async (transaction) => {
-    const attempt = await lockOwnedAttempt(transaction, manager.id, id);
+/** Withdraws the confirmation. Does nothing when there is none. */
+export function reopenAttempt(knex, manager, id) {
+  return runReview(knex, manager, id, async (transaction, attempt) => {
+    requireStatus(attempt, 'scored');
+    if (attempt.reviewedAt) {
+      await saveResult(transaction, attempt, {reviewedAt: null, reviewedBy: null});
+      await recordEvent(transaction, id, manager, {type: 'reopened'});
+    }
+  });
+}
+
+export function scoreAttemptManually(knex, manager, id, inputs) {
+  return runReview(knex, manager, id, async (transaction, attempt) => {
     requireProPlan(manager.plan);
     requireStatus(attempt, 'failed');
+    if (!attempt.videoId) {
+      throw new ApiError('video_missing', `attempt ${id} has no stored video`);
+    }
     const steps = await listSteps(transaction, attempt.sopId, attempt.revision);
     const inputsByStep = indexVerdictInputs(inputs, steps);
     if (inputs.length < steps.length) {
       throw new ApiError('invalid_request', `verdicts has ${inputs.length} items for ${steps.length} steps`);
     }
-    const rows = steps.map((step) => {
-      const {verdict, comment = ''} = inputsByStep.get(step.id);
-      return {attemptId: id, stepId: step.id, verdict, comment: comment.trim(), referenceFrameSec: step.imageSec};
+    const rows = steps.map(({id: stepId, imageSec}) => {
+      const {verdict, comment} = inputsByStep.get(stepId);
+      return {attemptId: id, stepId, verdict, managerComment: trimToNull(comment), referenceFrameSec: imageSec};
     });
     await transaction('stepVerdicts').insert(rows);
-    const outcome = await computeOutcome(transaction, attempt, steps);
-    await saveOutcome(transaction, attempt, {...outcome, ...getReviewColumns(transaction, manager)});
+    await saveResult(transaction, attempt, getConfirmationColumns(transaction, manager));
+    await recordEvent(transaction, id, manager, {type: 'scored_manually'});
   });
 }

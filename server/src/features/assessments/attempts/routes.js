@@ -4,7 +4,7 @@ import {getRequestLanguage} from '../../../base/strings/translator.js';
 import {createUploadToken} from '../../videos/uploads/uploadTokens.js';
 import {createAttempt, deleteAttempt, retryAttempt, shareAttempt, stopSharingAttempt} from './attempts.js';
 import {listOwnAttempts} from './queries.js';
-import {confirmAttempt, scoreAttemptManually, updateAttempt} from './review.js';
+import {confirmAttempt, reopenAttempt, scoreAttemptManually, updateAttempt} from './review.js';
 import {describeAttempt, getResultShareUrl, serializeAttemptSummary, serializeOwnAttempt} from './views.js';
 
 export function createAttemptsRouter(dependencies) {
@@ -51,6 +51,11 @@ export function createAttemptsRouter(dependencies) {
 
   router.post('/attempts/:id/confirm', async ({user, params}, response) => {
     await confirmAttempt(knex, user, params.id);
+    await sendAttempt(response);
+  });
+
+  router.post('/attempts/:id/reopen', async ({user, params}, response) => {
+    await reopenAttempt(knex, user, params.id);
     await sendAttempt(response);
   });
 

@@ -1,19 +1,21 @@
+import {computeScore} from '../../../analysis/comparison/score.js';
 import {AnalysisError} from '../../../base/AnalysisError.js';
 import {runProcessingJob} from '../../videos/processing/processingJob.js';
 import {listSteps} from '../../sops/queries.js';
 import {canAssess} from '../../workspaces/planLimits.js';
 import {loadRecording} from '../../videos/recordings.js';
-import {computeOutcome, saveOutcome} from './outcome.js';
 import {enqueueResultMail} from './resultMail.js';
+import {lockAssessmentOfAttempt, saveResult} from './results.js';
 
-function createVerdictRow(attemptId, step, {verdict, comment, traineeSec, traineeEndSec, needsReview, evidence}) {
+function createVerdictRow(attemptId, step, stepVerdict) {
+  const {verdict, comment, facts, traineeSec, traineeEndSec, needsReview, evidence} = stepVerdict;
   return {
     attemptId,
     stepId: step.id,
     verdict,
-    comment,
     originalVerdict: verdict,
     originalComment: comment,
+    facts: facts && JSON.stringify(facts),
     traineeSec,
     traineeEndSec,
     needsReview,
@@ -50,13 +52,13 @@ export function runScoringJob(dependencies, payload, helpers) {
       attempt: {...recording, markerSecs},
       signal: run.signal,
     });
-    await run.commit(async (transaction, attempt) => {
+    async function storeVerdicts(transaction, attempt) {
       const rows = steps.map((step, index) => createVerdictRow(attempt.id, step, verdicts[index]));
       await transaction('stepVerdicts').insert(rows);
-      const outcome = await computeOutcome(transaction, attempt, steps);
-      await saveOutcome(transaction, attempt, {...outcome, originalScore: outcome.score});
+      await saveResult(transaction, attempt, {originalScore: computeScore(rows.map(({verdict}) => verdict))});
       await notifyManager(transaction);
-    });
+    }
+    await run.commit(storeVerdicts, lockAssessmentOfAttempt);
   }
 
   return runProcessingJob(dependencies, {

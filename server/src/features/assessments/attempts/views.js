@@ -4,8 +4,10 @@ import {listSteps} from '../../sops/queries.js';
 import {serializeStep} from '../../sops/views.js';
 import {ACCOUNT_GRANT, createMediaUrls, NO_MEDIA_URLS} from '../../videos/mediaUrls.js';
 import {findVideo, roundDuration} from '../../videos/videos.js';
-import {getVisibleAttempt, listVerdicts} from './queries.js';
+import {listEvents} from './events.js';
+import {getVisibleAttempt} from './queries.js';
 import {composeSummary, listStepResults} from './summary.js';
+import {listVerdicts, listWorkOrder} from './verdicts.js';
 
 export function getResultShareUrl(config, shareToken) {
   return shareToken && `${config.publicUrl}/r/${shareToken}`;
@@ -25,9 +27,12 @@ export function serializeAttemptSummary(attempt) {
     ...serializeProcessingState(attempt),
     score: attempt.score,
     passed: attempt.passed,
+    outcome: attempt.outcome,
+    isCurrent: attempt.isCurrent,
     needsReview: attempt.needsReview,
     toReview: attempt.toReview,
     reviewedAt: formatTimestamp(attempt.reviewedAt),
+    isScoredManually: attempt.status === 'scored' && attempt.originalScore === null,
     criticalMissCount: attempt.criticalMissCount,
     createdAt: formatTimestamp(attempt.createdAt),
   };
@@ -40,7 +45,7 @@ export function serializeOwnAttempt(attempt) {
 }
 
 function serializeVerdict(row, referenceUrls, traineeUrls) {
-  const {attemptId, basis, quote, referenceFrameSec, traineeFrameSec, ...verdict} = row;
+  const {basis, quote, referenceFrameSec, traineeFrameSec, ...verdict} = row;
   return {
     ...verdict,
     evidence: {
@@ -55,13 +60,13 @@ function serializeVerdict(row, referenceUrls, traineeUrls) {
 }
 
 /** What every reader of a result may see. A null grant withholds that video's URLs. */
-export async function describeResult({config, knex}, attempt, {referenceGrant, traineeGrant}) {
+export async function describeResult({config, knex}, attempt, {referenceGrant, traineeGrant, language}) {
   const [steps, referenceVideo, traineeVideo] = await Promise.all([
     listSteps(knex, attempt.sopId, attempt.revision),
     findVideo(knex, attempt.referenceVideoId),
     findVideo(knex, attempt.videoId),
   ]);
-  const verdicts = await listVerdicts(knex, attempt.id, steps);
+  const verdicts = await listVerdicts(knex, attempt, steps, language);
   const referenceUrls = referenceGrant ? createMediaUrls(config, referenceVideo, referenceGrant) : NO_MEDIA_URLS;
   const traineeUrls = traineeGrant ? createMediaUrls(config, traineeVideo, traineeGrant) : NO_MEDIA_URLS;
   return {
@@ -70,10 +75,9 @@ export async function describeResult({config, knex}, attempt, {referenceGrant, t
     sopTitle: attempt.sopTitle,
     traineeName: attempt.traineeName,
     passMark: attempt.passMark,
-    managerNote: attempt.managerNote,
+    managerNote: getTraineeNote(attempt),
     reviewedBy: attempt.reviewedBy,
     originalScore: attempt.originalScore,
-    isScoredManually: attempt.status === 'scored' && attempt.originalScore === null,
     narrationStatus: traineeVideo?.narrationStatus ?? null,
     videoUrl: traineeUrls.videoUrl,
     durationSec: roundDuration(traineeVideo?.durationSec),
@@ -81,27 +85,31 @@ export async function describeResult({config, knex}, attempt, {referenceGrant, t
     referenceDurationSec: roundDuration(referenceVideo?.durationSec),
     steps: steps.map((step) => serializeStep(step, referenceUrls)),
     verdicts: verdicts.map((verdict) => serializeVerdict(verdict, referenceUrls, traineeUrls)),
+    workOrder: listWorkOrder(verdicts),
     includeMedia: attempt.includeMedia,
   };
 }
 
-async function describeForManager(dependencies, attempt) {
+async function describeForManager(dependencies, attempt, language) {
+  const grants = {referenceGrant: ACCOUNT_GRANT, traineeGrant: ACCOUNT_GRANT};
   return {
-    ...(await describeResult(dependencies, attempt, {referenceGrant: ACCOUNT_GRANT, traineeGrant: ACCOUNT_GRANT})),
+    ...(await describeResult(dependencies, attempt, {...grants, language})),
     viewerRole: 'manager',
+    managerNote: attempt.managerNote,
+    history: await listEvents(dependencies.knex, attempt.id),
     canRetry: canRetryProcessing(attempt),
     shareToken: attempt.shareToken,
     shareUrl: getResultShareUrl(dependencies.config, attempt.shareToken),
   };
 }
 
-async function describeForTrainee(dependencies, attempt) {
+async function describeForTrainee(dependencies, attempt, language) {
   const inviteGrant = {type: 'invite', id: attempt.assessmentId, token: attempt.inviteToken};
   const grants = {referenceGrant: attempt.isInviteValid ? inviteGrant : null, traineeGrant: ACCOUNT_GRANT};
   return {
-    ...(await describeResult(dependencies, attempt, grants)),
+    ...(await describeResult(dependencies, attempt, {...grants, language})),
     viewerRole: 'trainee',
-    managerNote: getTraineeNote(attempt),
+    history: [],
     canRetry: false,
     shareToken: null,
     shareUrl: null,
@@ -111,7 +119,8 @@ async function describeForTrainee(dependencies, attempt) {
 /** The OpenAPI `Attempt`, as `userId` may see it. */
 export async function describeAttempt(dependencies, {userId, attemptId, language}) {
   const attempt = await getVisibleAttempt(dependencies.knex, userId, attemptId);
-  const result = await (attempt.ownerId === userId ? describeForManager : describeForTrainee)(dependencies, attempt);
+  const describeForViewer = attempt.ownerId === userId ? describeForManager : describeForTrainee;
+  const result = await describeForViewer(dependencies, attempt, language);
   const summary = composeSummary(listStepResults(result), language);
   return {...result, summary, traineeUserId: attempt.traineeUserId, videoAssetId: attempt.videoId};
 }

@@ -18,8 +18,8 @@ const PHASE_RANGES = {queued: [0, 0], converting: [0.02, 0.8], transcribing: [0.
  * @property {string} directory For temporary files; `close` deletes it.
  * @property {AbortSignal} signal Aborts at shutdown, at the timeout, and when the row is deleted or taken over.
  * @property {(phase: string, fraction: number) => void} reportProgress
- * @property {(write: (transaction, parent) => Promise) => Promise<void>} commit Runs `write` with the row locked.
- *   When the row was deleted or taken over, it aborts the run instead.
+ * @property {(write: (transaction, parent) => Promise, lockAncestors?: (transaction, id) => Promise) => Promise<void>} commit
+ *   Runs `write` with the row locked, after `lockAncestors`. When the row was deleted or taken over, it aborts the run instead.
  * @property {() => Promise<void>} close
  */
 
@@ -58,8 +58,9 @@ export async function openRun({knex, logger}, {kind, id, runId, shutdownSignal})
       progressColumns = {phase, progress: start + (end - start) * Math.min(Math.max(fraction, 0), 1)};
     },
 
-    async commit(write) {
+    async commit(write, lockAncestors) {
       await knex.transaction(async (transaction) => {
+        await lockAncestors?.(transaction, id);
         const parent = await lockParent(transaction, kind, {id, runId});
         if (!parent) {
           abort('is obsolete');

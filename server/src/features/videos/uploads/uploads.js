@@ -98,7 +98,6 @@ async function expireAbandonedUpload(transaction, kind, id) {
 /** Fails the SOPs and attempts whose upload has stopped, and deletes what was received. A new upload revives them. */
 export async function expireAbandonedUploads(knex) {
   for (const kind of Object.keys(PARENT_KINDS)) {
-    // One transaction for each, because a transaction may change the attempts of one SOP only (see sop_totals).
     for (const id of await selectAbandonedParents(knex, kind).pluck('id')) {
       await knex.transaction((transaction) => expireAbandonedUpload(transaction, kind, id));
     }

@@ -1,0 +1,18 @@
+import {formatTimestamp} from '../../../base/database/rows.js';
+
+/**
+ * Adds to an attempt's history, under the name that `user` has now.
+ * @param {{type: string, stepId?: string, previousVerdict?: string, verdict?: string}} event
+ */
+export async function recordEvent(transaction, attemptId, user, event) {
+  await transaction('attemptEvents').insert({attemptId, userId: user.id, userName: user.displayName, ...event});
+}
+
+/** The OpenAPI `AttemptEvent` of each change to the attempt, newest first. */
+export async function listEvents(knex, attemptId) {
+  const rows = await knex('attemptEvents')
+    .where({attemptId})
+    .orderBy('sequence', 'desc')
+    .select('type', 'stepId', 'previousVerdict', 'verdict', 'userId', 'userName', 'createdAt');
+  return rows.map((row) => ({...row, createdAt: formatTimestamp(row.createdAt)}));
+}

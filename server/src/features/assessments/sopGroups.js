@@ -1,0 +1,25 @@
+import {ACCOUNT_GRANT, createMediaUrls} from '../videos/mediaUrls.js';
+
+// A current result that is not to review is a confirmed one.
+const SOP_GROUPS = `
+  select sops.id as sop_id, sops.title as sop_title, sops.video_id,
+    (select count(*)::int from assessments where sop_id = sops.id) as assessment_count,
+    (select count(*)::int from attempts
+     where sop_id = sops.id and is_current and outcome = 'passed' and not to_review) as passed_count,
+    (select count(distinct assessment_id)::int from attempts where sop_id = sops.id and to_review) as to_review_count,
+    (select json_build_object('stepId', steps.id, 'index', steps.index, 'title', steps.title, 'missedCount', missed_count)
+     from (select step_id, count(*) as missed_count
+           from attempts join step_verdicts on attempt_id = attempts.id
+           where attempts.sop_id = sops.id and verdict = 'missed' group by step_id) misses
+       join sop_steps steps on (steps.sop_id, steps.revision, steps.id) = (sops.id, sops.revision, step_id)
+     order by missed_count desc, steps.index limit 1) as most_missed_step
+  from sops where sops.id = any(?) order by sops.sequence desc`;
+
+/** The OpenAPI `AssessmentGroup` of each SOP, newest first. */
+export async function describeSopGroups({config, knex}, sopIds) {
+  const {rows} = await knex.raw(SOP_GROUPS, [sopIds]);
+  return rows.map(({videoId, ...group}) => ({
+    ...group,
+    thumbnailUrl: createMediaUrls(config, {id: videoId}, ACCOUNT_GRANT).thumbnailUrl,
+  }));
+}
