@@ -1,4 +1,3 @@
-import {findLatestAttempt} from '../../js/features/assessments/outcomes';
 import {
   createAssessmentRecord,
   createAttemptRecord,
@@ -111,6 +110,7 @@ export function createUploadRoutes({sops, attempts, uploads}) {
 
   function completeParent({kind, parentId}) {
     const parent = (kind === 'sop' ? sops : attempts).get(parentId);
+    attempts.forEach((attempt) => (attempt.isCurrent &&= attempt.assessmentId !== parent.assessmentId));
     Object.assign(parent, kind === 'sop' ? createGeneratedFields() : createScoredFields(parent));
   }
 
@@ -133,21 +133,23 @@ export function createUploadRoutes({sops, attempts, uploads}) {
   };
 }
 
+const findCurrentResult = (attempts) => attempts.find(({isCurrent}) => isCurrent);
+const isConfirmedPass = (attempt) => attempt?.outcome === 'passed' && attempt.reviewedAt !== null;
+
 function summarizeAssessment({attempts, attemptLimit, sopTitle, ...fields}) {
-  return {...fields, attempt: findLatestAttempt(attempts) ?? null};
+  return {...fields, attempt: findCurrentResult(attempts) ?? attempts[0] ?? null};
 }
 
 export function createAssessmentRoutes({user, sops, assessments, attempts}) {
   function describeGroup(sopId) {
     const items = [...assessments.values()].filter((assessment) => assessment.sopId === sopId);
-    const countWith = (field) => items.filter((item) => item.attempts.some((attempt) => attempt[field])).length;
     return {
       sopId,
       sopTitle: items[0].sopTitle,
       thumbnailUrl: null,
       assessmentCount: items.length,
-      passedCount: countWith('passed'),
-      toReviewCount: countWith('toReview'),
+      passedCount: items.filter((item) => isConfirmedPass(findCurrentResult(item.attempts))).length,
+      toReviewCount: items.filter((item) => item.attempts.some(({toReview}) => toReview)).length,
       mostMissedStep: null,
     };
   }

@@ -157,7 +157,10 @@ test('mails the manager about a video that got no score', async () => {
 test('scores during an SMTP outage and sends the mail afterwards', async (context) => {
   const {manager, assessment} = await createAssessedSop(server);
   context.mock.method(server.dependencies.mailer, 'send', () => Promise.reject(new Error('no connection')), {times: 1});
-  assert.equal((await createScoredAttempt(server, assessment)).status, 'scored');
+  const attempt = await createAttempt(server, assessment);
+  await uploadVideo(attempt.uploader, {kind: 'attempt', parentId: attempt.id});
+  await assert.rejects(server.drainJobs(), /no connection/);
+  assert.equal((await fetchAttempt(manager, attempt)).status, 'scored');
   assert.equal((await listJobs(server.knex, 'sendResultMail')).length, 1);
 
   await skipJobDelays(server.knex);

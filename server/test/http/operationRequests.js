@@ -73,6 +73,7 @@ export function getOperationRequests({manager, sop, assessment, attempt, draft})
     updateAttempt: {access: 'owner', body: {managerNote: 'Note', verdicts: [{...verdicts[0], comment: 'Text'}]}},
     deleteAttempt: {access: 'owner'},
     confirmAttempt: {access: 'owner'},
+    reopenAttempt: {access: 'owner'},
     scoreAttemptManually: {access: 'owner', body: {verdicts}},
     retryAttempt: {access: 'owner'},
     shareAttempt: {access: 'owner', body: {includeMedia: true}},

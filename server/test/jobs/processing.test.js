@@ -25,7 +25,7 @@ async function createQueuedSop() {
 async function runAttempts(count) {
   for (let number = 1; number <= count; number++) {
     await skipJobDelays(server.knex);
-    await server.drainJobs();
+    await server.drainJobs({allowsFailures: true});
   }
 }
 

@@ -50,6 +50,7 @@ test('a missed critical step is named beside the outcome', async () => {
 test('the page shows the manager’s note', async () => {
   const {manager, attempt, path} = await createSharedResult(server);
   await manager.api.patch(`/attempts/${attempt.id}`).send({managerNote: 'Well done.'}).expect(200);
+  await manager.api.post(`/attempts/${attempt.id}/confirm`).expect(200);
 
   assert.match(await fetchPageText(server, path), /Manager’s note Well done\./);
 });

@@ -12,7 +12,8 @@ export const STEP_TITLES = ['Close the valve', 'Release the pressure', 'Unscrew 
 
 /**
  * The bytes of a "video" that tells the stand-in what to find in it.
- * @param {{verdicts?: string[], needsReview?: boolean, ingestionError?: string, analysisError?: string}} [script]
+ * @param {{verdicts?: string[], needsReview?: boolean, facts?: object[], ingestionError?: string,
+ *   analysisError?: string}} [script]
  */
 export function createScriptedVideo(script = {}) {
   return Buffer.from(SCRIPT_PREFIX + JSON.stringify(script));
@@ -68,6 +69,7 @@ async function compareAttempt({steps, attempt}) {
     return {
       verdict,
       comment: `Step ${index + 1} was ${verdict}.`,
+      facts: script.facts,
       traineeSec,
       traineeEndSec: traineeSec === null ? null : traineeSec + 3,
       needsReview: script.needsReview ?? false,

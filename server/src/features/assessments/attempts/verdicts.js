@@ -1,11 +1,13 @@
 import {groupRows} from '../../../base/database/rows.js';
+import {composeComment} from '../../../base/strings/comments.js';
 
 /**
  * A row of `step_verdicts` as its readers see it. The analyzer's comment explains its own verdict, so it does not show
  * with another. A confirmation hides the doubts and keeps them stored, so that reopening brings them back.
  */
 export function presentVerdict({attemptId, managerComment, facts, ...row}, {reviewedAt}, language) {
-  const {originalComment} = row;
+  // A verdict from an earlier release has an English comment and no facts.
+  const originalComment = facts ? composeComment(facts, language) : row.originalComment;
   return {
     ...row,
     originalComment,
