@@ -17,7 +17,7 @@ function exitWithRemedy(remedy) {
 async function prepareSpeechModel() {
   const {ensureSpeechModel} = await import('../server/src/analysis/speech/modelDownload.js');
   try {
-    await ensureSpeechModel({environment: process.env});
+    await ensureSpeechModel({environment: process.env, onProgress: console.log});
   } catch (error) {
     console.warn(`No speech model (${error.message}). Videos are split by picture and markers only.`);
   }

@@ -8,10 +8,11 @@ import {writeWebVideo} from '../base/media/webVideo.js';
 import {AnalysisError} from '../base/AnalysisError.js';
 import {FRAME_DIRECTORY, getFrameFile, RECORDING_FILE, THUMBNAIL_FILE, VIDEO_FILE} from './files.js';
 import {createRecording, serializeRecording} from './recording.js';
+import {createEmptyNarration} from './speech/narration.js';
 
 const FRAMES_PER_TASK = 16;
 const STAGE_WEIGHTS = {conversion: 0.2, frames: 0.2, narration: 0.6};
-const UNAVAILABLE_NARRATION = {narrationStatus: 'unavailable', transcript: []};
+const UNAVAILABLE_NARRATION = createEmptyNarration('unavailable');
 
 /** Returns a function that records one stage's progress and reports the weighted total. */
 function createProgressReporter(onProgress) {
@@ -29,15 +30,15 @@ function selectThumbnailFrame(frames) {
   return candidates.reduce((best, frame) => (frame.sharpness > best.sharpness ? frame : best));
 }
 
-/** Returns `{narrationStatus, transcript}` for a probed video. */
-export async function transcribeMedia(media, transcriber, {signal, onProgress} = {}) {
+/** Returns `{narrationStatus, language, transcript}` for a probed video. */
+export async function transcribeMedia(media, transcriber, {speechContext, signal, onProgress} = {}) {
   if (!media.audio) {
-    return {narrationStatus: 'absent', transcript: []};
+    return createEmptyNarration('absent');
   }
   if (!transcriber) {
     return UNAVAILABLE_NARRATION;
   }
-  return transcriber.transcribeSamples(await extractAudio(media, {signal}), {signal, onProgress});
+  return transcriber.transcribeSamples(await extractAudio(media, {signal}), {speechContext, signal, onProgress});
 }
 
 async function createFrames(media, frameDirectory, workerPool, {signal, onProgress}) {
@@ -61,10 +62,15 @@ async function createFrames(media, frameDirectory, workerPool, {signal, onProgre
 }
 
 /** Extracts frames and narration in parallel. A failed transcription is not an error: the video must still be saved. */
-async function analyzeMedia(media, {outputDirectory, reportProgress, signal}, {transcriber, workerPool, logger}) {
+async function analyzeMedia(
+  media,
+  {outputDirectory, speechContext, reportProgress, signal},
+  {transcriber, workerPool, logger},
+) {
   const frameFailure = new AbortController();
   const narrationSignal = AbortSignal.any([frameFailure.signal, signal].filter(Boolean));
   const narrationPromise = transcribeMedia(media, transcriber, {
+    speechContext,
     signal: narrationSignal,
     onProgress: (fraction) => reportProgress('narration', fraction),
   }).catch((error) => {
@@ -87,7 +93,7 @@ async function analyzeMedia(media, {outputDirectory, reportProgress, signal}, {t
 }
 
 /** Turns an uploaded file into the files named in files.js, and returns their names with the video's metadata. */
-export async function ingestVideo({inputPath, outputDirectory, onProgress, signal}, dependencies) {
+export async function ingestVideo({inputPath, outputDirectory, speechContext, onProgress, signal}, dependencies) {
   const reportProgress = createProgressReporter(onProgress);
   const getOutputPath = (file) => path.join(outputDirectory, file);
   const source = await probeMedia(inputPath, {signal});
@@ -100,7 +106,7 @@ export async function ingestVideo({inputPath, outputDirectory, onProgress, signa
   });
   // Everything else is taken from the web video, so that its times match what viewers play.
   const media = await probeMedia(getOutputPath(VIDEO_FILE), {signal});
-  const content = await analyzeMedia(media, {outputDirectory, reportProgress, signal}, dependencies);
+  const content = await analyzeMedia(media, {outputDirectory, speechContext, reportProgress, signal}, dependencies);
   signal?.throwIfAborted();
 
   const {durationSec} = media;

@@ -1,5 +1,5 @@
 /** Returns a function that calls `load` on first use, and returns the same promise from then on. */
 export function createLazyLoader(load) {
   let promise;
-  return () => (promise ??= load());
+  return (...parameters) => (promise ??= load(...parameters));
 }

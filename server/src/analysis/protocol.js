@@ -1,5 +1,6 @@
 // The JSON Lines protocol of bin/analyze.js; docs/analysis.md describes it.
 import path from 'node:path';
+import {isDeepStrictEqual} from 'node:util';
 import Ajv from 'ajv';
 import {AnalysisError} from '../base/AnalysisError.js';
 import {VIDEO_FILE} from './files.js';
@@ -56,31 +57,35 @@ function getErrorCode(error) {
 
 /** Returns a function from a request line to its response. Each video is ingested once, into `workDirectory`. */
 export function createRequestHandler({analysis, workDirectory}) {
-  const recordingsByPath = new Map();
+  const videosByPath = new Map();
 
-  async function ingestRecording(inputPath, outputDirectory) {
-    const {recording} = await analysis.ingestVideo({inputPath, outputDirectory});
-    const videoPath = path.join(outputDirectory, VIDEO_FILE);
-    const needsTranscript = analysis.needsTranscript(recording);
-    return {...(needsTranscript ? await analysis.transcribeRecording({recording, videoPath}) : recording), videoPath};
+  async function ingestRecording(inputPath, speechContext) {
+    const outputDirectory = path.join(workDirectory, String(videosByPath.size));
+    const {recording} = await analysis.ingestVideo({inputPath, outputDirectory, speechContext});
+    return {...recording, videoPath: path.join(outputDirectory, VIDEO_FILE)};
   }
 
-  async function loadRecording({videoPath, durationSec, transcript, markerSecs = []}) {
+  async function loadRecording({videoPath, durationSec, transcript, language = null, markerSecs = []}, speechContext) {
     if (videoPath === undefined) {
-      return createRecording({durationSec, transcript, markerSecs});
+      return createRecording({durationSec, transcript, language, markerSecs});
     }
-    if (!recordingsByPath.has(videoPath)) {
-      const outputDirectory = path.join(workDirectory, String(recordingsByPath.size));
-      recordingsByPath.set(videoPath, await ingestRecording(videoPath, outputDirectory));
+    if (!videosByPath.has(videoPath)) {
+      videosByPath.set(videoPath, {recording: await ingestRecording(videoPath, speechContext), speechContext});
     }
-    return {...recordingsByPath.get(videoPath), markerSecs};
+    const video = videosByPath.get(videoPath);
+    if (analysis.needsTranscript(video.recording) || !isDeepStrictEqual(video.speechContext, speechContext)) {
+      video.recording = await analysis.transcribeRecording({recording: video.recording, videoPath, speechContext});
+      video.speechContext = speechContext;
+    }
+    return {...video.recording, markerSecs};
   }
 
   const operations = {
-    transcribeVideo: ({videoPath}) => analysis.transcribeVideo({videoPath}),
+    transcribeVideo: ({videoPath, title, description, terms}) =>
+      analysis.transcribeVideo({videoPath, speechContext: {title, description, terms}}),
 
     async generateSop({title, description, recording: source}) {
-      const recording = await loadRecording(source);
+      const recording = await loadRecording(source, {title, description});
       const sop = await analysis.generateSop({title, description, recording});
       return {sop, narrationStatus: recording.narrationStatus};
     },

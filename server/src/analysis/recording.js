@@ -1,5 +1,7 @@
 /** Embeddings of different models cannot be compared, so a change of model needs a new version too. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
+/** It has the same embeddings, no language, and Vosk's transcript: lower case, with no punctuation. */
+const VOSK_FORMAT_VERSION = 1;
 
 /**
  * @typedef {object} Frame
@@ -12,6 +14,8 @@ const FORMAT_VERSION = 1;
  * @property {number} durationSec
  * @property {{startSec: number, endSec: number, text: string, words?: object[]}[]} transcript Empty unless understood.
  * @property {'understood' | 'absent' | 'unintelligible' | 'unavailable'} narrationStatus
+ * @property {?string} language Of the narration, as an ISO 639-1 code; null if it is not known.
+ * @property {boolean} [isTranscriptOutdated] The video should be transcribed again.
  * @property {Frame[]} frames
  * @property {string[]} fingerprints Of the uploaded file and of its web video.
  * @property {number[]} markerSecs Not serialized.
@@ -21,7 +25,16 @@ const FORMAT_VERSION = 1;
 /** @returns {Recording} */
 export function createRecording({durationSec, transcript = [], ...fields}) {
   const narrationStatus = transcript.length > 0 ? 'understood' : 'absent';
-  return {durationSec, transcript, narrationStatus, frames: [], fingerprints: [], markerSecs: [], ...fields};
+  return {
+    durationSec,
+    transcript,
+    narrationStatus,
+    language: null,
+    frames: [],
+    fingerprints: [],
+    markerSecs: [],
+    ...fields,
+  };
 }
 
 function encodeEmbedding({buffer, byteOffset, byteLength}) {
@@ -32,12 +45,13 @@ function decodeEmbedding(text) {
   return new Float32Array(new Uint8Array(Buffer.from(text, 'base64')).buffer);
 }
 
-export function serializeRecording({durationSec, transcript, narrationStatus, fingerprints, frames}) {
+export function serializeRecording({durationSec, transcript, narrationStatus, language, fingerprints, frames}) {
   return JSON.stringify({
     version: FORMAT_VERSION,
     durationSec,
     transcript,
     narrationStatus,
+    language,
     fingerprints,
     frames: frames.map((frame) => ({...frame, embedding: encodeEmbedding(frame.embedding)})),
   });
@@ -46,11 +60,12 @@ export function serializeRecording({durationSec, transcript, narrationStatus, fi
 /** @returns {Recording} */
 export function deserializeRecording(text) {
   const {version, frames, ...fields} = JSON.parse(text);
-  if (version !== FORMAT_VERSION) {
-    throw new Error(`recording version ${version} is not supported; expected ${FORMAT_VERSION}`);
+  if (version !== FORMAT_VERSION && version !== VOSK_FORMAT_VERSION) {
+    throw new Error(`recording version ${version} is not supported; expected at most ${FORMAT_VERSION}`);
   }
   return createRecording({
     ...fields,
+    ...(version === VOSK_FORMAT_VERSION && {isTranscriptOutdated: true}),
     frames: frames.map((frame) => ({...frame, embedding: decodeEmbedding(frame.embedding)})),
   });
 }

@@ -4,17 +4,19 @@ import {ingestVideo, transcribeMedia} from './ingestion.js';
 import {createServerAnalyzer} from './modelServers/analyzer.js';
 import {createServerTranscriber} from './modelServers/transcriber.js';
 import {generateValidSop, scoreAttempt} from './operations.js';
-import {createVoskTranscriber} from './speech/voskTranscriber.js';
+import {DEFAULT_SPEECH_MODEL} from './speech/modelFiles.js';
+import {createWhisperTranscriber} from './speech/whisperTranscriber.js';
 import {createWorkerPool} from './workerPool.js';
 
-/** Each analysis thread holds its own copy of the image and language models. */
-const MAX_WORKER_THREAD_COUNT = 2;
+/** Each analysis thread holds its own copy of the speech, image and language models. */
+const MAX_DEFAULT_THREAD_COUNT = 4;
 
-function createTranscriber({transcriptionServer, speechModelDirectory}, threadCount) {
+function createTranscriber({transcriptionServer, speechModelDirectory, speechModelName}, workerPool) {
   if (transcriptionServer) {
     return createServerTranscriber(transcriptionServer);
   }
-  return speechModelDirectory ? createVoskTranscriber({modelDirectory: speechModelDirectory, threadCount}) : null;
+  const model = {directory: speechModelDirectory, name: speechModelName ?? DEFAULT_SPEECH_MODEL};
+  return speechModelDirectory ? createWhisperTranscriber({model, workerPool}) : null;
 }
 
 function createAnalyzer({analyzerServer}, {workerPool, logger}) {
@@ -34,32 +36,34 @@ function createAnalyzer({analyzerServer}, {workerPool, logger}) {
  * @param {object} settings From `readAnalysisSettings`.
  */
 export function createAnalysisService(settings, {logger} = {}) {
-  const threadCount = settings.threadCount ?? os.availableParallelism();
-  const workerPool = createWorkerPool({threadCount: Math.min(MAX_WORKER_THREAD_COUNT, Math.ceil(threadCount / 2))});
-  const transcriber = createTranscriber(settings, threadCount);
+  const threadCount = settings.threadCount ?? Math.min(MAX_DEFAULT_THREAD_COUNT, os.availableParallelism());
+  const workerPool = createWorkerPool({threadCount});
+  const transcriber = createTranscriber(settings, workerPool);
   const analyzer = createAnalyzer(settings, {workerPool, logger});
 
-  async function transcribeVideo({videoPath, signal}) {
-    return transcribeMedia(await probeMedia(videoPath, {signal}), transcriber, {signal});
+  async function transcribeVideo({videoPath, speechContext, signal}) {
+    return transcribeMedia(await probeMedia(videoPath, {signal}), transcriber, {speechContext, signal});
   }
 
   return {
     /** Loads the models now instead of on first use. Rejects if the speech model is unusable. */
     async warmUp() {
-      await Promise.all([transcriber?.warmUp?.(), workerPool.runTask('loadModels')]);
+      await transcriber?.warmUp?.();
+      await workerPool.runTaskOnEachThread('loadModels');
     },
 
-    /** Takes `{inputPath, outputDirectory, onProgress, signal}`. Succeeds even if transcription fails. */
+    /** Takes `{inputPath, outputDirectory, speechContext, onProgress, signal}`. Succeeds even if transcription fails. */
     ingestVideo: (request) => ingestVideo(request, {transcriber, workerPool, logger}),
 
-    /** Resolves to `{narrationStatus, transcript}`. */
+    /** Takes `{videoPath, speechContext, signal}`; resolves to `{narrationStatus, language, transcript}`. */
     transcribeVideo,
 
-    /** True if `recording` was ingested while no transcriber worked, and one is configured now. */
-    needsTranscript: (recording) => recording.narrationStatus === 'unavailable' && transcriber !== null,
+    /** True if `recording` has no transcript or an outdated one, and a transcriber is configured. */
+    needsTranscript: ({narrationStatus, isTranscriptOutdated}) =>
+      transcriber !== null && (narrationStatus === 'unavailable' || isTranscriptOutdated === true),
 
-    async transcribeRecording({recording, videoPath, signal}) {
-      return {...recording, ...(await transcribeVideo({videoPath, signal}))};
+    async transcribeRecording({recording, ...request}) {
+      return {...recording, ...(await transcribeVideo(request)), isTranscriptOutdated: false};
     },
 
     /** Takes `{title, description, recording, signal}`; resolves to `{purpose, tools, steps}`. */
@@ -69,7 +73,7 @@ export function createAnalysisService(settings, {logger} = {}) {
     compareAttempt: (request) => scoreAttempt(request, {analyzer, logger}),
 
     async close() {
-      await Promise.all([transcriber?.close(), analyzer.close?.(), workerPool.close()]);
+      await Promise.all([transcriber?.close?.(), analyzer.close?.(), workerPool.close()]);
     },
   };
 }

@@ -1,7 +1,7 @@
 import {cleanEnv, str} from 'envalid';
 import {throwOnInvalidSettings} from '../base/settings/reporter.js';
 import {httpUrl, integerBetween, omitEmptyVariables} from '../base/settings/validators.js';
-import {findSpeechModel} from './speech/modelDownload.js';
+import {findSpeechModel, readSpeechModelName} from './speech/modelDownload.js';
 
 const MIN_CONTEXT_TOKENS = 4096;
 const MAX_INTEGER = 100_000_000;
@@ -25,6 +25,7 @@ export function readAnalysisSettings(environment) {
   const values = cleanEnv(omitEmptyVariables(environment), VALIDATORS, {reporter: throwOnInvalidSettings});
   return {
     speechModelDirectory: findSpeechModel({environment}),
+    speechModelName: readSpeechModelName(environment),
     threadCount: values.ANALYSIS_THREAD_COUNT,
     transcriptionServer: values.TRANSCRIPTION_SERVER_URL && {
       url: values.TRANSCRIPTION_SERVER_URL,

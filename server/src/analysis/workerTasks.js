@@ -1,9 +1,14 @@
 // The entry point of the analysis threads. Each export is a task; see workerPool.js.
 import {AnalysisError} from '../base/AnalysisError.js';
+import {readModelFiles, SPEECH_MODELS} from './speech/modelFiles.js';
 import {attachFrameSampler} from './vision/frameSampler.js';
 import {createLazyLoader} from './lazyLoader.js';
 
 const getFrameEmbedder = createLazyLoader(async () => (await import('./vision/frameEmbedder.js')).loadFrameEmbedder());
+const getRecognizer = createLazyLoader(async (model) => {
+  const {loadRecognizer} = await import('./speech/whisper/recognizer.js');
+  return loadRecognizer(await readModelFiles(model), SPEECH_MODELS[model.name].alignmentHeads);
+});
 const importGeneration = () => import('./generation/index.js');
 const importComparison = () => import('./comparison/index.js');
 
@@ -28,6 +33,12 @@ async function embedFrameFiles(frameFiles) {
 export const loadModels = defineTask(async () => {
   await Promise.all([getFrameEmbedder(), importGeneration(), importComparison()]);
 });
+
+export const loadSpeechModel = defineTask(async (model) => {
+  await getRecognizer(model);
+});
+
+export const recognizeSpeech = defineTask(async ({model, ...request}) => (await getRecognizer(model))(request));
 
 export const embedFrames = defineTask(embedFrameFiles);
 

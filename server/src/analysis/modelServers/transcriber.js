@@ -62,7 +62,7 @@ export function createServerTranscriber({model, language, ...connection}) {
         transcript.push(...(await transcribeRanges(samples, ranges, signal)));
         onProgress?.((index + 1) / groups.length);
       }
-      return {narrationStatus: transcript.length > 0 ? 'understood' : 'absent', transcript};
+      return {narrationStatus: transcript.length > 0 ? 'understood' : 'absent', language: null, transcript};
     },
 
     close: client.close,

@@ -1,62 +1,84 @@
-import {createHash} from 'node:crypto';
+import {randomUUID} from 'node:crypto';
 import {existsSync} from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import {cleanEnv, str} from 'envalid';
 import getApplicationPaths from 'env-paths';
-import extractZip from 'extract-zip';
+import {throwOnInvalidSettings} from '../../base/settings/reporter.js';
+import {omitEmptyVariables} from '../../base/settings/validators.js';
+import {assertChecksum, DEFAULT_SPEECH_MODEL, getModelFiles, SPEECH_MODELS} from './modelFiles.js';
 
-const DEFAULT_MODEL = {
-  name: 'vosk-model-small-en-us-0.15',
-  url: 'https://alphacephei.com/vosk/models/vosk-model-small-en-us-0.15.zip',
-  sha256: '30f26242c4eb449f948e42cb302dd7a686cb29a3423a8367f99ff41780942498',
-};
-const CACHE_DIRECTORY = getApplicationPaths('stepwright', {suffix: ''}).cache;
-const DOWNLOAD_TIMEOUT_MS = 10 * 60_000;
+const CACHE_DIRECTORY = path.join(getApplicationPaths('stepwright', {suffix: ''}).cache, 'whisper');
+const DOWNLOAD_TIMEOUT_MS = 60 * 60_000;
+const PROGRESS_STEP_PERCENT = 10;
+
+/** Returns the value of `SPEECH_MODEL`. */
+export function readSpeechModelName(environment) {
+  const validators = {SPEECH_MODEL: str({choices: Object.keys(SPEECH_MODELS), default: DEFAULT_SPEECH_MODEL})};
+  return cleanEnv(omitEmptyVariables(environment), validators, {reporter: throwOnInvalidSettings}).SPEECH_MODEL;
+}
+
+function listModelFiles(environment) {
+  return Object.values(getModelFiles(readSpeechModelName(environment)));
+}
 
 /** Returns `SPEECH_MODEL_DIRECTORY`, else the directory of the downloaded model, else undefined. */
-export function findSpeechModel({environment, model = DEFAULT_MODEL, cacheDirectory = CACHE_DIRECTORY}) {
-  const cachedDirectory = path.join(cacheDirectory, model.name);
-  return environment.SPEECH_MODEL_DIRECTORY || (existsSync(cachedDirectory) ? cachedDirectory : undefined);
+export function findSpeechModel({environment, files = listModelFiles(environment), cacheDirectory = CACHE_DIRECTORY}) {
+  const isCached = files.every((file) => existsSync(path.join(cacheDirectory, file.name)));
+  return environment.SPEECH_MODEL_DIRECTORY || (isCached ? cacheDirectory : undefined);
 }
 
-async function downloadArchive({url, sha256}) {
-  const response = await fetch(url, {signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS)}).catch((error) => {
-    throw new Error(`GET ${url} failed: ${error.cause?.message ?? error.message}`, {cause: error});
-  });
+async function fetchFile({name, url}, onProgress) {
+  const response = await fetch(url, {signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS)});
   if (!response.ok) {
-    throw new Error(`GET ${url} returned status ${response.status}`);
+    throw new Error(`status ${response.status}`);
   }
-  const archive = Buffer.from(await response.arrayBuffer());
-  const actualSha256 = createHash('sha256').update(archive).digest('hex');
-  if (actualSha256 !== sha256) {
-    throw new Error(`SHA-256 of ${url} is ${actualSha256}; expected ${sha256}`);
+  const totalByteCount = Number(response.headers.get('content-length') ?? Infinity);
+  const chunks = [];
+  let byteCount = 0;
+  let reportedPercent = -Infinity;
+  for await (const chunk of response.body) {
+    chunks.push(chunk);
+    byteCount += chunk.length;
+    // A compressed response is longer than its Content-Length.
+    const fraction = Math.min(1, byteCount / totalByteCount);
+    const percent = PROGRESS_STEP_PERCENT * Math.floor((100 * fraction) / PROGRESS_STEP_PERCENT);
+    if (percent > reportedPercent) {
+      reportedPercent = percent;
+      onProgress?.(`Downloading ${name}: ${percent}%`);
+    }
   }
-  return archive;
+  return Buffer.concat(chunks);
 }
 
-/** Returns the speech model's directory. Downloads the model only if `findSpeechModel` finds none. */
-export async function ensureSpeechModel({environment, model = DEFAULT_MODEL, cacheDirectory = CACHE_DIRECTORY}) {
-  const existingDirectory = findSpeechModel({environment, model, cacheDirectory});
+async function downloadFile(file, directory, onProgress) {
+  const bytes = await fetchFile(file, onProgress).catch((error) => {
+    throw new Error(`GET ${file.url} failed: ${error.cause?.message ?? error.message}`, {cause: error});
+  });
+  assertChecksum(bytes, file.sha256, file.url);
+  await fs.mkdir(directory, {recursive: true});
+  // The file is renamed into place, so that an interrupted run leaves no partial file under its name.
+  const partialPath = path.join(directory, `${randomUUID()}.partial`);
+  await fs.writeFile(partialPath, bytes);
+  await fs.rename(partialPath, path.join(directory, file.name));
+}
+
+/**
+ * Returns the speech model's directory. Downloads the missing files only if `findSpeechModel` finds no model.
+ * `onProgress` gets lines of text.
+ */
+export async function ensureSpeechModel({
+  environment,
+  files = listModelFiles(environment),
+  cacheDirectory = CACHE_DIRECTORY,
+  onProgress,
+}) {
+  const existingDirectory = findSpeechModel({environment, files, cacheDirectory});
   if (existingDirectory) {
     return existingDirectory;
   }
-  const archive = await downloadArchive(model);
-  const modelDirectory = path.join(cacheDirectory, model.name);
-  await fs.mkdir(cacheDirectory, {recursive: true});
-  // The model is renamed into place, so that an interrupted run leaves no partial model.
-  const stagingDirectory = await fs.mkdtemp(path.join(cacheDirectory, 'download-'));
-  try {
-    const archivePath = path.join(stagingDirectory, 'model.zip');
-    await fs.writeFile(archivePath, archive);
-    await extractZip(archivePath, {dir: stagingDirectory});
-    await fs.rename(path.join(stagingDirectory, model.name), modelDirectory);
-  } catch (error) {
-    const hasConcurrentRunFinished = existsSync(modelDirectory);
-    if (!hasConcurrentRunFinished) {
-      throw error;
-    }
-  } finally {
-    await fs.rm(stagingDirectory, {recursive: true, force: true});
+  for (const file of files.filter(({name}) => !existsSync(path.join(cacheDirectory, name)))) {
+    await downloadFile(file, cacheDirectory, onProgress);
   }
-  return modelDirectory;
+  return cacheDirectory;
 }

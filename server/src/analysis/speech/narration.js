@@ -1,45 +1,70 @@
-const MIN_PAUSE_SEC = 0.5;
+const MIN_PAUSE_SEC = 1;
 const MIN_WORD_COUNT = 3;
-const CONFIDENT_WORD_THRESHOLD = 0.95;
-/** For speech in another language the model still writes words of its own, but is confident of few of them. */
-const MIN_CONFIDENT_WORD_SHARE = 0.43;
-const MIN_ISOLATION_SEC = 2;
-/** What the English models hear in a clatter or a breath. */
-const NOISE_WORDS = new Set(['a', 'ah', 'and', 'ha', 'hm', 'hmm', 'huh', 'i', 'oh', 'the', 'uh', 'um']);
+/** Below this mean word confidence, a transcript is mostly invented. */
+const MIN_MEAN_CONFIDENCE = 0.45;
+/** Fast speakers reach 25 letters a second. Text that a model repeats or invents has no time of its own. */
+const MAX_CHARACTERS_PER_SEC = 50;
+const SENTENCE_END_PATTERN = /\p{Sentence_Terminal}["'”’»]?$/u;
+const ABBREVIATION_PATTERN = /^(?:Mr|Mrs|Ms|Dr|St|vs|e\.g|i\.e)\.$/;
 
-function isNoise(word, index, words) {
-  const gapBeforeSec = word.startSec - (words[index - 1]?.endSec ?? -Infinity);
-  const gapAfterSec = (words[index + 1]?.startSec ?? Infinity) - word.endSec;
-  const isIsolated = Math.min(gapBeforeSec, gapAfterSec) >= MIN_ISOLATION_SEC;
-  return isIsolated && NOISE_WORDS.has(word.text);
+/**
+ * @typedef {{text: string, startSec: number, endSec: number, confidence: number}} Word
+ * @typedef {object} Narration
+ * @property {'understood' | 'absent' | 'unintelligible' | 'unavailable'} narrationStatus
+ * @property {?string} language An ISO 639-1 code, or null if it is not known.
+ * @property {{startSec: number, endSec: number, text: string, words?: Word[]}[]} transcript Empty unless understood.
+ */
+
+/** @returns {Narration} */
+export function createEmptyNarration(narrationStatus) {
+  return {narrationStatus, language: null, transcript: []};
 }
 
-function splitAtPauses(words) {
-  const utterances = [];
+export function getMeanConfidence(words) {
+  return words.reduce((sum, word) => sum + word.confidence, 0) / Math.max(1, words.length);
+}
+
+function startsSegment(word, previousWord) {
+  const endsSentence = SENTENCE_END_PATTERN.test(previousWord.text) && !ABBREVIATION_PATTERN.test(previousWord.text);
+  // French puts a space before some punctuation marks, which makes them words.
+  const isSpoken = /[\p{L}\p{N}]/u.test(word.text);
+  return isSpoken && (endsSentence || word.startSec - previousWord.endSec >= MIN_PAUSE_SEC);
+}
+
+/** Groups words into one segment for each sentence or stretch between pauses. */
+export function createSegments(words) {
+  const groups = [];
   words.forEach((word, index) => {
-    if (index === 0 || word.startSec - words[index - 1].endSec >= MIN_PAUSE_SEC) {
-      utterances.push([]);
+    if (index === 0 || startsSegment(word, words[index - 1])) {
+      groups.push([]);
     }
-    utterances.at(-1).push(word);
+    groups.at(-1).push(word);
   });
-  return utterances;
+  return groups.map((group) => ({
+    startSec: group[0].startSec,
+    endSec: group.at(-1).endSec,
+    text: group.map((word) => word.text).join(' '),
+    words: group,
+  }));
 }
 
-function createSegment(words) {
-  const text = words.map((word) => word.text).join(' ');
-  return {startSec: words[0].startSec, endSec: words.at(-1).endSec, text, words};
+function isSpeakable({startSec, endSec, text, words}) {
+  const isTooFast = words.length >= MIN_WORD_COUNT && text.length > MAX_CHARACTERS_PER_SEC * (endSec - startSec);
+  return /[\p{L}\p{N}]/u.test(text) && !isTooFast;
 }
 
-/** Decides whether recognized words are narration, and groups them into a transcript if they are. */
-export function createNarration(recognizedWords) {
-  const words = recognizedWords.filter((word, index) => !isNoise(word, index, recognizedWords));
-  const utterances = splitAtPauses(words);
-  if (words.length < MIN_WORD_COUNT || utterances.every((utterance) => utterance.length === 1)) {
-    return {narrationStatus: 'absent', transcript: []};
+/**
+ * Decides whether recognized words are narration, and groups them into a transcript if they are.
+ * @returns {Narration}
+ */
+export function createNarration(recognizedWords, language) {
+  const transcript = createSegments(recognizedWords).filter(isSpeakable);
+  const words = transcript.flatMap((segment) => segment.words);
+  if (words.length < MIN_WORD_COUNT) {
+    return createEmptyNarration('absent');
   }
-  const confidentWordCount = words.filter((word) => word.confidence > CONFIDENT_WORD_THRESHOLD).length;
-  if (confidentWordCount / words.length < MIN_CONFIDENT_WORD_SHARE) {
-    return {narrationStatus: 'unintelligible', transcript: []};
+  if (getMeanConfidence(words) < MIN_MEAN_CONFIDENCE) {
+    return createEmptyNarration('unintelligible');
   }
-  return {narrationStatus: 'understood', transcript: utterances.map(createSegment)};
+  return {narrationStatus: 'understood', language, transcript};
 }

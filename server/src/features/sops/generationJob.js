@@ -8,6 +8,8 @@ import {createSteps} from './steps.js';
 export function runGenerationJob(dependencies, payload, helpers) {
   const {analysis, knex} = dependencies;
 
+  const getSpeechContext = ({title, description}) => ({title, description});
+
   async function generateRevision(run, {title, description, videoId, markerSecs}) {
     const recording = await loadRecording(dependencies, run, videoId);
     const generated = await analysis.generateSop({
@@ -29,5 +31,5 @@ export function runGenerationJob(dependencies, payload, helpers) {
     );
   }
 
-  return runProcessingJob(dependencies, {kind: 'sop', payload, helpers, analyze: generateRevision});
+  return runProcessingJob(dependencies, {kind: 'sop', payload, helpers, getSpeechContext, analyze: generateRevision});
 }

@@ -9,7 +9,8 @@ import {getNarrationColumns} from './videos.js';
 
 async function transcribeAndSave({analysis, knex, storage}, run, {videoId, recording, videoPath}) {
   run.reportProgress('transcribing', 0);
-  const transcribed = await analysis.transcribeRecording({recording, videoPath, signal: run.signal});
+  const {speechContext, signal} = run;
+  const transcribed = await analysis.transcribeRecording({recording, videoPath, speechContext, signal});
   await knex('videos').where({id: videoId}).update(getNarrationColumns(transcribed));
   await storage.write(getAssetKey(videoId, RECORDING_FILE), [Buffer.from(serializeRecording(transcribed))]);
   return transcribed;
@@ -17,7 +18,7 @@ async function transcribeAndSave({analysis, knex, storage}, run, {videoId, recor
 
 /**
  * Returns the transcript and embeddings that were stored with the video, and `videoPath`, a copy in the run's
- * directory. The video is transcribed only if no transcriber was available at ingestion.
+ * directory. The video is transcribed only if no transcriber was available at ingestion, or its transcript is outdated.
  */
 export async function loadRecording(dependencies, run, videoId) {
   const {analysis, storage} = dependencies;

@@ -3,29 +3,41 @@ import {createHash} from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import {test} from 'node:test';
-import {zipSync} from 'fflate';
 import {ensureSpeechModel, findSpeechModel} from '../../../src/analysis/speech/modelDownload.js';
 import {useTemporaryDirectories} from '../../media/support/analysis.js';
 import {startLoopbackServer} from '../../media/support/loopbackServer.js';
 
 const createDirectory = useTemporaryDirectories();
 
-const ARCHIVE = zipSync({'test-model/am/final.mdl': Buffer.from('weights')});
-const ARCHIVE_SHA256 = createHash('sha256').update(ARCHIVE).digest('hex');
+const WEIGHTS = Buffer.from('weights');
+const WEIGHTS_SHA256 = createHash('sha256').update(WEIGHTS).digest('hex');
 
-async function setUpDownload(context, sendResponse = (response) => response.end(ARCHIVE)) {
+async function setUpDownload(context, sendResponse = (response) => response.end(WEIGHTS)) {
   const handleRequest = context.mock.fn((_request, response) => sendResponse(response));
   const url = await startLoopbackServer(context, handleRequest);
-  const model = {name: 'test-model', url: `${url}/test-model.zip`, sha256: ARCHIVE_SHA256};
-  return {options: {environment: {}, model, cacheDirectory: await createDirectory()}, requests: handleRequest.mock};
+  const files = [{name: 'test.pt', url: `${url}/test.pt`, sha256: WEIGHTS_SHA256}];
+  return {options: {environment: {}, files, cacheDirectory: await createDirectory()}, requests: handleRequest.mock};
 }
 
-test('unpacks the model where the settings look for it', async (context) => {
+test('saves the model where the settings look for it', async (context) => {
   const {options} = await setUpDownload(context);
 
   await ensureSpeechModel(options);
 
-  assert.equal(await fs.readFile(path.join(findSpeechModel(options), 'am/final.mdl'), 'utf8'), 'weights');
+  assert.deepEqual(await fs.readFile(path.join(findSpeechModel(options), 'test.pt')), WEIGHTS);
+});
+
+test('reports progress', async (context) => {
+  const {options} = await setUpDownload(context);
+  const lines = [];
+
+  await ensureSpeechModel({...options, onProgress: (line) => lines.push(line)});
+
+  assert.equal(lines.at(-1), 'Downloading test.pt: 100%');
+});
+
+test('refuses a SPEECH_MODEL that is not listed', () => {
+  assert.throws(() => findSpeechModel({environment: {SPEECH_MODEL: 'large'}}), /SPEECH_MODEL/);
 });
 
 test('downloads once', async (context) => {
@@ -40,9 +52,9 @@ test('downloads once', async (context) => {
 test('downloads nothing when SPEECH_MODEL_DIRECTORY is set', async (context) => {
   const {options, requests} = await setUpDownload(context);
 
-  const directory = await ensureSpeechModel({...options, environment: {SPEECH_MODEL_DIRECTORY: '/models/german'}});
+  const directory = await ensureSpeechModel({...options, environment: {SPEECH_MODEL_DIRECTORY: '/models/whisper'}});
 
-  assert.equal(directory, '/models/german');
+  assert.equal(directory, '/models/whisper');
   assert.equal(requests.callCount(), 0);
 });
 
@@ -51,13 +63,13 @@ test('leaves one model after two concurrent downloads', async (context) => {
 
   await Promise.all([ensureSpeechModel(options), ensureSpeechModel(options)]);
 
-  assert.deepEqual(await fs.readdir(options.cacheDirectory), ['test-model']);
+  assert.deepEqual(await fs.readdir(options.cacheDirectory), ['test.pt']);
 });
 
 for (const [name, sendResponse, expectedMessage] of [
-  ['another SHA-256', (response) => response.end('other bytes'), new RegExp(`expected ${ARCHIVE_SHA256}`)],
+  ['another SHA-256', (response) => response.end('other bytes'), new RegExp(`expected ${WEIGHTS_SHA256}`)],
   ['an error status', (response) => response.writeHead(404).end(), /status 404/],
-  ['a broken connection', (response) => response.destroy(), /test-model\.zip failed/],
+  ['a broken connection', (response) => response.destroy(), /test\.pt failed/],
 ]) {
   test(`caches nothing after ${name}`, async (context) => {
     const {options} = await setUpDownload(context, sendResponse);

@@ -65,6 +65,7 @@ export function runScoringJob(dependencies, payload, helpers) {
     kind: 'attempt',
     payload,
     helpers,
+    getSpeechContext: () => ({terms: []}),
     analyze: scoreAttempt,
     onFailure: notifyManager,
   });

@@ -32,10 +32,11 @@ function shouldRetry(error, {job, abortSignal}) {
  *
  * @param {object} options
  * @param {{id: string, runId: string}} options.payload
+ * @param {(parent: object) => Promise<object>} options.getSpeechContext See analysis/speech/prompt.js.
  * @param {(run: import('./processingRun.js').Run, parent: object) => Promise<void>} options.analyze Must call `run.commit`.
  * @param {(transaction) => Promise<void>} [options.onFailure] Runs in the transaction that records a final failure.
  */
-export async function runProcessingJob(dependencies, {kind, payload, helpers, analyze, onFailure}) {
+export async function runProcessingJob(dependencies, {kind, payload, helpers, getSpeechContext, analyze, onFailure}) {
   const {knex, logger} = dependencies;
   const {id, runId} = payload;
   const parent = await knex(PARENT_KINDS[kind].table).where({id, runId}).first();
@@ -63,6 +64,7 @@ export async function runProcessingJob(dependencies, {kind, payload, helpers, an
   }
 
   async function ingestAndAnalyze(run) {
+    run.speechContext = await getSpeechContext(parent);
     const videoId = parent.videoId ?? (await ingestUpload(dependencies, run));
     await analyze(run, {...parent, videoId});
   }

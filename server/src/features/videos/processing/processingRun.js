@@ -17,6 +17,7 @@ const PHASE_RANGES = {queued: [0, 0], converting: [0.02, 0.8], transcribing: [0.
  * @property {string} parentId
  * @property {string} directory For temporary files; `close` deletes it.
  * @property {AbortSignal} signal Aborts at shutdown, at the timeout, and when the row is deleted or taken over.
+ * @property {object} [speechContext] What the video is about, for transcription.
  * @property {(phase: string, fraction: number) => void} reportProgress
  * @property {(write: (transaction, parent) => Promise, lockAncestors?: (transaction, id) => Promise) => Promise<void>} commit
  *   Runs `write` with the row locked, after `lockAncestors`. When the row was deleted or taken over, it aborts the run instead.

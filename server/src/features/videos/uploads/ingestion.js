@@ -29,6 +29,7 @@ async function convertAndStore(dependencies, run, assetId) {
   const result = await analysis.ingestVideo({
     inputPath,
     outputDirectory,
+    speechContext: run.speechContext,
     onProgress: (fraction) => run.reportProgress('converting', fraction),
     signal: run.signal,
   });

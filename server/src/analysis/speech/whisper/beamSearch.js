@@ -1,0 +1,83 @@
+import {TOKENS} from './tokenizer.js';
+
+export const BEAM_SIZE = 4;
+/** A hypothesis this far below the best, in log probability, is dropped. Clear speech then needs only one or two. */
+const PRUNING_MARGIN = 2.5;
+/** A loop is a run of at least this many tokens, which repeats one phrase at least `MIN_LOOP_REPETITIONS` times. */
+const MIN_LOOP_LENGTH = 12;
+const MIN_LOOP_REPETITIONS = 3;
+
+/**
+ * @typedef {{token: number, logProbability: number, alignment: Float32Array}} DecodedToken
+ * @typedef {{decodedTokens: DecodedToken[], score: number, entries: number[]}} Hypothesis
+ */
+
+function endsInLoop({decodedTokens}) {
+  for (let period = 1; period * MIN_LOOP_REPETITIONS <= decodedTokens.length; period++) {
+    const loopLength = Math.max(MIN_LOOP_LENGTH, period * MIN_LOOP_REPETITIONS);
+    let length = period;
+    while (
+      length < loopLength &&
+      decodedTokens.at(-length - 1)?.token === decodedTokens.at(period - length - 1).token
+    ) {
+      length++;
+    }
+    if (length === loopLength) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/** Returns the `count` most probable text tokens, including `endOfText`, in descending order. */
+function findBestTokens(logProbabilities, count, isAllowed) {
+  const bestTokens = [];
+  let threshold = -Infinity;
+  for (let token = 0; token <= TOKENS.endOfText; token++) {
+    if (logProbabilities[token] > threshold && isAllowed(token)) {
+      bestTokens.push(token);
+      bestTokens.sort((first, second) => logProbabilities[second] - logProbabilities[first]).splice(count);
+      threshold = bestTokens.length === count ? logProbabilities[bestTokens.at(-1)] : -Infinity;
+    }
+  }
+  return bestTokens;
+}
+
+function listExtensions({decodedTokens, score}, {entries, logProbabilities, alignment}, isAllowed) {
+  // One more than the beam holds, because a token may be rejected as a loop.
+  return findBestTokens(logProbabilities, BEAM_SIZE + 1, isAllowed).map((token) => ({
+    decodedTokens: [...decodedTokens, {token, logProbability: logProbabilities[token], alignment}],
+    score: score + logProbabilities[token],
+    entries,
+    token,
+  }));
+}
+
+function getMeanScore({decodedTokens, score}) {
+  return score / decodedTokens.length;
+}
+
+/**
+ * Returns the most probable continuation of `initialTokens`. It ends in `endOfText`, unless `maxTokenCount` cut it.
+ * @returns {Promise<DecodedToken[]>}
+ */
+export async function searchBeams(decoder, initialTokens, {maxTokenCount, isAllowed}) {
+  let beam = [{decodedTokens: [], score: 0}];
+  let predictions = [await decoder.startSequence(initialTokens)];
+  let best;
+  for (let tokenCount = 1; ; tokenCount++) {
+    const candidates = beam
+      .flatMap((hypothesis, index) => listExtensions(hypothesis, predictions[index], isAllowed))
+      .filter((candidate) => !endsInLoop(candidate))
+      .sort((first, second) => second.score - first.score)
+      .filter((candidate, index, [leader]) => index < BEAM_SIZE && candidate.score > leader.score - PRUNING_MARGIN);
+    const isFinished = ({token}) => token === TOKENS.endOfText || tokenCount === maxTokenCount;
+    const beatsBest = (candidate) => !best || getMeanScore(candidate) > getMeanScore(best);
+    best = candidates.filter(isFinished).find(beatsBest) ?? best;
+    beam = candidates.filter((candidate) => !isFinished(candidate) && beatsBest(candidate));
+    if (beam.length === 0) {
+      return best.decodedTokens;
+    }
+    predictions = await decoder.extendSequences(beam);
+  }
+}
