@@ -2,13 +2,14 @@ import {createApiClient} from './base/api/createApiClient';
 import {createOfflineCache} from './base/api/createOfflineCache';
 import {createQueryClient} from './base/api/createQueryClient';
 import {monitorConnection} from './base/api/monitorConnection';
-import {restoreSession, selectSession, selectUserId} from './base/api/sessionSlice';
+import {restoreSession, selectSession, selectUserId, selectWorkspaceId} from './base/api/sessionSlice';
 import {createStorageWriter} from './base/createStorageWriter';
 import {observeStore} from './base/observeStore';
 import {restoreSignOuts, selectSignOuts, sendSignOuts} from './features/auth/signOuts';
 import {createGlassesService} from './features/glasses/createGlassesService';
 import {restorePreferences, selectLanguage, selectPreferences} from './features/settings/preferencesSlice';
 import {restoreSopDrafts, selectChangedSopDrafts} from './features/sops/editor/draftsSlice';
+import {migrateStorage} from './migrateStorage';
 import {createStore} from './store';
 import {createUploadQueue} from './features/uploads/createUploadQueue';
 
@@ -16,7 +17,7 @@ const PERSISTED_SLICES = [
   {storageKey: 'session.v1', selectState: selectSession, restoreState: restoreSession},
   {storageKey: 'signOuts.v1', selectState: selectSignOuts, restoreState: restoreSignOuts},
   {storageKey: 'preferences.v1', selectState: selectPreferences, restoreState: restorePreferences},
-  {storageKey: 'sopDrafts.v1', selectState: selectChangedSopDrafts, restoreState: restoreSopDrafts},
+  {storageKey: 'sopDrafts.v2', selectState: selectChangedSopDrafts, restoreState: restoreSopDrafts},
 ];
 
 /**
@@ -28,7 +29,7 @@ export function createServices({platform, apiUrl, httpAdapter}) {
   const queryClient = createQueryClient();
   const getLanguageTag = () => selectLanguage(store.getState()) ?? platform.device.getLanguageTag();
   const api = createApiClient({apiUrl, store, httpAdapter, getLanguageTag});
-  const offlineCache = createOfflineCache({queryClient, platform});
+  const offlineCache = createOfflineCache({queryClient, store, platform});
   const uploadQueue = createUploadQueue({store, api, platform, queryClient});
   const glasses = createGlassesService({platform, store, uploadQueue});
   const stopFunctions = [];
@@ -43,15 +44,16 @@ export function createServices({platform, apiUrl, httpAdapter}) {
     return observeStore(store, selectState, createStorageWriter(platform, storageKey));
   }
 
-  function clearAccountData() {
-    queryClient.clear();
-    offlineCache.clearEntries();
-  }
-
   async function start() {
+    await migrateStorage(platform).catch(platform.crashReports.recordError);
     stopFunctions.push(...(await Promise.all(PERSISTED_SLICES.map(persistSlice))));
     stopFunctions.push(
-      observeStore(store, selectUserId, clearAccountData),
+      observeStore(store, selectUserId, () => {
+        queryClient.clear();
+        offlineCache.clearEntries();
+      }),
+      // No query key holds the workspace.
+      observeStore(store, selectWorkspaceId, () => queryClient.clear()),
       // The server writes a result's summary in the app's language.
       observeStore(store, selectLanguage, () => queryClient.invalidateQueries()),
       offlineCache.start(),

@@ -3,12 +3,13 @@ import {createStackNavigator} from '@react-navigation/stack';
 import {useMemo, useState} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSelector} from 'react-redux';
-import {selectIsSetupPending, selectUserId} from '../base/api/sessionSlice';
+import {selectIsSetupPending, selectUserId, selectWorkspaceId} from '../base/api/sessionSlice';
 import {useSessionExpiryToast} from '../features/auth/useSessionExpiryToast';
 import {useUserRefresh} from '../base/api/useUser';
 import {useUnfinishedPurchases} from '../features/plan/useUnfinishedPurchases';
 import {RecoveredDraftPrompt} from '../features/recording/RecoveredDraftPrompt';
 import {useLanguageSync} from '../features/settings/useLanguageSync';
+import {useWorkspaceSync} from '../features/workspaces/useWorkspaceSync';
 import {useTheme} from '../base/theme';
 import {createNavigationTheme} from '../base/theme/libraryThemes';
 import {ROUTES} from './routes';
@@ -31,9 +32,11 @@ export function RootNavigator({navigationRef, onReady}) {
   const isMotionReduced = useReducedMotion();
   const [isReady, setIsReady] = useState(false);
   const userId = useSelector(selectUserId);
+  const workspaceId = useSelector(selectWorkspaceId);
   const access = getAccess(userId, useSelector(selectIsSetupPending));
   useSessionExpiryToast();
   useUserRefresh();
+  useWorkspaceSync();
   useLanguageSync();
   useUnfinishedPurchases();
 
@@ -52,7 +55,7 @@ export function RootNavigator({navigationRef, onReady}) {
     >
       <Stack.Navigator screenOptions={isMotionReduced ? REDUCED_MOTION_OPTIONS : SCREEN_OPTIONS}>
         {/* A new key closes every screen, including those that are open to everyone. */}
-        <Stack.Group navigationKey={`${access}:${userId}`}>
+        <Stack.Group navigationKey={`${access}:${userId}:${workspaceId}`}>
           {routes.map(({name, component, options}) => (
             <Stack.Screen key={name} name={name} component={component} options={options} />
           ))}

@@ -25,8 +25,8 @@ export async function revokeSession(api, token) {
 }
 
 /** @returns {Promise<User>} */
-export async function fetchUser(api) {
-  return (await api.get('/me')).data;
+export async function fetchUser(api, signal) {
+  return (await api.get('/me', {signal})).data;
 }
 
 /** @returns {Promise<User>} */

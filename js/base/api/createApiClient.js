@@ -1,5 +1,5 @@
 import axios from 'axios';
-import {expireSession, selectToken} from './sessionSlice';
+import {expireSession, selectToken, selectWorkspaceId} from './sessionSlice';
 import {ApiError} from './ApiError';
 import {setIsReachable} from './connectionSlice';
 
@@ -7,7 +7,7 @@ const REQUEST_TIMEOUT_MS = 20_000;
 export const SESSION_REJECTED_STATUSES = [401, 403];
 
 /**
- * Returns the axios instance for the backend. It adds the session token, unless the request sets its own
+ * Returns the axios instance for the backend. It adds the session token and workspace, unless the request sets its own
  * Authorization header (`false` sends none), and rejects with an ApiError.
  */
 export function createApiClient({apiUrl, store, httpAdapter, getLanguageTag}) {
@@ -18,6 +18,7 @@ export function createApiClient({apiUrl, store, httpAdapter, getLanguageTag}) {
     const token = selectToken(store.getState());
     if (token && !config.headers.has('Authorization')) {
       config.headers.set('Authorization', `Bearer ${token}`);
+      config.headers.set('Workspace-Id', selectWorkspaceId(store.getState()), false);
     }
     return config;
   });

@@ -2,6 +2,7 @@ import {createSlice} from '@reduxjs/toolkit';
 
 /**
  * `workspaceId` is the selected workspace, or null for the user's own, whose id is the user's id.
+ * `workspaces` are the user's as last listed, and empty until the first listing.
  * `isResettingPassword` lasts from a sign-in with a password reset mail until the new password is saved.
  * `isSetupPending` is true while a new account is asked for its name and password.
  */
@@ -9,10 +10,13 @@ const INITIAL_STATE = {
   token: null,
   user: null,
   workspaceId: null,
+  workspaces: [],
   isExpired: false,
   isResettingPassword: false,
   isSetupPending: false,
 };
+
+const getWorkspaceId = (state) => state.workspaceId ?? state.user?.id ?? null;
 
 const sessionSlice = createSlice({
   name: 'session',
@@ -21,7 +25,14 @@ const sessionSlice = createSlice({
     restoreSession: (state, {payload}) => ({...state, ...payload, isExpired: false}),
     startSession(state, {payload: {token, user, isPasswordReset = false}}) {
       const isSetupPending = isPasswordReset || !user.displayName;
-      return {...INITIAL_STATE, token, user, isResettingPassword: isPasswordReset, isSetupPending};
+      return {
+        ...INITIAL_STATE,
+        token,
+        user,
+        workspaceId: user.workspaceId ?? null,
+        isResettingPassword: isPasswordReset,
+        isSetupPending,
+      };
     },
     endSession: () => INITIAL_STATE,
     /** The payload is the token that the server rejected. A late rejection of a previous token is ignored. */
@@ -34,6 +45,13 @@ const sessionSlice = createSlice({
     setWorkspaceId(state, {payload}) {
       state.workspaceId = payload;
     },
+    /** When the selected workspace is not among them, the first is selected, which is the user's default. */
+    setWorkspaces(state, {payload}) {
+      state.workspaces = payload;
+      if (!payload.some(({id}) => id === getWorkspaceId(state))) {
+        state.workspaceId = payload[0].id;
+      }
+    },
     completeSetup: (state) => ({...state, isResettingPassword: false, isSetupPending: false}),
   },
   selectors: {
@@ -41,13 +59,31 @@ const sessionSlice = createSlice({
     selectToken: (state) => state.token,
     selectUser: (state) => state.user,
     selectUserId: (state) => state.user?.id ?? null,
-    selectWorkspaceId: (state) => state.workspaceId ?? state.user?.id ?? null,
+    selectWorkspaceId: getWorkspaceId,
+    selectWorkspace: (state) => state.workspaces.find(({id}) => id === getWorkspaceId(state)) ?? null,
+    selectWorkspaces: (state) => state.workspaces,
     selectIsSetupPending: (state) => state.isSetupPending,
   },
 });
 
 export const sessionReducer = sessionSlice.reducer;
-export const {restoreSession, startSession, endSession, expireSession, setUser, setWorkspaceId, completeSetup} =
-  sessionSlice.actions;
-export const {selectSession, selectToken, selectUser, selectUserId, selectWorkspaceId, selectIsSetupPending} =
-  sessionSlice.selectors;
+export const {
+  restoreSession,
+  startSession,
+  endSession,
+  expireSession,
+  setUser,
+  setWorkspaceId,
+  setWorkspaces,
+  completeSetup,
+} = sessionSlice.actions;
+export const {
+  selectSession,
+  selectToken,
+  selectUser,
+  selectUserId,
+  selectWorkspaceId,
+  selectWorkspace,
+  selectWorkspaces,
+  selectIsSetupPending,
+} = sessionSlice.selectors;

@@ -2,7 +2,7 @@ import {useQuery} from '@tanstack/react-query';
 import {useDispatch, useSelector} from 'react-redux';
 import {fetchUser} from './account';
 import {useServices} from '../ServicesContext';
-import {selectToken, selectUser, setUser} from './sessionSlice';
+import {selectToken, selectUser, selectWorkspaceId, setUser} from './sessionSlice';
 
 const USER_QUERY_KEY = ['user'];
 
@@ -11,14 +11,15 @@ export function useUser() {
   return useSelector(selectUser);
 }
 
-/** Refreshes the session's user at launch and whenever USER_QUERY_KEY is invalidated. */
+/** Refreshes the session's user at launch, in another workspace, and whenever USER_QUERY_KEY is invalidated. */
 export function useUserRefresh() {
   const {api} = useServices();
   const dispatch = useDispatch();
   const token = useSelector(selectToken);
+  const workspaceId = useSelector(selectWorkspaceId);
   useQuery({
-    queryKey: [...USER_QUERY_KEY, token],
-    queryFn: async () => dispatch(setUser(await fetchUser(api))).payload,
+    queryKey: [...USER_QUERY_KEY, token, workspaceId],
+    queryFn: async ({signal}) => dispatch(setUser(await fetchUser(api, signal))).payload,
     enabled: token !== null,
   });
 }

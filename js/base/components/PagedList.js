@@ -12,8 +12,18 @@ import {SkeletonList} from './Skeleton';
 /**
  * A FlatList of `data` from the infinite query `result`, with pull to refresh, paging, and the loading and error
  * states. `emptyState` shows when the query has succeeded with no rows; `offlineNote` follows rows shown offline.
+ * `isLocal` says that `data` is complete and comes from the phone, whatever the state of `result`.
  */
-export function PagedList({result, data, emptyState, offlineNote, hasFloatingButton, contentStyle, ...listProps}) {
+export function PagedList({
+  result,
+  data,
+  isLocal,
+  emptyState,
+  offlineNote,
+  hasFloatingButton,
+  contentStyle,
+  ...listProps
+}) {
   const {colors} = useTheme();
   const queryClient = useQueryClient();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -25,13 +35,13 @@ export function PagedList({result, data, emptyState, offlineNote, hasFloatingBut
   }
 
   function loadNextPage() {
-    if (result.hasNextPage && !result.isFetchingNextPage && !result.isFetchNextPageError) {
+    if (!isLocal && result.hasNextPage && !result.isFetchingNextPage && !result.isFetchNextPageError) {
       result.fetchNextPage();
     }
   }
 
   function renderEmptyState() {
-    if (result.data !== undefined && !result.isPlaceholderData) {
+    if (isLocal || (result.data !== undefined && !result.isPlaceholderData)) {
       return emptyState;
     }
     return result.error ? <ErrorState error={result.error} onRetry={result.refetch} /> : <SkeletonList />;
@@ -41,7 +51,9 @@ export function PagedList({result, data, emptyState, offlineNote, hasFloatingBut
     <FlatList
       data={data}
       ListEmptyComponent={renderEmptyState()}
-      ListFooterComponent={data.length > 0 ? <ListFooter result={result} offlineNote={offlineNote} /> : null}
+      ListFooterComponent={
+        data.length > 0 ? <ListFooter result={result} isLocal={isLocal} offlineNote={offlineNote} /> : null
+      }
       onEndReached={loadNextPage}
       refreshControl={
         <RefreshControl
@@ -65,17 +77,17 @@ export function PagedList({result, data, emptyState, offlineNote, hasFloatingBut
   );
 }
 
-function ListFooter({result, offlineNote}) {
+function ListFooter({result, isLocal, offlineNote}) {
   const {colors} = useTheme();
   const {getText, getErrorText} = useLocale();
+  if (offlineNote && (isLocal || (isNetworkError(result.error) && !result.isFetchNextPageError))) {
+    return <Banner tone="neutral" icon="cloud-off-outline" message={offlineNote} />;
+  }
   if (result.isFetchingNextPage || result.isPending) {
     return <ActivityIndicator aria-label={getText('common.loading')} color={colors.primary} style={styles.footer} />;
   }
   if (!result.error) {
     return null;
-  }
-  if (offlineNote && isNetworkError(result.error) && !result.isFetchNextPageError) {
-    return <Banner tone="neutral" icon="cloud-off-outline" message={offlineNote} />;
   }
   const retryLoading = () => (result.isFetchNextPageError ? result.fetchNextPage() : result.refetch());
   return (

@@ -9,8 +9,22 @@ import recording from './strings/recording';
 import settings from './strings/settings';
 import sops from './strings/sops';
 import uploads from './strings/uploads';
+import workspaces from './strings/workspaces';
 
-const SECTIONS = {assessments, auth, common, errors, glasses, library, plan, recording, settings, sops, uploads};
+const SECTIONS = {
+  assessments,
+  auth,
+  common,
+  errors,
+  glasses,
+  library,
+  plan,
+  recording,
+  settings,
+  sops,
+  uploads,
+  workspaces,
+};
 
 /** Each language under its own name. The first is the fallback. */
 export const LANGUAGE_NAMES = {en: 'English', fr: 'Français', es: 'Español'};

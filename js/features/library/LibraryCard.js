@@ -25,6 +25,7 @@ export const LibraryCard = memo(({sop}) => {
     >
       <SopStatusChip status={sop.status} />
       {sop.shareEnabled && <Chip label={locale.getText('library.shared')} icon="link-variant" />}
+      {sop.isSaved && <Chip label={locale.getText('library.saved')} icon="cellphone-check" tone="info" />}
     </SopCard>
   );
 });

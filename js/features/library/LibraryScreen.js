@@ -13,6 +13,7 @@ import {EmptyLibrary} from './EmptyLibrary';
 import {LibraryCard} from './LibraryCard';
 import {PlanCounter} from './PlanCounter';
 import {SearchField} from './SearchField';
+import {useOfflineSops} from './useOfflineSops';
 import {SEARCH_DELAY_MS, useSopList} from './useSopList';
 
 const getRowKey = ({upload, sop}) => (upload ?? sop).id;
@@ -31,7 +32,9 @@ export function LibraryScreen({navigation}) {
   const {getText} = useLocale();
   const [searchText, setSearchText] = useState('');
   const [query] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
-  const {sops, result} = useSopList(query, {isPolled: useIsFocused()});
+  const {sops: onlineSops, result} = useSopList(query, {isPolled: useIsFocused()});
+  const offlineSops = useOfflineSops({query});
+  const sops = offlineSops ?? onlineSops;
   const uploads = useUploads({kind: 'sop'});
   const rows = useMemo(() => mergeRows(query ? [] : uploads, sops), [query, uploads, sops]);
   const isLibraryEmpty = rows.length === 0 && query === '' && result.data !== undefined && !result.isPlaceholderData;
@@ -57,6 +60,7 @@ export function LibraryScreen({navigation}) {
       <PagedList
         result={result}
         data={rows}
+        isLocal={offlineSops !== null}
         keyExtractor={getRowKey}
         renderItem={renderRow}
         ListHeaderComponent={<GlassesRecordingPrompt style={styles.prompt} />}

@@ -13,15 +13,16 @@ function getPollInterval({state}) {
   return pendingStatus && !state.error ? POLL_INTERVALS_MS[pendingStatus] * state.data.pages.length : false;
 }
 
-/** The pages of the user's SOPs that match `query`. With `isPolled` they refresh while one is unfinished. */
-export function useSopList(query, {isPolled = false} = {}) {
+/** The pages of the workspace's SOPs that match `query`. With `isPolled` they refresh while one is unfinished. */
+export function useSopList(query, {publishingState, isPolled = false} = {}) {
   const {api} = useServices();
   const result = useInfiniteQuery({
-    queryKey: ['sops', query],
-    ...createPagedQueryOptions((page) => fetchSopPage(api, {query, ...page})),
+    // An undefined filter is not part of the key, so the whole list keeps its offline entry when a filter is added.
+    queryKey: ['sops', {query: query || undefined, publishingState}],
+    ...createPagedQueryOptions((page) => fetchSopPage(api, {query, publishingState, ...page})),
     placeholderData: keepPreviousData,
     refetchInterval: isPolled && getPollInterval,
-    meta: {isAvailableOffline: query === ''},
+    meta: {isAvailableOffline: query === '' && !publishingState},
   });
   const sops = useMemo(() => listPageItems(result.data), [result.data]);
   return {sops, result};

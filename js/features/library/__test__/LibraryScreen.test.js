@@ -97,6 +97,36 @@ test('shows the last loaded list after an offline restart', async () => {
   expect(await screen.findByText('Change a tire')).toBeOnTheScreen();
 });
 
+describe('offline, an opened SOP that is not on the first page', () => {
+  async function renderOfflineLibrary() {
+    function prepare(backend) {
+      const newestSop = backend.addSop({title: 'Clean the grill'});
+      backend.addSop({id: 'old', title: 'Change a tire', tools: ['Lug wrench']});
+      backend.on('GET /sops', () => ({body: {items: [newestSop], nextCursor: null}}));
+    }
+    const context = await renderApp({prepare, route: {name: 'SopDetail', params: {sopId: 'old'}}});
+    await screen.findByText('Lug wrench');
+    await restartOffline(context);
+    await screen.findByText('Change a tire');
+  }
+
+  test('is listed first and marked', async () => {
+    await renderOfflineLibrary();
+
+    const [savedCard, otherCard] = screen.getAllByTestId('sop-card');
+    expect(savedCard).toHaveTextContent(/Change a tire.*On this phone/);
+    expect(otherCard).not.toHaveTextContent(/On this phone/);
+  });
+
+  test('is found by the plural of a tool', async () => {
+    await renderOfflineLibrary();
+
+    fireEvent.changeText(screen.getByRole('searchbox'), 'wrenches');
+
+    await waitFor(() => expect(screen.getByTestId('sop-card')).toHaveTextContent(/Change a tire/));
+  });
+});
+
 test('sign-out removes the offline list', async () => {
   const context = await renderLibrary([{title: 'Change a tire'}]);
   await screen.findByText('Change a tire');

@@ -98,7 +98,7 @@ describe('commands', () => {
 
   test('deletes the SOP with its offline copy', async () => {
     const {backend, sop, platform, pressButton} = await renderSop();
-    const readOfflineCopy = () => platform.storage.getItem(`offlineCache.v1.["sop","${sop.id}"]`);
+    const readOfflineCopy = () => platform.storage.getItem(`offlineCache.v2.${sop.ownerId}.["sop","${sop.id}"]`);
     expect(await readOfflineCopy()).not.toBeNull();
 
     await pressButton('More options');

@@ -7,13 +7,12 @@ import {removeLocalCopies} from './removeLocalCopies';
 /** Removes this phone's copies of an SOP that another device has deleted. */
 export function useRemoteDeletion(sopId) {
   const services = useServices();
-  const {data: sop, error} = useSop(sopId);
+  const {error} = useSop(sopId);
   // An editor above this screen still shows the draft, so that its text can be copied.
   const shouldRemove = useIsFocused() && isSopDeleted(error);
-  const videoUrl = sop?.videoUrl;
   useEffect(() => {
     if (shouldRemove) {
-      removeLocalCopies(services, {id: sopId, videoUrl}).catch(services.platform.crashReports.recordError);
+      removeLocalCopies(services, sopId).catch(services.platform.crashReports.recordError);
     }
-  }, [services, sopId, videoUrl, shouldRemove]);
+  }, [services, sopId, shouldRemove]);
 }

@@ -1,14 +1,15 @@
 import {createSelector, createSlice} from '@reduxjs/toolkit';
-import {endSession, startSession} from '../../../base/api/sessionSlice';
+import {endSession, setWorkspaces, startSession} from '../../../base/api/sessionSlice';
 import {createContent, isSameContent, STEP_TEXT_FIELDS} from './content';
 import {mergeContent} from './mergeContent';
 import {areClipsApart, mergeSteps, splitStep} from './stepOperations';
 
 /**
  * The editor's state for each SOP id. Drafts with changes are stored, so they outlive the process and an expired
- * session. Signing out, or signing in as another user, removes them.
+ * session. Signing out, signing in as another user, or leaving their workspace removes them.
  * @typedef {object} Draft
- * @property {string} ownerId
+ * @property {string} ownerId The user who is editing.
+ * @property {string} workspaceId
  * @property {number} baseRevision
  * @property {import('./content').Content} base The content of `baseRevision`.
  * @property {import('./content').Content} content
@@ -47,7 +48,7 @@ const draftsSlice = createSlice({
   reducers: {
     restoreSopDrafts: (drafts, {payload}) => payload ?? drafts,
     /** Starts a draft of `sop`, or moves the draft's changes since `ancestor` (by default its base) onto `sop`. */
-    rebaseDraft(drafts, {payload: {sop, ancestor}}) {
+    rebaseDraft(drafts, {payload: {sop, ancestor, userId}}) {
       const draft = drafts[sop.id];
       if (draft && sop.revision < draft.baseRevision) {
         return;
@@ -55,7 +56,8 @@ const draftsSlice = createSlice({
       const base = createContent(sop);
       const content = draft ? mergeContent(ancestor ?? draft.base, draft.content, base) : base;
       drafts[sop.id] = {
-        ownerId: sop.ownerId,
+        ownerId: userId,
+        workspaceId: sop.ownerId,
         baseRevision: sop.revision,
         base,
         content,
@@ -108,6 +110,9 @@ const draftsSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(endSession, () => ({}))
+      .addCase(setWorkspaces, (drafts, {payload}) =>
+        filterDrafts(drafts, ({workspaceId}) => payload.some(({id}) => id === workspaceId)),
+      )
       .addCase(startSession, (drafts, {payload}) => filterDrafts(drafts, ({ownerId}) => ownerId === payload.user.id)),
   selectors: {
     selectDraft: (drafts, sopId) => drafts[sopId],

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useDispatch} from 'react-redux';
 import {useIsOffline} from '../../../base/api/connectionSlice';
+import {selectUserId} from '../../../base/api/sessionSlice';
 import {showToast} from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
 import {useServices} from '../../../base/ServicesContext';
@@ -21,7 +22,7 @@ export function useOpenEditor(sop) {
       showToast(getErrorText({code: 'sop_processing'}), 'info');
     } else {
       const isOutdated = selectDraft(store.getState(), sop.id)?.baseRevision < sop.revision;
-      dispatch(rebaseDraft({sop}));
+      dispatch(rebaseDraft({sop, userId: selectUserId(store.getState())}));
       const hasChanges = selectHasChanges(store.getState(), sop.id);
       if (hasChanges && isOutdated) {
         showToast(getText('sops.editor.changedMeanwhile'), 'info');

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {Keyboard} from 'react-native';
 import {fetchSop, saveSop} from '../../../base/api/sops';
-import {selectToken} from '../../../base/api/sessionSlice';
+import {selectToken, selectUserId} from '../../../base/api/sessionSlice';
 import {showToast} from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
 import {useServices} from '../../../base/ServicesContext';
@@ -21,7 +21,7 @@ export function useSaveDraft(sopId) {
   const closeEditor = () => navigation.popTo('SopDetail', {sopId});
 
   async function adoptRevision(sop, ancestor) {
-    store.dispatch(rebaseDraft({sop, ancestor}));
+    store.dispatch(rebaseDraft({sop, ancestor, userId: selectUserId(store.getState())}));
     await updateCachedSop(sop);
   }
 
