@@ -3,7 +3,6 @@ import path from 'node:path';
 import {isDeepStrictEqual} from 'node:util';
 import Ajv from 'ajv';
 import {AnalysisError} from '../base/AnalysisError.js';
-import {VIDEO_FILE} from './files.js';
 import {OutageError} from './OutageError.js';
 import {createRecording} from './recording.js';
 import {createObjectSchema} from './schemas.js';
@@ -62,7 +61,7 @@ export function createRequestHandler({analysis, workDirectory}) {
   async function ingestRecording(inputPath, speechContext) {
     const outputDirectory = path.join(workDirectory, String(videosByPath.size));
     const {recording} = await analysis.ingestVideo({inputPath, outputDirectory, speechContext});
-    return {...recording, videoPath: path.join(outputDirectory, VIDEO_FILE)};
+    return {...recording, videoPath: inputPath};
   }
 
   async function loadRecording({videoPath, durationSec, transcript, language = null, markerSecs = []}, speechContext) {

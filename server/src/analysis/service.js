@@ -1,6 +1,6 @@
 import os from 'node:os';
 import {probeMedia} from '../base/media/probe.js';
-import {ingestVideo, transcribeMedia} from './ingestion.js';
+import {convertVideo, ingestVideo, transcribeMedia} from './ingestion.js';
 import {createServerAnalyzer} from './modelServers/analyzer.js';
 import {createServerTranscriber} from './modelServers/transcriber.js';
 import {generateValidSop, scoreAttempt} from './operations.js';
@@ -54,6 +54,9 @@ export function createAnalysisService(settings, {logger} = {}) {
 
     /** Takes `{inputPath, outputDirectory, speechContext, onProgress, signal}`. Succeeds even if transcription fails. */
     ingestVideo: (request) => ingestVideo(request, {transcriber, workerPool, logger}),
+
+    /** Takes `{inputPath, outputPath, signal}`. */
+    convertVideo,
 
     /** Takes `{videoPath, speechContext, signal}`; resolves to `{narrationStatus, language, transcript}`. */
     transcribeVideo,

@@ -1,7 +1,8 @@
 import {isDatabaseOutage} from './database/errors.js';
+import {OutputError} from './media/errors.js';
 import {isStorageFull, isStorageOutage} from './storage/errors.js';
 
-/** Whether `error` comes from a state of the database or of storage that can pass. */
+/** Whether `error` comes from a state of the database, of storage or of the temporary directory that can pass. */
 export function isTransientError(error) {
-  return isDatabaseOutage(error) || isStorageOutage(error) || isStorageFull(error);
+  return isDatabaseOutage(error) || isStorageOutage(error) || isStorageFull(error) || error instanceof OutputError;
 }

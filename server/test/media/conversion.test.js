@@ -5,7 +5,7 @@ import {test} from 'node:test';
 import {THUMBNAIL_FILE} from '../../src/analysis/files.js';
 import {useAnalysis} from './support/analysis.js';
 import {HEVC_ARGUMENTS, renderBrowserWebm, renderHdrVideo, renderPortraitBytes} from './support/deviceVideos.js';
-import {inspectFile, readColor} from './support/inspection.js';
+import {inspectFile, measureCombing, readColor} from './support/inspection.js';
 import {createSource, H264_ARGUMENTS, renderFile, renderSilentVideo} from './support/videos.js';
 
 const {createDirectory, ingestBytes, ingestFile} = useAnalysis();
@@ -37,11 +37,19 @@ for (const [name, extension, codecArguments] of [
   ['10-bit H.264', 'mp4', [...H264_ARGUMENTS, '-pix_fmt', 'yuv420p10le']],
   ['VP9 with Opus', 'webm', ['-c:v', 'libvpx-vp9', '-deadline', 'realtime', '-c:a', 'libopus']],
   ['H.264 with PCM audio', 'mov', [...H264_ARGUMENTS, '-c:a', 'pcm_s16le']],
+  ['H.264 with ADPCM audio', 'mov', [...H264_ARGUMENTS, '-c:a', 'adpcm_ima_qt']],
+  ['an AVCHD camcorder file', 'mts', [...H264_ARGUMENTS, '-c:a', 'ac3']],
+  ['an MPEG-2 camcorder file', 'vob', ['-r', '25', '-c:v', 'mpeg2video', '-bf', '2', '-c:a', 'mp2']],
+  ['a DV camcorder file', 'dv', ['-target', 'pal-dv']],
+  ['an AVI with B-frames', 'avi', ['-c:v', 'mpeg4', '-bf', '2', '-c:a', 'libmp3lame']],
+  ['an AVI with Motion JPEG', 'avi', ['-c:v', 'mjpeg', '-c:a', 'pcm_u8']],
+  ['WMV', 'wmv', ['-c:v', 'wmv2', '-c:a', 'wmav2']],
   ['a video with odd dimensions', 'mov', ['-vf', 'scale=321:181', '-c:v', 'mjpeg']],
 ]) {
   test(`converts ${name} to 8-bit H.264 with AAC`, async () => {
-    const {videoPath} = await ingestFile(await renderFile([...PICTURE, ...TONE, ...codecArguments], extension));
+    const {videoPath, durationSec} = await ingestFile(await renderFile([...PICTURE, ...TONE, ...codecArguments], extension));
 
+    assert.equal(Math.round(durationSec), 6);
     assert.deepEqual(await describeStreams(videoPath), ['h264 yuv420p', 'aac']);
   });
 }
@@ -107,10 +115,51 @@ test('leaves out a subtitle track, where drones write their position', async () 
   assert.deepEqual(await describeStreams(videoPath), ['h264 yuv420p']);
 });
 
-test('keeps only the first video track and the first audio track', async () => {
+test('keeps one video track and one audio track', async () => {
   const maps = ['-map', '0', '-map', '0', '-map', '1', '-map', '1', '-timecode', '01:00:00:00'];
 
   const {videoPath} = await ingestFile(await renderFile([...PICTURE, ...TONE, ...maps, ...H264_ARGUMENTS], 'mov'));
 
   assert.deepEqual(await describeStreams(videoPath), ['h264 yuv420p', 'aac']);
+});
+
+test('ignores a track whose codec is not supported', async () => {
+  const tracks = ['-map', '0', '-map', '1', '-map', '1', '-c:a:0', 'wavpack', '-c:a:1', 'aac'];
+
+  const {videoPath} = await ingestFile(await renderFile([...PICTURE, ...TONE, ...tracks, ...H264_ARGUMENTS], 'mkv'));
+
+  assert.deepEqual(await describeStreams(videoPath), ['h264 yuv420p', 'aac']);
+});
+
+test('ignores a still image that precedes the video track', async () => {
+  const still = createSource('color=size=64x64:rate=1:duration=1');
+
+  const {width} = await ingestFile(await renderFile([...still, ...PICTURE, '-map', '0', '-map', '1', ...H264_ARGUMENTS]));
+
+  assert.equal(width, 320);
+});
+
+for (const [frameRate, expectedFrameRate] of [
+  [60, '60/1'],
+  [240, '30/1'],
+]) {
+  test(`serves a video of ${frameRate} frames a second at ${expectedFrameRate}`, async () => {
+    const source = createSource(`testsrc2=size=64x64:rate=${frameRate}:duration=6`);
+
+    const {videoPath} = await ingestFile(await renderFile([...source, ...H264_ARGUMENTS]));
+
+    assert.equal((await inspectFile(videoPath)).streams[0].avg_frame_rate, expectedFrameRate);
+  });
+}
+
+test('removes the combing of an interlaced video from its images and from the web video', async () => {
+  const movingEdge = "color=size=320x180:rate=50:duration=6,geq=lum='if(lt(X,mod(N*16,320)),235,16)':cb=128:cr=128";
+  const interlacing = ['-vf', 'interlace=lowpass=0', '-flags', '+ildct', '-crf', '10'];
+  const inputPath = await renderFile([...createSource(movingEdge), ...interlacing, ...H264_ARGUMENTS]);
+  assert.ok((await measureCombing(inputPath)) > 5);
+
+  const {outputDirectory, videoPath} = await ingestFile(inputPath);
+
+  assert.ok((await measureCombing(path.join(outputDirectory, THUMBNAIL_FILE))) < 1);
+  assert.ok((await measureCombing(videoPath)) < 1);
 });

@@ -5,6 +5,7 @@ import {getFrameFile} from '../../src/analysis/files.js';
 import {extractFrames} from '../../src/base/media/frames.js';
 import {probeMedia} from '../../src/base/media/probe.js';
 import {useAnalysis} from './support/analysis.js';
+import {HEVC_ARGUMENTS} from './support/deviceVideos.js';
 import {readColor} from './support/inspection.js';
 import {createSource, renderFile} from './support/videos.js';
 
@@ -30,9 +31,13 @@ function renderClock(keyframeIntervalSec) {
   ]);
 }
 
-async function assertFrameShowsItsTime(frameFile) {
+async function readShownSec(frameFile) {
   const [red] = await readColor(frameFile.path);
-  const shownSec = (red * 219) / 255 / 16;
+  return (red * 219) / 255 / 16;
+}
+
+async function assertFrameShowsItsTime(frameFile) {
+  const shownSec = await readShownSec(frameFile);
   assert.ok(Math.abs(shownSec - frameFile.timeSec) <= MAX_ERROR_SEC, `${frameFile.timeSec} s shows ${shownSec} s`);
 }
 
@@ -40,7 +45,9 @@ for (const [name, renderInput, expectedSecs] of [
   ['a keyframe every second', () => renderClock(1), [0, 3, 6, 9, 12]],
   ['a keyframe every 2 s', () => renderClock(2), [0, 4, 6, 10, 12]],
   ['a keyframe every 8 s', () => renderClock(8), [0, 3, 6, 9, 12]],
-  ['a codec that is converted', () => renderFile([...CLOCK, '-c:v', 'mpeg4', '-q:v', '1']), [0, 3, 6, 9, 12]],
+  ['MPEG-4', () => renderFile([...CLOCK, '-c:v', 'mpeg4', '-q:v', '1', '-g', '30']), [0, 3, 6, 9, 12]],
+  ['HEVC', () => renderFile([...CLOCK, ...HEVC_ARGUMENTS, '-crf', '10', '-g', '30']), [0, 3, 6, 9, 12]],
+  ['VP8', () => renderFile([...CLOCK, '-c:v', 'libvpx', '-g', '300'], 'webm'), [0, 3, 6, 9, 12]],
 ]) {
   test(`names each frame by its true time, in a video with ${name}`, async () => {
     const {frameSecs, outputDirectory} = await ingestFile(await renderInput());
@@ -72,4 +79,27 @@ test('writes to a directory whose name has ffmpeg pattern characters', async () 
   const {frameSecs} = await ingestFile(await renderClock(1), {outputDirectory});
 
   assert.equal(frameSecs.length, 5);
+});
+
+/** Frames at 0, 4 and 8 s only, each brighter than the last, under 13 s of sound. */
+function renderScreenRecording() {
+  const screens = "color=size=64x64:rate=10:duration=13,geq=lum='16+16*T':cb=128:cr=128,select='eq(t,0)+eq(t,4)+eq(t,8)'";
+  const sources = [screens, 'sine=duration=13'].flatMap(createSource);
+  return renderFile([...sources, '-fps_mode', 'vfr', '-c:v', 'libx264', '-bf', '0', '-crf', '10']);
+}
+
+test('samples the screen that is displayed at each time, in a video with frames only at changes', async () => {
+  const frameFiles = await extractFrames(await probeMedia(await renderScreenRecording()), await createDirectory());
+
+  const shownSecs = await Promise.all(frameFiles.map(readShownSec));
+  assert.deepEqual(frameFiles.map(({timeSec}) => timeSec), [0, 3, 6, 9, 12]);
+  assert.deepEqual(shownSecs.map(Math.round), [0, 0, 4, 8, 8]);
+});
+
+test('samples a part of a screen recording in which the screen does not change', async () => {
+  const media = await probeMedia(await renderScreenRecording());
+
+  const frameFiles = await extractFrames(media, await createDirectory(), {startSec: 5, endSec: 7, intervalSec: 1});
+
+  assert.deepEqual((await Promise.all(frameFiles.map(readShownSec))).map(Math.round), [4, 4]);
 });

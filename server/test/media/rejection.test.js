@@ -5,7 +5,7 @@ import {test} from 'node:test';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import {AnalysisError} from '../../src/base/AnalysisError.js';
-import {assertDurationAllowed, probeMedia} from '../../src/base/media/probe.js';
+import {assertAcceptable, probeMedia} from '../../src/base/media/probe.js';
 import {useAnalysis} from './support/analysis.js';
 import {
   createSource,
@@ -84,15 +84,31 @@ test('accepts a video of exactly 5 s', async () => {
 test('allows 2 s above 20 minutes', async () => {
   const media = await probeMedia(await renderGrayVideo({durationSec: 1202}));
 
-  assert.doesNotThrow(() => assertDurationAllowed(media));
+  assert.doesNotThrow(() => assertAcceptable(media));
 });
 
 test('refuses a video 3 s above 20 minutes', async () => {
   await assert.rejects(ingestFile(await renderGrayVideo({durationSec: 1203})), {code: 'video_too_long'});
 });
 
-test('measures what a truncated video holds, not what its header says', async () => {
-  const bytes = await fs.readFile(await renderSilentVideo(20));
+for (const [name, extension, muxerArguments] of [
+  ['an MP4 with its index first', 'mp4', ['-movflags', '+faststart']],
+  ['an MP4 with its index last', 'mp4', []],
+  ['a Matroska file', 'mkv', []],
+  ['an AVI file', 'avi', []],
+]) {
+  for (const fraction of [0.1, 0.5, 0.9]) {
+    test(`refuses ${name} cut to ${fraction} of its size as truncated`, async () => {
+      const copyArguments = ['-i', await renderSilentVideo(20), '-c', 'copy', ...muxerArguments];
+      const bytes = await fs.readFile(await renderFile(copyArguments, extension));
+
+      await assert.rejects(ingestBytes(bytes.subarray(0, bytes.length * fraction)), {code: 'video_truncated'});
+    });
+  }
+}
+
+test('accepts what a browser recorded before it was interrupted', async () => {
+  const bytes = await fs.readFile(await renderFile(['-i', await renderSilentVideo(20), '-c', 'copy', '-live', '1'], 'mkv'));
 
   const {durationSec} = await ingestBytes(bytes.subarray(0, bytes.length / 2));
 

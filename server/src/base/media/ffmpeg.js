@@ -1,9 +1,8 @@
 import {execFile} from 'node:child_process';
 import path from 'node:path';
-import {createInterface} from 'node:readline';
 import {promisify} from 'node:util';
-import {AnalysisError} from '../AnalysisError.js';
-import {DECODER_NAMES, MAX_PIXEL_COUNT} from './formats.js';
+import {InputError, OutputError} from './errors.js';
+import {CONTAINERS, DECODER_NAMES, MAX_PIXEL_COUNT} from './formats.js';
 
 const execFileAsync = promisify(execFile);
 
@@ -11,10 +10,9 @@ const PROBE_TIMEOUT_MS = 5 * 60_000;
 const CONVERSION_TIMEOUT_MS = 120 * 60_000;
 const MAX_OUTPUT_BYTES = 128 * 2 ** 20;
 const INTERRUPTED_EXIT_CODE = 255;
-const UNSUPPORTED_INPUT_PATTERN =
-  /Codec \(\w+\) not on whitelist|Picture size \S+ exceeds specified max pixel count \d+/;
+const FULL_DISK_PATTERN = /No space left on device|quota exceeded/;
 const HOST_FAILURE_PATTERN =
-  /No space left|quota exceeded|Cannot allocate memory|Permission denied|Read-only file system|No such filter|Unknown encoder|Unrecognized option/;
+  /Cannot allocate memory|Permission denied|Read-only file system|No such filter|Unknown encoder|Unrecognized option/;
 
 /**
  * Returns the arguments that open an untrusted file. Without the format whitelist, a playlist named `.mp4` makes
@@ -22,9 +20,9 @@ const HOST_FAILURE_PATTERN =
  */
 export function getInputArguments(inputPath) {
   return [
-    ...['-protocol_whitelist', 'file', '-format_whitelist', 'mov,matroska'],
+    ...['-protocol_whitelist', 'file', '-format_whitelist', CONTAINERS.join(',')],
     ...['-codec_whitelist', DECODER_NAMES.join(','), '-max_pixels', String(MAX_PIXEL_COUNT)],
-    ...['-i', toFileUrl(inputPath)],
+    ...['-fflags', '+genpts+discardcorrupt', '-i', toFileUrl(inputPath)],
   ];
 }
 
@@ -33,21 +31,15 @@ export function toFileUrl(filePath) {
   return `file:${path.resolve(filePath)}`;
 }
 
-/** Tells a failure caused by the input from one caused by the host, which a later attempt may not meet. */
-function isInputFailure(error) {
-  const hasExited = typeof error.code === 'number' && error.code !== INTERRUPTED_EXIT_CODE;
-  return hasExited && !HOST_FAILURE_PATTERN.test(error.stderr.toString());
-}
-
-function createInputError(program, log) {
-  const unsupportedReason = UNSUPPORTED_INPUT_PATTERN.exec(log)?.[0];
-  if (unsupportedReason) {
-    return new AnalysisError('video_unsupported', `${program} refused the file: ${unsupportedReason}`);
+function assertDiskNotFull(program, log) {
+  const reason = FULL_DISK_PATTERN.exec(log)?.[0];
+  if (reason) {
+    throw new OutputError(`${program} could not write: ${reason}`);
   }
-  return new AnalysisError('not_a_video', `${program} failed: ${log.trim().split('\n').slice(-3).join('; ')}`);
 }
 
-async function runProgram(program, programArguments, {timeoutMs, signal, input, onOutputLine}) {
+/** Resolves to the program's standard output and, as `log`, its standard error. */
+async function runProgram(program, programArguments, {timeoutMs, signal, input}) {
   signal?.throwIfAborted();
   const execution = execFileAsync(program, ['-v', 'error', ...programArguments], {
     encoding: 'buffer',
@@ -58,35 +50,43 @@ async function runProgram(program, programArguments, {timeoutMs, signal, input, 
   });
   // A program that exits before it reads its input is reported through its exit code, not through EPIPE.
   execution.child.stdin?.on('error', () => {}).end(input);
-  if (onOutputLine) {
-    createInterface({input: execution.child.stdout}).on('line', onOutputLine);
-  }
-  try {
-    return (await execution).stdout;
-  } catch (error) {
-    throw isInputFailure(error) ? createInputError(program, error.stderr.toString()) : error;
-  }
+  const {stdout, stderr} = await execution.catch((error) => {
+    const log = String(error.stderr);
+    assertDiskNotFull(program, log);
+    const hasExited = typeof error.code === 'number' && error.code !== INTERRUPTED_EXIT_CODE;
+    throw hasExited && !HOST_FAILURE_PATTERN.test(log) ? new InputError(program, log) : error;
+  });
+  const log = String(stderr);
+  // ffmpeg 5.1 exits with 0 when only its last writes fail.
+  assertDiskNotFull(program, log);
+  return {stdout, log};
 }
 
-/** Runs ffprobe and returns its parsed JSON report. */
+/** Runs ffprobe and returns its parsed JSON report, with its standard error as `log`. */
 export async function runFfprobe(ffprobeArguments, {signal} = {}) {
   const options = {timeoutMs: PROBE_TIMEOUT_MS, signal};
-  return JSON.parse(await runProgram('ffprobe', ['-of', 'json=compact=1', ...ffprobeArguments], options));
+  const {stdout, log} = await runProgram('ffprobe', ['-of', 'json=compact=1', ...ffprobeArguments], options);
+  return {...JSON.parse(stdout), log};
 }
 
-/** Runs ffmpeg and returns its standard output. `onOutputTime` receives the seconds of output written so far. */
-export function runFfmpeg(ffmpegArguments, {signal, input, onOutputTime} = {}) {
-  const progressArguments = onOutputTime ? ['-progress', 'pipe:1'] : [];
-  const parseProgressLine = (line) => {
-    const match = /^out_time_us=(\d+)$/.exec(line);
-    if (match) {
-      onOutputTime(Number(match[1]) / 1e6);
+/** Runs ffmpeg and returns its standard output. */
+export async function runFfmpeg(ffmpegArguments, {signal, input} = {}) {
+  const options = {timeoutMs: CONVERSION_TIMEOUT_MS, signal, input};
+  return (await runProgram('ffmpeg', ['-nostdin', '-y', ...ffmpegArguments], options)).stdout;
+}
+
+/**
+ * Runs ffmpeg with an output on disk. Its log does not always tell a failed write from a bad input, so the input is
+ * refused only if it also fails when the output is discarded.
+ */
+export async function writeWithFfmpeg(processingArguments, outputArguments, {signal} = {}) {
+  try {
+    await runFfmpeg([...processingArguments, ...outputArguments], {signal});
+  } catch (error) {
+    if (!(error instanceof InputError)) {
+      throw error;
     }
-  };
-  return runProgram('ffmpeg', ['-nostdin', '-y', ...progressArguments, ...ffmpegArguments], {
-    timeoutMs: CONVERSION_TIMEOUT_MS,
-    signal,
-    input,
-    onOutputLine: onOutputTime && parseProgressLine,
-  });
+    await runFfmpeg([...processingArguments, '-f', 'null', '-'], {signal});
+    throw new OutputError(`ffmpeg could not write ${outputArguments.at(-1)}`, {cause: error});
+  }
 }

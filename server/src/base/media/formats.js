@@ -5,22 +5,23 @@ export const MIN_DURATION_TOLERANCE_SEC = 0.05;
 export const MAX_DURATION_TOLERANCE_SEC = 2;
 export const MAX_PIXEL_COUNT = 4096 * 4096;
 
-export const VIDEO_CODECS = ['h264', 'hevc', 'vp8', 'vp9', 'av1', 'mpeg4', 'h263', 'mjpeg', 'prores'];
+/** ffmpeg's demuxers for the files of phones, browsers, camcorders and screen recorders. None opens another file. */
+export const CONTAINERS = ['mov', 'matroska', 'avi', 'asf', 'mpegts', 'mpeg', 'dv', 'flv'];
+
+export const VIDEO_CODECS = [
+  ...['h264', 'hevc', 'vp8', 'vp9', 'av1', 'mpeg4', 'h263', 'mjpeg', 'prores', 'dnxhd'],
+  ...['mpeg1video', 'mpeg2video', 'dvvideo', 'msmpeg4v2', 'msmpeg4v3', 'wmv1', 'wmv2', 'wmv3', 'vc1', 'flv1'],
+];
 export const AUDIO_CODECS = [
-  ...['aac', 'opus', 'vorbis', 'mp3', 'amr_nb', 'amr_wb', 'ac3', 'eac3', 'alac', 'flac'],
-  ...['pcm_s16le', 'pcm_s16be', 'pcm_s24le', 'pcm_s24be', 'pcm_f32le', 'pcm_alaw', 'pcm_mulaw'],
+  ...['aac', 'opus', 'vorbis', 'mp2', 'mp3', 'amr_nb', 'amr_wb', 'ac3', 'eac3', 'alac', 'flac'],
+  ...['wmav1', 'wmav2', 'wmapro', 'adpcm_ima_qt', 'adpcm_ima_wav', 'adpcm_ms'],
+  ...['pcm_u8', 'pcm_s16le', 'pcm_s16be', 'pcm_s24le', 'pcm_s24be', 'pcm_s32le', 'pcm_f32le'],
+  ...['pcm_alaw', 'pcm_mulaw', 'pcm_bluray', 'pcm_dvd'],
 ];
 
-/** ffprobe opens a decoder for every track, even for cover art and subtitles, which are then left out. */
-const IGNORED_TRACK_DECODERS = ['png', 'mov_text', 'srt', 'ssa', 'webvtt', 'cc_dec'];
-
-/** `-codec_whitelist` takes decoder names, and those of AV1, MP3 and AMR differ from the codec's. */
+/** `-codec_whitelist` takes decoder names, and some differ from the codec's. */
 export const DECODER_NAMES = [
   ...VIDEO_CODECS,
   ...AUDIO_CODECS,
-  ...IGNORED_TRACK_DECODERS,
-  'libdav1d',
-  'mp3float',
-  'amrnb',
-  'amrwb',
+  ...['libdav1d', 'msmpeg4', 'flv', 'mp2float', 'mp3float', 'amrnb', 'amrwb'],
 ];

@@ -21,10 +21,14 @@ export function useAnalysis(settings = {threadCount: 1}) {
   const createDirectory = useTemporaryDirectories();
   after(() => analysis.close());
 
+  /** Writes all files of a video, with the web video even if that needs encoding. */
   async function ingestFile(inputPath, options = {}) {
     const outputDirectory = options.outputDirectory ?? (await createDirectory());
     const result = await analysis.ingestVideo({...options, inputPath, outputDirectory});
     const videoPath = path.join(outputDirectory, VIDEO_FILE);
+    if (!result.files.includes(VIDEO_FILE)) {
+      await analysis.convertVideo({inputPath, outputPath: videoPath});
+    }
     return {...result, outputDirectory, videoPath, recording: {...result.recording, videoPath}};
   }
 

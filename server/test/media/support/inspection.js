@@ -14,3 +14,28 @@ export async function readColor(imagePath, {x = 0.5, y = 0.5} = {}) {
   const offset = (Math.floor(y * info.height) * info.width + Math.floor(x * info.width)) * info.channels;
   return [...data.subarray(offset, offset + 3)];
 }
+
+/** Returns the bytes that ffmpeg decodes from all packets of a file, including those that an edit list hides. */
+async function decodeAllPackets(filePath, outputArguments) {
+  const inputArguments = [...(filePath.endsWith('.mp4') ? ['-ignore_editlist', '1'] : []), '-i', filePath];
+  const options = {encoding: 'buffer', maxBuffer: 2 ** 27};
+  return (await promisify(execFile)('ffmpeg', [...inputArguments, ...outputArguments, '-'], options)).stdout;
+}
+
+/** Returns the red value of each frame's mean color. */
+export async function readRedValues(filePath) {
+  const bytes = await decodeAllPackets(filePath, ['-s', '1x1', '-pix_fmt', 'rgb24', '-f', 'rawvideo']);
+  return [...bytes].filter((_, index) => index % 3 === 0);
+}
+
+/** Returns the highest amplitude, from 0 to 1, that a mono speaker would play. */
+export async function measurePeakAmplitude(filePath) {
+  const bytes = await decodeAllPackets(filePath, ['-ac', '1', '-f', 'u8']);
+  return bytes.reduce((peak, value) => Math.max(peak, Math.abs(value - 128) / 128), 0);
+}
+
+/** Returns the mean difference of luma between adjacent rows, in a video or image that is 320 pixels wide. */
+export async function measureCombing(filePath) {
+  const bytes = await decodeAllPackets(filePath, ['-pix_fmt', 'gray', '-f', 'rawvideo']);
+  return bytes.subarray(320).reduce((sum, luma, index) => sum + Math.abs(luma - bytes[index]), 0) / bytes.length;
+}
