@@ -870,6 +870,7 @@ components:
         - offset_mismatch
         - video_exists
         - video_missing
+        - video_converting
         - attempt_limit_reached
         - attempt_not_scored
         - attempt_not_failed
@@ -896,6 +897,7 @@ components:
       enum:
         - not_a_video
         - video_unsupported
+        - video_truncated
         - video_too_short
         - video_too_long
         - video_too_large

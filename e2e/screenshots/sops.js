@@ -1,5 +1,6 @@
 import {fetchSop, saveSteps} from '../../server/test/support/factories.js';
 import {pressButton, waitForText} from '../support/page.js';
+import {setConversionStatus} from '../support/samples.js';
 import {createFlaggedSop, createLongContent, exportPdfHtml, openSop} from '../support/sops.js';
 
 const A4_VIEWPORT = {width: 794, height: 1123};
@@ -87,6 +88,14 @@ async function captureStatuses({stack, user, sop, capture}) {
   }
 }
 
+async function captureConversion({stack, user, sop, capture}) {
+  await setConversionStatus(stack, sop, 'pending');
+  const page = await openSop(stack, user, sop);
+  await waitForText(page, 'Preparing the video');
+  await capture(page, 'status-video-converting');
+  await setConversionStatus(stack, sop, 'done');
+}
+
 async function captureLongestContent({stack, user, sop, capture}) {
   const {steps, ...fields} = createLongContent(sop);
   await saveSteps(user, await fetchSop(user, sop), steps, fields);
@@ -114,7 +123,14 @@ async function capturePdf({stack, user, sop, capture}) {
 
 export async function captureStates({stack, capture}) {
   const {user, sop} = await createFlaggedSop(stack);
-  for (const captureGroup of [captureViewing, capturePdf, captureOffline, captureStatuses, captureLongestContent]) {
+  for (const captureGroup of [
+    captureViewing,
+    capturePdf,
+    captureOffline,
+    captureStatuses,
+    captureConversion,
+    captureLongestContent,
+  ]) {
     await captureGroup({stack, user, sop, capture});
     await stack.closePages();
   }

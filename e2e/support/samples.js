@@ -9,3 +9,8 @@ export function uploadSample({server}, user, sampleName, title) {
 export function submitSample({server}, manager, assessment, sampleName) {
   return createSampleAttempt(createDemoClient(server.url, manager.token), assessment, sampleName);
 }
+
+/** Makes the server answer for the video of `sop` as it does during a conversion ('pending') or after it ('done'). */
+export function setConversionStatus({server}, sop, conversionStatus) {
+  return server.knex('videos').where({id: sop.videoAssetId}).update({conversionStatus});
+}

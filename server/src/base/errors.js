@@ -20,6 +20,7 @@ export const ERROR_STATUSES = {
   offset_mismatch: 409,
   video_exists: 409,
   video_missing: 409,
+  video_converting: 409,
   attempt_limit_reached: 409,
   attempt_not_scored: 409,
   attempt_not_failed: 409,
@@ -43,6 +44,7 @@ export const ERROR_STATUSES = {
 export const SOP_FAILURE_MESSAGES = {
   not_a_video: 'This file is not a video, or it is damaged',
   video_unsupported: "This video's format is not supported",
+  video_truncated: 'The video file is incomplete: its end is missing',
   video_too_short: 'The video is shorter than 5 seconds',
   video_too_long: 'The video is longer than 20 minutes',
   upload_expired: 'The upload was never finished',

@@ -6,6 +6,7 @@ import {deleteExpiredRateLimits} from '../base/http/rateLimiter.js';
 import {SCRATCH_DIRECTORY_PREFIX} from '../base/media/temporaryDirectory.js';
 import {deleteStaleEntries} from '../base/storage/staleEntries.js';
 import {expireAbandonedUploads} from '../features/videos/uploads/uploads.js';
+import {failStrandedConversions} from '../features/videos/processing/conversionJob.js';
 import {RUN_DIRECTORY_PREFIX, RUN_TIMEOUT_MS} from '../features/videos/processing/processingRun.js';
 import {failProcessing, lockParent, PARENT_KINDS} from '../features/videos/processing/processingState.js';
 
@@ -48,6 +49,7 @@ export async function sweepExpiredData(dependencies) {
   const {knex, storage} = dependencies;
   await deleteExhaustedJobs(dependencies);
   await failStrandedRows(dependencies);
+  await failStrandedConversions(knex);
   await expireAbandonedUploads(knex);
   await deleteExpiredSignInCodes(knex);
   await deleteExpiredSessions(knex);

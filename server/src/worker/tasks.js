@@ -1,6 +1,7 @@
 import {sendResultMail} from '../features/assessments/attempts/resultMail.js';
 import {runScoringJob} from '../features/assessments/attempts/scoringJob.js';
 import {runGenerationJob} from '../features/sops/generationJob.js';
+import {runConversionJob} from '../features/videos/processing/conversionJob.js';
 
 /** Tasks that take minutes and several cores. */
 export function createVideoTasks(dependencies) {
@@ -8,6 +9,11 @@ export function createVideoTasks(dependencies) {
     generateSop: (payload, helpers) => runGenerationJob(dependencies, payload, helpers),
     scoreAttempt: (payload, helpers) => runScoringJob(dependencies, payload, helpers),
   };
+}
+
+/** Encoding has its own slots, so that no steps or score wait for it. */
+export function createConversionTasks(dependencies) {
+  return {convertVideo: (payload, helpers) => runConversionJob(dependencies, payload, helpers)};
 }
 
 /** Tasks that must not wait behind video tasks. */

@@ -2,11 +2,12 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import {runTaskList} from 'graphile-worker';
 import pg from 'pg';
 import {createConnectionOptions, QUERY_TIMEOUT_MS} from '../base/database/connection.js';
+import {limitSlotsPerWorkspace} from '../base/jobs/fairQueue.js';
 import {HEARTBEAT_INTERVAL_MS, recordHeartbeats, releaseOrphanedJobs} from '../base/jobs/heartbeats.js';
 import {createLostJobDetector} from '../base/jobs/lostJobs.js';
 import {createPoolOptions} from '../base/jobs/queue.js';
 import {SWEEP_INTERVAL_MS, sweepExpiredData} from './sweeper.js';
-import {createShortTasks, createVideoTasks} from './tasks.js';
+import {createConversionTasks, createShortTasks, createVideoTasks} from './tasks.js';
 
 const SHORT_TASK_CONCURRENCY = 2;
 const POOL_RESTART_DELAY_MS = 2000;
@@ -44,10 +45,12 @@ export function startWorker(dependencies) {
   const maintenanceController = new AbortController();
 
   // A graphile-worker pool stops when it cannot report a job's result to the database, so it is restarted.
-  function keepPoolRunning(tasks, concurrency) {
+  function keepPoolRunning(unlimitedTasks, concurrency) {
+    const {tasks, forbiddenFlags} = limitSlotsPerWorkspace(unlimitedTasks, concurrency);
     const options = {
       ...createPoolOptions(logger),
       concurrency,
+      forbiddenFlags,
       events: lostJobDetector.events,
       gracefulShutdownAbortTimeout: SHUTDOWN_TIMEOUT_MS,
     };
@@ -76,6 +79,7 @@ export function startWorker(dependencies) {
 
   const poolLoops = [
     keepPoolRunning(createVideoTasks(dependencies), config.workerConcurrency),
+    keepPoolRunning(createConversionTasks(dependencies), config.workerConcurrency),
     keepPoolRunning(createShortTasks(dependencies), SHORT_TASK_CONCURRENCY),
   ];
   const maintenanceLoops = [

@@ -47,7 +47,9 @@ for (const [name, extension, codecArguments] of [
   ['a video with odd dimensions', 'mov', ['-vf', 'scale=321:181', '-c:v', 'mjpeg']],
 ]) {
   test(`converts ${name} to 8-bit H.264 with AAC`, async () => {
-    const {videoPath, durationSec} = await ingestFile(await renderFile([...PICTURE, ...TONE, ...codecArguments], extension));
+    const {videoPath, durationSec} = await ingestFile(
+      await renderFile([...PICTURE, ...TONE, ...codecArguments], extension),
+    );
 
     assert.equal(Math.round(durationSec), 6);
     assert.deepEqual(await describeStreams(videoPath), ['h264 yuv420p', 'aac']);
@@ -134,7 +136,9 @@ test('ignores a track whose codec is not supported', async () => {
 test('ignores a still image that precedes the video track', async () => {
   const still = createSource('color=size=64x64:rate=1:duration=1');
 
-  const {width} = await ingestFile(await renderFile([...still, ...PICTURE, '-map', '0', '-map', '1', ...H264_ARGUMENTS]));
+  const {width} = await ingestFile(
+    await renderFile([...still, ...PICTURE, '-map', '0', '-map', '1', ...H264_ARGUMENTS]),
+  );
 
   assert.equal(width, 320);
 });

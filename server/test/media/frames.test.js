@@ -83,7 +83,8 @@ test('writes to a directory whose name has ffmpeg pattern characters', async () 
 
 /** Frames at 0, 4 and 8 s only, each brighter than the last, under 13 s of sound. */
 function renderScreenRecording() {
-  const screens = "color=size=64x64:rate=10:duration=13,geq=lum='16+16*T':cb=128:cr=128,select='eq(t,0)+eq(t,4)+eq(t,8)'";
+  const screens =
+    "color=size=64x64:rate=10:duration=13,geq=lum='16+16*T':cb=128:cr=128,select='eq(t,0)+eq(t,4)+eq(t,8)'";
   const sources = [screens, 'sine=duration=13'].flatMap(createSource);
   return renderFile([...sources, '-fps_mode', 'vfr', '-c:v', 'libx264', '-bf', '0', '-crf', '10']);
 }
@@ -92,7 +93,10 @@ test('samples the screen that is displayed at each time, in a video with frames 
   const frameFiles = await extractFrames(await probeMedia(await renderScreenRecording()), await createDirectory());
 
   const shownSecs = await Promise.all(frameFiles.map(readShownSec));
-  assert.deepEqual(frameFiles.map(({timeSec}) => timeSec), [0, 3, 6, 9, 12]);
+  assert.deepEqual(
+    frameFiles.map(({timeSec}) => timeSec),
+    [0, 3, 6, 9, 12],
+  );
   assert.deepEqual(shownSecs.map(Math.round), [0, 0, 4, 8, 8]);
 });
 

@@ -108,7 +108,9 @@ for (const [name, extension, muxerArguments] of [
 }
 
 test('accepts what a browser recorded before it was interrupted', async () => {
-  const bytes = await fs.readFile(await renderFile(['-i', await renderSilentVideo(20), '-c', 'copy', '-live', '1'], 'mkv'));
+  const bytes = await fs.readFile(
+    await renderFile(['-i', await renderSilentVideo(20), '-c', 'copy', '-live', '1'], 'mkv'),
+  );
 
   const {durationSec} = await ingestBytes(bytes.subarray(0, bytes.length / 2));
 

@@ -1,7 +1,7 @@
 import {EventEmitter} from 'node:events';
 import {runOnce} from 'graphile-worker';
 import {createPoolOptions} from '../../src/base/jobs/queue.js';
-import {createShortTasks, createVideoTasks} from '../../src/worker/tasks.js';
+import {createConversionTasks, createShortTasks, createVideoTasks} from '../../src/worker/tasks.js';
 import {waitUntil} from './waitUntil.js';
 
 /** Waits until no job is running or due. */
@@ -23,7 +23,11 @@ export async function drainJobs(dependencies, {allowsFailures = false} = {}) {
     events: new EventEmitter().on('job:error', ({error}) => errors.push(error)),
     ...createPoolOptions(dependencies.logger),
     connectionString: dependencies.config.databaseUrl,
-    taskList: {...createVideoTasks(dependencies), ...createShortTasks(dependencies)},
+    taskList: {
+      ...createVideoTasks(dependencies),
+      ...createConversionTasks(dependencies),
+      ...createShortTasks(dependencies),
+    },
   });
   if (errors.length > 0 && !allowsFailures) {
     throw errors[0];

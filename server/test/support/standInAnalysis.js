@@ -1,4 +1,5 @@
-import {mkdir, readFile, writeFile} from 'node:fs/promises';
+import {randomUUID} from 'node:crypto';
+import {copyFile, mkdir, readFile, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {AnalysisError} from '../../src/base/AnalysisError.js';
 import {FRAME_DIRECTORY, getFrameFile, RECORDING_FILE, THUMBNAIL_FILE, VIDEO_FILE} from '../../src/analysis/files.js';
@@ -13,7 +14,7 @@ export const STEP_TITLES = ['Close the valve', 'Release the pressure', 'Unscrew 
 /**
  * The bytes of a "video" that tells the stand-in what to find in it.
  * @param {{verdicts?: string[], needsReview?: boolean, facts?: object[], ingestionError?: string,
- *   analysisError?: string}} [script]
+ *   analysisError?: string, needsEncoding?: boolean}} [script]
  */
 export function createScriptedVideo(script = {}) {
   return Buffer.from(SCRIPT_PREFIX + JSON.stringify(script));
@@ -36,7 +37,7 @@ async function ingestVideo({inputPath, outputDirectory}) {
   const transcript = [{startSec: 0, endSec: 2.5, text: 'first close the valve'}];
   const recording = createRecording({durationSec: DURATION_SEC, transcript});
   const contents = {
-    [VIDEO_FILE]: bytes,
+    ...(!parseScript(bytes).needsEncoding && {[VIDEO_FILE]: bytes}),
     [THUMBNAIL_FILE]: 'thumbnail',
     [RECORDING_FILE]: serializeRecording(recording),
     ...Object.fromEntries(FRAME_SECS.map((timeSec) => [getFrameFile(timeSec), `frame at ${timeSec} s`])),
@@ -44,6 +45,11 @@ async function ingestVideo({inputPath, outputDirectory}) {
   await mkdir(join(outputDirectory, FRAME_DIRECTORY));
   await Promise.all(Object.entries(contents).map(([name, content]) => writeFile(join(outputDirectory, name), content)));
   return {files: Object.keys(contents), durationSec: DURATION_SEC, frameSecs: FRAME_SECS, recording};
+}
+
+async function convertVideo({inputPath, outputPath}) {
+  await copyFile(inputPath, outputPath);
+  return {fingerprint: randomUUID()};
 }
 
 async function generateSop({recording}) {
@@ -88,6 +94,7 @@ async function compareAttempt({steps, attempt}) {
 export function createStandInAnalysis() {
   return {
     ingestVideo,
+    convertVideo,
     generateSop,
     compareAttempt,
     needsTranscript: () => false,

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {beforeEach, test} from 'node:test';
 import {ACCOUNT_GRANT, createMediaUrls, URL_PERIOD_SEC} from '../../src/features/videos/mediaUrls.js';
 import {fetchStatus} from '../support/assertions.js';
+import {getRequestPath} from '../support/deployment.js';
 import {createReadySop, createUser} from '../support/factories.js';
 import {useTestServer} from '../support/testServer.js';
 
@@ -87,4 +88,16 @@ test("refuses one video's signature for another video", async () => {
   const url = sop.videoUrl.replace(`/media/${sop.videoAssetId}`, `/media/${otherSop.videoAssetId}`);
 
   assert.equal(await fetchStatus(url), 404);
+});
+
+test('makes a browser ask before it reuses a cached file', async () => {
+  const {headers} = await fetch(sop.thumbnailUrl);
+
+  const response = await server
+    .request()
+    .get(getRequestPath(sop.thumbnailUrl))
+    .set('If-None-Match', headers.get('etag'));
+
+  assert.equal(headers.get('cache-control'), 'private, no-cache');
+  assert.equal(response.status, 304);
 });

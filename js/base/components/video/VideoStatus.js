@@ -8,10 +8,11 @@ import {Text} from '../Text';
 import {useAnnouncement} from '../useAnnouncement';
 
 /** Says why the video is not playing. Offline, it leaves the poster uncovered. */
-export function VideoStatus({isOffline, isCompact, hasFailed, onRetry}) {
+export function VideoStatus({isOffline, isCompact, status, onRetry}) {
   const styles = useStyles();
   const {colors} = useTheme();
   const {getText} = useLocale();
+  const hasFailed = status === 'failed';
   useAnnouncement(hasFailed && !isOffline ? getText('sops.video.failed') : null);
   if (isOffline) {
     return (
@@ -23,10 +24,20 @@ export function VideoStatus({isOffline, isCompact, hasFailed, onRetry}) {
       </View>
     );
   }
+  if (status === 'converting') {
+    return (
+      <View role="status" style={[styles.layer, styles.message]}>
+        <ActivityIndicator aria-hidden color={colors.onMedia} />
+        <Text variant={isCompact ? 'caption' : 'label'} color="onMedia" maxFontSizeMultiplier={1.2} isCentered>
+          {getText('sops.video.converting')}
+        </Text>
+      </View>
+    );
+  }
   if (hasFailed) {
     const reloadProps = {label: getText('sops.video.reload'), icon: 'refresh', onPress: onRetry};
     return (
-      <View style={[styles.layer, styles.failure]}>
+      <View style={[styles.layer, styles.message]}>
         <Text
           role="alert"
           variant={isCompact ? 'caption' : 'label'}
@@ -57,7 +68,7 @@ const useStyles = createStyles((colors) => ({
   layer: {position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, alignItems: 'center', justifyContent: 'center'},
   loading: {pointerEvents: 'none'},
   spinner: {padding: SPACING.md, borderRadius: RADIUS.pill, backgroundColor: colors.mediaOverlay},
-  failure: {gap: SPACING.sm, padding: SPACING.sm, backgroundColor: colors.mediaOverlay},
+  message: {gap: SPACING.sm, padding: SPACING.sm, backgroundColor: colors.mediaOverlay},
   notice: {
     position: 'absolute',
     top: SPACING.sm,

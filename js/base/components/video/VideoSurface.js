@@ -90,7 +90,7 @@ export function VideoSurface({
         </View>
       )}
       {(!isReady || (isBuffering && isPlaying)) && (
-        <VideoStatus isCompact={isCompact} isOffline={isOffline} hasFailed={status === 'failed'} onRetry={retryLoad} />
+        <VideoStatus isCompact={isCompact} isOffline={isOffline} status={status} onRetry={retryLoad} />
       )}
     </View>
   );

@@ -27,6 +27,7 @@ export const en = {
   'signIn.hint': 'On another device? Type the 8-digit code from the e-mail into the app.',
 
   'video.captions': 'Captions',
+  'video.converting': 'Preparing the video. It will appear here by itself.',
   'video.error': 'The video couldn’t be loaded. Check your connection.',
   'video.expert': 'Expert’s video',
   'video.trainee': 'Trainee’s video',
@@ -174,6 +175,8 @@ export const en = {
   'failure.not_a_video': 'That file is not a video, or it is damaged.',
   'failure.video_unsupported':
     'That video’s format is not supported. Film with the usual camera settings, at 4K or less.',
+  'failure.video_truncated':
+    'This video file is incomplete: its end is missing. Choose the original file, or record again.',
   'failure.video_too_short': 'The video is shorter than 5 seconds. Film the whole job.',
   'failure.video_too_long': 'The video is longer than 20 minutes. Trim it or record again.',
   'failure.video_too_large': 'The video is larger than 500 MB. Record it on this page, which makes a smaller file.',

@@ -28,6 +28,7 @@ export const es = {
   'signIn.hint': '¿Estás en otro dispositivo? Escribe en la aplicación el código de 8 dígitos del correo.',
 
   'video.captions': 'Subtítulos',
+  'video.converting': 'Preparando el vídeo. Aparecerá aquí automáticamente.',
   'video.error': 'No se pudo cargar el vídeo. Comprueba tu conexión.',
   'video.expert': 'Vídeo del experto',
   'video.trainee': 'Vídeo del aprendiz',
@@ -177,6 +178,8 @@ export const es = {
   'failure.not_a_video': 'Ese archivo no es un vídeo o está dañado.',
   'failure.video_unsupported':
     'El formato del vídeo no es compatible. Graba con los ajustes habituales, en 4K como máximo.',
+  'failure.video_truncated':
+    'Este archivo de vídeo está incompleto: le falta el final. Elige el archivo original o graba de nuevo.',
   'failure.video_too_short': 'El vídeo dura menos de 5 segundos. Graba toda la tarea.',
   'failure.video_too_long': 'El vídeo dura más de 20 minutos. Recórtalo o graba de nuevo.',
   'failure.video_too_large': 'El vídeo ocupa más de 500 MB. Grábalo en esta página, que crea un archivo más pequeño.',

@@ -29,6 +29,7 @@ export const fr = {
   'signIn.hint': 'Sur un autre appareil\u00a0? Saisissez dans l’application le code à 8 chiffres de l’e-mail.',
 
   'video.captions': 'Sous-titres',
+  'video.converting': 'Préparation de la vidéo. Elle apparaîtra ici automatiquement.',
   'video.error': 'Impossible de charger la vidéo. Vérifiez votre connexion.',
   'video.expert': 'Vidéo de l’expert',
   'video.trainee': 'Vidéo de l’apprenant',
@@ -184,6 +185,8 @@ export const fr = {
   'failure.not_a_video': 'Ce fichier n’est pas une vidéo, ou il est endommagé.',
   'failure.video_unsupported':
     'Ce format vidéo n’est pas pris en charge. Filmez avec les réglages habituels, en 4K au plus.',
+  'failure.video_truncated':
+    'Ce fichier vidéo est incomplet : il manque la fin. Choisissez le fichier d’origine, ou filmez à nouveau.',
   'failure.video_too_short': 'La vidéo dure moins de 5 secondes. Filmez toute la tâche.',
   'failure.video_too_long': 'La vidéo dure plus de 20 minutes. Raccourcissez-la ou filmez à nouveau.',
   'failure.video_too_large': 'La vidéo dépasse 500 Mo. Filmez depuis cette page, le fichier sera plus petit.',

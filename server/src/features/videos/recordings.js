@@ -1,10 +1,8 @@
-import {createWriteStream} from 'node:fs';
-import {join} from 'node:path';
 import {text as readText} from 'node:stream/consumers';
-import {pipeline} from 'node:stream/promises';
-import {RECORDING_FILE, VIDEO_FILE} from '../../analysis/files.js';
+import {RECORDING_FILE} from '../../analysis/files.js';
 import {deserializeRecording, serializeRecording} from '../../analysis/recording.js';
 import {getAssetKey} from '../../base/storage/keys.js';
+import {downloadVideo} from './videoFiles.js';
 import {getNarrationColumns} from './videos.js';
 
 async function transcribeAndSave({analysis, knex, storage}, run, {videoId, recording, videoPath}) {
@@ -21,15 +19,14 @@ async function transcribeAndSave({analysis, knex, storage}, run, {videoId, recor
  * directory. The video is transcribed only if no transcriber was available at ingestion, or its transcript is outdated.
  */
 export async function loadRecording(dependencies, run, videoId) {
-  const {analysis, storage} = dependencies;
-  const videoPath = join(run.directory, `${videoId}.mp4`);
-  const videoStream = await storage.read(getAssetKey(videoId, VIDEO_FILE));
-  await pipeline(videoStream, createWriteStream(videoPath), {signal: run.signal});
+  const {analysis, knex, storage} = dependencies;
+  const videoPath = await downloadVideo(dependencies, videoId, run);
+  const {convertedFingerprint} = await knex('videos').where({id: videoId}).first('convertedFingerprint');
 
   let recording = deserializeRecording(await readText(await storage.read(getAssetKey(videoId, RECORDING_FILE))));
   if (analysis.needsTranscript(recording)) {
     recording = await transcribeAndSave(dependencies, run, {videoId, recording, videoPath});
   }
   run.reportProgress('analyzing', 0);
-  return {...recording, videoPath};
+  return {...recording, fingerprints: recording.fingerprints.concat(convertedFingerprint ?? []), videoPath};
 }

@@ -5,7 +5,7 @@ import {FRAME_DIRECTORY, THUMBNAIL_FILE, VIDEO_FILE} from '../../analysis/files.
 import {ApiError, requireFound} from '../../base/errors.js';
 import {getAssetKey} from '../../base/storage/keys.js';
 import {formatWebVtt} from './captions.js';
-import {CAPTIONS_FILE, hasMediaAccess, URL_PERIOD_SEC} from './mediaUrls.js';
+import {CAPTIONS_FILE, hasMediaAccess} from './mediaUrls.js';
 import {findVideo} from './videos.js';
 
 const FRAME_FILE_PATTERN = new RegExp(`^${FRAME_DIRECTORY}/\\d{8}\\.jpg$`);
@@ -28,17 +28,28 @@ function getRequestedRange(request, response, sizeBytes) {
 
 async function sendStoredFile(storage, key, request, response) {
   const sizeBytes = requireFound(await storage.getSize(key), 'media file');
+  // A stored file never changes, but its link can be revoked, so a cache must ask before each use.
+  response.set({'Cache-Control': 'private, no-cache', ETag: `"${sizeBytes}"`});
+  if (request.fresh) {
+    response.status(304).end();
+    return;
+  }
   const range = getRequestedRange(request, response, sizeBytes);
   const content = request.method === 'HEAD' ? [] : await storage.read(key, range);
   response.type(extname(key)).set({
     'Accept-Ranges': 'bytes',
-    'Cache-Control': `private, max-age=${URL_PERIOD_SEC}, immutable`,
     'Content-Length': range ? range.end - range.start + 1 : sizeBytes,
   });
   if (range) {
     response.status(206).set('Content-Range', `bytes ${range.start}-${range.end}/${sizeBytes}`);
   }
   await pipeline(content, response);
+}
+
+async function requireConverted(knex, videoId) {
+  if (await knex('videos').where({id: videoId, conversionStatus: 'pending'}).first('id')) {
+    throw new ApiError('video_converting', `video ${videoId} has conversionStatus "pending"`);
+  }
 }
 
 export function createMediaRouter(dependencies) {
@@ -54,6 +65,9 @@ export function createMediaRouter(dependencies) {
     );
     // The signature is the credential, so other origins may embed the file.
     response.set({'Cross-Origin-Resource-Policy': 'cross-origin', 'X-Robots-Tag': 'noindex'});
+    if (fileName === VIDEO_FILE) {
+      await requireConverted(knex, videoId);
+    }
     if (fileName === CAPTIONS_FILE) {
       const video = requireFound(await findVideo(knex, videoId), 'media file');
       response.type('vtt').set('Cache-Control', 'no-store').send(formatWebVtt(video.captions));

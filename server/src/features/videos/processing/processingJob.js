@@ -4,6 +4,7 @@ import {AnalysisError} from '../../../base/AnalysisError.js';
 import {OutageError} from '../../../analysis/OutageError.js';
 import {isTransientError} from '../../../base/transientErrors.js';
 import {ingestUpload, rejectUpload} from '../uploads/ingestion.js';
+import {restartFailedConversion} from './conversionJob.js';
 import {openRun} from './processingRun.js';
 import {failProcessing, lockParent, PARENT_KINDS} from './processingState.js';
 
@@ -66,6 +67,7 @@ export async function runProcessingJob(dependencies, {kind, payload, helpers, ge
   async function ingestAndAnalyze(run) {
     run.speechContext = await getSpeechContext(parent);
     const videoId = parent.videoId ?? (await ingestUpload(dependencies, run));
+    await restartFailedConversion(knex, run, videoId);
     await analyze(run, {...parent, videoId});
   }
 

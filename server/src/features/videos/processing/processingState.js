@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {enqueueJob} from '../../../base/jobs/queue.js';
+import {enqueueFairJob} from '../../../base/jobs/fairQueue.js';
 
 /** The two kinds of row that own an upload and go through processing. Their tables share the columns used here. */
 export const PARENT_KINDS = {
@@ -11,8 +11,7 @@ export const IDLE_PROCESSING_COLUMNS = {phase: null, progress: null, errorCode: 
 
 // The queue waits e^n seconds after attempt n, so these attempts span about half an hour.
 const MAX_JOB_ATTEMPTS = 8;
-// The largest value of the queue's smallint column.
-const LAST_PRIORITY = 32767;
+const TASK_NAMES = Object.values(PARENT_KINDS).map(({taskName}) => taskName);
 
 /** The value of the `marker_secs` column. */
 export function serializeMarkers(markerSecs = []) {
@@ -24,23 +23,10 @@ export function lockParent(transaction, kind, conditions) {
   return transaction(PARENT_KINDS[kind].table).where(conditions).forNoKeyUpdate().first();
 }
 
-/** An account's nth waiting video runs after every other account's (n-1)th, so a backlog starves nobody. */
-async function getFairPriority(transaction, ownerId) {
-  // Without the lock, videos that arrive together would not count each other, and all get priority 0.
-  await transaction.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [ownerId]);
-  let backlogCount = 0;
-  for (const {table} of Object.values(PARENT_KINDS)) {
-    const [{count}] = await transaction(table).where({ownerId, status: 'processing'}).count();
-    backlogCount += Number(count);
-  }
-  return Math.min(backlogCount, LAST_PRIORITY);
-}
-
 /** Sets the locked `parent` to `processing` and enqueues its job. Only the job with this `runId` may finish it. */
 export async function startProcessing(transaction, kind, {id, ownerId}) {
   const {table, taskName} = PARENT_KINDS[kind];
   const runId = randomUUID();
-  const priority = await getFairPriority(transaction, ownerId);
   await transaction(table).where({id}).update({
     status: 'processing',
     phase: 'queued',
@@ -49,7 +35,8 @@ export async function startProcessing(transaction, kind, {id, ownerId}) {
     runId,
     updatedAt: transaction.fn.now(),
   });
-  await enqueueJob(transaction, taskName, {id, runId}, {key: runId, priority, maxAttempts: MAX_JOB_ATTEMPTS});
+  const options = {key: runId, maxAttempts: MAX_JOB_ATTEMPTS, workspaceId: ownerId, competingTaskNames: TASK_NAMES};
+  await enqueueFairJob(transaction, taskName, {id, runId}, options);
 }
 
 export async function failProcessing(transaction, kind, id, errorCode) {

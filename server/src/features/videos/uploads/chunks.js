@@ -83,10 +83,3 @@ export async function appendChunk({knex, storage}, upload, {offset, source}) {
     throw error;
   }
 }
-
-/** Yields the upload's bytes in order. */
-export async function* readChunks({knex, storage}, assetId) {
-  for (const {storageKey} of await knex('uploadChunks').where({assetId}).orderBy('startOffset')) {
-    yield* await storage.read(storageKey);
-  }
-}

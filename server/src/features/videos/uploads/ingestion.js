@@ -1,71 +1,80 @@
-import {createReadStream, createWriteStream} from 'node:fs';
+import {createReadStream} from 'node:fs';
 import {mkdir, rm} from 'node:fs/promises';
 import {join} from 'node:path';
-import {pipeline} from 'node:stream/promises';
+import pLimit from 'p-limit';
+import {VIDEO_FILE} from '../../../analysis/files.js';
+import {getAssetKey} from '../../../base/storage/keys.js';
+import {startConversion} from '../processing/conversionJob.js';
 import {PARENT_KINDS} from '../processing/processingState.js';
-import {enqueueJob} from '../../../base/jobs/queue.js';
-import {getAssetKey, getAssetPrefix, getChunkPrefix} from '../../../base/storage/keys.js';
+import {closeUpload, deleteFilesOfDeletedUpload, downloadVideo} from '../videoFiles.js';
 import {getNarrationColumns} from '../videos.js';
-import {readChunks} from './chunks.js';
+
+// A write mostly waits, for the disk's sync or the store's reply.
+const WRITE_CONCURRENCY = 8;
 
 async function getAssetId(knex, {kind, parentId}) {
   const {assetId} = await knex('uploads').where(PARENT_KINDS[kind].uploadColumn, parentId).first('assetId');
   return assetId;
 }
 
-/** Gives the upload its final status, and discards the original bytes. */
-async function closeUpload(transaction, assetId, {status, errorCode = null}) {
-  await transaction('uploads').where({assetId}).update({status, errorCode, updatedAt: transaction.fn.now()});
-  await transaction('uploadChunks').where({assetId}).delete();
-  await enqueueJob(transaction, 'deleteFiles', {prefix: getChunkPrefix(assetId)});
+/** Settles only when no write is in flight, so that none can follow the cleanup after a failure. */
+async function storeFiles({storage}, run, assetId, {files, outputDirectory}) {
+  const limit = pLimit(WRITE_CONCURRENCY);
+  const errors = [];
+  await limit.map(files, async (fileName) => {
+    if (errors.length === 0 && !run.signal.aborted) {
+      const source = createReadStream(join(outputDirectory, fileName));
+      await storage.write(getAssetKey(assetId, fileName), source).catch((error) => errors.push(error));
+    }
+  });
+  run.signal.throwIfAborted();
+  if (errors.length > 0) {
+    throw errors[0];
+  }
 }
 
-async function convertAndStore(dependencies, run, assetId) {
-  const {analysis, storage} = dependencies;
-  const inputPath = join(run.directory, 'upload');
+async function ingestAndStore(dependencies, run, assetId) {
   const outputDirectory = join(run.directory, 'output');
   await mkdir(outputDirectory);
-  await pipeline(readChunks(dependencies, assetId), createWriteStream(inputPath), {signal: run.signal});
-  const result = await analysis.ingestVideo({
-    inputPath,
+  const result = await dependencies.analysis.ingestVideo({
+    inputPath: await downloadVideo(dependencies, assetId, run),
     outputDirectory,
     speechContext: run.speechContext,
     onProgress: (fraction) => run.reportProgress('converting', fraction),
     signal: run.signal,
   });
-  for (const fileName of result.files) {
-    run.signal.throwIfAborted();
-    await storage.write(getAssetKey(assetId, fileName), createReadStream(join(outputDirectory, fileName)));
-  }
-  await Promise.all([inputPath, outputDirectory].map((path) => rm(path, {recursive: true})));
+  await storeFiles(dependencies, run, assetId, {files: result.files, outputDirectory});
+  await rm(outputDirectory, {recursive: true});
   return result;
 }
 
 async function storeVideo(dependencies, run, assetId) {
   run.reportProgress('converting', 0);
-  const {durationSec, frameSecs, recording} = await convertAndStore(dependencies, run, assetId);
-  await run.commit(async (transaction) => {
-    await transaction('videos')
-      .insert({id: assetId, durationSec, frameSecs: JSON.stringify(frameSecs), ...getNarrationColumns(recording)})
-      .onConflict('id')
-      .ignore();
+  const {durationSec, files, frameSecs, recording} = await ingestAndStore(dependencies, run, assetId);
+  await run.commit(async (transaction, parent) => {
+    // A concurrent run of the same job has stored it.
+    if (parent.videoId) {
+      return;
+    }
+    const columns = {durationSec, frameSecs: JSON.stringify(frameSecs), ...getNarrationColumns(recording)};
+    await transaction('videos').insert({id: assetId, ...columns});
     await transaction(PARENT_KINDS[run.kind].table).where({id: run.parentId}).update({videoId: assetId});
-    await closeUpload(transaction, assetId, {status: 'stored'});
+    if (files.includes(VIDEO_FILE)) {
+      await closeUpload(transaction, assetId, {status: 'stored'});
+    } else {
+      await startConversion(transaction, assetId, parent.ownerId);
+    }
   });
 }
 
-/** Turns the received upload of the run's SOP or attempt into a stored video. Returns the video's id. */
+/** Turns the received upload of the run's SOP or attempt into a video that can be analyzed. Returns the video's id. */
 export async function ingestUpload(dependencies, run) {
-  const {knex} = dependencies;
-  const assetId = await getAssetId(knex, run);
+  const assetId = await getAssetId(dependencies.knex, run);
   try {
     await storeVideo(dependencies, run, assetId);
     return assetId;
   } catch (error) {
-    // The job that a deletion enqueued may have run before this run wrote its files.
-    if (!(await knex('uploads').where({assetId}).first('id'))) {
-      await enqueueJob(knex, 'deleteFiles', {prefix: getAssetPrefix(assetId)});
-    }
+    await deleteFilesOfDeletedUpload(dependencies.knex, assetId);
     throw error;
   }
 }

@@ -1,3 +1,6 @@
+const CONVERTING_STATUS = 409;
+const CONVERSION_POLL_INTERVAL_MS = 3000;
+
 /** Reads `data-start-sec` and `data-end-sec`. Returns null for a step that has no time in the video. */
 export function readClip({dataset}) {
   if (dataset.startSec === '') {
@@ -8,12 +11,20 @@ export function readClip({dataset}) {
   return {startSec, endSec: endSec > startSec ? endSec : Infinity};
 }
 
+async function fetchIsConverting(url) {
+  const {pathname, search} = new URL(url);
+  const response = await fetch(pathname + search, {method: 'HEAD'}).catch(() => null);
+  return response?.status === CONVERTING_STATUS;
+}
+
 /**
  * Seeks and loops `video`. When its URL expires, playback continues from the same position with a renewed URL.
+ * While the server converts it, the `.video-converting` element shows.
  * Any other failure shows the `.video-error` element beside the video.
  */
 export function createVideoController(video, renewUrl) {
   const errorPanel = video.parentElement.querySelector('.video-error');
+  const conversionPanel = video.parentElement.querySelector('.video-converting');
   let loopedClip = null;
   let frameRequestId = null;
   // Some browsers drop a seek that is made before the metadata has loaded.
@@ -48,7 +59,20 @@ export function createVideoController(video, renewUrl) {
     }
   }
 
+  async function reloadAfterConversion() {
+    conversionPanel.hidden = false;
+    do {
+      await new Promise((resolve) => setTimeout(resolve, CONVERSION_POLL_INTERVAL_MS));
+    } while (await fetchIsConverting(video.src));
+    conversionPanel.hidden = true;
+    reload(video.src);
+  }
+
   async function recover() {
+    if (await fetchIsConverting(video.src)) {
+      await reloadAfterConversion();
+      return;
+    }
     const url = await renewUrl(video.src);
     if (url === video.src) {
       errorPanel.hidden = false;

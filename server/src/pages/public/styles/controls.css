@@ -179,7 +179,8 @@ progress::-moz-progress-bar {
   object-fit: contain;
 }
 
-.video-error {
+.video-error,
+.video-converting {
   position: absolute;
   inset: 0;
   display: grid;

@@ -7,6 +7,7 @@ const REJECTION_CODES = [
   'file_unreadable',
   'not_a_video',
   'video_unsupported',
+  'video_truncated',
   'video_too_short',
   'video_too_long',
   'video_too_large',
