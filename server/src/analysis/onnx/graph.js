@@ -1,5 +1,4 @@
 import onnxProto from 'onnx-proto';
-import {InferenceSession} from 'onnxruntime-node';
 
 const {AttributeProto, ModelProto, TensorProto} = onnxProto.onnx;
 
@@ -16,8 +15,6 @@ const DATA_TYPES = {
   BigInt64Array: TensorProto.DataType.INT64,
 };
 export const FLOAT_TYPE = TensorProto.DataType.FLOAT;
-/** Each analysis thread runs its own sessions, so a session starts no threads. */
-const SESSION_OPTIONS = {intraOpNumThreads: 1, interOpNumThreads: 1};
 
 function createAttribute([name, value]) {
   const {INT, INTS} = AttributeProto.AttributeType;
@@ -64,10 +61,6 @@ export function createGraph() {
       graph.output.push({name, type: {tensorType: {elemType: FLOAT_TYPE}}});
     },
 
-    /** The session's `run` blocks the calling thread. */
-    createSession() {
-      const model = ModelProto.encode({irVersion: IR_VERSION, opsetImport: OPERATOR_SETS, graph}).finish();
-      return InferenceSession.create(model, SESSION_OPTIONS);
-    },
+    serialize: () => ModelProto.encode({irVersion: IR_VERSION, opsetImport: OPERATOR_SETS, graph}).finish(),
   };
 }

@@ -12,12 +12,11 @@ async function readPixels(imagePath) {
 /** Returns a function from image files, `[{timeSec, path}]`, to the frames of a recording. It blocks its thread. */
 export async function loadFrameEmbedder() {
   const computeEmbedding = await loadMobileNet();
-  return async function embedFrames(frameFiles) {
-    const images = await Promise.all(frameFiles.map((frameFile) => readPixels(frameFile.path)));
-    return images.map((pixels, index) => ({
-      timeSec: frameFiles[index].timeSec,
-      embedding: computeEmbedding(pixels),
-      ...measureImageQuality(pixels, INPUT_SIZE),
-    }));
-  };
+
+  async function embedFrame({timeSec, path}) {
+    const pixels = await readPixels(path);
+    return {timeSec, embedding: await computeEmbedding(pixels), ...measureImageQuality(pixels, INPUT_SIZE)};
+  }
+
+  return (frameFiles) => Promise.all(frameFiles.map(embedFrame));
 }

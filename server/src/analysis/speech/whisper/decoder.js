@@ -1,4 +1,5 @@
 import {Tensor} from 'onnxruntime-node';
+import {createSession} from '../../onnx/session.js';
 import {buildDecoderGraph} from './decoderGraph.js';
 
 /**
@@ -18,7 +19,7 @@ function getRow({data, dims: [, rowLength]}, index) {
  */
 export async function loadDecoder(checkpoint, alignmentHeads) {
   const {n_text_layer: layerCount, n_text_head: headCount, n_text_state: width} = checkpoint.dimensions;
-  const session = await buildDecoderGraph(checkpoint, alignmentHeads).createSession();
+  const session = await createSession(buildDecoderGraph(checkpoint, alignmentHeads).serialize());
   const cacheNames = Array.from({length: layerCount}, (_, layer) => [`key${layer}`, `value${layer}`]).flat();
 
   return function createDecoder(audio, maxEntryCount) {

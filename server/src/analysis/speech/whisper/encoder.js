@@ -1,5 +1,6 @@
 import {Tensor} from 'onnxruntime-node';
 import {createGraph} from '../../onnx/graph.js';
+import {createSession} from '../../onnx/session.js';
 import {addLogMelSpectrogram, HOP_SIZE} from './features.js';
 import {createLayers} from './layers.js';
 
@@ -50,7 +51,7 @@ function buildGraph(checkpoint, melFilters) {
  * layer attends to.
  */
 export async function loadEncoder(checkpoint, melFilters) {
-  const session = await buildGraph(checkpoint, melFilters).createSession();
+  const session = await createSession(buildGraph(checkpoint, melFilters).serialize());
   return function encodeAudio(samples) {
     const paddedSamples = new Float32Array(checkpoint.dimensions.n_audio_ctx * SAMPLES_PER_POSITION);
     paddedSamples.set(samples);
