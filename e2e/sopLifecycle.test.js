@@ -43,7 +43,7 @@ async function startHeldUpload() {
   const chunkRequest = page.waitForRequest((request) => request.method() === 'PUT');
   await submitTitle(page, TITLE);
   await chunkRequest;
-  const listSops = () => stack.server.knex('sops').where({ownerId: user.id});
+  const listSops = () => stack.server.knex('sops').where({workspaceId: user.id});
   return {page, releaseChunks, listSops};
 }
 

@@ -5,7 +5,8 @@ info:
   description: |
     A resource is returned bare; a list is `{items, nextCursor}`. Every error is an `Error`.
     401 means only that the session token is missing or invalid, and 403 is never sent.
-    Another user's resource, and a revoked or expired invite, upload token or media URL, is 404.
+    Another workspace's resource, and a revoked or expired invite, upload token or media URL, is 404.
+    A member whose role does not allow an operation gets 404 `role_required`.
     An attempt's `summary` is in the language of `Accept-Language`: English, French or Spanish.
     JSON bodies are limited to 1 MB. Text with NUL or a lone surrogate is refused with 400.
     Media URLs are signed, support Range, and are valid for 6 to 12 hours; fetch the resource again for new ones.
@@ -103,11 +104,15 @@ paths:
   /me:
     get:
       operationId: getCurrentUser
+      parameters:
+        - $ref: '#/components/parameters/WorkspaceId'
       responses:
         '200': {$ref: '#/components/responses/User'}
         default: {$ref: '#/components/responses/Error'}
     patch:
       operationId: updateCurrentUser
+      parameters:
+        - $ref: '#/components/parameters/WorkspaceId'
       requestBody:
         required: true
         content:
@@ -124,7 +129,7 @@ paths:
         default: {$ref: '#/components/responses/Error'}
     delete:
       operationId: deleteCurrentUser
-      summary: Deletes the account with its SOPs, assessments and files. Attempts made as a trainee stay with their manager.
+      summary: Deletes the account, and each workspace whose only member it is. 409 `last_admin`. Attempts made as a trainee stay with their manager.
       responses:
         '204': {description: Deleted.}
         default: {$ref: '#/components/responses/Error'}
@@ -135,6 +140,8 @@ paths:
       description: |
         `currentPassword` may be omitted when the account has no password, or when this session came from
         `/auth/verify` less than 15 minutes ago. Otherwise 400 `current_password_required` or `invalid_credentials`.
+      parameters:
+        - $ref: '#/components/parameters/WorkspaceId'
       requestBody:
         required: true
         content:
@@ -149,11 +156,208 @@ paths:
       responses:
         '200': {$ref: '#/components/responses/User'}
         default: {$ref: '#/components/responses/Error'}
+  /me/invitations:
+    get:
+      operationId: listOwnInvitations
+      summary: The unexpired invitations to the user's address, newest first.
+      responses:
+        '200':
+          description: All of them.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items: {type: array, items: {$ref: '#/components/schemas/Invitation'}}
+                  nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        default: {$ref: '#/components/responses/Error'}
+  /me/invitations/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    delete:
+      operationId: declineInvitation
+      summary: Deletes an invitation to the user.
+      responses:
+        '204': {description: Declined.}
+        default: {$ref: '#/components/responses/Error'}
+  /me/invitations/{id}/accept:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: acceptInvitation
+      summary: Makes the user a member.
+      responses:
+        '200': {$ref: '#/components/responses/Workspace'}
+        default: {$ref: '#/components/responses/Error'}
+
+  /workspaces:
+    get:
+      operationId: listWorkspaces
+      summary: The user's workspaces, the default one first.
+      responses:
+        '200':
+          description: All of them.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items: {type: array, items: {$ref: '#/components/schemas/Workspace'}}
+                  nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        default: {$ref: '#/components/responses/Error'}
+  /workspaces/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    patch:
+      operationId: updateWorkspace
+      summary: Needs `manageWorkspace`. `glossary` replaces the whole list.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              minProperties: 1
+              properties:
+                name: {type: string, minLength: 1, maxLength: 80, pattern: '\S'}
+                requiresSecondApprover: {type: boolean}
+                glossary:
+                  {type: array, maxItems: 200, items: {type: string, minLength: 1, maxLength: 60, pattern: '\S'}}
+      responses:
+        '200': {$ref: '#/components/responses/Workspace'}
+        default: {$ref: '#/components/responses/Error'}
+  /workspaces/{id}/members:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: listMembers
+      summary: Oldest first.
+      responses:
+        '200':
+          description: All of them.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items: {type: array, items: {$ref: '#/components/schemas/Member'}}
+                  nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        default: {$ref: '#/components/responses/Error'}
+  /workspaces/{id}/members/{userId}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+      - {name: userId, in: path, required: true, schema: {$ref: '#/components/schemas/Id'}}
+    patch:
+      operationId: updateMember
+      summary: Needs `manageMembers`. 409 `last_admin`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [role]
+              properties:
+                role: {$ref: '#/components/schemas/Role'}
+      responses:
+        '200': {$ref: '#/components/responses/Member'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: removeMember
+      summary: Needs `manageMembers`, except to leave. 409 `last_admin`. A workspace is deleted with its last member.
+      responses:
+        '204': {description: Removed.}
+        default: {$ref: '#/components/responses/Error'}
+  /workspaces/{id}/invitations:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: listInvitations
+      summary: Needs `manageMembers`. Unexpired ones, newest first.
+      responses:
+        '200':
+          description: All of them.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items: {type: array, items: {$ref: '#/components/schemas/Invitation'}}
+                  nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createInvitation
+      summary: Needs `manageMembers`. Mails an invitation, valid for 14 days; a repeated call renews it. 409 `already_member`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [email, role]
+              properties:
+                email: {$ref: '#/components/schemas/EmailInput'}
+                role: {$ref: '#/components/schemas/Role'}
+      responses:
+        '201': {$ref: '#/components/responses/Invitation'}
+        default: {$ref: '#/components/responses/Error'}
+  /workspaces/{id}/invitations/{invitationId}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+      - {name: invitationId, in: path, required: true, schema: {$ref: '#/components/schemas/Id'}}
+    delete:
+      operationId: revokeInvitation
+      summary: Needs `manageMembers`.
+      responses:
+        '204': {description: Revoked.}
+        default: {$ref: '#/components/responses/Error'}
+  /workspaces/{id}/glossary-suggestions:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: listGlossarySuggestions
+      summary: Needs `manageWorkspace`. Up to 20 words that authors corrected and the glossary lacks, most frequent first.
+      responses:
+        '200':
+          description: All of them.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items: {type: array, items: {$ref: '#/components/schemas/GlossarySuggestion'}}
+                  nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        default: {$ref: '#/components/responses/Error'}
+  /workspaces/{id}/glossary-suggestions/{suggestionId}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+      - {name: suggestionId, in: path, required: true, schema: {$ref: '#/components/schemas/Id'}}
+    delete:
+      operationId: dismissGlossarySuggestion
+      summary: Needs `manageWorkspace`.
+      responses:
+        '204': {description: The term is not suggested again.}
+        default: {$ref: '#/components/responses/Error'}
 
   /plan/receipt:
     post:
       operationId: submitReceipt
       summary: 400 `invalid_receipt`, `purchase_pending` or `purchase_revoked`; 409 `purchase_in_use`; 503 `store_unavailable`.
+      parameters:
+        - $ref: '#/components/parameters/WorkspaceId'
       requestBody:
         required: true
         content:
@@ -183,14 +387,19 @@ paths:
   /sops:
     get:
       operationId: listSops
-      summary: The user's SOPs, newest first.
+      summary: The workspace's SOPs, newest first.
       parameters:
+        - $ref: '#/components/parameters/WorkspaceId'
         - name: q
           in: query
           allowReserved: true
           allowEmptyValue: true
-          description: Word prefixes to find in titles, steps and tools. Case and accents are ignored.
+          description: Word prefixes to find in numbers, titles, steps and tools. Case, accents and plurals are ignored.
           schema: {type: string, maxLength: 200}
+        - name: publishingState
+          in: query
+          description: '`published` is every SOP with a `publishedRevision`. When omitted, all but the archived ones.'
+          schema: {$ref: '#/components/schemas/PublishingState'}
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -209,6 +418,8 @@ paths:
     post:
       operationId: createSop
       summary: Idempotent by `id`. 402 `sop_limit_reached`.
+      parameters:
+        - $ref: '#/components/parameters/WorkspaceId'
       requestBody:
         required: true
         content:
@@ -236,7 +447,9 @@ paths:
     patch:
       operationId: updateSop
       summary: Saves a revision with the same steps. 409 `stale_revision` when `baseRevision` is not current.
-      description: Before the first revision only `title` and `description` can change (409 `sop_not_ready`).
+      description: |
+        Before the first revision, `purpose` and `tools` cannot change (409 `sop_not_ready`).
+        `documentNumber` (409 `document_number_in_use`) and `nextReviewOn` make no revision.
       requestBody:
         required: true
         content:
@@ -251,12 +464,14 @@ paths:
                 description: {$ref: '#/components/schemas/SopDescription'}
                 purpose: {$ref: '#/components/schemas/SopPurpose'}
                 tools: {$ref: '#/components/schemas/SopTools'}
+                documentNumber: {type: string, minLength: 1, maxLength: 40, pattern: '\S'}
+                nextReviewOn: {$ref: '#/components/schemas/NullableDate'}
       responses:
         '200': {$ref: '#/components/responses/Sop'}
         default: {$ref: '#/components/responses/Error'}
     delete:
       operationId: deleteSop
-      summary: Deletes the SOP with its revisions, assessments, attempts, uploads and files.
+      summary: Deletes the SOP with its revisions, assessments, attempts, uploads and files. See `canDelete`.
       responses:
         '204': {description: Deleted.}
         default: {$ref: '#/components/responses/Error'}
@@ -309,12 +524,61 @@ paths:
       - $ref: '#/components/parameters/Id'
     post:
       operationId: reviewSop
-      summary: Marks the current revision as reviewed and clears its steps' `needsReview`. Later edits stay reviewed.
+      summary: Publishes the latest revision and clears its steps' `needsReview`. 409 `second_approver_required`.
       requestBody:
         required: false
         content:
           application/json:
-            schema: {$ref: '#/components/schemas/RevisionPrecondition'}
+            schema: {$ref: '#/components/schemas/Publication'}
+      responses:
+        '200': {$ref: '#/components/responses/Sop'}
+        default: {$ref: '#/components/responses/Error'}
+  /sops/{id}/submit:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: submitSop
+      summary: Sends the latest revision for approval, and mails the other members. Does nothing unless it is a draft.
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/Publication'}
+      responses:
+        '200': {$ref: '#/components/responses/Sop'}
+        default: {$ref: '#/components/responses/Error'}
+  /sops/{id}/return:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: returnSop
+      summary: Makes the waiting revision a draft again, and mails its author. 409 `sop_not_waiting`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [comment]
+              properties:
+                baseRevision: {$ref: '#/components/schemas/RevisionNumber'}
+                comment: {type: string, minLength: 1, maxLength: 1000, pattern: '\S'}
+      responses:
+        '200': {$ref: '#/components/responses/Sop'}
+        default: {$ref: '#/components/responses/Error'}
+  /sops/{id}/archive:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: archiveSop
+      summary: Needs `archiveSops`. Revokes the link and the invites. Changes and new links then get 409 `sop_archived`.
+      responses:
+        '200': {$ref: '#/components/responses/Sop'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: unarchiveSop
+      summary: Needs `archiveSops`. The revoked link and invites stay revoked.
       responses:
         '200': {$ref: '#/components/responses/Sop'}
         default: {$ref: '#/components/responses/Error'}
@@ -368,7 +632,7 @@ paths:
       - $ref: '#/components/parameters/Revision'
     post:
       operationId: restoreSopRevision
-      summary: Copies the revision, with its review status, to a new revision.
+      summary: Copies the revision to a new, unreviewed one.
       requestBody:
         required: false
         content:
@@ -457,6 +721,7 @@ paths:
       operationId: listAssessments
       summary: Ordered by SOP (newest first), then newest first, so the items of one SOP are adjacent.
       parameters:
+        - $ref: '#/components/parameters/WorkspaceId'
         - {name: toReview, in: query, description: Only those with an attempt to review., schema: {type: boolean}}
         - {name: sopId, in: query, schema: {$ref: '#/components/schemas/Id'}}
         - $ref: '#/components/parameters/Cursor'
@@ -478,7 +743,7 @@ paths:
                     description: One for each SOP on this page, in order.
                     items: {$ref: '#/components/schemas/AssessmentGroup'}
                   toReviewCount:
-                    {type: integer, description: 'Assessments of the account with an attempt to review, up to 100.'}
+                    {type: integer, description: 'Assessments of the workspace with an attempt to review, up to 100.'}
         default: {$ref: '#/components/responses/Error'}
     post:
       operationId: createAssessment
@@ -570,6 +835,7 @@ paths:
       operationId: listTrainees
       summary: Up to 50 distinct trainee names, most recently invited first. Never paged.
       parameters:
+        - $ref: '#/components/parameters/WorkspaceId'
         - name: q
           in: query
           allowReserved: true
@@ -600,6 +866,7 @@ paths:
       operationId: getSkillsMatrix
       summary: Trainees by SOPs, paged by trainee in name order. Names that differ only in case are one trainee.
       parameters:
+        - $ref: '#/components/parameters/WorkspaceId'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -613,6 +880,8 @@ paths:
     get:
       operationId: exportResults
       summary: One row for each attempt, and one for each assessment without an attempt. UTF-8 with BOM.
+      parameters:
+        - $ref: '#/components/parameters/WorkspaceId'
       responses:
         '200':
           description: The export.
@@ -658,7 +927,7 @@ paths:
         default: {$ref: '#/components/responses/Error'}
     post:
       operationId: createAttempt
-      summary: Idempotent by `id`. 402 `pro_plan_required` (the assessment creator's plan); 409 `attempt_limit_reached`.
+      summary: Idempotent by `id`. 402 `pro_plan_required` (the workspace's plan); 409 `attempt_limit_reached`.
       description: |
         The session token is optional; with it, the attempt is listed among the user's own.
         Until the video has been received, a repeated call replaces `revision` and `markerSecs`.
@@ -693,7 +962,7 @@ paths:
       - $ref: '#/components/parameters/Id'
     get:
       operationId: getAttempt
-      summary: For the assessment's creator, and for the signed-in trainee who recorded it.
+      summary: For a member with `manageTraining`, and for the signed-in trainee who recorded it.
       responses:
         '200': {$ref: '#/components/responses/Attempt'}
         default: {$ref: '#/components/responses/Error'}
@@ -808,6 +1077,11 @@ components:
   parameters:
     Id: {name: id, in: path, required: true, schema: {$ref: '#/components/schemas/Id'}}
     Revision: {name: revision, in: path, required: true, schema: {$ref: '#/components/schemas/RevisionNumber'}}
+    WorkspaceId:
+      name: Workspace-Id
+      in: header
+      description: The user's default workspace when omitted. 404 `not_a_member` when the user is not in it.
+      schema: {$ref: '#/components/schemas/Id'}
     Cursor:
       name: cursor
       in: query
@@ -825,8 +1099,17 @@ components:
     User:
       description: The signed-in user.
       content: {application/json: {schema: {$ref: '#/components/schemas/User'}}}
+    Workspace:
+      description: The workspace.
+      content: {application/json: {schema: {$ref: '#/components/schemas/Workspace'}}}
+    Member:
+      description: The member.
+      content: {application/json: {schema: {$ref: '#/components/schemas/Member'}}}
+    Invitation:
+      description: The invitation.
+      content: {application/json: {schema: {$ref: '#/components/schemas/Invitation'}}}
     Sop:
-      description: The SOP with its current revision.
+      description: The SOP with its latest revision.
       content: {application/json: {schema: {$ref: '#/components/schemas/Sop'}}}
     Link:
       description: The link.
@@ -851,6 +1134,7 @@ components:
         - invalid_code
         - code_attempts_exhausted
         - current_password_required
+        - sign_up_closed
         - invalid_receipt
         - purchase_pending
         - purchase_revoked
@@ -861,12 +1145,20 @@ components:
         - pro_plan_required
         # 404, 405
         - not_found
+        - not_a_member
+        - role_required
         - method_not_allowed
         # 409
         - id_conflict
         - stale_revision
         - sop_not_ready
         - sop_processing
+        - sop_not_waiting
+        - sop_archived
+        - second_approver_required
+        - document_number_in_use
+        - last_admin
+        - already_member
         - offset_mismatch
         - video_exists
         - video_missing
@@ -921,6 +1213,7 @@ components:
         message: {type: string, description: Technical; clients show their own text for `code`.}
         offset: {type: integer, description: 'With `offset_mismatch`: the stored offset.'}
         revision: {type: integer, description: 'With `stale_revision`: the current revision.'}
+        workspaceId: {type: string, description: With `not_a_member` and `last_admin`.}
         retryAfterSec: {type: integer, description: With `rate_limited`.}
 
     Id:
@@ -929,6 +1222,7 @@ components:
       pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$'
     Timestamp: {type: string, format: date-time}
     NullableTimestamp: {type: [string, 'null'], format: date-time}
+    NullableDate: {type: [string, 'null'], format: date, pattern: '^2'}
     NullableString: {type: [string, 'null']}
     NullableSeconds: {type: [number, 'null'], minimum: 0, maximum: 3600}
     NextCursor: {type: [string, 'null']}
@@ -943,6 +1237,8 @@ components:
     SopPurpose: {type: string, maxLength: 2000}
     SopTools: {type: array, maxItems: 50, items: {type: string, minLength: 1, maxLength: 100, pattern: '\S'}}
     SopStatus: {type: string, enum: [uploading, processing, ready, failed]}
+    PublishingState: {type: string, enum: [draft, waiting, published, archived]}
+    Role: {type: string, enum: [author, manager, admin]}
     AttemptStatus: {type: string, enum: [uploading, processing, scored, failed]}
     ProcessingPhase:
       description: Null unless the status is `processing`.
@@ -956,6 +1252,14 @@ components:
       additionalProperties: false
       properties:
         baseRevision: {$ref: '#/components/schemas/RevisionNumber'}
+    Publication:
+      type: object
+      description: In a review, an omitted value keeps the one that was sent for approval.
+      additionalProperties: false
+      properties:
+        baseRevision: {$ref: '#/components/schemas/RevisionNumber'}
+        changeNote: {type: [string, 'null'], maxLength: 1000}
+        requiresRetraining: {type: boolean}
     Link:
       type: object
       additionalProperties: false
@@ -966,12 +1270,13 @@ components:
     User:
       type: object
       additionalProperties: false
-      required: [id, email, displayName, language, plan, sopCount, sopLimit, hasPassword, createdAt]
+      required: [id, email, displayName, language, workspaceId, plan, sopCount, sopLimit, hasPassword, createdAt]
       properties:
         id: {type: string, description: Also the `appAccountToken` and `obfuscatedAccountId` of a purchase.}
         email: {type: string}
         displayName: {type: string, description: Empty until the user sets it.}
         language: {$ref: '#/components/schemas/Language'}
+        workspaceId: {type: string, description: 'The selected workspace, which the next three fields describe.'}
         plan: {type: string, enum: [free, pro]}
         sopCount: {type: integer}
         sopLimit: {type: [integer, 'null'], description: '5 on the free plan, null on pro.'}
@@ -1001,6 +1306,69 @@ components:
             purchaseJson: {type: string, maxLength: 8192}
             signature: {type: string, maxLength: 2048}
 
+    Workspace:
+      type: object
+      additionalProperties: false
+      required: [id, name, role, plan, isDefault, memberCount, requiresSecondApprover, glossary, permissions]
+      properties:
+        id: {type: string}
+        name: {type: string, description: 'Empty until it is set, or until the first invitation.'}
+        role: {$ref: '#/components/schemas/Role'}
+        plan: {type: string, enum: [free, pro]}
+        isDefault: {type: boolean, description: Selected when a request has no Workspace-Id.}
+        memberCount: {type: integer}
+        requiresSecondApprover: {type: boolean, description: The author of a revision cannot publish it.}
+        glossary: {type: array, items: {type: string}, description: Terms that the speech recognizer is told.}
+        permissions:
+          type: array
+          description: What `role` allows. `manageTraining` covers assessments, trainees, results and reports.
+          items:
+            type: string
+            enum:
+              [
+                readWorkspace,
+                readSops,
+                editSops,
+                deleteSops,
+                archiveSops,
+                manageTraining,
+                manageMembers,
+                managePlan,
+                manageWorkspace,
+              ]
+    Member:
+      type: object
+      additionalProperties: false
+      required: [userId, displayName, email, role, joinedAt]
+      properties:
+        userId: {type: string}
+        displayName: {type: string}
+        email: {type: string}
+        role: {$ref: '#/components/schemas/Role'}
+        joinedAt: {$ref: '#/components/schemas/Timestamp'}
+    Invitation:
+      type: object
+      additionalProperties: false
+      required: [id, workspaceId, workspaceName, email, role, inviterName, createdAt, expiresAt]
+      properties:
+        id: {type: string}
+        workspaceId: {type: string}
+        workspaceName: {type: string}
+        email: {type: string}
+        role: {$ref: '#/components/schemas/Role'}
+        inviterName: {type: string, description: 'The display name, or the address of an inviter who has none.'}
+        createdAt: {$ref: '#/components/schemas/Timestamp'}
+        expiresAt: {$ref: '#/components/schemas/Timestamp'}
+    GlossarySuggestion:
+      type: object
+      additionalProperties: false
+      required: [id, term, replacedText, correctionCount]
+      properties:
+        id: {type: string}
+        term: {type: string}
+        replacedText: {type: string, description: What the generated text last had in its place.}
+        correctionCount: {type: integer}
+
     SopSummary:
       type: object
       required:
@@ -1019,6 +1387,12 @@ components:
           stepCount,
           revision,
           reviewedAt,
+          documentNumber,
+          publishedRevision,
+          publishingState,
+          isAiDraft,
+          nextReviewOn,
+          archivedAt,
           shareEnabled,
           createdAt,
           updatedAt,
@@ -1037,7 +1411,15 @@ components:
         durationSec: {type: [integer, 'null']}
         stepCount: {type: integer}
         revision: {$ref: '#/components/schemas/RevisionNumber'}
-        reviewedAt: {type: [string, 'null'], format: date-time, description: Null while the text is an AI draft.}
+        reviewedAt: {type: [string, 'null'], format: date-time, description: Of the latest revision.}
+        documentNumber: {type: string, description: Unique in the workspace.}
+        publishedRevision:
+          type: [integer, 'null']
+          description: What the link and invites show. While it is null, they show the latest revision.
+        publishingState: {$ref: '#/components/schemas/PublishingState'}
+        isAiDraft: {type: boolean, description: The latest revision holds generated text that nobody has reviewed.}
+        nextReviewOn: {$ref: '#/components/schemas/NullableDate'}
+        archivedAt: {$ref: '#/components/schemas/NullableTimestamp'}
         shareEnabled: {type: boolean}
         createdAt: {$ref: '#/components/schemas/Timestamp'}
         updatedAt: {$ref: '#/components/schemas/Timestamp'}
@@ -1057,11 +1439,17 @@ components:
               captionsUrl,
               narrationStatus,
               reviewedBy,
+              latest,
+              published,
+              canPublish,
+              canDelete,
+              hasConfirmedResults,
+              isSharingStopped,
               shareToken,
               shareUrl,
             ]
           properties:
-            ownerId: {type: string}
+            ownerId: {type: string, description: The workspace's id.}
             videoAssetId: {$ref: '#/components/schemas/NullableString'}
             videoUrl: {$ref: '#/components/schemas/NullableString'}
             purpose: {type: string}
@@ -1071,6 +1459,16 @@ components:
             captionsUrl: {type: [string, 'null'], description: The captions as WebVTT; null when there are none.}
             narrationStatus: {$ref: '#/components/schemas/NarrationStatus'}
             reviewedBy: {type: [string, 'null'], description: The reviewer's display name; may be empty.}
+            latest:
+              oneOf: [{$ref: '#/components/schemas/RevisionSummary'}, {type: 'null'}]
+            published:
+              description: It has no `reviewedAt` when it was edited after a review, before publishing existed.
+              oneOf: [{$ref: '#/components/schemas/RevisionSummary'}, {type: 'null'}]
+            canPublish:
+              {type: boolean, description: False when the caller wrote the latest revision and another must approve.}
+            canDelete: {type: boolean, description: 'An author can delete their own SOP, while it has no assessments.'}
+            hasConfirmedResults: {type: boolean}
+            isSharingStopped: {type: boolean, description: The link was revoked and none was made since.}
             shareToken: {$ref: '#/components/schemas/NullableString'}
             shareUrl: {$ref: '#/components/schemas/NullableString'}
     Step:
@@ -1123,13 +1521,41 @@ components:
         url: {type: string}
     RevisionSummary:
       type: object
-      required: [revision, source, restoredFrom, title, stepCount, reviewedAt, reviewedBy, createdAt]
+      required:
+        [
+          revision,
+          source,
+          restoredFrom,
+          title,
+          stepCount,
+          authorId,
+          authorName,
+          isAiDraft,
+          changeNote,
+          requiresRetraining,
+          submittedAt,
+          returnedAt,
+          returnedBy,
+          returnComment,
+          reviewedAt,
+          reviewedBy,
+          createdAt,
+        ]
       properties:
         revision: {type: integer}
         source: {type: string, enum: [generated, edited, restored]}
         restoredFrom: {type: [integer, 'null']}
         title: {type: string}
         stepCount: {type: integer}
+        authorId: {type: string, description: 'Who saved or restored it, or asked for its generation.'}
+        authorName: {type: string, description: The display name at the time; may be empty.}
+        isAiDraft: {type: boolean}
+        changeNote: {$ref: '#/components/schemas/NullableString'}
+        requiresRetraining: {type: boolean}
+        submittedAt: {$ref: '#/components/schemas/NullableTimestamp'}
+        returnedAt: {$ref: '#/components/schemas/NullableTimestamp'}
+        returnedBy: {$ref: '#/components/schemas/NullableString'}
+        returnComment: {$ref: '#/components/schemas/NullableString'}
         reviewedAt: {$ref: '#/components/schemas/NullableTimestamp'}
         reviewedBy: {$ref: '#/components/schemas/NullableString'}
         createdAt: {$ref: '#/components/schemas/Timestamp'}
@@ -1137,8 +1563,9 @@ components:
       allOf:
         - $ref: '#/components/schemas/RevisionSummary'
         - type: object
-          required: [description, purpose, tools, steps]
+          required: [description, purpose, tools, steps, videoUrl]
           properties:
+            videoUrl: {$ref: '#/components/schemas/NullableString'}
             description: {$ref: '#/components/schemas/NullableString'}
             purpose: {type: string}
             tools: {type: array, items: {type: string}}
@@ -1467,7 +1894,12 @@ components:
           purpose,
           tools,
           revision,
+          documentNumber,
+          isAiDraft,
+          isEditedSinceReview,
           reviewedAt,
+          reviewedBy,
+          nextReviewOn,
           steps,
           captions,
           captionsUrl,
@@ -1488,8 +1920,13 @@ components:
         description: {$ref: '#/components/schemas/NullableString'}
         purpose: {type: string}
         tools: {type: array, items: {type: string}}
-        revision: {type: integer}
+        revision: {type: integer, description: 'The published revision, or the latest while there is none.'}
+        documentNumber: {type: string}
+        isAiDraft: {type: boolean}
+        isEditedSinceReview: {type: boolean, description: 'It was edited after a review, before publishing existed.'}
         reviewedAt: {$ref: '#/components/schemas/NullableTimestamp'}
+        reviewedBy: {$ref: '#/components/schemas/NullableString'}
+        nextReviewOn: {$ref: '#/components/schemas/NullableDate'}
         steps: {type: array, items: {$ref: '#/components/schemas/Step'}}
         captions: {type: array, items: {$ref: '#/components/schemas/Caption'}}
         captionsUrl: {type: [string, 'null'], description: The captions as WebVTT; null when there are none.}
@@ -1500,7 +1937,7 @@ components:
         attemptLimit:
           {type: integer, description: '5. Failed and unfinished attempts do not count, up to 20 attempts in all.'}
         remainingAttemptCount: {type: integer}
-        isScoringAvailable: {type: boolean, description: False while the assessment's creator is on the free plan.}
+        isScoringAvailable: {type: boolean, description: False while the workspace is on the free plan.}
     InviteAttempt:
       allOf:
         - $ref: '#/components/schemas/AttemptSummary'

@@ -18,8 +18,8 @@ async function createAccount(server, plan) {
   const anonymousClient = createDemoClient(server.url);
   await anonymousClient.post('/auth/link', {email});
   const [code] = server.mails.findLast((mail) => mail.to === email).text.match(/^\d{8}$/m);
-  const {token} = await anonymousClient.post('/auth/verify', {email, code});
-  await server.knex('users').where({email}).update({plan});
+  const {token, user} = await anonymousClient.post('/auth/verify', {email, code});
+  await server.knex('workspaces').where({id: user.workspaceId}).update({plan});
 
   const client = createDemoClient(server.url, token);
   await client.patch('/me', {displayName});

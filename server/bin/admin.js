@@ -1,7 +1,8 @@
 #!/usr/bin/env node
 // Commands for the operator. Each module of commands/ exports a `Command`.
 import {createDatabase} from '../src/base/database/connection.js';
-import {setPlanCommand} from './commands/setPlan.js';
+import {setPlanCommand, setWorkspacePlanCommand} from './commands/setPlan.js';
+import {addAdminCommand, createAccountCommand, listWorkspacesCommand} from './commands/workspaces.js';
 
 /**
  * @typedef {object} Command
@@ -11,7 +12,11 @@ import {setPlanCommand} from './commands/setPlan.js';
  */
 
 const COMMANDS = {
+  'create-account': createAccountCommand,
+  'list-workspaces': listWorkspacesCommand,
+  'add-admin': addAdminCommand,
   'set-plan': setPlanCommand,
+  'set-workspace-plan': setWorkspacePlanCommand,
 };
 
 function formatUsage() {

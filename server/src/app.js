@@ -13,6 +13,7 @@ import {createPlansRouter} from './features/plans/routes.js';
 import {createSopsRouter} from './features/sops/routes.js';
 import {createUploadsRouter} from './features/videos/uploads/routes.js';
 import {createUsersRouter} from './features/accounts/routes.js';
+import {createWorkspacesRouter} from './features/workspaces/routes.js';
 import {createMediaRouter} from './features/videos/routes.js';
 
 function disableCaching(request, response, next) {
@@ -46,6 +47,7 @@ export function createApp(dependencies, {validateResponses = false} = {}) {
   });
   app.use(createAuthRouter(dependencies));
   app.use(createUsersRouter(dependencies, eraseTraineeRecordings));
+  app.use(createWorkspacesRouter(dependencies));
   app.use(createPlansRouter(dependencies));
   app.use(createSopsRouter(dependencies));
   app.use(createUploadsRouter(dependencies));

@@ -1,6 +1,7 @@
 import {cleanEnv, host, makeValidator, str} from 'envalid';
 import {readAnalysisSettings} from './analysis/settings.js';
 import {readStoreSettings} from './features/plans/settings.js';
+import {readWorkspaceSettings} from './features/workspaces/settings.js';
 import {readAllSettings, throwOnInvalidSettings} from './base/settings/reporter.js';
 import {httpUrl, integerBetween, urlWithScheme} from './base/settings/validators.js';
 import {readStorageSettings} from './base/storage/settings.js';
@@ -48,11 +49,12 @@ function readCoreSettings(environment) {
 
 /** Validates the environment variables. Throws an Error that names each missing or invalid one. */
 export function readConfig(environment) {
-  const [settings, storage, analysis, stores] = readAllSettings(environment, [
+  const [settings, storage, analysis, stores, workspaces] = readAllSettings(environment, [
     readCoreSettings,
     readStorageSettings,
     readAnalysisSettings,
     readStoreSettings,
+    readWorkspaceSettings,
   ]);
   return {
     databaseUrl: settings.DATABASE_URL,
@@ -64,6 +66,7 @@ export function readConfig(environment) {
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,
     ...storage,
+    ...workspaces,
     trustedProxies: splitList(settings.TRUSTED_PROXIES),
     workerConcurrency: settings.WORKER_CONCURRENCY,
     logLevel: settings.LOG_LEVEL,

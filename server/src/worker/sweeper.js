@@ -2,6 +2,7 @@ import {tmpdir} from 'node:os';
 import {enqueueResultMail} from '../features/assessments/attempts/resultMail.js';
 import {deleteExpiredSessions} from '../features/accounts/auth/sessions.js';
 import {deleteExpiredSignInCodes} from '../features/accounts/auth/signInCodes.js';
+import {deleteExpiredInvitations} from '../features/workspaces/invitations.js';
 import {deleteExpiredRateLimits} from '../base/http/rateLimiter.js';
 import {SCRATCH_DIRECTORY_PREFIX} from '../base/media/temporaryDirectory.js';
 import {deleteStaleEntries} from '../base/storage/staleEntries.js';
@@ -53,6 +54,7 @@ export async function sweepExpiredData(dependencies) {
   await expireAbandonedUploads(knex);
   await deleteExpiredSignInCodes(knex);
   await deleteExpiredSessions(knex);
+  await deleteExpiredInvitations(knex);
   await deleteExpiredRateLimits(knex);
 
   const cutoffDate = new Date(Date.now() - TEMPORARY_FILE_LIFETIME_MS);

@@ -1,3 +1,4 @@
+import {runMailJob} from '../base/mail/mailJob.js';
 import {sendResultMail} from '../features/assessments/attempts/resultMail.js';
 import {runScoringJob} from '../features/assessments/attempts/scoringJob.js';
 import {runGenerationJob} from '../features/sops/generationJob.js';
@@ -20,6 +21,7 @@ export function createConversionTasks(dependencies) {
 export function createShortTasks(dependencies) {
   return {
     deleteFiles: ({prefix}) => dependencies.storage.deletePrefix(prefix),
+    sendMail: (payload) => runMailJob(dependencies, payload),
     sendResultMail: ({attemptId}) => sendResultMail(dependencies, attemptId),
   };
 }

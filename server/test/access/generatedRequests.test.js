@@ -1,5 +1,6 @@
 // Adds to test/http/generatedInput.test.js: bodies that pass validation and so reach the database, paths and headers.
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {before, describe, test} from 'node:test';
 import fc from 'fast-check';
 import {createResources, sendOperation} from '../http/operationRequests.js';
@@ -63,6 +64,7 @@ function getKnownValues({manager, sop, assessment, attempt, draft, upload}) {
       fc.constant(manager.email),
       generateText({maxLength: 60}).map((text) => `${text}@example.com`),
     ),
+    nextReviewOn: fc.constantFrom('2030-01-31', '2030-02-31', '0000-01-01', null),
     revision: fc.integer({min: 0, max: 2}),
   };
 }
@@ -165,6 +167,11 @@ describe('generated paths and headers', () => {
       'Content-Type',
       ['application/json', 'application/json; charset=x', 'multipart/form-data', ';', 'text/plain'],
       ({manager, upload}) => manager.api.put(`/uploads/${upload.id}`).set('Upload-Offset', 0).send('{}'),
+    ],
+    [
+      'Workspace-Id',
+      ['constructor', 'null', `${randomUUID()}, ${randomUUID()}`],
+      ({manager}) => manager.api.get('/sops'),
     ],
     ['Content-Encoding', ['gzip', 'br', 'deflate'], ({manager}) => manager.api.patch('/me').send({language: 'en'})],
     [

@@ -32,7 +32,7 @@ test('creates an assessment with an invite link and the default pass mark', asyn
 });
 
 test('requires the pro plan', async () => {
-  await server.knex('users').where({id: manager.id}).update({plan: 'free'});
+  await server.knex('workspaces').where({id: manager.id}).update({plan: 'free'});
 
   assertError(await postAssessment(), 402, 'pro_plan_required');
 });

@@ -123,7 +123,7 @@ test('the count to review stops at 100', async () => {
   const {manager, sop, assessment} = await createAssessedSop(server);
   const trainees = Array.from({length: 100}, (_value, index) => ({traineeName: `Trainee ${index}`}));
   const {body} = await manager.api.post('/assessment-batches').send({sopId: sop.id, trainees}).expect(201);
-  const columns = {ownerId: manager.id, sopId: sop.id, revision: sop.revision, number: 1, status: 'scored'};
+  const columns = {workspaceId: manager.id, sopId: sop.id, revision: sop.revision, number: 1, status: 'scored'};
   const createRow = ({id, inviteToken}) => ({...columns, id: randomUUID(), assessmentId: id, inviteToken});
   await server.knex('attempts').insert([assessment, ...body.items].map(createRow));
 

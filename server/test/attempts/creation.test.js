@@ -91,7 +91,7 @@ test('does not count a failed attempt against the limit', async () => {
 });
 
 test("requires the pro plan of the assessment's creator", async () => {
-  await server.knex('users').where({id: manager.id}).update({plan: 'free'});
+  await server.knex('workspaces').where({id: manager.id}).update({plan: 'free'});
 
   assertError(await post(), 402, 'pro_plan_required');
 });

@@ -104,7 +104,7 @@ test('gives an unusable video a reason and no score, and keeps it for the manage
 test('gives no score when the manager left the pro plan during the upload', async () => {
   const {manager, assessment} = await createAssessedSop(server);
   const attempt = await createAttempt(server, assessment);
-  await server.knex('users').where({id: manager.id}).update({plan: 'free'});
+  await server.knex('workspaces').where({id: manager.id}).update({plan: 'free'});
 
   await uploadVideo(attempt.uploader, {kind: 'attempt', parentId: attempt.id});
   await server.drainJobs();

@@ -2,13 +2,14 @@ import assert from 'node:assert/strict';
 import {readdirSync} from 'node:fs';
 import {before, describe, test} from 'node:test';
 import {migrateDatabase, MIGRATIONS_DIRECTORY} from '../../src/base/database/migrate.js';
-import {createResources} from '../http/operationRequests.js';
 import {assertFields} from '../support/assertions.js';
 import {dumpTables} from '../support/database.js';
-import {createProcessingSop, fetchSop} from '../support/factories.js';
+import {createAssessedSop, createProcessingSop, createScoredAttempt, fetchSop} from '../support/factories.js';
 import {useTestServer} from '../support/testServer.js';
 
 const MIGRATION_NAMES = readdirSync(MIGRATIONS_DIRECTORY).sort();
+// An upgrade derives their rows from the users. test/upgrade checks what it derives.
+const RECREATED_TABLES = ['workspaces', 'members'];
 
 describe('a populated database', () => {
   const server = useTestServer();
@@ -16,20 +17,22 @@ describe('a populated database', () => {
   let waitingSop;
 
   before(async () => {
-    ({manager} = await createResources(server));
+    const {assessment} = await createAssessedSop(server);
+    await createScoredAttempt(server, assessment);
+    manager = assessment.manager;
     waitingSop = await createProcessingSop(manager);
   });
 
   for (const [index, name] of [...MIGRATION_NAMES.entries()].slice(1)) {
     test(`keeps every row when it is upgraded from before ${name}`, async () => {
-      const expectedTables = await dumpTables(server.knex);
+      const expectedTables = await dumpTables(server.knex, RECREATED_TABLES);
       for (let appliedCount = MIGRATION_NAMES.length; appliedCount > index; appliedCount--) {
         await server.knex.migrate.down({directory: MIGRATIONS_DIRECTORY});
       }
 
       await migrateDatabase(server.dependencies);
 
-      assert.deepEqual(await dumpTables(server.knex), expectedTables);
+      assert.deepEqual(await dumpTables(server.knex, RECREATED_TABLES), expectedTables);
     });
   }
 

@@ -27,7 +27,7 @@ function mutate(value) {
 
 function getQueryNames({parameters = []}) {
   return parameters
-    .filter((parameter) => parameter.in !== 'header')
+    .filter((parameter) => parameter.in !== 'header' && !parameter.$ref?.endsWith('/WorkspaceId'))
     .map((parameter) => parameter.name ?? parameter.$ref.split('/').at(-1).toLowerCase());
 }
 

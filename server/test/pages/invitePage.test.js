@@ -43,7 +43,7 @@ test('recording is not offered at the attempt limit', async () => {
 
 test('recording is not offered while the manager is on the free plan', async () => {
   const {manager, assessment} = await createAssessedSop(server);
-  await server.knex('users').where({id: manager.id}).update({plan: 'free'});
+  await server.knex('workspaces').where({id: manager.id}).update({plan: 'free'});
 
   const text = await fetchInviteText(assessment);
 

@@ -3,7 +3,18 @@ import {createAssessedSop, createScoredAttempt} from '../support/factories.js';
 import {useTestServer} from '../support/testServer.js';
 
 const POOL_SIZE = 2;
-const TABLES = ['users', 'sessions', 'sops', 'sop_revisions', 'sop_steps', 'videos', 'assessments', 'attempts'];
+const TABLES = [
+  'users',
+  'sessions',
+  'workspaces',
+  'members',
+  'sops',
+  'sop_revisions',
+  'sop_steps',
+  'videos',
+  'assessments',
+  'attempts',
+];
 
 const server = useTestServer({environment: {DATABASE_POOL_SIZE: String(POOL_SIZE)}});
 

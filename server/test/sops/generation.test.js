@@ -139,7 +139,7 @@ test('refuses to regenerate an SOP without a video', async () => {
 test('limits regenerations per hour', async () => {
   const user = await createUser(server);
   const sop = await createReadySop(server, user);
-  for (let count = 0; count < RATE_LIMITS.reprocessingPerUser.points; count++) {
+  for (let count = 0; count < RATE_LIMITS.reprocessingPerWorkspace.points; count++) {
     await user.api.post(`/sops/${sop.id}/regenerate`).expect(202);
   }
 

@@ -1,20 +1,36 @@
 import {randomUUID} from 'node:crypto';
 import {hashPassword} from '../../src/features/accounts/auth/passwords.js';
 import {createSession} from '../../src/features/accounts/auth/sessions.js';
+import {createUser as createAccount} from '../../src/features/accounts/users.js';
 import {createScriptedVideo} from './standInAnalysis.js';
 
 export function createEmail() {
   return `user-${randomUUID()}@example.com`;
 }
 
-/** A signed-in user. `api` is a supertest agent with the user's token. */
+/** A signed-in user, whose workspace has the same id. `api` is a supertest agent with the user's token. */
 export async function createUser(server, {plan = 'free', password, ...columns} = {}) {
   const passwordHash = password && (await hashPassword(password));
-  const [user] = await server
-    .knex('users')
-    .insert({email: createEmail(), displayName: 'Demo Author', plan, passwordHash, ...columns}, '*');
+  const user = await createAccount(server.knex, {
+    email: createEmail(),
+    displayName: 'Demo Author',
+    plan,
+    passwordHash,
+    ...columns,
+  });
   const token = await createSession(server.knex, user.id);
   return {...user, token, api: server.request(token)};
+}
+
+/** Adds a new user to the workspace of `admin`. Their `api` selects that workspace. */
+export async function createMember(server, admin, role, fields) {
+  const user = await createUser(server, {displayName: `Second ${role}`, ...fields});
+  await server.knex('members').insert({workspaceId: admin.id, userId: user.id, role});
+  return {...user, api: server.request(user.token).set('Workspace-Id', admin.id)};
+}
+
+export async function createInvitation(admin, {email = createEmail(), role = 'author'} = {}) {
+  return (await admin.api.post(`/workspaces/${admin.id}/invitations`).send({email, role}).expect(201)).body;
 }
 
 export async function createSop(user, fields) {
@@ -49,6 +65,10 @@ export async function createReadySop(server, user, fields) {
   const sop = await createProcessingSop(user, fields);
   await server.drainJobs();
   return fetchSop(user, sop);
+}
+
+export async function reviewSop(user, {id}, fields) {
+  return (await user.api.post(`/sops/${id}/review`).send(fields).expect(200)).body;
 }
 
 export async function saveSteps(user, sop, steps, fields) {

@@ -8,3 +8,8 @@ export const OPENAPI = parseYaml(readFileSync(OPENAPI_PATH, 'utf8'));
 export const OPERATIONS = Object.entries(OPENAPI.paths).flatMap(([path, {parameters, ...methods}]) =>
   Object.entries(methods).map(([method, operation]) => ({...operation, path, method})),
 );
+
+/** Whether the operation concerns the workspace of the Workspace-Id header, and no resource that it names. */
+export function usesSelectedWorkspace({parameters = []}) {
+  return parameters.some((parameter) => parameter.$ref?.endsWith('/WorkspaceId'));
+}

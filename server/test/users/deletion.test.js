@@ -25,6 +25,7 @@ const CONTENT_TABLES = [
 const server = useTestServer();
 
 afterEach(async () => {
+  await server.knex('workspaces').delete();
   await server.knex('users').delete();
   await drainAllJobs();
 });
@@ -75,7 +76,7 @@ test('deleting an account removes its rows, sessions and files', async () => {
 
   await manager.api.delete('/me').expect(204);
 
-  await assertNothingRemains([...CONTENT_TABLES, 'users', 'sessions']);
+  await assertNothingRemains([...CONTENT_TABLES, 'users', 'sessions', 'workspaces', 'members']);
 });
 
 test("deleting an assessment removes its attempts' files and keeps the SOP's", async () => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {beforeEach, test} from 'node:test';
-import {ACCOUNT_GRANT, createMediaUrls, URL_PERIOD_SEC} from '../../src/features/videos/mediaUrls.js';
+import {createMediaUrls, createMemberGrant, URL_PERIOD_SEC} from '../../src/features/videos/mediaUrls.js';
 import {fetchStatus} from '../support/assertions.js';
 import {getRequestPath} from '../support/deployment.js';
 import {createReadySop, createUser} from '../support/factories.js';
@@ -10,13 +10,15 @@ const PERIOD_MS = URL_PERIOD_SEC * 1000;
 
 const server = useTestServer();
 let sop;
+let grant;
 
 beforeEach(async () => {
   sop = await createReadySop(server, await createUser(server), {video: Buffer.from('0123456789')});
+  grant = createMemberGrant(await server.knex('members').where({workspaceId: sop.ownerId}).first());
 });
 
 const createVideoUrlAt = (nowMs) =>
-  createMediaUrls(server.dependencies.config, {id: sop.videoAssetId}, ACCOUNT_GRANT, nowMs).videoUrl;
+  createMediaUrls(server.dependencies.config, {id: sop.videoAssetId}, grant, nowMs).videoUrl;
 
 test('serves the video without a bearer token', async () => {
   const response = await fetch(sop.videoUrl);

@@ -1,12 +1,11 @@
 import {ApiError} from '../errors.js';
-import {prepareStatement} from './prepareStatement.js';
 
 function encodeCursor(values) {
   return Buffer.from(values.join('\n')).toString('base64url');
 }
 
 /** Returns the value in `cursor` of each column of the sort key. */
-export function decodeCursor(cursor, {columns, type = 'bigint'}) {
+function decodeCursor(cursor, {columns, type}) {
   const valuePattern = type === 'text' ? '([^\\0\\n]+)' : '(\\d{1,18})';
   const pattern = new RegExp(`^${columns.map(() => valuePattern).join('\\n')}$`);
   const match = Buffer.from(cursor, 'base64url').toString().match(pattern);
@@ -20,24 +19,16 @@ export function decodeCursor(cursor, {columns, type = 'bigint'}) {
  * Runs `query` with keyset pagination.
  * @param {{cursor?: string, limit: number}} page
  * @param {{columns: string[], order?: 'asc'|'desc', type?: 'bigint'|'text'}} sortKey Unique, and selected by `query`.
- * @param {{isPrepared?: boolean}} [options] See `prepareStatement`.
  * @returns {Promise<{rows: object[], nextCursor: string|null}>}
  */
-export async function fetchPage(
-  query,
-  {cursor, limit},
-  {columns, order = 'desc', type = 'bigint'},
-  {isPrepared = false} = {},
-) {
+export async function fetchPage(query, {cursor, limit}, {columns, order = 'desc', type = 'bigint'}) {
   if (cursor) {
-    const values = decodeCursor(cursor, {columns, type});
-    const comparison = `(${columns.map(() => '??')}) ${order === 'desc' ? '<' : '>'} (${columns.map(() => `(select ?::${type})`)})`;
-    query.whereRaw(comparison, [...columns, ...values]);
+    const operator = order === 'desc' ? '<' : '>';
+    const comparison = `(${columns.map(() => '??')}) ${operator} (${columns.map(() => `?::${type}`)})`;
+    query.whereRaw(comparison, [...columns, ...decodeCursor(cursor, {columns, type})]);
   }
-  const {sql, bindings} = query.orderBy(columns.map((column) => ({column, order}))).toSQL();
-  // A limit that the planner cannot see makes it prefer the index order to a sort, whatever it estimates for the list.
-  const limitedQuery = query.client.raw(`${sql} limit (select ?::int)`, [...bindings, limit + 1]);
-  const {rows} = await (isPrepared ? prepareStatement(limitedQuery) : limitedQuery);
+  // One row beyond the page tells whether there is a next page.
+  const rows = await query.orderBy(columns.map((column) => ({column, order}))).limit(limit + 1);
   if (rows.length <= limit) {
     return {rows, nextCursor: null};
   }

@@ -13,7 +13,9 @@ export const RATE_LIMITS = {
   signInPerAddress: {points: 1000, duration: 15 * MINUTE_SEC},
   passwordPerEmailAndAddress: {points: 10, duration: 15 * MINUTE_SEC},
   passwordPerEmail: {points: 100, duration: HOUR_SEC},
-  reprocessingPerUser: {points: 30, duration: HOUR_SEC},
+  reprocessingPerWorkspace: {points: 30, duration: HOUR_SEC},
+  invitationsPerWorkspace: {points: 100, duration: HOUR_SEC},
+  invitationsPerWorkspaceAndEmail: {points: 5, duration: HOUR_SEC},
   uploadsPerParent: {points: 20, duration: HOUR_SEC},
 };
 

@@ -52,7 +52,7 @@ export function createRequestValidation({validateResponses}) {
         handlers: {
           sessionToken: (request) => Boolean(request.user),
           // The upload routes check the token itself, because a revoked one is 404 rather than 401.
-          uploadToken: (request) => Boolean(request.uploadToken),
+          uploadToken: (request) => Boolean(request.actor.uploadToken),
         },
       },
     }),

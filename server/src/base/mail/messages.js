@@ -5,7 +5,7 @@ import {MAIL_STRINGS} from './strings.js';
 const templates = new Eta({views: fileURLToPath(new URL('.', import.meta.url)), cache: true});
 
 /** @param {Array<{text: string}|{code: string}|{url: string, label: string}>} blocks One for each paragraph. */
-function renderMessage(language, subject, blocks) {
+export function renderMessage(language, subject, blocks) {
   return {
     subject,
     text: `${blocks.map((block) => block.text ?? block.code ?? block.url).join('\n\n')}\n`,

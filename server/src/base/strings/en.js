@@ -34,8 +34,11 @@ export const en = {
 
   'sop.stepCount': '{count, plural, one {# step} other {# steps}}',
   'sop.revision': 'Revision {revision}',
-  'sop.draft': 'AI draft',
-  'sop.draftText': 'Written by AI from the video. The author has not reviewed it yet.',
+  'sop.draft': 'Draft',
+  'sop.editedSinceReview': 'Edited since the review',
+  'sop.nextReview': 'Next review: {date}',
+  'sop.aiDraft': 'AI draft',
+  'sop.aiDraftText': 'Written by AI from the video. The author has not reviewed it yet.',
   'sop.reviewed': 'Reviewed',
   'sop.purpose': 'Purpose',
   'sop.tools': 'What you need',

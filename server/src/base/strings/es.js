@@ -35,8 +35,11 @@ export const es = {
 
   'sop.stepCount': '{count, plural, one {# paso} other {# pasos}}',
   'sop.revision': 'Revisión {revision}',
-  'sop.draft': 'Borrador de IA',
-  'sop.draftText': 'Redactado por IA a partir del vídeo. El autor aún no lo ha revisado.',
+  'sop.draft': 'Borrador',
+  'sop.editedSinceReview': 'Editado desde la revisión',
+  'sop.nextReview': 'Próxima revisión: {date}',
+  'sop.aiDraft': 'Borrador de IA',
+  'sop.aiDraftText': 'Redactado por IA a partir del vídeo. El autor aún no lo ha revisado.',
   'sop.reviewed': 'Revisado',
   'sop.purpose': 'Objetivo',
   'sop.tools': 'Qué necesitas',

@@ -36,8 +36,11 @@ export const fr = {
 
   'sop.stepCount': '{count, plural, one {# étape} other {# étapes}}',
   'sop.revision': 'Révision {revision}',
-  'sop.draft': 'Brouillon IA',
-  'sop.draftText': 'Rédigé par l’IA à partir de la vidéo. L’auteur ne l’a pas encore relu.',
+  'sop.draft': 'Brouillon',
+  'sop.editedSinceReview': 'Modifié depuis la relecture',
+  'sop.nextReview': 'Prochaine relecture : {date}',
+  'sop.aiDraft': 'Brouillon IA',
+  'sop.aiDraftText': 'Rédigé par l’IA à partir de la vidéo. L’auteur ne l’a pas encore relu.',
   'sop.reviewed': 'Relu',
   'sop.purpose': 'Objectif',
   'sop.tools': 'Matériel nécessaire',

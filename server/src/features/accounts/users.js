@@ -1,29 +1,49 @@
 import {formatTimestamp} from '../../base/database/rows.js';
-import {requireFound} from '../../base/errors.js';
+import {ApiError, requireFound} from '../../base/errors.js';
+import {hasInvitation} from '../workspaces/invitations.js';
+import {leaveAllWorkspaces} from '../workspaces/members.js';
 import {getSopLimit} from '../workspaces/planLimits.js';
+import {createDefaultWorkspace} from '../workspaces/workspaces.js';
 
-export async function findOrCreateUser(knex, {email, language}) {
-  await knex('users').insert({email, language}).onConflict('email').ignore();
+export function findUser(knex, email) {
   return knex('users').where({email}).first();
 }
 
-/**
- * A transaction that adds a row to an account takes this lock before any other. It makes concurrent requests count
- * one after another against a limit, and it is the lock that the account's deletion takes first.
- */
-export async function lockUser(transaction, userId) {
-  return requireFound(await transaction('users').where({id: userId}).forNoKeyUpdate().first(), 'account');
+/** Creates the user with a workspace of the same id, unless `email` has an account. Returns the user either way. */
+export function createUser(knex, {plan, ...columns}) {
+  return knex.transaction(async (transaction) => {
+    const [newUser] = await transaction('users').insert(columns, ['id']).onConflict('email').ignore();
+    if (newUser) {
+      await createDefaultWorkspace(transaction, {id: newUser.id, userId: newUser.id, plan});
+    }
+    return findUser(transaction, columns.email);
+  });
 }
 
-/** The OpenAPI `User`. */
-export async function describeUser(knex, userId) {
-  const sopCount = knex.raw('(select count(*)::int from sops where owner_id = users.id) as sop_count');
-  const user = requireFound(await knex('users').where({id: userId}).first('*', sopCount), `user ${userId}`);
+/** For an address that its owner has just proved. Throws `sign_up_closed`. */
+export async function findOrCreateUser({config, knex}, {email, language}) {
+  const user = await findUser(knex, email);
+  if (!user && config.signUp === 'invited' && !(await hasInvitation(knex, email))) {
+    throw new ApiError('sign_up_closed', 'SIGN_UP is "invited", and email has no account and no invitation');
+  }
+  return user ?? createUser(knex, {email, language, plan: config.defaultPlan});
+}
+
+/** The OpenAPI `User`, with the plan of the workspace `workspaceId`, or else of the user's default workspace. */
+export async function describeUser(knex, {userId, workspaceId}) {
+  const row = await knex('users')
+    .join('members', 'members.userId', 'users.id')
+    .join('workspaces', 'workspaces.id', 'members.workspaceId')
+    .where({userId, ...(workspaceId ? {workspaceId} : {isDefault: true})})
+    .first('users.*', 'workspaceId', 'plan')
+    .select(knex.raw('(select count(*)::int from sops where sops.workspace_id = workspaces.id) as sop_count'));
+  const user = requireFound(row, `user ${userId}`);
   return {
     id: user.id,
     email: user.email,
     displayName: user.displayName,
     language: user.language,
+    workspaceId: user.workspaceId,
     plan: user.plan,
     sopCount: user.sopCount,
     sopLimit: getSopLimit(user.plan),
@@ -36,10 +56,10 @@ export async function updateUser(knex, userId, {displayName, language}) {
   await knex('users').where({id: userId}).update({displayName: displayName?.trim(), language});
 }
 
-/** Foreign keys delete the user's other rows, and a trigger on `uploads` enqueues the deletion of the files. */
+/** Also deletes each workspace whose only member the user is. Throws `last_admin`. */
 export async function deleteUser(knex, {id, email}, eraseUserData) {
   await knex.transaction(async (transaction) => {
-    await lockUser(transaction, id);
+    await leaveAllWorkspaces(transaction, id);
     await eraseUserData(transaction, id);
     await transaction('signInCodes').where({email}).delete();
     await transaction('users').where({id}).delete();

@@ -9,18 +9,18 @@ import {getInviteUrl} from './views.js';
 // The count is a badge, and an exact one would take time in proportion to the backlog.
 const MAX_TO_REVIEW_COUNT = 100;
 
-function selectAssessmentIdsToReview(knex, creatorId) {
-  return knex('attempts').where({ownerId: creatorId, toReview: true}).select('assessmentId');
+function selectAssessmentIdsToReview(knex, workspaceId) {
+  return knex('attempts').where({workspaceId, toReview: true}).select('assessmentId');
 }
 
-async function countAssessmentsToReview(knex, creatorId) {
-  return (await selectAssessmentIdsToReview(knex, creatorId).distinct().limit(MAX_TO_REVIEW_COUNT)).length;
+async function countAssessmentsToReview(knex, workspaceId) {
+  return (await selectAssessmentIdsToReview(knex, workspaceId).distinct().limit(MAX_TO_REVIEW_COUNT)).length;
 }
 
-function fetchAssessmentPage(knex, creatorId, {toReview, sopId, ...page}) {
-  const query = knex('assessments').where({creatorId});
+function fetchAssessmentPage(knex, workspaceId, {toReview, sopId, ...page}) {
+  const query = knex('assessments').where({workspaceId});
   if (toReview) {
-    query.whereIn('id', selectAssessmentIdsToReview(knex, creatorId));
+    query.whereIn('id', selectAssessmentIdsToReview(knex, workspaceId));
   }
   if (sopId) {
     query.where({sopId});
@@ -43,14 +43,15 @@ function serializeItem(config, {id, sopId, creatorId, traineeName, passMark, inv
 }
 
 /** The response of `listAssessments`. */
-export async function listAssessments(dependencies, creatorId, parameters) {
+export async function listAssessments(dependencies, member, parameters) {
+  const {workspaceId} = member;
   const {config, knex} = dependencies;
-  const {rows, nextCursor} = await fetchAssessmentPage(knex, creatorId, parameters);
+  const {rows, nextCursor} = await fetchAssessmentPage(knex, workspaceId, parameters);
   const assessmentIds = rows.map(({id}) => id);
   const [attemptsByAssessment, groups, toReviewCount] = await Promise.all([
     listAttemptsByAssessment(knex, assessmentIds),
-    describeSopGroups(dependencies, [...new Set(rows.map(({sopId}) => sopId))]),
-    countAssessmentsToReview(knex, creatorId),
+    describeSopGroups(dependencies, member, [...new Set(rows.map(({sopId}) => sopId))]),
+    countAssessmentsToReview(knex, workspaceId),
   ]);
   const items = rows.map((assessment) => {
     const attempts = attemptsByAssessment.get(assessment.id) ?? [];

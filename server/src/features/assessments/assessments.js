@@ -1,15 +1,15 @@
 import {randomUUID} from 'node:crypto';
 import {createLinkToken} from '../../base/tokens.js';
 import {groupRows} from '../../base/database/rows.js';
-import {ApiError, requireFound} from '../../base/errors.js';
-import {lockOwnedSop} from '../sops/queries.js';
-import {requireSteps} from '../sops/sops.js';
+import {ApiError} from '../../base/errors.js';
+import {lockSop} from '../sops/queries.js';
+import {requireNotArchived, requireSteps} from '../sops/preconditions.js';
 import {requireProPlan} from '../workspaces/planLimits.js';
-import {lockUser} from '../accounts/users.js';
+import {lockWorkspace} from '../workspaces/workspaces.js';
 
 const ASSESSMENT_COLUMNS = `
-  assessments.id, assessments.sequence, assessments.created_at, sop_id, sop_sequence, creator_id, trainee_name,
-  trainee_key, pass_mark, invite_token, sops.title as sop_title`;
+  assessments.id, assessments.sequence, assessments.created_at, sop_id, sop_sequence, assessments.workspace_id,
+  assessments.creator_id, trainee_name, trainee_key, pass_mark, invite_token, sops.title as sop_title`;
 const DEFAULT_PASS_MARK = 70;
 const MAX_SUGGESTION_COUNT = 50;
 const SUGGESTION_SOURCE_COUNT = 1000;
@@ -28,25 +28,25 @@ export function selectAssessments(knex) {
   return knex('assessments').join('sops', 'sops.id', 'assessments.sopId').select(knex.raw(ASSESSMENT_COLUMNS));
 }
 
-export async function getOwnedAssessment(knex, creatorId, id) {
-  return requireFound(
-    await selectAssessments(knex).where({'assessments.id': id, creatorId}).first(),
-    `assessment ${id}`,
-  );
+export function findAssessment(knex, id) {
+  return selectAssessments(knex).where('assessments.id', id).first();
 }
 
 /** Creates one assessment for each trainee, skipping ids that were created before. Returns all their rows, in order. */
 export function createAssessments(knex, creator, {sopId, passMark = DEFAULT_PASS_MARK, trainees}) {
   requireProPlan(creator.plan);
   return knex.transaction(async (transaction) => {
-    await lockUser(transaction, creator.id);
-    const sop = await lockOwnedSop(transaction, creator.id, sopId);
+    await lockWorkspace(transaction, creator.workspaceId);
+    const sop = await lockSop(transaction, sopId);
     requireSteps(sop);
+    requireNotArchived(sop);
     const newRows = trainees.map(({id = randomUUID(), traineeName}) => ({
       id: id.toLowerCase(),
       sopId,
       sopSequence: sop.sequence,
-      creatorId: creator.id,
+      workspaceId: sop.workspaceId,
+      creatorId: creator.userId,
+      creatorName: creator.displayName,
       traineeName: normalizeName(traineeName),
       traineeKey: getTraineeKey(traineeName),
       passMark,
@@ -63,19 +63,25 @@ export function createAssessments(knex, creator, {sopId, passMark = DEFAULT_PASS
   });
 }
 
-/** Replaces the invite token; null revokes the invite. */
-export async function setInviteToken(knex, creatorId, id, inviteToken) {
-  requireFound(await knex('assessments').where({id, creatorId}).update({inviteToken}), `assessment ${id}`);
+export async function renewInvite(knex, {id, sopId}) {
+  await knex.transaction(async (transaction) => {
+    requireNotArchived(await lockSop(transaction, sopId));
+    await transaction('assessments').where({id}).update({inviteToken: createLinkToken()});
+  });
 }
 
-export async function deleteAssessment(knex, creatorId, id) {
-  requireFound(await knex('assessments').where({id, creatorId}).delete(), `assessment ${id}`);
+export async function revokeInvite(knex, id) {
+  await knex('assessments').where({id}).update({inviteToken: null});
+}
+
+export async function deleteAssessment(knex, id) {
+  await knex('assessments').where({id}).delete();
 }
 
 /** Distinct names from the most recent assessments that match `searchText`, most recent first. */
-export async function listTraineeNames(knex, creatorId, searchText = '') {
+export async function listTraineeNames(knex, workspaceId, searchText = '') {
   const recentAssessments = await knex('assessments')
-    .where({creatorId})
+    .where({workspaceId})
     .whereRaw('strpos(trainee_key, ?) > 0', [getTraineeKey(searchText)])
     .orderBy('sequence', 'desc')
     .limit(SUGGESTION_SOURCE_COUNT)

@@ -4,19 +4,19 @@ import {presentVerdict} from './attempts/verdicts.js';
 import {getTraineeNote, serializeAttemptSummary} from './attempts/views.js';
 import {isLinkToken} from '../../base/tokens.js';
 import {groupRows} from '../../base/database/rows.js';
-import {findSopWithVideo} from '../sops/queries.js';
-import {describeSopContent} from '../sops/views.js';
+import {findShownSop} from '../sops/queries.js';
+import {describeShownSop} from '../sops/views.js';
 import {canAssess} from '../workspaces/planLimits.js';
 
-/** The assessment of a valid invite token, with its creator's `plan` and `managerName`. */
+/** The assessment of a valid invite token, with its workspace's `plan`. */
 export async function findInvitedAssessment(knex, inviteToken) {
   if (!isLinkToken(inviteToken)) {
     return undefined;
   }
   return knex('assessments')
-    .join('users', 'users.id', 'creatorId')
+    .join('workspaces', 'workspaces.id', 'workspaceId')
     .where({inviteToken})
-    .first('assessments.*', 'users.plan', 'users.displayName as managerName');
+    .first('assessments.*', 'plan');
 }
 
 async function listVerdictRowsByAttempt(knex, assessmentId) {
@@ -50,20 +50,20 @@ function serializeInviteAttempt(attempt, verdictRows, language) {
 export async function findInvite(dependencies, token, language = 'en') {
   const {knex} = dependencies;
   const assessment = await findInvitedAssessment(knex, token);
-  const sop = assessment && (await findSopWithVideo(knex, {'sops.id': assessment.sopId}));
+  const sop = assessment && (await findShownSop(knex, {'sops.id': assessment.sopId}));
   if (!sop) {
     return null;
   }
   const attempts = await knex('attempts').where({assessmentId: assessment.id}).orderBy('number', 'desc');
   const [content, verdictRowsByAttempt] = await Promise.all([
-    describeSopContent(dependencies, sop, {type: 'invite', id: assessment.id, token}),
+    describeShownSop(dependencies, sop, {type: 'invite', id: assessment.id, token}),
     listVerdictRowsByAttempt(knex, assessment.id),
   ]);
   return {
     ...content,
     assessmentId: assessment.id,
     traineeName: assessment.traineeName,
-    managerName: assessment.managerName,
+    managerName: assessment.creatorName,
     passMark: assessment.passMark,
     attempts: attempts.map((attempt) =>
       serializeInviteAttempt(attempt, verdictRowsByAttempt.get(attempt.id) ?? [], language),

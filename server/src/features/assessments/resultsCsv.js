@@ -52,10 +52,10 @@ function createAttemptCells(attempt) {
   };
 }
 
-async function* readRecords(knex, creatorId) {
+async function* readRecords(knex, workspaceId) {
   let cursor;
   do {
-    const query = selectAssessments(knex).where({creatorId});
+    const query = selectAssessments(knex).where({'assessments.workspaceId': workspaceId});
     const page = await fetchPage(
       query,
       {cursor, limit: BATCH_SIZE},
@@ -72,8 +72,8 @@ async function* readRecords(knex, creatorId) {
   } while (cursor);
 }
 
-/** Streams the account's results. Text that a spreadsheet would run as a formula gets a leading apostrophe. */
-export async function writeResultsCsv(knex, creatorId, destination) {
+/** Streams the workspace's results. Text that a spreadsheet would run as a formula gets a leading apostrophe. */
+export async function writeResultsCsv(knex, workspaceId, destination) {
   const csv = stringify({
     columns: COLUMNS,
     header: true,
@@ -82,5 +82,5 @@ export async function writeResultsCsv(knex, creatorId, destination) {
     quoted_string: true,
     record_delimiter: 'windows',
   });
-  await pipeline(readRecords(knex, creatorId), csv, destination);
+  await pipeline(readRecords(knex, workspaceId), csv, destination);
 }

@@ -1,14 +1,16 @@
 import {Router} from 'express';
-import {createLinkToken} from '../../base/tokens.js';
 import {requireFound} from '../../base/errors.js';
 import {getRequestLanguage} from '../../base/strings/translator.js';
+import {findSop} from '../sops/queries.js';
+import {authorize, authorizeWorkspace} from '../workspaces/authorization.js';
 import {listAssessments} from './assessmentList.js';
 import {
   createAssessments,
   deleteAssessment,
-  getOwnedAssessment,
+  findAssessment,
   listTraineeNames,
-  setInviteToken,
+  renewInvite,
+  revokeInvite,
 } from './assessments.js';
 import {findInvite} from './invites.js';
 import {writeResultsCsv} from './resultsCsv.js';
@@ -19,43 +21,52 @@ export function createAssessmentsRouter(dependencies) {
   const {knex} = dependencies;
   const router = Router();
 
-  async function describeAssessment(user, id) {
-    const [assessment] = await describeAssessments(dependencies, [await getOwnedAssessment(knex, user.id, id)]);
+  /** Loads the assessment that the path names, and authorizes the actor to manage it. */
+  async function authorizeAssessment({actor, params}) {
+    const assessment = await findAssessment(knex, params.id);
+    authorize(actor, 'manageTraining', assessment);
     return assessment;
   }
 
-  router.get('/assessments', async ({user, query}, response) => {
-    response.json(await listAssessments(dependencies, user.id, query));
+  async function describeAssessment(request) {
+    const [assessment] = await describeAssessments(dependencies, [await authorizeAssessment(request)]);
+    return assessment;
+  }
+
+  router.get('/assessments', async ({actor, query}, response) => {
+    response.json(await listAssessments(dependencies, authorizeWorkspace(actor, 'manageTraining'), query));
   });
 
-  router.post('/assessments', async ({user, body}, response) => {
+  router.post('/assessments', async ({actor, body}, response) => {
     const {id, traineeName, ...settings} = body;
-    const rows = await createAssessments(knex, user, {...settings, trainees: [{id, traineeName}]});
+    const member = authorize(actor, 'manageTraining', await findSop(knex, body.sopId));
+    const rows = await createAssessments(knex, member, {...settings, trainees: [{id, traineeName}]});
     const [assessment] = await describeAssessments(dependencies, rows);
     response.status(201).json(assessment);
   });
 
-  router.post('/assessment-batches', async ({user, body}, response) => {
-    const rows = await createAssessments(knex, user, body);
+  router.post('/assessment-batches', async ({actor, body}, response) => {
+    const member = authorize(actor, 'manageTraining', await findSop(knex, body.sopId));
+    const rows = await createAssessments(knex, member, body);
     response.status(201).json({items: await describeAssessments(dependencies, rows), nextCursor: null});
   });
 
-  router.get('/assessments/:id', async ({user, params}, response) => {
-    response.json(await describeAssessment(user, params.id));
+  router.get('/assessments/:id', async (request, response) => {
+    response.json(await describeAssessment(request));
   });
 
-  router.delete('/assessments/:id', async ({user, params}, response) => {
-    await deleteAssessment(knex, user.id, params.id);
+  router.delete('/assessments/:id', async (request, response) => {
+    await deleteAssessment(knex, (await authorizeAssessment(request)).id);
     response.status(204).end();
   });
 
-  router.post('/assessments/:id/invite', async ({user, params}, response) => {
-    await setInviteToken(knex, user.id, params.id, createLinkToken());
-    response.json(await describeAssessment(user, params.id));
+  router.post('/assessments/:id/invite', async (request, response) => {
+    await renewInvite(knex, await authorizeAssessment(request));
+    response.json(await describeAssessment(request));
   });
 
-  router.delete('/assessments/:id/invite', async ({user, params}, response) => {
-    await setInviteToken(knex, user.id, params.id, null);
+  router.delete('/assessments/:id/invite', async (request, response) => {
+    await revokeInvite(knex, (await authorizeAssessment(request)).id);
     response.status(204).end();
   });
 
@@ -64,16 +75,19 @@ export function createAssessmentsRouter(dependencies) {
     response.json(requireFound(invite, 'invite'));
   });
 
-  router.get('/trainees', async ({user, query}, response) => {
-    response.json({items: await listTraineeNames(knex, user.id, query.q), nextCursor: null});
+  router.get('/trainees', async ({actor, query}, response) => {
+    const {workspaceId} = authorizeWorkspace(actor, 'manageTraining');
+    response.json({items: await listTraineeNames(knex, workspaceId, query.q), nextCursor: null});
   });
 
-  router.get('/reports/skills-matrix', async ({user, query}, response) => {
-    response.json(await getSkillsMatrix(knex, user.id, query));
+  router.get('/reports/skills-matrix', async ({actor, query}, response) => {
+    const {workspaceId} = authorizeWorkspace(actor, 'manageTraining');
+    response.json(await getSkillsMatrix(knex, workspaceId, query));
   });
 
-  router.get('/reports/results.csv', async ({user}, response) => {
-    await writeResultsCsv(knex, user.id, response.attachment('stepwright-results.csv'));
+  router.get('/reports/results.csv', async ({actor}, response) => {
+    const {workspaceId} = authorizeWorkspace(actor, 'manageTraining');
+    await writeResultsCsv(knex, workspaceId, response.attachment('stepwright-results.csv'));
   });
 
   return router;

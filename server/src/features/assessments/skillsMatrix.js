@@ -19,14 +19,14 @@ function createCell(assessments, attemptsByAssessment) {
 }
 
 /** The OpenAPI `SkillsMatrix`. */
-export async function getSkillsMatrix(knex, creatorId, page) {
-  const traineeQuery = knex('assessments').where({creatorId}).distinct('traineeKey');
+export async function getSkillsMatrix(knex, workspaceId, page) {
+  const traineeQuery = knex('assessments').where({workspaceId}).distinct('traineeKey');
   const sortKey = {columns: ['traineeKey'], order: 'asc', type: 'text'};
   const {rows: trainees, nextCursor} = await fetchPage(traineeQuery, page, sortKey);
   const traineeKeys = trainees.map((trainee) => trainee.traineeKey);
 
   const assessments = await selectAssessments(knex)
-    .where({creatorId})
+    .where('assessments.workspaceId', workspaceId)
     .whereIn('traineeKey', traineeKeys)
     .orderBy(['traineeKey', {column: 'assessments.sequence', order: 'desc'}]);
   const assessmentIds = assessments.map((assessment) => assessment.id);

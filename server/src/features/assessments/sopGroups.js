@@ -1,4 +1,4 @@
-import {ACCOUNT_GRANT, createMediaUrls} from '../videos/mediaUrls.js';
+import {createMediaUrls, createMemberGrant} from '../videos/mediaUrls.js';
 
 // A current result that is not to review is a confirmed one.
 const SOP_GROUPS = `
@@ -16,10 +16,10 @@ const SOP_GROUPS = `
   from sops where sops.id = any(?) order by sops.sequence desc`;
 
 /** The OpenAPI `AssessmentGroup` of each SOP, newest first. */
-export async function describeSopGroups({config, knex}, sopIds) {
+export async function describeSopGroups({config, knex}, member, sopIds) {
   const {rows} = await knex.raw(SOP_GROUPS, [sopIds]);
   return rows.map(({videoId, ...group}) => ({
     ...group,
-    thumbnailUrl: createMediaUrls(config, {id: videoId}, ACCOUNT_GRANT).thumbnailUrl,
+    thumbnailUrl: createMediaUrls(config, {id: videoId}, createMemberGrant(member)).thumbnailUrl,
   }));
 }

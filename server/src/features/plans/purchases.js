@@ -4,12 +4,12 @@ const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 
 const getPrimaryKey = ({store, environment, purchaseKey}) => ({store, environment, purchaseKey});
 
-/** A user is on the pro plan while one of their purchases, or an operator's grant, is not revoked. */
-async function updatePlan(transaction, userId) {
-  await transaction('users').where({id: userId}).forNoKeyUpdate();
-  const activePurchase = await transaction('purchases').where({userId, isRevoked: false}).first();
-  await transaction('users')
-    .where({id: userId})
+/** A workspace is on the pro plan while one of its purchases, or an operator's grant, is not revoked. */
+async function updatePlan(transaction, workspaceId) {
+  await transaction('workspaces').where({id: workspaceId}).forNoKeyUpdate();
+  const activePurchase = await transaction('purchases').where({workspaceId, isRevoked: false}).first();
+  await transaction('workspaces')
+    .where({id: workspaceId})
     .update({plan: activePurchase ? 'pro' : 'free'});
 }
 
@@ -24,24 +24,25 @@ async function mergePurchase(transaction, purchase) {
   return transaction('purchases').where(primaryKey).forUpdate().first();
 }
 
-/** Returns the id of the existing account that has or bought the purchase. A deleted account's purchase is free. */
-async function findOwnerId(transaction, row, {accountId}) {
-  if (row.userId || !UUID_PATTERN.test(accountId)) {
-    return row.userId;
+/** A purchase is free again once its workspace and the account that bought it are deleted. */
+async function belongsToOther(transaction, row, {accountId}, member) {
+  if (row.workspaceId) {
+    return row.workspaceId !== member.workspaceId;
   }
-  return (await transaction('users').where({id: accountId}).first('id'))?.id ?? null;
+  const isOtherAccount = UUID_PATTERN.test(accountId) && accountId !== member.userId;
+  return isOtherAccount && Boolean(await transaction('users').where({id: accountId}).first('id'));
 }
 
-/** Binds a verified purchase to the user. Repeating it is how a purchase is restored. */
-export async function claimPurchase(knex, userId, purchase) {
+/** Binds a verified purchase to the member's workspace. Repeating it is how a purchase is restored. */
+export async function claimPurchase(knex, member, purchase) {
+  const {workspaceId} = member;
   const isRevoked = await knex.transaction(async (transaction) => {
     const row = await mergePurchase(transaction, purchase);
-    const ownerId = await findOwnerId(transaction, row, purchase);
-    if (ownerId !== null && ownerId !== userId) {
-      throw new ApiError('purchase_in_use', 'purchase is bound to another account');
+    if (await belongsToOther(transaction, row, purchase, member)) {
+      throw new ApiError('purchase_in_use', 'purchase is bound to another workspace or account');
     }
-    await transaction('purchases').where(getPrimaryKey(purchase)).update({userId});
-    await updatePlan(transaction, userId);
+    await transaction('purchases').where(getPrimaryKey(purchase)).update({workspaceId});
+    await updatePlan(transaction, workspaceId);
     return row.isRevoked;
   });
   if (isRevoked) {
@@ -49,29 +50,29 @@ export async function claimPurchase(knex, userId, purchase) {
   }
 }
 
-/** Records a refund or its reversal, also for a purchase that no account has claimed yet. */
+/** Records a refund or its reversal, also for a purchase that no workspace has claimed yet. */
 export function recordRefundState(knex, purchase) {
   return knex.transaction(async (transaction) => {
-    const {userId} = await mergePurchase(transaction, purchase);
-    if (userId) {
-      await updatePlan(transaction, userId);
+    const {workspaceId} = await mergePurchase(transaction, purchase);
+    if (workspaceId) {
+      await updatePlan(transaction, workspaceId);
     }
   });
 }
 
-/** Sets the plan for an operator. `free` also revokes the user's store purchases, such as one that Google refunded. */
-export function setPlan(knex, userId, plan) {
+/** Sets a workspace's plan for an operator. `free` also revokes its store purchases, such as one that Google refunded. */
+export function setPlan(knex, workspaceId, plan) {
   return knex.transaction(async (transaction) => {
     const signedAt = new Date();
     if (plan === 'pro') {
-      const grant = {store: 'operator', environment: 'Production', purchaseKey: userId};
+      const grant = {store: 'operator', environment: 'Production', purchaseKey: workspaceId};
       await transaction('purchases')
-        .insert({...grant, userId, signedAt, isRevoked: false})
+        .insert({...grant, workspaceId, signedAt, isRevoked: false})
         .onConflict(Object.keys(grant))
         .merge();
     } else {
-      await transaction('purchases').where({userId}).update({isRevoked: true, signedAt});
+      await transaction('purchases').where({workspaceId}).update({isRevoked: true, signedAt});
     }
-    await updatePlan(transaction, userId);
+    await updatePlan(transaction, workspaceId);
   });
 }

@@ -1,6 +1,7 @@
 import {Router} from 'express';
 import {ApiError} from '../../base/errors.js';
 import {describeUser} from '../accounts/users.js';
+import {authorizeWorkspace} from '../workspaces/authorization.js';
 import {verifyAppleNotification, verifyAppleReceipt} from './apple.js';
 import {APPLE_ROOT_CERTIFICATE} from './appleSignature.js';
 import {verifyGoogleReceipt} from './google.js';
@@ -19,13 +20,14 @@ export function createPlansRouter({config, knex, appleRootCertificate = APPLE_RO
 
   const getAppleSettings = () => ({...requireStoreSettings('apple'), rootCertificate: appleRootCertificate});
 
-  router.post('/plan/receipt', async ({user, body}, response) => {
+  router.post('/plan/receipt', async ({actor, body}, response) => {
+    const member = authorizeWorkspace(actor, 'managePlan');
     const purchase =
       body.platform === 'ios'
         ? await verifyAppleReceipt(body, getAppleSettings())
         : verifyGoogleReceipt(body, requireStoreSettings('google'));
-    await claimPurchase(knex, user.id, purchase);
-    response.json(await describeUser(knex, user.id));
+    await claimPurchase(knex, member, purchase);
+    response.json(await describeUser(knex, member));
   });
 
   router.post('/plan/apple-notifications', async ({body}, response) => {

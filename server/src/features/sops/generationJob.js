@@ -1,6 +1,7 @@
 import {runProcessingJob} from '../videos/processing/processingJob.js';
 import {loadRecording} from '../videos/recordings.js';
 import {findVideo} from '../videos/videos.js';
+import {getGlossary} from '../workspaces/glossary.js';
 import {appendRevision} from './revisions.js';
 import {createSteps} from './steps.js';
 
@@ -8,7 +9,9 @@ import {createSteps} from './steps.js';
 export function runGenerationJob(dependencies, payload, helpers) {
   const {analysis, knex} = dependencies;
 
-  const getSpeechContext = ({title, description}) => ({title, description});
+  async function getSpeechContext({title, description, workspaceId}) {
+    return {title, description, terms: await getGlossary(knex, workspaceId)};
+  }
 
   async function generateRevision(run, {title, description, videoId, markerSecs}) {
     const recording = await loadRecording(dependencies, run, videoId);
@@ -22,6 +25,9 @@ export function runGenerationJob(dependencies, payload, helpers) {
     await run.commit((transaction, sop) =>
       appendRevision(transaction, sop, {
         source: 'generated',
+        author: {userId: sop.requesterId, displayName: sop.requesterName},
+        videoId,
+        isAiDraft: true,
         title: sop.title,
         description: sop.description,
         purpose: generated.purpose,

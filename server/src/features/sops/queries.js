@@ -1,54 +1,71 @@
-import {decodeCursor, fetchPage} from '../../base/database/paging.js';
+import {fetchPage} from '../../base/database/paging.js';
 import {prepareStatement} from '../../base/database/prepareStatement.js';
 import {requireFound} from '../../base/errors.js';
-import {selectMatchingSops} from './search.js';
+import {filterBySearchText} from './search.js';
 
-const SOP_COLUMNS = `
-  sops.id, sequence, sops.title, sops.description, sops.revision, sops.created_at, updated_at, video_id, share_token,
-  status, phase, progress, error_code`;
-const IS_CURRENT_REVISION = 'sop_revisions.sop_id = sops.id and sop_revisions.revision = sops.revision';
-// Subqueries run only for the rows of the page. With joins, a search can get a plan that reads every revision.
-const SUMMARY_COLUMNS = `${SOP_COLUMNS},
-  (select step_count from sop_revisions where ${IS_CURRENT_REVISION}),
-  (select reviewed_at from sop_revisions where ${IS_CURRENT_REVISION}),
-  (select duration_sec from videos where videos.id = video_id)`;
-const DETAIL_COLUMNS = `${SOP_COLUMNS},
-  owner_id, purpose, tools, step_count, reviewed_at, reviewed_by, duration_sec, narration_status`;
+const LATEST_REVISION = 'sops.revision';
+const SHOWN_REVISION = 'coalesce(published_revision, sops.revision)';
+
+// Before the first revision, the SOP's own title, description and video stand in.
+const SUMMARY_COLUMNS = `
+  sops.id, sequence, status, phase, progress, error_code, share_token, sops.created_at, updated_at,
+  document_number, to_char(next_review_on, 'YYYY-MM-DD') as next_review_on, publishing_state, published_revision,
+  archived_at, coalesce(sop_revisions.revision, 0) as revision, coalesce(sop_revisions.title, sops.title) as title,
+  case when sops.revision = 0 then sops.description else sop_revisions.description end as description,
+  step_count, reviewed_at, is_ai_draft, videos.id as video_id, duration_sec`;
+const DETAIL_COLUMNS = `${SUMMARY_COLUMNS},
+  workspace_id, creator_id, is_sharing_stopped, purpose, tools, author_id, reviewed_by,
+  narration_status, frame_secs, captions`;
+const MEMBER_COLUMNS = `${DETAIL_COLUMNS},
+  (select requires_second_approver from workspaces where workspaces.id = sops.workspace_id),
+  exists (select from assessments where sop_id = sops.id) as has_assessments,
+  exists (select from attempts where sop_id = sops.id and attempts.reviewed_at is not null) as has_confirmed_results`;
 const STEP_COLUMNS = 'id, index, title, detail, caution, start_sec, end_sec, image_sec, is_critical, needs_review';
 
-/** SOP rows with the fields of their current revision and video, which are null before the first. */
-function selectSops(knex) {
+/** SOPs, each joined with one of its revisions and that revision's video. */
+function selectSops(knex, revisionExpression) {
   return knex('sops')
-    .joinRaw(`left join sop_revisions on ${IS_CURRENT_REVISION}`)
-    .leftJoin('videos', 'videos.id', 'sops.videoId')
-    .select(knex.raw(DETAIL_COLUMNS));
+    .joinRaw(`left join sop_revisions on sop_id = sops.id and sop_revisions.revision = ${revisionExpression}`)
+    .joinRaw('left join videos on videos.id = coalesce(sop_revisions.video_id, sops.video_id)');
 }
 
-/** The SOP that matches `conditions`, with its video's `frameSecs` and `captions`. */
-export function findSopWithVideo(knex, conditions) {
-  return prepareStatement(selectSops(knex).where(conditions).first('frameSecs', 'captions'));
+/** The SOP with its latest revision, which only members may see. */
+export function findSop(knex, id) {
+  return prepareStatement(selectSops(knex, LATEST_REVISION).where('sops.id', id).first(knex.raw(MEMBER_COLUMNS)));
 }
 
-export async function getOwnedSop(knex, ownerId, sopId) {
-  return requireFound(await selectSops(knex).where({'sops.id': sopId, ownerId}).first(), `SOP ${sopId}`);
+/** The SOP that matches `conditions`, with the revision that its link and invites show. */
+export function findShownSop(knex, conditions) {
+  return prepareStatement(selectSops(knex, SHOWN_REVISION).where(conditions).first(knex.raw(DETAIL_COLUMNS)));
 }
 
-/** Locks the SOP until the transaction ends, then reads it, so that the joined revision is the current one. */
-export async function lockOwnedSop(transaction, ownerId, sopId) {
-  await transaction('sops').where({id: sopId, ownerId}).forNoKeyUpdate().select('id');
-  return getOwnedSop(transaction, ownerId, sopId);
+/** Locks the SOP until the transaction ends, then reads it, so that the joined revision is the latest. */
+export async function lockSop(transaction, id) {
+  await transaction('sops').where({id}).forNoKeyUpdate().select('id');
+  return requireFound(await findSop(transaction, id), `SOP ${id}`);
 }
 
-export function listSops(knex, ownerId, {q: searchText = '', ...page}) {
-  const sortKey = {columns: ['sops.sequence']};
-  const [beforeSequence] = page.cursor ? decodeCursor(page.cursor, sortKey) : [];
-  // fetchPage reads one row beyond the page.
-  const matchingSops = selectMatchingSops(knex, {ownerId, searchText, beforeSequence, rowCount: page.limit + 1});
-  const query = knex
-    .from(matchingSops ?? 'sops')
-    .select(knex.raw(SUMMARY_COLUMNS))
-    .whereRaw('owner_id = (select ?::uuid)', [ownerId]);
-  return fetchPage(query, page, sortKey, {isPrepared: true});
+/** An SOP that is published and has a later draft is listed under both states. */
+function filterByPublishingState(query, publishingState) {
+  if (publishingState === 'archived') {
+    query.whereNotNull('archivedAt');
+    return;
+  }
+  query.whereNull('archivedAt');
+  if (publishingState === 'published') {
+    query.whereNotNull('publishedRevision');
+  } else if (publishingState) {
+    query.where({publishingState});
+  }
+}
+
+export function listSops(knex, workspaceId, {q: searchText = '', publishingState, ...page}) {
+  const query = selectSops(knex, LATEST_REVISION)
+    .where({workspaceId})
+    .modify(filterByPublishingState, publishingState)
+    .modify(filterBySearchText, searchText)
+    .select(knex.raw(SUMMARY_COLUMNS));
+  return fetchPage(query, page, {columns: ['sequence']});
 }
 
 export function listSteps(knex, sopId, revision) {

@@ -1,23 +1,31 @@
 import {trimToNull} from '../../base/database/rows.js';
-import {ApiError} from '../../base/errors.js';
 import {IDLE_PROCESSING_COLUMNS} from '../videos/processing/processingState.js';
 import {findVideo} from '../videos/videos.js';
-import {getRevision, listSteps, lockOwnedSop} from './queries.js';
+import {recordCorrections} from '../workspaces/glossary.js';
+import {lockWorkspace} from '../workspaces/workspaces.js';
+import {findCorrections} from './corrections.js';
+import {requireUnusedDocumentNumber} from './documentNumbers.js';
+import {requireIdle, requireLatestRevision, requireNotArchived, requireSteps} from './preconditions.js';
+import {getRevision, listSteps, lockSop} from './queries.js';
 import {createSearchVector} from './search.js';
-import {requireSteps} from './sops.js';
 import {createSteps} from './steps.js';
 
+const CONTENT_FIELDS = ['title', 'description', 'purpose', 'tools', 'steps'];
+
 /**
- * Appends a revision to the locked `sop`, makes it the current one, and sets the SOP to `ready`.
- * @param {{source, restoredFrom?, title, description, purpose, tools, steps, reviewedAt?, reviewedBy?}} content
+ * Appends an unreviewed revision to the locked `sop`, makes it the latest, and sets the SOP to `ready`.
+ * @param {{source, restoredFrom?, author, videoId, isAiDraft, title, description, purpose, tools, steps}} content
  */
 export async function appendRevision(transaction, sop, content) {
-  const {source, restoredFrom, title, description, purpose, tools, steps, reviewedAt, reviewedBy} = content;
+  const {source, restoredFrom, author, videoId, isAiDraft, title, description, purpose, tools, steps} = content;
   const key = {sopId: sop.id, revision: sop.revision + 1};
   await transaction('sopRevisions').insert({
     ...key,
-    ...{source, restoredFrom, title, description, purpose, tools, reviewedAt, reviewedBy},
+    ...{source, restoredFrom, videoId, isAiDraft, title, description, purpose, tools},
     stepCount: steps.length,
+    authorId: author.userId,
+    authorName: author.displayName,
+    wasShown: sop.publishedRevision === null,
   });
   await transaction('sopSteps').insert(steps.map((step) => ({...step, ...key})));
   await transaction('sops')
@@ -25,25 +33,13 @@ export async function appendRevision(transaction, sop, content) {
     .update({
       ...IDLE_PROCESSING_COLUMNS,
       status: 'ready',
+      publishingState: 'draft',
       revision: key.revision,
       title,
       description,
-      searchVector: createSearchVector(transaction, content),
+      searchVector: createSearchVector(transaction, {...content, documentNumber: sop.documentNumber}),
       updatedAt: transaction.fn.now(),
     });
-}
-
-function requireCurrentRevision(sop, baseRevision = sop.revision) {
-  if (baseRevision !== sop.revision) {
-    const message = `baseRevision ${baseRevision} does not match revision ${sop.revision}`;
-    throw new ApiError('stale_revision', message, {revision: sop.revision});
-  }
-}
-
-function requireIdle(sop) {
-  if (sop.status === 'processing') {
-    throw new ApiError('sop_processing', `SOP ${sop.id} cannot be changed while its steps are being generated`);
-  }
 }
 
 function applyTextChanges(sop, {title, description, purpose, tools}) {
@@ -55,54 +51,83 @@ function applyTextChanges(sop, {title, description, purpose, tools}) {
   };
 }
 
-async function renameDraft(transaction, sop, changes) {
-  const {title, description} = applyTextChanges(sop, changes);
-  const searchVector = createSearchVector(transaction, {title, description});
-  await transaction('sops').where({id: sop.id}).update({title, description, searchVector});
+/** Whether a title or detail of `steps` is still as an analyzer wrote it. */
+async function hasGeneratedText(transaction, sopId, steps) {
+  const generatedRevisions = transaction('sopRevisions').where({sopId, source: 'generated'}).select('revision');
+  const generatedSteps = await transaction('sopSteps').where({sopId}).whereIn('revision', generatedRevisions);
+  return generatedSteps.some(({title, detail}) =>
+    steps.some((step) => step.title === title || (detail !== '' && step.detail === detail)),
+  );
 }
 
-/** Saves the given text fields and steps as one revision. What is omitted keeps its value. */
-export async function editSop(knex, ownerId, sopId, {baseRevision, ...changes}) {
-  await knex.transaction(async (transaction) => {
-    const sop = await lockOwnedSop(transaction, ownerId, sopId);
-    requireCurrentRevision(sop, baseRevision);
-    if (sop.revision === 0 && [changes.steps, changes.purpose, changes.tools].every((value) => value === undefined)) {
-      await renameDraft(transaction, sop, changes);
-      return;
-    }
-    requireIdle(sop);
-    // When generation failed, the author can still write the first steps for the stored video.
-    if (!changes.steps || !sop.videoId) {
-      requireSteps(sop);
-    }
-    const steps = changes.steps
-      ? createSteps(changes.steps, await findVideo(transaction, sop.videoId))
-      : await listSteps(transaction, sopId, sop.revision);
-    const review = {reviewedAt: sop.reviewedAt, reviewedBy: sop.reviewedBy};
-    await appendRevision(transaction, sop, {source: 'edited', ...applyTextChanges(sop, changes), steps, ...review});
+async function saveEditedRevision(transaction, sop, member, changes) {
+  requireIdle(sop);
+  // When generation failed, the author can still write the first steps for the stored video.
+  if (!changes.steps || !sop.videoId) {
+    requireSteps(sop);
+  }
+  const oldSteps = await listSteps(transaction, sop.id, sop.revision);
+  const steps = changes.steps ? createSteps(changes.steps, await findVideo(transaction, sop.videoId)) : oldSteps;
+  if (sop.isAiDraft) {
+    await recordCorrections(transaction, sop.workspaceId, findCorrections(oldSteps, steps));
+  }
+  await appendRevision(transaction, sop, {
+    source: 'edited',
+    author: member,
+    videoId: sop.videoId,
+    isAiDraft: Boolean(sop.isAiDraft) && (await hasGeneratedText(transaction, sop.id, steps)),
+    ...applyTextChanges(sop, changes),
+    steps,
   });
 }
 
-export async function restoreRevision(knex, ownerId, sopId, {revision, baseRevision}) {
+/** For a change that makes no revision: a title before the first steps, or a document number. */
+async function updateTextInPlace(transaction, sop, changes) {
+  const text = applyTextChanges(sop, changes);
+  const steps = await listSteps(transaction, sop.id, sop.revision);
+  const searchVector = createSearchVector(transaction, {...text, documentNumber: sop.documentNumber, steps});
+  await transaction('sops')
+    .where({id: sop.id})
+    .update({title: text.title, description: text.description, searchVector});
+}
+
+function needsRevision(sop, changes) {
+  const changedFields = CONTENT_FIELDS.filter((field) => changes[field] !== undefined);
+  return changedFields.some((field) => sop.revision > 0 || !['title', 'description'].includes(field));
+}
+
+/**
+ * Saves the given text fields and steps as one revision. What is omitted keeps its value.
+ * `documentNumber` and `nextReviewOn` belong to the SOP, and are in no revision.
+ */
+export async function editSop(knex, member, sopId, {baseRevision, documentNumber, nextReviewOn, ...changes}) {
   await knex.transaction(async (transaction) => {
-    const sop = await lockOwnedSop(transaction, ownerId, sopId);
-    requireCurrentRevision(sop, baseRevision);
+    if (documentNumber !== undefined) {
+      await lockWorkspace(transaction, member.workspaceId);
+    }
+    const sop = await lockSop(transaction, sopId);
+    requireNotArchived(sop);
+    requireLatestRevision(sop, baseRevision);
+    if (documentNumber !== undefined || nextReviewOn !== undefined) {
+      sop.documentNumber = documentNumber?.trim() ?? sop.documentNumber;
+      await requireUnusedDocumentNumber(transaction, sop, sop.documentNumber);
+      await transaction('sops').where({id: sopId}).update({documentNumber: sop.documentNumber, nextReviewOn});
+    }
+    if (needsRevision(sop, changes)) {
+      await saveEditedRevision(transaction, sop, member, changes);
+    } else {
+      await updateTextInPlace(transaction, sop, changes);
+    }
+  });
+}
+
+export async function restoreRevision(knex, member, sopId, {revision, baseRevision}) {
+  await knex.transaction(async (transaction) => {
+    const sop = await lockSop(transaction, sopId);
+    requireNotArchived(sop);
+    requireLatestRevision(sop, baseRevision);
     requireIdle(sop);
     const content = await getRevision(transaction, sopId, revision);
-    await appendRevision(transaction, sop, {...content, source: 'restored', restoredFrom: content.revision});
-  });
-}
-
-/** The review status is the only part of a revision that changes after it is saved. */
-export async function reviewSop(knex, user, sopId, {baseRevision}) {
-  await knex.transaction(async (transaction) => {
-    const sop = await lockOwnedSop(transaction, user.id, sopId);
-    requireSteps(sop);
-    requireCurrentRevision(sop, baseRevision);
-    const key = {sopId, revision: sop.revision};
-    await transaction('sopRevisions')
-      .where(key)
-      .update({reviewedAt: transaction.fn.now(), reviewedBy: user.displayName});
-    await transaction('sopSteps').where(key).update({needsReview: false});
+    await appendRevision(transaction, sop, {...content, source: 'restored', restoredFrom: revision, author: member});
   });
 }

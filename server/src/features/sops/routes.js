@@ -1,9 +1,11 @@
 import {Router} from 'express';
-import {ACCOUNT_GRANT, createMediaUrls} from '../videos/mediaUrls.js';
+import {createMediaUrls, createMemberGrant} from '../videos/mediaUrls.js';
 import {findVideo} from '../videos/videos.js';
-import {getOwnedSop, getRevision, listRevisions, listSops} from './queries.js';
-import {editSop, restoreRevision, reviewSop} from './revisions.js';
-import {createSop, deleteSop, regenerateSop, shareSop, stopSharingSop} from './sops.js';
+import {authorize, authorizeWorkspace} from '../workspaces/authorization.js';
+import {returnSop, reviewSop, submitSop} from './publishing.js';
+import {findSop, getRevision, listRevisions, listSops} from './queries.js';
+import {editSop, restoreRevision} from './revisions.js';
+import {archiveSop, createSop, deleteSop, regenerateSop, shareSop, stopSharingSop, unarchiveSop} from './sops.js';
 import {
   describeSop,
   getSopShareUrl,
@@ -16,82 +18,112 @@ export function createSopsRouter(dependencies) {
   const {config, knex, rateLimiter} = dependencies;
   const router = Router();
 
-  async function getOwnedVideo(user, sopId) {
-    const sop = await getOwnedSop(knex, user.id, sopId);
-    return findVideo(knex, sop.videoId);
+  /** Loads the SOP that the path names, and authorizes `action` on it. */
+  async function authorizeSop({actor, params}, action) {
+    const sop = await findSop(knex, params.id);
+    return {sop, member: authorize(actor, action, sop)};
   }
 
-  async function handleEdit({user, params, body}, response) {
-    await editSop(knex, user.id, params.id, body);
-    response.json(await describeSop(dependencies, user.id, params.id));
+  async function fetchSop(actor, id) {
+    const sop = await findSop(knex, id);
+    authorize(actor, 'readSops', sop);
+    return describeSop(dependencies, actor, sop);
   }
 
-  router.get('/sops', async ({user, query}, response) => {
-    const {rows, nextCursor} = await listSops(knex, user.id, query);
-    response.json({items: rows.map((sop) => serializeSopSummary(config, sop)), nextCursor});
+  /** A handler that calls `changeSop(knex, member, sopId, body)`, and replies with the SOP. */
+  function createEditHandler(changeSop) {
+    return async (request, response) => {
+      const {sop, member} = await authorizeSop(request, 'editSops');
+      await changeSop(knex, member, sop.id, request.body ?? {});
+      response.json(await fetchSop(request.actor, sop.id));
+    };
+  }
+
+  router.get('/sops', async ({actor, query}, response) => {
+    const member = authorizeWorkspace(actor, 'readSops');
+    const {rows, nextCursor} = await listSops(knex, member.workspaceId, query);
+    response.json({items: rows.map((sop) => serializeSopSummary(config, sop, createMemberGrant(member))), nextCursor});
   });
 
-  router.post('/sops', async ({user, body}, response) => {
-    await createSop(knex, user.id, body);
-    response.status(201).json(await describeSop(dependencies, user.id, body.id));
+  router.post('/sops', async ({actor, body}, response) => {
+    await createSop(knex, authorizeWorkspace(actor, 'editSops'), body);
+    response.status(201).json(await fetchSop(actor, body.id));
   });
 
-  router.get('/sops/:id', async ({user, params}, response) => {
-    response.json(await describeSop(dependencies, user.id, params.id));
+  router.get('/sops/:id', async ({actor, params}, response) => {
+    response.json(await fetchSop(actor, params.id));
   });
 
-  router.patch('/sops/:id', handleEdit);
-  router.put('/sops/:id/steps', handleEdit);
+  router.patch('/sops/:id', createEditHandler(editSop));
+  router.put('/sops/:id/steps', createEditHandler(editSop));
+  router.post('/sops/:id/submit', createEditHandler(submitSop));
+  router.post('/sops/:id/return', createEditHandler(returnSop));
+  router.post('/sops/:id/review', createEditHandler(reviewSop));
 
-  router.delete('/sops/:id', async ({user, params}, response) => {
-    await deleteSop(knex, user.id, params.id);
+  router.delete('/sops/:id', async (request, response) => {
+    const {sop} = await authorizeSop(request, 'deleteSop');
+    await deleteSop(knex, request.actor, sop.id);
     response.status(204).end();
   });
 
-  router.get('/sops/:id/frames', async ({user, params}, response) => {
-    const video = await getOwnedVideo(user, params.id);
-    const {getFrameUrl} = createMediaUrls(config, video, ACCOUNT_GRANT);
-    const items = (video?.frameSecs ?? []).map((timeSec) => ({timeSec, url: getFrameUrl(timeSec)}));
+  router.post('/sops/:id/archive', async (request, response) => {
+    const {sop} = await authorizeSop(request, 'archiveSops');
+    await archiveSop(knex, sop.id);
+    response.json(await fetchSop(request.actor, sop.id));
+  });
+
+  router.delete('/sops/:id/archive', async (request, response) => {
+    const {sop} = await authorizeSop(request, 'archiveSops');
+    await unarchiveSop(knex, sop.id);
+    response.json(await fetchSop(request.actor, sop.id));
+  });
+
+  router.get('/sops/:id/frames', async (request, response) => {
+    const {sop, member} = await authorizeSop(request, 'readSops');
+    const {getFrameUrl} = createMediaUrls(config, await findVideo(knex, sop.videoId), createMemberGrant(member));
+    const items = (sop.frameSecs ?? []).map((timeSec) => ({timeSec, url: getFrameUrl(timeSec)}));
     response.json({items, nextCursor: null});
   });
 
-  router.post('/sops/:id/review', async ({user, params, body = {}}, response) => {
-    await reviewSop(knex, user, params.id, body);
-    response.json(await describeSop(dependencies, user.id, params.id));
+  router.post('/sops/:id/regenerate', async (request, response) => {
+    const {sop, member} = await authorizeSop(request, 'editSops');
+    await rateLimiter.consume('reprocessingPerWorkspace', sop.workspaceId);
+    await regenerateSop(knex, member, sop.id);
+    response.status(202).json(await fetchSop(request.actor, sop.id));
   });
 
-  router.post('/sops/:id/regenerate', async ({user, params}, response) => {
-    await rateLimiter.consume('reprocessingPerUser', user.id);
-    await regenerateSop(knex, user.id, params.id);
-    response.status(202).json(await describeSop(dependencies, user.id, params.id));
-  });
-
-  router.get('/sops/:id/revisions', async ({user, params, query}, response) => {
-    const sop = await getOwnedSop(knex, user.id, params.id);
-    const {rows, nextCursor} = await listRevisions(knex, sop.id, query);
+  router.get('/sops/:id/revisions', async (request, response) => {
+    const {sop} = await authorizeSop(request, 'readSops');
+    const {rows, nextCursor} = await listRevisions(knex, sop.id, request.query);
     response.json({items: rows.map(serializeRevisionSummary), nextCursor});
   });
 
-  router.get('/sops/:id/revisions/:revision', async ({user, params}, response) => {
-    const mediaUrls = createMediaUrls(config, await getOwnedVideo(user, params.id), ACCOUNT_GRANT);
-    response.json(serializeRevision(await getRevision(knex, params.id, Number(params.revision)), mediaUrls));
+  router.get('/sops/:id/revisions/:revision', async (request, response) => {
+    const {sop, member} = await authorizeSop(request, 'readSops');
+    const revision = await getRevision(knex, sop.id, Number(request.params.revision));
+    const mediaUrls = createMediaUrls(config, await findVideo(knex, revision.videoId), createMemberGrant(member));
+    response.json(serializeRevision(revision, mediaUrls));
   });
 
-  router.post('/sops/:id/revisions/:revision/restore', async ({user, params, body}, response) => {
-    await restoreRevision(knex, user.id, params.id, {...body, revision: Number(params.revision)});
-    response.json(await describeSop(dependencies, user.id, params.id));
+  router.post('/sops/:id/revisions/:revision/restore', async (request, response) => {
+    const {sop, member} = await authorizeSop(request, 'editSops');
+    await restoreRevision(knex, member, sop.id, {...request.body, revision: Number(request.params.revision)});
+    response.json(await fetchSop(request.actor, sop.id));
   });
 
-  router.post('/sops/:id/share', async ({user, params}, response) => {
-    response.json({url: getSopShareUrl(config, await shareSop(knex, user.id, params.id))});
+  router.post('/sops/:id/share', async (request, response) => {
+    const {sop} = await authorizeSop(request, 'editSops');
+    response.json({url: getSopShareUrl(config, await shareSop(knex, sop.id))});
   });
 
-  router.post('/sops/:id/share/rotate', async ({user, params}, response) => {
-    response.json({url: getSopShareUrl(config, await shareSop(knex, user.id, params.id, {shouldRotate: true}))});
+  router.post('/sops/:id/share/rotate', async (request, response) => {
+    const {sop} = await authorizeSop(request, 'editSops');
+    response.json({url: getSopShareUrl(config, await shareSop(knex, sop.id, {shouldRotate: true}))});
   });
 
-  router.delete('/sops/:id/share', async ({user, params}, response) => {
-    await stopSharingSop(knex, user.id, params.id);
+  router.delete('/sops/:id/share', async (request, response) => {
+    const {sop} = await authorizeSop(request, 'editSops');
+    await stopSharingSop(knex, sop.id);
     response.status(204).end();
   });
 

@@ -1,45 +1,51 @@
 import {createLinkToken} from '../../base/tokens.js';
 import {trimToNull} from '../../base/database/rows.js';
-import {ApiError, requireFound} from '../../base/errors.js';
+import {ApiError} from '../../base/errors.js';
 import {canRetryProcessing, serializeMarkers, startProcessing} from '../videos/processing/processingState.js';
+import {authorize} from '../workspaces/authorization.js';
 import {getSopLimit} from '../workspaces/planLimits.js';
-import {lockUser} from '../accounts/users.js';
-import {lockOwnedSop} from './queries.js';
+import {lockWorkspace} from '../workspaces/workspaces.js';
+import {allocateDocumentNumber} from './documentNumbers.js';
+import {requireNotArchived, requireSteps} from './preconditions.js';
+import {lockSop} from './queries.js';
 import {createSearchVector} from './search.js';
 
-export function requireSteps(sop) {
-  if (sop.revision === 0) {
-    throw new ApiError('sop_not_ready', `SOP ${sop.id} has status "${sop.status}" and no steps yet`);
-  }
-}
+const STOPPED_SHARING_COLUMNS = {shareToken: null, isSharingStopped: true};
 
-async function requireSopQuota(transaction, {id: ownerId, plan}) {
+const getRequesterColumns = ({userId, displayName}) => ({requesterId: userId, requesterName: displayName});
+
+async function requireSopQuota(transaction, {id: workspaceId, plan}) {
   const sopLimit = getSopLimit(plan);
   if (sopLimit === null) {
     return;
   }
-  const [{count}] = await transaction('sops').where({ownerId}).count();
+  const [{count}] = await transaction('sops').where({workspaceId}).count();
   if (Number(count) >= sopLimit) {
-    throw new ApiError('sop_limit_reached', `plan "${plan}" allows ${sopLimit} SOPs and the account has ${count}`);
+    throw new ApiError('sop_limit_reached', `plan "${plan}" allows ${sopLimit} SOPs and the workspace has ${count}`);
   }
 }
 
-/** Does nothing when the owner already has the SOP `id`. */
-export async function createSop(knex, ownerId, {id, title, description, markerSecs}) {
+/** Does nothing when the member's workspace already has the SOP `id`. */
+export async function createSop(knex, member, {id, title, description, markerSecs}) {
+  const {workspaceId} = member;
   await knex.transaction(async (transaction) => {
-    const owner = await lockUser(transaction, ownerId);
-    if (await transaction('sops').where({id, ownerId}).first('id')) {
+    const workspace = await lockWorkspace(transaction, workspaceId);
+    if (await transaction('sops').where({id, workspaceId}).first('id')) {
       return;
     }
-    await requireSopQuota(transaction, owner);
+    await requireSopQuota(transaction, workspace);
+    const documentNumber = await allocateDocumentNumber(transaction, workspace);
     const insertedRows = await transaction('sops')
       .insert({
         id,
-        ownerId,
+        workspaceId,
+        creatorId: member.userId,
+        ...getRequesterColumns(member),
+        documentNumber,
         title: title.trim(),
         description: trimToNull(description),
         markerSecs: serializeMarkers(markerSecs),
-        searchVector: createSearchVector(transaction, {title, description}),
+        searchVector: createSearchVector(transaction, {documentNumber, title, description}),
       })
       .onConflict('id')
       .ignore()
@@ -51,33 +57,55 @@ export async function createSop(knex, ownerId, {id, title, description, markerSe
 }
 
 /** Does nothing when the SOP is already processing. */
-export async function regenerateSop(knex, ownerId, sopId) {
+export async function regenerateSop(knex, member, id) {
   await knex.transaction(async (transaction) => {
-    const sop = await lockOwnedSop(transaction, ownerId, sopId);
+    const sop = await lockSop(transaction, id);
+    requireNotArchived(sop);
     if (sop.status === 'ready' || canRetryProcessing(sop)) {
+      await transaction('sops').where({id}).update(getRequesterColumns(member));
       await startProcessing(transaction, 'sop', sop);
     } else if (sop.status !== 'processing') {
-      throw new ApiError('video_missing', `SOP ${sopId} has status "${sop.status}" and no stored video`);
+      throw new ApiError('video_missing', `SOP ${id} has status "${sop.status}" and no stored video`);
     }
   });
 }
 
 /** Returns the share token. With `shouldRotate` it is always a new one. */
-export function shareSop(knex, ownerId, sopId, {shouldRotate = false} = {}) {
+export function shareSop(knex, id, {shouldRotate = false} = {}) {
   return knex.transaction(async (transaction) => {
-    const sop = await lockOwnedSop(transaction, ownerId, sopId);
+    const sop = await lockSop(transaction, id);
     requireSteps(sop);
+    requireNotArchived(sop);
     const shareToken = shouldRotate || !sop.shareToken ? createLinkToken() : sop.shareToken;
-    await transaction('sops').where({id: sopId}).update({shareToken});
+    await transaction('sops').where({id}).update({shareToken, isSharingStopped: false});
     return shareToken;
   });
 }
 
-export async function stopSharingSop(knex, ownerId, sopId) {
-  requireFound(await knex('sops').where({id: sopId, ownerId}).update({shareToken: null}), `SOP ${sopId}`);
+export async function stopSharingSop(knex, id) {
+  await knex('sops').where({id}).update(STOPPED_SHARING_COLUMNS);
+}
+
+/** Revokes the SOP's link and invites, and keeps its revisions and results. */
+export async function archiveSop(knex, id) {
+  await knex.transaction(async (transaction) => {
+    const {archivedAt} = await lockSop(transaction, id);
+    await transaction('sops')
+      .where({id})
+      .update({...STOPPED_SHARING_COLUMNS, archivedAt: archivedAt ?? transaction.fn.now()});
+    await transaction('assessments').where({sopId: id}).whereNotNull('inviteToken').update({inviteToken: null});
+  });
+}
+
+export async function unarchiveSop(knex, id) {
+  await knex('sops').where({id}).update({archivedAt: null});
 }
 
 /** Foreign keys delete the SOP's other rows, and a trigger on `uploads` enqueues the deletion of the files. */
-export async function deleteSop(knex, ownerId, sopId) {
-  requireFound(await knex('sops').where({id: sopId, ownerId}).delete(), `SOP ${sopId}`);
+export async function deleteSop(knex, actor, id) {
+  await knex.transaction(async (transaction) => {
+    // Authorized under the lock, because an assessment created meanwhile takes away an author's right to delete.
+    authorize(actor, 'deleteSop', await lockSop(transaction, id));
+    await transaction('sops').where({id}).delete();
+  });
 }

@@ -4,25 +4,34 @@ import {areTokensEqual, signValues} from '../../base/tokens.js';
 /**
  * Why a media URL was issued. The signature covers `token`, which is not part of the URL, so the URL stops working
  * when the row `id` has another token or none.
- * @typedef {{type: 'account'|'sop'|'invite'|'result', id?: string, token?: string}} Grant
+ * @typedef {{type: 'member'|'trainee'|'sop'|'invite'|'result', id: string, token: string}} Grant
  */
 
 export const CAPTIONS_FILE = 'captions.vtt';
-export const ACCOUNT_GRANT = {type: 'account'};
 // URLs issued in the same period are identical, so clients can cache them. They expire one period after it ends.
 export const URL_PERIOD_SEC = 6 * 60 * 60;
 
 const CURRENT_TOKEN_QUERIES = {
-  account: (knex, id) => knex('videos').where({id}).first('id as token'),
+  member: (knex, id, videoId) =>
+    knex('members')
+      .join('uploads', 'uploads.workspaceId', 'members.workspaceId')
+      .where({'members.id': id, assetId: videoId})
+      .first('role as token'),
+  trainee: (knex, id) => knex('attempts').where({id}).first('traineeUserId as token'),
   sop: (knex, id) => knex('sops').where({id}).first('shareToken as token'),
   invite: (knex, id) => knex('assessments').where({id}).first('inviteToken as token'),
   result: (knex, id) => knex('attempts').where({id, includeMedia: true}).first('shareToken as token'),
 };
 
 const UUID = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
-const ACCESS_PATTERN = new RegExp(`^(account|sop|invite|result)\\.(${UUID})\\.(\\d{1,12})\\.([\\w-]+)$`);
+const ACCESS_PATTERN = new RegExp(`^(member|trainee|sop|invite|result)\\.(${UUID})\\.(\\d{1,12})\\.([\\w-]+)$`);
 
 export const NO_MEDIA_URLS = {videoUrl: null, thumbnailUrl: null, captionsUrl: null, getFrameUrl: () => null};
+
+/** The URLs end when the member is removed or gets another role. */
+export function createMemberGrant({id, role}) {
+  return {type: 'member', id, token: role};
+}
 
 function signAccess(config, {videoId, type, id, token, expiresAtSec}) {
   return signValues(config.signingSecret, ['media', videoId, type, id, token, expiresAtSec]);
@@ -37,7 +46,7 @@ export function createMediaUrls(config, video, grant, nowMs = Date.now()) {
   if (!video?.id) {
     return NO_MEDIA_URLS;
   }
-  const {type, id = video.id, token = video.id} = grant;
+  const {type, id, token} = grant;
   const expiresAtSec = (Math.floor(nowMs / 1000 / URL_PERIOD_SEC) + 2) * URL_PERIOD_SEC;
   const signature = signAccess(config, {videoId: video.id, type, id, token, expiresAtSec});
   const getUrl = (fileName) =>
@@ -61,6 +70,6 @@ export async function hasMediaAccess({config, knex}, videoId, access) {
   if (!type || expiresAtSec * 1000 <= Date.now()) {
     return false;
   }
-  const token = (await CURRENT_TOKEN_QUERIES[type](knex, id))?.token;
+  const token = (await CURRENT_TOKEN_QUERIES[type](knex, id, videoId))?.token;
   return Boolean(token) && areTokensEqual(signature, signAccess(config, {videoId, type, id, token, expiresAtSec}));
 }

@@ -36,11 +36,11 @@ export function createAuthRouter(dependencies) {
     const ipAddress = getClientAddress(request);
     await rateLimiter.consume('signInPerAddress', ipAddress);
     const {isPasswordReset, ...account} = await consumeSignInCode(dependencies, proof);
-    const user = await findOrCreateUser(knex, account);
+    const user = await findOrCreateUser(dependencies, account);
     await rateLimiter.reset('signInMailPerEmail', user.email);
     await resetPasswordLimits(rateLimiter, {email: user.email, ipAddress});
     const token = await createSession(knex, user.id, {isEmailVerified: true});
-    response.json({token, user: await describeUser(knex, user.id), isPasswordReset});
+    response.json({token, user: await describeUser(knex, {userId: user.id}), isPasswordReset});
   });
 
   router.post('/auth/login', async (request, response) => {
@@ -51,7 +51,7 @@ export function createAuthRouter(dependencies) {
       ipAddress: getClientAddress(request),
     });
     const token = await createSession(knex, user.id);
-    response.json({token, user: await describeUser(knex, user.id)});
+    response.json({token, user: await describeUser(knex, {userId: user.id})});
   });
 
   router.post('/auth/logout', async (request, response) => {

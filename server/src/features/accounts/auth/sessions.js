@@ -1,5 +1,6 @@
 import {prepareStatement} from '../../../base/database/prepareStatement.js';
 import {createSecretToken, hashToken} from '../../../base/tokens.js';
+import {MEMBERSHIPS_COLUMN} from '../../workspaces/actors.js';
 
 const SESSION_IDLE_TIMEOUT = '30 days';
 // Recording each use would turn every read into a write.
@@ -18,7 +19,8 @@ export async function createSession(knex, userId, {isEmailVerified = false} = {}
 export async function resumeSession(knex, token) {
   const tokenHash = hashToken(token);
   const query = knex.raw(
-    `select id, email, display_name, language, plan, password_hash, last_used_at < now() - ?::interval as is_last_use_stale,
+    `select id, email, display_name, language, password_hash, ${MEMBERSHIPS_COLUMN},
+       last_used_at < now() - ?::interval as is_last_use_stale,
        coalesce(email_verified_at > now() - ?::interval, false) as has_fresh_code
      from sessions join users on users.id = user_id
      where token_hash = ? and last_used_at > now() - ?::interval`,

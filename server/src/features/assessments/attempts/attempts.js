@@ -8,9 +8,9 @@ import {
   startProcessing,
 } from '../../videos/processing/processingState.js';
 import {requireProPlan} from '../../workspaces/planLimits.js';
-import {lockUser} from '../../accounts/users.js';
+import {lockWorkspace} from '../../workspaces/workspaces.js';
 import {hasFreeSlot, requireAttemptQuota} from '../../videos/uploads/attemptLimits.js';
-import {lockOwnedAttempt} from './queries.js';
+import {lockAttempt} from './queries.js';
 import {lockAssessmentOfAttempt, updateCurrentResult} from './results.js';
 
 /** Throws `attempt_not_scored` or `attempt_not_failed` unless the attempt has `expectedStatus`. */
@@ -21,13 +21,20 @@ export function requireStatus({id, status}, expectedStatus) {
   }
 }
 
-/** Locks the manager, the SOP and the assessment, in the same order as a deletion. Returns the last two. */
+/** Locks the workspace, the SOP and the assessment, in the same order as a deletion. Returns the assessment. */
 async function lockInvite(transaction, inviteToken) {
   const assessment = requireFound(await findInvitedAssessment(transaction, inviteToken), 'invite');
-  await lockUser(transaction, assessment.creatorId);
-  const sop = await transaction('sops').where({id: assessment.sopId}).forKeyShare().first('revision');
+  await lockWorkspace(transaction, assessment.workspaceId);
+  await transaction('sops').where({id: assessment.sopId}).forKeyShare().first('id');
   requireFound(await transaction('assessments').where({inviteToken}).forNoKeyUpdate().first('id'), 'invite');
-  return {assessment, sop};
+  return assessment;
+}
+
+/** The feedback on an attempt names its revision's steps, so a draft that only members have seen is refused. */
+async function requireShownRevision(transaction, sopId, revision) {
+  if (!(await transaction('sopRevisions').where({sopId, revision, wasShown: true}).first('revision'))) {
+    throw new ApiError('invalid_request', `revision ${revision} is not one that the invite has shown`);
+  }
 }
 
 /** A trainee who discards a take reuses the attempt, so its markers and revision can change until the video is in. */
@@ -55,10 +62,8 @@ async function reserveSlot(transaction, assessmentId) {
 /** Returns the new attempt, or the one that this assessment already has with `id`. */
 export function createAttempt(knex, {id, inviteToken, revision, markerSecs}, traineeUserId = null) {
   return knex.transaction(async (transaction) => {
-    const {assessment, sop} = await lockInvite(transaction, inviteToken);
-    if (revision < 1 || revision > sop.revision) {
-      throw new ApiError('invalid_request', `revision ${revision} is not between 1 and ${sop.revision}`);
-    }
+    const assessment = await lockInvite(transaction, inviteToken);
+    await requireShownRevision(transaction, assessment.sopId, revision);
     const takeColumns = {revision, markerSecs: serializeMarkers(markerSecs)};
     const attempts = await transaction('attempts').where({assessmentId: assessment.id});
     const repeatedAttempt = attempts.find((attempt) => attempt.id === id.toLowerCase());
@@ -71,7 +76,7 @@ export function createAttempt(knex, {id, inviteToken, revision, markerSecs}, tra
       .insert({
         id,
         assessmentId: assessment.id,
-        ownerId: assessment.creatorId,
+        workspaceId: assessment.workspaceId,
         sopId: assessment.sopId,
         number: Math.max(0, ...attempts.map((earlierAttempt) => earlierAttempt.number)) + 1,
         inviteToken,
@@ -91,7 +96,7 @@ export function createAttempt(knex, {id, inviteToken, revision, markerSecs}, tra
 /** Does nothing when the attempt is already processing. */
 export async function retryAttempt(knex, manager, id) {
   await knex.transaction(async (transaction) => {
-    const attempt = await lockOwnedAttempt(transaction, manager.id, id);
+    const attempt = await lockAttempt(transaction, id);
     if (attempt.status === 'processing') {
       return;
     }
@@ -105,9 +110,9 @@ export async function retryAttempt(knex, manager, id) {
 }
 
 /** Returns the share token. With `shouldRotate` it is always a new one. */
-export function shareAttempt(knex, ownerId, id, {includeMedia, shouldRotate = false}) {
+export function shareAttempt(knex, id, {includeMedia, shouldRotate = false}) {
   return knex.transaction(async (transaction) => {
-    const attempt = await lockOwnedAttempt(transaction, ownerId, id);
+    const attempt = await lockAttempt(transaction, id);
     requireStatus(attempt, 'scored');
     const shareToken = shouldRotate || !attempt.shareToken ? createLinkToken() : attempt.shareToken;
     await transaction('attempts').where({id}).update({shareToken, includeMedia});
@@ -115,15 +120,14 @@ export function shareAttempt(knex, ownerId, id, {includeMedia, shouldRotate = fa
   });
 }
 
-export async function stopSharingAttempt(knex, ownerId, id) {
-  const updatedCount = await knex('attempts').where({id, ownerId}).update({shareToken: null, includeMedia: false});
-  requireFound(updatedCount, `attempt ${id}`);
+export async function stopSharingAttempt(knex, id) {
+  await knex('attempts').where({id}).update({shareToken: null, includeMedia: false});
 }
 
-export async function deleteAttempt(knex, ownerId, id) {
+export async function deleteAttempt(knex, id) {
   await knex.transaction(async (transaction) => {
     await lockAssessmentOfAttempt(transaction, id);
-    const {assessmentId} = await lockOwnedAttempt(transaction, ownerId, id);
+    const {assessmentId} = await lockAttempt(transaction, id);
     await transaction('attempts').where({id}).delete();
     await updateCurrentResult(transaction, assessmentId);
   });

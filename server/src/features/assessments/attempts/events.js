@@ -1,11 +1,11 @@
 import {formatTimestamp} from '../../../base/database/rows.js';
 
 /**
- * Adds to an attempt's history, under the name that `user` has now.
+ * Adds to an attempt's history, under the name that `member` has now.
  * @param {{type: string, stepId?: string, previousVerdict?: string, verdict?: string}} event
  */
-export async function recordEvent(transaction, attemptId, user, event) {
-  await transaction('attemptEvents').insert({attemptId, userId: user.id, userName: user.displayName, ...event});
+export async function recordEvent(transaction, attemptId, member, event) {
+  await transaction('attemptEvents').insert({attemptId, userId: member.userId, userName: member.displayName, ...event});
 }
 
 /** The OpenAPI `AttemptEvent` of each change to the attempt, newest first. */

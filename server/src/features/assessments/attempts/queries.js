@@ -8,26 +8,22 @@ const SUMMARY_COLUMNS = `
   id, assessment_id, number, revision, status, phase, progress, error_code, created_at, score, original_score,
   passed, outcome, is_current, critical_miss_count, needs_review, to_review, reviewed_at`;
 
-/** Attempt rows with their assessment's fields. `sopTitle` is that of the attempt's revision. */
+/** Attempt rows with their assessment's fields. `sopTitle` and `referenceVideoId` are those of the attempt's revision. */
 export function selectAttempts(knex) {
   return knex('attempts')
     .join('assessments', 'assessments.id', 'attempts.assessmentId')
-    .join('sops', 'sops.id', 'attempts.sopId')
     .join('sopRevisions', {'sopRevisions.sopId': 'attempts.sopId', 'sopRevisions.revision': 'attempts.revision'})
     .select('attempts.*', 'traineeName', 'passMark', 'sopRevisions.title as sopTitle')
-    .select('sops.videoId as referenceVideoId')
+    .select('sopRevisions.videoId as referenceVideoId')
     .select(knex.raw('coalesce(attempts.invite_token = assessments.invite_token, false) as is_invite_valid'));
 }
 
-/** The attempt, if `userId` is its manager or its signed-in trainee. */
-export async function getVisibleAttempt(knex, userId, id) {
-  const attempt = await selectAttempts(knex).where('attempts.id', id).first();
-  requireFound(attempt && [attempt.ownerId, attempt.traineeUserId].includes(userId), `attempt ${id}`);
-  return attempt;
+export function findAttempt(knex, id) {
+  return selectAttempts(knex).where('attempts.id', id).first();
 }
 
-export async function lockOwnedAttempt(transaction, ownerId, id) {
-  return requireFound(await lockParent(transaction, 'attempt', {id, ownerId}), `attempt ${id}`);
+export async function lockAttempt(transaction, id) {
+  return requireFound(await lockParent(transaction, 'attempt', {id}), `attempt ${id}`);
 }
 
 export function listOwnAttempts(knex, traineeUserId, page) {

@@ -1,4 +1,4 @@
-import {lockUser} from '../../accounts/users.js';
+import {lockWorkspace} from '../../workspaces/workspaces.js';
 import {listSteps} from '../../sops/queries.js';
 import {IDLE_PROCESSING_COLUMNS} from '../../videos/processing/processingState.js';
 import {computeResultColumns} from './outcome.js';
@@ -12,7 +12,7 @@ import {listVerdicts} from './verdicts.js';
 export async function lockAssessmentOfAttempt(transaction, attemptId) {
   const attempt = await transaction('attempts').where({id: attemptId}).first();
   if (attempt) {
-    await lockUser(transaction, attempt.ownerId);
+    await lockWorkspace(transaction, attempt.workspaceId);
     await transaction('sops').where({id: attempt.sopId}).forKeyShare().first('id');
     await transaction('assessments').where({id: attempt.assessmentId}).forNoKeyUpdate().first('id');
   }

@@ -4,7 +4,7 @@ import {listSteps} from '../../sops/queries.js';
 import {requireProPlan} from '../../workspaces/planLimits.js';
 import {requireStatus} from './attempts.js';
 import {recordEvent} from './events.js';
-import {lockOwnedAttempt} from './queries.js';
+import {lockAttempt} from './queries.js';
 import {lockAssessmentOfAttempt, saveResult} from './results.js';
 
 /** @returns {Map<string, {verdict: string, comment?: string|null}>} By step id. */
@@ -17,10 +17,10 @@ function indexVerdictInputs(inputs, steps) {
 }
 
 /** Runs `review(transaction, attempt)` with the attempt and its assessment locked. */
-function runReview(knex, manager, id, review) {
+function runReview(knex, id, review) {
   return knex.transaction(async (transaction) => {
     await lockAssessmentOfAttempt(transaction, id);
-    await review(transaction, await lockOwnedAttempt(transaction, manager.id, id));
+    await review(transaction, await lockAttempt(transaction, id));
   });
 }
 
@@ -60,7 +60,7 @@ function getConfirmationColumns(transaction, manager) {
 }
 
 export function updateAttempt(knex, manager, id, {managerNote, verdicts}) {
-  return runReview(knex, manager, id, async (transaction, attempt) => {
+  return runReview(knex, id, async (transaction, attempt) => {
     if (verdicts) {
       await changeVerdicts(transaction, manager, attempt, verdicts);
     }
@@ -74,7 +74,7 @@ export function updateAttempt(knex, manager, id, {managerNote, verdicts}) {
 
 /** Does nothing when the result is already confirmed. */
 export function confirmAttempt(knex, manager, id) {
-  return runReview(knex, manager, id, async (transaction, attempt) => {
+  return runReview(knex, id, async (transaction, attempt) => {
     requireStatus(attempt, 'scored');
     if (attempt.outcome === 'needs_review') {
       throw new ApiError('verdicts_need_review', `attempt ${id} passes only with verdicts that have needsReview`);
@@ -88,7 +88,7 @@ export function confirmAttempt(knex, manager, id) {
 
 /** Withdraws the confirmation. Does nothing when there is none. */
 export function reopenAttempt(knex, manager, id) {
-  return runReview(knex, manager, id, async (transaction, attempt) => {
+  return runReview(knex, id, async (transaction, attempt) => {
     requireStatus(attempt, 'scored');
     if (attempt.reviewedAt) {
       await saveResult(transaction, attempt, {reviewedAt: null, reviewedBy: null});
@@ -98,7 +98,7 @@ export function reopenAttempt(knex, manager, id) {
 }
 
 export function scoreAttemptManually(knex, manager, id, inputs) {
-  return runReview(knex, manager, id, async (transaction, attempt) => {
+  return runReview(knex, id, async (transaction, attempt) => {
     requireProPlan(manager.plan);
     requireStatus(attempt, 'failed');
     if (!attempt.videoId) {

@@ -2,8 +2,9 @@ import {Router} from 'express';
 import {ApiError} from '../../../base/errors.js';
 import {getRequestLanguage} from '../../../base/strings/translator.js';
 import {createUploadToken} from '../../videos/uploads/uploadTokens.js';
+import {authorize} from '../../workspaces/authorization.js';
 import {createAttempt, deleteAttempt, retryAttempt, shareAttempt, stopSharingAttempt} from './attempts.js';
-import {listOwnAttempts} from './queries.js';
+import {findAttempt, listOwnAttempts} from './queries.js';
 import {confirmAttempt, reopenAttempt, scoreAttemptManually, updateAttempt} from './review.js';
 import {describeAttempt, getResultShareUrl, serializeAttemptSummary, serializeOwnAttempt} from './views.js';
 
@@ -11,11 +12,17 @@ export function createAttemptsRouter(dependencies) {
   const {config, knex, rateLimiter} = dependencies;
   const router = Router();
 
+  /** Authorizes the actor to manage the attempt, and returns their membership. */
+  async function authorizeAttempt(actor, id) {
+    return authorize(actor, 'manageTraining', await findAttempt(knex, id));
+  }
+
   /** Replies with the attempt that the request's path names. */
   async function sendAttempt(response) {
-    const {user, params} = response.req;
-    const language = getRequestLanguage(response.req);
-    response.json(await describeAttempt(dependencies, {userId: user.id, attemptId: params.id, language}));
+    const {actor, params} = response.req;
+    const attempt = await findAttempt(knex, params.id);
+    authorize(actor, 'readAttempt', attempt);
+    response.json(await describeAttempt(dependencies, {actor, attempt, language: getRequestLanguage(response.req)}));
   }
 
   router.get('/attempts', async ({user, query}, response) => {
@@ -23,9 +30,9 @@ export function createAttemptsRouter(dependencies) {
     response.json({items: rows.map(serializeOwnAttempt), nextCursor});
   });
 
-  router.post('/attempts', async ({user, uploadToken, headers, body}, response) => {
+  router.post('/attempts', async ({actor, user, headers, body}, response) => {
     // With an expired session, the attempt would be missing from the trainee's own list.
-    if (headers.authorization && !user && !uploadToken) {
+    if (headers.authorization && !user && !actor.uploadToken) {
       throw new ApiError('unauthenticated', 'the session token is invalid or expired');
     }
     const attempt = await createAttempt(knex, body, user?.id);
@@ -39,48 +46,57 @@ export function createAttemptsRouter(dependencies) {
     await sendAttempt(response);
   });
 
-  router.patch('/attempts/:id', async ({user, params, body}, response) => {
-    await updateAttempt(knex, user, params.id, body);
+  router.patch('/attempts/:id', async ({actor, params, body}, response) => {
+    const manager = await authorizeAttempt(actor, params.id);
+    await updateAttempt(knex, manager, params.id, body);
     await sendAttempt(response);
   });
 
-  router.delete('/attempts/:id', async ({user, params}, response) => {
-    await deleteAttempt(knex, user.id, params.id);
+  router.delete('/attempts/:id', async ({actor, params}, response) => {
+    await authorizeAttempt(actor, params.id);
+    await deleteAttempt(knex, params.id);
     response.status(204).end();
   });
 
-  router.post('/attempts/:id/confirm', async ({user, params}, response) => {
-    await confirmAttempt(knex, user, params.id);
+  router.post('/attempts/:id/confirm', async ({actor, params}, response) => {
+    const manager = await authorizeAttempt(actor, params.id);
+    await confirmAttempt(knex, manager, params.id);
     await sendAttempt(response);
   });
 
-  router.post('/attempts/:id/reopen', async ({user, params}, response) => {
-    await reopenAttempt(knex, user, params.id);
+  router.post('/attempts/:id/reopen', async ({actor, params}, response) => {
+    const manager = await authorizeAttempt(actor, params.id);
+    await reopenAttempt(knex, manager, params.id);
     await sendAttempt(response);
   });
 
-  router.post('/attempts/:id/manual-score', async ({user, params, body}, response) => {
-    await scoreAttemptManually(knex, user, params.id, body.verdicts);
+  router.post('/attempts/:id/manual-score', async ({actor, params, body}, response) => {
+    const manager = await authorizeAttempt(actor, params.id);
+    await scoreAttemptManually(knex, manager, params.id, body.verdicts);
     await sendAttempt(response);
   });
 
-  router.post('/attempts/:id/retry', async ({user, params}, response) => {
-    await rateLimiter.consume('reprocessingPerUser', user.id);
-    await retryAttempt(knex, user, params.id);
+  router.post('/attempts/:id/retry', async ({actor, params}, response) => {
+    const manager = await authorizeAttempt(actor, params.id);
+    await rateLimiter.consume('reprocessingPerWorkspace', manager.workspaceId);
+    await retryAttempt(knex, manager, params.id);
     await sendAttempt(response.status(202));
   });
 
-  router.post('/attempts/:id/share', async ({user, params, body = {}}, response) => {
-    response.json({url: getResultShareUrl(config, await shareAttempt(knex, user.id, params.id, body))});
+  router.post('/attempts/:id/share', async ({actor, params, body = {}}, response) => {
+    await authorizeAttempt(actor, params.id);
+    response.json({url: getResultShareUrl(config, await shareAttempt(knex, params.id, body))});
   });
 
-  router.post('/attempts/:id/share/rotate', async ({user, params}, response) => {
-    const shareToken = await shareAttempt(knex, user.id, params.id, {shouldRotate: true});
+  router.post('/attempts/:id/share/rotate', async ({actor, params}, response) => {
+    await authorizeAttempt(actor, params.id);
+    const shareToken = await shareAttempt(knex, params.id, {shouldRotate: true});
     response.json({url: getResultShareUrl(config, shareToken)});
   });
 
-  router.delete('/attempts/:id/share', async ({user, params}, response) => {
-    await stopSharingAttempt(knex, user.id, params.id);
+  router.delete('/attempts/:id/share', async ({actor, params}, response) => {
+    await authorizeAttempt(actor, params.id);
+    await stopSharingAttempt(knex, params.id);
     response.status(204).end();
   });
 

@@ -2,6 +2,7 @@ import {computeScore} from '../../../analysis/comparison/score.js';
 import {AnalysisError} from '../../../base/AnalysisError.js';
 import {runProcessingJob} from '../../videos/processing/processingJob.js';
 import {listSteps} from '../../sops/queries.js';
+import {getGlossary} from '../../workspaces/glossary.js';
 import {canAssess} from '../../workspaces/planLimits.js';
 import {loadRecording} from '../../videos/recordings.js';
 import {enqueueResultMail} from './resultMail.js';
@@ -26,13 +27,14 @@ function createVerdictRow(attemptId, step, stepVerdict) {
   };
 }
 
-async function getReferenceVideoId(knex, sopId) {
-  const {videoId, plan} = await knex('sops')
-    .join('users', 'users.id', 'ownerId')
-    .where('sops.id', sopId)
-    .first('videoId', 'plan');
+async function getReferenceVideoId(knex, sopId, revision) {
+  const {videoId, plan} = await knex('sopRevisions')
+    .join('sops', 'sops.id', 'sopId')
+    .join('workspaces', 'workspaces.id', 'workspaceId')
+    .where({sopId, 'sopRevisions.revision': revision})
+    .first('sopRevisions.videoId', 'plan');
   if (!canAssess(plan)) {
-    throw new AnalysisError('pro_plan_required', `the owner of SOP ${sopId} has plan "${plan}"`);
+    throw new AnalysisError('pro_plan_required', `the workspace of SOP ${sopId} has plan "${plan}"`);
   }
   return videoId;
 }
@@ -44,7 +46,7 @@ export function runScoringJob(dependencies, payload, helpers) {
 
   async function scoreAttempt(run, {sopId, revision, videoId, markerSecs}) {
     const steps = await listSteps(knex, sopId, revision);
-    const reference = await loadRecording(dependencies, run, await getReferenceVideoId(knex, sopId));
+    const reference = await loadRecording(dependencies, run, await getReferenceVideoId(knex, sopId, revision));
     const recording = await loadRecording(dependencies, run, videoId);
     const {verdicts} = await analysis.compareAttempt({
       steps,
@@ -65,7 +67,7 @@ export function runScoringJob(dependencies, payload, helpers) {
     kind: 'attempt',
     payload,
     helpers,
-    getSpeechContext: () => ({terms: []}),
+    getSpeechContext: async ({workspaceId}) => ({terms: await getGlossary(knex, workspaceId)}),
     analyze: scoreAttempt,
     onFailure: notifyManager,
   });

@@ -2,10 +2,10 @@ import {formatTimestamp} from '../../../base/database/rows.js';
 import {canRetryProcessing, serializeProcessingState} from '../../videos/processing/processingState.js';
 import {listSteps} from '../../sops/queries.js';
 import {serializeStep} from '../../sops/views.js';
-import {ACCOUNT_GRANT, createMediaUrls, NO_MEDIA_URLS} from '../../videos/mediaUrls.js';
+import {createMediaUrls, createMemberGrant, NO_MEDIA_URLS} from '../../videos/mediaUrls.js';
 import {findVideo, roundDuration} from '../../videos/videos.js';
+import {findMembership, isAllowed} from '../../workspaces/authorization.js';
 import {listEvents} from './events.js';
-import {getVisibleAttempt} from './queries.js';
 import {composeSummary, listStepResults} from './summary.js';
 import {listVerdicts, listWorkOrder} from './verdicts.js';
 
@@ -90,8 +90,9 @@ export async function describeResult({config, knex}, attempt, {referenceGrant, t
   };
 }
 
-async function describeForManager(dependencies, attempt, language) {
-  const grants = {referenceGrant: ACCOUNT_GRANT, traineeGrant: ACCOUNT_GRANT};
+async function describeForManager(dependencies, attempt, language, member) {
+  const grant = createMemberGrant(member);
+  const grants = {referenceGrant: grant, traineeGrant: grant};
   return {
     ...(await describeResult(dependencies, attempt, {...grants, language})),
     viewerRole: 'manager',
@@ -105,7 +106,8 @@ async function describeForManager(dependencies, attempt, language) {
 
 async function describeForTrainee(dependencies, attempt, language) {
   const inviteGrant = {type: 'invite', id: attempt.assessmentId, token: attempt.inviteToken};
-  const grants = {referenceGrant: attempt.isInviteValid ? inviteGrant : null, traineeGrant: ACCOUNT_GRANT};
+  const traineeGrant = {type: 'trainee', id: attempt.id, token: attempt.traineeUserId};
+  const grants = {referenceGrant: attempt.isInviteValid ? inviteGrant : null, traineeGrant};
   return {
     ...(await describeResult(dependencies, attempt, {...grants, language})),
     viewerRole: 'trainee',
@@ -116,11 +118,11 @@ async function describeForTrainee(dependencies, attempt, language) {
   };
 }
 
-/** The OpenAPI `Attempt`, as `userId` may see it. */
-export async function describeAttempt(dependencies, {userId, attemptId, language}) {
-  const attempt = await getVisibleAttempt(dependencies.knex, userId, attemptId);
-  const describeForViewer = attempt.ownerId === userId ? describeForManager : describeForTrainee;
-  const result = await describeForViewer(dependencies, attempt, language);
+/** The OpenAPI `Attempt`, for an actor who may read it. */
+export async function describeAttempt(dependencies, {actor, attempt, language}) {
+  const result = isAllowed(actor, 'manageTraining', attempt)
+    ? await describeForManager(dependencies, attempt, language, findMembership(actor, attempt.workspaceId))
+    : await describeForTrainee(dependencies, attempt, language);
   const summary = composeSummary(listStepResults(result), language);
   return {...result, summary, traineeUserId: attempt.traineeUserId, videoAssetId: attempt.videoId};
 }

@@ -24,7 +24,7 @@ export async function startConversion(transaction, videoId, workspaceId) {
 
 export async function restartFailedConversion(knex, run, videoId) {
   if (await knex('videos').where({id: videoId, conversionStatus: 'failed'}).first('id')) {
-    await run.commit((transaction, parent) => startConversion(transaction, videoId, parent.ownerId));
+    await run.commit((transaction, parent) => startConversion(transaction, videoId, parent.workspaceId));
   }
 }
 

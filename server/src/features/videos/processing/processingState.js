@@ -24,7 +24,7 @@ export function lockParent(transaction, kind, conditions) {
 }
 
 /** Sets the locked `parent` to `processing` and enqueues its job. Only the job with this `runId` may finish it. */
-export async function startProcessing(transaction, kind, {id, ownerId}) {
+export async function startProcessing(transaction, kind, {id, workspaceId}) {
   const {table, taskName} = PARENT_KINDS[kind];
   const runId = randomUUID();
   await transaction(table).where({id}).update({
@@ -35,7 +35,7 @@ export async function startProcessing(transaction, kind, {id, ownerId}) {
     runId,
     updatedAt: transaction.fn.now(),
   });
-  const options = {key: runId, maxAttempts: MAX_JOB_ATTEMPTS, workspaceId: ownerId, competingTaskNames: TASK_NAMES};
+  const options = {key: runId, maxAttempts: MAX_JOB_ATTEMPTS, workspaceId: workspaceId, competingTaskNames: TASK_NAMES};
   await enqueueFairJob(transaction, taskName, {id, runId}, options);
 }
 

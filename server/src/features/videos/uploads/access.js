@@ -1,37 +1,40 @@
-import {requireFound} from '../../../base/errors.js';
-import {isUploadTokenValid} from './uploadTokens.js';
-
-/** @typedef {{user?: {id: string}, uploadToken?: string}} Caller */
+import {authorize, createRefusal} from '../../workspaces/authorization.js';
+import {createUploadToken} from './uploadTokens.js';
 
 /** The `kind` and `parentId` of an `uploads` row. */
 export function getParentKey({sopId, attemptId}) {
   return sopId ? {kind: 'sop', parentId: sopId} : {kind: 'attempt', parentId: attemptId};
 }
 
-async function canUploadSop({knex}, {user}, sopId) {
-  return Boolean(user && (await knex('sops').where({id: sopId, ownerId: user.id}).first('id')));
-}
-
-async function canUploadAttempt({config, knex}, {user, uploadToken}, attemptId) {
+/** The fields that the rule `uploadAttempt` reads. An attempt's upload is the trainee's, and no member's. */
+async function findAttemptToUpload({config, knex}, id) {
   const attempt = await knex('attempts')
     .join('assessments', 'assessments.id', 'attempts.assessmentId')
-    .where('attempts.id', attemptId)
-    .first('attempts.id as attemptId', 'traineeUserId', 'attempts.inviteToken as usedToken', 'assessments.inviteToken');
-  if (!attempt) {
-    return false;
+    .where('attempts.id', id)
+    .first('attempts.id', 'traineeUserId', 'attempts.inviteToken as usedToken', 'assessments.inviteToken');
+  return (
+    attempt && {
+      traineeUserId: attempt.traineeUserId,
+      isUsedInviteValid: attempt.usedToken === attempt.inviteToken,
+      uploadToken: attempt.inviteToken && createUploadToken(config, attempt.id, attempt.inviteToken),
+    }
+  );
+}
+
+/** Throws unless `actor` may upload the video of this SOP or attempt. */
+export async function authorizeUpload(dependencies, actor, {kind, parentId}) {
+  if (kind === 'sop') {
+    authorize(actor, 'editSops', await dependencies.knex('sops').where({id: parentId}).first('workspaceId'));
+  } else {
+    authorize(actor, 'uploadAttempt', await findAttemptToUpload(dependencies, parentId));
   }
-  return user
-    ? user.id === attempt.traineeUserId && attempt.usedToken === attempt.inviteToken
-    : isUploadTokenValid(config, uploadToken, attempt);
 }
 
-/** Whether `caller` may upload the video of this SOP or attempt. */
-export function canUpload(dependencies, caller, {kind, parentId}) {
-  return (kind === 'sop' ? canUploadSop : canUploadAttempt)(dependencies, caller, parentId);
-}
-
-export async function getAccessibleUpload(dependencies, caller, uploadId) {
+export async function getAccessibleUpload(dependencies, actor, uploadId) {
   const upload = await dependencies.knex('uploads').where({id: uploadId}).first();
-  requireFound(upload && (await canUpload(dependencies, caller, getParentKey(upload))), `upload ${uploadId}`);
+  if (!upload) {
+    throw createRefusal(actor);
+  }
+  await authorizeUpload(dependencies, actor, getParentKey(upload));
   return upload;
 }

@@ -62,7 +62,7 @@ async function storeVideo(dependencies, run, assetId) {
     if (files.includes(VIDEO_FILE)) {
       await closeUpload(transaction, assetId, {status: 'stored'});
     } else {
-      await startConversion(transaction, assetId, parent.ownerId);
+      await startConversion(transaction, assetId, parent.workspaceId);
     }
   });
 }

@@ -1,6 +1,5 @@
 import {Router} from 'express';
-import {requireFound} from '../../../base/errors.js';
-import {canUpload, getAccessibleUpload} from './access.js';
+import {authorizeUpload, getAccessibleUpload} from './access.js';
 import {appendChunk} from './chunks.js';
 import {createChunkTracker} from './chunksInFlight.js';
 import {createUpload, serializeUpload} from './uploads.js';
@@ -10,21 +9,21 @@ export function createUploadsRouter(dependencies) {
   const router = Router();
   const trackChunk = createChunkTracker();
 
-  router.post('/uploads', async ({user, uploadToken, body}, response) => {
-    requireFound(await canUpload(dependencies, {user, uploadToken}, body), `${body.kind} ${body.parentId}`);
+  router.post('/uploads', async ({actor, body}, response) => {
+    await authorizeUpload(dependencies, actor, body);
     if (!(await knex('uploads').where({id: body.id}).first('id'))) {
       await rateLimiter.consume('uploadsPerParent', body.parentId.toLowerCase());
     }
     response.status(201).json(serializeUpload(await createUpload(knex, body)));
   });
 
-  router.get('/uploads/:id', async ({user, uploadToken, params}, response) => {
-    response.json(serializeUpload(await getAccessibleUpload(dependencies, {user, uploadToken}, params.id)));
+  router.get('/uploads/:id', async ({actor, params}, response) => {
+    response.json(serializeUpload(await getAccessibleUpload(dependencies, actor, params.id)));
   });
 
   router.put('/uploads/:id', async (request, response) => {
-    const {user, uploadToken, params} = request;
-    const upload = await getAccessibleUpload(dependencies, {user, uploadToken}, params.id);
+    const {actor, params} = request;
+    const upload = await getAccessibleUpload(dependencies, actor, params.id);
     trackChunk(upload.assetId, response);
     const offset = Number(request.get('Upload-Offset'));
     // The connection must outlive a refused chunk, or the client could not read the error.

@@ -1,4 +1,4 @@
-import {areTokensEqual, signValues} from '../../../base/tokens.js';
+import {signValues} from '../../../base/tokens.js';
 
 // A session token has no period.
 const UPLOAD_TOKEN_PREFIX = 'upload.';
@@ -10,8 +10,4 @@ export function createUploadToken(config, attemptId, inviteToken) {
 
 export function isUploadToken(token) {
   return token.startsWith(UPLOAD_TOKEN_PREFIX);
-}
-
-export function isUploadTokenValid(config, token, {attemptId, inviteToken}) {
-  return inviteToken !== null && areTokensEqual(token, createUploadToken(config, attemptId, inviteToken));
 }

@@ -1,7 +1,7 @@
 import {requireAttemptQuota} from './attemptLimits.js';
 import {ApiError, requireFound} from '../../../base/errors.js';
 import {failProcessing, IDLE_PROCESSING_COLUMNS, lockParent, PARENT_KINDS} from '../processing/processingState.js';
-import {lockUser} from '../../accounts/users.js';
+import {lockWorkspace} from '../../workspaces/workspaces.js';
 
 export const MAX_VIDEO_BYTES = 500 * 1024 * 1024;
 export const MAX_OPEN_SOP_UPLOADS = 20;
@@ -12,23 +12,26 @@ export function serializeUpload({id, receivedBytes, status, errorCode}) {
 }
 
 /** The attempt limit bounds the open uploads of trainees. */
-async function requireUploadQuota(transaction, ownerId) {
-  const [{count}] = await transaction('uploads').where({ownerId, status: 'receiving'}).whereNotNull('sopId').count();
+async function requireUploadQuota(transaction, workspaceId) {
+  const [{count}] = await transaction('uploads')
+    .where({workspaceId, status: 'receiving'})
+    .whereNotNull('sopId')
+    .count();
   if (Number(count) >= MAX_OPEN_SOP_UPLOADS) {
     throw new ApiError(
       'too_many_uploads',
-      `the account has ${count} open uploads; the limit is ${MAX_OPEN_SOP_UPLOADS}`,
+      `the workspace has ${count} open uploads; the limit is ${MAX_OPEN_SOP_UPLOADS}`,
     );
   }
 }
 
-async function lockOwnerAndParent(transaction, kind, id) {
+async function lockWorkspaceAndParent(transaction, kind, id) {
   const resourceName = `${kind} ${id}`;
-  const {ownerId} = requireFound(
-    await transaction(PARENT_KINDS[kind].table).where({id}).first('ownerId'),
+  const {workspaceId} = requireFound(
+    await transaction(PARENT_KINDS[kind].table).where({id}).first('workspaceId'),
     resourceName,
   );
-  await lockUser(transaction, ownerId);
+  await lockWorkspace(transaction, workspaceId);
   return requireFound(await lockParent(transaction, kind, {id}), resourceName);
 }
 
@@ -40,7 +43,7 @@ export function createUpload(knex, {id, kind, parentId, sizeBytes}) {
   const {table, uploadColumn} = PARENT_KINDS[kind];
   const parentReference = {[uploadColumn]: parentId};
   return knex.transaction(async (transaction) => {
-    const parent = await lockOwnerAndParent(transaction, kind, parentId);
+    const parent = await lockWorkspaceAndParent(transaction, kind, parentId);
     const repeatedUpload = await transaction('uploads')
       .where({id, sizeBytes, ...parentReference})
       .first();
@@ -52,7 +55,7 @@ export function createUpload(knex, {id, kind, parentId, sizeBytes}) {
     }
     await transaction('uploads').where(parentReference).delete();
     if (kind === 'sop') {
-      await requireUploadQuota(transaction, parent.ownerId);
+      await requireUploadQuota(transaction, parent.workspaceId);
     } else if (parent.status === 'failed') {
       // With a new video, a failed attempt counts against the limit again.
       const {assessmentId} = parent;
@@ -64,7 +67,7 @@ export function createUpload(knex, {id, kind, parentId, sizeBytes}) {
       .where({id: parentId})
       .update({...IDLE_PROCESSING_COLUMNS, status: 'uploading', updatedAt: transaction.fn.now()});
     const [upload] = await transaction('uploads')
-      .insert({id, ownerId: parent.ownerId, sizeBytes, ...parentReference})
+      .insert({id, workspaceId: parent.workspaceId, sizeBytes, ...parentReference})
       .onConflict('id')
       .ignore()
       .returning('*');
