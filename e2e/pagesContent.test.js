@@ -39,6 +39,7 @@ async function createLinks() {
   const attempt = await submitSample(stack, manager, assessment, 'water-filter-faithful');
   const verdicts = VERDICTS.map((verdict, index) => ({stepId: steps[index].id, verdict, comment: MARKUP_TEXT}));
   await client.patch(`/attempts/${attempt.id}`, {managerNote: MARKUP_TEXT, verdicts});
+  await client.post(`/attempts/${attempt.id}/confirm`);
   return {
     sop: (await client.post(`/sops/${sop.id}/share`)).url,
     result: (await client.post(`/attempts/${attempt.id}/share`, {includeMedia: true})).url,

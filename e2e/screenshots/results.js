@@ -30,8 +30,8 @@ function createLongestFields({steps: [step], verdicts: [verdict]}) {
   return {
     traineeName: LONGEST_NAME,
     score: 78,
-    passed: false,
-    needsReview: true,
+    outcome: 'critical_step_missed',
+    workOrder: indexes.filter((index) => getVerdict(index) !== 'missed').map(String),
     steps: indexes.map((index) => ({...step, id: `${index}`, index, title: LONG_TITLE, isCritical: index === 2})),
     verdicts: indexes.map((index) => ({
       ...verdict,
@@ -42,6 +42,16 @@ function createLongestFields({steps: [step], verdicts: [verdict]}) {
       needsReview: index % 7 === 2,
     })),
   };
+}
+
+function createHistory([firstStep, secondStep]) {
+  return [
+    {type: 'confirmed'},
+    {type: 'verdict_changed', stepId: secondStep.id, previousVerdict: 'out_of_order', verdict: 'done'},
+    {type: 'reopened'},
+    {type: 'confirmed'},
+    {type: 'verdict_checked', stepId: firstStep.id, previousVerdict: 'done', verdict: 'done'},
+  ];
 }
 
 async function captureScoredResult(context) {
@@ -93,13 +103,35 @@ async function captureOtherStates(context) {
   await scrollToText(longestPage, 'Order of work');
   await capture(longestPage, 'longest-order');
 
-  const confirmedPage = await openEditedResult(context, ({createdAt}) => ({
+  const confirmedPage = await openEditedResult(context, ({createdAt, steps}) => ({
+    outcome: 'passed',
+    history: createHistory(steps).map((event) => ({...event, userName: 'Demo Manager', createdAt})),
     reviewedAt: createdAt,
     reviewedBy: 'Demo Manager',
     managerNote: 'Good work. Keep the bucket closer next time.',
   }));
   await waitForText(confirmedPage, 'Next to review');
-  await capture(confirmedPage, 'confirmed');
+  await capture(confirmedPage, 'confirmed', {viewports: LARGE_TEXT_VIEWPORTS});
+  await pressButton(confirmedPage, 'Reopen');
+  await capture(confirmedPage, 'reopen');
+  await pressButton(confirmedPage, 'Cancel');
+  await scrollToText(confirmedPage, 'History');
+  await capture(confirmedPage, 'history');
+
+  const doubtfulPage = await openEditedResult(context, ({verdicts}) => ({
+    outcome: 'needs_review',
+    verdicts: verdicts.map((verdict, index) => ({...verdict, needsReview: index < 3})),
+  }));
+  await waitForText(doubtfulPage, 'Needs review');
+  await capture(doubtfulPage, 'needs-review');
+  await pressButton(doubtfulPage, 'Confirm result');
+  await pressButton(doubtfulPage, 'Pause both');
+  await capture(doubtfulPage, 'check-doubtful');
+
+  const noVideoFields = {status: 'failed', errorCode: 'not_a_video', videoAssetId: null, videoUrl: null};
+  const noVideoPage = await openEditedResult(context, () => noVideoFields);
+  await waitForText(noVideoPage, 'No score');
+  await capture(noVideoPage, 'no-video');
 
   const processingPage = await openEditedResult(context, () => ({status: 'processing', progress: 0.4}));
   await waitForText(processingPage, 'Comparing the video');

@@ -23,6 +23,11 @@ export async function confirmAttempt(api, attemptId) {
 }
 
 /** @returns {Promise<Attempt>} */
+export async function reopenAttempt(api, attemptId) {
+  return (await api.post(`/attempts/${attemptId}/reopen`)).data;
+}
+
+/** @returns {Promise<Attempt>} */
 export async function scoreAttemptManually(api, attemptId, verdicts) {
   return (await api.post(`/attempts/${attemptId}/manual-score`, {verdicts})).data;
 }

@@ -12,7 +12,7 @@ import {AssessmentList} from './list/AssessmentList';
 import {FilterTabs} from './list/FilterTabs';
 import {OwnAttemptList} from './list/OwnAttemptList';
 import {SkillsMatrix} from './list/SkillsMatrix';
-import {useAssessmentPages, useOwnAttemptPages} from './queries';
+import {useAssessmentPages, useAssessmentRefresh, useOwnAttemptPages, useRefreshOnFocus} from './queries';
 
 // The server stops counting one above this.
 const MAX_BADGE_COUNT = 99;
@@ -32,6 +32,13 @@ export function AssessmentsScreen({navigation}) {
   const uploads = useUploads({kind: 'attempt'});
   const hasOwnAttempts = ownAttempts.length > 0 || uploads.length > 0;
   const [chosenView, setChosenView] = useState(null);
+  const refreshAssessments = useAssessmentRefresh();
+  useRefreshOnFocus();
+
+  function selectView(name) {
+    setChosenView(name);
+    refreshAssessments();
+  }
 
   const badge = firstPage?.toReviewCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : firstPage?.toReviewCount;
   const toReviewLabel = [getText('assessments.list.toReview'), badge].filter(Boolean).join(' · ');
@@ -46,7 +53,7 @@ export function AssessmentsScreen({navigation}) {
 
   const header = (
     <TabHeader title={getText('common.assessmentsTab')} actions={hasAssessments && <ExportButton />}>
-      {tabs.length > 1 && <FilterTabs tabs={tabs} selectedName={view} onSelect={setChosenView} />}
+      {tabs.length > 1 && <FilterTabs tabs={tabs} selectedName={view} onSelect={selectView} />}
     </TabHeader>
   );
   return (

@@ -14,8 +14,7 @@ function describeAttempt(attempt, {getText, getErrorText, formatTimeAgo}) {
   }
   return [
     getText(getOutcomeStyle(attempt).labelKey),
-    attempt.criticalMissCount > 0 && getText('assessments.result.criticalMisses', {count: attempt.criticalMissCount}),
-    attempt.toReview && !attempt.needsReview
+    !attempt.reviewedAt && attempt.outcome !== 'needs_review'
       ? getText('assessments.list.notReviewed')
       : getText('assessments.attemptNumber', {number: attempt.number}),
   ]

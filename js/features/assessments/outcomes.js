@@ -12,24 +12,22 @@ const UNSCORED_STYLES = {
   failed: {tone: 'error', icon: 'alert-circle', labelKey: 'assessments.outcome.noScore'},
 };
 
-/** Returns the tone, icon and label of an attempt, or of none. A doubtful outcome says so. */
+const OUTCOME_STYLES = {
+  not_passed: {tone: 'error', icon: 'close-circle', labelKey: 'assessments.outcome.notPassed'},
+  critical_step_missed: {tone: 'error', icon: 'alert-octagon', labelKey: 'assessments.outcome.criticalStepMissed'},
+  needs_review: {tone: 'warning', icon: 'help-circle-outline', labelKey: 'assessments.outcome.needsReview'},
+  passed: {tone: 'success', icon: 'check-circle', labelKey: 'assessments.outcome.passed'},
+};
+
+/** Returns the tone, icon and label of an attempt, or of none. */
 export function getOutcomeStyle(attempt) {
   if (!attempt) {
     return {tone: 'neutral', icon: 'email-outline', labelKey: 'assessments.outcome.noAttempt'};
   }
-  if (attempt.status !== 'scored') {
-    return UNSCORED_STYLES[attempt.status];
-  }
-  if (!attempt.passed) {
-    const labelKey = attempt.needsReview ? 'assessments.outcome.notPassedNeedsReview' : 'assessments.outcome.notPassed';
-    return {tone: 'error', icon: 'close-circle', labelKey};
-  }
-  return attempt.needsReview
-    ? {tone: 'warning', icon: 'help-circle-outline', labelKey: 'assessments.outcome.passedNeedsReview'}
-    : {tone: 'success', icon: 'check-circle', labelKey: 'assessments.outcome.passed'};
+  return attempt.status === 'scored' ? OUTCOME_STYLES[attempt.outcome] : UNSCORED_STYLES[attempt.status];
 }
 
-/** Returns the newest attempt whose video was sent, so that an abandoned upload hides no result; else the newest. */
+/** The attempt whose feedback a trainee sees first: the newest whose video was sent, or else the newest. */
 export function findLatestAttempt(attempts) {
   return (
     attempts.find(({status, errorCode}) => status !== 'uploading' && errorCode !== 'upload_expired') ?? attempts[0]

@@ -1,5 +1,6 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useFocusEffect, useIsFocused} from '@react-navigation/native';
 import {useInfiniteQuery, useMutation, useQuery} from '@tanstack/react-query';
+import {useCallback} from 'react';
 import {
   fetchAssessment,
   fetchAssessmentPage,
@@ -100,6 +101,16 @@ export function useInvite(token) {
 export function useAssessmentRefresh() {
   const {queryClient} = useServices();
   return () => queryClient.invalidateQueries({queryKey: [ROOT_KEY]});
+}
+
+/** Refetches the assessment queries whenever the screen comes into view. A request that is under way is kept. */
+export function useRefreshOnFocus() {
+  const {queryClient} = useServices();
+  useFocusEffect(
+    useCallback(() => {
+      queryClient.invalidateQueries({queryKey: [ROOT_KEY]}, {cancelRefetch: false});
+    }, [queryClient]),
+  );
 }
 
 /** A mutation of one attempt. `sendRequest(api, attemptId, variables)` resolves with the updated attempt. */

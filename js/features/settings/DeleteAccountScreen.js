@@ -5,6 +5,7 @@ import {deleteUser} from '../../base/api/account';
 import {endSession} from '../../base/api/sessionSlice';
 import {useUser} from '../../base/api/useUser';
 import {
+  Banner,
   Button,
   Card,
   ErrorBanner,
@@ -56,6 +57,7 @@ export function DeleteAccountScreen() {
       text: getText('settings.lossSops', {count: user.sopCount}),
     },
     {icon: 'clipboard-check-outline', text: getText('settings.lossAssessments')},
+    {icon: 'video-off-outline', text: getText('settings.lossAttempts')},
     {icon: 'link-variant-off', text: getText('settings.lossLinks')},
     unsentCount > 0 && {icon: 'cloud-off-outline', text: getText('settings.lossUnsent', {count: unsentCount})},
   ].filter(Boolean);
@@ -82,6 +84,7 @@ export function DeleteAccountScreen() {
           </Row>
         ))}
       </Card>
+      <Banner tone="info" icon="information-outline" message={getText('settings.keptScores')} />
       <Text variant="small" color="secondaryText">
         {getText('settings.lossAdvice')}
       </Text>

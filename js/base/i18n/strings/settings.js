@@ -29,7 +29,9 @@ export default {
       one: 'Your {count} SOP, with its video and history',
       other: 'Your {count} SOPs, with their videos and history',
     },
-    lossAssessments: 'Your assessments, their results, and the attempts you recorded',
+    lossAssessments: 'Your assessments and their results',
+    lossAttempts: 'The videos, frames and spoken words of the attempts you recorded while signed in',
+    keptScores: 'Your scores as a trainee stay, under your name, as the record of whoever assessed you.',
     lossLinks: 'Every link and QR code you’ve shared',
     lossUnsent: {
       one: '{count} recording on this phone that hasn’t been uploaded',
@@ -72,7 +74,9 @@ export default {
       one: 'Votre procédure ({count}), avec sa vidéo et son historique',
       other: 'Vos {count} procédures, avec leurs vidéos et leur historique',
     },
-    lossAssessments: 'Vos évaluations, leurs résultats et les tentatives que vous avez filmées',
+    lossAssessments: 'Vos évaluations et leurs résultats',
+    lossAttempts: 'Les vidéos, images et paroles des tentatives filmées avec votre compte',
+    keptScores: 'Vos notes d’apprenant restent, à votre nom, dans le dossier de la personne qui vous a évalué.',
     lossLinks: 'Tous les liens et codes QR que vous avez partagés',
     lossUnsent: {
       one: '{count} enregistrement non envoyé sur ce téléphone',
@@ -115,7 +119,9 @@ export default {
       one: 'Tu procedimiento ({count}), con su video e historial',
       other: 'Tus {count} procedimientos, con sus videos e historial',
     },
-    lossAssessments: 'Tus evaluaciones, sus resultados y los intentos que grabaste',
+    lossAssessments: 'Tus evaluaciones y sus resultados',
+    lossAttempts: 'Los videos, imágenes y palabras de los intentos que grabaste con tu cuenta',
+    keptScores: 'Tus puntuaciones como aprendiz se conservan, a tu nombre, en el registro de quien te evaluó.',
     lossLinks: 'Todos los enlaces y códigos QR que compartiste',
     lossUnsent: {
       one: '{count} grabación de este teléfono que no se ha subido',

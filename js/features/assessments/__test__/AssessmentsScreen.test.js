@@ -11,6 +11,17 @@ test("a trainee's row shows the outcome and score of their attempt", async () =>
   expect(await screen.findByRole('button', {name: /Trainee 07/})).toHaveTextContent(/Not passed.*63/);
 });
 
+test('the list shows a new result when its tab is opened again', async () => {
+  const {user, backend} = await renderList((memoryBackend) => addAssessment(memoryBackend));
+  await screen.findByText('No attempt yet');
+  await user.press(screen.getByRole('tab', {name: /Library/}));
+  addScoredAttempt(backend, [...backend.assessments.values()][0]);
+
+  await user.press(screen.getByRole('tab', {name: /Assessments/}));
+
+  expect(await screen.findByText('1 to review')).toBeOnTheScreen();
+});
+
 test('the "To review" tab says that its count is capped', async () => {
   await renderList((backend) => {
     const assessment = addAssessment(backend);

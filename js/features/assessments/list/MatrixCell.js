@@ -20,7 +20,7 @@ export function MatrixCell({cell, labelPrefix}) {
   const {attempt, assessmentId} = cell;
   const {tone, icon, labelKey} = getOutcomeStyle(attempt);
   const isScored = attempt?.status === 'scored';
-  const isUnreviewed = isScored && attempt.toReview;
+  const isUnreviewed = isScored && !attempt.reviewedAt;
   const labelParts = [
     labelPrefix,
     getText(labelKey),

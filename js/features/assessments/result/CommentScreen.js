@@ -22,8 +22,7 @@ export function CommentScreen({route: {params}}) {
 
 function CommentForm({attemptId, title, stepResult}) {
   const {getText} = useLocale();
-  const {stepId, verdict, originalVerdict, originalComment} = stepResult;
-  const defaultComment = verdict === originalVerdict ? originalComment : '';
+  const {stepId, verdict} = stepResult;
   return (
     <RemarkForm
       attemptId={attemptId}
@@ -32,7 +31,7 @@ function CommentForm({attemptId, title, stepResult}) {
       hint={getText('assessments.result.commentHint')}
       initialText={getManagerComment(stepResult)}
       maxLength={MAX_COMMENT_LENGTH}
-      createChanges={(text) => ({verdicts: [{stepId, verdict, comment: text || defaultComment}]})}
+      createChanges={(text) => ({verdicts: [{stepId, verdict, comment: text || null}]})}
     >
       <StepHeading {...stepResult} />
     </RemarkForm>

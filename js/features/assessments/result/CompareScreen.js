@@ -1,17 +1,33 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button, Card, QueryLoader, Row, Screen, Text, TitleBar, useAnnouncement} from '../../../base/components';
+import {
+  Banner,
+  Button,
+  Card,
+  ErrorBanner,
+  QueryLoader,
+  Row,
+  Screen,
+  Text,
+  TitleBar,
+  useAnnouncement,
+} from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
 import {SPACING} from '../../../base/theme';
+import {VERDICT_STYLES} from '../outcomes';
 import {useAttempt} from '../queries';
 import {ClipPair} from './ClipPair';
 import {CommentButton} from './CommentButton';
 import {Evidence} from './Evidence';
 import {StepHeading} from './StepHeading';
 import {listStepResults} from './stepResults';
+import {useConfirmation} from './useConfirmation';
 import {VerdictEditor} from './VerdictEditor';
 
-/** Walks through `stepIndexes`, or through all steps from `initialIndex`, with both clips and the verdict. */
+/**
+ * Walks through `stepIndexes`, or through all steps from `initialIndex`, with both clips and the verdict. With
+ * `isConfirming`, each doubtful step needs the manager's verdict, and the last one confirms the result.
+ */
 export function CompareScreen({navigation, route: {params}}) {
   const {getText} = useLocale();
   const result = useAttempt(params.attemptId);
@@ -34,7 +50,14 @@ function findExpectedSec(stepResults, index) {
   return stepResults.slice(0, index).findLast(({traineeClip}) => traineeClip)?.traineeClip.endSec ?? 0;
 }
 
-function StepComparison({attempt, stepIndexes = [...attempt.steps.keys()], initialIndex = 0, onRefreshUrl, onClose}) {
+function StepComparison({
+  attempt,
+  stepIndexes = [...attempt.steps.keys()],
+  initialIndex = 0,
+  isConfirming = false,
+  onRefreshUrl,
+  onClose,
+}) {
   const {getText} = useLocale();
   const [position, setPosition] = useState(initialIndex);
   const stepResults = listStepResults(attempt);
@@ -42,6 +65,12 @@ function StepComparison({attempt, stepIndexes = [...attempt.steps.keys()], initi
   const isLast = position === stepIndexes.length - 1;
   const scoreText = getText('assessments.compare.score', {score: attempt.score});
   useAnnouncement(scoreText);
+  const {confirmResult, isPending, error} = useConfirmation(attempt.id);
+  const needsVerdict = isConfirming && stepResult.needsReview;
+  const finalAction = isConfirming
+    ? {label: getText('assessments.result.confirm'), onPress: () => confirmResult(onClose)}
+    : {label: getText('common.done'), onPress: onClose};
+  const nextAction = {label: getText('assessments.compare.next'), onPress: () => setPosition(position + 1)};
 
   const score = (
     <Text variant="label" color="secondaryText" style={styles.score}>
@@ -49,20 +78,24 @@ function StepComparison({attempt, stepIndexes = [...attempt.steps.keys()], initi
     </Text>
   );
   const footer = (
-    <Row isWrapping>
-      <Button
-        label={getText('assessments.compare.previous')}
-        variant="outline"
-        isDisabled={position === 0}
-        onPress={() => setPosition(position - 1)}
-        style={styles.previousButton}
-      />
-      <Button
-        label={getText(isLast ? 'common.done' : 'assessments.compare.next')}
-        onPress={isLast ? onClose : () => setPosition(position + 1)}
-        style={styles.nextButton}
-      />
-    </Row>
+    <>
+      <ErrorBanner error={error} />
+      <Row isWrapping>
+        <Button
+          label={getText('assessments.compare.previous')}
+          variant="outline"
+          isDisabled={position === 0}
+          onPress={() => setPosition(position - 1)}
+          style={styles.previousButton}
+        />
+        <Button
+          {...(isLast ? finalAction : nextAction)}
+          isDisabled={needsVerdict}
+          isLoading={isPending}
+          style={styles.nextButton}
+        />
+      </Row>
+    </>
   );
   return (
     <Screen
@@ -81,6 +114,15 @@ function StepComparison({attempt, stepIndexes = [...attempt.steps.keys()], initi
         title={stepResult.title}
         verdict={attempt.viewerRole === 'trainee' && stepResult.verdict}
       />
+      {isConfirming && (
+        <Banner
+          tone={needsVerdict ? 'warning' : 'success'}
+          icon={needsVerdict ? 'help-circle-outline' : 'check-circle'}
+          message={getText(needsVerdict ? 'assessments.compare.doubtful' : 'assessments.compare.checked', {
+            verdict: getText(VERDICT_STYLES[stepResult.verdict].labelKey),
+          })}
+        />
+      )}
       <ClipPair
         key={`clips:${position}`}
         attempt={attempt}
@@ -89,7 +131,12 @@ function StepComparison({attempt, stepIndexes = [...attempt.steps.keys()], initi
         onRefreshUrl={onRefreshUrl}
       />
       {attempt.viewerRole === 'manager' && (
-        <VerdictEditor key={`verdict:${position}`} attemptId={attempt.id} stepResult={stepResult} />
+        <VerdictEditor
+          key={`verdict:${position}`}
+          attemptId={attempt.id}
+          stepResult={stepResult}
+          isBlank={needsVerdict}
+        />
       )}
       {(stepResult.originalVerdict !== null || stepResult.comment !== '') && (
         <Card style={styles.evidence}>

@@ -19,7 +19,7 @@ export function Evidence({stepResult}) {
   const isChanged = originalVerdict !== null && (originalVerdict !== verdict || originalComment !== comment);
   const changeText =
     isChanged &&
-    getText('assessments.evidence.changed', {
+    getText(originalComment ? 'assessments.evidence.changed' : 'assessments.evidence.changedWithoutComment', {
       verdict: getText(VERDICT_STYLES[originalVerdict].labelKey),
       comment: originalComment,
     });

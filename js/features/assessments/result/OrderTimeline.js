@@ -3,15 +3,15 @@ import {Card, Row, SectionTitle, Text} from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
 import {SPACING, useTheme} from '../../../base/theme';
 import {VERDICT_STYLES} from '../outcomes';
-import {isUnconfirmed, listPerformedSteps} from './stepResults';
+import {isUnconfirmed} from './stepResults';
 
 // A longer procedure wraps into equal cells, because its durations would leave no room for the numbers.
 const MAX_PROPORTIONAL_STEP_COUNT = 8;
 
 /** The steps in the SOP's order, above the steps in the order in which the trainee did them. */
-export function OrderTimeline({stepResults}) {
+export function OrderTimeline({stepResults, workOrder}) {
   const {getText} = useLocale();
-  const performedSteps = listPerformedSteps(stepResults);
+  const performedSteps = workOrder.map((id) => stepResults.find(({stepId}) => stepId === id));
   const isProportional = stepResults.length <= MAX_PROPORTIONAL_STEP_COUNT;
   if (performedSteps.length === 0) {
     return null;

@@ -1,7 +1,7 @@
 import {Banner} from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
 
-/** The review status of a scored attempt, and its critical steps that are not done. `action` leads to the review. */
+/** The review status of a scored attempt, and its critical steps that are not done. `action` goes with the status. */
 export function ResultNotices({attempt, stepResults, action}) {
   const {getText, formatDate} = useLocale();
   const criticalSteps = stepResults.filter(({isCritical, verdict}) => isCritical && verdict !== 'done');
@@ -16,11 +16,14 @@ export function ResultNotices({attempt, stepResults, action}) {
             attempt.isScoredManually ? 'assessments.result.scoredManually' : 'assessments.result.confirmed',
           )}
           detail={[attempt.reviewedBy, formatDate(attempt.reviewedAt)].filter(Boolean).join(' · ')}
+          action={action}
         />
       ) : (
         <Banner
           icon="creation"
-          message={getText('assessments.result.unreviewed')}
+          message={getText(
+            attempt.isScoredManually ? 'assessments.result.manualUnconfirmed' : 'assessments.result.unreviewed',
+          )}
           detail={doubtfulCount > 0 && getText('assessments.result.doubtfulCount', {count: doubtfulCount})}
           action={action}
         />

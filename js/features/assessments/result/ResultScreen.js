@@ -61,7 +61,7 @@ function ResultDetail({attempt, onRefreshUrl, navigation}) {
   );
   const footers = {
     scored: <ReviewButtons attempt={attempt} onShare={openShareSheet} />,
-    failed: <FailureButtons attempt={attempt} />,
+    failed: (attempt.videoAssetId || attempt.canRetry) && <FailureButtons attempt={attempt} />,
   };
 
   return (

@@ -1,21 +1,30 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
-import {confirmAttempt} from '../../../base/api/attempts';
 import {listPageItems} from '../../../base/api/pagedQuery';
-import {Button, ErrorBanner, Row, showToast} from '../../../base/components';
+import {Button, ErrorBanner, Row} from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
-import {useAssessmentPages, useAttemptMutation} from '../queries';
+import {useAssessmentPages} from '../queries';
+import {useConfirmation} from './useConfirmation';
 
-/** The manager's footer for a scored attempt: the note, and Confirm until it is confirmed. */
+/**
+ * The manager's footer for a scored attempt. Confirm stays where it is, disabled, once the result is confirmed, so that
+ * the second tap of a double tap does nothing.
+ */
 export function ReviewButtons({attempt, onShare}) {
   const navigation = useNavigation();
   const {getText} = useLocale();
-  const confirmation = useAttemptMutation(attempt.id, confirmAttempt);
-  const confirmResult = () =>
-    confirmation.mutate(undefined, {onSuccess: () => showToast(getText('assessments.result.confirmedToast'))});
+  const {confirmResult, isPending, error} = useConfirmation(attempt.id);
+  const isConfirmed = attempt.reviewedAt !== null;
+
+  function checkDoubtfulSteps() {
+    const stepIndexes = attempt.verdicts.flatMap(({needsReview}, index) => (needsReview ? index : []));
+    navigation.navigate('Compare', {attemptId: attempt.id, stepIndexes, isConfirming: true});
+  }
+
   return (
     <>
-      <ErrorBanner error={confirmation.error} />
+      <ErrorBanner error={error} />
+      {isConfirmed && <FollowUpButton attemptId={attempt.id} onShare={onShare} />}
       <Row isWrapping>
         <Button
           label={getText(attempt.managerNote ? 'assessments.result.editNote' : 'assessments.result.addNote')}
@@ -23,16 +32,15 @@ export function ReviewButtons({attempt, onShare}) {
           onPress={() => navigation.navigate('ResultNote', {attemptId: attempt.id, managerNote: attempt.managerNote})}
           style={styles.button}
         />
-        {attempt.reviewedAt ? (
-          <FollowUpButton attemptId={attempt.id} onShare={onShare} />
-        ) : (
-          <Button
-            label={getText('assessments.result.confirm')}
-            isLoading={confirmation.isPending}
-            onPress={confirmResult}
-            style={styles.button}
-          />
-        )}
+        <Button
+          label={getText(isConfirmed ? 'assessments.result.confirmedState' : 'assessments.result.confirm')}
+          icon={isConfirmed ? 'check' : null}
+          variant={isConfirmed ? 'tonal' : 'primary'}
+          isDisabled={isConfirmed}
+          isLoading={isPending}
+          onPress={attempt.outcome === 'needs_review' ? checkDoubtfulSteps : () => confirmResult()}
+          style={styles.button}
+        />
       </Row>
     </>
   );
@@ -49,9 +57,8 @@ function FollowUpButton({attemptId, onShare}) {
     <Button
       label={getText(nextAttempt ? 'assessments.result.nextResult' : 'assessments.share.action')}
       onPress={nextAttempt ? () => navigation.replace('Result', {attemptId: nextAttempt.id}) : onShare}
-      style={styles.button}
     />
   );
 }
 
-const styles = StyleSheet.create({button: {flexGrow: 1, flexShrink: 1}});
+const styles = StyleSheet.create({button: {flexGrow: 1, flexShrink: 1, flexBasis: 140}});

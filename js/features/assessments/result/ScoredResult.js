@@ -2,11 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, useState} from 'react';
 import {Sheet, Text} from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
+import {HistoryCard} from './HistoryCard';
 import {OrderTimeline} from './OrderTimeline';
 import {ResultNotices} from './ResultNotices';
 import {ResultTexts} from './ResultTexts';
 import {ScoreCard} from './ScoreCard';
 import {isDoneWell, listStepResults} from './stepResults';
+import {useReopening} from './useConfirmation';
 import {VerdictCard} from './VerdictCard';
 import {VerdictEditor} from './VerdictEditor';
 import {VerdictGroups} from './VerdictGroups';
@@ -26,6 +28,10 @@ export function ScoredResult({attempt}) {
   );
   const reviewSteps = () => navigation.navigate('Compare', {attemptId: attempt.id, stepIndexes: reviewIndexes});
   const closeEditor = () => setEditedIndex(null);
+  const reopenResult = useReopening(attempt.id);
+  const action = attempt.reviewedAt
+    ? {label: getText('assessments.result.reopen'), onPress: reopenResult}
+    : reviewIndexes.length > 0 && {label: getText('assessments.result.review'), onPress: reviewSteps};
 
   return (
     <>
@@ -35,14 +41,8 @@ export function ScoredResult({attempt}) {
         subtitle={attempt.sopTitle}
         passMark={attempt.passMark}
       />
-      <ResultNotices
-        attempt={attempt}
-        stepResults={stepResults}
-        action={
-          isManager && reviewIndexes.length > 0 && {label: getText('assessments.result.review'), onPress: reviewSteps}
-        }
-      />
-      <OrderTimeline stepResults={stepResults} />
+      <ResultNotices attempt={attempt} stepResults={stepResults} action={isManager && action} />
+      <OrderTimeline stepResults={stepResults} workOrder={attempt.workOrder} />
       <ResultTexts attempt={attempt} />
       <VerdictGroups
         stepResults={stepResults}
@@ -56,6 +56,7 @@ export function ScoredResult({attempt}) {
           />
         )}
       />
+      <HistoryCard attempt={attempt} />
       {editedStep && (
         <Sheet isVisible onClose={closeEditor} title={getText('assessments.result.changeVerdict')}>
           <Text color="secondaryText">{`${editedIndex + 1}. ${editedStep.title}`}</Text>

@@ -26,7 +26,7 @@ export function UnscoredResult({attempt, onRefreshUrl}) {
         {attempt.status === 'processing' && <ProgressBar progress={attempt.progress ?? 0} label={getText(labelKey)} />}
         {attempt.status === 'failed' && attempt.viewerRole === 'manager' && (
           <Text variant="small" color="secondaryText" isCentered>
-            {getText('assessments.result.failedAdvice')}
+            {getText(attempt.videoAssetId ? 'assessments.result.failedAdvice' : 'assessments.result.noVideoAdvice')}
           </Text>
         )}
       </EmptyState>
@@ -42,11 +42,13 @@ export function FailureButtons({attempt}) {
   return (
     <>
       <ErrorBanner error={retry.error} />
-      <Button
-        label={getText('assessments.manual.title')}
-        icon="pencil-outline"
-        onPress={() => navigation.navigate('ManualScore', {attemptId: attempt.id})}
-      />
+      {attempt.videoAssetId && (
+        <Button
+          label={getText('assessments.manual.title')}
+          icon="pencil-outline"
+          onPress={() => navigation.navigate('ManualScore', {attemptId: attempt.id})}
+        />
+      )}
       {attempt.canRetry && (
         <Button
           label={getText('common.retry')}

@@ -5,11 +5,15 @@ import {useAttemptMutation} from '../queries';
 import {getManagerComment} from './stepResults';
 import {VerdictPicker} from './VerdictPicker';
 
-/** Saves the manager's verdict for one step as soon as it is chosen. Choosing the current one marks it checked. */
-export function VerdictEditor({attemptId, stepResult, onSaved}) {
+/**
+ * Saves the manager's verdict for one step as soon as it is chosen. Choosing the current one marks it checked. With
+ * `isBlank`, none is preselected.
+ */
+export function VerdictEditor({attemptId, stepResult, isBlank, onSaved}) {
   const {getText, getErrorText} = useLocale();
   const {stepId, index, verdict} = stepResult;
   const update = useAttemptMutation(attemptId, updateAttempt);
+  const savedVerdict = isBlank ? null : verdict;
 
   function saveVerdict(chosenVerdict) {
     // Without `comment`, the server would drop the manager's text together with the previous verdict.
@@ -28,7 +32,7 @@ export function VerdictEditor({attemptId, stepResult, onSaved}) {
   return (
     <VerdictPicker
       label={getText('assessments.result.verdict')}
-      value={update.isPending ? update.variables.verdicts[0].verdict : verdict}
+      value={update.isPending ? update.variables.verdicts[0].verdict : savedVerdict}
       onChange={saveVerdict}
     />
   );

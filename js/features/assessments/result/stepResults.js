@@ -10,13 +10,6 @@ export function listStepResults({steps, verdicts}) {
   }));
 }
 
-/** The steps that the trainee did, in the order in which they were done. */
-export function listPerformedSteps(stepResults) {
-  return stepResults
-    .filter(({verdict, traineeSec}) => verdict !== 'missed' && traineeSec !== null)
-    .sort((first, second) => first.traineeSec - second.traineeSec);
-}
-
 export const isDoneWell = ({verdict, needsReview}) => verdict === 'done' && !needsReview;
 export const isUnconfirmed = ({verdict, needsReview}) => verdict === 'done' && needsReview;
 

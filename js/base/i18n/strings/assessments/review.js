@@ -6,8 +6,18 @@ export default {
       play: 'Play both',
       pause: 'Pause both',
       replay: 'Replay',
+      doubtful: 'The AI says “{verdict}” but is unsure. Choose your verdict.',
+      checked: 'Your verdict: {verdict}',
       previous: 'Previous',
       next: 'Next step',
+    },
+    history: {
+      title: 'History',
+      verdictChanged: 'Step {number} changed from “{previousVerdict}” to “{verdict}”',
+      verdictChecked: 'Step {number} checked: “{verdict}”',
+      scoredManually: 'Scored by hand and confirmed',
+      confirmed: 'Confirmed',
+      reopened: 'Reopened',
     },
     manual: {
       title: 'Score by hand',
@@ -18,7 +28,8 @@ export default {
     share: {
       title: 'Share this result',
       action: 'Share result',
-      description: 'Anyone with the link sees the trainee’s name, the score, the verdicts and your note.',
+      description:
+        'Anyone with the link sees the trainee’s name, the score, the verdicts and, once confirmed, your note.',
       includeMedia: 'Include the videos',
       includeMediaHint: 'The trainee’s and the expert’s, with their frames.',
     },
@@ -30,8 +41,18 @@ export default {
       play: 'Lire les deux',
       pause: 'Pause',
       replay: 'Rejouer',
+      doubtful: 'L’IA indique « {verdict} » mais a un doute. Choisissez votre verdict.',
+      checked: 'Votre verdict : {verdict}',
       previous: 'Précédente',
       next: 'Étape suivante',
+    },
+    history: {
+      title: 'Historique',
+      verdictChanged: 'Étape {number} passée de « {previousVerdict} » à « {verdict} »',
+      verdictChecked: 'Étape {number} vérifiée : « {verdict} »',
+      scoredManually: 'Noté à la main et confirmé',
+      confirmed: 'Confirmé',
+      reopened: 'Rouvert',
     },
     manual: {
       title: 'Noter à la main',
@@ -43,7 +64,7 @@ export default {
       title: 'Partager ce résultat',
       action: 'Partager',
       description:
-        'Toute personne ayant le lien voit le nom de l’apprenant, la note, les verdicts et votre commentaire.',
+        'Toute personne ayant le lien voit le nom de l’apprenant, la note, les verdicts et, après confirmation, votre commentaire.',
       includeMedia: 'Inclure les vidéos',
       includeMediaHint: 'Celles de l’apprenant et de l’expert, avec leurs images.',
     },
@@ -55,8 +76,18 @@ export default {
       play: 'Ver ambos',
       pause: 'Pausar ambos',
       replay: 'Repetir',
+      doubtful: 'La IA indica «{verdict}», pero duda. Elige tu veredicto.',
+      checked: 'Tu veredicto: {verdict}',
       previous: 'Anterior',
       next: 'Siguiente paso',
+    },
+    history: {
+      title: 'Historial',
+      verdictChanged: 'Paso {number} cambiado de «{previousVerdict}» a «{verdict}»',
+      verdictChecked: 'Paso {number} revisado: «{verdict}»',
+      scoredManually: 'Puntuado a mano y confirmado',
+      confirmed: 'Confirmado',
+      reopened: 'Reabierto',
     },
     manual: {
       title: 'Puntuar a mano',
@@ -67,7 +98,8 @@ export default {
     share: {
       title: 'Compartir este resultado',
       action: 'Compartir',
-      description: 'Cualquiera con el enlace ve el nombre del aprendiz, la puntuación, los veredictos y tu nota.',
+      description:
+        'Cualquiera con el enlace ve el nombre del aprendiz, la puntuación, los veredictos y, tras confirmar, tu nota.',
       includeMedia: 'Incluir los videos',
       includeMediaHint: 'El del aprendiz y el del experto, con sus imágenes.',
     },

@@ -14,8 +14,8 @@ export default {
     outcome: {
       passed: 'Passed',
       notPassed: 'Not passed',
-      notPassedNeedsReview: 'Not passed, needs review',
-      passedNeedsReview: 'Passed, needs review',
+      criticalStepMissed: 'Critical step missed',
+      needsReview: 'Needs review',
       noScore: 'No score',
       noAttempt: 'No attempt yet',
     },
@@ -35,8 +35,8 @@ export default {
     outcome: {
       passed: 'Réussi',
       notPassed: 'Non réussi',
-      notPassedNeedsReview: 'Non réussi, à vérifier',
-      passedNeedsReview: 'Réussi, à vérifier',
+      criticalStepMissed: 'Étape critique manquée',
+      needsReview: 'À vérifier',
       noScore: 'Pas de note',
       noAttempt: 'Aucune tentative',
     },
@@ -56,8 +56,8 @@ export default {
     outcome: {
       passed: 'Aprobado',
       notPassed: 'No aprobado',
-      notPassedNeedsReview: 'No aprobado, por revisar',
-      passedNeedsReview: 'Aprobado, por revisar',
+      criticalStepMissed: 'Paso crítico omitido',
+      needsReview: 'Por revisar',
       noScore: 'Sin puntuación',
       noAttempt: 'Aún sin intentos',
     },
