@@ -14,11 +14,32 @@ function addPublishingFields(sop) {
   };
 }
 
+/** Version 1 had no `outcome`. A pass with any doubt counts as needing review until the next request. */
+function addOutcome(attempt) {
+  if (attempt?.status !== 'scored') {
+    return attempt;
+  }
+  if (!attempt.passed) {
+    return {...attempt, outcome: 'not_passed'};
+  }
+  if (attempt.criticalMissCount > 0) {
+    return {...attempt, outcome: 'critical_step_missed'};
+  }
+  return {...attempt, outcome: attempt.needsReview ? 'needs_review' : 'passed'};
+}
+
 /** Returns the `[queryHash, data]` of a cached query in version 2. */
 function migrateCachedQuery(queryHash, data) {
   if (queryHash === '["sops",""]') {
     const pages = data.pages.map((page) => ({...page, items: page.items.map(addPublishingFields)}));
     return ['["sops",{}]', {...data, pages}];
+  }
+  if (queryHash.startsWith('["assessments","list",')) {
+    const migrateItem = (item) => ({...item, attempt: addOutcome(item.attempt)});
+    return [queryHash, {...data, pages: data.pages.map((page) => ({...page, items: page.items.map(migrateItem)}))}];
+  }
+  if (queryHash.startsWith('["assessments","invite",')) {
+    return [queryHash, {...data, attempts: data.attempts.map(addOutcome)}];
   }
   return [queryHash, queryHash.startsWith('["sop",') ? addPublishingFields(data) : data];
 }
