@@ -1778,6 +1778,7 @@ components:
               shareToken,
               shareUrl,
               includeMedia,
+              isSharingStopped,
             ]
           properties:
             viewerRole:
@@ -1818,6 +1819,7 @@ components:
             shareToken: {$ref: '#/components/schemas/NullableString'}
             shareUrl: {$ref: '#/components/schemas/NullableString'}
             includeMedia: {type: boolean}
+            isSharingStopped: {type: boolean, description: The link was revoked and no new one was made.}
     AttemptEvent:
       type: object
       additionalProperties: false

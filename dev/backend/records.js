@@ -95,7 +95,10 @@ export function createAttemptRecord({id, assessment, sop}) {
     ...createFields(['verdicts', 'history', 'workOrder'], []),
     criticalMissCount: 0,
     createdAt: getTimestamp(),
-    ...createFields(['needsReview', 'toReview', 'isCurrent', 'isScoredManually', 'canRetry', 'includeMedia'], false),
+    ...createFields(
+      ['needsReview', 'toReview', 'isCurrent', 'isScoredManually', 'canRetry', 'includeMedia', 'isSharingStopped'],
+      false,
+    ),
     ...createFields(['phase', 'progress', 'errorCode', 'score', 'originalScore', 'passed', 'outcome', 'summary'], null),
     ...createFields(['videoUrl', 'durationSec', 'referenceVideoUrl', 'referenceDurationSec', 'narrationStatus'], null),
     ...createFields(

@@ -56,6 +56,17 @@ test('revoking ends the link and its media URLs', async () => {
   assert.equal(await fetchStatus(videoUrl), 404);
 });
 
+test('sharing counts as stopped from revoking until the next link', async () => {
+  const isSharingStopped = async () => (await manager.api.get(`/attempts/${attempt.id}`)).body.isSharingStopped;
+  assert.equal(await isSharingStopped(), false);
+
+  await manager.api.delete(`/attempts/${attempt.id}/share`).expect(204);
+  assert.equal(await isSharingStopped(), true);
+
+  await shareResult();
+  assert.equal(await isSharingStopped(), false);
+});
+
 test('a link made after revoking starts without media', async () => {
   await shareResult({includeMedia: true});
   await manager.api.delete(`/attempts/${attempt.id}/share`).expect(204);

@@ -99,6 +99,26 @@ test('an upload without a video cannot be scored by hand', async () => {
   expect(screen.queryByRole('button', {name: 'Score by hand'})).toBeNull();
 });
 
+test('opening the share sheet after Stop sharing creates no link', async () => {
+  const {user, backend} = await renderResult((attempt) => (attempt.isSharingStopped = true));
+
+  await user.press(await findButton('Share this result'));
+
+  expect(await screen.findByText('Not shared')).toBeOnTheScreen();
+  expect(backend.requests.filter(({method}) => method === 'POST')).toEqual([]);
+});
+
+test('opening the share sheet of a result that was never shared creates its link', async () => {
+  const shareUrl = 'https://example.com/r/token';
+  const {user} = await renderResult((attempt, backend) =>
+    backend.on('POST /attempts/:id/share', () => ({body: {url: Object.assign(attempt, {shareUrl}).shareUrl}})),
+  );
+
+  await user.press(await findButton('Share this result'));
+
+  expect(await screen.findByText(/example.com\/r\/token/)).toBeOnTheScreen();
+});
+
 test("a trainee gets none of the manager's buttons", async () => {
   await renderResult((attempt) => (attempt.viewerRole = 'trainee'));
   await screen.findByTestId('score-card');

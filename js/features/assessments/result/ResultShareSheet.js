@@ -1,6 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import {StyleSheet} from 'react-native';
-import {rotateAttemptLink, shareAttempt, stopSharingAttempt} from '../../../base/api/attempts';
+import {fetchAttempt, rotateAttemptLink, shareAttempt, stopSharingAttempt} from '../../../base/api/attempts';
 import {ErrorBanner, ListRow} from '../../../base/components';
 import {ShareSheet} from '../../../base/components/share';
 import {useLocale} from '../../../base/i18n';
@@ -14,6 +14,16 @@ export function ResultShareSheet({attempt: {id, shareUrl, includeMedia, sopTitle
   const mediaChange = useMutation({
     mutationFn: () => shareAttempt(api, id, {includeMedia: !includeMedia}).then(refreshAssessments),
   });
+
+  /** Another device may have revoked the link. Only a result that was never shared gets one without a tap. */
+  async function prepareLink() {
+    const attempt = await fetchAttempt(api, id);
+    if (!attempt.shareUrl && !attempt.isSharingStopped) {
+      await shareAttempt(api, id);
+    }
+    await refreshAssessments();
+  }
+
   return (
     <ShareSheet
       isVisible={isVisible}
@@ -22,6 +32,7 @@ export function ResultShareSheet({attempt: {id, shareUrl, includeMedia, sopTitle
       description={getText('assessments.share.description')}
       url={shareUrl}
       subject={sopTitle}
+      onOpen={prepareLink}
       onCreate={() => shareAttempt(api, id).then(refreshAssessments)}
       onRotate={() => rotateAttemptLink(api, id).then(refreshAssessments)}
       onStop={() => stopSharingAttempt(api, id).then(refreshAssessments)}

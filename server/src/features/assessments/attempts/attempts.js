@@ -115,13 +115,13 @@ export function shareAttempt(knex, id, {includeMedia, shouldRotate = false}) {
     const attempt = await lockAttempt(transaction, id);
     requireStatus(attempt, 'scored');
     const shareToken = shouldRotate || !attempt.shareToken ? createLinkToken() : attempt.shareToken;
-    await transaction('attempts').where({id}).update({shareToken, includeMedia});
+    await transaction('attempts').where({id}).update({shareToken, includeMedia, isSharingStopped: false});
     return shareToken;
   });
 }
 
 export async function stopSharingAttempt(knex, id) {
-  await knex('attempts').where({id}).update({shareToken: null, includeMedia: false});
+  await knex('attempts').where({id}).update({shareToken: null, includeMedia: false, isSharingStopped: true});
 }
 
 export async function deleteAttempt(knex, id) {

@@ -87,6 +87,7 @@ export async function describeResult({config, knex}, attempt, {referenceGrant, t
     verdicts: verdicts.map((verdict) => serializeVerdict(verdict, referenceUrls, traineeUrls)),
     workOrder: listWorkOrder(verdicts),
     includeMedia: attempt.includeMedia,
+    isSharingStopped: attempt.isSharingStopped,
   };
 }
 
