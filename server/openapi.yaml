@@ -691,6 +691,28 @@ paths:
       responses:
         '201': {$ref: '#/components/responses/Upload'}
         default: {$ref: '#/components/responses/Error'}
+  /uploads/discard:
+    post:
+      operationId: discardUpload
+      summary: Undoes an unfinished upload. 409 `video_exists` when it is too late, and nothing changes.
+      description: |
+        An SOP is deleted unless it has a stored video or steps.
+        An attempt fails with `upload_expired` unless its video has been received in full.
+      security: [{sessionToken: []}, {uploadToken: []}]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [kind, parentId]
+              properties:
+                kind: {type: string, enum: [sop, attempt]}
+                parentId: {$ref: '#/components/schemas/Id'}
+      responses:
+        '204': {description: Discarded.}
+        default: {$ref: '#/components/responses/Error'}
   /uploads/{id}:
     parameters:
       - $ref: '#/components/parameters/Id'
@@ -703,10 +725,16 @@ paths:
     put:
       operationId: appendUploadChunk
       summary: Appends a chunk. 409 `offset_mismatch` with `offset`; 413 `chunk_too_large` past `sizeBytes`.
-      description: A chunk is stored whole or not at all; 1 to 8 MB is a good size, and 10,000 chunks the limit. The last byte enqueues the job.
+      description: |
+        A chunk may be the whole remainder of the file; an upload has at most 10,000. The last byte enqueues the job.
+        What arrived of a broken request is kept, so read the stored offset before continuing.
       security: [{sessionToken: []}, {uploadToken: []}]
       parameters:
         - {name: Upload-Offset, in: header, required: true, schema: {type: integer, minimum: 0}}
+        - name: skipStored
+          in: query
+          description: Accepts an `Upload-Offset` below the stored offset, and skips the bytes that are already stored.
+          schema: {type: boolean}
       requestBody:
         required: true
         content:

@@ -9,6 +9,7 @@ import {createDeployment} from '../support/deployment.js';
 import {createUser, sendChunk} from '../support/factories.js';
 import {holdLock, waitForBlockedQueries} from '../support/locks.js';
 import {createVideoBytes, openPartialChunk, waitForPartialFile} from '../support/partialChunk.js';
+import {waitUntil} from '../support/waitUntil.js';
 import {assertServedVideo, createOpenUpload, fetchOffset} from './support.js';
 
 const VIDEO = createVideoBytes(1_000_000);
@@ -98,13 +99,14 @@ describe('an interrupted upload', () => {
     const {user, sop, upload} = await createUploadWithFirstChunk();
     const halfOpenChunks = [];
     for (let index = 0; index <= MAX_CHUNKS_IN_FLIGHT; index++) {
-      const chunk = {offset: CHUNK_BYTES, body: Buffer.alloc(CHUNK_BYTES), sentByteCount: 1000 + index};
+      const chunk = {offset: CHUNK_BYTES, body: VIDEO.subarray(CHUNK_BYTES), sentByteCount: 1000 + index};
       halfOpenChunks.push(await openPartialChunk(api, user, upload, chunk));
       await waitForPartialFile(deployment, chunk.sentByteCount);
     }
 
     assert.equal(await halfOpenChunks[0].finish(), null);
 
+    await waitUntil(async () => (await fetchOffset(user, upload)) > CHUNK_BYTES);
     await resumeUpload(user, upload);
     await assertServedVideo(user, sop, VIDEO);
     halfOpenChunks.forEach((chunk) => chunk.drop());

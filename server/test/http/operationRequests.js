@@ -101,6 +101,7 @@ export function getOperationRequests({manager, sop, assessment, attempt, draft})
       isDestructive: true,
       body: {id: randomUUID(), kind: 'sop', parentId: draft.id, sizeBytes: 1000},
     },
+    discardUpload: {access: 'manager', isDestructive: true, body: {kind: 'sop', parentId: draft.id}},
     getUpload: {access: 'author'},
     appendUploadChunk: {access: 'author', body: Buffer.from('abcd')},
 

@@ -5,9 +5,11 @@ import {request as sendHttpRequest} from 'node:http';
 import {beforeEach, test} from 'node:test';
 import fc from 'fast-check';
 import {MAX_CHUNK_COUNT} from '../../src/features/videos/uploads/chunks.js';
+import {MAX_CHUNK_BYTES} from '../../src/features/videos/uploads/requestBody.js';
 import {assertError} from '../support/assertions.js';
 import {createSop, createUpload, createUser, fetchSop, sendChunk} from '../support/factories.js';
 import {listJobs} from '../support/jobs.js';
+import {createVideoBytes, openPartialChunk} from '../support/partialChunk.js';
 import {useTestServer} from '../support/testServer.js';
 import {waitUntil} from '../support/waitUntil.js';
 
@@ -135,14 +137,39 @@ test('refuses a chunk without Upload-Offset', async () => {
   assertError(response, 400, 'invalid_request');
 });
 
-test('discards a chunk whose connection drops', async () => {
+test('keeps what arrived of a request whose connection drops', async () => {
   const upload = await startUpload(8);
   const request = await startStalledChunk(upload, 'abcd');
 
   await once(request.destroy(), 'error');
 
-  await waitUntil(async () => !(await hasIncompleteWrite()));
-  assert.equal(await fetchOffset(upload), 0);
+  await waitUntil(async () => (await fetchOffset(upload)) === 4);
+  await send(upload, 4, 'efgh').expect(200);
+  assert.equal(String(await readStoredVideo(upload)), 'abcdefgh');
+});
+
+test('stores a long request while it arrives', async () => {
+  const body = createVideoBytes(2 * MAX_CHUNK_BYTES + 1000);
+  const upload = await startUpload(body.length);
+
+  const request = await openPartialChunk(server, user, upload, {offset: 0, body, sentByteCount: body.length - 1});
+
+  await waitUntil(async () => (await fetchOffset(upload)) >= MAX_CHUNK_BYTES);
+  assert.equal(await request.finish(), 200);
+  assert.ok((await readStoredVideo(upload)).equals(body));
+});
+
+test('with skipStored, stores only the new bytes of a repeated request', async () => {
+  const upload = await startUpload(8);
+  await send(upload, 0, 'abcde');
+
+  await send(upload, 2, 'cdefgh').query({skipStored: true}).expect(200);
+
+  assert.equal(String(await readStoredVideo(upload)), 'abcdefgh');
+});
+
+test('with skipStored, still refuses a gap', async () => {
+  assertError(await send(await startUpload(8), 2, 'cd').query({skipStored: true}), 409, 'offset_mismatch');
 });
 
 test('lets a new request take over from a stalled one', async () => {

@@ -30,6 +30,16 @@ export async function authorizeUpload(dependencies, actor, {kind, parentId}) {
   }
 }
 
+/** Discarding deletes an SOP, but only one without steps, which cannot have assessments. */
+export async function authorizeDiscard(dependencies, actor, {kind, parentId}) {
+  if (kind === 'sop') {
+    const sop = await dependencies.knex('sops').where({id: parentId}).first('workspaceId', 'creatorId');
+    authorize(actor, 'deleteSop', sop && {...sop, hasAssessments: false});
+  } else {
+    await authorizeUpload(dependencies, actor, {kind, parentId});
+  }
+}
+
 export async function getAccessibleUpload(dependencies, actor, uploadId) {
   const upload = await dependencies.knex('uploads').where({id: uploadId}).first();
   if (!upload) {

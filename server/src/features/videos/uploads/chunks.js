@@ -3,6 +3,7 @@ import {ApiError, requireFound} from '../../../base/errors.js';
 import {lockParent, startProcessing} from '../processing/processingState.js';
 import {getChunkPrefix} from '../../../base/storage/keys.js';
 import {getParentKey} from './access.js';
+import {splitIntoChunks} from './requestBody.js';
 
 // Enough for 500 MB in chunks of 64 KB.
 export const MAX_CHUNK_COUNT = 10_000;
@@ -14,15 +15,12 @@ function requireOffset({receivedBytes, status}, offset) {
   }
 }
 
-/** Streams `source` to `storageKey` and returns its length. Stores nothing when it exceeds `maxBytes` or breaks off. */
-async function storeChunk(storage, storageKey, source, maxBytes) {
+/** Streams `source` to `storageKey` and returns its length. */
+async function storeChunk(storage, storageKey, source) {
   let byteCount = 0;
   async function* countBytes() {
     for await (const buffer of source) {
       byteCount += buffer.length;
-      if (byteCount > maxBytes) {
-        throw new ApiError('chunk_too_large', `chunk is longer than the remaining ${maxBytes} bytes`);
-      }
       yield buffer;
     }
   }
@@ -62,19 +60,14 @@ function commitChunk(knex, upload, {offset, byteCount, storageKey}) {
 }
 
 /**
- * Stores the bytes of `source` at `offset`, and returns the updated upload.
  * No lock is held while bytes arrive: each request writes its own object and the first to finish is kept, so a stalled
  * request, in this process or another, never blocks the one that resumes the upload.
  */
-export async function appendChunk({knex, storage}, upload, {offset, source}) {
-  requireOffset(upload, offset);
+async function appendChunk({knex, storage}, upload, source) {
   const storageKey = `${getChunkPrefix(upload.assetId)}/${randomUUID()}`;
-  const byteCount = await storeChunk(storage, storageKey, source, upload.sizeBytes - offset);
+  const byteCount = await storeChunk(storage, storageKey, source);
   try {
-    if (byteCount === 0) {
-      throw new ApiError('invalid_request', 'chunk is empty');
-    }
-    return await commitChunk(knex, upload, {offset, byteCount, storageKey});
+    return await commitChunk(knex, upload, {offset: upload.receivedBytes, byteCount, storageKey});
   } catch (error) {
     // After a database error the commit may have happened, so the object must stay.
     if (error instanceof ApiError) {
@@ -82,4 +75,21 @@ export async function appendChunk({knex, storage}, upload, {offset, source}) {
     }
     throw error;
   }
+}
+
+/**
+ * Stores the bytes of `source`, which start at `offset`, as far as they arrive, and returns the updated upload.
+ * With `shouldSkipStored`, `offset` may be below the stored offset: iOS repeats a broken request from its first byte.
+ */
+export async function appendBytes(dependencies, upload, {offset, source, shouldSkipStored}) {
+  const skipBytes = shouldSkipStored ? Math.max(0, upload.receivedBytes - offset) : 0;
+  requireOffset(upload, offset + skipBytes);
+  let updatedUpload = upload;
+  for await (const chunk of splitIntoChunks(source, {skipBytes, maxBytes: upload.sizeBytes - upload.receivedBytes})) {
+    updatedUpload = await appendChunk(dependencies, updatedUpload, chunk);
+  }
+  if (updatedUpload === upload && skipBytes === 0) {
+    throw new ApiError('invalid_request', `request body at offset ${offset} is empty`);
+  }
+  return updatedUpload;
 }

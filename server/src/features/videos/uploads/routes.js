@@ -1,7 +1,8 @@
 import {Router} from 'express';
-import {authorizeUpload, getAccessibleUpload} from './access.js';
-import {appendChunk} from './chunks.js';
+import {authorizeDiscard, authorizeUpload, getAccessibleUpload} from './access.js';
+import {appendBytes} from './chunks.js';
 import {createChunkTracker} from './chunksInFlight.js';
+import {discardUpload} from './discard.js';
 import {createUpload, serializeUpload} from './uploads.js';
 
 export function createUploadsRouter(dependencies) {
@@ -17,6 +18,12 @@ export function createUploadsRouter(dependencies) {
     response.status(201).json(serializeUpload(await createUpload(knex, body)));
   });
 
+  router.post('/uploads/discard', async ({actor, body}, response) => {
+    await authorizeDiscard(dependencies, actor, body);
+    await discardUpload(knex, body);
+    response.status(204).end();
+  });
+
   router.get('/uploads/:id', async ({actor, params}, response) => {
     response.json(serializeUpload(await getAccessibleUpload(dependencies, actor, params.id)));
   });
@@ -28,7 +35,8 @@ export function createUploadsRouter(dependencies) {
     const offset = Number(request.get('Upload-Offset'));
     // The connection must outlive a refused chunk, or the client could not read the error.
     const source = request.iterator({destroyOnReturn: false});
-    response.json(serializeUpload(await appendChunk(dependencies, upload, {offset, source})));
+    const shouldSkipStored = request.query.skipStored === true;
+    response.json(serializeUpload(await appendBytes(dependencies, upload, {offset, source, shouldSkipStored})));
   });
 
   return router;
