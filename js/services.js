@@ -3,7 +3,9 @@ import {createOfflineCache} from './base/api/createOfflineCache';
 import {createQueryClient} from './base/api/createQueryClient';
 import {monitorConnection} from './base/api/monitorConnection';
 import {restoreSession, selectSession, selectUserId, selectWorkspaceId} from './base/api/sessionSlice';
+import {showToast} from './base/components';
 import {createStorageWriter} from './base/createStorageWriter';
+import {createLocale} from './base/i18n';
 import {observeStore} from './base/observeStore';
 import {restoreSignOuts, selectSignOuts, sendSignOuts} from './features/auth/signOuts';
 import {createGlassesService} from './features/glasses/createGlassesService';
@@ -30,7 +32,9 @@ export function createServices({platform, apiUrl, httpAdapter}) {
   const getLanguageTag = () => selectLanguage(store.getState()) ?? platform.device.getLanguageTag();
   const api = createApiClient({apiUrl, store, httpAdapter, getLanguageTag});
   const offlineCache = createOfflineCache({queryClient, store, platform});
-  const uploadQueue = createUploadQueue({store, api, platform, queryClient});
+  const getLocale = () => createLocale(getLanguageTag());
+  const showMessage = (text) => showToast(text, 'error');
+  const uploadQueue = createUploadQueue({store, api, platform, queryClient, getLocale, showMessage});
   const glasses = createGlassesService({platform, store, uploadQueue});
   const stopFunctions = [];
 

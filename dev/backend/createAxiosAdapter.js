@@ -1,4 +1,5 @@
 import axios, {AxiosError} from 'axios';
+import {withIdleTimeout} from '../../js/base/platform/withIdleTimeout';
 
 /**
  * Returns an axios adapter that sends through `sendRequest`, so that API calls and file transfers share one
@@ -11,9 +12,11 @@ export function createAxiosAdapter(sendRequest) {
       url: axios.getUri(config),
       headers: config.headers.toJSON(true),
       body: config.data ?? undefined,
-      signal: config.signal,
     };
-    const {status, headers, body} = await sendRequest(request).catch((error) => {
+    const {status, headers, body} = await withIdleTimeout(
+      {timeoutMs: config.timeout, signal: config.signal},
+      ({signal}) => sendRequest({...request, signal}),
+    ).catch((error) => {
       throw AxiosError.from(error, AxiosError.ERR_NETWORK, config);
     });
     const response = {

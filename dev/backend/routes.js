@@ -119,6 +119,13 @@ export function createUploadRoutes({sops, attempts, uploads}) {
       uploads.set(body.id, uploads.get(body.id) ?? {...body, offset: 0});
       return {status: 201, body: describeUpload(uploads.get(body.id))};
     },
+    'POST /uploads/discard': ({body: {parentId}}) => {
+      if (sops.get(parentId)?.revision > 0) {
+        return createErrorReply(409, 'video_exists');
+      }
+      sops.delete(parentId);
+      return NO_CONTENT;
+    },
     'GET /uploads/:id': withRecord(uploads, (upload) => ({body: describeUpload(upload)})),
     'PUT /uploads/:id': withRecord(uploads, (upload, {headers, body}) => {
       if (Number(headers['Upload-Offset']) !== upload.offset) {

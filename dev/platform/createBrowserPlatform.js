@@ -2,7 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {del, get, keys, set} from 'idb-keyval';
 import {createBrowserCamera, createBrowserCompressor} from './browserMedia';
-import {createCommonServices} from './createCommonServices';
+import {createCommonServices, createSimulatedBackground} from './createCommonServices';
 import {createStoredFiles, sendWithFetch} from './createStoredFiles';
 import {listSampleVideos} from './listSampleVideos';
 
@@ -20,10 +20,12 @@ function saveDownload(uri, fileName) {
 
 /**
  * Device services for the browser preview. Files are kept in IndexedDB, so they survive a reload. Shared files and
- * saved videos become downloads; a PDF is downloaded as its HTML. `?link=URL` sets the link that launched the app.
+ * saved videos become downloads; a PDF is downloaded as its HTML. `?link=URL` sets the link that launched the app,
+ * and `?system=ios` sends uploads as an iPhone does.
  */
 export function createBrowserPlatform({sendRequest = sendWithFetch} = {}) {
-  const {controls, ...services} = createCommonServices({initialUrl: new URLSearchParams(location.search).get('link')});
+  const parameters = new URLSearchParams(location.search);
+  const {controls, ...services} = createCommonServices({initialUrl: parameters.get('link')});
   const store = {get, set, keys, delete: del};
   const createUri = (_name, bytes) => URL.createObjectURL(new Blob([bytes]));
   const files = createStoredFiles({store, sendRequest, createUri});
@@ -34,7 +36,8 @@ export function createBrowserPlatform({sendRequest = sendWithFetch} = {}) {
     ...services,
     storage: AsyncStorage,
     files,
-    camera: {Preview},
+    background: createSimulatedBackground({files, suspendsApp: parameters.get('system') === 'ios'}),
+    camera: {Preview, fileExtension: 'mp4'},
     compressor: createBrowserCompressor({store}),
     connectivity: {subscribe: subscribeToConnectivity},
     device: {getLanguageTag: () => navigator.language},

@@ -18,6 +18,7 @@ export function createCommonServices({initialUrl = null} = {}) {
   const keepAwakeTags = new Set();
   const foregroundEmitter = createEmitter();
   const linkEmitter = createEmitter();
+  let isForeground = true;
 
   return {
     permissions: {
@@ -37,15 +38,31 @@ export function createCommonServices({initialUrl = null} = {}) {
     keepAwake: {activate: async (tag) => keepAwakeTags.add(tag), deactivate: async (tag) => keepAwakeTags.delete(tag)},
     keyboard: {Provider: KeyboardProvider, AwareScrollView: ScrollView, AvoidingView: KeyboardAvoidingView},
     screenReader: {moveFocus() {}},
-    appState: {subscribe: foregroundEmitter.subscribe},
+    appState: {isForeground: () => isForeground, subscribe: foregroundEmitter.subscribe},
     links: {getInitialUrl: async () => initialUrl, subscribe: linkEmitter.subscribe},
     billing: {isAvailable: false},
     controls: {
       outputs,
       keepAwakeTags,
       setPermission: (kind, status) => (statusByKind[kind] = status),
-      setForeground: foregroundEmitter.emit,
+      setForeground(value) {
+        isForeground = value;
+        foregroundEmitter.emit(value);
+      },
       openLink: linkEmitter.emit,
     },
   };
+}
+
+/** The background service (js/base/platform/background.js) as on Android, or with `suspendsApp` as on iOS. */
+export function createSimulatedBackground({files, suspendsApp = false}) {
+  const background = {
+    suspendsApp,
+    /** What the running task shows, or null. */
+    notification: null,
+    runTask: async (notification) => (background.notification = notification),
+    stopTask: async () => (background.notification = null),
+    uploadRemainder: (request) => files.uploadRange(request),
+  };
+  return background;
 }

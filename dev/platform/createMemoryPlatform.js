@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent} from 'react';
 import {View} from 'react-native';
-import {createCommonServices} from './createCommonServices';
+import {createCommonServices, createSimulatedBackground} from './createCommonServices';
 import {createEmitter} from './createEmitter';
 import {createSimulatedRecording} from './createSimulatedRecording';
 import {createStoredFiles, sendWithFetch} from './createStoredFiles';
@@ -27,12 +27,13 @@ function createMemoryCamera(bytesByName) {
     return <View style={style} testID="camera-preview" />;
   }
 
-  return {Preview};
+  return {Preview, fileExtension: 'mp4'};
 }
 
 function createMemoryCompressor(bytesByName) {
   return {
     probe: async (name) => ({durationSec: readDurationSec(bytesByName.get(name))}),
+    hasAudio: async () => true,
     createThumbnail: async ({targetName}) => bytesByName.set(targetName, Uint8Array.of(0xff, 0xd8, 0xff, 0xd9)),
 
     /** The output is the first half of the source. */
@@ -53,6 +54,7 @@ export function createMemoryPlatform({sendRequest = sendWithFetch, initialUrl, l
   const valuesByKey = new Map();
   const bytesByName = new Map();
   const onlineEmitter = createEmitter();
+  const files = createStoredFiles({store: bytesByName, sendRequest, createUri: (name) => `memory://${name}`});
   let isOnline = true;
 
   return {
@@ -63,7 +65,8 @@ export function createMemoryPlatform({sendRequest = sendWithFetch, initialUrl, l
       setItem: async (key, value) => valuesByKey.set(key, value),
       removeItem: async (key) => valuesByKey.delete(key),
     },
-    files: createStoredFiles({store: bytesByName, sendRequest, createUri: (name) => `memory://${name}`}),
+    files,
+    background: createSimulatedBackground({files}),
     camera: createMemoryCamera(bytesByName),
     compressor: createMemoryCompressor(bytesByName),
     connectivity: {

@@ -42,6 +42,8 @@ export function createStoredFiles({store, sendRequest, createUri}) {
     list,
     readBytes: readFile,
     writeBytes: async (name, bytes) => store.set(name, bytes),
+    readText: async (name) => toText(await readFile(name)),
+    writeText: async (name, text) => store.set(name, toBytes(text)),
     getFreeBytes: async () => FREE_BYTES,
     getUri: async (name) => createUri(name, await store.get(name)),
     getSize: async (name) => (await store.get(name))?.length ?? null,

@@ -6,6 +6,14 @@ import {setIsReachable} from './connectionSlice';
 const REQUEST_TIMEOUT_MS = 20_000;
 export const SESSION_REJECTED_STATUSES = [401, 403];
 
+/** A proxy or captive portal can answer any request with status 200 and a page of its own. */
+function hasExpectedBody({status, headers, data, config}) {
+  if (config.responseType === 'text') {
+    return !headers.get('Content-Type')?.includes('html');
+  }
+  return typeof data === 'object' || (status !== 200 && !data);
+}
+
 /**
  * Returns the axios instance for the backend. It adds the session token and workspace, unless the request sets its own
  * Authorization header (`false` sends none), and rejects with an ApiError.
@@ -24,7 +32,11 @@ export function createApiClient({apiUrl, store, httpAdapter, getLanguageTag}) {
   });
 
   function handleResponse(response) {
-    store.dispatch(setIsReachable(true));
+    const isFromServer = hasExpectedBody(response);
+    store.dispatch(setIsReachable(isFromServer));
+    if (!isFromServer) {
+      throw new ApiError();
+    }
     return response;
   }
 

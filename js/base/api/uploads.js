@@ -1,10 +1,13 @@
-import {expireSession, selectToken} from './sessionSlice';
 import {throwIfAborted} from '../platform/abort';
+import {withIdleTimeout} from '../platform/withIdleTimeout';
 import {ApiError} from './ApiError';
 import {setIsReachable} from './connectionSlice';
 import {SESSION_REJECTED_STATUSES} from './createApiClient';
+import {expireSession, selectToken} from './sessionSlice';
 
 /** @typedef {import('./schema').Upload} RemoteUpload */
+
+const IDLE_TIMEOUT_MS = 60_000;
 
 // A proxy's error page is not JSON.
 function parseBody(text) {
@@ -15,24 +18,39 @@ function parseBody(text) {
   }
 }
 
-/** The requests of the upload queue. Each takes the local upload (js/features/uploads/uploadsSlice.js) and rejects with an ApiError. */
-export function createUploadApi({api, store, files}) {
+// An upload stays in its workspace, whichever is selected now.
+const getWorkspaceHeaders = ({workspaceId}) => (workspaceId ? {'Workspace-Id': workspaceId} : {});
+
+/** The requests of the upload queue. Each takes an Upload (js/features/uploads/uploadMachine.js) and rejects with an ApiError. */
+export function createUploadApi({api, store, platform: {files, background}}) {
   const getToken = (upload) => upload.uploadToken ?? selectToken(store.getState());
-  const getHeaders = (upload) => ({Authorization: `Bearer ${getToken(upload)}`});
+  const getHeaders = (upload) => ({Authorization: `Bearer ${getToken(upload)}`, ...getWorkspaceHeaders(upload)});
+
+  function putBytes(upload, {start, end, onProgress, signal}) {
+    const url = api.getUri({url: `/uploads/${upload.file.uploadId}`, params: end ? {} : {skipStored: true}});
+    const headers = {...getHeaders(upload), 'Content-Type': 'application/octet-stream', 'Upload-Offset': start};
+    const request = {name: upload.file.name, start, url, headers};
+    return withIdleTimeout({timeoutMs: IDLE_TIMEOUT_MS, onProgress, signal}, (options) =>
+      end ? files.uploadRange({...request, ...options, end}) : background.uploadRemainder({...request, ...options}),
+    );
+  }
 
   return {
     /** Creates the SOP or attempt. For an attempt, the result has its `uploadToken`. */
-    async createParent({id, kind, ownerId, title, description, inviteToken, revision, markerSecs}, signal) {
+    async createParent(upload) {
+      const {id, kind, ownerId, title, description, inviteToken, revision, markerSecs} = upload;
       if (kind === 'sop') {
-        return (await api.post('/sops', {id, title, description, markerSecs}, {signal})).data;
+        return (await api.post('/sops', {id, title, description, markerSecs}, {headers: getHeaders(upload)})).data;
       }
       // An attempt recorded while signed out must not join the account of whoever signs in next.
       const headers = ownerId === null ? {Authorization: false} : {};
-      return (await api.post('/attempts', {id, inviteToken, revision, markerSecs}, {headers, signal})).data;
+      return (await api.post('/attempts', {id, inviteToken, revision, markerSecs}, {headers})).data;
     },
 
-    async deleteSop(id, signal) {
-      await api.delete(`/sops/${id}`, {signal});
+    /** Rejects with `video_exists` when the server already has the video. */
+    async discardUpload(upload, signal) {
+      const {id: parentId, kind} = upload;
+      await api.post('/uploads/discard', {kind, parentId}, {headers: getHeaders(upload), signal});
     },
 
     /** @returns {Promise<RemoteUpload>} The existing upload when it has been created before. */
@@ -48,25 +66,23 @@ export function createUploadApi({api, store, files}) {
     },
 
     /**
-     * Native code sends the bytes, so this request bypasses axios and repeats what its interceptors do.
+     * Sends the bytes from `start` to `end`; with a null `end`, the system sends all the rest in the background.
+     * Native code sends them, so this request bypasses axios and repeats what its interceptors do.
      * @returns {Promise<RemoteUpload>}
      */
-    async sendChunk(upload, {start, end, onProgress, signal}) {
+    async sendBytes(upload, range) {
       const token = getToken(upload);
-      const url = api.getUri({url: `/uploads/${upload.file.uploadId}`});
-      const headers = {...getHeaders(upload), 'Content-Type': 'application/octet-stream', 'Upload-Offset': start};
-      const response = await files
-        .uploadRange({name: upload.file.name, start, end, url, headers, onProgress, signal})
-        .catch(() => null);
-      throwIfAborted(signal);
+      const response = await putBytes(upload, range).catch(() => null);
+      throwIfAborted(range.signal);
 
-      store.dispatch(setIsReachable(response !== null));
+      const body = parseBody(response?.body);
+      const isFromServer = response !== null && (response.status >= 300 || body !== null);
+      store.dispatch(setIsReachable(isFromServer));
       if (SESSION_REJECTED_STATUSES.includes(response?.status)) {
         store.dispatch(expireSession(token));
       }
-      const body = parseBody(response?.body);
-      if (response?.status !== 200 || !body) {
-        throw new ApiError({status: response?.status, body});
+      if (!isFromServer || response.status !== 200) {
+        throw new ApiError(isFromServer ? {status: response.status, body} : {});
       }
       return body;
     },

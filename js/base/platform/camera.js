@@ -42,6 +42,8 @@ export async function startRecording({videoOutput, filePath, maxDurationSec}) {
  */
 export function createCamera({library, fileSystem, os, osVersion}) {
   const {Camera, CommonResolutions, useCameraDevice, useVideoOutput} = library;
+  // iOS records QuickTime fragments whatever the name, and finds no audio in them when it ends in .mp4.
+  const fileExtension = os === 'ios' ? 'mov' : 'mp4';
   const canPause = os !== 'ios' || parseInt(osVersion, 10) >= MIN_IOS_VERSION_WITH_PAUSE;
 
   function Preview({isActive, isTorchOn, onReady, onError, style}) {
@@ -50,7 +52,7 @@ export function createCamera({library, fileSystem, os, osVersion}) {
       targetResolution: CommonResolutions.HD_16_9,
       targetBitRate: BIT_RATE,
       enableAudio: true,
-      fileType: 'mp4',
+      fileType: fileExtension,
     });
     const [isRunning, setIsRunning] = useState(false);
 
@@ -89,5 +91,5 @@ export function createCamera({library, fileSystem, os, osVersion}) {
     );
   }
 
-  return {Preview};
+  return {Preview, fileExtension};
 }

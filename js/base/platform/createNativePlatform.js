@@ -4,8 +4,10 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
 import * as firebase from '@react-native-firebase/app';
 import * as crashlyticsLibrary from '@react-native-firebase/crashlytics';
+import {File as ExpoFile} from 'expo-file-system';
 import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
 import {AccessibilityInfo, AppState, Linking, Platform} from 'react-native';
+import BackgroundService from 'react-native-background-actions';
 import * as bleLibrary from 'react-native-ble-plx';
 import blobUtil from 'react-native-blob-util';
 import * as compressorLibrary from 'react-native-compressor';
@@ -16,6 +18,7 @@ import Share from 'react-native-share';
 import * as cameraLibrary from 'react-native-vision-camera';
 import WifiManager from 'react-native-wifi-reborn';
 import {createAppState} from './appState';
+import {createBackground} from './background';
 import {createBluetooth} from './bluetooth';
 import {createCamera} from './camera';
 import {createCameraRoll} from './cameraRoll';
@@ -35,6 +38,7 @@ export function createNativePlatform({apiUrl}) {
   const system = {os: Platform.OS, osVersion: Platform.Version};
   const fileSystem = createFileSystem({blobUtil, ...system});
   const files = createFiles({blobUtil, fileSystem});
+  const appState = createAppState({AppState});
 
   return {
     crashReports: createCrashReports({
@@ -49,14 +53,15 @@ export function createNativePlatform({apiUrl}) {
     bluetooth: createBluetooth({library: bleLibrary}),
     wifi: createWifi({WifiManager, files, ...system}),
     camera: createCamera({library: cameraLibrary, fileSystem, ...system}),
-    compressor: createCompressor({library: compressorLibrary, fileSystem}),
+    compressor: createCompressor({library: compressorLibrary, fileSystem, files}),
     cameraRoll: createCameraRoll({CameraRoll, permissionsLibrary, fileSystem, ...system}),
     permissions: createPermissions({library: permissionsLibrary, ...system}),
     share: createShare({Share}),
     pdf: createPdf({generatePDF}),
     clipboard: {setString: async (text) => Clipboard.setString(text)},
     connectivity: createConnectivity({NetInfo, apiUrl}),
-    appState: createAppState({AppState}),
+    appState,
+    background: createBackground({BackgroundService, ExpoFile, permissionsLibrary, appState, files, ...system}),
     keepAwake: {activate: activateKeepAwakeAsync, deactivate: deactivateKeepAwake},
     keyboard: {
       Provider: KeyboardProvider,

@@ -1,3 +1,4 @@
+import {toByteArray} from 'base64-js';
 import uuid from 'react-native-uuid';
 import {cancelOnAbort, throwIfAborted} from './abort';
 import {sanitizeFileName} from './fileName';
@@ -5,15 +6,17 @@ import {withImageCache} from './imageCache';
 
 const IDLE_TIMEOUT_MS = 60000;
 const PROGRESS_INTERVAL_MS = 250;
+// On iOS, blob-util holds all that one call reads in memory.
+const COPY_BYTES = 8 * 1024 * 1024;
 
 // blob-util sends a falsy header value, such as an offset of 0, as an empty string.
-const stringifyValues = (headers) =>
+export const stringifyValues = (headers) =>
   Object.fromEntries(Object.entries(headers).map(([key, value]) => [key, String(value)]));
 
 const lowerCaseKeys = (headers) =>
   Object.fromEntries(Object.entries(headers).map(([key, value]) => [key.toLowerCase(), value]));
 
-/** Local files and their transfer, on react-native-blob-util. File contents never pass through JavaScript. */
+/** Local files and their transfer, on react-native-blob-util. Videos never pass through JavaScript. */
 export function createFiles({blobUtil, fileSystem}) {
   const {fs} = blobUtil;
   const {getPath, getFileUrl, removePath, preparePath, moveFromPath} = fileSystem;
@@ -27,10 +30,38 @@ export function createFiles({blobUtil, fileSystem}) {
     }
   }
 
+  const getSize = async (name) =>
+    (await fs.exists(getPath(name))) ? Number((await fs.stat(getPath(name))).size) : null;
+
+  /** Calls `callback` with the path of a copy of bytes `start` to `end` (exclusive). */
+  function withSlice({name, start, end}, callback) {
+    return withTemporaryPath(async (slicePath) => {
+      await fs.slice(getPath(name), slicePath, start, end);
+      return callback(slicePath);
+    });
+  }
+
+  /** Replaces `targetName` with the bytes of `sourceName` from `start`. */
+  async function copyRemainder({sourceName, targetName, start, onProgress, signal}) {
+    const sizeBytes = await getSize(sourceName);
+    await removePath(getPath(targetName));
+    await fs.writeFile(getPath(targetName), '', 'utf8');
+    for (let position = start; position < sizeBytes; position += COPY_BYTES) {
+      throwIfAborted(signal);
+      const range = {name: sourceName, start: position, end: Math.min(position + COPY_BYTES, sizeBytes)};
+      await withSlice(range, (slicePath) => fs.appendFile(getPath(targetName), slicePath, 'uri'));
+      onProgress();
+    }
+    // blob-util reports no error when the disk fills up during a slice.
+    const copiedBytes = await getSize(targetName);
+    if (copiedBytes !== sizeBytes - start) {
+      throw new Error(`file ${targetName} has ${copiedBytes} bytes, expected ${sizeBytes - start}`);
+    }
+  }
+
   /** Sends bytes `start` to `end` (exclusive) with PUT. Resolves for every HTTP status. */
   function uploadRange({name, start, end, url, headers, onProgress, signal}) {
-    return withTemporaryPath(async (chunkPath) => {
-      await fs.slice(getPath(name), chunkPath, start, end);
+    return withSlice({name, start, end}, async (chunkPath) => {
       throwIfAborted(signal);
       const task = blobUtil
         .config({timeout: IDLE_TIMEOUT_MS})
@@ -60,13 +91,15 @@ export function createFiles({blobUtil, fileSystem}) {
   return withImageCache({
     uploadRange,
     download,
+    getSize,
+    copyRemainder,
+    readRange: (name, start, end) =>
+      withSlice({name, start, end}, async (slicePath) => toByteArray(await fs.readFile(slicePath, 'base64'))),
+    readText: (name) => fs.readFile(getPath(name), 'utf8'),
+    writeText: async (name, text) => fs.writeFile(await preparePath(name), text, 'utf8'),
     getUri: async (name) => getFileUrl(name),
     remove: (name) => removePath(getPath(name)),
     move: (sourceName, targetName) => moveFromPath(getPath(sourceName), targetName),
-
-    async getSize(name) {
-      return (await fs.exists(getPath(name))) ? Number((await fs.stat(getPath(name))).size) : null;
-    },
 
     async getFreeBytes() {
       // iOS reports `free`; Android reports `internal_free`, as a string.

@@ -8,7 +8,7 @@ import {useLocale} from '../../base/i18n';
 import {SPACING} from '../../base/theme';
 import {ConnectionBanner} from '../uploads/ConnectionBanner';
 import {UploadCard} from '../uploads/UploadCard';
-import {useUploads} from '../uploads/useUploads';
+import {useMergedUploads} from '../uploads/useUploads';
 import {EmptyLibrary} from './EmptyLibrary';
 import {LibraryCard} from './LibraryCard';
 import {PlanCounter} from './PlanCounter';
@@ -19,14 +19,7 @@ import {SEARCH_DELAY_MS, useSopList} from './useSopList';
 const getRowKey = ({upload, sop}) => (upload ?? sop).id;
 const renderRow = ({item}) => (item.upload ? <UploadCard upload={item.upload} /> : <LibraryCard sop={item.sop} />);
 
-/** A recording on this phone stands in for its SOP until the server has stored the video. */
-function mergeRows(uploads, sops) {
-  const uploadIds = new Set(uploads.map((upload) => upload.id));
-  return [
-    ...uploads.map((upload) => ({upload})),
-    ...sops.filter((sop) => !uploadIds.has(sop.id)).map((sop) => ({sop})),
-  ];
-}
+const listRows = (uploads, sops) => [...uploads.map((upload) => ({upload})), ...sops.map((sop) => ({sop}))];
 
 export function LibraryScreen({navigation}) {
   const {getText} = useLocale();
@@ -35,8 +28,11 @@ export function LibraryScreen({navigation}) {
   const {sops: onlineSops, result} = useSopList(query, {isPolled: useIsFocused()});
   const offlineSops = useOfflineSops({query});
   const sops = offlineSops ?? onlineSops;
-  const uploads = useUploads({kind: 'sop'});
-  const rows = useMemo(() => mergeRows(query ? [] : uploads, sops), [query, uploads, sops]);
+  const merged = useMergedUploads(sops, {kind: 'sop'});
+  const rows = useMemo(
+    () => (query ? listRows([], sops) : listRows(merged.uploads, merged.rows)),
+    [query, merged, sops],
+  );
   const isLibraryEmpty = rows.length === 0 && query === '' && result.data !== undefined && !result.isPlaceholderData;
   const openNewSop = () => navigation.navigate('NewSop');
 

@@ -5,17 +5,17 @@ import {Banner, Chip, IconButton, Row, Thumbnail} from '../../base/components';
 import {formatDuration, useLocale} from '../../base/i18n';
 import {useFileUri} from '../../base/platform/useFileUri';
 import {createStyles, RADIUS, TARGET_SIZE} from '../../base/theme';
-import {getOriginalName, getThumbnailName} from '../uploads/fileNames';
+import {getThumbnailName} from '../uploads/fileNames';
 
 const END_MESSAGE_KEYS = {limit: 'recording.endedAtLimit', interrupted: 'recording.endedByInterruption'};
 
 /** The recorded video, to check before it is sent, and why it ended if the user did not stop it. */
-export function DraftPreview({draft: {id, durationSec, markerSecs, endReason, hasThumbnail}}) {
+export function DraftPreview({draft: {id, originalName, durationSec, markerSecs, endReason, hasThumbnail}}) {
   const styles = useStyles();
   const {getText} = useLocale();
   const [isPlaying, setIsPlaying] = useState(false);
   const thumbnailUri = useFileUri(hasThumbnail ? getThumbnailName(id) : null);
-  const videoUri = useFileUri(isPlaying ? getOriginalName(id) : null);
+  const videoUri = useFileUri(isPlaying ? originalName : null);
 
   if (durationSec === null) {
     return <Banner icon="alert-outline" message={getText('recording.unreadable')} />;

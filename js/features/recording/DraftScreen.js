@@ -21,7 +21,7 @@ export function DraftScreen({draft, title, submitLabel, onSubmit, children}) {
   async function discardDraft() {
     if (await confirmDiscard()) {
       navigation.goBack();
-      uploadQueue.discard(draft.id).catch(platform.crashReports.recordError);
+      uploadQueue.removeUpload(draft.id).catch(platform.crashReports.recordError);
     }
   }
 

@@ -32,7 +32,7 @@ export function createRecorder({target, uploadQueue, platform: {files, crashRepo
     try {
       recording = await camera.startRecording({name: fileName, maxDurationSec: MAX_DURATION_SEC});
     } catch (error) {
-      await uploadQueue.discard(id);
+      await uploadQueue.removeUpload(id);
       throw error;
     }
     stopwatch.resume();
@@ -46,7 +46,7 @@ export function createRecorder({target, uploadQueue, platform: {files, crashRepo
     stopwatch.pause();
     setState({status: 'stopping'});
     if (requestedEnd === 'discarded') {
-      await uploadQueue.discard(state.draftId);
+      await uploadQueue.removeUpload(state.draftId);
       return reset(null);
     }
     // Android reports a recording that the system ended as stopped.

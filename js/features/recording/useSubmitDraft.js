@@ -10,6 +10,6 @@ export function useSubmitDraft(draft) {
   return function submitDraft(details) {
     // The queue has the upload at once, and writes it to storage again at each later stage.
     uploadQueue.submitDraft(draft.id, details).catch(platform.crashReports.recordError);
-    leaveDraft(navigation, draft);
+    leaveDraft(navigation, uploadQueue.getUpload(draft.id) ?? draft);
   };
 }

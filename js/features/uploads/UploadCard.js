@@ -52,10 +52,12 @@ export function UploadCard({upload}) {
   );
 }
 
-function FailureActions({retry, save, discard}) {
+/** Retry stays in the card's menu when the failure has a remedy of its own. */
+function FailureActions({remedy, retry, save, discard}) {
+  const {label, onPress} = remedy || retry;
   return (
     <>
-      <Button size="compact" variant="text" label={retry.label} onPress={retry.onPress} />
+      <Button size="compact" variant="text" label={label} onPress={onPress} />
       {save && <Button size="compact" variant="text" label={save.label} onPress={save.onPress} />}
       <IconButton icon={discard.icon} color="secondaryText" label={discard.label} onPress={discard.onPress} />
     </>

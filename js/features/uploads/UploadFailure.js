@@ -1,9 +1,9 @@
-/** An error that an automatic retry cannot fix. `changes` are applied to the upload when it is marked as failed. */
+/** An error that an automatic retry cannot fix. With `isFileLost`, Retry must choose the file to send again. */
 export class UploadFailure extends Error {
-  constructor(code, message, changes = {}) {
+  constructor(code, message, {isFileLost = false} = {}) {
     super(message);
     this.name = 'UploadFailure';
     this.code = code;
-    this.changes = changes;
+    this.isFileLost = isFileLost;
   }
 }

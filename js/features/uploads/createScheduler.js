@@ -1,59 +1,60 @@
+const isSameTask = (first, second) => first.id === second.id && first.status === second.status;
+
 /**
- * Runs one task at a time, in the order of `listIds()`. `runTask(id, signal)` must not reject; it resolves with the
- * delay in milliseconds before the task may run again. A running task is aborted when it leaves the list.
+ * Runs one task, an `{id, status}`, at a time, in the order of `listTasks()`. `runTask(task, signal)` must not reject;
+ * it resolves with the delay in milliseconds before the next task of that id. A task is aborted when it leaves the list.
  */
-export function createScheduler({listIds, runTask}) {
-  const dueAtMsById = new Map();
+export function createScheduler({listTasks, runTask}) {
+  const delaysById = new Map();
   let current = null;
   let timer;
 
-  function startTask(id) {
+  function startTask(task) {
     const controller = new AbortController();
-    // Deferred, so that `current` is set before the task dispatches an action that calls `schedule` again.
-    const done = Promise.resolve()
-      .then(() => runTask(id, controller.signal))
-      .then((delayMs = 0) => {
-        dueAtMsById.set(id, Date.now() + delayMs);
+    current = {task, controller};
+    // Deferred, so that a task never dispatches an action from within a store listener.
+    Promise.resolve()
+      .then(() => runTask(task, controller.signal))
+      .then((delayMs) => {
+        const {status} = listTasks().find(({id}) => id === task.id) ?? task;
+        delaysById.set(task.id, {status, dueAtMs: Date.now() + delayMs});
         current = null;
-        schedule();
+        scheduleTasks();
       });
-    current = {id, controller, done};
   }
 
-  /** Call whenever the result of `listIds()` may have changed. */
-  function schedule() {
+  /** A delay ends when the status changes, as it does with Discard. */
+  function getDelayMs({id, status}) {
+    const delay = delaysById.get(id);
+    return delay?.status === status ? delay.dueAtMs - Date.now() : 0;
+  }
+
+  /** Call whenever the result of `listTasks()` may have changed. */
+  function scheduleTasks() {
     clearTimeout(timer);
-    const ids = listIds();
+    const tasks = listTasks();
     if (current) {
-      if (!ids.includes(current.id)) {
+      if (!tasks.some((task) => isSameTask(task, current.task))) {
         current.controller.abort();
       }
       return;
     }
-    const getDelayMs = (id) => (dueAtMsById.get(id) ?? 0) - Date.now();
-    const dueId = ids.find((id) => getDelayMs(id) <= 0);
-    if (dueId) {
-      startTask(dueId);
-    } else if (ids.length > 0) {
-      timer = setTimeout(schedule, Math.min(...ids.map(getDelayMs)));
+    const dueTask = tasks.find((task) => getDelayMs(task) <= 0);
+    if (dueTask) {
+      startTask(dueTask);
+    } else if (tasks.length > 0) {
+      timer = setTimeout(scheduleTasks, Math.min(...tasks.map(getDelayMs)));
     }
   }
 
   return {
-    schedule,
+    scheduleTasks,
 
     isIdle: () => current === null,
 
     skipDelays() {
-      dueAtMsById.clear();
-      schedule();
-    },
-
-    /** Resolves when task `id` is not running. */
-    async waitForTask(id) {
-      if (current?.id === id) {
-        await current.done;
-      }
+      delaysById.clear();
+      scheduleTasks();
     },
   };
 }

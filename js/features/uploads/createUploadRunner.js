@@ -1,71 +1,46 @@
-import {ApiError, isNetworkError} from '../../base/api/ApiError';
-import {createTransfer} from './createTransfer';
-import {getChunkBytes, getRetryDelayMs, isPermanentError, POLL_INTERVAL_MS} from './retryPolicy';
+import {ApiError} from '../../base/api/ApiError';
+import {getRetryDelayMs, isPermanentError, POLL_INTERVAL_MS} from './retryPolicy';
 
-const KEEP_AWAKE_TAG = 'uploads';
-
-/** Returns the scheduler's task: one try at an upload, whose outcome it turns into state and a retry delay. */
-export function createUploadRunner({repository, uploadApi, platform, queryClient}) {
-  const {keepAwake, crashReports} = platform;
+/** Returns the scheduler's task: one try at an upload's current step, whose outcome becomes an event and a delay. */
+export function createUploadRunner({repository, steps, crashReports}) {
   const failureCountById = new Map();
 
-  async function completeUpload(id) {
-    await repository.remove(id);
-    queryClient.invalidateQueries();
-    return 0;
-  }
+  // The store has the change even when a full disk fails the write, and the next write includes it.
+  const dispatchEvent = (id, event) => repository.dispatchEvent(id, event).catch(crashReports.recordError);
 
-  async function sendUpload(id, signal) {
-    const transfer = createTransfer({
-      id,
-      repository,
-      uploadApi,
-      platform,
-      signal,
-      chunkBytes: getChunkBytes(failureCountById.get(id) ?? 0),
-      onCreated: () => queryClient.invalidateQueries(),
-      onChunkStored: () => failureCountById.delete(id),
-    });
-    const isStored = await transfer.run();
-    failureCountById.delete(id);
-    return isStored ? completeUpload(id) : POLL_INTERVAL_MS;
-  }
-
-  async function deleteRemoteSop(id, signal) {
-    await uploadApi.deleteSop(id, signal).catch((error) => {
-      if (!isPermanentError(error)) {
-        throw error;
-      }
-    });
-    return completeUpload(id);
-  }
-
-  function handleError(id, error) {
-    if (isPermanentError(error)) {
-      failureCountById.delete(id);
-      repository
-        .update(id, {...error.changes, status: 'failed', errorCode: error.code})
-        .catch(crashReports.recordError);
-      return 0;
-    }
+  function scheduleRetry(id, error) {
     if (!(error instanceof ApiError)) {
       crashReports.recordError(error);
     }
     const failureCount = (failureCountById.get(id) ?? 0) + 1;
     failureCountById.set(id, failureCount);
-    repository.setProgress(id, {phase: isNetworkError(error) ? 'offline' : 'retrying'});
+    repository.setProgress(id, {errorCode: error.code ?? 'unknown'});
     return getRetryDelayMs(failureCount, error.body?.retryAfterSec);
   }
 
-  return async function runUpload(id, signal) {
-    // The system suspends the app, and with it the transfer, when the screen locks.
-    keepAwake.activate(KEEP_AWAKE_TAG).catch(crashReports.recordError);
+  return async function runStep({id, status}, signal) {
+    const resetBackoff = () => failureCountById.delete(id);
+    const upload = repository.getUpload(id);
+    if (signal.aborted) {
+      return 0;
+    }
     try {
-      return await (repository.get(id).status === 'cancelled' ? deleteRemoteSop(id, signal) : sendUpload(id, signal));
+      const event = await steps[status](upload, {signal, onChunkStored: resetBackoff});
+      resetBackoff();
+      if (event) {
+        await dispatchEvent(id, event);
+      }
+      return [status, 'verifying'].includes(repository.getUpload(id)?.status) ? POLL_INTERVAL_MS : 0;
     } catch (error) {
-      return signal.aborted ? 0 : handleError(id, error);
-    } finally {
-      keepAwake.deactivate(KEEP_AWAKE_TAG).catch(crashReports.recordError);
+      if (signal.aborted) {
+        return 0;
+      }
+      if (!isPermanentError(error)) {
+        return scheduleRetry(id, error);
+      }
+      resetBackoff();
+      await dispatchEvent(id, {type: 'refused', errorCode: error.code, ...(error.isFileLost && {file: null})});
+      return 0;
     }
   };
 }

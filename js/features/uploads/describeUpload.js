@@ -1,38 +1,44 @@
-// The failures that arise on the phone. The server's are in the errors section of the string table.
+import {isTransferring} from './uploadMachine';
+
+// The failures that the card words itself. The others are in the errors section of the string table.
 const FAILURE_KEYS = {
   file_missing: 'uploads.fileMissing',
   compression_failed: 'uploads.compressionFailed',
   sop_deleted: 'uploads.sopDeleted',
   invite_unavailable: 'uploads.inviteUnavailable',
+  not_a_member: 'uploads.notAMember',
 };
 
-const PHASE_KEYS = {
-  queued: 'uploads.queued',
-  compressing: 'uploads.compressing',
-  offline: 'uploads.offline',
-  retrying: 'uploads.retrying',
-};
+const WAITING_KEYS = {network_unreachable: 'uploads.offline', storage_full: 'uploads.serverFull'};
+
+function describeFailure(code, {getText, getErrorText}) {
+  return code in FAILURE_KEYS
+    ? getText(FAILURE_KEYS[code])
+    : getText('uploads.refused', {cause: getErrorText({code}).replace(/\.$/, '')});
+}
+
+function describeTransfer({status, file}, {fraction, errorCode}, {getText, formatBytes}) {
+  if (errorCode) {
+    return getText(WAITING_KEYS[errorCode] ?? 'uploads.retrying');
+  }
+  if (fraction === undefined) {
+    return getText('uploads.queued');
+  }
+  return status === 'sending'
+    ? getText('uploads.sending', {sent: formatBytes(fraction * file.sizeBytes), total: formatBytes(file.sizeBytes)})
+    : getText('uploads.compressing');
+}
 
 /** Returns the `chipStatus`, `subtitle` and progress `fraction` of an upload's card. */
-export function describeUpload(
-  {status, errorCode, file, createdAt},
-  progress,
-  {getText, getErrorText, formatBytes, formatDay},
-) {
-  if (status === 'draft') {
-    return {chipStatus: 'draft', subtitle: `${getText('uploads.notSent')} · ${formatDay(createdAt)}`};
+export function describeUpload(upload, progress = {}, locale) {
+  const {getText, formatDay} = locale;
+  if (upload.status === 'draft') {
+    return {chipStatus: 'draft', subtitle: `${getText('uploads.notSent')} · ${formatDay(upload.createdAt)}`};
   }
-  if (status === 'failed') {
-    const subtitle = errorCode in FAILURE_KEYS ? getText(FAILURE_KEYS[errorCode]) : getErrorText({code: errorCode});
-    return {chipStatus: 'failed', subtitle};
+  if (upload.status === 'failed') {
+    return {chipStatus: 'failed', subtitle: describeFailure(upload.errorCode, locale)};
   }
-  const {phase, fraction} = progress ?? {phase: 'queued', fraction: 0};
-  if (phase === 'verifying') {
-    return {chipStatus: 'processing', subtitle: getText('uploads.verifying')};
-  }
-  const subtitle =
-    phase === 'sending'
-      ? getText('uploads.sending', {sent: formatBytes(fraction * file.sizeBytes), total: formatBytes(file.sizeBytes)})
-      : getText(PHASE_KEYS[phase]);
-  return {chipStatus: 'uploading', subtitle, fraction};
+  return isTransferring(upload)
+    ? {chipStatus: 'uploading', subtitle: describeTransfer(upload, progress, locale), fraction: progress.fraction ?? 0}
+    : {chipStatus: 'processing', subtitle: getText('uploads.verifying')};
 }

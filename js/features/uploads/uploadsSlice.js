@@ -1,51 +1,26 @@
 import {createSlice} from '@reduxjs/toolkit';
+import {applyEvent} from './uploadMachine';
 
 /**
- * A recording on this phone, from its first frame until the server has stored it.
- * @typedef {object} Upload
- * @property {string} id Also the id of the SOP or attempt that it becomes.
- * @property {'sop' | 'attempt'} kind
- * @property {'recording' | 'draft' | 'queued' | 'failed' | 'cancelled'} status A cancelled upload has no files; it
- *   remains until its SOP has been deleted from the server.
- * @property {string | null} ownerId Null for a signed-out trainee, whose upload belongs to its invite.
- * @property {string} createdAt
- * @property {string} title
- * @property {string} [description]
- * @property {string} [inviteToken]
- * @property {number} [revision]
- * @property {number[]} markerSecs
- * @property {number | null} durationSec Null when the phone cannot read the video.
- * @property {'stopped' | 'limit' | 'interrupted'} [endReason]
- * @property {boolean} [hasThumbnail]
- * @property {{name: string, sizeBytes: number, uploadId: string} | null} [file] The file chosen for sending.
- * @property {number} [unfinishedCompressionCount] Compressions in a row during which the process ended.
- * @property {boolean} [prefersOriginal] The server rejected the compressed file.
- * @property {boolean} [isCreated] The SOP or attempt exists on the server.
- * @property {string} [uploadToken] The bearer token of an attempt's upload.
- * @property {boolean} [isReceived] The server has every byte of `file`.
- * @property {string} [errorCode]
- *
- * @typedef {object} UploadProgress Not persisted.
- * @property {'compressing' | 'sending' | 'verifying' | 'offline' | 'retrying'} phase
- * @property {number} fraction
+ * @typedef {object} UploadProgress The progress within an upload's current status. Not persisted.
+ * @property {number} [fraction]
+ * @property {string | null} [errorCode] Why the last try failed, while the next one is awaited.
  */
 
 const slice = createSlice({
   name: 'uploads',
   initialState: {byId: {}, progressById: {}, recoveredDraftIds: []},
   reducers: {
-    loadUploads(state, {payload: uploads}) {
+    addUploads(state, {payload: uploads}) {
       uploads.forEach((upload) => (state.byId[upload.id] = upload));
     },
-    addUpload(state, {payload: upload}) {
-      state.byId[upload.id] = upload;
-    },
-    updateUpload(state, {payload: {id, changes}}) {
-      if (state.byId[id]) {
-        Object.assign(state.byId[id], changes);
-      }
-      if (changes.status) {
-        delete state.progressById[id];
+    applyUploadEvent(state, {payload: {id, event}}) {
+      const upload = state.byId[id];
+      if (upload) {
+        state.byId[id] = applyEvent(upload, event);
+        if (state.byId[id].status !== upload.status) {
+          delete state.progressById[id];
+        }
       }
     },
     removeUpload(state, {payload: id}) {
@@ -54,7 +29,7 @@ const slice = createSlice({
     },
     setProgress(state, {payload: {id, ...progress}}) {
       if (state.byId[id]) {
-        state.progressById[id] = {fraction: 0, ...state.progressById[id], ...progress};
+        state.progressById[id] = {...state.progressById[id], errorCode: null, ...progress};
       }
     },
     setRecoveredDraftIds(state, {payload}) {
@@ -65,6 +40,3 @@ const slice = createSlice({
 
 export const uploadsReducer = slice.reducer;
 export const uploadActions = slice.actions;
-
-/** Whether `upload` may be shown and sent while `userId`, or nobody (null), is signed in. */
-export const isAvailableTo = (upload, userId) => upload.ownerId === null || upload.ownerId === userId;

@@ -1,10 +1,13 @@
+import {useNavigation} from '@react-navigation/native';
 import {showToast} from '../../base/components';
 import {useLocale} from '../../base/i18n';
-import {useConfirmDiscard} from './useConfirmDiscard';
 import {useServices} from '../../base/ServicesContext';
+import {useConfirmDiscard} from './useConfirmDiscard';
 
 /** What the user can do with a queued or failed upload, as MenuSheet items; false where it does not apply. */
-export function useUploadActions({id, status, errorCode}) {
+export function useUploadActions(upload) {
+  const {id, status, errorCode} = upload;
+  const navigation = useNavigation();
   const {getText} = useLocale();
   const {uploadQueue, platform} = useServices();
   const confirmDiscard = useConfirmDiscard();
@@ -22,13 +25,25 @@ export function useUploadActions({id, status, errorCode}) {
 
   async function discardUpload() {
     if (await confirmDiscard()) {
-      uploadQueue.cancel(id).catch(recordError);
+      uploadQueue.discardUpload(upload).catch(recordError);
     }
   }
 
-  const retryUpload = () => uploadQueue.retry(id).catch(recordError);
+  function getRemedy() {
+    if (errorCode === 'not_a_member') {
+      const onPress = () => uploadQueue.moveToSelectedWorkspace(id).catch(recordError);
+      return {icon: 'folder-move-outline', label: getText('uploads.sendToThisWorkspace'), onPress};
+    }
+    if (errorCode === 'sop_limit_reached') {
+      return {icon: 'star-outline', label: getText('uploads.upgrade'), onPress: () => navigation.navigate('Upgrade')};
+    }
+    return false;
+  }
+
+  const retryUpload = () => uploadQueue.retryUpload(id).catch(recordError);
 
   return {
+    remedy: getRemedy(),
     retry: status === 'failed' && {icon: 'refresh', label: getText('common.retry'), onPress: retryUpload},
     save: errorCode !== 'file_missing' && {
       icon: 'download-outline',

@@ -56,6 +56,15 @@ test("treats a proxy's HTML error page as an outage", async () => {
   await expect(api.get('/subject')).rejects.toMatchObject({code: 'service_unavailable'});
 });
 
+test.each([
+  ['an HTML page', '<h1>Sign in to the Wi-Fi</h1>'],
+  ['no body', undefined],
+])('treats status 200 with %s as no response', async (_description, body) => {
+  const {api} = await startWithReply(() => ({status: 200, body}));
+
+  await expect(api.get('/subject')).rejects.toMatchObject({code: 'network_unreachable'});
+});
+
 test('marks the server unreachable when a request gets no response', async () => {
   const {api, store, backend} = await startWithReply(() => ({body: {}}));
   backend.faults.isOffline = true;

@@ -16,7 +16,18 @@ export default {
     fileMissing: 'The video is no longer on this phone.',
     compressionFailed: 'Couldn’t shrink this video below 500 MB. It’s still on this phone.',
     sopDeleted: 'This SOP was deleted on another device. Retry creates it again.',
-    inviteUnavailable: 'This invite is no longer available. The video is still on this phone.',
+    inviteUnavailable:
+      'This invite link no longer works. Open a new one to send the video, which is still on this phone.',
+    notAMember: 'You’re no longer in the workspace this was recorded for. The video is still on this phone.',
+    sendToThisWorkspace: 'Send to this workspace',
+    upgrade: 'Upgrade',
+    refused: '{cause}. The video is still on this phone.',
+    serverFull: 'The server is out of space. The video stays on this phone until there’s room.',
+    notificationTitle: 'Uploading your video',
+    alreadySent: {
+      sop: 'That video had already been uploaded, so its SOP was kept. Open it to delete it.',
+      attempt: 'That video had already been sent, so your attempt was kept.',
+    },
   },
   fr: {
     waitingForConnection: 'En attente de connexion',
@@ -35,7 +46,18 @@ export default {
     fileMissing: 'La vidéo n’est plus sur ce téléphone.',
     compressionFailed: 'Impossible de réduire cette vidéo sous 500 Mo. Elle reste sur ce téléphone.',
     sopDeleted: 'Cette procédure a été supprimée sur un autre appareil. Réessayer la recrée.',
-    inviteUnavailable: 'Cette invitation n’est plus disponible. La vidéo reste sur ce téléphone.',
+    inviteUnavailable:
+      'Ce lien d’invitation ne fonctionne plus. Ouvrez-en un nouveau pour envoyer la vidéo, restée sur ce téléphone.',
+    notAMember: 'Vous n’êtes plus dans l’espace de travail de cette vidéo. Elle reste sur ce téléphone.',
+    sendToThisWorkspace: 'Envoyer dans cet espace',
+    upgrade: 'Passer à Pro',
+    refused: '{cause}. La vidéo reste sur ce téléphone.',
+    serverFull: 'Le serveur est plein. La vidéo reste sur ce téléphone en attendant de la place.',
+    notificationTitle: 'Envoi de votre vidéo',
+    alreadySent: {
+      sop: 'Cette vidéo était déjà envoyée : sa procédure est conservée. Ouvrez-la pour la supprimer.',
+      attempt: 'Cette vidéo était déjà envoyée : votre tentative est conservée.',
+    },
   },
   es: {
     waitingForConnection: 'Esperando conexión',
@@ -54,6 +76,17 @@ export default {
     fileMissing: 'El vídeo ya no está en este teléfono.',
     compressionFailed: 'No se pudo reducir el vídeo a menos de 500 MB. Sigue en este teléfono.',
     sopDeleted: 'Este procedimiento se eliminó en otro dispositivo. Al reintentar se crea de nuevo.',
-    inviteUnavailable: 'Esta invitación ya no está disponible. El vídeo sigue en este teléfono.',
+    inviteUnavailable:
+      'Este enlace de invitación ya no funciona. Abre uno nuevo para enviar el vídeo, que sigue en este teléfono.',
+    notAMember: 'Ya no estás en el espacio de trabajo de este vídeo. Sigue en este teléfono.',
+    sendToThisWorkspace: 'Enviar a este espacio',
+    upgrade: 'Pasar a Pro',
+    refused: '{cause}. El vídeo sigue en este teléfono.',
+    serverFull: 'El servidor está lleno. El vídeo se queda en este teléfono hasta que haya espacio.',
+    notificationTitle: 'Subiendo tu vídeo',
+    alreadySent: {
+      sop: 'Ese vídeo ya se había subido, así que se conserva su procedimiento. Ábrelo para eliminarlo.',
+      attempt: 'Ese vídeo ya se había enviado, así que se conserva tu intento.',
+    },
   },
 };

@@ -7,7 +7,8 @@ import {StepCard} from '../../sops/StepCard';
 import {ToolChips} from '../../sops/ToolChips';
 import {ConnectionBanner} from '../../uploads/ConnectionBanner';
 import {UploadCard} from '../../uploads/UploadCard';
-import {useUploads} from '../../uploads/useUploads';
+import {isQueued} from '../../uploads/uploadMachine';
+import {useInviteUploads} from '../../uploads/useUploads';
 import {AttemptList} from '../AttemptList';
 import {findLatestAttempt} from '../outcomes';
 import {useInvite} from '../queries';
@@ -23,7 +24,7 @@ export function InviteScreen({
 }) {
   const {getText} = useLocale();
   const result = useInvite(token);
-  const uploads = useUploads({kind: 'attempt', inviteToken: token});
+  const {uploads, rows: attempts} = useInviteUploads(token, result);
   const uploadCards = uploads.map((upload) => <UploadCard key={upload.id} upload={upload} />);
   const notFound = {
     title: getText('assessments.invite.revokedTitle'),
@@ -41,6 +42,7 @@ export function InviteScreen({
           token={token}
           initialAttemptId={attemptId}
           invite={invite}
+          attempts={attempts}
           uploads={uploads}
           uploadCards={uploadCards}
           navigation={navigation}
@@ -51,22 +53,18 @@ export function InviteScreen({
 }
 
 /** The server counts an attempt once it has the video, so the videos queued on this phone are subtracted. */
-function countRemainingAttempts({attempts, remainingAttemptCount}, uploads) {
-  const receivedIds = attempts.filter(({status}) => ['processing', 'scored'].includes(status)).map(({id}) => id);
-  return (
-    remainingAttemptCount - uploads.filter(({id, status}) => status === 'queued' && !receivedIds.includes(id)).length
-  );
+function countRemainingAttempts({remainingAttemptCount}, uploads) {
+  return remainingAttemptCount - uploads.filter(isQueued).length;
 }
 
-function InviteDetail({token, initialAttemptId, invite, uploads, uploadCards, navigation}) {
+function InviteDetail({token, initialAttemptId, invite, attempts, uploads, uploadCards, navigation}) {
   const {title, revision, steps} = invite;
   const {getText} = useLocale();
   const [chosenAttemptId, setChosenAttemptId] = useState(initialAttemptId);
-  const attempts = invite.attempts.filter((attempt) => !uploads.some((upload) => upload.id === attempt.id));
   const shownAttempt = attempts.find(({id}) => id === chosenAttemptId) ?? findLatestAttempt(attempts);
   const remainingCount = countRemainingAttempts(invite, uploads);
   const canRecord = invite.isScoringAvailable && remainingCount > 0;
-  const target = {kind: 'attempt', inviteToken: token, revision, steps, title};
+  const target = {kind: 'attempt', assessmentId: invite.assessmentId, inviteToken: token, revision, steps, title};
 
   function openRecorder() {
     setChosenAttemptId(undefined);

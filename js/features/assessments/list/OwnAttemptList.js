@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {listPageItems} from '../../../base/api/pagedQuery';
 import {Card, PagedList} from '../../../base/components';
 import {UploadCard} from '../../uploads/UploadCard';
-import {useUploads} from '../../uploads/useUploads';
+import {useMergedUploads} from '../../uploads/useUploads';
 import {AttemptRow} from '../AttemptRow';
 import {useOwnAttemptPages} from '../queries';
 
@@ -10,8 +10,7 @@ import {useOwnAttemptPages} from '../queries';
 export function OwnAttemptList() {
   const navigation = useNavigation();
   const result = useOwnAttemptPages();
-  const uploads = useUploads({kind: 'attempt'});
-  const attempts = listPageItems(result.data).filter((attempt) => !uploads.some((upload) => upload.id === attempt.id));
+  const {uploads, rows: attempts} = useMergedUploads(listPageItems(result.data), {kind: 'attempt'});
 
   function openAttempt({id, inviteToken}) {
     if (inviteToken) {

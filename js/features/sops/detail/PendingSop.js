@@ -2,14 +2,14 @@ import {useSelector} from 'react-redux';
 import {Button, EmptyState, SkeletonList} from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
 import {UploadCard} from '../../uploads/UploadCard';
-import {useUploads} from '../../uploads/useUploads';
+import {useMergedUploads} from '../../uploads/useUploads';
 import {selectHasChanges} from '../editor/draftsSlice';
 import {ProcessingCard} from './ProcessingCard';
 
 /** The state of an SOP that has no steps yet: uploading, processing or failed. */
 export function PendingSop({sop, actions, openEditor}) {
   const {getText} = useLocale();
-  const upload = useUploads({kind: 'sop'}).find(({id}) => id === sop.id);
+  const upload = useMergedUploads([sop], {kind: 'sop'}).uploads.find(({id}) => id === sop.id);
   if (upload) {
     return <UploadCard upload={upload} />;
   }

@@ -72,7 +72,7 @@ export function useSopActions(sop) {
 
   async function removeSop() {
     await deleteSop(api, sop.id);
-    await Promise.all([uploadQueue.discard(sop.id), removeLocalCopies(services, sop.id)]).catch(
+    await Promise.all([uploadQueue.removeUpload(sop.id), removeLocalCopies(services, sop.id)]).catch(
       platform.crashReports.recordError,
     );
     navigation.popToTop();

@@ -4,6 +4,7 @@ import {createErrorReply} from '../../../../dev/backend/routes';
 import {createVideoBytes} from '../../../../dev/platform/memoryVideo';
 import {renderApp} from '../../../../dev/testing/renderApp';
 import {advanceSeconds, listUploads, pressButton} from '../../recording/__test__/recorderActions';
+import {setWorkspaceId, setWorkspaces} from '../../../base/api/sessionSlice';
 import {uploadActions} from '../uploadsSlice';
 import {useUploads} from '../useUploads';
 
@@ -49,11 +50,103 @@ test('shows "Waiting for connection" while offline', async () => {
   expect(screen.getByText('Saved on this phone')).toBeOnTheScreen();
 });
 
+test('says that the server is full', async () => {
+  await submitRecording((backend) => backend.on('PUT /uploads/:id', () => createErrorReply(507, 'storage_full')));
+
+  expect(screen.getByText(/^The server is out of space/)).toBeOnTheScreen();
+});
+
+describe('after the last byte', () => {
+  const replyReceived = () => ({body: {id: 'upload', offset: 1, status: 'received'}});
+  const submitReceivedRecording = () =>
+    submitRecording((backend) =>
+      ['PUT', 'GET'].forEach((method) => backend.on(`${method} /uploads/:id`, replyReceived)),
+    );
+
+  test('stays at Processing when the connection is lost', async () => {
+    const app = await submitReceivedRecording();
+
+    app.backend.faults.isOffline = true;
+    await advanceSeconds(5);
+
+    expect(screen.getByText('Processing')).toBeOnTheScreen();
+  });
+
+  test("gives way to the server's card while the phone still keeps the video", async () => {
+    const app = await submitReceivedRecording();
+
+    app.backend.sops.get(app.id).status = 'processing';
+    await advanceSeconds(11);
+
+    expect(screen.queryByText('Checking the video…')).toBeNull();
+    expect(listUploads(app)).toHaveLength(1);
+  });
+});
+
+test('does not list a recording that was discarded offline', async () => {
+  const app = await submitStalledRecording();
+  await advanceSeconds(1);
+  app.backend.faults.isOffline = true;
+
+  await act(() => app.services.uploadQueue.discardUpload({id: app.id, kind: 'sop'}));
+  await advanceSeconds(1);
+
+  expect(screen.queryByText('Replace the filter')).toBeNull();
+});
+
+describe('after a switch to another workspace', () => {
+  async function switchWorkspace({isStillMember}) {
+    const {services, backend} = await submitRecording(({faults}) => (faults.isOffline = true));
+    const ids = isStillMember ? [backend.user.id, 'plant'] : ['plant'];
+    act(() => {
+      services.store.dispatch(setWorkspaces(ids.map((id) => ({id, name: id, permissions: []}))));
+      services.store.dispatch(setWorkspaceId('plant'));
+    });
+    await advanceSeconds(0);
+  }
+
+  test('a recording is not listed', async () => {
+    await switchWorkspace({isStillMember: true});
+
+    expect(screen.queryByText('Replace the filter')).toBeNull();
+  });
+
+  test('a recording is listed when the user has left its workspace', async () => {
+    await switchWorkspace({isStillMember: false});
+
+    expect(screen.getByText('Replace the filter')).toBeOnTheScreen();
+  });
+});
+
+describe('a recording over the free limit', () => {
+  const submitOverLimit = () =>
+    submitRecording((backend) => backend.on('POST /sops', () => createErrorReply(402, 'sop_limit_reached')));
+
+  test('offers the upgrade', async () => {
+    const app = await submitOverLimit();
+
+    await pressButton(app, 'Upgrade');
+
+    expect(app.navigation.getCurrentRoute().name).toBe('Upgrade');
+  });
+});
+
+test('the free counter stops at the limit', async () => {
+  const {services, platform} = await renderApp();
+
+  for (let index = 0; index < 7; index += 1) {
+    platform.controls.writeFile('imports/a.mp4', createVideoBytes({durationSec: 30}));
+    await act(() => services.uploadQueue.importDraft({target: {kind: 'sop'}, sourceName: 'imports/a.mp4'}));
+  }
+
+  expect(screen.getByText('5 of 5 free SOPs')).toBeOnTheScreen();
+});
+
 describe('a refused recording', () => {
   test('shows the cause', async () => {
     await submitRefusedRecording();
 
-    expect(screen.getByText('The video is larger than 500 MB')).toBeOnTheScreen();
+    expect(screen.getByText('The video is larger than 500 MB. The video is still on this phone.')).toBeOnTheScreen();
   });
 
   test('is sent again by Retry', async () => {

@@ -73,8 +73,32 @@ test('Retry sends the original after the server rejects the compressed copy', as
   await settleQueue();
   server.getJobResult = () => ({status: 'stored'});
 
-  await queue.retry(id);
+  await queue.retryUpload(id);
   await settleQueue();
 
   expect(hasStoredVideo(id, original)).toBe(true);
+});
+
+test.each([
+  ['the original when only the compressed copy is silent', (name) => name.includes('original'), 'original'],
+  ['the compressed copy of a silent original', () => false, 'compressed'],
+])('uploads %s', async (_description, hasAudio, expectedFile) => {
+  const {platform, submitRecording, hasStoredVideo} = await setUpQueue();
+  platform.compressor.hasAudio = async (name) => hasAudio(name);
+
+  const recording = await submitRecording();
+  await settleQueue();
+
+  expect(hasStoredVideo(recording.id, recording[expectedFile])).toBe(true);
+});
+
+test('keeps the screen awake only during the compression', async () => {
+  const {platform, submitRecording} = await setUpQueue();
+  let tagCountDuringCompression;
+  platform.compressor.compress = async () => (tagCountDuringCompression = platform.controls.keepAwakeTags.size);
+
+  await submitRecording();
+  await settleQueue();
+
+  expect([tagCountDuringCompression, platform.controls.keepAwakeTags.size]).toEqual([1, 0]);
 });

@@ -10,18 +10,20 @@ export function createUploadServer() {
     uploads: new Map(),
     requests: [],
     sessionTokens: new Set(),
+    lostWorkspaceIds: new Set(),
     uploadToken: 'upload-token',
     jobCount: 0,
     getJobResult: () => ({status: 'stored'}),
     intercept: (_request, respond) => respond(),
     sendRequest,
+    runJobs: () => server.uploads.forEach(runJob),
     listRequests: (method) => server.requests.filter((request) => request.method === method),
   };
 
   const describe = ({id, offset, status, errorCode}) => ({status: 200, body: {id, offset, status, errorCode}});
 
-  function createParent({body, token}, extraFields) {
-    server.parents.set(body.id, server.parents.get(body.id) ?? {...body, token});
+  function createParent({body, token, headers}, extraFields) {
+    server.parents.set(body.id, server.parents.get(body.id) ?? {...body, token, workspaceId: headers['Workspace-Id']});
     return {status: 201, body: {id: body.id, ...extraFields}};
   }
 
@@ -33,6 +35,14 @@ export function createUploadServer() {
       server.uploads.set(body.id, {...body, offset: 0, status: 'receiving', chunks: []});
     }
     return describe(server.uploads.get(body.id));
+  }
+
+  function discardUpload({body: {parentId}}) {
+    if (server.parents.get(parentId)?.video) {
+      return createError(409, 'video_exists');
+    }
+    server.uploads.forEach((upload) => upload.parentId === parentId && server.uploads.delete(upload.id));
+    return server.parents.delete(parentId) ? {status: 204} : createError(404, 'not_found');
   }
 
   function appendChunk(upload, {headers, body}) {
@@ -67,11 +77,11 @@ export function createUploadServer() {
     if (token !== server.uploadToken && !server.sessionTokens.has(token)) {
       return token?.startsWith('upload-') ? createError(404, 'not_found') : createError(401, 'unauthenticated');
     }
-    if (method === 'POST') {
-      return collection === 'sops' ? createParent(request) : createUpload(request);
+    if (server.lostWorkspaceIds.has(request.headers['Workspace-Id'])) {
+      return createError(404, 'not_a_member');
     }
-    if (method === 'DELETE') {
-      return server.parents.delete(id) ? {status: 204} : createError(404, 'not_found');
+    if (method === 'POST') {
+      return {'/sops': createParent, '/uploads': createUpload, '/uploads/discard': discardUpload}[path](request);
     }
     const upload = server.uploads.get(id);
     if (!upload) {

@@ -4,12 +4,20 @@ import {createMemoryPlatform} from '../../../../dev/platform/createMemoryPlatfor
 import {createVideoBytes} from '../../../../dev/platform/memoryVideo';
 import {createApiClient} from '../../../base/api/createApiClient';
 import {startSession} from '../../../base/api/sessionSlice';
+import {createLocale} from '../../../base/i18n/createLocale';
 import {createStore} from '../../../store';
 import {createUploadQueue} from '../createUploadQueue';
 import {createUploadServer} from './createUploadServer';
 
 export const MEGABYTE = 1024 * 1024;
-export const ATTEMPT_TARGET = {kind: 'attempt', inviteToken: 'invite-1', revision: 3, title: 'Change a tire'};
+export const ATTEMPT_TARGET = {
+  kind: 'attempt',
+  assessmentId: 'assessment-1',
+  inviteToken: 'invite-1',
+  revision: 3,
+  title: 'Change a tire',
+};
+export const LOCALE = createLocale('en');
 const SETTLE_MS = 10 * 60 * 1000;
 
 beforeEach(() => jest.useFakeTimers());
@@ -58,12 +66,20 @@ export async function setUpQueue({userId = 'user-1', server = createUploadServer
     httpAdapter: createAxiosAdapter(server.sendRequest),
     getLanguageTag: () => 'en',
   });
-  const queue = createUploadQueue({store, api, platform, queryClient: {invalidateQueries() {}}});
+  const messages = [];
+  const queue = createUploadQueue({
+    store,
+    api,
+    platform,
+    queryClient: {invalidateQueries() {}},
+    getLocale: () => LOCALE,
+    showMessage: (text) => messages.push(text),
+  });
 
   function signIn(id) {
     const token = `session-${id}-${server.requests.length}`;
     server.sessionTokens.add(token);
-    store.dispatch(startSession({token, user: {id}}));
+    store.dispatch(startSession({token, user: {id, sopCount: 0, sopLimit: 5}}));
     return token;
   }
 
@@ -99,6 +115,7 @@ export async function setUpQueue({userId = 'user-1', server = createUploadServer
     server,
     platform,
     token,
+    messages,
     signIn,
     recordDraft,
     submitRecording,
