@@ -3,6 +3,7 @@ import {createDemoClient, createSampleAttempt, createSampleSop} from './demoClie
 export const TEST_PASSWORD = 'stepwright-demo';
 export const TEST_LOGINS = {
   pro: {email: 'pro@example.com', displayName: 'Demo Manager'},
+  author: {email: 'author@example.com', displayName: 'Demo Expert'},
   free: {email: 'free@example.com', displayName: 'Demo Author'},
 };
 
@@ -13,8 +14,7 @@ const TRAINEE_TAKES = {
   stepMoved: {traineeName: 'Trainee 11', sampleName: 'water-filter-step-moved'},
 };
 
-async function createAccount(server, plan) {
-  const {email, displayName} = TEST_LOGINS[plan];
+async function createAccount(server, {email, displayName}, plan = 'free') {
   const anonymousClient = createDemoClient(server.url);
   await anonymousClient.post('/auth/link', {email});
   const [code] = server.mails.findLast((mail) => mail.to === email).text.match(/^\d{8}$/m);
@@ -26,12 +26,23 @@ async function createAccount(server, plan) {
   return {client, user: {...(await client.put('/me/password', {password: TEST_PASSWORD})), token}};
 }
 
+/** A second member of the admin's workspace. Its `client` selects that workspace. */
+async function createAuthor(server, adminClient, workspaceId) {
+  const {client, user} = await createAccount(server, TEST_LOGINS.author);
+  await adminClient.patch(`/workspaces/${workspaceId}`, {name: 'Demo Workshop'});
+  const {id} = await adminClient.post(`/workspaces/${workspaceId}/invitations`, {email: user.email, role: 'author'});
+  await client.post(`/me/invitations/${id}/accept`);
+  client.defaults.headers['Workspace-Id'] = workspaceId;
+  return {client, user};
+}
+
 /** Creates the test logins, and sends the sample videos through the real pipeline. */
 export async function seedDemoData(server) {
-  const {client, user} = await createAccount(server, 'pro');
-  const freeAccount = await createAccount(server, 'free');
+  const {client, user} = await createAccount(server, TEST_LOGINS.pro, 'pro');
+  const freeAccount = await createAccount(server, TEST_LOGINS.free);
+  const authorAccount = await createAuthor(server, client, user.workspaceId);
   const sops = {
-    flatTire: await createSampleSop(client, 'flat-tire'),
+    flatTire: await createSampleSop(authorAccount.client, 'flat-tire'),
     coffeeMachine: await createSampleSop(client, 'coffee-machine'),
     waterFilter: await createSampleSop(client, 'water-filter'),
   };
@@ -43,5 +54,5 @@ export async function seedDemoData(server) {
     attempts[name] = await createSampleAttempt(client, assessment, sampleName);
   }
   const openAssessment = await client.post('/assessments', {sopId: sops.coffeeMachine.id, traineeName: 'Trainee 02'});
-  return {client, user, freeUser: freeAccount.user, sops, shareUrl, attempts, openAssessment};
+  return {client, user, freeUser: freeAccount.user, authorUser: authorAccount.user, authorClient: authorAccount.client, sops, shareUrl, attempts, openAssessment};
 }

@@ -28,7 +28,7 @@ const COLUMNS = `
   create index on sop_revisions (video_id)`;
 
 const AUTHORS = `
-  update sops set requester_id = creator_id, is_sharing_stopped = share_token is null,
+  update sops set requester_id = creator_id, is_sharing_stopped = (share_token is null and revision > 0),
     requester_name = coalesce((select display_name from users where users.id = creator_id), '');
   update sop_revisions set video_id = sops.video_id, author_id = requester_id, author_name = requester_name
   from sops where sops.id = sop_id;

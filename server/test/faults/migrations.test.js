@@ -20,6 +20,7 @@ describe('a populated database', () => {
     const {assessment} = await createAssessedSop(server);
     await createScoredAttempt(server, assessment);
     manager = assessment.manager;
+    await manager.api.post(`/sops/${assessment.sopId}/share`).expect(200);
     waitingSop = await createProcessingSop(manager);
   });
 

@@ -7,9 +7,18 @@ import {join} from 'node:path';
 import {after, before, test} from 'node:test';
 import {startDevServer} from '../../dev/startDevServer.js';
 import {createDatabase} from '../../src/base/database/connection.js';
+import {requireSpeechModel} from '../media/support/speechModel.js';
 import {assertFields, fetchStatus} from '../support/assertions.js';
 import {createTemporaryDatabase} from '../support/database.js';
-import {createSop, fetchSop, saveSteps, sendChunk} from '../support/factories.js';
+import {
+  createSop,
+  fetchAttempt,
+  fetchSop,
+  postAttempt,
+  saveSteps,
+  sendChunk,
+  uploadVideo,
+} from '../support/factories.js';
 import {drainJobs, skipJobDelays} from '../support/jobs.js';
 import {createClient} from '../support/testServer.js';
 
@@ -93,7 +102,7 @@ test('the password still signs in, to the plan that was bought', async () => {
 
 test('every video, image and link of the SOPs and the result opens', async () => {
   const sops = await Promise.all(Object.keys(MANIFEST.sopIds).map(fetchOldSop));
-  const {body: attempt} = await manager.api.get(`/attempts/${MANIFEST.attemptId}`);
+  const attempt = await fetchAttempt(manager, {id: MANIFEST.attemptId});
   const urls = new Set(JSON.stringify([sops, attempt]).match(/http:[^"]+/g));
 
   assert.ok(urls.size > 20);
@@ -136,4 +145,15 @@ test('an interrupted upload resumes, a waiting job runs, and a stored video is a
     assertFields(await fetchSop(trainee, {id}), {status: 'ready', revision: 1});
   }
   assertFields(await fetchOldSop('rewritten'), {status: 'ready', revision: 3});
+});
+
+test('a new attempt on a stored invite is scored against the stored recording', requireSpeechModel(), async () => {
+  const {inviteToken} = (await manager.api.get(`/assessments/${MANIFEST.assessmentId}`)).body;
+  const {body: attempt} = await postAttempt(trainee.api, {inviteToken, revision: 1}).expect(201);
+  const video = readFileSync(new URL('../../../dev/samples/water-filter-faithful.mp4', import.meta.url));
+
+  await uploadVideo(trainee.api, {kind: 'attempt', parentId: attempt.id, video});
+  await drainJobs(server.dependencies);
+
+  assertFields(await fetchAttempt(manager, attempt), {status: 'scored', passed: true});
 });

@@ -47,6 +47,8 @@ export function createRequestValidation({validateResponses}) {
     createOpenApiValidator({
       apiSpec: OPENAPI_PATH,
       fileUploader: false,
+      // The default mode accepts a date such as February 31.
+      ajvFormats: {mode: 'full'},
       validateResponses,
       validateSecurity: {
         handlers: {

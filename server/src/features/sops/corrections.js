@@ -1,5 +1,6 @@
 // Finds the words that an author replaced with similar ones, which the recognizer has probably misheard.
 import {diffArrays} from 'diff';
+import {doubleMetaphone} from 'double-metaphone';
 import {distance} from 'fastest-levenshtein';
 import {getContentStems} from '../../analysis/language/words.js';
 
@@ -7,7 +8,9 @@ const TEXT_FIELDS = ['title', 'detail', 'caution'];
 const MAX_TERM_WORD_COUNT = 3;
 // That of a glossary term in openapi.yaml.
 const MAX_TERM_LENGTH = 60;
-const MAX_EDIT_DISTANCE_RATIO = 0.6;
+// Edit distances, as a fraction of the longer text.
+const MAX_SPELLING_DISTANCE = 0.4;
+const MAX_SOUND_DISTANCE = 0.34;
 // A text with more changed words was rewritten, not corrected. The limit also bounds the time of a diff.
 const MAX_CHANGED_WORD_COUNT = 40;
 const MAX_CORRECTION_COUNT = 20;
@@ -24,6 +27,10 @@ function listReplacements(oldText, newText) {
   );
 }
 
+function areSimilar(first, second, maxDistance) {
+  return first !== '' && distance(first, second) <= maxDistance * Math.max(first.length, second.length);
+}
+
 function isMishearing({oldWords, newWords}) {
   const [oldLetters, newLetters] = [oldWords, newWords].map(joinLetters);
   const term = newWords.join(' ');
@@ -33,8 +40,11 @@ function isMishearing({oldWords, newWords}) {
   // A changed number, function word or word ending is no new term.
   const oldStems = getContentStems(oldWords.join(' '));
   const hasNewWord = getContentStems(term).some((stem) => /\p{L}/u.test(stem) && !oldStems.includes(stem));
-  const maxDistance = MAX_EDIT_DISTANCE_RATIO * Math.max(oldLetters.length, newLetters.length);
-  return hasNewWord && distance(oldLetters, newLetters) <= maxDistance;
+  const [oldSound, newSound] = [oldLetters, newLetters].map((letters) => doubleMetaphone(letters)[0]);
+  return (
+    hasNewWord &&
+    (areSimilar(oldLetters, newLetters, MAX_SPELLING_DISTANCE) || areSimilar(oldSound, newSound, MAX_SOUND_DISTANCE))
+  );
 }
 
 /** @returns {{term: string, replacedText: string}[]} Each term once, in alphabetical order. */
