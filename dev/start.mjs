@@ -61,7 +61,9 @@ async function seedEmptyDatabase(server) {
     console.log('The database has other users, so it has no test logins. Create an account in the app.');
     return;
   }
-  const testEmails = Object.values(TEST_LOGINS).map(({email}) => email).filter((email) => emails.length === 0 || emails.includes(email));
+  const testEmails = Object.values(TEST_LOGINS)
+    .map(({email}) => email)
+    .filter((email) => emails.length === 0 || emails.includes(email));
   console.log(`Test logins: ${testEmails.join(', ')}; password ${TEST_PASSWORD}`);
 }
 

@@ -54,5 +54,15 @@ export async function seedDemoData(server) {
     attempts[name] = await createSampleAttempt(client, assessment, sampleName);
   }
   const openAssessment = await client.post('/assessments', {sopId: sops.coffeeMachine.id, traineeName: 'Trainee 02'});
-  return {client, user, freeUser: freeAccount.user, authorUser: authorAccount.user, authorClient: authorAccount.client, sops, shareUrl, attempts, openAssessment};
+  return {
+    client,
+    user,
+    freeUser: freeAccount.user,
+    authorUser: authorAccount.user,
+    authorClient: authorAccount.client,
+    sops,
+    shareUrl,
+    attempts,
+    openAssessment,
+  };
 }
