@@ -27,7 +27,6 @@ async function startServer(onMail) {
   const {startDevServer} = await import('../server/dev/startDevServer.js');
   try {
     return await startDevServer({
-      databaseUrl: process.env.DATABASE_URL,
       host: HOST,
       port: Number(PORT),
       publicUrl: process.env.PUBLIC_URL,

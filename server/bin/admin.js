@@ -3,6 +3,7 @@
 import {createDatabase} from '../src/base/database/connection.js';
 import {setPlanCommand, setWorkspacePlanCommand} from './commands/setPlan.js';
 import {addAdminCommand, createAccountCommand, listWorkspacesCommand} from './commands/workspaces.js';
+import {backupCommand, restoreCommand, sweepFilesCommand} from './commands/backup.js';
 
 /**
  * @typedef {object} Command
@@ -15,6 +16,9 @@ const COMMANDS = {
   'create-account': createAccountCommand,
   'list-workspaces': listWorkspacesCommand,
   'add-admin': addAdminCommand,
+  backup: backupCommand,
+  restore: restoreCommand,
+  'sweep-files': sweepFilesCommand,
   'set-plan': setPlanCommand,
   'set-workspace-plan': setWorkspacePlanCommand,
 };

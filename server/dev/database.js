@@ -5,10 +5,18 @@ import pg from 'pg';
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 const MISSING_DATABASE = '3D000';
 
+/** The driver's default user is `USER`, which containers often lack. psql's is the account that runs it. */
+function addMissingUser(databaseUrl, {PGUSER, USER}) {
+  if (PGUSER || USER || /^\w+:\/\/[^:/@][^/]*@|[?&]user=/.test(databaseUrl)) {
+    return databaseUrl;
+  }
+  return `${databaseUrl}${databaseUrl.includes('?') ? '&' : '?'}user=${encodeURIComponent(userInfo().username)}`;
+}
+
 /** `DATABASE_URL`, or a `stepwright_dev` database on the local server as the current user. */
 export function getDevDatabaseUrl(environment = process.env) {
   if (environment.DATABASE_URL) {
-    return environment.DATABASE_URL;
+    return addMissingUser(environment.DATABASE_URL, environment);
   }
   // Debian asks for a password over TCP but not over the socket.
   const socketDirectory = SOCKET_DIRECTORIES.find((directory) => existsSync(`${directory}/.s.PGSQL.5432`));

@@ -27,12 +27,20 @@ export function parseComponentNames(commandArguments) {
   return commandArguments.length > 0 ? commandArguments : Object.keys(COMPONENTS);
 }
 
-/** Starts the components in this process, and stops them and closes `dependencies` at SIGINT or SIGTERM. */
+/**
+ * Starts the components in this process. They stop, and `dependencies` close, at SIGINT or SIGTERM, or when the
+ * returned function is called.
+ */
 export async function startComponents(dependencies, componentNames) {
   const stopFunctions = [];
+  let isStopping = false;
 
   // A second signal has no listener, and so ends the process at once.
   async function shutDown(signal) {
+    if (isStopping) {
+      return;
+    }
+    isStopping = true;
     process.off('SIGINT', shutDown).off('SIGTERM', shutDown);
     dependencies.logger.info({signal}, 'shutting down');
     await Promise.all(stopFunctions.map((stop) => stop()));
@@ -44,4 +52,5 @@ export async function startComponents(dependencies, componentNames) {
   }
   process.on('SIGINT', shutDown).on('SIGTERM', shutDown);
   dependencies.logger.info({componentNames}, 'started');
+  return shutDown;
 }

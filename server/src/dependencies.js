@@ -13,7 +13,7 @@ export function createDependencies(config, overrides = {}) {
     logger,
     knex,
     storage: createStorage(config),
-    mailer: createMailer(config),
+    mailer: createMailer(config, {logger}),
     rateLimiter: createRateLimiter(knex),
     ...overrides,
   };

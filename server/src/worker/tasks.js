@@ -1,4 +1,5 @@
 import {runMailJob} from '../base/mail/mailJob.js';
+import {runDeletionJob} from '../base/storage/deletion.js';
 import {sendResultMail} from '../features/assessments/attempts/resultMail.js';
 import {runScoringJob} from '../features/assessments/attempts/scoringJob.js';
 import {runGenerationJob} from '../features/sops/generationJob.js';
@@ -20,8 +21,8 @@ export function createConversionTasks(dependencies) {
 /** Tasks that must not wait behind video tasks. */
 export function createShortTasks(dependencies) {
   return {
-    deleteFiles: ({prefix}) => dependencies.storage.deletePrefix(prefix),
     sendMail: (payload) => runMailJob(dependencies, payload),
+    deleteFiles: (payload, helpers) => runDeletionJob(dependencies, payload, helpers),
     sendResultMail: ({attemptId}) => sendResultMail(dependencies, attemptId),
   };
 }

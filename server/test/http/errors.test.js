@@ -118,7 +118,9 @@ test('answers 503, not 401, while the database is unreachable', async (context) 
 test('answers 503 while the SMTP server is down, without using up the mail limit', async () => {
   const stoppedInbox = await startSmtpInbox();
   await stoppedInbox.close();
-  const client = createClientWith({mailer: createMailer({smtpUrl: stoppedInbox.url, mailFrom: 'a@example.com'})});
+  const client = createClientWith({
+    mailer: createMailer({smtpUrl: stoppedInbox.url, mailFrom: 'a@example.com'}, server.dependencies),
+  });
   const email = createEmail();
 
   for (let count = 0; count <= RATE_LIMITS.signInMailPerEmail.points; count++) {

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {createHash} from 'node:crypto';
 import {text as readText} from 'node:stream/consumers';
 import {test} from 'node:test';
 import {isStorageFull, isStorageOutage} from '../../src/base/storage/errors.js';
@@ -89,4 +90,21 @@ test('sends the whole content again after a server error', async (context) => {
   await createStorage(url).write('file.bin', [Buffer.from('ab'), Buffer.from('cd')]);
 
   assert.deepEqual(bodies, ['abcd', 'abcd']);
+});
+
+test('sends Content-MD5 with a bulk deletion', async (context) => {
+  const deletions = [];
+  const url = await startLoopbackServer(context, async (request, response) => {
+    if (request.method === 'POST') {
+      deletions.push({body: await readText(request), contentMd5: request.headers['content-md5']});
+      response.end('<DeleteResult/>');
+    } else {
+      response.end('<ListBucketResult><Contents><Key>assets/a.bin</Key></Contents></ListBucketResult>');
+    }
+  });
+
+  await createStorage(url).deletePrefix('assets');
+
+  const [{body, contentMd5}] = deletions;
+  assert.equal(contentMd5, createHash('md5').update(body).digest('base64'));
 });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {randomBytes, randomUUID} from 'node:crypto';
+import {Readable} from 'node:stream';
 import {buffer as readBuffer, text as readText} from 'node:stream/consumers';
 import {test} from 'node:test';
 
@@ -99,6 +100,20 @@ export function defineStorageContract(getStorage) {
     await getStorage().deletePrefix(prefix);
 
     assert.deepEqual(await Promise.all(keys.map((key) => getStorage().getSize(key))), [null, null, 4]);
+  });
+
+  test('lists the keys under a prefix with their sizes', async () => {
+    const prefix = `contract/${randomUUID()}`;
+    await Promise.all(
+      [`${prefix}/a.bin`, `${prefix}/frames/b.bin`, `${prefix}-other/c.bin`].map((key) => write(key, 'text')),
+    );
+
+    const files = await Readable.from(getStorage().list(prefix)).toArray();
+
+    assert.deepEqual(files, [
+      {key: `${prefix}/a.bin`, sizeBytes: 4},
+      {key: `${prefix}/frames/b.bin`, sizeBytes: 4},
+    ]);
   });
 
   test('deletes a prefix that has no keys', async () => {

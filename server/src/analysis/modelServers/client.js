@@ -5,10 +5,14 @@ import {OutageError} from '../OutageError.js';
 /** A model that runs on a CPU, or is still loading, can take minutes to answer. */
 const DEFAULT_TIMEOUT_MS = 15 * 60_000;
 const BUSY_STATUSES = [408, 429];
+/** llama.cpp and Ollama answer 5xx for a model that takes no images, or whose chat template refuses the messages. */
+const SETUP_ERROR_PATTERN = /not supported|does not support|missing data required for image|must alternate/i;
+const NOT_IMPLEMENTED_STATUS = 501;
 
 function isOutage(error) {
   const isInterruptedBody = error.cause instanceof undiciErrors.UndiciError || error.cause?.code === 'ECONNRESET';
-  const isBusy = BUSY_STATUSES.includes(error.status) || error.status >= 500;
+  const isSetupError = error.status === NOT_IMPLEMENTED_STATUS || SETUP_ERROR_PATTERN.test(error.message);
+  const isBusy = BUSY_STATUSES.includes(error.status) || (error.status >= 500 && !isSetupError);
   return error instanceof OpenAI.APIConnectionError || isInterruptedBody || isBusy;
 }
 

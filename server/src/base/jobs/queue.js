@@ -4,14 +4,15 @@ const LOG_METHODS = {error: 'error', warning: 'warn', info: 'debug', debug: 'deb
 
 /**
  * Adds a job in `transaction`, so that it exists exactly when its cause does.
- * @param {{key?: string, priority?: number, maxAttempts?: number, flags?: string[]}} [options] The lowest priority runs
- *   first.
+ * @param {{key?: string, priority?: number, maxAttempts?: number, flags?: string[], runAt?: Date}} [options] The lowest
+ *   priority runs first.
  */
 export async function enqueueJob(transaction, taskName, payload, options = {}) {
-  const {key = null, priority = 0, maxAttempts = 25, flags = null} = options;
+  const {key = null, priority = 0, maxAttempts = 25, flags = null, runAt = null} = options;
   await transaction.raw(
-    'select from graphile_worker.add_job(?, ?::json, job_key := ?, priority := ?, max_attempts := ?, flags := ?)',
-    [taskName, JSON.stringify(payload), key, priority, maxAttempts, flags],
+    `select from graphile_worker.add_job(
+       ?, ?::json, job_key := ?, priority := ?, max_attempts := ?, flags := ?, run_at := ?)`,
+    [taskName, JSON.stringify(payload), key, priority, maxAttempts, flags, runAt],
   );
 }
 

@@ -10,13 +10,12 @@ export function enqueueMail(transaction, address, message) {
 }
 
 /** The `sendMail` task. */
-export async function runMailJob({logger, mailer}, {address, message}) {
+export async function runMailJob({mailer}, {address, message}) {
   try {
     await mailer.send(address, message);
   } catch (error) {
     if (!isRecipientRefused(error)) {
       throw error;
     }
-    logger.warn({responseCode: error.responseCode}, 'the SMTP server refused the recipient');
   }
 }

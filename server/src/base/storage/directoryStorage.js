@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {createWriteStream} from 'node:fs';
-import {mkdir, open, rename, rm, stat} from 'node:fs/promises';
+import {mkdir, open, readdir, rename, rm, stat} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
 import {pipeline} from 'node:stream/promises';
-import {validateKey} from './keys.js';
+import {isValidKey, validateKey} from './keys.js';
 import {deleteStaleEntries, ignoreMissingFile} from './staleEntries.js';
 
 /**
@@ -14,6 +14,7 @@ import {deleteStaleEntries, ignoreMissingFile} from './staleEntries.js';
  * @property {(key: string, range?: {start: number, end: number}) => Promise<import('node:stream').Readable>} read
  *   `end` is inclusive. Rejects when the key is missing.
  * @property {(key: string) => Promise<number|null>} getSize Null when the key is missing.
+ * @property {(prefix: string) => AsyncIterable<{key: string, sizeBytes: number}>} list The keys under `${prefix}/`.
  * @property {(key: string) => Promise<void>} delete
  * @property {(prefix: string) => Promise<void>} deletePrefix Deletes every key that starts with `${prefix}/`.
  * @property {(cutoffDate: Date) => Promise<void>} deleteIncompleteWrites Removes what killed processes left behind.
@@ -34,6 +35,24 @@ async function syncParentDirectories(rootDirectory, key) {
 export function createDirectoryStorage(rootDirectory) {
   const temporaryDirectory = join(rootDirectory, '.incomplete');
   const getPath = (key) => join(rootDirectory, validateKey(key));
+
+  async function getSize(key) {
+    const stats = await stat(getPath(key)).catch(ignoreMissingFile);
+    return stats?.size ?? null;
+  }
+
+  async function* list(prefix) {
+    const entries = (await readdir(getPath(prefix), {withFileTypes: true}).catch(ignoreMissingFile)) ?? [];
+    for (const entry of entries.filter(({name}) => isValidKey(name))) {
+      const key = `${prefix}/${entry.name}`;
+      const sizeBytes = await getSize(key);
+      if (entry.isDirectory()) {
+        yield* list(key);
+      } else if (sizeBytes !== null) {
+        yield {key, sizeBytes};
+      }
+    }
+  }
 
   return {
     async write(key, source) {
@@ -59,11 +78,8 @@ export function createDirectoryStorage(rootDirectory) {
       return file.createReadStream(range);
     },
 
-    async getSize(key) {
-      const stats = await stat(getPath(key)).catch(ignoreMissingFile);
-      return stats?.size ?? null;
-    },
-
+    getSize,
+    list,
     delete: async (key) => rm(getPath(key), {force: true}),
     deletePrefix: async (prefix) => rm(getPath(prefix), {recursive: true, force: true}),
     deleteIncompleteWrites: (cutoffDate) => deleteStaleEntries(temporaryDirectory, cutoffDate),

@@ -1,3 +1,4 @@
+import {createHash} from 'node:crypto';
 import {
   DeleteObjectCommand,
   DeleteObjectsCommand,
@@ -7,7 +8,7 @@ import {
   PutObjectCommand,
 } from '@aws-sdk/client-s3';
 import {isStorageOutage} from './errors.js';
-import {validateKey} from './keys.js';
+import {isValidKey, validateKey} from './keys.js';
 import {createS3Client} from './s3Client.js';
 import {withSpoolFile} from './spoolFile.js';
 
@@ -20,14 +21,25 @@ function ignoreNotFound(error) {
   return null;
 }
 
+/** The SDK sends only a CRC32 with a bulk deletion, and some stores refuse that request without `Content-MD5`. */
+function addContentMd5(next) {
+  return (context) => {
+    context.request.headers['content-md5'] = createHash('md5').update(context.request.body).digest('base64');
+    return next(context);
+  };
+}
+
 /** @returns {import('./directoryStorage.js').Storage} */
 export function createS3Storage({bucket, ...connectionSettings}) {
   const client = createS3Client(connectionSettings);
   const getAddress = (key) => ({Bucket: bucket, Key: validateKey(key)});
+  const listPages = (prefix) => paginateListObjectsV2({client}, {Bucket: bucket, Prefix: `${validateKey(prefix)}/`});
 
   async function deleteObjects(objects) {
     const deletion = {Objects: objects.map(({Key}) => ({Key})), Quiet: true};
-    const {Errors: failures = []} = await client.send(new DeleteObjectsCommand({Bucket: bucket, Delete: deletion}));
+    const command = new DeleteObjectsCommand({Bucket: bucket, Delete: deletion});
+    command.middlewareStack.add(addContentMd5, {step: 'build'});
+    const {Errors: failures = []} = await client.send(command);
     if (failures.length > 0) {
       const [{Key, Code}] = failures;
       throw new Error(`failed to delete ${failures.length} objects, among them "${Key}" with code ${Code}`);
@@ -66,13 +78,18 @@ export function createS3Storage({bucket, ...connectionSettings}) {
       return object?.ContentLength ?? null;
     },
 
+    async *list(prefix) {
+      for await (const {Contents: objects = []} of listPages(prefix)) {
+        yield* objects.filter(({Key}) => isValidKey(Key)).map(({Key, Size}) => ({key: Key, sizeBytes: Size}));
+      }
+    },
+
     async delete(key) {
       await client.send(new DeleteObjectCommand(getAddress(key)));
     },
 
     async deletePrefix(prefix) {
-      const pages = paginateListObjectsV2({client}, {Bucket: bucket, Prefix: `${validateKey(prefix)}/`});
-      for await (const {Contents: objects = []} of pages) {
+      for await (const {Contents: objects = []} of listPages(prefix)) {
         if (objects.length > 0) {
           await deleteObjects(objects);
         }

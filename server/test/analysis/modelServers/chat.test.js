@@ -98,6 +98,17 @@ test('still has its validation retry after an outage', async (context) => {
   assert.equal((await analysis.generateSop(SHORT_REQUEST)).steps.length, 1);
 });
 
+for (const message of [
+  'image input is not supported - hint: if this is unexpected, you may need to provide the mmproj',
+  'Conversation roles must alternate user/assistant/user/assistant/...',
+]) {
+  test(`passes on the set-up error "${message}" instead of reporting an outage`, async (context) => {
+    const {analysis} = await startChatServer(context, {respond: () => ({status: 500, error: {message}})});
+
+    await assert.rejects(analysis.generateSop(SHORT_REQUEST), {status: 500, message: `500 ${message}`});
+  });
+}
+
 test('passes on an unknown model as neither an outage nor a fault of the video', async (context) => {
   const {analysis} = await startChatServer(context, {respond: () => ({status: 404, error: {message: 'no model'}})});
 

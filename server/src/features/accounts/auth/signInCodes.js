@@ -14,7 +14,7 @@ function hashCode(config, email, code) {
 }
 
 /** Mails a new code and link. Earlier ones stay valid, since mail can arrive late or out of order. */
-export async function sendSignInCode({config, knex, logger, mailer}, {email, language, isPasswordReset = false}) {
+export async function sendSignInCode({config, knex, mailer}, {email, language, isPasswordReset = false}) {
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const linkToken = createSecretToken();
   const linkTokenHash = hashToken(linkToken);
@@ -28,13 +28,12 @@ export async function sendSignInCode({config, knex, logger, mailer}, {email, lan
   });
   const url = `${config.publicUrl}/a/${linkToken}`;
   try {
-    await mailer.send(email, renderSignInMail(language, {code, url, lifetimeMinutes: LIFETIME_MINUTES}));
+    await mailer.sendInteractively(email, renderSignInMail(language, {code, url, lifetimeMinutes: LIFETIME_MINUTES}));
   } catch (error) {
     await knex('signInCodes').where({linkTokenHash}).delete();
     if (isRecipientRefused(error)) {
       throw new ApiError('invalid_request', `the SMTP server refused email with status ${error.responseCode}`);
     }
-    logger.error({err: error}, 'sign-in mail was not sent');
     throw new ApiError('mail_unavailable', 'the SMTP server did not accept the mail');
   }
 }

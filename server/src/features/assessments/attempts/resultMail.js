@@ -24,7 +24,7 @@ async function findRecipient(knex, {workspaceId, assessmentId}) {
 }
 
 /** The `sendResultMail` task. Nothing is sent for an attempt that was deleted or confirmed, or whose upload was refused. */
-export async function sendResultMail({knex, logger, mailer}, attemptId) {
+export async function sendResultMail({knex, mailer}, attemptId) {
   const attempt = await findAttempt(knex, attemptId);
   if (!attempt?.toReview) {
     return;
@@ -36,6 +36,5 @@ export async function sendResultMail({knex, logger, mailer}, attemptId) {
     if (!isRecipientRefused(error)) {
       throw error;
     }
-    logger.warn({attemptId, responseCode: error.responseCode}, "the SMTP server refused the manager's address");
   }
 }
