@@ -1179,6 +1179,7 @@ components:
         # 409
         - id_conflict
         - stale_revision
+        - revision_limit_reached
         - sop_not_ready
         - sop_processing
         - sop_not_waiting

@@ -18,6 +18,7 @@ export const ERROR_STATUSES = {
   method_not_allowed: 405,
   id_conflict: 409,
   stale_revision: 409,
+  revision_limit_reached: 409,
   sop_not_ready: 409,
   sop_processing: 409,
   sop_not_waiting: 409,

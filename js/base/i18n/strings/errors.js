@@ -15,6 +15,7 @@ export default {
     sop_limit_reached: 'You’ve used your 5 free SOPs. Upgrade or delete one.',
     pro_plan_required: 'Assessments need the Pro plan.',
     not_found: 'This is no longer available.',
+    revision_limit_reached: 'This SOP has reached its limit of revisions. Record a new SOP to change it further.',
     stale_revision: 'This SOP was changed on another device.',
     sop_not_ready: 'This SOP has no steps yet.',
     sop_processing: 'The steps are being rewritten. Try again when that’s done.',
@@ -64,6 +65,8 @@ export default {
     sop_limit_reached: 'Vous avez utilisé vos 5 procédures gratuites. Passez à Pro ou supprimez-en une.',
     pro_plan_required: 'Les évaluations nécessitent l’offre Pro.',
     not_found: 'Cet élément n’est plus disponible.',
+    revision_limit_reached:
+      'Cette procédure a atteint sa limite de révisions. Enregistrez-en une nouvelle pour la modifier encore.',
     stale_revision: 'Cette procédure a été modifiée sur un autre appareil.',
     sop_not_ready: 'Cette procédure n’a pas encore d’étapes.',
     sop_processing: 'Les étapes sont en cours de réécriture. Réessayez ensuite.',
@@ -112,6 +115,8 @@ export default {
     sop_limit_reached: 'Ya usaste tus 5 procedimientos gratis. Pásate a Pro o elimina uno.',
     pro_plan_required: 'Las evaluaciones requieren el plan Pro.',
     not_found: 'Esto ya no está disponible.',
+    revision_limit_reached:
+      'Este procedimiento alcanzó su límite de revisiones. Graba uno nuevo para seguir cambiándolo.',
     stale_revision: 'Este procedimiento se modificó en otro dispositivo.',
     sop_not_ready: 'Este procedimiento aún no tiene pasos.',
     sop_processing: 'Se están reescribiendo los pasos. Inténtalo cuando termine.',

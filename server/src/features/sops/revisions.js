@@ -5,7 +5,13 @@ import {recordCorrections} from '../workspaces/glossary.js';
 import {lockWorkspace} from '../workspaces/workspaces.js';
 import {findCorrections} from './corrections.js';
 import {requireUnusedDocumentNumber} from './documentNumbers.js';
-import {requireIdle, requireLatestRevision, requireNotArchived, requireSteps} from './preconditions.js';
+import {
+  requireIdle,
+  requireLatestRevision,
+  requireNotArchived,
+  requireRevisionQuota,
+  requireSteps,
+} from './preconditions.js';
 import {getRevision, listSteps, lockSop} from './queries.js';
 import {createSearchVector} from './search.js';
 import {createSteps} from './steps.js';
@@ -62,6 +68,7 @@ async function hasGeneratedText(transaction, sopId, steps) {
 
 async function saveEditedRevision(transaction, sop, member, changes) {
   requireIdle(sop);
+  requireRevisionQuota(sop);
   // When generation failed, the author can still write the first steps for the stored video.
   if (!changes.steps || !sop.videoId) {
     requireSteps(sop);
@@ -127,6 +134,7 @@ export async function restoreRevision(knex, member, sopId, {revision, baseRevisi
     requireNotArchived(sop);
     requireLatestRevision(sop, baseRevision);
     requireIdle(sop);
+    requireRevisionQuota(sop);
     const content = await getRevision(transaction, sopId, revision);
     await appendRevision(transaction, sop, {...content, source: 'restored', restoredFrom: revision, author: member});
   });

@@ -6,7 +6,7 @@ import {authorize} from '../workspaces/authorization.js';
 import {getSopLimit} from '../workspaces/planLimits.js';
 import {lockWorkspace} from '../workspaces/workspaces.js';
 import {allocateDocumentNumber} from './documentNumbers.js';
-import {requireNotArchived, requireSteps} from './preconditions.js';
+import {requireNotArchived, requireRevisionQuota, requireSteps} from './preconditions.js';
 import {lockSop} from './queries.js';
 import {createSearchVector} from './search.js';
 
@@ -61,6 +61,7 @@ export async function regenerateSop(knex, member, id) {
   await knex.transaction(async (transaction) => {
     const sop = await lockSop(transaction, id);
     requireNotArchived(sop);
+    requireRevisionQuota(sop);
     if (sop.status === 'ready' || canRetryProcessing(sop)) {
       await transaction('sops').where({id}).update(getRequesterColumns(member));
       await startProcessing(transaction, 'sop', sop);

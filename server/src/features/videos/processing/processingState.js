@@ -35,7 +35,7 @@ export async function startProcessing(transaction, kind, {id, workspaceId}) {
     runId,
     updatedAt: transaction.fn.now(),
   });
-  const options = {key: runId, maxAttempts: MAX_JOB_ATTEMPTS, workspaceId: workspaceId, competingTaskNames: TASK_NAMES};
+  const options = {key: runId, maxAttempts: MAX_JOB_ATTEMPTS, workspaceId, competingTaskNames: TASK_NAMES};
   await enqueueFairJob(transaction, taskName, {id, runId}, options);
 }
 

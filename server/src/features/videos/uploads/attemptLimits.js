@@ -3,6 +3,9 @@ import {ApiError} from '../../../base/errors.js';
 /** Attempts of one assessment, not counting failed ones: a video that got no score costs the trainee nothing. */
 export const ATTEMPT_LIMIT = 5;
 const ATTEMPT_LIMIT_WITH_FAILED = 20;
+export const KEPT_REFUSED_VIDEO_COUNT = 3;
+/** With these codes the video is not at fault, and a retry can score it. */
+const RETRYABLE_ERROR_CODES = ['processing_failed', 'pro_plan_required'];
 
 function countFreeSlots(attempts, countedStatuses) {
   const usedCount = attempts.filter((attempt) => countedStatuses.includes(attempt.status)).length;
@@ -27,4 +30,17 @@ export function requireAttemptQuota(otherAttempts) {
   if (!hasFreeSlot(otherAttempts)) {
     throw new ApiError('attempt_limit_reached', `the assessment has used its ${ATTEMPT_LIMIT} attempts`);
   }
+}
+
+/** A refused video is kept so that the manager can score it by hand. This deletes all but an assessment's latest. */
+export async function deleteOldRefusedVideos(transaction, assessmentId) {
+  const refusedAttempts = await transaction('attempts')
+    .where({assessmentId, status: 'failed'})
+    .whereNotNull('videoId')
+    .whereNotIn('errorCode', RETRYABLE_ERROR_CODES)
+    .orderBy('number', 'desc')
+    .forNoKeyUpdate()
+    .select('id');
+  const oldIds = refusedAttempts.slice(KEPT_REFUSED_VIDEO_COUNT).map(({id}) => id);
+  await transaction('uploads').whereIn('attemptId', oldIds).delete();
 }

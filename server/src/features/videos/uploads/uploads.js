@@ -1,4 +1,4 @@
-import {requireAttemptQuota} from './attemptLimits.js';
+import {deleteOldRefusedVideos, requireAttemptQuota} from './attemptLimits.js';
 import {ApiError, requireFound} from '../../../base/errors.js';
 import {failProcessing, IDLE_PROCESSING_COLUMNS, lockParent, PARENT_KINDS} from '../processing/processingState.js';
 import {lockWorkspace} from '../../workspaces/workspaces.js';
@@ -23,6 +23,14 @@ async function requireUploadQuota(transaction, workspaceId) {
       `the workspace has ${count} open uploads; the limit is ${MAX_OPEN_SOP_UPLOADS}`,
     );
   }
+}
+
+async function reserveAttemptQuota(transaction, {id, assessmentId, status}) {
+  // With a new video, a failed attempt counts against the limit again.
+  if (status === 'failed') {
+    requireAttemptQuota(await transaction('attempts').where({assessmentId}).whereNot({id}).select('status'));
+  }
+  await deleteOldRefusedVideos(transaction, assessmentId);
 }
 
 async function lockWorkspaceAndParent(transaction, kind, id) {
@@ -56,12 +64,8 @@ export function createUpload(knex, {id, kind, parentId, sizeBytes}) {
     await transaction('uploads').where(parentReference).delete();
     if (kind === 'sop') {
       await requireUploadQuota(transaction, parent.workspaceId);
-    } else if (parent.status === 'failed') {
-      // With a new video, a failed attempt counts against the limit again.
-      const {assessmentId} = parent;
-      requireAttemptQuota(
-        await transaction('attempts').where({assessmentId}).whereNot({id: parentId}).select('status'),
-      );
+    } else {
+      await reserveAttemptQuota(transaction, parent);
     }
     await transaction(table)
       .where({id: parentId})
