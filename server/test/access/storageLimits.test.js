@@ -11,10 +11,10 @@ const server = useTestServer();
 async function createSopAtRevisionLimit() {
   const user = await createUser(server);
   const {id} = await createReadySop(server, user);
-  await server
-    .knex('sops')
-    .where({id})
-    .update({revision: MAX_REVISION_COUNT - 1});
+  const revision = MAX_REVISION_COUNT - 1;
+  const firstRevision = await server.knex('sopRevisions').where({sopId: id}).first();
+  await server.knex('sopRevisions').insert({...firstRevision, revision});
+  await server.knex('sops').where({id}).update({revision});
   await user.api.post(`/sops/${id}/revisions/1/restore`).send({}).expect(200);
   return {api: user.api, sopPath: `/sops/${id}`};
 }
