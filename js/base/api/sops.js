@@ -14,9 +14,36 @@ export async function deleteSop(api, sopId) {
   await api.delete(`/sops/${sopId}`);
 }
 
+/** @typedef {{baseRevision: number, changeNote?: string, requiresRetraining?: boolean}} Publication */
+
+/** Publishes or approves the latest revision. @param {Publication} publication @returns {Promise<Sop>} */
+export async function reviewSop(api, sopId, publication) {
+  return (await api.post(`/sops/${sopId}/review`, publication)).data;
+}
+
+/** Sends the latest revision for approval. @param {Publication} publication @returns {Promise<Sop>} */
+export async function submitSop(api, sopId, publication) {
+  return (await api.post(`/sops/${sopId}/submit`, publication)).data;
+}
+
 /** @returns {Promise<Sop>} */
-export async function reviewSop(api, sopId, baseRevision) {
-  return (await api.post(`/sops/${sopId}/review`, {baseRevision})).data;
+export async function returnSop(api, sopId, {baseRevision, comment}) {
+  return (await api.post(`/sops/${sopId}/return`, {baseRevision, comment})).data;
+}
+
+/** @returns {Promise<Sop>} These fields make no revision. */
+export async function updateDocumentFields(api, sopId, {documentNumber, nextReviewOn}) {
+  return (await api.patch(`/sops/${sopId}`, {documentNumber, nextReviewOn})).data;
+}
+
+/** @returns {Promise<Sop>} */
+export async function archiveSop(api, sopId) {
+  return (await api.post(`/sops/${sopId}/archive`)).data;
+}
+
+/** @returns {Promise<Sop>} */
+export async function unarchiveSop(api, sopId) {
+  return (await api.delete(`/sops/${sopId}/archive`)).data;
 }
 
 /** @returns {Promise<Sop>} */

@@ -1,5 +1,5 @@
 import {ActivityIndicator} from 'react-native';
-import {createStyles, RADIUS, SHADOWS, SPACING, TARGET_SIZE, useTheme} from '../theme';
+import {createStyles, RADIUS, SPACING, TARGET_SIZE, useTheme} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -56,5 +56,5 @@ const useStyles = createStyles((colors) => ({
   text: {paddingHorizontal: SPACING.sm},
   danger: {backgroundColor: colors.error},
   dangerText: {paddingHorizontal: SPACING.sm},
-  action: {minHeight: 56, backgroundColor: colors.action, boxShadow: SHADOWS.raised},
+  action: {backgroundColor: colors.action},
 }));

@@ -15,7 +15,7 @@ const ConfirmContext = createContext(null);
 /**
  * Returns a function that shows a dialog and resolves to true when the user confirms.
  * @returns {(question: {title: string, message?: string, confirmLabel: string, cancelLabel?: string,
- *   isDestructive?: boolean}) => Promise<boolean>}
+ *   isDestructive?: boolean, destructiveAlternative?: {label: string, onPress: Function}}) => Promise<boolean>}
  */
 export function useConfirm() {
   return useContext(ConfirmContext);
@@ -44,11 +44,17 @@ export function ConfirmProvider({children}) {
   );
 }
 
-function ConfirmDialog({title, message, confirmLabel, cancelLabel, isDestructive, onAnswer}) {
+function ConfirmDialog({title, message, confirmLabel, cancelLabel, isDestructive, destructiveAlternative, onAnswer}) {
   const styles = useStyles();
   const {getText} = useLocale();
   const {height} = useSafeAreaFrame();
   const {top, bottom} = useSafeAreaInsets();
+
+  function chooseAlternative() {
+    onAnswer(false);
+    destructiveAlternative.onPress();
+  }
+
   return (
     <Overlay
       onDismiss={() => onAnswer(false)}
@@ -65,6 +71,9 @@ function ConfirmDialog({title, message, confirmLabel, cancelLabel, isDestructive
               variant={isDestructive ? 'danger' : 'primary'}
               onPress={() => onAnswer(true)}
             />
+            {destructiveAlternative && (
+              <Button label={destructiveAlternative.label} variant="dangerText" onPress={chooseAlternative} />
+            )}
             <Button label={cancelLabel ?? getText('common.cancel')} variant="text" onPress={() => onAnswer(false)} />
           </Column>
         </ScrollView>

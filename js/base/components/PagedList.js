@@ -6,7 +6,6 @@ import {useLocale} from '../i18n';
 import {SPACING, useTheme} from '../theme';
 import {Banner} from './Banner';
 import {ErrorState} from './ErrorState';
-import {FLOATING_BUTTON_CLEARANCE} from './FloatingButton';
 import {SkeletonList} from './Skeleton';
 
 /**
@@ -14,16 +13,7 @@ import {SkeletonList} from './Skeleton';
  * states. `emptyState` shows when the query has succeeded with no rows; `offlineNote` follows rows shown offline.
  * `isLocal` says that `data` is complete and comes from the phone, whatever the state of `result`.
  */
-export function PagedList({
-  result,
-  data,
-  isLocal,
-  emptyState,
-  offlineNote,
-  hasFloatingButton,
-  contentStyle,
-  ...listProps
-}) {
+export function PagedList({result, data, isLocal, emptyState, offlineNote, contentStyle, ...listProps}) {
   const {colors} = useTheme();
   const queryClient = useQueryClient();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -66,12 +56,7 @@ export function PagedList({
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       windowSize={9}
-      contentContainerStyle={[
-        styles.content,
-        data.length === 0 && styles.emptyContent,
-        hasFloatingButton && styles.contentAboveButton,
-        contentStyle,
-      ]}
+      contentContainerStyle={[styles.content, data.length === 0 && styles.emptyContent, contentStyle]}
       {...listProps}
     />
   );
@@ -105,6 +90,5 @@ const styles = StyleSheet.create({
   content: {gap: SPACING.md, padding: SPACING.lg},
   // Not for rows: FlatList checks for its end when the content's height changes, so a tall screen would stay at one page.
   emptyContent: {flexGrow: 1},
-  contentAboveButton: {paddingBottom: FLOATING_BUTTON_CLEARANCE},
   footer: {marginTop: SPACING.sm},
 });

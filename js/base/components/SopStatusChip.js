@@ -4,7 +4,7 @@ import {useLocale} from '../i18n';
 const STATUS_CHIPS = {
   uploading: {labelKey: 'library.uploading', icon: 'cloud-upload-outline', tone: 'info'},
   processing: {labelKey: 'library.processing', icon: 'progress-clock', tone: 'info'},
-  ready: {labelKey: 'library.ready', icon: 'check-circle', tone: 'success'},
+  ready: {labelKey: 'library.ready', icon: 'check', tone: 'neutral'},
   failed: {labelKey: 'library.failed', icon: 'alert-circle', tone: 'error'},
 };
 

@@ -3,13 +3,12 @@ import dayjs from 'dayjs';
 import {useState} from 'react';
 import {fetchResultsCsv} from '../../base/api/assessments';
 import {listPageItems} from '../../base/api/pagedQuery';
-import {FloatingButton, IconButton, Screen, showToast, TabHeader} from '../../base/components';
+import {AddButton, FilterTabs, IconButton, Row, Screen, showToast, TabHeader} from '../../base/components';
 import {useLocale} from '../../base/i18n';
 import {useServices} from '../../base/ServicesContext';
 import {ConnectionBanner} from '../uploads/ConnectionBanner';
 import {useUploads} from '../uploads/useUploads';
 import {AssessmentList} from './list/AssessmentList';
-import {FilterTabs} from './list/FilterTabs';
 import {OwnAttemptList} from './list/OwnAttemptList';
 import {SkillsMatrix} from './list/SkillsMatrix';
 import {useAssessmentPages, useAssessmentRefresh, useOwnAttemptPages, useRefreshOnFocus} from './queries';
@@ -51,8 +50,18 @@ export function AssessmentsScreen({navigation}) {
   const defaultView = hasOwnAttempts && !hasAssessments ? 'own' : 'all';
   const view = tabs.some((tab) => tab.name === chosenView) ? chosenView : defaultView;
 
+  const actions = (
+    <Row>
+      <ExportButton />
+      <AddButton
+        isIconOnly
+        label={getText('assessments.create.title')}
+        onPress={() => navigation.navigate('CreateAssessment')}
+      />
+    </Row>
+  );
   const header = (
-    <TabHeader title={getText('common.assessmentsTab')} actions={hasAssessments && <ExportButton />}>
+    <TabHeader title={getText('common.assessmentsTab')} actions={hasAssessments && actions}>
       {tabs.length > 1 && <FilterTabs tabs={tabs} selectedName={view} onSelect={selectView} />}
     </TabHeader>
   );
@@ -60,13 +69,6 @@ export function AssessmentsScreen({navigation}) {
     <Screen header={header} isScrollable={false}>
       <ConnectionBanner />
       {VIEWS[view]}
-      {hasAssessments && view === 'all' && (
-        <FloatingButton
-          label={getText('assessments.assessment')}
-          aria-label={getText('assessments.create.title')}
-          onPress={() => navigation.navigate('CreateAssessment')}
-        />
-      )}
     </Screen>
   );
 }

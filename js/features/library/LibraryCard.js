@@ -6,6 +6,7 @@ import {Button, Chip, showToast} from '../../base/components';
 import {useLocale} from '../../base/i18n';
 import {useServices} from '../../base/ServicesContext';
 import {describeSop} from '../sops/describeSop';
+import {PublishingChip, PublishingChips} from '../sops/publishing/PublishingChips';
 import {SopCard} from '../../base/components/SopCard';
 import {SopStatusChip} from '../../base/components/SopStatusChip';
 
@@ -13,6 +14,8 @@ import {SopStatusChip} from '../../base/components/SopStatusChip';
 export const LibraryCard = memo(({sop}) => {
   const navigation = useNavigation();
   const locale = useLocale();
+  const isNewDraft = sop.publishingState === 'draft' && sop.publishedRevision === null;
+  const hasUnpublishedChanges = ['draft', 'waiting'].includes(sop.publishingState) && sop.publishedRevision !== null;
   return (
     <SopCard
       title={sop.title}
@@ -23,7 +26,9 @@ export const LibraryCard = memo(({sop}) => {
       onPress={() => navigation.navigate('SopDetail', {sopId: sop.id})}
       actions={sop.canRetry && <RetryButton sopId={sop.id} />}
     >
-      <SopStatusChip status={sop.status} />
+      {(sop.status !== 'ready' || isNewDraft) && <SopStatusChip status={sop.status} />}
+      {hasUnpublishedChanges && <PublishingChip name="published" />}
+      {sop.status === 'ready' && <PublishingChips sop={sop} />}
       {sop.shareEnabled && <Chip label={locale.getText('library.shared')} icon="link-variant" />}
       {sop.isSaved && <Chip label={locale.getText('library.saved')} icon="cellphone-check" tone="info" />}
     </SopCard>

@@ -2,17 +2,16 @@ import {useIsFocused} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useDebounce} from 'use-debounce';
-import {EmptyState, FloatingButton, PagedList, Screen, TabHeader} from '../../base/components';
+import {EmptyState, PagedList, Screen} from '../../base/components';
 import {GlassesRecordingPrompt} from '../glasses/GlassesRecordingPrompt';
 import {useLocale} from '../../base/i18n';
 import {SPACING} from '../../base/theme';
 import {ConnectionBanner} from '../uploads/ConnectionBanner';
 import {UploadCard} from '../uploads/UploadCard';
-import {useMergedUploads} from '../uploads/useUploads';
+import {useMergedUploads, useUsedSopCount} from '../uploads/useUploads';
 import {EmptyLibrary} from './EmptyLibrary';
 import {LibraryCard} from './LibraryCard';
-import {PlanCounter} from './PlanCounter';
-import {SearchField} from './SearchField';
+import {LibraryHeader} from './LibraryHeader';
 import {useOfflineSops} from './useOfflineSops';
 import {SEARCH_DELAY_MS, useSopList} from './useSopList';
 
@@ -25,30 +24,41 @@ export function LibraryScreen({navigation}) {
   const {getText} = useLocale();
   const [searchText, setSearchText] = useState('');
   const [query] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
-  const {sops: onlineSops, result} = useSopList(query, {isPolled: useIsFocused()});
-  const offlineSops = useOfflineSops({query});
+  const [filterName, setFilterName] = useState('all');
+  const publishingState = filterName === 'all' ? undefined : filterName;
+  const isFiltered = query !== '' || filterName !== 'all';
+  const {sops: onlineSops, result} = useSopList(query, {publishingState, isPolled: useIsFocused()});
+  const offlineSops = useOfflineSops({query, publishingState});
   const sops = offlineSops ?? onlineSops;
   const merged = useMergedUploads(sops, {kind: 'sop'});
   const rows = useMemo(
-    () => (query ? listRows([], sops) : listRows(merged.uploads, merged.rows)),
-    [query, merged, sops],
+    () => (isFiltered ? listRows([], sops) : listRows(merged.uploads, merged.rows)),
+    [isFiltered, merged, sops],
   );
-  const isLibraryEmpty = rows.length === 0 && query === '' && result.data !== undefined && !result.isPlaceholderData;
+  const isListEmpty = rows.length === 0 && result.data !== undefined && !result.isPlaceholderData;
+  // The count includes archived SOPs, which only their filter lists.
+  const hasSops = useUsedSopCount() > 0;
+  const isLibraryEmpty = isListEmpty && !isFiltered && !hasSops;
   const openNewSop = () => navigation.navigate('NewSop');
 
   const emptyState = isLibraryEmpty ? (
     <EmptyLibrary onRecord={openNewSop} />
   ) : (
     <EmptyState
-      icon="magnify"
-      title={getText('library.noMatchesTitle')}
-      message={getText('library.noMatchesMessage', {query})}
+      icon={query ? 'magnify' : 'filter-outline'}
+      title={getText(query ? 'library.noMatchesTitle' : 'library.noneInFilterTitle')}
+      message={getText(query ? 'library.noMatchesMessage' : 'library.noneInFilterMessage', {query})}
     />
   );
   const header = (
-    <TabHeader title={getText('common.libraryTab')} actions={<PlanCounter />}>
-      {!isLibraryEmpty && <SearchField value={searchText} onChangeText={setSearchText} />}
-    </TabHeader>
+    <LibraryHeader
+      isLibraryEmpty={isLibraryEmpty}
+      searchText={searchText}
+      onChangeSearchText={setSearchText}
+      filterName={filterName}
+      onSelectFilter={setFilterName}
+      onAdd={openNewSop}
+    />
   );
   return (
     <Screen header={header} isScrollable={false}>
@@ -62,10 +72,8 @@ export function LibraryScreen({navigation}) {
         ListHeaderComponent={<GlassesRecordingPrompt style={styles.prompt} />}
         emptyState={emptyState}
         offlineNote={getText('library.offlineNote')}
-        hasFloatingButton={!isLibraryEmpty}
         contentStyle={styles.content}
       />
-      {!isLibraryEmpty && <FloatingButton label={getText('library.newSop')} onPress={openNewSop} />}
     </Screen>
   );
 }

@@ -40,7 +40,6 @@ const useStyles = createStyles((colors) => ({
   field: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginBottom: SPACING.xs,
     paddingLeft: 14,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surface,

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {ListRow, Sheet} from '../../base/components';
+import {ChoiceRow, Sheet} from '../../base/components';
 import {useLocale} from '../../base/i18n';
 import {LANGUAGE_NAMES} from '../../base/i18n/stringTable';
 import {selectLanguage, setLanguage} from './preferencesSlice';
@@ -20,13 +20,10 @@ export function LanguageSheet({isVisible, onClose}) {
     <Sheet isVisible={isVisible} onClose={onClose} title={getText('settings.language')} hasPadding={false}>
       <View role="radiogroup">
         {choices.map(([language, label]) => (
-          <ListRow
+          <ChoiceRow
             key={label}
-            role="radio"
-            aria-checked={language === chosenLanguage}
-            icon={language === chosenLanguage ? 'radiobox-marked' : 'radiobox-blank'}
+            isChecked={language === chosenLanguage}
             label={label}
-            trailingIcon={null}
             onPress={() => chooseLanguage(language)}
           />
         ))}

@@ -6,6 +6,9 @@ import {StepImageScreen} from './editor/StepImageScreen';
 import {SopHistoryScreen} from './history/SopHistoryScreen';
 import {SopRevisionScreen} from './history/SopRevisionScreen';
 import {StepPlayerScreen} from './player/StepPlayerScreen';
+import {SopApprovalScreen} from './publishing/SopApprovalScreen';
+import {SopDocumentScreen} from './publishing/SopDocumentScreen';
+import {SopReturnScreen} from './publishing/SopReturnScreen';
 
 // iOS's swipe back would compete with the drag handles at the screen's edge, and with gloved taps in the player.
 const WITHOUT_SWIPE = {gestureEnabled: false};
@@ -19,5 +22,8 @@ export const routes = [
   {name: 'StepImage', component: StepImageScreen},
   {name: 'SopHistory', component: SopHistoryScreen},
   {name: 'SopRevision', component: SopRevisionScreen},
+  {name: 'SopApproval', component: SopApprovalScreen},
+  {name: 'SopReturn', component: SopReturnScreen},
+  {name: 'SopDocument', component: SopDocumentScreen},
   {name: 'StepPlayer', component: StepPlayerScreen, options: WITHOUT_SWIPE},
 ].map((route) => ({access: 'signedIn', ...route}));

@@ -3,10 +3,11 @@ import editor from './sops/editor';
 import history from './sops/history';
 import pdf from './sops/pdf';
 import player from './sops/player';
+import publishing from './sops/publishing';
 import share from './sops/share';
 import video from './sops/video';
 
-const GROUPS = {detail, editor, history, pdf, player, share, video};
+const GROUPS = {detail, editor, history, pdf, player, publishing, share, video};
 
 function collectGroups(language) {
   return Object.fromEntries(Object.entries(GROUPS).map(([name, group]) => [name, group[language]]));

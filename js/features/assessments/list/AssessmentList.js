@@ -74,7 +74,6 @@ export function AssessmentList({toReview}) {
       renderItem={renderRow}
       emptyState={emptyState}
       offlineNote={getText('assessments.list.offlineNote')}
-      hasFloatingButton={!toReview && rows.length > 0}
       contentStyle={styles.list}
     />
   );

@@ -43,9 +43,8 @@ function GenerationFailure({sop, actions, openEditor}) {
       title={getErrorText({code: sop.errorCode})}
       message={getText(sop.canRetry ? 'sops.detail.failedMessage' : 'sops.detail.videoMissingMessage')}
     >
-      {sop.canRetry ? (
-        <Button label={getText('common.retry')} icon="refresh" onPress={actions.retryGeneration} />
-      ) : (
+      {sop.canRetry && <Button label={getText('common.retry')} icon="refresh" onPress={actions.retryGeneration} />}
+      {!sop.canRetry && sop.canDelete && (
         <Button
           label={getText('sops.detail.delete')}
           icon="delete-outline"

@@ -1,16 +1,21 @@
 import {useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+import {useUser} from '../../../base/api/useUser';
 import {Banner, Button, IconButton, Screen, TitleBar} from '../../../base/components';
 import {usePlayback, VideoPlayer} from '../../../base/components/video';
 import {useLocale} from '../../../base/i18n';
 import {SPACING} from '../../../base/theme';
-import {describeReview} from '../describeReview';
-import {SopLoader} from '../SopLoader';
+import {UpgradeSheet} from '../../plan/UpgradePrompt';
+import {useHasPermission} from '../../workspaces/useWorkspace';
 import {useOpenEditor} from '../editor/useOpenEditor';
+import {PublishSheet} from '../publishing/PublishSheet';
+import {SopLoader} from '../SopLoader';
+import {DocumentSection} from './DocumentSection';
+import {NextActionBar} from './NextActionBar';
 import {PendingSop} from './PendingSop';
-import {SharingButtons} from './SharingButtons';
 import {SopMenu} from './SopMenu';
-import {SopNotices} from './SopNotices';
+import {SopNotice} from './SopNotice';
+import {SopShareSheet} from './SopShareSheet';
 import {SopSummary} from './SopSummary';
 import {StepList} from './StepList';
 import {useRemoteDeletion} from './useRemoteDeletion';
@@ -28,30 +33,49 @@ export function SopDetailScreen({navigation, route}) {
 }
 
 function SopDetail({sop, onRefreshUrl, navigation}) {
-  const locale = useLocale();
-  const {getText} = locale;
+  const {getText} = useLocale();
   const {height} = useWindowDimensions();
   const playback = usePlayback();
   const actions = useSopActions(sop);
   const openEditor = useOpenEditor(sop);
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const isAssessmentLocked = useUser()?.plan !== 'pro';
+  const canManageTraining = useHasPermission('manageTraining');
+  const [sheetName, setSheetName] = useState(null);
   const hasSteps = sop.steps.length > 0;
+  const isInUse = hasSteps && !sop.archivedAt;
+  const getSheetProps = (name) => ({isVisible: sheetName === name, onClose: () => setSheetName(null)});
 
+  function openSheet(name) {
+    playback.pause();
+    setSheetName(name);
+  }
+
+  const assessmentAction = isInUse &&
+    canManageTraining && {
+      label: getText('sops.detail.createAssessment'),
+      'aria-label': getText(isAssessmentLocked ? 'sops.detail.createAssessmentLocked' : 'sops.detail.createAssessment'),
+      icon: isAssessmentLocked ? 'lock-outline' : 'clipboard-check-outline',
+      onPress: () =>
+        isAssessmentLocked ? openSheet('upgrade') : navigation.navigate('CreateAssessment', {sopId: sop.id}),
+    };
   const barActions = (
     <>
-      {hasSteps && (
-        <IconButton icon="pencil-outline" label={getText('sops.detail.edit')} onPress={() => openEditor()} />
+      {isInUse && (
+        <>
+          <Button
+            label={getText('sops.detail.share')}
+            icon="link-variant"
+            variant="text"
+            size="compact"
+            onPress={() => openSheet('share')}
+          />
+          <IconButton icon="pencil-outline" label={getText('sops.detail.edit')} onPress={() => openEditor()} />
+        </>
       )}
-      <IconButton icon="dots-vertical" label={getText('common.more')} onPress={() => setIsMenuVisible(true)} />
+      <IconButton icon="dots-vertical" label={getText('common.more')} onPress={() => setSheetName('menu')} />
     </>
   );
-  const footer = hasSteps && (
-    <Button
-      label={getText('sops.detail.follow')}
-      icon="play"
-      onPress={() => navigation.navigate('StepPlayer', {sopId: sop.id})}
-    />
-  );
+  const footer = hasSteps && <NextActionBar sop={sop} openEditor={openEditor} onPublish={() => openSheet('publish')} />;
 
   return (
     <Screen header={<TitleBar actions={barActions} />} footer={footer} isScrollable={false}>
@@ -74,16 +98,25 @@ function SopDetail({sop, onRefreshUrl, navigation}) {
         <SopSummary sop={sop} />
         {hasSteps ? (
           <>
-            <SopNotices sop={sop} actions={actions} openEditor={openEditor} />
-            <SharingButtons sop={sop} playback={playback} />
-            <StepList steps={sop.steps} playback={playback} openEditor={openEditor} />
-            {sop.reviewedAt && <Banner tone="success" icon="check-decagram" message={describeReview(sop, locale)} />}
+            <SopNotice sop={sop} onRetry={actions.retryGeneration} />
+            <StepList steps={sop.steps} playback={playback} openEditor={isInUse ? openEditor : null} />
+            {assessmentAction && <Button variant="tonal" {...assessmentAction} />}
+            <DocumentSection sop={sop} />
           </>
         ) : (
           <PendingSop sop={sop} actions={actions} openEditor={openEditor} />
         )}
       </ScrollView>
-      <SopMenu isVisible={isMenuVisible} onClose={() => setIsMenuVisible(false)} sop={sop} actions={actions} />
+      <SopMenu
+        sop={sop}
+        actions={actions}
+        assessmentAction={assessmentAction}
+        onPublish={() => openSheet('publish')}
+        {...getSheetProps('menu')}
+      />
+      <SopShareSheet sop={sop} {...getSheetProps('share')} />
+      <PublishSheet sop={sop} {...getSheetProps('publish')} />
+      <UpgradeSheet reason="assessments" {...getSheetProps('upgrade')} />
     </Screen>
   );
 }

@@ -1,27 +1,33 @@
 import {useNavigation} from '@react-navigation/native';
 import {MenuSheet} from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
+import {useHasPermission} from '../../workspaces/useWorkspace';
+import {getPublicationMethod, hasUnwrittenSteps} from '../publishing/publication';
 
-export function SopMenu({isVisible, onClose, sop, actions}) {
+/** `assessmentAction` is the `{label, icon, onPress}` of Create assessment, or false. */
+export function SopMenu({isVisible, onClose, sop, actions, assessmentAction, onPublish}) {
   const navigation = useNavigation();
   const {getText} = useLocale();
   const hasSteps = sop.steps.length > 0;
-  const canChange = hasSteps && sop.status !== 'processing';
+  const canArchive = useHasPermission('archiveSops') && hasSteps;
+  const canChange = hasSteps && sop.status !== 'processing' && !sop.archivedAt;
+  const isPublishable = canChange && sop.publishingState === 'draft' && !hasUnwrittenSteps(sop);
+  const publication = getPublicationMethod(sop.canPublish);
   const items = [
+    isPublishable && {label: getText(publication.labelKey), icon: publication.icon, onPress: onPublish},
+    assessmentAction,
     hasSteps && {label: getText('sops.detail.exportPdf'), icon: 'file-pdf-box', onPress: actions.exportPdf},
-    canChange &&
-      !sop.reviewedAt && {
-        label: getText('sops.detail.markReviewed'),
-        icon: 'check-decagram-outline',
-        onPress: actions.confirmReview,
-      },
     hasSteps && {
       label: getText('sops.history.title'),
       icon: 'history',
       onPress: () => navigation.navigate('SopHistory', {sopId: sop.id}),
     },
     canChange && {label: getText('sops.detail.regenerate'), icon: 'creation', onPress: actions.confirmRegeneration},
-    {
+    canArchive &&
+      (sop.archivedAt
+        ? {label: getText('sops.publishing.unarchive'), icon: 'archive-arrow-up-outline', onPress: actions.unarchive}
+        : {label: getText('sops.publishing.archive'), icon: 'archive-outline', onPress: actions.confirmArchiving}),
+    sop.canDelete && {
       label: getText('sops.detail.delete'),
       icon: 'delete-outline',
       isDestructive: true,

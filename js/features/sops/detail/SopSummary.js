@@ -1,13 +1,17 @@
 import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
 import {Chip, Column, Row, Text} from '../../../base/components';
-import {formatDuration, useLocale} from '../../../base/i18n';
+import {useLocale} from '../../../base/i18n';
+import {selectHasChanges} from '../editor/draftsSlice';
+import {PublishingChips} from '../publishing/PublishingChips';
 import {ToolChips} from '../ToolChips';
 
 export function SopSummary({sop}) {
   const {getText} = useLocale();
+  const hasChanges = useSelector((state) => selectHasChanges(state, sop.id));
   const facts = [
+    sop.documentNumber,
     getText('common.stepCount', {count: sop.steps.length}),
-    formatDuration(sop.durationSec),
     getText('sops.history.revision', {number: sop.revision}),
   ];
   return (
@@ -17,13 +21,12 @@ export function SopSummary({sop}) {
         {sop.steps.length > 0 && (
           <Row gap="xs" isWrapping style={styles.facts}>
             <Text variant="small" color="secondaryText">
-              {facts.join(' · ')}
+              {facts.filter(Boolean).join(' · ')}
             </Text>
-            {sop.reviewedAt ? (
-              <Chip label={getText('sops.detail.reviewed')} icon="check-decagram" tone="success" />
-            ) : (
-              <Chip label={getText('sops.detail.aiDraft')} icon="creation" tone="warning" />
-            )}
+            <Row gap="xs" isWrapping>
+              {hasChanges && <Chip label={getText('sops.detail.unsavedChanges')} icon="pencil-outline" tone="info" />}
+              <PublishingChips sop={sop} />
+            </Row>
           </Row>
         )}
       </Column>

@@ -6,6 +6,7 @@ import {useLocale} from '../../../base/i18n';
 import {SPACING} from '../../../base/theme';
 import {StepCard} from '../StepCard';
 
+/** `openEditor` is null when the steps cannot be edited. */
 export function StepList({steps, playback, openEditor}) {
   return steps.map((step, index) => (
     <PlayableStep key={step.id} step={step} index={index} playback={playback} openEditor={openEditor} />
@@ -31,7 +32,7 @@ function PlayableStep({step, index, playback, openEditor}) {
 
   return (
     <StepCard step={step} index={index} isActive={isActive} isCached isAuthor onPress={playStep}>
-      {wasPressed && (
+      {wasPressed && openEditor && (
         <Button
           label={getText('sops.detail.editStep')}
           icon="pencil-outline"

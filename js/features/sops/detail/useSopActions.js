@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
-import {deleteSop, regenerateSop, reviewSop} from '../../../base/api/sops';
+import {archiveSop, deleteSop, regenerateSop, unarchiveSop} from '../../../base/api/sops';
 import {showToast, useConfirm} from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
 import {useServices} from '../../../base/ServicesContext';
@@ -32,16 +32,6 @@ export function useSopActions(sop) {
     if (!isPending) {
       mutate(command);
     }
-  }
-
-  function markReviewed() {
-    startCommand({
-      busyMessage: getText('sops.detail.saving'),
-      async runCommand() {
-        await updateCachedSop(await reviewSop(api, sop.id, sop.revision));
-        showToast(getText('sops.detail.markedReviewed'));
-      },
-    });
   }
 
   function startGeneration() {
@@ -79,19 +69,43 @@ export function useSopActions(sop) {
     showToast(getText('sops.detail.deleted'));
   }
 
-  async function confirmReview() {
-    const flaggedCount = sop.steps.filter((step) => step.needsReview).length;
-    const paragraphs = [
-      getText('sops.detail.reviewMessage'),
-      flaggedCount > 0 && getText('sops.detail.reviewFlagsCleared', {count: flaggedCount}),
-    ];
+  function archive() {
+    startCommand({
+      busyMessage: getText('sops.detail.saving'),
+      async runCommand() {
+        await updateCachedSop(await archiveSop(api, sop.id));
+        showToast(getText('sops.publishing.archivedToast'));
+      },
+    });
+  }
+
+  function unarchive() {
+    startCommand({
+      busyMessage: getText('sops.detail.saving'),
+      runCommand: async () => updateCachedSop(await unarchiveSop(api, sop.id)),
+    });
+  }
+
+  async function confirmArchiving() {
     const isConfirmed = await confirmAction({
-      title: getText('sops.detail.reviewTitle'),
-      message: paragraphs.filter(Boolean).join('\n\n'),
-      confirmLabel: getText('sops.detail.markReviewed'),
+      title: getText('sops.publishing.archiveTitle', {title: sop.title}),
+      message: getText('sops.publishing.archiveMessage'),
+      confirmLabel: getText('sops.publishing.archive'),
     });
     if (isConfirmed) {
-      markReviewed();
+      archive();
+    }
+  }
+
+  async function offerArchiving() {
+    const isConfirmed = await confirmAction({
+      title: getText('sops.publishing.archiveInsteadTitle'),
+      message: `${getText('sops.publishing.archiveInsteadMessage')}\n\n${getText('sops.publishing.archiveMessage')}`,
+      confirmLabel: getText('sops.publishing.archive'),
+      destructiveAlternative: {label: getText('sops.publishing.deleteAnyway'), onPress: confirmDeletion},
+    });
+    if (isConfirmed) {
+      archive();
     }
   }
 
@@ -119,5 +133,13 @@ export function useSopActions(sop) {
   }
 
   const busyMessage = isPending ? variables.busyMessage : null;
-  return {busyMessage, retryGeneration, exportPdf, confirmReview, confirmRegeneration, confirmDeletion};
+  return {
+    busyMessage,
+    retryGeneration,
+    exportPdf,
+    confirmRegeneration,
+    confirmArchiving,
+    unarchive,
+    confirmDeletion: sop.hasConfirmedResults && !sop.archivedAt ? offerArchiving : confirmDeletion,
+  };
 }

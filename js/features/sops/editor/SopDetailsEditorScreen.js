@@ -3,6 +3,7 @@ import {useLocale} from '../../../base/i18n';
 import {createFieldProps} from './createFieldProps';
 import {updateDetails} from './draftsSlice';
 import {EditorBar} from './EditorBar';
+import {PublishButton} from './PublishButton';
 import {useDraft} from './useDraft';
 import {useSaveDraft} from './useSaveDraft';
 import {validateDetails} from './validation';
@@ -32,6 +33,7 @@ export function SopDetailsEditorScreen({route}) {
         {...createFieldProps(form, 'tools')}
       />
       <TextField label={getText('sops.editor.description')} multiline {...createFieldProps(form, 'description')} />
+      <PublishButton sopId={sopId} draft={draft} saving={saving} variant="outline" />
     </Screen>
   );
 }

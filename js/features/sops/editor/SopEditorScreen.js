@@ -1,13 +1,13 @@
 import {useCallback, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button, Card, Column, EmptyState, ListRow, Screen, Text} from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
 import {SPACING} from '../../../base/theme';
 import {createStep} from './content';
 import {insertStep, moveStep, undoEdit} from './draftsSlice';
 import {EditorBar} from './EditorBar';
+import {PublishButton} from './PublishButton';
 import {StepMenu} from './StepMenu';
 import {StepRow} from './StepRow';
 import {UndoBar} from './UndoBar';
@@ -23,7 +23,6 @@ const getStepId = (step) => step.id;
 export function SopEditorScreen({navigation, route}) {
   const {sopId} = route.params;
   const {getText} = useLocale();
-  const {bottom} = useSafeAreaInsets();
   const {draft, editDraft} = useDraft(sopId);
   const saving = useSaveDraft(sopId);
   const [menuStepId, setMenuStepId] = useState(null);
@@ -74,6 +73,7 @@ export function SopEditorScreen({navigation, route}) {
   return (
     <Screen
       header={<EditorBar title={getText('sops.editor.title')} draft={draft} saving={saving} />}
+      footer={<PublishButton sopId={sopId} draft={draft} saving={saving} />}
       isScrollable={false}
     >
       <ReorderableList
@@ -93,15 +93,9 @@ export function SopEditorScreen({navigation, route}) {
           />
         }
         ListFooterComponent={addButton}
-        contentContainerStyle={{paddingBottom: bottom + UNDO_BAR_CLEARANCE}}
+        contentContainerStyle={styles.list}
       />
-      {draft.undo && (
-        <UndoBar
-          undo={draft.undo}
-          onUndo={() => editDraft(undoEdit)}
-          style={[styles.undo, {bottom: bottom + SPACING.lg}]}
-        />
-      )}
+      {draft.undo && <UndoBar undo={draft.undo} onUndo={() => editDraft(undoEdit)} style={styles.undo} />}
       <StepMenu
         steps={steps}
         stepId={menuStepId}
@@ -116,5 +110,6 @@ export function SopEditorScreen({navigation, route}) {
 const styles = StyleSheet.create({
   details: {margin: SPACING.lg, marginTop: SPACING.sm},
   add: {paddingHorizontal: SPACING.lg},
-  undo: {position: 'absolute', left: SPACING.lg, right: SPACING.lg},
+  undo: {position: 'absolute', left: SPACING.lg, right: SPACING.lg, bottom: SPACING.md},
+  list: {paddingBottom: UNDO_BAR_CLEARANCE},
 });

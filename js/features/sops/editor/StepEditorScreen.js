@@ -3,6 +3,7 @@ import {Button, EmptyState, IconButton, Row, Screen} from '../../../base/compone
 import {useLocale} from '../../../base/i18n';
 import {undoEdit, updateStep} from './draftsSlice';
 import {EditorBar} from './EditorBar';
+import {PublishButton} from './PublishButton';
 import {StepForm} from './StepForm';
 import {UndoBar} from './UndoBar';
 import {useDraft} from './useDraft';
@@ -80,6 +81,7 @@ export function StepEditorScreen({navigation, route}) {
   return (
     <Screen header={<EditorBar title={title} draft={draft} saving={saving} />} footer={footer}>
       <StepForm sopId={sopId} step={step} draft={draft} editDraft={editDraft} isWordingCheck={Boolean(flaggedIds)} />
+      {!flaggedIds && <PublishButton sopId={sopId} draft={draft} saving={saving} variant="outline" />}
     </Screen>
   );
 }

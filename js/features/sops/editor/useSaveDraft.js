@@ -6,17 +6,23 @@ import {selectToken, selectUserId} from '../../../base/api/sessionSlice';
 import {showToast} from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
 import {useServices} from '../../../base/ServicesContext';
+import {useWorkspace} from '../../workspaces/useWorkspace';
+import {getPublicationMethod} from '../publishing/publication';
 import {getSopQueryKey, isSopDeleted, useSopCacheUpdate} from '../useSop';
 import {createSaveRequest} from './content';
 import {markValidated, rebaseDraft, selectDraft, selectHasChanges} from './draftsSlice';
 import {findProblem} from './validation';
 
-/** Saves the draft as a revision and returns to the SOP. On any failure the draft stays, and `error` says why. */
+/**
+ * Saves the draft as a revision and returns to the SOP. `publishDraft` also publishes that revision or sends it for
+ * approval, as `publicationMethod` says. On any failure the draft stays, and `error` says why.
+ */
 export function useSaveDraft(sopId) {
   const navigation = useNavigation();
   const {getText} = useLocale();
   const {api, store, queryClient} = useServices();
   const updateCachedSop = useSopCacheUpdate(sopId);
+  const publicationMethod = getPublicationMethod(!useWorkspace()?.requiresSecondApprover);
   const hasChanges = () => selectHasChanges(store.getState(), sopId);
   const closeEditor = () => navigation.popTo('SopDetail', {sopId});
 
@@ -25,21 +31,33 @@ export function useSaveDraft(sopId) {
     await updateCachedSop(sop);
   }
 
-  async function sendDraft(draft) {
+  async function saveChanges(draft) {
+    const sop = await saveSop(api, sopId, createSaveRequest(draft));
+    // With the sent content as the ancestor, text typed during the request remains a change.
+    // A draft that was discarded during the request has none to keep.
+    await adoptRevision(sop, hasChanges() ? draft.content : undefined);
+    return sop.revision;
+  }
+
+  async function sendDraft({draft, isPublishing}) {
     try {
-      const sop = await saveSop(api, sopId, createSaveRequest(draft));
-      // With the sent content as the ancestor, text typed during the request remains a change.
-      // A draft that was discarded during the request has none to keep.
-      await adoptRevision(sop, hasChanges() ? draft.content : undefined);
+      const revision = hasChanges() ? await saveChanges(draft) : draft.baseRevision;
+      if (isPublishing) {
+        await adoptRevision(await publicationMethod.sendRequest(api, sopId, {baseRevision: revision}));
+      }
+      return revision;
     } catch (error) {
       if (error.code !== 'stale_revision') {
         throw error;
       }
-      await adoptRevision(await fetchSop(api, sopId));
+      const sop = await fetchSop(api, sopId);
+      await adoptRevision(sop);
       // No change remains when the newer revision is an earlier attempt of this save whose response was lost.
-      if (hasChanges()) {
+      // It can also hold another member's changes, which must be read before they are published.
+      if (hasChanges() || isPublishing) {
         throw error;
       }
+      return sop.revision;
     }
   }
 
@@ -55,7 +73,8 @@ export function useSaveDraft(sopId) {
 
   const mutation = useMutation({
     mutationFn: sendDraft,
-    onSuccess: () => showToast(getText('sops.editor.saved')),
+    onSuccess: (revision, {isPublishing}) =>
+      showToast(getText(isPublishing ? publicationMethod.toastKey : 'sops.editor.saved', {number: revision})),
     onError: handleError,
   });
 
@@ -65,17 +84,27 @@ export function useSaveDraft(sopId) {
     }
   }
 
-  function saveDraft() {
+  function submitDraft(isPublishing) {
     const draft = selectDraft(store.getState(), sopId);
     Keyboard.dismiss();
-    if (!hasChanges()) {
+    if (mutation.isPending) {
+      return;
+    }
+    if (!hasChanges() && !isPublishing) {
       closeEditor();
     } else if (findProblem(draft.content)) {
       store.dispatch(markValidated({sopId}));
     } else {
-      mutation.mutate(draft, {onSuccess: closeIfUnchanged});
+      mutation.mutate({draft, isPublishing}, {onSuccess: closeIfUnchanged});
     }
   }
 
-  return {saveDraft, isSaving: mutation.isPending, error: mutation.error, dismissError: mutation.reset};
+  return {
+    saveDraft: () => submitDraft(false),
+    publishDraft: () => submitDraft(true),
+    publicationMethod,
+    isSaving: mutation.isPending,
+    error: mutation.error,
+    dismissError: mutation.reset,
+  };
 }

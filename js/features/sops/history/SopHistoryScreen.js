@@ -6,6 +6,9 @@ import {Card, Chip, Column, Icon, IconBadge, Row, Screen, PagedList, Text, Title
 import {useLocale} from '../../../base/i18n';
 import {useServices} from '../../../base/ServicesContext';
 import {SPACING} from '../../../base/theme';
+import {describeReview} from '../describeReview';
+import {PublishingChip} from '../publishing/PublishingChips';
+import {useSop} from '../useSop';
 import {describeSource} from './describeSource';
 
 export function SopHistoryScreen({navigation, route}) {
@@ -13,6 +16,7 @@ export function SopHistoryScreen({navigation, route}) {
   const {getText} = useLocale();
   const {api} = useServices();
   const {bottom} = useSafeAreaInsets();
+  const {data: sop} = useSop(sopId);
   const result = useInfiniteQuery({
     queryKey: ['sopRevisions', sopId],
     queryFn: ({pageParam}) => fetchRevisionPage(api, sopId, pageParam ?? undefined),
@@ -30,6 +34,7 @@ export function SopHistoryScreen({navigation, route}) {
           <RevisionCard
             summary={item}
             isCurrent={index === 0}
+            isPublished={item.revision === sop?.publishedRevision}
             onPress={() => navigation.navigate('SopRevision', {sopId, revision: item.revision})}
           />
         )}
@@ -39,9 +44,15 @@ export function SopHistoryScreen({navigation, route}) {
   );
 }
 
-function RevisionCard({summary, isCurrent, onPress}) {
-  const {getText, formatDateTime} = useLocale();
+function RevisionCard({summary, isCurrent, isPublished, onPress}) {
+  const locale = useLocale();
+  const {getText, formatDateTime} = locale;
   const source = describeSource(summary, getText);
+  const lines = [
+    source.label,
+    `${formatDateTime(summary.createdAt)} · ${getText('common.stepCount', {count: summary.stepCount})}`,
+    summary.reviewedAt && describeReview(summary, locale),
+  ];
   return (
     <Card onPress={onPress} style={styles.card}>
       <IconBadge icon={source.icon} tone={isCurrent ? 'primary' : 'info'} size={44} />
@@ -49,11 +60,17 @@ function RevisionCard({summary, isCurrent, onPress}) {
         <Row isWrapping>
           <Text variant="title">{getText('sops.history.revision', {number: summary.revision})}</Text>
           {isCurrent && <Chip label={getText('sops.history.current')} tone="info" />}
-          {summary.reviewedAt && <Chip label={getText('sops.detail.reviewed')} icon="check-decagram" tone="success" />}
+          {isPublished && <PublishingChip name="published" />}
+          {summary.returnedAt && <PublishingChip name="returned" />}
         </Row>
         <Text variant="small" color="secondaryText">
-          {`${source.label} · ${getText('common.stepCount', {count: summary.stepCount})}\n${formatDateTime(summary.createdAt)}`}
+          {lines.filter(Boolean).join('\n')}
         </Text>
+        {summary.changeNote ? (
+          <Text variant="small" numberOfLines={3}>
+            {summary.changeNote}
+          </Text>
+        ) : null}
       </Column>
       <Icon name="chevron-right" color="secondaryText" />
     </Card>

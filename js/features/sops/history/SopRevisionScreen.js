@@ -1,28 +1,13 @@
-import {useMutation, useQuery} from '@tanstack/react-query';
-import {fetchRevision, restoreRevision} from '../../../base/api/sops';
-import {
-  Button,
-  Column,
-  ErrorBanner,
-  ErrorState,
-  Screen,
-  SectionTitle,
-  showToast,
-  SkeletonList,
-  Text,
-  TitleBar,
-} from '../../../base/components';
+import {useMutation} from '@tanstack/react-query';
+import {restoreRevision} from '../../../base/api/sops';
+import {Button, ErrorBanner, ErrorState, Screen, showToast, SkeletonList, TitleBar} from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
 import {useServices} from '../../../base/ServicesContext';
-import {describeReview} from '../describeReview';
 import {removeDraft} from '../editor/draftsSlice';
 import {useConfirmReplacement} from '../editor/useConfirmReplacement';
-import {StepCard} from '../StepCard';
-import {ToolChips} from '../ToolChips';
 import {useSop, useSopCacheUpdate} from '../useSop';
-import {ChangeCard} from './ChangeCard';
-import {compareRevisions} from './compareRevisions';
-import {describeSource} from './describeSource';
+import {RevisionContent} from './RevisionContent';
+import {useRevisionPair} from './useRevisionPair';
 
 /** One revision: what changed since the one before, its steps, and Restore. */
 export function SopRevisionScreen({navigation, route}) {
@@ -32,11 +17,7 @@ export function SopRevisionScreen({navigation, route}) {
   const confirmReplacement = useConfirmReplacement(sopId);
   const {data: sop, refetch: refetchSop} = useSop(sopId);
   const updateCachedSop = useSopCacheUpdate(sopId);
-  const {data, error, refetch} = useQuery({
-    queryKey: ['sopRevisions', sopId, revision],
-    queryFn: () =>
-      Promise.all([fetchRevision(api, sopId, revision), revision > 1 ? fetchRevision(api, sopId, revision - 1) : null]),
-  });
+  const {data, error, refetch} = useRevisionPair(sopId, revision, revision - 1);
   const restoring = useMutation({
     mutationFn: () => restoreRevision(api, sopId, revision, sop.revision),
     async onSuccess(restoredSop) {
@@ -62,7 +43,7 @@ export function SopRevisionScreen({navigation, route}) {
     }
   }
 
-  const footer = data && sop && sop.revision !== revision && (
+  const footer = data && sop && sop.revision !== revision && !sop.archivedAt && (
     <>
       <ErrorBanner error={restoring.error} />
       <Button
@@ -75,38 +56,8 @@ export function SopRevisionScreen({navigation, route}) {
   );
   return (
     <Screen header={<TitleBar title={getText('sops.history.revision', {number: revision})} />} footer={footer}>
-      {data && <RevisionContent current={data[0]} previous={data[1]} />}
+      {data && <RevisionContent {...data} />}
       {!data && (error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonList />)}
     </Screen>
-  );
-}
-
-function RevisionContent({current, previous}) {
-  const locale = useLocale();
-  const {getText, formatDateTime} = locale;
-  const changes = previous ? compareRevisions(previous, current) : [];
-  return (
-    <>
-      <Column gap="xs">
-        <Text variant="heading">{current.title}</Text>
-        <Text variant="small" color="secondaryText">
-          {`${describeSource(current, getText).label} · ${formatDateTime(current.createdAt)}\n${describeReview(current, locale)}`}
-        </Text>
-      </Column>
-      {current.purpose ? <Text>{current.purpose}</Text> : null}
-      <ToolChips tools={current.tools} />
-      {previous && (
-        <SectionTitle>
-          {getText(changes.length > 0 ? 'sops.history.changes' : 'sops.history.noChanges', {number: previous.revision})}
-        </SectionTitle>
-      )}
-      {changes.map((change, index) => (
-        <ChangeCard key={index} change={change} />
-      ))}
-      <SectionTitle>{getText('sops.history.steps')}</SectionTitle>
-      {current.steps.map((step, index) => (
-        <StepCard key={step.id} step={step} index={index} />
-      ))}
-    </>
   );
 }

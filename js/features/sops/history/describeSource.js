@@ -1,11 +1,11 @@
 const SOURCES = {
-  generated: {key: 'sops.history.generated', icon: 'creation'},
-  edited: {key: 'sops.history.edited', icon: 'pencil-outline'},
-  restored: {key: 'sops.history.restored', icon: 'backup-restore'},
+  generated: {key: 'sops.history.generated', keyWithAuthor: 'sops.history.generated', icon: 'creation'},
+  edited: {key: 'sops.history.edited', keyWithAuthor: 'sops.history.editedBy', icon: 'pencil-outline'},
+  restored: {key: 'sops.history.restored', keyWithAuthor: 'sops.history.restoredBy', icon: 'backup-restore'},
 };
 
-/** Returns the `{label, icon}` that say how a revision was made. */
-export function describeSource({source, restoredFrom}, getText) {
-  const {key, icon} = SOURCES[source];
-  return {label: getText(key, {number: restoredFrom}), icon};
+/** Returns the `{label, icon}` that say how a revision was made, and by whom. */
+export function describeSource({source, restoredFrom, authorName}, getText) {
+  const {key, keyWithAuthor, icon} = SOURCES[source];
+  return {label: getText(authorName ? keyWithAuthor : key, {number: restoredFrom, name: authorName}), icon};
 }

@@ -22,16 +22,19 @@ function renderLink(url, {getText}) {
 function renderHeader(sop, locale) {
   const {getText, formatDate} = locale;
   const facts = [
+    sop.documentNumber,
     getText('sops.history.revision', {number: sop.revision}),
-    formatDate(sop.updatedAt),
+    formatDate(sop.latest?.createdAt ?? sop.updatedAt),
     getText('common.stepCount', {count: sop.steps.length}),
   ];
   return `<header>
     ${sop.shareUrl ? renderLink(sop.shareUrl, locale) : ''}
     ${renderText('p', getText('sops.pdf.kind'), 'kind')}
     ${renderText('h1', sop.title)}
-    ${renderText('p', facts.join(' · '), 'secondary')}
+    ${renderText('p', facts.filter(Boolean).join(' · '), 'secondary')}
     ${renderText('span', describeReview(sop, locale), sop.reviewedAt ? 'chip reviewed' : 'chip draft')}
+    ${renderText('span', sop.nextReviewOn && getText('sops.publishing.nextReviewOn', {date: formatDate(sop.nextReviewOn)}), 'chip')}
+    ${renderText('span', sop.archivedAt && getText('sops.publishing.archived'), 'chip critical')}
   </header>`;
 }
 

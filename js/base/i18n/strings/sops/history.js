@@ -22,8 +22,10 @@ export default {
     restore: 'Restore',
     restoreRevision: 'Restore this revision',
     restoreTitle: 'Restore revision {number}?',
-    restoreMessage: 'It becomes the newest revision, also on the shared link. The current one stays in History.',
+    restoreMessage: 'It becomes the newest revision, as a draft. The current one stays in History.',
     restoredToast: 'Revision {number} restored',
+    editedBy: 'Written by {name}',
+    restoredBy: 'Restored from revision {number} by {name}',
   },
   fr: {
     title: 'Historique',
@@ -49,8 +51,10 @@ export default {
     restoreRevision: 'Restaurer cette version',
     restoreTitle: 'Restaurer la version {number} ?',
     restoreMessage:
-      'Elle devient la version la plus récente, y compris sur le lien partagé. La version actuelle reste dans l’historique.',
+      'Elle devient la version la plus récente, en brouillon. La version actuelle reste dans l’historique.',
     restoredToast: 'Version {number} restaurée',
+    editedBy: 'Rédigée par {name}',
+    restoredBy: 'Restaurée depuis la version {number} par {name}',
   },
   es: {
     title: 'Historial',
@@ -75,8 +79,9 @@ export default {
     restore: 'Restaurar',
     restoreRevision: 'Restaurar esta versión',
     restoreTitle: '¿Restaurar la versión {number}?',
-    restoreMessage:
-      'Pasa a ser la versión más reciente, también en el enlace compartido. La actual queda en el historial.',
+    restoreMessage: 'Pasa a ser la versión más reciente, como borrador. La actual queda en el historial.',
     restoredToast: 'Versión {number} restaurada',
+    editedBy: 'Escrita por {name}',
+    restoredBy: 'Restaurada de la versión {number} por {name}',
   },
 };

@@ -1,6 +1,7 @@
 import {ScrollView, View} from 'react-native';
-import {Text, Touchable} from '../../../base/components';
-import {createStyles, RADIUS, SPACING, TARGET_SIZE} from '../../../base/theme';
+import {createStyles, RADIUS, SPACING, TARGET_SIZE} from '../theme';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
 
 /** The pills of a TabHeader. `tabs` are `{name, label}`. */
 export function FilterTabs({tabs, selectedName, onSelect}) {

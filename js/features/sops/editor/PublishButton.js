@@ -1,0 +1,27 @@
+import {useSelector} from 'react-redux';
+import {Button} from '../../../base/components';
+import {useLocale} from '../../../base/i18n';
+import {useSop} from '../useSop';
+import {selectHasChanges} from './draftsSlice';
+
+/**
+ * "Save and publish" or "Send for approval". `saving` is the result of useSaveDraft. It is disabled while a step is
+ * flagged for wording, and when there is nothing new to publish.
+ */
+export function PublishButton({sopId, draft, saving, ...buttonProps}) {
+  const {getText} = useLocale();
+  const {data: sop} = useSop(sopId);
+  const hasChanges = useSelector((state) => selectHasChanges(state, sopId));
+  const {steps} = draft.content;
+  const isChecked = steps.length > 0 && !steps.some((step) => step.needsReview);
+  const {saveLabelKey, icon} = saving.publicationMethod;
+  return (
+    <Button
+      label={getText(saveLabelKey)}
+      icon={icon}
+      isDisabled={saving.isSaving || !isChecked || !(hasChanges || sop?.publishingState === 'draft')}
+      onPress={saving.publishDraft}
+      {...buttonProps}
+    />
+  );
+}
