@@ -28,7 +28,7 @@ export async function captureStates({demo, openApp, capture}) {
     openApp({user: demo.user, preparePage: (page) => page.route(SOP_LIST_PATTERN, handleRoute), ...options});
 
   const page = await openApp({user: demo.user});
-  await waitForText(page, 'Ready');
+  await page.getByTestId('sop-card').first().waitFor();
   await capture(page, 'library');
   await page.getByRole('searchbox').fill('forklift');
   await waitForText(page, 'No matching SOPs');

@@ -4,7 +4,7 @@ import {createFlaggedSop, openSop} from '../support/sops.js';
 
 async function captureEditing({stack, user, sop, capture}) {
   const page = await openSop(stack, user, sop);
-  await pressButton(page, 'Check');
+  await pressButton(page, 'Check 1 step');
   await pressButton(page, 'Pause');
   await capture(page, 'wording-check');
   await pressButton(page, 'Close');

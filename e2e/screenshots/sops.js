@@ -37,9 +37,10 @@ async function captureViewing({stack, user, sop, capture}) {
     await capture(page, captureName);
     await pressButton(page, 'Close');
   }
-  await pressButton(page, 'Mark as reviewed');
-  await capture(page, 'review-confirmation');
-  await pressButton(page, 'Cancel');
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Publish');
+  await capture(page, 'publish');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Follow step by step');
   await pressButton(page, 'Next step');
   await pressButton(page, 'Pause');
@@ -74,7 +75,8 @@ async function captureStatuses({stack, user, sop, capture}) {
     failed: [replyWith({...EMPTY_FIELDS, ...FAILURE_FIELDS}), 'Your video is safe'],
     'regeneration-failed': [replyWith(FAILURE_FIELDS), 'haven’t changed'],
     'narration-absent': [replyWith({narrationStatus: 'absent', steps: flaggedSteps}), 'No narration'],
-    reviewed: [replyWith({reviewedAt: sop.updatedAt, reviewedBy: 'Demo Author', steps: reviewedSteps}), 'Reviewed'],
+    draft: [replyWith({steps: reviewedSteps}), 'Publish'],
+    published: [replyWith({publishingState: 'published', steps: reviewedSteps}), 'Published'],
     'video-error': [replyWith({videoUrl: `${stack.server.url}/missing.mp4`}), 'Couldn’t play'],
   };
   for (const [name, [handleRoute, text]] of Object.entries(states)) {

@@ -6,6 +6,7 @@ import {routes as planRoutes} from '../features/plan/routes';
 import {routes as recordingRoutes} from '../features/recording/routes';
 import {routes as settingsRoutes} from '../features/settings/routes';
 import {routes as sopRoutes} from '../features/sops/routes';
+import {routes as workspaceRoutes} from '../features/workspaces/routes';
 import {HomeTabs} from './HomeTabs';
 
 /**
@@ -23,4 +24,5 @@ export const ROUTES = [
   ...glassesRoutes,
   ...planRoutes,
   ...settingsRoutes,
+  ...workspaceRoutes,
 ];

@@ -5,6 +5,7 @@ export * from './Card';
 export * from './Chip';
 export * from './ChoiceRow';
 export * from './ConfirmProvider';
+export * from './EmailField';
 export * from './EmptyState';
 export * from './ErrorBanner';
 export * from './ErrorState';

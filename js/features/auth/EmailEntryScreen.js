@@ -1,7 +1,6 @@
 import {useForm} from 'react-hook-form';
-import {Button, ErrorBanner, Screen, TitleBar} from '../../base/components';
+import {Button, EmailField, ErrorBanner, Screen, TitleBar} from '../../base/components';
 import {useLocale} from '../../base/i18n';
-import {EmailField} from './accountFields';
 import {FormIntroduction} from './FormIntroduction';
 import {useSignInMail} from './useSignIn';
 

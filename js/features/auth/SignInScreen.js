@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
   Button,
   Column,
+  EmailField,
   ErrorBanner,
   FocusedStatusBar,
   Logo,
@@ -17,7 +18,7 @@ import {useLocale} from '../../base/i18n';
 import {createStyles, SPACING} from '../../base/theme';
 import {UploadCard} from '../uploads/UploadCard';
 import {useUploads} from '../uploads/useUploads';
-import {CurrentPasswordField, EmailField} from './accountFields';
+import {CurrentPasswordField} from './accountFields';
 import {usePasswordSignIn, useSignInMail} from './useSignIn';
 
 export function SignInScreen({navigation}) {

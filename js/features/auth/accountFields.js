@@ -1,29 +1,8 @@
 import {FormField} from '../../base/components';
 import {useLocale} from '../../base/i18n';
 
-const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
-
-export function EmailField(fieldProps) {
-  const {getText} = useLocale();
-  return (
-    <FormField
-      name="email"
-      label={getText('auth.email')}
-      rules={{
-        required: getText('auth.emailRequired'),
-        pattern: {value: EMAIL_PATTERN, message: getText('auth.emailInvalid')},
-      }}
-      inputMode="email"
-      autoComplete="email"
-      autoCapitalize="none"
-      autoCorrect={false}
-      maxLength={254}
-      {...fieldProps}
-    />
-  );
-}
 
 export function NameField(fieldProps) {
   const {getText} = useLocale();

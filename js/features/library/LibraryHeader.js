@@ -11,7 +11,7 @@ import {SearchField} from './SearchField';
 export function LibraryHeader({isLibraryEmpty, searchText, onChangeSearchText, filterName, onSelectFilter, onAdd}) {
   const {getText} = useLocale();
   const workspace = useWorkspace();
-  const canSwitch = useHasSeveralWorkspaces();
+  const canSwitch = useHasSeveralWorkspaces() && workspace !== null;
   const [isSwitching, setIsSwitching] = useState(false);
   const limit = useUser()?.sopLimit;
   const count = useUsedSopCount();

@@ -9,6 +9,7 @@ import {SPACING} from '../../base/theme';
 import {ConnectionBanner} from '../uploads/ConnectionBanner';
 import {UploadCard} from '../uploads/UploadCard';
 import {useMergedUploads, useUsedSopCount} from '../uploads/useUploads';
+import {OwnInvitations} from '../workspaces/OwnInvitations';
 import {EmptyLibrary} from './EmptyLibrary';
 import {LibraryCard} from './LibraryCard';
 import {LibraryHeader} from './LibraryHeader';
@@ -69,7 +70,12 @@ export function LibraryScreen({navigation}) {
         isLocal={offlineSops !== null}
         keyExtractor={getRowKey}
         renderItem={renderRow}
-        ListHeaderComponent={<GlassesRecordingPrompt style={styles.prompt} />}
+        ListHeaderComponent={
+          <>
+            <OwnInvitations style={styles.prompt} />
+            <GlassesRecordingPrompt style={styles.prompt} />
+          </>
+        }
         emptyState={emptyState}
         offlineNote={getText('library.offlineNote')}
         contentStyle={styles.content}

@@ -1,10 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import {useUser} from '../../base/api/useUser';
-import {Button, Card, Chip, ProgressBar, Row, Text} from '../../base/components';
+import {Card, Chip, ProgressBar, Row, Text} from '../../base/components';
 import {useLocale} from '../../base/i18n';
 import {SPACING} from '../../base/theme';
 import {useUsedSopCount} from '../uploads/useUploads';
+import {UpgradeButton} from './UpgradeButton';
 
 export function PlanCard() {
   const navigation = useNavigation();
@@ -35,7 +36,7 @@ export function PlanCard() {
         </Text>
       </Row>
       <ProgressBar progress={count / limit} label={usageText} />
-      <Button label={getText('plan.upgrade')} onPress={() => navigation.navigate('Upgrade')} style={styles.button} />
+      <UpgradeButton onPress={() => navigation.navigate('Upgrade')} style={styles.button} />
     </Card>
   );
 }

@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
-import {Button, Card, Column, IconBadge, Sheet, Text} from '../../base/components';
+import {Card, Column, IconBadge, Sheet, Text} from '../../base/components';
 import {useLocale} from '../../base/i18n';
 import {SPACING} from '../../base/theme';
 import {ProBenefits} from './ProBenefits';
+import {UpgradeButton} from './UpgradeButton';
 
 const REASONS = {
   sopLimit: {titleKey: 'plan.sopLimitTitle', messageKey: 'plan.sopLimitMessage'},
@@ -26,7 +27,7 @@ export function UpgradePrompt({reason}) {
           {getText(messageKey)}
         </Text>
       </Column>
-      <Button label={getText('plan.upgrade')} onPress={() => navigation.navigate('Upgrade')} />
+      <UpgradeButton onPress={() => navigation.navigate('Upgrade')} />
       <Card>
         <ProBenefits />
       </Card>
@@ -49,7 +50,7 @@ export function UpgradeSheet({isVisible, onClose, reason}) {
     <Sheet isVisible={isVisible} onClose={onClose} title={getText(titleKey)}>
       <Text color="secondaryText">{getText(messageKey)}</Text>
       <ProBenefits />
-      <Button label={getText('plan.upgrade')} onPress={openUpgrade} style={styles.sheetButton} />
+      <UpgradeButton onPress={openUpgrade} style={styles.sheetButton} />
     </Sheet>
   );
 }

@@ -17,6 +17,7 @@ import {
 import {useLocale} from '../../base/i18n';
 import {useServices} from '../../base/ServicesContext';
 import {SPACING} from '../../base/theme';
+import {useHasPermission} from '../workspaces/useWorkspace';
 import {redeemReceipts} from './billing';
 import {ProBenefits} from './ProBenefits';
 
@@ -24,6 +25,7 @@ export function UpgradeScreen({navigation}) {
   const {getText} = useLocale();
   const {billing} = useServices().platform;
   const user = useUser();
+  const canManagePlan = useHasPermission('managePlan');
 
   if (user?.plan === 'pro') {
     return (
@@ -36,6 +38,13 @@ export function UpgradeScreen({navigation}) {
         >
           <Button label={getText('common.continue')} onPress={() => navigation.goBack()} />
         </EmptyState>
+      </Screen>
+    );
+  }
+  if (!canManagePlan) {
+    return (
+      <Screen header={<TitleBar isModal />}>
+        <EmptyState icon="account-key-outline" title={getText('workspaces.askAdmin')} />
       </Screen>
     );
   }

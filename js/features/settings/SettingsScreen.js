@@ -22,6 +22,8 @@ import {PlanCard} from '../plan/PlanCard';
 import {selectChangedSopDrafts} from '../sops/editor/draftsSlice';
 import {SPACING} from '../../base/theme';
 import {useUnsentCount} from '../uploads/useUploads';
+import {OwnInvitations} from '../workspaces/OwnInvitations';
+import {WorkspaceSection} from '../workspaces/WorkspaceSection';
 import {LanguageSheet} from './LanguageSheet';
 
 export function SettingsScreen({navigation}) {
@@ -62,6 +64,8 @@ export function SettingsScreen({navigation}) {
         </Column>
         <Icon name="chevron-right" color="secondaryText" />
       </Card>
+      <OwnInvitations />
+      <WorkspaceSection />
       <PlanCard />
       <GlassesSettingsSection />
       <ListSection title={getText('settings.account')}>

@@ -7,7 +7,7 @@ import {AttemptRow} from '../AttemptRow';
 import {useOwnAttemptPages} from '../queries';
 
 /** The attempts that the user recorded as a trainee. A recording on this phone stands in for its attempt. */
-export function OwnAttemptList() {
+export function OwnAttemptList({emptyState}) {
   const navigation = useNavigation();
   const result = useOwnAttemptPages();
   const {uploads, rows: attempts} = useMergedUploads(listPageItems(result.data), {kind: 'attempt'});
@@ -30,5 +30,5 @@ export function OwnAttemptList() {
     );
   }
 
-  return <PagedList result={result} data={[...uploads, ...attempts]} renderItem={renderRow} />;
+  return <PagedList result={result} data={[...uploads, ...attempts]} renderItem={renderRow} emptyState={emptyState} />;
 }

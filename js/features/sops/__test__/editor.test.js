@@ -118,7 +118,7 @@ describe('steps', () => {
   test('walks through the flagged steps only and clears their flags', async () => {
     const {sop, pressButton} = await renderSop({steps: buildSteps({0: {needsReview: true}, 2: {needsReview: true}})});
 
-    await pressButton('Check');
+    await pressButton('Check 2 steps');
     await pressButton('Looks right');
     expect(getTitleField()).toHaveDisplayValue(STEP_TITLES[2]);
     await pressButton('Finish');
@@ -216,7 +216,7 @@ describe('typed text', () => {
     await services.stop();
 
     const {user} = await renderApp({platform, backend, route: {name: 'SopDetail', params: {sopId: sop.id}}});
-    await user.press(await screen.findByRole('button', {name: 'Continue'}));
+    await user.press(await screen.findByRole('button', {name: 'Continue editing'}));
 
     expect(screen.getByText(NEW_TITLE)).toBeOnTheScreen();
   });
