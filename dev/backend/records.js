@@ -9,8 +9,10 @@ const getTimestamp = () => new Date().toISOString();
 
 export function createUserRecord({plan = 'free', ...fields} = {}) {
   const sopLimit = plan === 'free' ? 5 : null;
+  const id = uuid.v4();
   return {
-    id: uuid.v4(),
+    id,
+    workspaceId: id,
     email: 'author@example.com',
     displayName: 'Demo Author',
     language: 'en',
@@ -21,6 +23,49 @@ export function createUserRecord({plan = 'free', ...fields} = {}) {
     createdAt: getTimestamp(),
     ...fields,
   };
+}
+
+export function createWorkspaceRecord({id, plan}) {
+  const permissions = [
+    'readWorkspace',
+    'readSops',
+    'editSops',
+    'deleteSops',
+    'archiveSops',
+    'manageTraining',
+    'manageMembers',
+    'managePlan',
+    'manageWorkspace',
+  ];
+  return {
+    id,
+    name: '',
+    role: 'admin',
+    plan,
+    isDefault: true,
+    memberCount: 1,
+    requiresSecondApprover: false,
+    glossary: [],
+    permissions,
+  };
+}
+
+/** Returns the fields that publishing its latest revision changes in `sop`. */
+export function createPublishedFields({revision, title, stepCount, createdAt}, {id, displayName}) {
+  const review = {reviewedAt: getTimestamp(), reviewedBy: displayName};
+  const published = {
+    revision,
+    title,
+    stepCount,
+    createdAt,
+    source: 'edited',
+    authorId: id,
+    authorName: displayName,
+    ...review,
+    ...createFields(['isAiDraft', 'requiresRetraining'], false),
+    ...createFields(['restoredFrom', 'changeNote', 'submittedAt', 'returnedAt', 'returnedBy', 'returnComment'], null),
+  };
+  return {...review, published, publishedRevision: revision, publishingState: 'published', isAiDraft: false};
 }
 
 export function createStepRecord(fields, index) {
@@ -40,6 +85,8 @@ export function createGeneratedFields(revision = 1) {
     stepCount: steps.length,
     durationSec: steps.length * STEP_DURATION_SEC,
     narrationStatus: 'understood',
+    publishingState: 'draft',
+    isAiDraft: true,
   };
 }
 
@@ -49,6 +96,11 @@ export function createSopRecord(fields) {
     title: 'Clean the coffee machine',
     status: 'uploading',
     purpose: '',
+    documentNumber: 'SOP-001',
+    publishingState: 'draft',
+    ...createFields(['canPublish', 'canDelete'], true),
+    ...createFields(['isAiDraft', 'hasConfirmedResults', 'isSharingStopped'], false),
+    ...createFields(['publishedRevision', 'latest', 'published', 'nextReviewOn', 'archivedAt'], null),
     ...createFields(['tools', 'steps', 'captions'], []),
     ...createFields(['stepCount', 'revision'], 0),
     ...createFields(['canRetry', 'shareEnabled'], false),

@@ -2,9 +2,11 @@ import {
   createAssessmentRecord,
   createAttemptRecord,
   createGeneratedFields,
+  createPublishedFields,
   createScoredFields,
   createSopRecord,
   createStepRecord,
+  createWorkspaceRecord,
 } from './records';
 
 export const SESSION_TOKEN = 'in-memory-session-token';
@@ -42,6 +44,8 @@ export function createAccountRoutes({user, sops}) {
     'POST /auth/login': () => startSession(),
     'POST /auth/logout': () => NO_CONTENT,
     'GET /me': () => ({body: describeUser()}),
+    'GET /me/invitations': () => ({body: createPage([])}),
+    'GET /workspaces': () => ({body: createPage([createWorkspaceRecord(user)])}),
     'PATCH /me': ({body}) => updateUser(body),
     'DELETE /me': () => NO_CONTENT,
     'POST /plan/receipt': () => updateUser({plan: 'pro', sopLimit: null}),
@@ -59,6 +63,7 @@ export function createSopRoutes({user, sops, assessments}) {
         steps: steps.map(createStepRecord),
         stepCount: steps.length,
         revision: sop.revision + 1,
+        publishingState: 'draft',
       }),
     };
   }
@@ -87,6 +92,11 @@ export function createSopRoutes({user, sops, assessments}) {
     'GET /sops/:id': withRecord(sops, (sop) => ({body: sop})),
     'PATCH /sops/:id': withRecord(sops, saveRevision),
     'PUT /sops/:id/steps': withRecord(sops, saveRevision),
+    'POST /sops/:id/review': withRecord(sops, (sop, {body: {baseRevision = sop.revision}}) =>
+      baseRevision === sop.revision
+        ? {body: Object.assign(sop, createPublishedFields(sop, user))}
+        : createErrorReply(409, 'stale_revision', {revision: sop.revision}),
+    ),
     'POST /sops/:id/regenerate': withRecord(sops, (sop) => ({
       status: 202,
       body: Object.assign(sop, createGeneratedFields(sop.revision + 1), {errorCode: null, canRetry: false}),

@@ -12,8 +12,7 @@ const SUGGESTIONS = [
 /** Returns a team whose published SOP has an edit that waits for the admin's approval. */
 async function createWaitingEdit(stack) {
   const admin = await createUser(stack.server, {plan: 'pro', displayName: 'Demo Admin'});
-  const author = await createMember(stack.server, admin, 'author');
-  await author.api.patch('/me').send({displayName: 'Demo Author'});
+  const author = await createMember(stack.server, admin, 'author', {displayName: 'Demo Author'});
   const {id} = await uploadSample(stack, admin, 'water-filter', 'Replace the water filter');
   await admin.api.post(`/sops/${id}/review`).send({});
   await admin.api

@@ -6,8 +6,7 @@ export const SOP_TITLE = 'Descale the kettle';
 /** Returns a named workspace with an admin, an author and one SOP. */
 export async function createTeam({server}, workspaceFields) {
   const admin = await createUser(server, {plan: 'pro', displayName: 'Demo Admin'});
-  const author = await createMember(server, admin, 'author');
-  await author.api.patch('/me').send({displayName: 'Demo Author'}).expect(200);
+  const author = await createMember(server, admin, 'author', {displayName: 'Demo Author'});
   await admin.api
     .patch(`/workspaces/${admin.id}`)
     .send({name: WORKSPACE_NAME, ...workspaceFields})

@@ -1,8 +1,8 @@
 import {useMutation} from '@tanstack/react-query';
 import {StyleSheet} from 'react-native';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {deleteUser} from '../../base/api/account';
-import {endSession} from '../../base/api/sessionSlice';
+import {endSession, selectWorkspaces} from '../../base/api/sessionSlice';
 import {useUser} from '../../base/api/useUser';
 import {
   Banner,
@@ -21,6 +21,7 @@ import {useLocale} from '../../base/i18n';
 import {useServices} from '../../base/ServicesContext';
 import {SPACING} from '../../base/theme';
 import {useUnsentCount} from '../uploads/useUploads';
+import {getWorkspaceName} from '../workspaces/useWorkspace';
 
 export function DeleteAccountScreen() {
   const {getText} = useLocale();
@@ -28,6 +29,7 @@ export function DeleteAccountScreen() {
   const dispatch = useDispatch();
   const confirmAction = useConfirm();
   const user = useUser();
+  const workspaces = useSelector(selectWorkspaces);
   const unsentCount = useUnsentCount();
 
   const deletion = useMutation({
@@ -51,14 +53,24 @@ export function DeleteAccountScreen() {
     }
   }
 
-  const losses = [
+  const getName = (workspace) => getWorkspaceName(workspace, getText);
+  const teams = workspaces.filter(({memberCount}) => memberCount > 1);
+  const lastAdminTeam =
+    deletion.error?.code === 'last_admin' && teams.find(({id}) => id === deletion.error.body.workspaceId);
+  const soloLosses = [
     user?.sopCount > 0 && {
       icon: 'book-open-variant-outline',
       text: getText('settings.lossSops', {count: user.sopCount}),
     },
     {icon: 'clipboard-check-outline', text: getText('settings.lossAssessments')},
-    {icon: 'video-off-outline', text: getText('settings.lossAttempts')},
     {icon: 'link-variant-off', text: getText('settings.lossLinks')},
+  ];
+  const workspaceLosses = workspaces
+    .filter(({memberCount}) => memberCount === 1)
+    .map((workspace) => ({icon: 'domain', text: getText('settings.lossWorkspace', {name: getName(workspace)})}));
+  const losses = [
+    ...(teams.length === 0 && workspaces.length <= 1 ? soloLosses : workspaceLosses),
+    {icon: 'video-off-outline', text: getText('settings.lossAttempts')},
     unsentCount > 0 && {icon: 'cloud-off-outline', text: getText('settings.lossUnsent', {count: unsentCount})},
   ].filter(Boolean);
 
@@ -66,29 +78,48 @@ export function DeleteAccountScreen() {
     <Screen
       header={<TitleBar title={getText('settings.deleteAccount')} />}
       footer={
-        <Button
-          label={getText('settings.deleteMyAccount')}
-          icon="trash-can-outline"
-          variant="danger"
-          isLoading={deletion.isPending}
-          onPress={confirmDeletion}
-        />
+        <>
+          {lastAdminTeam ? (
+            <Banner
+              isAlert
+              tone="error"
+              icon="account-key-outline"
+              message={getText('settings.lastAdmin', {name: getName(lastAdminTeam)})}
+            />
+          ) : (
+            <ErrorBanner error={deletion.error} />
+          )}
+          <Button
+            label={getText('settings.deleteMyAccount')}
+            icon="trash-can-outline"
+            variant="danger"
+            isLoading={deletion.isPending}
+            onPress={confirmDeletion}
+          />
+        </>
       }
     >
       <Text variant="heading">{getText('settings.lossTitle')}</Text>
       <Card style={styles.losses}>
         {losses.map(({icon, text}) => (
-          <Row key={icon} gap="md">
+          <Row key={text} gap="md">
             <Icon name={icon} color="error" />
             <Text style={styles.lossText}>{text}</Text>
           </Row>
         ))}
       </Card>
       <Banner tone="info" icon="information-outline" message={getText('settings.keptScores')} />
+      {teams.map((team) => (
+        <Banner
+          key={team.id}
+          tone="info"
+          icon="account-group-outline"
+          message={getText('settings.keptWorkspace', {name: getName(team)})}
+        />
+      ))}
       <Text variant="small" color="secondaryText">
         {getText('settings.lossAdvice')}
       </Text>
-      <ErrorBanner error={deletion.error} />
     </Screen>
   );
 }
