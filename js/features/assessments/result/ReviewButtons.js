@@ -61,4 +61,4 @@ function FollowUpButton({attemptId, onShare}) {
   );
 }
 
-const styles = StyleSheet.create({button: {flexGrow: 1, flexShrink: 1, flexBasis: 140}});
+const styles = StyleSheet.create({button: {flexGrow: 1, flexShrink: 1}});
