@@ -99,6 +99,15 @@ test('gives each stored result the outcome that the application computes', async
   assert.equal(new Set(outcomes).size, 4);
 });
 
+test("stores each result's missed steps", async () => {
+  const attempts = await selectAttempts();
+
+  assert.deepEqual(
+    attempts.map(({missedStepIds}) => new Set(missedStepIds)),
+    ATTEMPTS.map(({stepResults}) => new Set(stepResults.filter(({verdict}) => verdict === 'missed').map(({id}) => id))),
+  );
+});
+
 test('makes the newest score the current result', async () => {
   assert.deepEqual(await selectAttempts().where({isCurrent: true}).pluck('number'), [60]);
 });

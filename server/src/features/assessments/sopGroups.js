@@ -9,8 +9,8 @@ const SOP_GROUPS = `
     (select count(distinct assessment_id)::int from attempts where sop_id = sops.id and to_review) as to_review_count,
     (select json_build_object('stepId', steps.id, 'index', steps.index, 'title', steps.title, 'missedCount', missed_count)
      from (select step_id, count(*) as missed_count
-           from attempts join step_verdicts on attempt_id = attempts.id
-           where attempts.sop_id = sops.id and verdict = 'missed' group by step_id) misses
+           from attempts, unnest(missed_step_ids) step_id
+           where attempts.sop_id = sops.id group by step_id) misses
        join sop_steps steps on (steps.sop_id, steps.revision, steps.id) = (sops.id, sops.revision, step_id)
      order by missed_count desc, steps.index limit 1) as most_missed_step
   from sops where sops.id = any(?) order by sops.sequence desc`;

@@ -53,6 +53,7 @@ export async function saveResult(transaction, attempt, changes = {}) {
       ...changes,
       ...result,
       status: 'scored',
+      missedStepIds: stepResults.filter(({verdict}) => verdict === 'missed').map(({stepId}) => stepId),
       // The stored summary is for the CSV export; other readers get one in their language.
       summary: composeSummary(stepResults, 'en'),
       updatedAt: transaction.fn.now(),
