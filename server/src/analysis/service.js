@@ -13,7 +13,7 @@ const MAX_DEFAULT_THREAD_COUNT = 4;
 
 function createTranscriber({transcriptionServer, speechModelDirectory, speechModelName}, workerPool) {
   if (transcriptionServer) {
-    return createServerTranscriber(transcriptionServer);
+    return createServerTranscriber(transcriptionServer, {workerPool});
   }
   const model = {directory: speechModelDirectory, name: speechModelName ?? DEFAULT_SPEECH_MODEL};
   return speechModelDirectory ? createWhisperTranscriber({model, workerPool}) : null;

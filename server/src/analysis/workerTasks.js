@@ -5,6 +5,7 @@ import {attachFrameSampler} from './vision/frameSampler.js';
 import {createLazyLoader} from './lazyLoader.js';
 
 const getFrameEmbedder = createLazyLoader(async () => (await import('./vision/frameEmbedder.js')).loadFrameEmbedder());
+const getVoiceDetector = createLazyLoader(async () => (await import('./speech/voice/detector.js')).loadVoiceDetector());
 const getRecognizer = createLazyLoader(async (model) => {
   const {loadRecognizer} = await import('./speech/whisper/recognizer.js');
   return loadRecognizer(await readModelFiles(model), SPEECH_MODELS[model.name].alignmentHeads);
@@ -31,12 +32,14 @@ async function embedFrameFiles(frameFiles) {
 }
 
 export const loadModels = defineTask(async () => {
-  await Promise.all([getFrameEmbedder(), importGeneration(), importComparison()]);
+  await Promise.all([getFrameEmbedder(), getVoiceDetector(), importGeneration(), importComparison()]);
 });
 
 export const loadSpeechModel = defineTask(async (model) => {
   await getRecognizer(model);
 });
+
+export const detectVoice = defineTask(async (samples) => (await getVoiceDetector())(samples));
 
 export const recognizeSpeech = defineTask(async ({model, ...request}) => (await getRecognizer(model))(request));
 

@@ -47,7 +47,7 @@ export function createGraph() {
       return name;
     },
 
-    /** `operator` may have a domain, as in `com.microsoft:MatMulNBits`. Attributes are integers or lists of them. */
+    /** `operator` may have a domain, as in `com.microsoft:MultiHeadAttention`. Attributes are integers or lists of them. */
     addNode(operator, inputs, attributes = {}) {
       const [opType, domain = ''] = operator.split(':').reverse();
       const name = createName();

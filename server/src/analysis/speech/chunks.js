@@ -1,19 +1,15 @@
 import {SAMPLE_RATE} from '../../base/media/audio.js';
-import {findSoundRanges, groupRanges} from './soundRanges.js';
+import {groupRanges, MAX_RANGE_SEC} from './voice/ranges.js';
 
-/** Long enough for the recognizer to adapt to the speaker, short enough to keep every core busy. */
-const MAX_CHUNK_SEC = 30;
-
-/** @typedef {import('./soundRanges.js').Range[]} Chunk Ranges that one recognizer hears back to back. */
+/** @typedef {import('./voice/ranges.js').Range[]} Chunk Ranges that are recognized back to back, in one window. */
 
 export function countSamples(chunk) {
   return chunk.reduce((sampleCount, {start, end}) => sampleCount + end - start, 0);
 }
 
 /** @returns {Chunk[]} */
-export function planChunks(samples) {
-  const ranges = findSoundRanges(samples, MAX_CHUNK_SEC);
-  return groupRanges(ranges, (chunk) => countSamples(chunk) > MAX_CHUNK_SEC * SAMPLE_RATE);
+export function planChunks(ranges) {
+  return groupRanges(ranges, (chunk) => countSamples(chunk) > MAX_RANGE_SEC * SAMPLE_RATE);
 }
 
 export function joinChunkSamples(samples, chunk) {

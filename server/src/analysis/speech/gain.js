@@ -1,6 +1,6 @@
 const BLOCK_SIZE = 800;
 const LOUD_BLOCK_QUANTILE = 0.9;
-/** About -18 dBFS. Whisper does not normalize its input, and makes more errors on quiet speech. */
+/** About -18 dBFS. The models do not normalize their input, and make more errors on quiet speech. */
 const TARGET_AMPLITUDE = 4000;
 const MAX_GAIN = 100;
 const FULL_SCALE = 2 ** 15;
@@ -17,8 +17,7 @@ function measureLoudAmplitude(samples) {
   return amplitudes.sort()[Math.floor(amplitudes.length * LOUD_BLOCK_QUANTILE)];
 }
 
-/** Converts 16-bit `samples` to floats whose loud parts are at the level that the recognizer expects. */
-export function normalizeGain(samples) {
-  const gain = Math.min(MAX_GAIN, TARGET_AMPLITUDE / measureLoudAmplitude(samples));
-  return new Float32Array(samples).map((sample) => (sample * gain) / FULL_SCALE);
+/** Returns the factor that turns 16-bit `samples` into floats whose loud parts are at the level that models expect. */
+export function measureGain(samples) {
+  return Math.min(MAX_GAIN, TARGET_AMPLITUDE / measureLoudAmplitude(samples)) / FULL_SCALE;
 }

@@ -9,7 +9,8 @@ const MAX_DESCRIPTION_LENGTH = 200;
  */
 
 function formatSentence(text) {
-  const trimmedText = text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+  // A model server may read "<|name|>" as a special token.
+  const trimmedText = text.replace(/[\s\p{Cc}<|>]+/gu, ' ').trim();
   return trimmedText === '' || /\p{Sentence_Terminal}$/u.test(trimmedText) ? trimmedText : `${trimmedText}.`;
 }
 

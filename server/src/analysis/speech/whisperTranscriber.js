@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import {joinChunkSamples, planChunks, restoreWordTimes} from './chunks.js';
 import {createNarration, getMeanConfidence} from './narration.js';
 import {createPrompt} from './prompt.js';
+import {findSkippedRanges, findVoiceRanges} from './voice/ranges.js';
 
 /** Where the language is in doubt the sound is often no speech at all, so its words need this mean confidence. */
 const MIN_CONFIDENCE_IN_DOUBT = 0.6;
@@ -15,8 +16,10 @@ function selectLanguage(results) {
   return [...weights.keys()].sort((first, second) => weights.get(second) - weights.get(first))[0];
 }
 
-function isSpeech({isLanguageCertain, words}) {
-  return isLanguageCertain || getMeanConfidence(words) >= MIN_CONFIDENCE_IN_DOUBT;
+function listSpokenWords(results) {
+  return results
+    .filter(({isLanguageCertain, words}) => isLanguageCertain || getMeanConfidence(words) >= MIN_CONFIDENCE_IN_DOUBT)
+    .flatMap((result) => result.words);
 }
 
 /** A transcriber that runs Whisper on the analysis threads. `model` is `{directory, name}`. */
@@ -26,7 +29,8 @@ export function createWhisperTranscriber({model, workerPool}) {
 
     async transcribeSamples(samples, {speechContext, signal, onProgress} = {}) {
       const prompt = createPrompt(speechContext);
-      const chunks = planChunks(samples);
+      const voiceProbabilities = await workerPool.runTask('detectVoice', samples, {signal});
+      const chunks = planChunks(findVoiceRanges(voiceProbabilities));
       // Each video queues only a few chunks at a time, so a short video does not wait for the end of a long one.
       const limit = pLimit(workerPool.threadCount);
       let finishedCount = 0;
@@ -48,8 +52,13 @@ export function createWhisperTranscriber({model, workerPool}) {
       const results = await limit.map(firstResults, (result) =>
         result.language === language || result.words.length === 0 ? result : recognizeChunk(result.chunk, language),
       );
-      const words = results.filter(isSpeech).flatMap((result) => result.words);
-      return createNarration(words, language);
+      const words = listSpokenWords(results);
+
+      // Whisper sometimes skips a sentence, or stops before the end of its window.
+      const skippedChunks = language ? planChunks(findSkippedRanges(voiceProbabilities, words)) : [];
+      const addedWords = listSpokenWords(await limit.map(skippedChunks, (chunk) => recognizeChunk(chunk, language)));
+      const allWords = [...words, ...addedWords].sort((first, second) => first.startSec - second.startSec);
+      return createNarration(allWords, language);
     },
   };
 }

@@ -5,18 +5,19 @@ import {OutageError} from '../../../src/analysis/OutageError.js';
 import {createAnalysisService} from '../../../src/analysis/service.js';
 import {useTemporaryDirectories} from '../../media/support/analysis.js';
 import {startLoopbackServer} from '../../media/support/loopbackServer.js';
-import {createSource, H264_ARGUMENTS, renderFile} from '../../media/support/videos.js';
+import {createSource, createSpeechFilter, H264_ARGUMENTS, renderFile} from '../../media/support/videos.js';
 
 const createDirectory = useTemporaryDirectories();
 
 const SEGMENT = {start: 0.5, end: 2, text: ' Open the valve.'};
+const SPEECH_LOOP_FILTER = `${createSpeechFilter('Open the main valve now')},atrim=0.2:1.4,asetpts=N/SR/TB,aloop=-1:16000`;
 const OUTAGE = {status: 503, error: {message: 'Loading model'}};
 
-/** Renders a video that has a beeping sound while the ffmpeg expression `soundCondition` holds. */
-function renderBeeps({durationSec = 6, soundCondition = '1'} = {}) {
+/** Renders a video that has speech while the ffmpeg expression `soundCondition` holds. */
+function renderSpeech({durationSec = 6, soundCondition = '1'} = {}) {
   return renderFile([
     ...createSource(`color=gray:size=16x16:rate=1:duration=${durationSec}`),
-    ...createSource(`aevalsrc='0.5*sin(4000*t)*lt(mod(t,1),0.5)*${soundCondition}':s=8000:d=${durationSec}`),
+    ...createSource(`${SPEECH_LOOP_FILTER},atrim=duration=${durationSec},volume='${soundCondition}':eval=frame`),
     ...H264_ARGUMENTS,
   ]);
 }
@@ -38,20 +39,44 @@ async function startTranscriptionServer(context, respond, settings) {
 
 async function transcribeWithResponse(context, body, videoOptions) {
   const {analysis} = await startTranscriptionServer(context, () => body);
-  return (await analysis.transcribeVideo({videoPath: await renderBeeps(videoOptions)})).transcript;
+  return (await analysis.transcribeVideo({videoPath: await renderSpeech(videoOptions)})).transcript;
 }
 
 test('sends a 16 kHz WAV and asks for segments that end between words', async (context) => {
   const {analysis, forms} = await startTranscriptionServer(context, () => ({segments: [SEGMENT]}), {language: 'auto'});
 
-  await analysis.transcribeVideo({videoPath: await renderBeeps()});
+  await analysis.transcribeVideo({videoPath: await renderSpeech()});
 
   const {file, ...fields} = Object.fromEntries(forms[0]);
   const wav = Buffer.from(await file.arrayBuffer());
-  const expectedFields = {response_format: 'verbose_json', temperature: '0', split_on_word: 'true'};
+  const expectedFields = {
+    response_format: 'verbose_json',
+    temperature: '0',
+    split_on_word: 'true',
+    without_timestamps: 'false',
+  };
   assert.deepEqual(fields, {model: 'speech', language: 'auto', ...expectedFields});
   assert.deepEqual([wav.readUInt32LE(4), wav.readUInt32LE(24)], [wav.length - 8, 16000]);
 });
+
+test('sends the title and the terms as the prompt, without special tokens', async (context) => {
+  const {analysis, forms} = await startTranscriptionServer(context, () => ({segments: [SEGMENT]}));
+  const speechContext = {title: 'Service the <|fr|> pump', terms: ['stator', 'rotor']};
+
+  await analysis.transcribeVideo({videoPath: await renderSpeech(), speechContext});
+
+  assert.equal(forms[0].get('prompt'), 'Service the fr pump. stator, rotor.');
+});
+
+for (const serverLanguage of ['de', 'german']) {
+  test(`reads the language "${serverLanguage}" as its code`, async (context) => {
+    const {analysis} = await startTranscriptionServer(context, () => ({language: serverLanguage, segments: [SEGMENT]}));
+
+    const {language} = await analysis.transcribeVideo({videoPath: await renderSpeech()});
+
+    assert.equal(language, 'de');
+  });
+}
 
 test('returns segments in video time', async (context) => {
   const transcript = await transcribeWithResponse(context, {segments: [SEGMENT]}, {soundCondition: 'gte(t,3)'});
@@ -92,7 +117,7 @@ for (const [name, segment] of [
 test('sends nothing for a silent track', async (context) => {
   const {analysis, forms} = await startTranscriptionServer(context, () => ({segments: [SEGMENT]}));
 
-  const {narrationStatus} = await analysis.transcribeVideo({videoPath: await renderBeeps({soundCondition: '0'})});
+  const {narrationStatus} = await analysis.transcribeVideo({videoPath: await renderSpeech({soundCondition: '0'})});
 
   assert.deepEqual([narrationStatus, forms.length], ['absent', 0]);
 });
@@ -100,7 +125,7 @@ test('sends nothing for a silent track', async (context) => {
 test('splits long audio into requests of at most 5 minutes', async (context) => {
   const {analysis, forms} = await startTranscriptionServer(context, () => ({segments: [SEGMENT]}));
 
-  const {transcript} = await analysis.transcribeVideo({videoPath: await renderBeeps({durationSec: 330})});
+  const {transcript} = await analysis.transcribeVideo({videoPath: await renderSpeech({durationSec: 330})});
 
   assert.deepEqual(
     forms.map((form) => form.get('file').size < 10e6),
@@ -115,7 +140,7 @@ test('reports 503 as an outage', async (context) => {
 
 test('saves the video during an outage, and transcribes it afterwards', async (context) => {
   const {analysis} = await startTranscriptionServer(context, (index) => (index === 0 ? OUTAGE : {segments: [SEGMENT]}));
-  const videoPath = await renderBeeps();
+  const videoPath = await renderSpeech();
 
   const {recording} = await analysis.ingestVideo({inputPath: videoPath, outputDirectory: await createDirectory()});
   const transcribedRecording = await analysis.transcribeRecording({recording, videoPath});

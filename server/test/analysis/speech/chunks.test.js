@@ -2,40 +2,62 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import {countSamples, planChunks, restoreWordTimes} from '../../../src/analysis/speech/chunks.js';
+import {findSkippedRanges, findVoiceRanges, FRAME_SIZE} from '../../../src/analysis/speech/voice/ranges.js';
 import {SAMPLE_RATE} from '../../../src/base/media/audio.js';
 
-/** Returns samples with a tone that pulses like syllables during the seconds for which `hasSound` is true. */
-function createSamples(durationSec, hasSound) {
-  return new Int16Array(durationSec * SAMPLE_RATE).map((_, index) => {
-    const timeSec = index / SAMPLE_RATE;
-    return hasSound(Math.floor(timeSec)) ? (timeSec % 0.4 < 0.2 ? 8000 : 500) * Math.sin(index) : 0;
-  });
+const FRAMES_PER_SEC = SAMPLE_RATE / FRAME_SIZE;
+
+/** Returns the voice detector's output for audio that has speech at the times for which `hasSpeech` is true. */
+function createProbabilities(durationSec, hasSpeech) {
+  return Float32Array.from({length: durationSec * FRAMES_PER_SEC}, (_, index) => +hasSpeech(index / FRAMES_PER_SEC));
+}
+
+function planVoiceChunks(durationSec, hasSpeech) {
+  return planChunks(findVoiceRanges(createProbabilities(durationSec, hasSpeech)));
 }
 
 test('plans no recognition for silence', () => {
-  assert.deepEqual(planChunks(createSamples(10, () => false)), []);
+  assert.deepEqual(
+    planVoiceChunks(10, () => false),
+    [],
+  );
 });
 
 test('cuts continuous speech at a pause', () => {
-  const samples = createSamples(50, () => true).fill(0, 22 * SAMPLE_RATE, 22.4 * SAMPLE_RATE);
-
-  const [firstChunk] = planChunks(samples);
+  const [firstChunk] = planVoiceChunks(50, (timeSec) => timeSec < 22 || timeSec > 22.3);
 
   assert.equal(Math.floor(firstChunk.at(-1).end / SAMPLE_RATE), 22);
 });
 
-test('covers every second of sound once, in chunks of at most 30 s', () => {
+test('covers every second of speech once, in chunks of at most 30 s', () => {
   fc.assert(
-    fc.property(fc.array(fc.boolean(), {minLength: 1, maxLength: 80, size: 'max'}), (soundBySecond) => {
-      const chunks = planChunks(createSamples(soundBySecond.length, (second) => soundBySecond[second]));
+    fc.property(fc.array(fc.boolean(), {minLength: 1, maxLength: 200, size: 'max'}), (speechBySecond) => {
+      const chunks = planVoiceChunks(speechBySecond.length, (timeSec) => speechBySecond[Math.floor(timeSec)]);
 
       assert.ok(chunks.every((chunk) => countSamples(chunk) <= 30 * SAMPLE_RATE));
-      for (const second of [...soundBySecond.keys()].filter((index) => soundBySecond[index])) {
+      for (const second of [...speechBySecond.keys()].filter((index) => speechBySecond[index])) {
         const sampleIndex = (second + 0.5) * SAMPLE_RATE;
         assert.equal(chunks.flat().filter(({start, end}) => start <= sampleIndex && sampleIndex < end).length, 1);
       }
     }),
-    {seed: 1, numRuns: 15},
+    {seed: 1, numRuns: 50},
+  );
+});
+
+test('finds the speech that has no words', () => {
+  const words = [
+    {startSec: 0, endSec: 3},
+    {startSec: 3.4, endSec: 6},
+  ];
+
+  const ranges = findSkippedRanges(
+    createProbabilities(10, () => true),
+    words,
+  );
+
+  assert.deepEqual(
+    ranges.map(({start, end}) => [start, end].map((index) => Math.round(index / SAMPLE_RATE))),
+    [[6, 10]],
   );
 });
 

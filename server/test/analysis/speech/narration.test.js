@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {deserializeRecording, serializeRecording} from '../../../src/analysis/recording.js';
 import {useAnalysis} from '../../media/support/analysis.js';
 import {getTestAnalysisSettings, requireSpeechModel} from '../../media/support/speechModel.js';
 import {
@@ -58,6 +59,39 @@ test('gives the same words and confidences for the same audio', requireSpeechMod
   const videoPath = await renderVideo({scenes: NARRATED_SCENES});
 
   assert.deepEqual(await analysis.transcribeVideo({videoPath}), await analysis.transcribeVideo({videoPath}));
+});
+
+test('writes what a trainee says, not the terms of the prompt', requireSpeechModel(), async () => {
+  const videoPath = await renderVideoWithSound(
+    createSpeechFilter('We had lunch in the park, and then it began to rain.'),
+  );
+  const speechContext = {terms: ['supply valve', 'pressure', 'housing', 'cartridge', 'bucket']};
+
+  const {transcript} = await analysis.transcribeVideo({videoPath, speechContext});
+
+  assert.match(
+    transcript.map((segment) => segment.text).join(' '),
+    /^We had lunch in the park,? and then it began to rain\.$/,
+  );
+});
+
+test('detects the language', requireSpeechModel(), async () => {
+  const {language} = await analysis.transcribeVideo({videoPath: await renderVideo({scenes: NARRATED_SCENES})});
+
+  assert.equal(language, 'en');
+});
+
+test('transcribes a recording of the first release again', requireSpeechModel(), async () => {
+  const transcript = [{startSec: 0, endSec: 4, text: 'first turn of the water'}];
+  const fields = {durationSec: 18, transcript, narrationStatus: 'understood', fingerprints: ['a'], frames: []};
+  const recording = deserializeRecording(JSON.stringify({version: 1, ...fields}));
+  assert.equal(analysis.needsTranscript(recording), true);
+
+  const videoPath = await renderVideo({scenes: NARRATED_SCENES});
+  const stored = deserializeRecording(serializeRecording(await analysis.transcribeRecording({recording, videoPath})));
+
+  assert.match(stored.transcript[0].text, /^First, turn off the water/);
+  assert.equal(analysis.needsTranscript(stored), false);
 });
 
 test('times narration from the start of the video when the audio track starts late', requireSpeechModel(), async () => {

@@ -28,7 +28,7 @@ export default {
     unsavedChanges: 'Unsaved changes',
     narrationAbsent: 'No narration was heard, so the steps need your words.',
     narrationUnintelligible:
-      'The narration couldn’t be understood. It may be noisy or in another language, so the steps were split by picture.',
+      'The narration couldn’t be understood. It may be muffled or too noisy, so the steps were split by picture.',
     narrationUnavailable:
       'Speech recognition wasn’t available, so the steps were split by picture. You can regenerate them later.',
     exportPdf: 'Export PDF',
@@ -76,7 +76,7 @@ export default {
     unsavedChanges: 'Non enregistrée',
     narrationAbsent: 'Aucun commentaire entendu : les étapes attendent vos mots.',
     narrationUnintelligible:
-      'Le commentaire n’a pas été compris (bruit ou autre langue) : les étapes ont été découpées d’après l’image.',
+      'Le commentaire n’a pas été compris (voix étouffée ou bruit) : les étapes ont été découpées d’après l’image.',
     narrationUnavailable:
       'La reconnaissance vocale était indisponible : les étapes ont été découpées d’après l’image. Vous pourrez les régénérer.',
     exportPdf: 'Exporter en PDF',
@@ -124,7 +124,7 @@ export default {
     unsavedChanges: 'Cambios sin guardar',
     narrationAbsent: 'No se oyó narración, así que los pasos necesitan tus palabras.',
     narrationUnintelligible:
-      'No se entendió la narración (ruido u otro idioma), así que los pasos se dividieron por la imagen.',
+      'No se entendió la narración (voz apagada o ruido), así que los pasos se dividieron por la imagen.',
     narrationUnavailable:
       'El reconocimiento de voz no estaba disponible, así que los pasos se dividieron por la imagen. Puedes regenerarlos después.',
     exportPdf: 'Exportar PDF',

@@ -3,6 +3,8 @@ import {TOKENS} from './tokenizer.js';
 export const BEAM_SIZE = 4;
 /** A hypothesis this far below the best, in log probability, is dropped. Clear speech then needs only one or two. */
 const PRUNING_MARGIN = 2.5;
+/** Less probable tokens are not considered, which leaves few to sort. */
+const MIN_LOG_PROBABILITY = -7;
 /** A loop is a run of at least this many tokens, which repeats one phrase at least `MIN_LOOP_REPETITIONS` times. */
 const MIN_LOOP_LENGTH = 12;
 const MIN_LOOP_REPETITIONS = 3;
@@ -31,16 +33,14 @@ function endsInLoop({decodedTokens}) {
 
 /** Returns the `count` most probable text tokens, including `endOfText`, in descending order. */
 function findBestTokens(logProbabilities, count, isAllowed) {
-  const bestTokens = [];
-  let threshold = -Infinity;
-  for (let token = 0; token <= TOKENS.endOfText; token++) {
-    if (logProbabilities[token] > threshold && isAllowed(token)) {
-      bestTokens.push(token);
-      bestTokens.sort((first, second) => logProbabilities[second] - logProbabilities[first]).splice(count);
-      threshold = bestTokens.length === count ? logProbabilities[bestTokens.at(-1)] : -Infinity;
+  const {endOfText} = TOKENS;
+  const tokens = [endOfText];
+  for (let token = 0; token < endOfText; token++) {
+    if (logProbabilities[token] > MIN_LOG_PROBABILITY && isAllowed(token)) {
+      tokens.push(token);
     }
   }
-  return bestTokens;
+  return tokens.sort((first, second) => logProbabilities[second] - logProbabilities[first]).slice(0, count);
 }
 
 function listExtensions({decodedTokens, score}, {entries, logProbabilities, alignment}, isAllowed) {

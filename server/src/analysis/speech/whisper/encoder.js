@@ -1,6 +1,7 @@
 import {Tensor} from 'onnxruntime-node';
 import {createGraph} from '../../onnx/graph.js';
 import {createSession} from '../../onnx/session.js';
+import {measureGain} from '../gain.js';
 import {addLogMelSpectrogram, HOP_SIZE} from './features.js';
 import {createLayers} from './layers.js';
 
@@ -27,11 +28,7 @@ function buildGraph(checkpoint, melFilters) {
 
   const spectrogram = addLogMelSpectrogram(graph, graph.addInput('samples', [1, 1, 'sample']), melFilters);
   const convolved = addConvolution('encoder.conv2', addConvolution('encoder.conv1', spectrogram, 1), 2);
-  const positionEmbeddings = addNode('Slice', [
-    addWeights('encoder.positional_embedding'),
-    graph.addIntegers([0]),
-    addNode('Shape', [convolved], {start: 2}),
-  ]);
+  const positionEmbeddings = addWeights('encoder.positional_embedding');
   let state = addNode('Add', [addNode('Transpose', [convolved], {perm: [0, 2, 1]}), positionEmbeddings]);
   for (let layer = 0; layer < dimensions.n_audio_layer; layer++) {
     state = addFeedForward(`encoder.blocks.${layer}`, addSelfAttention(`encoder.blocks.${layer}`, state));
@@ -46,15 +43,13 @@ function buildGraph(checkpoint, melFilters) {
   return graph;
 }
 
-/**
- * Resolves to a function from at most 30 s of samples, between -1 and 1, to the keys and values that each decoder
- * layer attends to.
- */
+/** Resolves to a function from at most 30 s of 16-bit samples to the keys and values that the decoder attends to. */
 export async function loadEncoder(checkpoint, melFilters) {
   const session = await createSession(buildGraph(checkpoint, melFilters).serialize());
   return function encodeAudio(samples) {
-    const paddedSamples = new Float32Array(checkpoint.dimensions.n_audio_ctx * SAMPLES_PER_POSITION);
-    paddedSamples.set(samples);
-    return session.run({samples: new Tensor(paddedSamples, [1, 1, paddedSamples.length])});
+    const input = new Float32Array(checkpoint.dimensions.n_audio_ctx * SAMPLES_PER_POSITION);
+    const gain = measureGain(samples);
+    samples.forEach((sample, index) => (input[index] = gain * sample));
+    return session.run({samples: new Tensor(input, [1, 1, input.length])});
   };
 }

@@ -1,26 +1,25 @@
 import {convertToFloat32} from './checkpoint.js';
 
-/** Weights and activations are rounded to 8 bits in blocks of this size, each with its own scale. */
-const QUANTIZATION_BLOCK_SIZE = 128;
 const ZERO_POINT = 128;
 const MAX_MAGNITUDE = 127;
-/** Makes MatMulNBits multiply in 8-bit integers. */
-const INTEGER_ACCURACY_LEVEL = 4;
 
-function quantizeWeights(weights) {
+/**
+ * Rounds `weights`, [output, input], to unsigned bytes, [input, output], with one scale for each output. Signed bytes
+ * would overflow on processors without VNNI instructions.
+ */
+function quantizeWeights(weights, [outputSize, inputSize]) {
   const bytes = new Uint8Array(weights.length);
-  const scales = new Float32Array(weights.length / QUANTIZATION_BLOCK_SIZE);
-  for (let blockIndex = 0; blockIndex < scales.length; blockIndex++) {
-    const start = blockIndex * QUANTIZATION_BLOCK_SIZE;
+  const scales = new Float32Array(outputSize);
+  for (let output = 0; output < outputSize; output++) {
+    const row = weights.subarray(output * inputSize, (output + 1) * inputSize);
     let peak = Number.EPSILON;
-    for (let index = start; index < start + QUANTIZATION_BLOCK_SIZE; index++) {
-      peak = Math.max(peak, Math.abs(weights[index]));
+    for (let input = 0; input < inputSize; input++) {
+      peak = Math.max(peak, Math.abs(row[input]));
     }
-    scales[blockIndex] = peak / MAX_MAGNITUDE;
-    const multiplier = MAX_MAGNITUDE / peak;
-    for (let index = start; index < start + QUANTIZATION_BLOCK_SIZE; index++) {
+    scales[output] = peak / MAX_MAGNITUDE;
+    for (let input = 0; input < inputSize; input++) {
       // Storing truncates, so adding 0.5 rounds.
-      bytes[index] = weights[index] * multiplier + ZERO_POINT + 0.5;
+      bytes[input * outputSize + output] = (row[input] * MAX_MAGNITUDE) / peak + ZERO_POINT + 0.5;
     }
   }
   return {bytes, scales};
@@ -33,26 +32,20 @@ export function createLayers(graph, checkpoint) {
     return graph.addConstant(convertToFloat32(float16Bits), shape);
   }
 
+  /** Multiplies in 8-bit integers. */
   function addLinear(name, input) {
     const {float16Bits, shape} = checkpoint.readTensor(`${name}.weight`);
-    const [outputSize, inputSize] = shape;
-    const {bytes, scales} = quantizeWeights(convertToFloat32(float16Bits));
-    const blockShape = [outputSize, inputSize / QUANTIZATION_BLOCK_SIZE];
-    const product = graph.addNode(
-      'com.microsoft:MatMulNBits',
-      [
-        input,
-        graph.addConstant(bytes, [...blockShape, QUANTIZATION_BLOCK_SIZE]),
-        graph.addConstant(scales, blockShape),
-      ],
-      {
-        K: inputSize,
-        N: outputSize,
-        bits: 8,
-        block_size: QUANTIZATION_BLOCK_SIZE,
-        accuracy_level: INTEGER_ACCURACY_LEVEL,
-      },
-    );
+    const {bytes, scales} = quantizeWeights(convertToFloat32(float16Bits), shape);
+    // The operator rounds its whole input on one scale. A few positions have values far above the rest, which would
+    // then be rounded to noise, so each position is divided by its own peak first.
+    const peaks = graph.addNode('ReduceMax', [graph.addNode('Abs', [input]), graph.addIntegers([-1])]);
+    const scaledProduct = graph.addNode('com.microsoft:DynamicQuantizeMatMul', [
+      graph.addNode('Div', [input, peaks]),
+      graph.addConstant(bytes, shape.toReversed()),
+      graph.addConstant(scales),
+      graph.addConstant(Uint8Array.of(ZERO_POINT), []),
+    ]);
+    const product = graph.addNode('Mul', [scaledProduct, peaks]);
     return checkpoint.hasTensor(`${name}.bias`) ? graph.addNode('Add', [product, addWeights(`${name}.bias`)]) : product;
   }
 

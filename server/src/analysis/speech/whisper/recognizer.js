@@ -1,5 +1,4 @@
 import {SAMPLE_RATE} from '../../../base/media/audio.js';
-import {normalizeGain} from '../gain.js';
 import {BEAM_SIZE, searchBeams} from './beamSearch.js';
 import {parseCheckpoint} from './checkpoint.js';
 import {loadDecoder} from './decoder.js';
@@ -52,7 +51,7 @@ export async function loadRecognizer(files, alignmentHeads) {
   return async function recognizeSpeech({samples, prompt = '', language: givenLanguage}) {
     const maxTokenCount = Math.max(MIN_TOKEN_LIMIT, Math.ceil((MAX_TOKENS_PER_SEC * samples.length) / SAMPLE_RATE));
     const maxEntryCount = 1 + listInitialTokens(prompt, 'en').length + BEAM_SIZE * maxTokenCount;
-    const decoder = createDecoder(await encodeAudio(normalizeGain(samples)), maxEntryCount);
+    const decoder = createDecoder(await encodeAudio(samples), maxEntryCount);
 
     // The prompt would bias both predictions, so they are made without it.
     const {logProbabilities} = await decoder.startSequence([TOKENS.startOfTranscript]);
