@@ -63,7 +63,7 @@ test('gives the same words and confidences for the same audio', requireSpeechMod
 
 test('writes what a trainee says, not the terms of the prompt', requireSpeechModel(), async () => {
   const videoPath = await renderVideoWithSound(
-    createSpeechFilter('We had lunch in the park, and then it began to rain.'),
+    createSpeechFilter('We had lunch in the park, and then we walked home.'),
   );
   const speechContext = {terms: ['supply valve', 'pressure', 'housing', 'cartridge', 'bucket']};
 
@@ -71,7 +71,7 @@ test('writes what a trainee says, not the terms of the prompt', requireSpeechMod
 
   assert.match(
     transcript.map((segment) => segment.text).join(' '),
-    /^We had lunch in the park,? and then it began to rain\.$/,
+    /^We had lunch in the park,? and then we walked home\.$/,
   );
 });
 
