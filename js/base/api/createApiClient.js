@@ -8,7 +8,7 @@ export const SESSION_REJECTED_STATUSES = [401, 403];
 
 /** A proxy or captive portal can answer any request with status 200 and a page of its own. */
 function hasExpectedBody({status, headers, data, config}) {
-  if (config.responseType === 'text') {
+  if (config.responseType === 'text' || config.method === 'head') {
     return !headers.get('Content-Type')?.includes('html');
   }
   return typeof data === 'object' || (status !== 200 && !data);

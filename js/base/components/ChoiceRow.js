@@ -8,5 +8,14 @@ const ICONS = {
 /** A ListRow with a radio button or a checkbox, as `role` says. */
 export function ChoiceRow({role = 'radio', isChecked, ...rowProps}) {
   const icon = ICONS[role][isChecked ? 'checked' : 'unchecked'];
-  return <ListRow role={role} aria-checked={isChecked} icon={icon} trailingIcon={null} {...rowProps} />;
+  return (
+    <ListRow
+      role={role}
+      aria-checked={isChecked}
+      icon={icon}
+      iconColor={isChecked ? 'primary' : 'secondaryText'}
+      trailingIcon={null}
+      {...rowProps}
+    />
+  );
 }

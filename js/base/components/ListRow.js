@@ -9,6 +9,7 @@ import {Touchable} from './Touchable';
 /** A row of a settings list or a menu. `trailingIcon` may be null. */
 export function ListRow({
   icon,
+  iconColor,
   label,
   description,
   value,
@@ -19,8 +20,8 @@ export function ListRow({
 }) {
   const color = isDestructive ? 'error' : 'text';
   return (
-    <Touchable style={[styles.row, style]} {...props}>
-      {icon && <Icon name={icon} color={color} />}
+    <Touchable style={[styles.row, Boolean(description) && styles.describedRow, style]} {...props}>
+      {icon && <Icon name={icon} color={iconColor ?? color} />}
       <View style={styles.texts}>
         <Column style={styles.labels}>
           <Text color={color} style={styles.label}>
@@ -63,6 +64,7 @@ export function ListSection({title, children}) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 14, minHeight: 56, paddingHorizontal: 16, paddingVertical: 8},
+  describedRow: {paddingVertical: SPACING.md},
   texts: {
     flex: 1,
     flexDirection: 'row',

@@ -64,7 +64,7 @@ function WorkspaceOptions({workspace, hasOtherMembers}) {
         onPress={() => navigation.navigate('WorkspaceName')}
       />
       <ListRow
-        icon="book-alphabet"
+        icon="format-letter-case"
         label={getText('workspaces.glossary')}
         description={getText('workspaces.termCount', {count: workspace.glossary.length})}
         onPress={() => navigation.navigate('Glossary')}

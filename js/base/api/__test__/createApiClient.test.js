@@ -25,6 +25,23 @@ test('sends no token when the request sets Authorization to false', async () => 
   expect(backend.requests.at(-1).headers).not.toHaveProperty('Authorization');
 });
 
+test('takes a HEAD reply, which has no body, as the server’s', async () => {
+  const {api, store, backend} = await startWithReply();
+  backend.on('HEAD /subject', () => ({}));
+
+  await api.head('/subject');
+
+  expect(selectIsReachable(store.getState())).toBe(true);
+});
+
+test('keeps the Workspace-Id that a request sets', async () => {
+  const {api, backend} = await startWithReply(() => ({body: {}}));
+
+  await api.get('/subject', {headers: {'Workspace-Id': 'other'}});
+
+  expect(backend.requests.at(-1).headers['Workspace-Id']).toBe('other');
+});
+
 test.each([401, 403])('ends the session on status %i', async (status) => {
   const {api, store} = await startWithReply(() => createErrorReply(status, 'unauthenticated'));
 

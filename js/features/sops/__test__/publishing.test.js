@@ -66,6 +66,17 @@ describe('publishing', () => {
     expect(await screen.findByText(/Approved by Demo Author/)).toBeOnTheScreen();
   });
 
+  test('keeps a typed change note when the sheet is closed', async () => {
+    const {pressButton} = await renderSop({revision: 2, publishedRevision: 1});
+    await pressButton('Publish');
+    fireEvent.changeText(screen.getByLabelText('What changed (optional)'), 'New seal');
+
+    await pressButton('Close');
+    await pressButton('Publish');
+
+    expect(screen.getByLabelText('What changed (optional)')).toHaveDisplayValue('New seal');
+  });
+
   test('refuses a revision that arrived under the sheet', async () => {
     const {sop, services, pressButton} = await renderSop();
     await pressButton('Publish');

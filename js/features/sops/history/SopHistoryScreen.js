@@ -50,7 +50,7 @@ function RevisionCard({summary, isCurrent, isPublished, onPress}) {
   const source = describeSource(summary, getText);
   const lines = [
     source.label,
-    `${formatDateTime(summary.createdAt)} · ${getText('common.stepCount', {count: summary.stepCount})}`,
+    formatDateTime(summary.createdAt),
     summary.reviewedAt && describeReview(summary, locale),
   ];
   return (

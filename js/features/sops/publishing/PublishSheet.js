@@ -1,5 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Banner, Button, ChoiceRow, ErrorBanner, Sheet, showToast, Text, TextField} from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
@@ -12,28 +12,36 @@ const MAX_CHANGE_NOTE_LENGTH = 1000;
 /** Confirms publishing the latest revision, or sending it for approval. */
 export function PublishSheet({sop, isVisible, onClose}) {
   const {getText} = useLocale();
+  // The note outlasts a tap beside the sheet, which closes it.
+  const typedNote = useRef('');
   return (
     <Sheet isVisible={isVisible} onClose={onClose} title={getText('sops.publishing.publishTitle')}>
-      <PublishForm sop={sop} onClose={onClose} />
+      <PublishForm sop={sop} typedNote={typedNote} onClose={onClose} />
     </Sheet>
   );
 }
 
-function PublishForm({sop, onClose}) {
+function PublishForm({sop, typedNote, onClose}) {
   const {getText} = useLocale();
   const {api, queryClient} = useServices();
   const updateCachedSop = useSopCacheUpdate(sop.id);
   // A revision that arrives while the sheet covers the steps has not been read.
   const [baseRevision] = useState(sop.revision);
-  const [changeNote, setChangeNote] = useState('');
+  const [changeNote, setChangeNote] = useState(typedNote.current);
   const [requiresRetraining, setRequiresRetraining] = useState(false);
   const method = getPublicationMethod(sop.canPublish);
   const flaggedCount = listFlaggedIds(sop.steps).length;
+
+  function updateChangeNote(text) {
+    typedNote.current = text;
+    setChangeNote(text);
+  }
 
   const publication = useMutation({
     mutationFn: () =>
       method.sendRequest(api, sop.id, {baseRevision, changeNote: changeNote.trim() || undefined, requiresRetraining}),
     async onSuccess(updatedSop) {
+      updateChangeNote('');
       await updateCachedSop(updatedSop);
       showToast(getText(method.toastKey, {number: updatedSop.revision}));
       onClose();
@@ -52,7 +60,7 @@ function PublishForm({sop, onClose}) {
           <TextField
             label={getText('sops.publishing.changeNote')}
             value={changeNote}
-            onChangeText={setChangeNote}
+            onChangeText={updateChangeNote}
             maxLength={MAX_CHANGE_NOTE_LENGTH}
           />
           <ChoiceRow
