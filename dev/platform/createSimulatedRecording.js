@@ -12,7 +12,7 @@ export function createSimulatedRecording({maxDurationSec, writeFile}) {
     resumedAtMs = null;
   }
 
-  async function end(reason) {
+  async function endRecording(reason) {
     await pause();
     await writeFile(recordedMs / 1000);
     finish(reason);
@@ -20,9 +20,9 @@ export function createSimulatedRecording({maxDurationSec, writeFile}) {
 
   async function resume() {
     resumedAtMs = Date.now();
-    limitTimer = setTimeout(() => end('limit'), maxDurationSec * 1000 - recordedMs);
+    limitTimer = setTimeout(() => endRecording('limit'), maxDurationSec * 1000 - recordedMs);
   }
 
   resume();
-  return {finished, pause, resume, stop: () => end('stopped')};
+  return {finished, pause, resume, stop: () => endRecording('stopped')};
 }

@@ -74,6 +74,10 @@ async function captureTrainee({page, capture}) {
   await pressButton(page, 'Record');
   await expect(page.getByRole('button', {name: 'Next step'})).toBeVisible();
   await capture(page, 'recorder-trainee');
+  await expect(page.getByRole('timer')).toHaveAccessibleName(/^(?!00:0[0-5])/);
+  await controlGlasses(page, 'setBatteryPercent', 14);
+  await expect(page.getByText('because their battery is low')).toBeVisible();
+  await capture(page, 'stopped-battery-low');
 }
 
 async function captureGallery({page, capture}) {

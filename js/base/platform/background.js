@@ -3,6 +3,8 @@ import {stringifyValues} from './files';
 
 const MIN_ANDROID_API_WITH_NOTIFICATION_PERMISSION = 33;
 const START_TIMEOUT_MS = 10_000;
+// Android 15 ends the service 6 hours after the app was last in the foreground, without telling JavaScript.
+const MAX_SERVICE_AGE_MS = 6 * 60 * 60 * 1000;
 const PROGRESS_MAX = 100;
 const TASK_OPTIONS = {
   taskName: 'uploads',
@@ -21,13 +23,11 @@ const toNotification = ({title, message, fraction}) => ({
  * A task of react-native-background-actions. On Android it is a foreground service with a notification, and keeps
  * JavaScript running. On iOS it gives about 30 seconds after the app leaves the foreground.
  */
-function createBackgroundTask({BackgroundService, requestNotificationPermission, appState}) {
+function createBackgroundTask({BackgroundService, requestNotificationPermission}) {
   let expectedNotification = null;
-  let hasExpired = false;
+  let expiresAtMs = 0;
   let lastChange = Promise.resolve();
-  BackgroundService.on('expiration', () => (hasExpired = true));
-  // Android ends the service after 6 hours a day without telling JavaScript, and a return to the app resets that limit.
-  appState.subscribe((isForeground) => (hasExpired ||= isForeground));
+  BackgroundService.on('expiration', () => (expiresAtMs = 0));
 
   /** Resolves once the task runs: Android kills an app that stops its service before the service has started. */
   function startTask(notification) {
@@ -43,13 +43,13 @@ function createBackgroundTask({BackgroundService, requestNotificationPermission,
   }
 
   async function applyChange() {
-    if (BackgroundService.isRunning() && (hasExpired || !expectedNotification)) {
+    if (BackgroundService.isRunning() && (!expectedNotification || Date.now() >= expiresAtMs)) {
       await BackgroundService.stop();
     }
-    hasExpired = false;
     if (expectedNotification && BackgroundService.isRunning()) {
       await BackgroundService.updateNotification(toNotification(expectedNotification));
     } else if (expectedNotification) {
+      expiresAtMs = Date.now() + MAX_SERVICE_AGE_MS;
       await startTask(expectedNotification);
       requestNotificationPermission();
     }
@@ -66,7 +66,7 @@ function createBackgroundTask({BackgroundService, requestNotificationPermission,
 }
 
 /** Work that continues after the app has left the foreground. `ExpoFile` is the File class of expo-file-system. */
-export function createBackground({BackgroundService, ExpoFile, permissionsLibrary, appState, files, os, osVersion}) {
+export function createBackground({BackgroundService, ExpoFile, permissionsLibrary, files, os, osVersion}) {
   let shouldAskPermission = os === 'android' && osVersion >= MIN_ANDROID_API_WITH_NOTIFICATION_PERMISSION;
 
   // The service runs whatever the answer; only its notification is hidden without the permission.
@@ -112,7 +112,7 @@ export function createBackground({BackgroundService, ExpoFile, permissionsLibrar
   }
 
   return {
-    ...createBackgroundTask({BackgroundService, requestNotificationPermission, appState}),
+    ...createBackgroundTask({BackgroundService, requestNotificationPermission}),
     /** The system stops JavaScript in the background, so only `uploadRemainder` continues there. */
     suspendsApp: os === 'ios',
     uploadRemainder,

@@ -1,12 +1,14 @@
 import {fromByteArray, toByteArray} from 'base64-js';
 
 const CONNECT_TIMEOUT_MS = 30_000;
+// CBError.peerRemovedPairingInformation, which the library's BleIOSErrorCode does not list.
+const IOS_PEER_REMOVED_PAIRING_CODE = 14;
 
 const STATE_NAMES = {PoweredOn: 'on', PoweredOff: 'off', Unauthorized: 'unauthorized', Unsupported: 'unsupported'};
 
 /** A BLE central on react-native-ble-plx, whose module is `library`. It exchanges bytes with one GATT service. */
 export function createBluetooth({library}) {
-  const {BleErrorCode, BleManager} = library;
+  const {BleErrorCode, BleManager, ScanMode} = library;
   let manager = null;
 
   // iOS shows its permission prompt when the manager is created.
@@ -41,12 +43,14 @@ export function createBluetooth({library}) {
       });
     };
     // Without duplicates, iOS does not report that a device has entered pairing mode.
-    getManager().startDeviceScan(null, {allowDuplicates: true}, handleResult).catch(handleError);
+    // Android's default mode listens a tenth of the time.
+    const options = {allowDuplicates: true, scanMode: ScanMode.LowLatency};
+    getManager().startDeviceScan(null, options, handleResult).catch(handleError);
     return () => getManager().stopDeviceScan().catch(handleError);
   }
 
   /** Connects, and subscribes to each of `notifyUuids` that can notify. */
-  async function connect(deviceId, {serviceUuid, notifyUuids, writeUuid, mtu, onData, onDisconnect}) {
+  async function openLink(deviceId, {serviceUuid, notifyUuids, writeUuid, mtu, onData, onDisconnect}) {
     const device = await getManager().connectToDevice(deviceId, {timeout: CONNECT_TIMEOUT_MS});
     const subscriptions = [
       device.onDisconnected(() => {
@@ -83,6 +87,14 @@ export function createBluetooth({library}) {
     }
     return {write, disconnect};
   }
+
+  /** Like `openLink`. The error has the code `stale_pairing` when the phone holds a bond that the device has deleted. */
+  const connect = (deviceId, profile) =>
+    openLink(deviceId, profile).catch((error) => {
+      throw error.iosErrorCode === IOS_PEER_REMOVED_PAIRING_CODE
+        ? Object.assign(error, {code: 'stale_pairing'})
+        : error;
+    });
 
   return {subscribeToState, startScan, connect};
 }

@@ -38,7 +38,6 @@ export function createNativePlatform({apiUrl}) {
   const system = {os: Platform.OS, osVersion: Platform.Version};
   const fileSystem = createFileSystem({blobUtil, ...system});
   const files = createFiles({blobUtil, fileSystem});
-  const appState = createAppState({AppState});
 
   return {
     crashReports: createCrashReports({
@@ -60,8 +59,8 @@ export function createNativePlatform({apiUrl}) {
     pdf: createPdf({generatePDF}),
     clipboard: {setString: async (text) => Clipboard.setString(text)},
     connectivity: createConnectivity({NetInfo, apiUrl}),
-    appState,
-    background: createBackground({BackgroundService, ExpoFile, permissionsLibrary, appState, files, ...system}),
+    appState: createAppState({AppState}),
+    background: createBackground({BackgroundService, ExpoFile, permissionsLibrary, files, ...system}),
     keepAwake: {activate: activateKeepAwakeAsync, deactivate: deactivateKeepAwake},
     keyboard: {
       Provider: KeyboardProvider,

@@ -4,7 +4,7 @@ import {useLocale} from '../../base/i18n';
 import {usePlatform} from '../../base/platform/PlatformContext';
 import {SourceCard} from '../recording/SourceCard';
 import {ConnectionChip} from './ConnectionChip';
-import {getBluetoothProblemCode, getProblemTexts} from './problems';
+import {getBluetoothErrorCode, getProblemTexts} from './problems';
 import {useGlassesState} from './useGlassesState';
 
 /** The two ways to get a video for `target` from the glasses. */
@@ -15,7 +15,7 @@ export function GlassesChoices({target}) {
   const state = useGlassesState();
   const isDenied = state.bluetoothState === 'unauthorized';
   const isDisabled = isDenied || state.bluetoothState === 'unsupported';
-  const problem = isDisabled ? getProblemTexts(getBluetoothProblemCode(state), getText) : null;
+  const problem = isDisabled ? getProblemTexts(getBluetoothErrorCode(state), getText) : null;
   const reasonChip = problem && <Chip icon="bluetooth-off" tone="warning" label={problem.title} />;
 
   return (

@@ -23,14 +23,14 @@ import {useGlassesFiles} from './useGlassesFiles';
 
 export function GlassesFilesScreen() {
   const {getText} = useLocale();
-  const {listing, problemCode, refetch, updateFiles, handleViewableItems} = useGlassesFiles();
+  const {listing, errorCode, refetch, updateFiles, handleViewableItems} = useGlassesFiles();
   const deletion = useFileDeletion({files: listing?.files ?? [], updateFiles});
   const header = <TitleBar title={getText('glasses.files')} />;
 
-  if (problemCode) {
+  if (errorCode) {
     return (
       <Screen header={header}>
-        <ProblemState code={problemCode} onRetry={refetch} />
+        <ProblemState code={errorCode} onRetry={refetch} />
       </Screen>
     );
   }

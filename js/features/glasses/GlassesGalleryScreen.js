@@ -22,7 +22,7 @@ export function GlassesGalleryScreen({navigation, route}) {
   const {getText} = useLocale();
   const {glasses} = useServices();
   const userId = useSelector(selectUserId);
-  const {listing, problemCode, isFetching, refetch, updateFiles, handleViewableItems} = useGlassesFiles();
+  const {listing, errorCode, isFetching, refetch, updateFiles, handleViewableItems} = useGlassesFiles();
   const {currentImport, startImport, cancelImport, retryImport} = useImport();
   const [selectedFile, setSelectedFile] = useState(null);
   const videos = listing?.files.filter((file) => file.isVideo);
@@ -41,16 +41,16 @@ export function GlassesGalleryScreen({navigation, route}) {
   }
 
   function renderContent() {
-    if (currentImport?.problemCode) {
+    if (currentImport?.errorCode) {
       const dismissal = {label: getText('glasses.backToGallery'), onPress: returnToGrid};
-      return <ProblemState code={currentImport.problemCode} onRetry={retryImport} dismissal={dismissal} />;
+      return <ProblemState code={currentImport.errorCode} onRetry={retryImport} dismissal={dismissal} />;
     }
     if (currentImport) {
       const {progress} = currentImport;
       return <ImportProgress progress={progress} previewUri={selectedFile.previewUri} onCancel={returnToGrid} />;
     }
-    if (problemCode) {
-      return <ProblemState code={problemCode} onRetry={refetch} />;
+    if (errorCode) {
+      return <ProblemState code={errorCode} onRetry={refetch} />;
     }
     if (!videos) {
       return <GallerySkeleton />;

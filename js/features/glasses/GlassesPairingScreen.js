@@ -7,7 +7,7 @@ import {useTheme} from '../../base/theme';
 import {DeviceScanner} from './DeviceScanner';
 import {GlassesIllustration} from './GlassesIllustration';
 import {PairedDevice} from './PairedDevice';
-import {getBluetoothProblemCode, getProblemCode} from './problems';
+import {getBluetoothErrorCode, getErrorCode} from './problems';
 import {ProblemState} from './ProblemState';
 import {useGlassesState} from './useGlassesState';
 
@@ -20,7 +20,7 @@ export function GlassesPairingScreen({navigation, route}) {
   const state = useGlassesState();
   const [isPairing, setIsPairing] = useState(false);
   const [failureCode, setFailureCode] = useState(null);
-  const bluetoothProblemCode = getBluetoothProblemCode(state);
+  const bluetoothErrorCode = getBluetoothErrorCode(state);
 
   function confirmCode(code) {
     return confirmAction({
@@ -42,15 +42,15 @@ export function GlassesPairingScreen({navigation, route}) {
         navigation.goBack();
       }
     } catch (error) {
-      setFailureCode(getProblemCode(error));
+      setFailureCode(getErrorCode(error));
     } finally {
       setIsPairing(false);
     }
   }
 
   function renderContent() {
-    if (bluetoothProblemCode) {
-      return <ProblemState code={bluetoothProblemCode} />;
+    if (bluetoothErrorCode) {
+      return <ProblemState code={bluetoothErrorCode} />;
     }
     if (state.device) {
       return <PairedDevice state={state} />;

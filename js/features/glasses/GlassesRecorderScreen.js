@@ -5,7 +5,7 @@ import {GlassesIllustration} from './GlassesIllustration';
 import {GlassesRecorderView} from './GlassesRecorderView';
 import {isInProgress} from './glassesSlice';
 import {ImportProgress} from './ImportProgress';
-import {getConnectionProblemCode} from './problems';
+import {getConnectionErrorCode} from './problems';
 import {ProblemState} from './ProblemState';
 import {getRecordingTexts} from './recordingTexts';
 import {useGlassesRecorder} from './useGlassesRecorder';
@@ -24,13 +24,13 @@ function GlassesRecorder({target, shouldImport}) {
   const {getText} = useLocale();
   const state = useGlassesState();
   const recorder = useGlassesRecorder({target, shouldImport});
-  const {recording, importer, commandProblemCode} = recorder;
-  const connectionProblemCode = getConnectionProblemCode(state);
+  const {recording, importer, commandErrorCode} = recorder;
+  const connectionErrorCode = getConnectionErrorCode(state);
 
   // Returns what replaces the recorder's controls, or null.
   function renderNotice() {
     const {currentImport} = importer;
-    if (currentImport && !currentImport.problemCode) {
+    if (currentImport && !currentImport.errorCode) {
       return <ImportProgress progress={currentImport.progress} onCancel={importer.cancelImport} />;
     }
     if (isInProgress(recording)) {
@@ -41,10 +41,10 @@ function GlassesRecorder({target, shouldImport}) {
         label: getText(recording ? 'glasses.notNow' : 'glasses.recordAgain'),
         onPress: importer.cancelImport,
       };
-      return <ProblemState code={currentImport.problemCode} onRetry={importer.retryImport} dismissal={dismissal} />;
+      return <ProblemState code={currentImport.errorCode} onRetry={importer.retryImport} dismissal={dismissal} />;
     }
-    if (connectionProblemCode) {
-      return <ProblemState code={connectionProblemCode} />;
+    if (connectionErrorCode) {
+      return <ProblemState code={connectionErrorCode} />;
     }
     if (recording?.status === 'stopped') {
       return (
@@ -57,8 +57,8 @@ function GlassesRecorder({target, shouldImport}) {
     }
     const dismissal = {label: getText('glasses.notNow'), onPress: recorder.clearCommandProblem};
     return (
-      commandProblemCode && (
-        <ProblemState code={commandProblemCode} onRetry={recorder.startRecording} dismissal={dismissal} />
+      commandErrorCode && (
+        <ProblemState code={commandErrorCode} onRetry={recorder.startRecording} dismissal={dismissal} />
       )
     );
   }
@@ -71,7 +71,7 @@ function GlassesRecorder({target, shouldImport}) {
       state={state}
       target={target}
       recording={recording}
-      problemCode={commandProblemCode}
+      errorCode={commandErrorCode}
       onStart={recorder.startRecording}
       onStop={recorder.stopRecording}
     />

@@ -19,7 +19,7 @@ import {getRecordingTexts} from './recordingTexts';
 const MIN_HEIGHT_WITH_ILLUSTRATION = 700;
 
 /** The recorder before and during a recording. `state` is the store's glasses state; `recording` is optional. */
-export function GlassesRecorderView({state, target, recording, problemCode, onStart, onStop}) {
+export function GlassesRecorderView({state, target, recording, errorCode, onStart, onStop}) {
   const styles = useStyles();
   const {getText} = useLocale();
   const navigation = useNavigation();
@@ -52,7 +52,7 @@ export function GlassesRecorderView({state, target, recording, problemCode, onSt
         <View style={styles.barSpacer} />
       </Row>
       <ScrollView tabIndex={0} style={styles.body} contentContainerStyle={styles.bodyContent}>
-        <Status state={state} recording={isRunning ? recording : null} problemCode={problemCode} isCompact={hasSteps} />
+        <Status state={state} recording={isRunning ? recording : null} errorCode={errorCode} isCompact={hasSteps} />
         {hasSteps && <CurrentStep steps={target.steps} index={markerCount} onPrevious={glasses.removeLastMarker} />}
       </ScrollView>
       <RecorderControls
@@ -61,20 +61,21 @@ export function GlassesRecorderView({state, target, recording, problemCode, onSt
         onStart={status === 'idle' ? onStart : undefined}
         onStop={isConnected ? onStop : undefined}
         onNextStep={hasNextStep ? glasses.addMarker : undefined}
+        onUndoStep={hasSteps ? undefined : glasses.removeLastMarker}
       />
     </View>
   );
 }
 
 // `isCompact` leaves the space to a trainee's current step, unless the connection needs attention.
-function Status({state, recording, problemCode, isCompact}) {
+function Status({state, recording, errorCode, isCompact}) {
   const styles = useStyles();
   const locale = useLocale();
   const {getText} = locale;
   const {height} = useWindowDimensions();
   const {glasses} = useServices();
   const isConnected = state.connectionStatus === 'connected';
-  const problem = problemCode && getProblemTexts(problemCode, getText);
+  const problem = errorCode && getProblemTexts(errorCode, getText);
   const {title, message} = recording
     ? getRecordingTexts(recording, locale)
     : {title: getText('glasses.readyTitle'), message: getText('glasses.readyMessage')};

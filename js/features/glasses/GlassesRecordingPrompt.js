@@ -6,28 +6,29 @@ import {Button, Card, Column, IconBadge, Row, Text} from '../../base/components'
 import {useLocale} from '../../base/i18n';
 import {useServices} from '../../base/ServicesContext';
 import {SPACING} from '../../base/theme';
-import {selectRecordings} from './glassesSlice';
+import {isRecordingOwnedBy, selectRecordings} from './glassesSlice';
 import {getProblemTexts} from './problems';
 import {getRecordingTexts} from './recordingTexts';
 
 /**
  * Offers the newest glasses recording that is still running or has not been imported, among those that this user
- * started, or with `inviteToken` among those of that invite.
+ * started, or with `attemptTarget` among those of that assessment.
  */
-export function GlassesRecordingPrompt({inviteToken, style}) {
+export function GlassesRecordingPrompt({attemptTarget, style}) {
   const locale = useLocale();
   const {getText} = locale;
   const navigation = useNavigation();
   const {glasses} = useServices();
   const userId = useSelector(selectUserId);
   const recording = useSelector(selectRecordings).findLast((known) =>
-    inviteToken ? known.target.inviteToken === inviteToken : known.userId === userId,
+    attemptTarget ? isRecordingOwnedBy(known, {target: attemptTarget}) : known.userId === userId,
   );
   if (!recording) {
     return null;
   }
 
-  const {status, target, wasInterrupted} = recording;
+  const {status, wasInterrupted} = recording;
+  const target = attemptTarget ?? recording.target;
   const isStopped = status === 'stopped';
   const hasFailed = status === 'failed';
   const {title, message} = hasFailed

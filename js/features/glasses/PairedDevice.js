@@ -5,7 +5,7 @@ import {useServices} from '../../base/ServicesContext';
 import {SPACING} from '../../base/theme';
 import {ConnectionChip, isBatteryLow} from './ConnectionChip';
 import {GlassesIllustration} from './GlassesIllustration';
-import {getConnectionProblemCode, getProblemTexts} from './problems';
+import {getConnectionErrorCode, getProblemTexts} from './problems';
 
 /** The paired glasses' status and the Forget action. `state` is the store's glasses state. */
 export function PairedDevice({state}) {
@@ -13,8 +13,8 @@ export function PairedDevice({state}) {
   const confirmAction = useConfirm();
   const {glasses} = useServices();
   const {device, deviceStatus, connectionStatus} = state;
-  const problemCode = getConnectionProblemCode(state);
-  const problem = problemCode && getProblemTexts(problemCode, getText);
+  const errorCode = getConnectionErrorCode(state);
+  const problem = errorCode && getProblemTexts(errorCode, getText);
 
   async function forgetDevice() {
     const isConfirmed = await confirmAction({

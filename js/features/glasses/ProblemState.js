@@ -5,7 +5,7 @@ import {Button, EmptyState, showToast, useAnnouncement} from '../../base/compone
 import {useLocale} from '../../base/i18n';
 import {useServices} from '../../base/ServicesContext';
 import {selectGlasses} from './glassesSlice';
-import {getConnectionProblemCode, getProblemTexts, PROBLEMS} from './problems';
+import {getConnectionErrorCode, getProblemTexts, PROBLEMS} from './problems';
 
 const REMEDIES_ON_OTHER_SCREENS = ['openSettings', 'openFiles', 'openPairing', 'pair'];
 
@@ -41,7 +41,7 @@ function useRemedyButtons({code, onRetry, onLocationBlocked}) {
 
   async function retryOperation() {
     await glasses.reconnect();
-    if (getConnectionProblemCode(selectGlasses(store.getState())) === code) {
+    if (getConnectionErrorCode(selectGlasses(store.getState())) === code) {
       showToast(getText('glasses.stillNotConnected'), 'info');
     } else {
       onRetry?.();

@@ -10,6 +10,7 @@ import {createSlice} from '@reduxjs/toolkit';
  * @property {number} startedAtMs
  * @property {number[]} markerSecs
  * @property {boolean} wasInterrupted The link closed, or the app ended, while the glasses were recording.
+ * @property {'stopped' | 'limit' | 'battery_low'} [endReason] Absent while the phone does not know why it ended.
  */
 
 const initialState = {
@@ -91,10 +92,14 @@ export const glassesActions = slice.actions;
 export const selectGlasses = (state) => state.glasses;
 export const selectRecordings = (state) => state.glasses.recordings;
 
-/** An SOP recording belongs to its account, and an attempt to its invite. */
+/** An SOP recording belongs to its account, and an attempt to its assessment, whichever link opened that. */
 export function isRecordingOwnedBy(recording, {target, userId}) {
   if (recording.target.kind !== target.kind) {
     return false;
   }
-  return target.kind === 'attempt' ? recording.target.inviteToken === target.inviteToken : recording.userId === userId;
+  if (target.kind === 'sop') {
+    return recording.userId === userId;
+  }
+  const {assessmentId, inviteToken} = recording.target;
+  return inviteToken === target.inviteToken || (assessmentId !== undefined && assessmentId === target.assessmentId);
 }

@@ -11,6 +11,7 @@ export const PROBLEMS = {
   not_connected: {icon: 'glasses', tone: 'warning', remedy: 'retry'},
   pairing_lost: {icon: 'link-variant-off', tone: 'warning', remedy: 'openPairing'},
   pairing_refused: {icon: 'link-variant-off', tone: 'warning', remedy: 'retry'},
+  stale_pairing: {icon: 'link-variant-off', tone: 'warning', remedy: 'retry'},
   scan_failed: {icon: 'bluetooth-off', tone: 'warning', remedy: 'retry'},
   no_response: {icon: 'glasses', tone: 'warning', remedy: 'retry'},
   battery_low: {icon: 'battery-alert-variant-outline', tone: 'warning', remedy: 'retry'},
@@ -35,7 +36,7 @@ export const PROBLEMS = {
   unknown: {icon: 'alert-circle-outline', tone: 'error', remedy: 'retry'},
 };
 
-export function getProblemCode(error) {
+export function getErrorCode(error) {
   return error.code in PROBLEMS ? error.code : 'unknown';
 }
 
@@ -44,17 +45,17 @@ export function getProblemTexts(code, getText) {
 }
 
 /** Returns the problem with the phone's Bluetooth, or null. */
-export function getBluetoothProblemCode({bluetoothState}) {
+export function getBluetoothErrorCode({bluetoothState}) {
   return bluetoothState === 'on' || bluetoothState === 'unknown' ? null : `bluetooth_${bluetoothState}`;
 }
 
 /** Returns the reason why the glasses are not connected, or null if they are. */
-export function getConnectionProblemCode(state) {
+export function getConnectionErrorCode(state) {
   if (state.connectionStatus === 'connected') {
     return null;
   }
   if (!state.device) {
     return 'not_paired';
   }
-  return getBluetoothProblemCode(state) ?? (state.connectionStatus === 'refused' ? 'pairing_lost' : 'not_connected');
+  return getBluetoothErrorCode(state) ?? (state.connectionStatus === 'refused' ? 'pairing_lost' : 'not_connected');
 }

@@ -4,7 +4,7 @@ import {showToast, useConfirm} from '../../base/components';
 import {useLocale} from '../../base/i18n';
 import {useServices} from '../../base/ServicesContext';
 import {getFileName} from './fileLabels';
-import {getProblemCode, getProblemTexts} from './problems';
+import {getErrorCode, getProblemTexts} from './problems';
 
 /** The selection among `files` and its deletion. Files that could not be deleted stay selected. */
 export function useFileDeletion({files, updateFiles}) {
@@ -46,7 +46,7 @@ export function useFileDeletion({files, updateFiles}) {
         message: data.failedFiles.map((file) => getFileName(file, locale)).join('\n'),
       };
     }
-    return error && getProblemTexts(getProblemCode(error), getText);
+    return error && getProblemTexts(getErrorCode(error), getText);
   }
 
   const isAllSelected = selectedFiles.length === files.length;

@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useServices} from '../../base/ServicesContext';
-import {getConnectionProblemCode, getProblemCode} from './problems';
+import {getConnectionErrorCode, getErrorCode} from './problems';
 import {useFileDetails} from './useFileDetails';
 import {useGlassesState} from './useGlassesState';
 import {useIsForeground} from './useIsForeground';
@@ -11,13 +11,13 @@ const QUERY_KEY = ['glassesFiles'];
 
 /**
  * Lists the files on the glasses, and stays on their hotspot while the screen is visible.
- * `listing` is `{files, storage}`. It is undefined while loading, and when there is a `problemCode`.
+ * `listing` is `{files, storage}`. It is undefined while loading, and when there is a `errorCode`.
  * The list passes its `onViewableItemsChanged` events to `handleViewableItems`.
  */
 export function useGlassesFiles() {
   const {glasses} = useServices();
   const queryClient = useQueryClient();
-  const connectionProblemCode = getConnectionProblemCode(useGlassesState());
+  const connectionErrorCode = getConnectionErrorCode(useGlassesState());
   const isFocused = useIsFocused();
   const isVisible = useIsForeground() && isFocused;
 
@@ -27,7 +27,7 @@ export function useGlassesFiles() {
   const {data, error, isFetching, refetch} = useQuery({
     queryKey: QUERY_KEY,
     queryFn: () => glasses.listFiles(),
-    enabled: connectionProblemCode === null && isFocused,
+    enabled: connectionErrorCode === null && isFocused,
     networkMode: 'always',
     staleTime: 'static',
     gcTime: 0,
@@ -35,15 +35,15 @@ export function useGlassesFiles() {
     refetchOnWindowFocus: false,
     refetchOnReconnect: false,
   });
-  const fetchProblemCode = error && !isFetching ? getProblemCode(error) : null;
-  const problemCode = data && !fetchProblemCode ? null : (connectionProblemCode ?? fetchProblemCode);
+  const fetchErrorCode = error && !isFetching ? getErrorCode(error) : null;
+  const errorCode = data && !fetchErrorCode ? null : (connectionErrorCode ?? fetchErrorCode);
 
   function updateFiles(update) {
     queryClient.setQueryData(QUERY_KEY, (listing) => listing && {...listing, files: update(listing.files)});
   }
 
-  const listing = problemCode ? undefined : data;
+  const listing = errorCode ? undefined : data;
   const handleViewableItems = useFileDetails({files: listing?.files ?? [], updateFiles, isEnabled: isVisible});
 
-  return {listing, problemCode, isFetching, refetch: () => refetch(), updateFiles, handleViewableItems};
+  return {listing, errorCode, isFetching, refetch: () => refetch(), updateFiles, handleViewableItems};
 }

@@ -5,7 +5,7 @@ import {selectUserId} from '../../base/api/sessionSlice';
 import {useKeepAwake} from '../../base/platform/useKeepAwake';
 import {useServices} from '../../base/ServicesContext';
 import {isInProgress, isRecordingOwnedBy, selectGlasses, selectRecordings} from './glassesSlice';
-import {getProblemCode} from './problems';
+import {getErrorCode} from './problems';
 import {useImport} from './useImport';
 import {useIsForeground} from './useIsForeground';
 
@@ -21,11 +21,15 @@ export function useGlassesRecorder({target, shouldImport = false}) {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const importer = useImport();
-  const [commandProblemCode, setCommandProblemCode] = useState(null);
+  const [commandErrorCode, setCommandErrorCode] = useState(null);
   const dueLocalIdRef = useRef(shouldImport ? recording?.localId : null);
   useKeepAwake(isInProgress(recording));
 
-  const importRecording = () => importer.startImport((options) => glasses.importRecording(recording, options));
+  // The invite's link may have been replaced since the recording.
+  const importRecording = () =>
+    importer.startImport((options) =>
+      glasses.importRecording({...recording, target: {...recording.target, inviteToken: target.inviteToken}}, options),
+    );
   const handleImportDue = useEffectEvent(importRecording);
 
   useEffect(
@@ -45,22 +49,22 @@ export function useGlassesRecorder({target, shouldImport = false}) {
   }, [recording, isConnected, isForeground]);
 
   async function runCommand(command) {
-    setCommandProblemCode(null);
+    setCommandErrorCode(null);
     try {
       await command();
     } catch (error) {
-      setCommandProblemCode(getProblemCode(error));
+      setCommandErrorCode(getErrorCode(error));
     }
   }
 
   return {
     recording,
     importer,
-    commandProblemCode,
+    commandErrorCode,
     importRecording,
     startRecording: () => runCommand(glasses.startRecording),
     stopRecording: () => runCommand(glasses.stopRecording),
     dismissRecording: () => glasses.dismissRecording(recording),
-    clearCommandProblem: () => setCommandProblemCode(null),
+    clearCommandProblem: () => setCommandErrorCode(null),
   };
 }

@@ -2,20 +2,20 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {usePlatform} from '../../base/platform/PlatformContext';
 import {useKeepAwake} from '../../base/platform/useKeepAwake';
-import {getProblemCode} from './problems';
+import {getErrorCode} from './problems';
 
 /**
  * Runs one import at a time, and opens the details screen of its draft. Leaving the screen cancels the import.
  *
  * `startImport(runImport)` takes `({onProgress, signal}) => Promise<draftId>`. `currentImport` is null or
- * `{runImport, progress, problemCode}`.
+ * `{runImport, progress, errorCode}`.
  */
 export function useImport() {
   const navigation = useNavigation();
   const {crashReports} = usePlatform();
   const [currentImport, setCurrentImport] = useState(null);
   const abortControllerRef = useRef(null);
-  useKeepAwake(currentImport !== null && !currentImport.problemCode);
+  useKeepAwake(currentImport !== null && !currentImport.errorCode);
 
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
@@ -31,11 +31,11 @@ export function useImport() {
         navigation.replace('RecordingDetails', {draftId});
       }
     } catch (error) {
-      const problemCode = getProblemCode(error);
-      if (problemCode === 'unknown' && !signal.aborted) {
+      const errorCode = getErrorCode(error);
+      if (errorCode === 'unknown' && !signal.aborted) {
         crashReports.recordError(error);
       }
-      updateImport({problemCode});
+      updateImport({errorCode});
     }
   }
 

@@ -3,6 +3,7 @@ import {Banner, Column, Text, useAnnouncement} from '../../base/components';
 import {useLocale} from '../../base/i18n';
 import {createStyles, RADIUS, SPACING} from '../../base/theme';
 import {RecorderButton} from './RecorderButton';
+import {useSingleTap} from './useSingleTap';
 
 /** The step that a trainee is performing. With `onPrevious`, it has a button that goes back one step. */
 export function CurrentStep({steps, index, onPrevious}) {
@@ -10,6 +11,7 @@ export function CurrentStep({steps, index, onPrevious}) {
   const {getText} = useLocale();
   const {title, detail, caution} = steps[index];
   const position = getText('recording.stepPosition', {position: index + 1, count: steps.length});
+  const handlePrevious = useSingleTap(onPrevious);
   useAnnouncement([position, title, caution].filter(Boolean).join('. '));
   return (
     <View style={styles.card}>
@@ -34,7 +36,7 @@ export function CurrentStep({steps, index, onPrevious}) {
           icon="undo"
           background="mediaControl"
           label={getText('recording.previousStep')}
-          onPress={onPrevious}
+          onPress={handlePrevious}
           style={styles.previous}
         />
       )}

@@ -7,7 +7,12 @@ import {useFileUri} from '../../base/platform/useFileUri';
 import {createStyles, RADIUS, TARGET_SIZE} from '../../base/theme';
 import {getThumbnailName} from '../uploads/fileNames';
 
-const END_MESSAGE_KEYS = {limit: 'recording.endedAtLimit', interrupted: 'recording.endedByInterruption'};
+const END_MESSAGE_KEYS = {
+  limit: 'recording.endedAtLimit',
+  interrupted: 'recording.endedByInterruption',
+  battery_low: 'recording.endedByBattery',
+  storage_full: 'recording.endedByStorage',
+};
 
 /** The recorded video, to check before it is sent, and why it ended if the user did not stop it. */
 export function DraftPreview({draft: {id, originalName, durationSec, markerSecs, endReason, hasThumbnail}}) {

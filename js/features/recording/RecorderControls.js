@@ -1,33 +1,44 @@
 import {ActivityIndicator, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Icon, Row, Text, Touchable, useAnnouncement} from '../../base/components';
+import {Button, Icon, Row, Text, Touchable, useAnnouncement} from '../../base/components';
 import {useLocale} from '../../base/i18n';
 import {createStyles, RADIUS, SPACING, TARGET_SIZE, useTheme} from '../../base/theme';
+import {useSingleTap} from './useSingleTap';
 
 const SHUTTER_SIZE = 80;
 
 /**
- * The recorder's bottom panel. `status` is idle, starting, recording, paused or stopping. Pause and Next step are
- * shown only with their handlers, and Record is disabled without `onStart`. `children` go above the buttons.
+ * The recorder's bottom panel. `status` is idle, starting, recording, paused or stopping. Pause, Next step and
+ * Undo are shown only with their handlers, and Record is disabled without `onStart`.
  */
 export function RecorderControls(props) {
-  const {status, onStart, onStop, onPause, onResume, onNextStep, markerCount = 0, hint, children} = props;
+  const {status, onStart, onStop, onPause, onResume, onNextStep, onUndoStep, markerCount = 0, hint} = props;
   const styles = useStyles();
   const {getText} = useLocale();
   const {bottom} = useSafeAreaInsets();
   const isPaused = status === 'paused';
   const isStarted = isPaused || status === 'recording';
   const notice = isPaused ? getText('recording.paused') : hint;
+  const handleNextStep = useSingleTap(onNextStep);
+  const handleUndoStep = useSingleTap(onUndoStep);
   useAnnouncement(notice);
 
   return (
     <View style={[styles.panel, {paddingBottom: bottom + SPACING.lg}]}>
-      {children}
       <Row style={styles.hint}>
         <Icon name={isPaused ? 'pause-circle-outline' : 'microphone-outline'} size={18} color="onMedia" />
         <Text variant="small" color="onMedia" isCentered maxFontSizeMultiplier={1.5} style={styles.hintText}>
           {notice ?? getText('recording.tipNarrate')}
         </Text>
+        {isStarted && onUndoStep && markerCount > 0 && (
+          <Button
+            size="compact"
+            variant="text"
+            icon="undo"
+            label={getText('recording.undoStep')}
+            onPress={handleUndoStep}
+          />
+        )}
       </Row>
       <View style={styles.buttons}>
         <View style={styles.slot}>
@@ -48,7 +59,7 @@ export function RecorderControls(props) {
               icon="flag-outline"
               label={getText('recording.nextStep')}
               count={markerCount}
-              onPress={onNextStep}
+              onPress={handleNextStep}
             />
           )}
         </View>
@@ -121,8 +132,8 @@ function LabelledButton({label, children, ...touchableProps}) {
 const CIRCLE = {alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill};
 
 const useStyles = createStyles((colors) => ({
-  panel: {flexShrink: 1, gap: SPACING.md, paddingTop: SPACING.lg, backgroundColor: colors.mediaOverlay},
-  hint: {justifyContent: 'center', paddingHorizontal: SPACING.lg},
+  panel: {flexShrink: 1, gap: SPACING.xs, paddingTop: SPACING.xs, backgroundColor: colors.mediaOverlay},
+  hint: {justifyContent: 'center', minHeight: TARGET_SIZE.regular, paddingHorizontal: SPACING.lg},
   hintText: {flexShrink: 1},
   buttons: {flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: 400, paddingHorizontal: SPACING.sm},
   slot: {flex: 1},

@@ -16,7 +16,7 @@ export function RecorderScreen({navigation, route}) {
   const {getText} = useLocale();
   const confirmDiscard = useConfirmDiscard();
   const {statusByKind, isGranted, requestPermissions} = useCapturePermissions();
-  const {recorder, status, markerSecs, problem, draftId} = useRecorder(target);
+  const {recorder, status, markerSecs, errorCode, draftId} = useRecorder(target);
   useKeepAwake();
 
   usePreventRemove(status === 'recording' || status === 'paused', async ({data}) => {
@@ -50,7 +50,7 @@ export function RecorderScreen({navigation, route}) {
           recorder={recorder}
           status={status === 'finished' ? 'stopping' : status}
           markerCount={markerSecs.length}
-          problem={problem}
+          errorCode={errorCode}
           steps={target.steps}
         />
       ) : (

@@ -13,7 +13,7 @@ import {RecorderControls} from './RecorderControls';
 import {RecorderTimer} from './RecorderTimer';
 import {useCameraPreview} from './useCameraPreview';
 
-const PROBLEM_KEYS = {
+const ERROR_KEYS = {
   too_short: 'recording.tooShort',
   storage_full: 'recording.storageFull',
   start_failed: 'recording.startFailed',
@@ -21,7 +21,7 @@ const PROBLEM_KEYS = {
 };
 
 /** The camera's picture under the recorder's controls. `steps` are those that a trainee follows. */
-export function Viewfinder({recorder, status, markerCount, problem, steps}) {
+export function Viewfinder({recorder, status, markerCount, errorCode, steps}) {
   const styles = useStyles();
   const navigation = useNavigation();
   const {getText} = useLocale();
@@ -69,11 +69,11 @@ export function Viewfinder({recorder, status, markerCount, problem, steps}) {
             style={styles.banner}
           />
         )}
-        {problem && (
+        {errorCode && (
           <Banner
             isAlert
             icon="alert-circle-outline"
-            message={getText(PROBLEM_KEYS[problem], {minSec: MIN_DURATION_SEC})}
+            message={getText(ERROR_KEYS[errorCode], {minSec: MIN_DURATION_SEC})}
             style={styles.banner}
           />
         )}
@@ -88,6 +88,7 @@ export function Viewfinder({recorder, status, markerCount, problem, steps}) {
         onPause={camera?.canPause ? recorder.pause : undefined}
         onResume={recorder.resume}
         onNextStep={isLastStep ? undefined : recorder.addMarker}
+        onUndoStep={steps ? undefined : recorder.removeLastMarker}
       />
     </View>
   );

@@ -2,11 +2,11 @@ import {createStopwatch} from './createStopwatch';
 import {MAX_DURATION_SEC} from '../../base/limits';
 
 const MIN_FREE_BYTES = 100 * 1024 * 1024;
-const INITIAL_STATE = {status: 'idle', markerSecs: [], problem: null, draftId: null};
+const INITIAL_STATE = {status: 'idle', markerSecs: [], errorCode: null, draftId: null};
 
 /**
  * The state machine of the phone's recorder: idle, starting, recording or paused, stopping, then finished with a
- * `draftId`. It returns to idle, with a `problem` if there is one, when no draft results.
+ * `draftId`. It returns to idle, with an `errorCode` if there is one, when no draft results.
  */
 export function createRecorder({target, uploadQueue, platform: {files, crashReports}}) {
   const listeners = new Set();
@@ -22,9 +22,9 @@ export function createRecorder({target, uploadQueue, platform: {files, crashRepo
     listeners.forEach((listener) => listener());
   }
 
-  function reset(problem) {
+  function resetState(errorCode) {
     stopwatch.reset();
-    setState({...INITIAL_STATE, problem});
+    setState({...INITIAL_STATE, errorCode});
   }
 
   async function startCamera(camera) {
@@ -47,7 +47,7 @@ export function createRecorder({target, uploadQueue, platform: {files, crashRepo
     setState({status: 'stopping'});
     if (requestedEnd === 'discarded') {
       await uploadQueue.removeUpload(state.draftId);
-      return reset(null);
+      return resetState(null);
     }
     // Android reports a recording that the system ended as stopped.
     const endReason = cameraReason === 'stopped' ? (requestedEnd ?? 'interrupted') : cameraReason;
@@ -58,12 +58,12 @@ export function createRecorder({target, uploadQueue, platform: {files, crashRepo
         crashReports.recordError(error);
         return true;
       });
-    return isKept ? setState({status: 'finished'}) : reset('too_short');
+    return isKept ? setState({status: 'finished'}) : resetState('too_short');
   }
 
-  async function record(camera) {
+  async function recordVideo(camera) {
     if ((await files.getFreeBytes()) < MIN_FREE_BYTES) {
-      return reset('storage_full');
+      return resetState('storage_full');
     }
     await startCamera(camera);
     return finishRecording(await recording.finished);
@@ -73,10 +73,10 @@ export function createRecorder({target, uploadQueue, platform: {files, crashRepo
   function start(camera) {
     if (state.status === 'idle') {
       requestedEnd = null;
-      setState({status: 'starting', problem: null});
-      completion = record(camera).catch((error) => {
+      setState({status: 'starting', errorCode: null});
+      completion = recordVideo(camera).catch((error) => {
         crashReports.recordError(error);
-        reset('start_failed');
+        resetState('start_failed');
       });
     }
   }
@@ -100,12 +100,12 @@ export function createRecorder({target, uploadQueue, platform: {files, crashRepo
       await (isPaused ? recording.pause() : recording.resume());
     } catch (error) {
       crashReports.recordError(error);
-      setState({problem: 'pause_failed'});
+      setState({errorCode: 'pause_failed'});
       return;
     }
     if (isStarted()) {
       (isPaused ? stopwatch.pause : stopwatch.resume)();
-      setState({status: isPaused ? 'paused' : 'recording', problem: null});
+      setState({status: isPaused ? 'paused' : 'recording', errorCode: null});
     }
   }
 

@@ -65,12 +65,12 @@ export function createDrafts({repository, platform: {files, compressor, camera},
   }
 
   /** Moves the finished video `sourceName` into a new draft, and returns the draft's id. */
-  async function importDraft({target, sourceName, durationSec = null, markerSecs}) {
+  async function importDraft({target, sourceName, durationSec = null, markerSecs, endReason = 'stopped'}) {
     const extension = sourceName.endsWith('.mov') ? 'mov' : 'mp4';
     const {id, fileName} = await createDraft({target, markerSecs, extension});
     await files.move(sourceName, fileName);
     const measuredSec = await measureDurationSec(fileName);
-    await saveDraft(repository.getUpload(id), {durationSec: measuredSec ?? durationSec, endReason: 'stopped'});
+    await saveDraft(repository.getUpload(id), {durationSec: measuredSec ?? durationSec, endReason});
     return id;
   }
 

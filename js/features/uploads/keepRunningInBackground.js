@@ -23,7 +23,7 @@ function selectNotificationKey(state) {
  * Asks the system to keep the app running while an upload has bytes to send, and shows its progress.
  * @returns {() => void} Stops doing so.
  */
-export function keepRunningInBackground({store, platform: {background, crashReports}, getLocale}) {
+export function keepRunningInBackground({store, platform: {appState, background, crashReports}, getLocale}) {
   const stopTask = () => background.stopTask().catch(crashReports.recordError);
 
   function updateTask() {
@@ -39,9 +39,13 @@ export function keepRunningInBackground({store, platform: {background, crashRepo
     background.runTask({title, message: `${upload.title} · ${subtitle}`, fraction}).catch(crashReports.recordError);
   }
 
-  const unsubscribe = observeStore(store, selectNotificationKey, updateTask);
+  const unsubscribers = [
+    observeStore(store, selectNotificationKey, updateTask),
+    // Android refuses to start the task from the background.
+    appState.subscribe((isForeground) => isForeground && updateTask()),
+  ];
   return () => {
-    unsubscribe();
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
     stopTask();
   };
 }

@@ -15,7 +15,7 @@
  * @property {number} [revision]
  * @property {number[]} markerSecs
  * @property {number | null} durationSec Null when the phone cannot read the video.
- * @property {'stopped' | 'limit' | 'interrupted'} [endReason]
+ * @property {'stopped' | 'limit' | 'interrupted' | 'battery_low' | 'storage_full'} [endReason]
  * @property {boolean} [hasThumbnail]
  * @property {number} [unfinishedCompressionCount] Compressions in a row during which the process ended.
  * @property {{name: string, sizeBytes: number, uploadId: string} | null} [file] The file chosen for sending.

@@ -19,7 +19,11 @@ function createFakeLibrary() {
     cancelConnection: jest.fn(async () => {}),
   };
   const manager = {connectToDevice: async () => device, startDeviceScan: jest.fn(async () => {})};
-  const library = {BleManager: jest.fn(() => manager), BleErrorCode: {LocationServicesDisabled: 601}};
+  const library = {
+    BleManager: jest.fn(() => manager),
+    BleErrorCode: {LocationServicesDisabled: 601},
+    ScanMode: {LowLatency: 2},
+  };
   return {library, manager, device, characteristics, bluetooth: createBluetooth({library})};
 }
 
@@ -72,4 +76,19 @@ test('closes the link when service discovery fails', async () => {
 
   await expect(bluetooth.connect('a', PROFILE)).rejects.toThrow('discovery failed');
   expect(device.cancelConnection).toHaveBeenCalled();
+});
+
+test('scans in low-latency mode', () => {
+  const {bluetooth, manager} = createFakeLibrary();
+
+  bluetooth.startScan(jest.fn(), jest.fn());
+
+  expect(manager.startDeviceScan.mock.calls[0][1].scanMode).toBe(2);
+});
+
+test("reports iOS's removed pairing information as a stale pairing", async () => {
+  const {bluetooth, manager} = createFakeLibrary();
+  manager.connectToDevice = () => Promise.reject(Object.assign(new Error('connection failed'), {iosErrorCode: 14}));
+
+  await expect(bluetooth.connect('a', PROFILE)).rejects.toMatchObject({code: 'stale_pairing'});
 });

@@ -73,3 +73,10 @@ test.each([
 test('sets no torch mode on a camera without a torch', () => {
   expect(renderPreview({hasTorch: false}).getCameraProps().torchMode).toBeUndefined();
 });
+
+test.each([
+  ['ios', 'mov'],
+  ['android', 'mp4'],
+])('on %s, recordings are named .%s', (os, expected) => {
+  expect(createCamera({library: {}, os, osVersion: '18'}).fileExtension).toBe(expected);
+});

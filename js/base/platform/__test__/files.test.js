@@ -55,6 +55,15 @@ describe('uploadRange', () => {
   });
 });
 
+test('copyRemainder replaces the target with the bytes from the offset', async () => {
+  const {files, blobUtil} = setUp();
+  await files.writeText('videos/rest', 'stale');
+
+  await files.copyRemainder({sourceName: 'videos/a.mp4', targetName: 'videos/rest', start: 3, onProgress() {}});
+
+  expect(blobUtil.contentsByPath.get('/documents/videos/rest')).toBe('defgh');
+});
+
 describe('download', () => {
   test.each([
     ['appends a 206 body', 206, 'abcdefghnew'],

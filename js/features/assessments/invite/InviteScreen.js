@@ -87,7 +87,7 @@ function InviteDetail({token, initialAttemptId, invite, attempts, uploads, uploa
         <Text variant="heading">{title}</Text>
         <Text color="secondaryText">{getText('assessments.invite.forTrainee', {name: invite.traineeName})}</Text>
       </Column>
-      <GlassesRecordingPrompt inviteToken={token} />
+      <GlassesRecordingPrompt attemptTarget={target} />
       {uploadCards}
       {attempts.length > 1 && (
         <AttemptList title={getText('assessments.list.own')} attempts={attempts} onSelect={setChosenAttemptId} />

@@ -56,6 +56,39 @@ test("imports a signed-out trainee's attempt with its step marker", async () => 
   expect(getOpenDraft(context)).toMatchObject({inviteToken: 'invite-1', revision: 2, markerSecs: [expect.any(Number)]});
 });
 
+test.each([
+  ['their battery is low', (glasses) => glasses.setBatteryPercent(14)],
+  ['they’re full', (glasses) => glasses.setStorageFull(true)],
+])('says that the glasses stopped because %s', async (reason, stopGlasses) => {
+  const {glasses} = await startRecording();
+
+  stopGlasses(glasses);
+  await passTime(5_000);
+
+  expect(screen.getByText(new RegExp(`^The glasses stopped because ${reason}`))).toBeOnTheScreen();
+});
+
+test('does not blame a low battery when the wearer pressed the button', async () => {
+  const context = await startRecording();
+  context.glasses.setBatteryPercent(15);
+
+  context.glasses.pressButton('short');
+  await passTime(5_000);
+
+  expect(getOpenDraft(context).endReason).toBe('stopped');
+});
+
+test('Undo removes the one marker of a double tap', async () => {
+  const context = await startRecording();
+  await pressControl('Next step', {waitMs: 0});
+  await pressControl('Next step');
+
+  await pressControl('Undo');
+  await pressControl('Stop', {waitMs: 3_000});
+
+  expect(getOpenDraft(context).markerSecs).toEqual([]);
+});
+
 test('imports a recording that ends in the background only once the app is in the foreground', async () => {
   const context = await startRecording();
   act(() => context.platform.controls.setForeground(false));

@@ -62,7 +62,8 @@ export async function openConnection({bluetooth, events, device, isPairing}) {
       onDisconnect: handleDisconnect,
     });
   } catch (error) {
-    throw new GlassesError('not_connected', `BLE connection failed: ${error.message}`, {cause: error});
+    const code = error.code === 'stale_pairing' ? error.code : 'not_connected';
+    throw new GlassesError(code, `BLE connection failed: ${error.message}`, {cause: error});
   }
 
   try {

@@ -54,7 +54,7 @@ export function createConnectionManager({driver, store, onConnected}) {
   function handleConnectFailure(error) {
     failureCount += 1;
     refusalCount = error.code === 'pairing_refused' ? refusalCount + 1 : 0;
-    if (refusalCount >= MAX_REFUSAL_COUNT) {
+    if (refusalCount >= MAX_REFUSAL_COUNT || error.code === 'stale_pairing') {
       setStatus('refused');
     } else {
       setStatus('disconnected');

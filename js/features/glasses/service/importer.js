@@ -6,6 +6,7 @@ import {getDurationErrorCode} from '../durationLimits';
 import {GlassesError} from '../GlassesError';
 import {glassesActions, isRecordingOwnedBy, selectRecordings} from '../glassesSlice';
 import {downloadFile} from './downloads';
+import {fetchEndReason} from './endReasons';
 
 // A capture is listed only after the glasses have checked the integrity of the whole file.
 const LOOKUP_ATTEMPT_COUNT = 30;
@@ -22,7 +23,7 @@ export function createImporter({hotspot, files, uploadQueue, store}) {
     return detailedFile.durationSec;
   }
 
-  async function createDraft(file, {target, markerSecs, onProgress, signal}) {
+  async function createDraft(file, {target, markerSecs, endReason, onProgress, signal}) {
     const durationSec = file.hasDetails ? file.durationSec : await fetchDurationSec(file, signal);
     const durationErrorCode = getDurationErrorCode({durationSec});
     if (durationErrorCode) {
@@ -34,7 +35,7 @@ export function createImporter({hotspot, files, uploadQueue, store}) {
     );
     // A marker set during a disconnection can be later than the end of the video.
     const validMarkerSecs = markerSecs.filter((markerSec) => markerSec < (durationSec ?? MAX_DURATION_SEC));
-    return uploadQueue.importDraft({target, sourceName, durationSec, markerSecs: validMarkerSecs});
+    return uploadQueue.importDraft({target, sourceName, durationSec, markerSecs: validMarkerSecs, endReason});
   }
 
   /**
@@ -56,9 +57,11 @@ export function createImporter({hotspot, files, uploadQueue, store}) {
   async function importRecording(recording, {onProgress, signal}) {
     const {localId, target, markerSecs} = recording;
     try {
-      const draftId = await hotspot.runOnHotspot(async (fileClient) =>
-        createDraft(await waitForCapture(fileClient, recording, signal), {target, markerSecs, onProgress, signal}),
-      );
+      const draftId = await hotspot.runOnHotspot(async (fileClient) => {
+        const file = await waitForCapture(fileClient, recording, signal);
+        const endReason = await fetchEndReason(recording, fileClient);
+        return createDraft(file, {target, markerSecs, endReason, onProgress, signal});
+      });
       store.dispatch(glassesActions.recordingRemoved(localId));
       return draftId;
     } catch (error) {

@@ -1,7 +1,8 @@
 import uuid from 'react-native-uuid';
 import {ignoreError} from '../async';
 import {GlassesError} from '../GlassesError';
-import {glassesActions, isInProgress, selectRecordings} from '../glassesSlice';
+import {glassesActions, isInProgress, selectGlasses, selectRecordings} from '../glassesSlice';
+import {inferEndReason} from './endReasons';
 
 // The glasses send a stop notification once, so each button press is followed by a status query.
 const BUTTON_QUERY_DELAY_MS = 3_000;
@@ -13,6 +14,8 @@ export function createRecordingController({driver, connections, store}) {
   /** `{target, userId}` of the open recorder screen, which adopts a recording that the button starts. */
   let owner = null;
   let buttonQueryTimer = null;
+  /** The recording during which the camera button was last pressed. */
+  let pressedLocalId = null;
 
   const findRecording = (isMatch) => selectRecordings(store.getState()).find(isMatch);
   const getActiveRecording = () => findRecording(isInProgress);
@@ -49,7 +52,15 @@ export function createRecordingController({driver, connections, store}) {
       findRecording((known) => recordingId && known.recordingId === recordingId) ??
       findRecording((known) => isInProgress(known) && !(recordingId && known.recordingId));
     if (recording && recording.status !== 'starting') {
-      updateRecording(recording, {status, recordingId: recording.recordingId ?? recordingId});
+      const isRequested = recording.status === 'stopping' || recording.localId === pressedLocalId;
+      const endReason = isRequested
+        ? 'stopped'
+        : inferEndReason(recording, selectGlasses(store.getState()).deviceStatus);
+      updateRecording(recording, {
+        status,
+        recordingId: recording.recordingId ?? recordingId,
+        endReason: recording.endReason ?? endReason,
+      });
     }
   }
 
@@ -111,7 +122,7 @@ export function createRecordingController({driver, connections, store}) {
     try {
       await connection.stopRecording();
       if (isStopping()) {
-        updateRecording(recording, {status: 'stopped'});
+        updateRecording(recording, {status: 'stopped', endReason: 'stopped'});
       }
     } catch (error) {
       if (isStopping()) {
@@ -145,6 +156,7 @@ export function createRecordingController({driver, connections, store}) {
   driver.events.on('recordingFailed', (event) => handleEndedRecording(event, 'failed'));
   driver.events.on('buttonPressed', () => {
     const recording = getActiveRecording();
+    pressedLocalId = recording?.localId;
     clearTimeout(buttonQueryTimer);
     buttonQueryTimer = setTimeout(() => completeButtonPress(recording).catch(ignoreError), BUTTON_QUERY_DELAY_MS);
   });

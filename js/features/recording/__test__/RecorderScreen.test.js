@@ -75,6 +75,26 @@ describe('recording', () => {
     expect(listUploads(app)[0].markerSecs.map(Math.floor)).toEqual([7]);
   });
 
+  test('a double tap on Next step stores one marker', async () => {
+    const app = await startRecording(7);
+
+    await pressButton(app, 'Next step');
+    await pressButton(app, 'Next step');
+
+    expect(listUploads(app)[0].markerSecs).toHaveLength(1);
+  });
+
+  test('Undo removes the last marker', async () => {
+    const app = await startRecording(7);
+    await pressButton(app, 'Next step');
+    await advanceSeconds(5);
+    await pressButton(app, 'Next step');
+
+    await pressButton(app, 'Undo');
+
+    expect(listUploads(app)[0].markerSecs.map(Math.floor)).toEqual([7]);
+  });
+
   test('the light is a switch', async () => {
     const {user} = await openRecorder();
 

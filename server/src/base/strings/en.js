@@ -130,6 +130,7 @@ export const en = {
   'recorder.start': 'Start',
   'recorder.stop': 'Stop',
   'recorder.resume': 'Resume',
+  'recorder.previousStep': 'Previous step',
   'recorder.switchCamera': 'Switch camera',
 
   'draft.title': 'Ready to send?',

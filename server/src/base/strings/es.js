@@ -133,6 +133,7 @@ export const es = {
   'recorder.start': 'Empezar',
   'recorder.stop': 'Detener',
   'recorder.resume': 'Reanudar',
+  'recorder.previousStep': 'Paso anterior',
   'recorder.switchCamera': 'Cambiar de cámara',
 
   'draft.title': '¿Lo enviamos?',

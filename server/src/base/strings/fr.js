@@ -136,6 +136,7 @@ export const fr = {
   'recorder.start': 'Démarrer',
   'recorder.stop': 'Arrêter',
   'recorder.resume': 'Reprendre',
+  'recorder.previousStep': 'Étape précédente',
   'recorder.switchCamera': 'Changer de caméra',
 
   'draft.title': 'On l’envoie\u00a0?',

@@ -114,6 +114,11 @@ export default {
       title: 'The glasses refuse this phone',
       message: 'They may be paired with another phone. Forget them here, then pair again.',
     },
+    stale_pairing: {
+      title: 'This phone remembers an old pairing',
+      message:
+        'In the phone’s Settings, open Bluetooth, choose the glasses and tap Forget This Device. Then try again.',
+    },
     pairing_refused: {
       title: 'Pairing didn’t finish',
       message:

@@ -114,6 +114,11 @@ export default {
       title: 'Las gafas rechazan este teléfono',
       message: 'Puede que estén vinculadas a otro teléfono. Olvídalas aquí y vuelve a vincularlas.',
     },
+    stale_pairing: {
+      title: 'Este teléfono conserva una vinculación antigua',
+      message:
+        'En los Ajustes del teléfono, abre Bluetooth, elige las gafas y toca Omitir dispositivo. Luego reinténtalo.',
+    },
     pairing_refused: {
       title: 'No se completó la vinculación',
       message:

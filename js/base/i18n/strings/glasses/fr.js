@@ -117,6 +117,11 @@ export default {
       title: 'Les lunettes refusent ce téléphone',
       message: 'Elles sont peut-être associées à un autre téléphone. Oubliez-les ici, puis associez-les de nouveau.',
     },
+    stale_pairing: {
+      title: 'Ce téléphone garde une ancienne association',
+      message:
+        'Dans les Réglages du téléphone, ouvrez Bluetooth, choisissez les lunettes et touchez Oublier cet appareil. Réessayez ensuite.',
+    },
     pairing_refused: {
       title: 'L’association a échoué',
       message:

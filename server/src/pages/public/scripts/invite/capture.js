@@ -1,7 +1,8 @@
 import {MAX_DURATION_SEC} from './limits.js';
 
-// The server remuxes H.264 and must transcode anything else. Older Safari records MP4 only.
-const MIME_TYPES = ['video/webm;codecs=h264,opus', 'video/webm;codecs=vp8,opus', 'video/mp4'];
+// MP4 comes first because Safari 18.4 and 18.5 record WebM without its rotation (WebKit bug 290223).
+// The server remuxes H.264 and must transcode anything else.
+const MIME_TYPES = ['video/mp4', 'video/webm;codecs=h264,opus', 'video/webm;codecs=vp8,opus'];
 // 20 minutes at these rates take about 315 MB.
 const VIDEO_BITS_PER_SECOND = 2_000_000;
 const AUDIO_BITS_PER_SECOND = 96_000;
@@ -89,5 +90,6 @@ export function startCapture({stream, draftStore, onTick, onStop}) {
       resumedAtMs = performance.now();
     },
     addMarker: () => draft.markerSecs.push(getElapsedSec()),
+    removeLastMarker: () => draft.markerSecs.pop(),
   };
 }

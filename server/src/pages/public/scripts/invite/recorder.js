@@ -3,6 +3,19 @@ import {formatDuration} from '../duration.js';
 import {createWakeLock} from '../wakeLock.js';
 import {isCaptureSupported, openCamera, startCapture} from './capture.js';
 
+const DOUBLE_TAP_MS = 700;
+
+/** Returns a handler that calls `handleTap` for the first tap of a double tap only. */
+function ignoreDoubleTaps(handleTap) {
+  let lastTapMs = -Infinity;
+  return () => {
+    if (performance.now() - lastTapMs >= DOUBLE_TAP_MS) {
+      lastTapMs = performance.now();
+      handleTap();
+    }
+  };
+}
+
 function stopTracks(stream) {
   stream?.getTracks().forEach((track) => track.stop());
 }
@@ -31,6 +44,7 @@ export function createRecorder(dialog, {draftStore, onFinish, onFailure}) {
     stepIndex = index;
     showOnlyIndex(steps, index);
     steps[index].parentElement.scrollTop = 0;
+    getButton('previous-step').disabled = index === 0;
     getButton('next-step').disabled = index === steps.length - 1;
   }
 
@@ -43,7 +57,7 @@ export function createRecorder(dialog, {draftStore, onFinish, onFailure}) {
     preview.srcObject = null;
   }
 
-  function fail(failureCode) {
+  function reportFailure(failureCode) {
     dialog.close();
     onFailure(failureCode);
   }
@@ -61,7 +75,7 @@ export function createRecorder(dialog, {draftStore, onFinish, onFailure}) {
       preview.srcObject = stream;
       setState('ready', 'start');
     } catch (error) {
-      fail(error.name === 'NotAllowedError' ? 'camera_denied' : 'camera_unavailable');
+      reportFailure(error.name === 'NotAllowedError' ? 'camera_denied' : 'camera_unavailable');
     }
   }
 
@@ -76,7 +90,7 @@ export function createRecorder(dialog, {draftStore, onFinish, onFailure}) {
       capture = startCapture({stream: preview.srcObject, draftStore, onTick: showElapsedTime, onStop: handleStop});
       setState('recording', 'stop');
     } catch {
-      fail('recording_unsupported');
+      reportFailure('recording_unsupported');
     }
   }
 
@@ -92,10 +106,14 @@ export function createRecorder(dialog, {draftStore, onFinish, onFailure}) {
       capture.resume();
       setState('recording', 'pause');
     },
-    'next-step'() {
+    'next-step': ignoreDoubleTaps(() => {
       capture.addMarker();
       showStep(stepIndex + 1);
-    },
+    }),
+    'previous-step': ignoreDoubleTaps(() => {
+      capture.removeLastMarker();
+      showStep(stepIndex - 1);
+    }),
     'switch-camera'() {
       facingMode = facingMode === 'user' ? 'environment' : 'user';
       connectCamera();
