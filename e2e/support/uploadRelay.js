@@ -16,7 +16,8 @@ export async function startUploadRelay(serverUrl) {
     const body = await readBuffer(request);
     const forwarded = createRequest(`${serverUrl}${url}`, {method, headers, agent: false});
     forwarded.on('response', (reply) => reply.pipe(response.writeHead(reply.statusCode, reply.headers)));
-    forwarded.on('error', () => response.destroy());
+    // Closing the browser's connection too would make Chromium repeat the request.
+    forwarded.on('error', () => {});
     if (method !== 'PUT' || offsets.push(Number(headers['upload-offset'])) > 1) {
       forwarded.end(body);
       return;

@@ -36,8 +36,8 @@ async function readStoredVideo(upload) {
 }
 
 /** Sends the headers and first bytes of an 8-byte chunk, and waits until the server is storing it. */
-async function startStalledChunk(upload, firstBytes) {
-  const request = sendHttpRequest(`${server.url}/uploads/${upload.id}`, {
+async function startStalledChunk(upload, firstBytes, query = '') {
+  const request = sendHttpRequest(`${server.url}/uploads/${upload.id}${query}`, {
     method: 'PUT',
     headers: {
       Authorization: `Bearer ${user.token}`,
@@ -165,6 +165,17 @@ test('with skipStored, stores only the new bytes of a repeated request', async (
 
   await send(upload, 2, 'cdefgh').query({skipStored: true}).expect(200);
 
+  assert.equal(String(await readStoredVideo(upload)), 'abcdefgh');
+});
+
+test('with skipStored, completes although other bytes are stored while it arrives', async () => {
+  const upload = await startUpload(8);
+  const repeatedRequest = await startStalledChunk(upload, 'ab', '?skipStored=true');
+  await send(upload, 0, 'abcde');
+
+  const [response] = await once(repeatedRequest.end('cdefgh'), 'response');
+
+  assert.equal(response.resume().statusCode, 200);
   assert.equal(String(await readStoredVideo(upload)), 'abcdefgh');
 });
 

@@ -49,47 +49,61 @@ function commitChunk(knex, upload, {offset, byteCount, storageKey}) {
       await requireChunkQuota(transaction, assetId);
     }
     await transaction('uploadChunks').insert({assetId, startOffset: offset, storageKey});
-    const [updatedUpload] = await transaction('uploads')
+    await transaction('uploads')
       .where({assetId})
-      .update({receivedBytes, status: isComplete ? 'received' : 'receiving', updatedAt: transaction.fn.now()}, '*');
+      .update({receivedBytes, status: isComplete ? 'received' : 'receiving', updatedAt: transaction.fn.now()});
     if (isComplete) {
       await startProcessing(transaction, kind, parent);
     }
-    return updatedUpload;
   });
 }
 
 /**
- * No lock is held while bytes arrive: each request writes its own object and the first to finish is kept, so a stalled
- * request, in this process or another, never blocks the one that resumes the upload.
+ * Stores `source` at `offset`, and returns its length. No lock is held while bytes arrive: each request writes its own
+ * object and the first to finish is kept, so a stalled request, in any process, never blocks the one that resumes.
  */
-async function appendChunk({knex, storage}, upload, source) {
+async function appendChunk(dependencies, upload, {offset, source, shouldSkipStored}) {
+  const {knex, storage} = dependencies;
   const storageKey = `${getChunkPrefix(upload.assetId)}/${randomUUID()}`;
   const byteCount = await storeChunk(storage, storageKey, source);
+
+  async function appendUnstoredPart(error) {
+    const overlapBytes = error.code === 'offset_mismatch' ? error.details.offset - offset : 0;
+    if (!shouldSkipStored || overlapBytes <= 0) {
+      throw error;
+    }
+    if (overlapBytes < byteCount) {
+      const part = await storage.read(storageKey, {start: overlapBytes, end: byteCount - 1});
+      await appendChunk(dependencies, upload, {offset: offset + overlapBytes, source: part, shouldSkipStored});
+    }
+  }
+
   try {
-    return await commitChunk(knex, upload, {offset: upload.receivedBytes, byteCount, storageKey});
+    await commitChunk(knex, upload, {offset, byteCount, storageKey});
   } catch (error) {
     // After a database error the commit may have happened, so the object must stay.
-    if (error instanceof ApiError) {
-      await storage.delete(storageKey);
+    if (!(error instanceof ApiError)) {
+      throw error;
     }
-    throw error;
+    await appendUnstoredPart(error).finally(() => storage.delete(storageKey));
   }
+  return byteCount;
 }
 
 /**
  * Stores the bytes of `source`, which start at `offset`, as far as they arrive, and returns the updated upload.
- * With `shouldSkipStored`, `offset` may be below the stored offset: iOS repeats a broken request from its first byte.
+ * With `shouldSkipStored` they may overlap stored bytes: iOS repeats a broken request from its first byte, and the
+ * broken one can be committed while the repetition arrives.
  */
 export async function appendBytes(dependencies, upload, {offset, source, shouldSkipStored}) {
-  const skipBytes = shouldSkipStored ? Math.max(0, upload.receivedBytes - offset) : 0;
-  requireOffset(upload, offset + skipBytes);
-  let updatedUpload = upload;
-  for await (const chunk of splitIntoChunks(source, {skipBytes, maxBytes: upload.sizeBytes - upload.receivedBytes})) {
-    updatedUpload = await appendChunk(dependencies, updatedUpload, chunk);
+  requireOffset(upload, shouldSkipStored ? Math.max(offset, upload.receivedBytes) : offset);
+  let position = offset;
+  for await (const chunk of splitIntoChunks(source, upload.sizeBytes - offset)) {
+    position += await appendChunk(dependencies, upload, {offset: position, source: chunk, shouldSkipStored});
   }
-  if (updatedUpload === upload && skipBytes === 0) {
+  if (position === offset) {
     throw new ApiError('invalid_request', `request body at offset ${offset} is empty`);
   }
-  return updatedUpload;
+  const updatedUpload = await dependencies.knex('uploads').where({assetId: upload.assetId}).first();
+  return requireFound(updatedUpload, `upload ${upload.id}`);
 }

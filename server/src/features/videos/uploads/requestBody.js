@@ -3,16 +3,10 @@ import {ApiError} from '../../../base/errors.js';
 /** A longer request is stored as several chunks, so that most of it survives a crash of this process. */
 export const MAX_CHUNK_BYTES = 8 * 1024 * 1024;
 
-/** Yields the buffers of `source` after its first `skipBytes`. A broken connection ends them without an error. */
-async function* readBuffers(source, skipBytes) {
-  let position = 0;
+/** Yields the buffers of `source`. A broken connection ends them without an error. */
+async function* readBuffers(source) {
   try {
-    for await (const buffer of source) {
-      if (position + buffer.length > skipBytes) {
-        yield buffer.subarray(Math.max(0, skipBytes - position));
-      }
-      position += buffer.length;
-    }
+    yield* source;
   } catch (error) {
     if (!['ECONNRESET', 'ERR_STREAM_PREMATURE_CLOSE'].includes(error.code)) {
       throw error;
@@ -21,11 +15,11 @@ async function* readBuffers(source, skipBytes) {
 }
 
 /**
- * Splits a request's body, without its first `skipBytes`, into non-empty chunks of about MAX_CHUNK_BYTES. Each chunk
- * is an async iterable that must be read to its end before the next one, and throws if the total exceeds `maxBytes`.
+ * Splits a request's body into non-empty chunks of about MAX_CHUNK_BYTES. Each chunk is an
+ * async iterable that must be read to its end before the next one, and throws if the total exceeds `maxBytes`.
  */
-export async function* splitIntoChunks(source, {skipBytes, maxBytes}) {
-  const buffers = readBuffers(source, skipBytes);
+export async function* splitIntoChunks(source, maxBytes) {
+  const buffers = readBuffers(source);
   let totalBytes = 0;
 
   async function* readChunk(firstBuffer) {
