@@ -1,7 +1,7 @@
 // Recognizes the expert's own video after re-encoding or trimming. A second take may have the same room, words and
 // length, but nobody repeats the timing of every word or movement.
 import {getSum} from '../statistics.js';
-import {listWords} from '../generation/transcript/words.js';
+import {tokenizeTranscript} from '../language/tokens.js';
 import {centerFrames, hasActivity, measureSceneSimilarity} from './picture/scene.js';
 import {computeQuantile, findBest, findNearestFrame, pickEvenly} from './selection.js';
 import {computeDotProduct} from '../vectors.js';
@@ -21,7 +21,7 @@ const FINE_INTERVAL_SEC = 0.125;
 /** Returns the share of the shorter narration's words that the other has at the same time, after the best shift. */
 function measureWordSynchrony(referenceWords, attemptWords) {
   const shifts = attemptWords.flatMap((word) =>
-    referenceWords.filter(({text}) => text === word.text).map(({startSec}) => startSec - word.startSec),
+    referenceWords.filter((other) => other.word === word.word).map(({startSec}) => startSec - word.startSec),
   );
   shifts.sort((first, second) => first - second);
   let windowStart = 0;
@@ -36,8 +36,8 @@ function measureWordSynchrony(referenceWords, attemptWords) {
 }
 
 function hasSameSpeech(reference, attempt) {
-  const referenceWords = listWords(reference.transcript);
-  const attemptWords = listWords(attempt.transcript);
+  const referenceWords = tokenizeTranscript(reference.transcript).flat();
+  const attemptWords = tokenizeTranscript(attempt.transcript).flat();
   return (
     Math.min(referenceWords.length, attemptWords.length) >= MIN_WORD_COUNT &&
     measureWordSynchrony(referenceWords, attemptWords) >= MIN_SYNCHRONOUS_WORD_SHARE

@@ -1,7 +1,8 @@
 // Decides whether an attempt can be scored at all, and which of its narration and picture can be used.
 import {AnalysisError} from '../../base/AnalysisError.js';
 import {isCopyOfReference} from './copyDetection.js';
-import {scoreRelevance} from './narration/relevance.js';
+import {scoreFeatures} from './narration/model.js';
+import {listRelevanceFeatures} from './narration/relevance.js';
 import {hasActivity, measureSceneSimilarity} from './picture/scene.js';
 import {computeQuantile} from './selection.js';
 
@@ -13,6 +14,19 @@ const MIN_CERTAIN_RELEVANCE = 3;
 // A loose paraphrase cannot show that this is the right job, but it still helps once the picture has shown that.
 const MIN_USEFUL_RELEVANCE = -3;
 const MIN_SEEN_SHARE = 0.5;
+
+/**
+ * @typedef {object} Sources What the attempt has, and what of it is about this procedure.
+ * @property {boolean} hasNarration
+ * @property {boolean} isOnTopic The narration alone shows that this is the right procedure.
+ * @property {boolean} mayBeUnrelated Neither the narration nor the picture shows that beyond doubt.
+ * @property {boolean} usesNarration
+ * @property {boolean} hasPicture
+ * @property {boolean} usesPicture
+ * @property {boolean} hasOtherLanguage A narration is not in English, so negations and conflicts would go unnoticed.
+ */
+
+const getLanguage = ({transcript, language}) => (transcript.length > 0 && language) || 'en';
 
 function isDark({frames}) {
   const brightnesses = frames.map(({brightness}) => brightness);
@@ -41,10 +55,10 @@ export async function assertUsableAttempt({reference, attempt}) {
 }
 
 /**
- * @returns {Promise<import('./index.js').Sources>} At least one source is used.
- * @throws {AnalysisError} video_is_reference, video_too_dark, video_unusable or video_unrelated.
+ * @returns {Promise<Sources>} At least one source is used.
+ * @throws {AnalysisError} video_is_reference, video_too_dark, video_still, video_unusable or video_unrelated.
  */
-export async function screenAttempt({reference, attempt, profiles, backgroundProfile, statements}) {
+export async function screenAttempt({reference, attempt, procedure, statements, model}) {
   await assertUsableAttempt({reference, attempt});
   const canComparePicture = hasActivity(reference.frames) && hasActivity(attempt.frames);
   if (statements.length === 0 && !canComparePicture) {
@@ -52,19 +66,24 @@ export async function screenAttempt({reference, attempt, profiles, backgroundPro
     throw new AnalysisError('video_unusable', message);
   }
   const sceneSimilarity = canComparePicture ? measureSceneSimilarity(reference.frames, attempt.frames) : 0;
-  const relevance = scoreRelevance(statements, profiles, backgroundProfile);
+  const features = listRelevanceFeatures(statements, procedure);
+  const relevance = features ? scoreFeatures(model.relevance, features) : -Infinity;
+  // Words in another language than the expert's match nothing, whatever they are about.
+  const isComparable = getLanguage(attempt) === getLanguage(reference) || relevance >= MIN_RELEVANCE;
   if (relevance < MIN_RELEVANCE && sceneSimilarity < MIN_SCENE_SIMILARITY) {
     throw new AnalysisError(
-      'video_unrelated',
+      isComparable || statements.length === 0 ? 'video_unrelated' : 'video_unusable',
       `relevance ${relevance.toFixed(2)} is below ${MIN_RELEVANCE}, ` +
         `and sceneSimilarity ${sceneSimilarity.toFixed(2)} is below ${MIN_SCENE_SIMILARITY}`,
     );
   }
   return {
-    hasNarration: statements.length > 0,
+    hasNarration: statements.length > 0 && isComparable,
+    hasOtherLanguage:
+      statements.length > 0 && [attempt, reference].some((recording) => getLanguage(recording) !== 'en'),
     isOnTopic: relevance >= MIN_RELEVANCE,
     mayBeUnrelated: relevance < MIN_CERTAIN_RELEVANCE && sceneSimilarity < MIN_SCENE_SIMILARITY,
-    usesNarration: relevance >= MIN_USEFUL_RELEVANCE,
+    usesNarration: isComparable && relevance >= MIN_USEFUL_RELEVANCE,
     hasPicture: attempt.frames.length > 0,
     usesPicture: sceneSimilarity >= MIN_SCENE_SIMILARITY,
   };

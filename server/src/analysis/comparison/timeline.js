@@ -5,7 +5,7 @@ import {hasTimes} from './picture/scoredFrames.js';
 // Costs of starting a step, in natural logarithms of odds.
 const MID_SENTENCE_COST = 3;
 // The more a trainee talks, the likelier it is that some sentence fits a step by chance.
-const TALK_COST_WEIGHT = 1.5;
+const SENTENCE_COUNT_COST_WEIGHT = 1.5;
 // Every interval has frames, so a segment that starts at a frame is weaker evidence than one that starts at a sentence.
 const FRAME_COST = 2.5;
 
@@ -20,13 +20,13 @@ function listExpectedSecs(steps, reference, attempt) {
 /** Merges statements and frames into one sequence. Each lasts until the next, so a segment has no gaps. */
 function listObservations({statements, scoredFrames, stepCount, durationSec}) {
   const sentenceCount = statements.filter(({startsSentence}) => startsSentence).length;
-  const talkCost = TALK_COST_WEIGHT * Math.log(Math.max(1, sentenceCount / stepCount));
+  const sentenceCountCost = SENTENCE_COUNT_COST_WEIGHT * Math.log(Math.max(1, sentenceCount / stepCount));
   const observations = [
     ...statements.map((statement) => ({
       statement,
       timeSec: statement.startSec,
       stepScores: statement.stepScores,
-      startCost: talkCost + (statement.startsSentence ? 0 : MID_SENTENCE_COST),
+      startCost: sentenceCountCost + (statement.startsSentence ? 0 : MID_SENTENCE_COST),
     })),
     ...scoredFrames.map((frame) => ({
       frame,

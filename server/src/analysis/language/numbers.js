@@ -25,6 +25,11 @@ export const SHORT_HUNDREDS = `${DIGIT} (?:${TWO_DIGITS}|oh ${DIGIT})`;
 /** "Half", "a quarter" and "point five", which are numbers only before a unit. */
 export const BARE_FRACTION = `(?:a )?(?:half|quarter)\\b|an? ${DENOMINATOR}|${DECIMALS}`;
 export const NUMBER = `${BELOW_HUNDRED}[ -]${DENOMINATOR}|(?:${WRITTEN}|${INTEGER}(?: ${DECIMALS})?)(?: and a (?:half|quarter)\\b)?`;
+/** Matches every text that has a number, in a fraction of the time that the full grammar takes. */
+export const NUMBER_HINT = RegExp(
+  `\\d|\\b(${[...VALUES.keys(), ...Object.keys(DENOMINATORS)].join('|')}|hundred|thousand)`,
+  'i',
+);
 
 function parseInteger(words) {
   let [thousands, rest] = [0, 0];

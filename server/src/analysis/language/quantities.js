@@ -1,5 +1,5 @@
 import {readWordList} from './wordLists.js';
-import {BARE_FRACTION, formatNumber, NUMBER, parseNumber, SHORT_HUNDREDS} from './numbers.js';
+import {BARE_FRACTION, formatNumber, NUMBER, NUMBER_HINT, parseNumber, SHORT_HUNDREDS} from './numbers.js';
 
 /**
  * @typedef {object} Quantity
@@ -28,7 +28,7 @@ const UNIT = `(?:${UNIT_SOURCES.join('|')})(?!\\p{L})`;
 const UNIT_LINK = '(?:(?: of)? an? |[ -]?)';
 // "Two fifty millimeter bolts" are two bolts, but "two fifty grams" are 250 grams.
 const VALUE = `(?:${SHORT_HUNDREDS}(?![ -]${UNIT}(?<!s|psi))|${NUMBER}|(?:${BARE_FRACTION})(?=${UNIT_LINK}${UNIT}))`;
-const LOWER_BOUND = 'at least|no less than|a minimum of|more than|above';
+const LOWER_BOUND = 'at least|no less than|a minimum of|more than|above|over';
 const UPPER_BOUND = 'at most|no more than|a maximum of|less than|below|under';
 const QUANTITY_PATTERN = new RegExp(
   `(?<![\\p{L}\\d.:/-])(?:(?<lowerBound>${LOWER_BOUND}) |(?<upperBound>${UPPER_BOUND}) |(?<between>between ))?` +
@@ -64,7 +64,7 @@ function createQuantity(match) {
 
 /** @returns {Quantity[]} Every number of `text`, in digits or English words, in order. */
 export function listQuantities(text) {
-  return [...text.matchAll(QUANTITY_PATTERN)].map(createQuantity);
+  return NUMBER_HINT.test(text) ? [...text.matchAll(QUANTITY_PATTERN)].map(createQuantity) : [];
 }
 
 /**

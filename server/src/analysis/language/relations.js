@@ -1,4 +1,4 @@
-// Synonyms and opposites, by stem.
+// Synonyms, associations and opposites, by stem.
 import {readWordList} from './wordLists.js';
 import {getStem} from './words.js';
 
@@ -15,11 +15,14 @@ function indexPairs(groupPairs) {
   return partnersByStem;
 }
 
-const SYNONYMS = indexPairs(readEntries('synonyms').map((entry) => [getStems(entry), getStems(entry)]));
+const indexGroups = (name) => indexPairs(readEntries(name).map((entry) => [getStems(entry), getStems(entry)]));
+
+const SYNONYMS = indexGroups('synonyms');
+const ASSOCIATIONS = indexGroups('associations');
 const OPPOSITES = indexPairs(
   readEntries('opposites')
     .map((entry) => entry.split('/').map(getStems))
-    .flatMap((sides) => [sides, sides.toReversed()]),
+    .flatMap((sides) => sides.map((side, index) => [side, sides.toSpliced(index, 1).flat()])),
 );
 
 /** Stems that all trades use. */
@@ -31,4 +34,15 @@ export function areSynonyms(firstStem, secondStem) {
 
 export function areOpposites(firstStem, secondStem) {
   return OPPOSITES.get(firstStem)?.has(secondStem) ?? false;
+}
+
+/** True for words of one kind of action, such as "unplug" and "cord". */
+export function areAssociated(firstStem, secondStem) {
+  return ASSOCIATIONS.get(firstStem)?.has(secondStem) ?? false;
+}
+
+/** True for words on the same side of a contrast: "warm" and "hot" both exclude "cold". */
+export function shareOpposite(firstStem, secondStem) {
+  const opposites = [...(OPPOSITES.get(firstStem) ?? [])];
+  return !areOpposites(firstStem, secondStem) && opposites.some((opposite) => areOpposites(secondStem, opposite));
 }

@@ -1,7 +1,7 @@
 // GloVe word vectors by stem, most frequent first. scripts/build-word-vectors.js writes the two files.
 import fs from 'node:fs';
 import {readWordList} from './wordLists.js';
-import {averageVectors, computeDotProduct, normalizeVector} from '../vectors.js';
+import {computeDotProduct, normalizeVector} from '../vectors.js';
 
 const DIMENSION_COUNT = 100;
 // Stems of this rank or rarer count in full.
@@ -31,8 +31,12 @@ export function compareWords(firstStem, secondStem) {
 
 /** Returns a unit vector for the subject of a text, or a zero vector if no stem is known. */
 export function createTopicVector(stems) {
-  const vectors = stems
-    .filter((stem) => ENTRIES.has(stem))
-    .map((stem) => ENTRIES.get(stem).vector.map((value) => value * getRarity(stem) ** 2));
-  return vectors.length === 0 ? new Float32Array(DIMENSION_COUNT) : normalizeVector(averageVectors(vectors));
+  const sum = new Float32Array(DIMENSION_COUNT);
+  for (const stem of stems.filter((candidate) => ENTRIES.has(candidate))) {
+    const [{vector}, weight] = [ENTRIES.get(stem), getRarity(stem) ** 2];
+    for (let index = 0; index < DIMENSION_COUNT; index += 1) {
+      sum[index] += weight * vector[index];
+    }
+  }
+  return normalizeVector(sum);
 }

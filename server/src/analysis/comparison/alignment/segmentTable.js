@@ -2,7 +2,7 @@ import {getSegmentIndex} from './segmentation.js';
 
 // Scores and costs are natural logarithms of odds.
 const SKIP_COST = 3.4;
-const DURATION_WEIGHT = 1.5;
+const DURATION_WEIGHT = 0.7;
 const MAX_DURATION_COST = 4;
 const MARKER_TOLERANCE_SEC = 3;
 const UNMARKED_START_COST = 1;

@@ -1,73 +1,77 @@
-import {computeLogit, getSum} from '../../statistics.js';
-import {extractTerms, getTermWeight, matchTerm, measureOverlap} from './terms.js';
+// Whether a trainee's words cover only a part of a step. People paraphrase freely, so a missing word says little. It
+// says more if they name fewer things than the step has, match one part but not another, and use no other words that
+// could stand for it.
+import {joinWords} from '../../language/tokens.js';
+import {getSum} from '../../statistics.js';
+import {findBest} from '../selection.js';
+import {extractTerms, getTermWeight, matchTerm, measureOverlap, sumMatchedWeight} from './terms.js';
 
-// Weights of a logistic model, in the order of the features in `assessCoverage`; the last is the bias.
-// benchmark/comparison.js measures a change.
-const WEIGHTS = [1.3, 2.7, 0.85, 1.2, 1.4, 0.9, -1.3, 1.3, -4.5];
-const MIN_MENTIONED_COVERAGE = 0.5;
-const LIMIT_PATTERN = /\b(only|just|half|halfway|partly|partway|some of|one of)\b/;
+const MAX_MISSING_COVERAGE = 0.4;
 
 const sumTermWeights = (terms) => getSum(terms.map(getTermWeight));
-const listDistinctTerms = (clauses) => [...new Set(clauses.flatMap(({terms}) => terms))];
 
-/** Returns the terms of each thing that a text lists: "the pin and the clip" has two. */
-function splitItems(text) {
-  return text
-    .split(/\b(?:and|then|plus)\b/i)
-    .map(extractTerms)
-    .filter((terms) => terms.length > 0);
+/** Returns each thing that `tokens` list: "the pin and the clip" has two. */
+function splitItems({tokens}) {
+  const groups = [[]];
+  for (const token of tokens) {
+    const isConjunction = /^(and|then|plus)$/.test(token.word);
+    groups.at(-1).push(...(isConjunction ? [] : [token]));
+    groups.push(...(isConjunction || token.punctuation ? [[]] : []));
+  }
+  return groups.map((group) => ({tokens: group, terms: extractTerms(group)})).filter(({terms}) => terms.length > 0);
 }
 
-/** Terms that several groups share, such as the object of two actions, do not show that either one was done. */
-function removeSharedTerms(groups) {
-  return groups.map((terms) => {
-    const ownTerms = terms.filter((term) => groups.every((other) => other === terms || !other.includes(term)));
-    return ownTerms.length > 0 ? ownTerms : terms;
+/** Terms that several parts share, such as the object of two actions, do not show that either one was done. */
+function measureParts(parts, spokenTerms) {
+  return parts.map((part) => {
+    const ownTerms = part.terms.filter((term) => parts.every((other) => other === part || !other.terms.includes(term)));
+    const terms = ownTerms.length > 0 ? ownTerms : part.terms;
+    const bestMatch = Math.max(...terms.map((term) => getTermWeight(term) * matchTerm(term, spokenTerms)));
+    return {...part, coverage: measureOverlap(terms, spokenTerms), bestMatch};
   });
 }
 
-/** A step that is done in part usually lacks its end. Both values are 0 for a step of one item. */
-function assessLastItem(actions, spokenTerms) {
-  const items = removeSharedTerms(actions.flatMap(({text}) => splitItems(text)));
-  if (items.length < 2) {
-    return {absence: 0, coverageDrop: 0};
-  }
-  return {
-    absence: 1 - Math.max(...items.at(-1).map((term) => getTermWeight(term) * matchTerm(term, spokenTerms))),
-    coverageDrop: measureOverlap(items[0], spokenTerms) - measureOverlap(items.at(-1), spokenTerms),
+function describeParts(name, parts, spokenItemCount) {
+  const coverages = parts.map(({coverage}) => coverage);
+  const features = {
+    Several: 1,
+    FewerNamed: spokenItemCount < parts.length,
+    OneNamed: spokenItemCount === 1,
+    Spread: Math.max(...coverages) - Math.min(...coverages),
+    BestMatch: Math.max(...parts.map(({bestMatch}) => bestMatch)),
+    WorstMatch: Math.min(...parts.map(({bestMatch}) => bestMatch)),
+    LastMatch: parts.at(-1)?.bestMatch,
+    Drop: coverages[0] - coverages.at(-1),
   };
+  return Object.fromEntries(
+    parts.length < 2 ? [] : Object.entries(features).map(([key, value]) => [name + key, value]),
+  );
 }
 
 /**
- * Estimates whether a trainee's statements cover only a part of a step. People paraphrase freely, so a missing word
- * says little. It says more if they name fewer things than the step has, match one action but not another, and use no
- * other words that could stand for it.
- *
  * @param {import('./statements.js').Statement[]} claims
  * @param {import('./stepProfiles.js').StepProfile} profile
- * @returns {{partialLogOdds: number, missingAction: ?import('./clauses.js').Clause}}
+ * @returns {{features: import('./model.js').Features, missingPart: ?{tokens: object[]}}}
  */
 export function assessCoverage(claims, {title, titleTerms, actions}) {
-  const spokenTerms = listDistinctTerms(claims);
-  const stepTerms = listDistinctTerms([{terms: titleTerms}, ...actions]);
-  const coverages = removeSharedTerms(actions.map(({terms}) => terms)).map((terms) =>
-    measureOverlap(terms, spokenTerms),
-  );
-  const minCoverage = Math.min(1, ...coverages);
-  const spokenItemCount = claims.flatMap(({text}) => splitItems(text)).length;
-  const titleItemCount = splitItems(title).length;
-  const lastItem = assessLastItem(actions, spokenTerms);
-  const unmatchedWeight = sumTermWeights(spokenTerms) * (1 - measureOverlap(spokenTerms, stepTerms));
-  const partialLogOdds = computeLogit(WEIGHTS, [
-    Number(spokenItemCount < Math.max(titleItemCount, actions.length)),
-    Number(spokenItemCount < titleItemCount),
-    Math.max(minCoverage, ...coverages) - minCoverage,
-    lastItem.absence,
-    lastItem.coverageDrop,
-    Math.log((1 + sumTermWeights(stepTerms)) / (1 + sumTermWeights(spokenTerms))),
-    Math.log(1 + unmatchedWeight),
-    Number(claims.some(({text}) => LIMIT_PATTERN.test(text))),
-  ]);
-  const isMentioned = minCoverage > MIN_MENTIONED_COVERAGE || actions.length < 2;
-  return {partialLogOdds, missingAction: isMentioned ? null : actions[coverages.indexOf(minCoverage)]};
+  const spokenTerms = [...new Set(claims.flatMap(({terms}) => terms))];
+  const stepTerms = [...new Set([...titleTerms, ...actions.flatMap(({terms}) => terms)])];
+  const spokenItemCount = claims.flatMap(splitItems).length;
+  const titleParts = measureParts(title.flatMap(splitItems), spokenTerms);
+  const actionParts = measureParts(actions, spokenTerms);
+  const features = {
+    ...describeParts('title', titleParts, spokenItemCount),
+    ...describeParts('action', actionParts, spokenItemCount),
+    ...describeParts('item', measureParts(actions.flatMap(splitItems), spokenTerms), spokenItemCount),
+    bias: 1,
+    severalNamed: spokenItemCount > 1,
+    matchedShare: measureOverlap(spokenTerms, stepTerms),
+    titleCoverage: measureOverlap(titleTerms, spokenTerms),
+    sizeRatio: Math.log((1 + sumTermWeights(stepTerms)) / (1 + sumTermWeights(spokenTerms))),
+    unmatchedWeight: Math.log(1 + sumTermWeights(spokenTerms) - sumMatchedWeight(spokenTerms, stepTerms)),
+    limitingWord: claims.some(({tokens}) => /\b(only|just)\b/.test(joinWords(tokens))),
+  };
+  const parts = [actionParts, titleParts].find(({length}) => length > 1) ?? [];
+  const weakestPart = findBest(parts, ({coverage}) => -coverage);
+  return {features, missingPart: weakestPart?.coverage <= MAX_MISSING_COVERAGE ? weakestPart : null};
 }

@@ -1,39 +1,37 @@
-import {computeLogit, getMean, getSum} from '../../statistics.js';
+// Whether a narration is about a procedure rather than about other work. A paraphrase may share few words with the
+// steps, but it has their topic, and the words that it does share come in their order.
+import {GENERIC_STEMS} from '../../language/relations.js';
+import {findActionVerb} from '../../language/verbs.js';
+import {createTopicVector} from '../../language/wordVectors.js';
+import {getMean, getSum} from '../../statistics.js';
 import {computeDotProduct, normalizeVector} from '../../vectors.js';
 import {measureStepOrder} from './stepOrder.js';
-import {GENERIC_TERMS, getTermWeight, isGenericTerm, isParticleTerm, matchTerm} from './terms.js';
-import {createTopicVector} from '../../language/wordVectors.js';
+import {getTermWeight, isParticle, matchTerm} from './terms.js';
 
-// Weights of a logistic model, in the order of the features in `scoreRelevance`; the last is the bias.
-// benchmark/comparison.js measures a change.
-const WEIGHTS = [9.7, 17.4, 8, 3, -4.7, 4.3];
 // Everyday words occur in every trade, so rare ones count for much more.
 const RARITY_EXPONENT = 3;
 // All trades lift, turn and wipe. They differ in what they handle.
 const GENERIC_TERM_WEIGHT = 0.4;
 // Order alone must not decide: other work can have the same outline, and a trainee can get the order wrong.
 const MAX_ORDER_SCORE = 0.8;
-
 // A longer narration matches more words by chance. Outside these sizes the effect is taken as constant.
 const MIN_VOCABULARY_SIZE = 26;
 const MAX_VOCABULARY_SIZE = 100;
 // Keeps one shared word in a very short narration from counting as a full match.
 const WEIGHT_SMOOTHING = 1;
-// Statements below these odds are small talk, which would dilute the topic.
-const MIN_WORK_TALK_ODDS = 0.37;
+// Statements below this probability are small talk, which would dilute the topic.
+const MIN_WORK_PROBABILITY = 0.2;
 
-const GENERIC_TOPIC = createTopicVector(GENERIC_TERMS);
+const GENERIC_TOPIC = createTopicVector([...GENERIC_STEMS]);
 
-const getSpecificity = (term) =>
-  getTermWeight(term) ** RARITY_EXPONENT * (isGenericTerm(term) ? GENERIC_TERM_WEIGHT : 1);
-const removeParticles = (terms) => terms.filter((term) => !isParticleTerm(term));
-const isWorkTalk = ({stepScores}) => getMean(stepScores.map(Math.exp)) > MIN_WORK_TALK_ODDS;
+const isGeneric = (term) => GENERIC_STEMS.has(term) || findActionVerb(term) !== null;
+const getSpecificity = (term) => getTermWeight(term) ** RARITY_EXPONENT * (isGeneric(term) ? GENERIC_TERM_WEIGHT : 1);
+const listContentTerms = (items) => items.flatMap(({terms}) => terms).filter((term) => !isParticle(term));
 const clampValue = (value, minimum, maximum) => Math.min(maximum, Math.max(minimum, value));
-const listDistinct = (terms) => [...new Set(terms)];
 
 /** Returns the share of `terms` that `otherTerms` match. A term that is repeated counts each time. */
 function measureMatchedShare(terms, otherTerms) {
-  const matchedWeight = getSum(terms.map((term) => getSpecificity(term) * matchTerm(term, otherTerms)));
+  const matchedWeight = getSum(terms.map((term) => getSpecificity(term) * matchTerm(term, otherTerms) ** 2));
   return matchedWeight / (WEIGHT_SMOOTHING + getSum(terms.map(getSpecificity)));
 }
 
@@ -45,32 +43,26 @@ function createSpecificTopic(terms) {
 }
 
 /**
- * Returns the log odds that a narration is about a procedure rather than about other work. A paraphrase may share few
- * words with the steps, but it has their topic, and the words that it does share come in their order.
- *
- * @param {import('./statements.js').Statement[]} statements
- * @param {import('./stepProfiles.js').StepProfile[]} profiles
- * @param {import('./stepProfiles.js').StepProfile} backgroundProfile
+ * @param {import('./statements.js').Statement[]} statements With `stepScores`.
+ * @returns {?import('./model.js').Features} Null if no statement is about work.
  */
-export function scoreRelevance(statements, profiles, backgroundProfile) {
-  const workStatements = statements.filter(isWorkTalk);
+export function listRelevanceFeatures(statements, {profiles, background}) {
+  const workStatements = statements.filter(({workProbability}) => workProbability > MIN_WORK_PROBABILITY);
   if (workStatements.length === 0) {
-    return -Infinity;
+    return null;
   }
-  const spokenTerms = removeParticles(workStatements.flatMap(({terms}) => terms));
-  const stepTerms = removeParticles(
-    profiles.flatMap(({weightsByTerm, titleTerms}) => [...weightsByTerm.keys(), ...titleTerms]),
-  );
-  const spokenVocabulary = listDistinct(spokenTerms);
-  const expertVocabulary = listDistinct([
-    ...stepTerms,
-    ...removeParticles([...backgroundProfile.weightsByTerm.keys()]),
-  ]);
-  return computeLogit(WEIGHTS, [
-    measureMatchedShare(spokenTerms, expertVocabulary),
-    measureMatchedShare(stepTerms, spokenVocabulary),
-    computeDotProduct(createSpecificTopic(spokenVocabulary), createSpecificTopic(expertVocabulary)),
-    clampValue(measureStepOrder(workStatements), -MAX_ORDER_SCORE, MAX_ORDER_SCORE),
-    Math.log(clampValue(spokenVocabulary.length, MIN_VOCABULARY_SIZE, MAX_VOCABULARY_SIZE)),
-  ]);
+  const spokenTerms = listContentTerms(workStatements);
+  const spokenVocabulary = [...new Set(spokenTerms)];
+  const expertVocabulary = [...new Set(listContentTerms([...profiles, background]))];
+  const stepTerms = listContentTerms(profiles.map(({terms, titleTerms}) => ({terms: [...terms, ...titleTerms]})));
+  const getBestScore = (stepIndex) => Math.max(0, ...workStatements.map(({stepScores}) => stepScores[stepIndex]));
+  return {
+    bias: 1,
+    spokenShare: measureMatchedShare(spokenTerms, expertVocabulary),
+    stepShare: measureMatchedShare(stepTerms, spokenVocabulary),
+    topic: computeDotProduct(createSpecificTopic(spokenVocabulary), createSpecificTopic(expertVocabulary)),
+    order: clampValue(measureStepOrder(workStatements), -MAX_ORDER_SCORE, MAX_ORDER_SCORE),
+    stepScore: getMean([...profiles.keys()].map(getBestScore)),
+    size: Math.log(clampValue(spokenVocabulary.length, MIN_VOCABULARY_SIZE, MAX_VOCABULARY_SIZE) / MIN_VOCABULARY_SIZE),
+  };
 }

@@ -1,99 +1,75 @@
-import {getMean, getSum} from '../../statistics.js';
-import {computeDotProduct} from '../../vectors.js';
-import {splitClauses} from './clauses.js';
-import {isDecline, isQuestion} from './declines.js';
-import {areOpposites, compareTerms, getTermWeight, measureOverlap} from './terms.js';
-import {createTopicVector} from '../../language/wordVectors.js';
-import {scoreWorkTalk} from './workTalk.js';
+import {parseText, parseTranscript} from '../../language/index.js';
+import {splitScopes} from '../../language/scopes.js';
+import {extractTerms, getTokenStem} from './terms.js';
 
 /**
- * @typedef {import('./clauses.js').Clause & {stepScores: number[], isDecline: boolean}} Statement
- * A clause of the trainee. Per step, `stepScores` is the log odds that it is about that step rather than about none.
+ * @typedef {import('../../language/scopes.js').Scope & {terms: string[], verbs: string[]}} Scope
+ *
+ * @typedef {object} Statement A part of a sentence that states about one action, with its reasons and results.
+ * @property {Scope[]} scopes
+ * @property {Scope[]} context All scopes of its sentence, and of a reply that follows it, such as "Probably not."
+ * @property {import('../../language/tokens.js').Token[]} tokens
+ * @property {string[]} terms
+ * @property {boolean} startsSentence
+ * @property {number} startSec
+ * @property {number} endSec
+ * @property {number[]} [stepScores] From `scoreStatements`.
  */
 
-// Weights of a log-linear model of which step a clause is about. benchmark/comparison.js measures a change.
-const TERM_SCALE = 3.5;
-const OPPOSITE_PENALTY = 1.2;
-const TOPIC_SCALE = 4;
-const LONG_STEP_PENALTY = 1;
-const STEP_SIZE_SMOOTHING = 5;
-// The share of clauses whose words point to the wrong step.
-const MISLEADING_SHARE = 0.1;
+const MAX_REPLY_PAUSE_SEC = 5;
+// Unpunctuated speech can run on for minutes.
+const MAX_STATEMENT_TOKEN_COUNT = 25;
 
-// A refusal that names a step is about the work, although it reports no action.
-const DECLINE_BONUS = 1;
-const MIN_NAMING_MATCH = 0.7;
-
-const MIN_CAUTION_OVERLAP = 0.7;
-
-function matchProfile(term, profile) {
-  return Math.max(0, ...[...profile.weightsByTerm].map(([stepTerm, weight]) => weight * compareTerms(term, stepTerm)));
+function listScopes(sentence) {
+  return splitScopes(sentence).map((scope) => ({
+    ...scope,
+    terms: extractTerms(scope.tokens),
+    verbs: scope.clauses.map(({action}) => getTokenStem(action.token)),
+  }));
 }
 
-/** A term counts for less the more steps it matches, and counts against a step whose title says the opposite. */
-function scoreTerm(term, profiles) {
-  const matches = profiles.map((profile) => matchProfile(term, profile));
-  const scale = TERM_SCALE / Math.sqrt(Math.max(1, getSum(matches.map((match) => match ** 2))));
-  return profiles.map(({weightsByTerm, titleTerms}, stepIndex) => {
-    const match = getTermWeight(term) * matches[stepIndex];
-    const isOpposite = !weightsByTerm.has(term) && titleTerms.some((titleTerm) => areOpposites(term, titleTerm));
-    return {match, logit: scale * match - (isOpposite ? OPPOSITE_PENALTY : 0)};
+function startsStatement(scope, currentScopes) {
+  const isLong = currentScopes.flatMap(({tokens}) => tokens).length >= MAX_STATEMENT_TOKEN_COUNT;
+  const hasAction = ({link, clauses, terms}) => link !== 'subordinate' && clauses.length > 0 && terms.length > 0;
+  return isLong || (scope.link === 'main' && hasAction(scope) && currentScopes.some(hasAction));
+}
+
+function splitSentence(context) {
+  const groups = [];
+  for (const scope of context) {
+    if (groups.length === 0 || startsStatement(scope, groups.at(-1))) {
+      groups.push([]);
+    }
+    groups.at(-1).push(scope);
+  }
+  return groups.map((scopes, index) => {
+    const tokens = scopes.flatMap((scope) => scope.tokens);
+    const terms = [...new Set(scopes.flatMap((scope) => scope.terms))];
+    const times = {startSec: tokens[0].startSec, endSec: tokens.at(-1).endSec};
+    return {scopes, context, tokens, terms, startsSentence: index === 0, ...times};
   });
 }
 
-/** Returns, per step, the logarithm of how many times likelier it is than the average step. */
-function contrastSteps(logits) {
-  const maxLogit = Math.max(...logits);
-  const weights = logits.map((logit) => Math.exp(logit - maxLogit));
-  const meanWeight = getMean(weights);
-  return weights.map((weight) => Math.log(MISLEADING_SHARE + ((1 - MISLEADING_SHARE) * weight) / meanWeight));
+function splitSentences(sentences) {
+  const contexts = [];
+  sentences.forEach((sentence, index) => {
+    const scopes = listScopes(sentence);
+    const isReply = index > 0 && sentence.startSec - sentences[index - 1].endSec <= MAX_REPLY_PAUSE_SEC;
+    if (scopes.some(({terms}) => terms.some((term) => !/^(nah|nope|wait|rememb)$/.test(term)) || !isReply)) {
+      contexts.push(scopes);
+    } else {
+      contexts.at(-1).push(...scopes);
+    }
+  });
+  return contexts.flatMap(splitSentence);
 }
 
-/** "Never touch the blade" repeats a caution of the SOP, and declines nothing. */
-function repeatsCaution(clause, profiles) {
-  return (
-    !/\b(i|we) (am|are|did|have|will|forgot)\b/.test(clause.text) &&
-    profiles.some(({negativeClauses}) =>
-      negativeClauses.some(({terms}) => measureOverlap(clause.terms, terms) >= MIN_CAUTION_OVERLAP),
-    )
-  );
+/** @returns {Statement[]} */
+export function listStatements(transcript) {
+  return splitSentences(parseTranscript(transcript));
 }
 
-function createStatement(clause, {profiles, scoresByTerm, stepTopics, procedure}) {
-  const sumTermScores = (key) =>
-    profiles.map((_, stepIndex) => getSum(clause.terms.map((term) => scoresByTerm.get(term)[stepIndex][key])));
-  const match = Math.max(...sumTermScores('match'));
-  const topic = createTopicVector(clause.terms);
-  const logits = sumTermScores('logit').map(
-    (termLogit, stepIndex) =>
-      termLogit +
-      TOPIC_SCALE * computeDotProduct(topic, stepTopics[stepIndex]) -
-      LONG_STEP_PENALTY * Math.log(STEP_SIZE_SMOOTHING + profiles[stepIndex].weightsByTerm.size),
-  );
-  const namesStep = match >= MIN_NAMING_MATCH;
-  const declines =
-    (isDecline(clause.text) || (namesStep && isQuestion(clause.text))) && !repeatsCaution(clause, profiles);
-  const clauseScore = scoreWorkTalk(clause, match, procedure) + (declines && namesStep ? DECLINE_BONUS : 0);
-  const stepContrasts = contrastSteps(logits).slice(0, -1);
-  return {...clause, stepScores: stepContrasts.map((contrast) => clauseScore + contrast), isDecline: declines};
-}
-
-/**
- * @param {object[]} transcript Of the attempt.
- * @param {import('./stepProfiles.js').StepProfile[]} stepProfiles
- * @param {import('./stepProfiles.js').StepProfile} backgroundProfile It competes with the steps for each clause.
- * @returns {Statement[]}
- */
-export function createStatements(transcript, stepProfiles, backgroundProfile) {
-  const profiles = [...stepProfiles, backgroundProfile];
-  const clauses = splitClauses(transcript).filter(({terms, text}) => terms.length > 0 || isDecline(text));
-  const terms = new Set(clauses.flatMap((clause) => clause.terms));
-  const procedureTerms = profiles.flatMap(({weightsByTerm}) => [...weightsByTerm.keys()]);
-  const context = {
-    procedure: {terms: new Set(procedureTerms), topic: createTopicVector(procedureTerms)},
-    profiles,
-    scoresByTerm: new Map([...terms].map((term) => [term, scoreTerm(term, profiles)])),
-    stepTopics: profiles.map(({weightsByTerm}) => createTopicVector([...weightsByTerm.keys()])),
-  };
-  return clauses.map((clause) => createStatement(clause, context));
+/** Splits written text, such as a step's detail, in the same way as speech. */
+export function listTextStatements(text) {
+  return splitSentences(text.split('\n').flatMap(parseText));
 }

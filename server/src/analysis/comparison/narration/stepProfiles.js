@@ -1,75 +1,77 @@
-import {splitClauses, splitTextClauses} from './clauses.js';
-import {isDecline} from './declines.js';
-import {extractTerms} from './terms.js';
+import {createTopicVector} from '../../language/wordVectors.js';
+import {listStatements, listTextStatements} from './statements.js';
 
 /**
- * @typedef {import('./clauses.js').Clause} Clause
+ * @typedef {import('./statements.js').Scope} Scope
  *
- * @typedef {object} StepProfile What a trainee may say while doing a step.
- * @property {string} title
- * @property {string} text The title and the detail.
- * @property {Map<string, number>} weightsByTerm
+ * @typedef {object} StepProfile What a step asks for, and what a trainee may say while doing it.
+ * @property {Scope[]} title
+ * @property {Scope[]} instructions The title and the detail, without what they forbid.
+ * @property {Scope[]} prohibitions Such as "Never touch the blade".
+ * @property {import('./statements.js').Statement[]} actions The separate things that the detail says to do.
  * @property {string[]} titleTerms
- * @property {Clause[]} actions The separate things that the step tells the trainee to do.
- * @property {Clause[]} negativeClauses Clauses that sound like a refusal, such as "Never touch the blade".
+ * @property {string[]} terms Also of the detail, the caution and the expert's words.
+ * @property {string[]} verbs Of the instructions.
+ * @property {Float32Array} topic
  */
 
-const TITLE_WEIGHT = 1;
-const DETAIL_WEIGHT = 0.9;
-const CONTEXT_WEIGHT = 0.6;
-// Generated titles of steps without narration point into the video. A trainee does not say these words.
+// Older drafts point into the video where a step had no narration. A trainee does not say these words.
 const VIDEO_POINTER_PATTERN = /(follow the video from|as shown at) \d+:\d\d/i;
-const ADVICE_PATTERN =
-  /^(\w+ ){0,3}(not|never|careful|avoid|beware|watch|mind|caution|warning|otherwise|should|keep|can)\b/;
+const STATIVE_VERB = /^(be|have|want|need|know|think|see|like|lose|believe|trust|remember)$/;
+const ADVICE_TERM = /^(care|bewar|watch|mind|caution|warn|keep)$/;
 
-const isAction = (clause) => clause.hasAction && clause.terms.length > 0 && !ADVICE_PATTERN.test(clause.text);
-const weighTerms = (clauses, weight) => clauses.flatMap(({terms}) => terms.map((term) => [term, weight]));
+const listScopes = (statements) => statements.flatMap(({scopes}) => scopes);
+const listDistinct = (scopes, key) => [...new Set(scopes.flatMap((scope) => scope[key]))];
+const isProhibition = ({clauses, link}) => link !== 'result' && clauses[0]?.polarity === 'negative';
+
+function isAction({scopes: [scope]}) {
+  const isAdvice = scope.markers.length > 0 || scope.terms.some((term) => ADVICE_TERM.test(term));
+  const [clause] = scope.clauses;
+  const isInstruction = /imperative|personal|passive/.test(clause?.mood) || /^(go|come)$/.test(clause?.action.lemma);
+  return isInstruction && !isAdvice && !STATIVE_VERB.test(clause.action.lemma) && scope.terms.length > 0;
+}
 
 function isWithinStep({startSec, endSec}, step) {
   const middleSec = (startSec + endSec) / 2;
   return typeof step.startSec === 'number' && step.startSec <= middleSec && middleSec < step.endSec;
 }
 
-function createStepProfile(step, expertClauses) {
-  const title = step.title.replace(VIDEO_POINTER_PATTERN, '');
-  const detail = step.detail ?? '';
-  const titleClauses = splitTextClauses(title);
-  const detailClauses = splitTextClauses(detail);
-  const contextClauses = [...splitTextClauses(step.caution ?? ''), ...expertClauses];
-  const titleActions = titleClauses.filter(isAction);
-  const detailActions = detailClauses.filter(isAction);
+function createStepProfile(step, expertStatements) {
+  const title = listScopes(listTextStatements(step.title.replace(VIDEO_POINTER_PATTERN, '')));
+  const detail = listTextStatements(step.detail ?? '');
+  const caution = listScopes(listTextStatements(step.caution ?? ''));
+  const written = [...title, ...listScopes(detail)];
+  const instructions = written.filter((scope) => !isProhibition(scope));
+  const terms = listDistinct([...written, ...caution, ...expertStatements], 'terms');
   return {
     title,
-    text: `${title}. ${detail}`,
-    // A later entry replaces an earlier one, so each term keeps its highest weight.
-    weightsByTerm: new Map([
-      ...weighTerms(contextClauses, CONTEXT_WEIGHT),
-      ...weighTerms(detailClauses, DETAIL_WEIGHT),
-      ...weighTerms(titleClauses, TITLE_WEIGHT),
-    ]),
-    titleTerms: extractTerms(title),
-    actions: detailActions.length >= titleActions.length ? detailActions : titleActions,
-    negativeClauses: [...titleClauses, ...detailClauses, ...contextClauses].filter(({text}) => isDecline(text)),
+    instructions,
+    prohibitions: [...written, ...caution].filter(isProhibition),
+    actions: detail.filter(isAction),
+    titleTerms: listDistinct(title, 'terms'),
+    terms,
+    verbs: listDistinct(instructions, 'verbs'),
+    topic: createTopicVector(terms),
   };
 }
 
 /**
- * The written step counts most, because the author may have corrected it. What the expert said adds vocabulary.
+ * Only the written step says what is right, because the author may have corrected it. The expert's words add terms.
  *
- * @returns {{profiles: StepProfile[], backgroundProfile: StepProfile}} `backgroundProfile` holds what the expert said outside the
+ * @returns {{profiles: StepProfile[], background: StepProfile}} `background` holds what the expert said outside the
  *   steps, such as an introduction or a step that the author deleted. The same words from a trainee show no step.
  */
-export function createStepProfiles(steps, referenceTranscript) {
-  const clauses = splitClauses(referenceTranscript);
-  const listClauses = (step) => clauses.filter((clause) => isWithinStep(clause, step));
-  const backgroundClauses = clauses.filter((clause) => !steps.some((step) => isWithinStep(clause, step)));
+export function createProcedure(steps, referenceTranscript) {
+  const statements = listStatements(referenceTranscript);
+  const listExpertStatements = (step) => statements.filter((statement) => isWithinStep(statement, step));
+  const otherStatements = statements.filter((statement) => !steps.some((step) => isWithinStep(statement, step)));
   return {
-    profiles: steps.map((step) => createStepProfile(step, listClauses(step))),
-    backgroundProfile: createStepProfile({title: '', detail: backgroundClauses.map(({quote}) => quote).join('\n')}, []),
+    profiles: steps.map((step) => createStepProfile(step, listExpertStatements(step))),
+    background: createStepProfile({title: ''}, otherStatements),
   };
 }
 
 /** False if most steps have no words, as when the expert was silent. Then a trainee's narration cannot be judged. */
-export function hasEnoughWords(profiles) {
-  return profiles.filter(({weightsByTerm}) => weightsByTerm.size > 0).length >= profiles.length / 2;
+export function hasEnoughWords({profiles}) {
+  return profiles.filter(({terms}) => terms.length > 0).length >= profiles.length / 2;
 }

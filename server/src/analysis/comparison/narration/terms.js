@@ -1,59 +1,45 @@
-import {getSum} from '../../statistics.js';
-import {restoreNumbers} from '../../generation/transcript/numbers.js';
-import {areOpposites, areSynonyms, GENERIC_STEMS} from '../../language/relations.js';
-import {getStem, isStopWord, splitWords} from '../../language/words.js';
-import {findActionVerb} from '../../language/verbs.js';
+// Terms are the stems that carry meaning: content words, verb particles and numbers.
+import {listQuantities} from '../../language/quantities.js';
+import {areAssociated, areOpposites, areSynonyms} from '../../language/relations.js';
+import {joinWords} from '../../language/tokens.js';
+import {getStem, isStopWord} from '../../language/words.js';
 import {compareWords, getRarity} from '../../language/wordVectors.js';
+import {getSum} from '../../statistics.js';
 
-const SYNONYM_SIMILARITY = 0.7;
-const MIN_VECTOR_SIMILARITY = 0.35;
-const VECTOR_WEIGHT = 0.8;
-const PARTICLE_WEIGHT = 0.7;
-const COMPOUND_SIMILARITY = 0.5;
+export const SYNONYM_SIMILARITY = 0.7;
+export const ASSOCIATION_SIMILARITY = 0.55;
 const MIN_COMPOUND_PART_LENGTH = 4;
+const MIN_VECTOR_SIMILARITY = 0.3;
+const PARTICLE_WEIGHT = 0.7;
 
 // Particles tell "take it out" from "put it back", so they are terms although they are stop words elsewhere.
 const PARTICLES = new Set(['off', 'out', 'back', 'on', 'in', 'up', 'down']);
-const PREPOSITIONS = new Set(['on', 'in']);
-const WORDS_BEFORE_PARTICLE = new Set(['back', 'it', 'them', 'is', 'are', 'go', 'goes', 'going']);
-const WORDS_AFTER_PARTICLE = new Set([undefined, 'and', 'now', 'again', 'then', 'with', 'so', 'first', 'until']);
 
-export const GENERIC_TERMS = [...GENERIC_STEMS];
-export {areOpposites, areSynonyms};
+export const isParticle = (term) => PARTICLES.has(term);
+export const getTokenStem = ({word}) => getStem(word.replace(/'s$/, ''));
 
-function isParticle(words, index) {
-  if (!PREPOSITIONS.has(words[index])) {
-    return PARTICLES.has(words[index]);
-  }
-  const previousWord = words[index - 1];
-  return (
-    WORDS_BEFORE_PARTICLE.has(previousWord) ||
-    WORDS_AFTER_PARTICLE.has(words[index + 1]) ||
-    Boolean(findActionVerb(previousWord))
+function isPreposition(tokens, index) {
+  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  const hasObject = !token.punctuation && /DET|NOUN|PRON|ADJ|NUM/.test(next?.tag);
+  return /^(on|in)$/.test(token.word) && hasObject && previous?.tag !== 'VERB' && previous?.word !== 'back';
+}
+
+export function listTermTokens(tokens) {
+  return tokens.filter(({word, tag}, index) =>
+    isParticle(word) ? !isPreposition(tokens, index) : tag !== 'NUM' && !isStopWord(word.replace(/'s$/, '')),
   );
 }
 
-/** Returns the distinct stems that carry the meaning of `text`: content words and verb particles. */
-export function extractTerms(text) {
-  const words = splitWords(restoreNumbers(text.toLowerCase())).map((word) => word.replace(/'s$/, ''));
-  return [...new Set(words.filter((word, index) => !isStopWord(word) || isParticle(words, index)).map(getStem))];
+/** Returns the distinct terms of `tokens`. */
+export function extractTerms(tokens) {
+  const numbers = tokens.some(({tag}) => tag === 'NUM') ? listQuantities(joinWords(tokens)) : [];
+  const values = numbers.flatMap(({min, max}) => [min, max]).filter((value) => Number.isFinite(value) && value !== 1);
+  return [...new Set([...listTermTokens(tokens).map(getTokenStem), ...values.map(String)])];
 }
 
 /** Returns how much a match of `term` says, from 0 to 1. */
 export function getTermWeight(term) {
-  return PARTICLES.has(term) ? PARTICLE_WEIGHT : getRarity(term);
-}
-
-export function isParticleTerm(term) {
-  return PARTICLES.has(term);
-}
-
-export function isGenericTerm(term) {
-  return GENERIC_STEMS.has(term) || findActionVerb(term) !== null;
-}
-
-export function isNumberTerm(term) {
-  return /^\d/.test(term);
+  return isParticle(term) ? PARTICLE_WEIGHT : getRarity(term);
 }
 
 /** True for "brake" in "handbrake", and for "screw" where the recognizer heard "unscrew" as two words. */
@@ -61,34 +47,34 @@ function isPartOf(part, term) {
   return part.length >= MIN_COMPOUND_PART_LENGTH && (term.startsWith(part) || term.endsWith(part));
 }
 
-/** Returns 1 for equal terms, less for synonyms and related words, and 0 for opposites and unrelated words. */
+export function hasEquivalent(term, otherTerms) {
+  return otherTerms.some((otherTerm) => term === otherTerm || areSynonyms(term, otherTerm));
+}
+
+/** Returns 1 for equal terms, less for synonyms, less again for related words, and 0 for opposites and all others. */
 export function compareTerms(firstTerm, secondTerm) {
-  if (firstTerm === secondTerm) {
-    return 1;
+  if (firstTerm === secondTerm || areSynonyms(firstTerm, secondTerm)) {
+    return firstTerm === secondTerm ? 1 : SYNONYM_SIMILARITY;
   }
-  if (isNumberTerm(firstTerm) && isNumberTerm(secondTerm)) {
+  if (areOpposites(firstTerm, secondTerm) || isParticle(firstTerm) || isParticle(secondTerm)) {
     return 0;
   }
-  if (areSynonyms(firstTerm, secondTerm)) {
-    return SYNONYM_SIMILARITY;
+  if (areAssociated(firstTerm, secondTerm) || isPartOf(firstTerm, secondTerm) || isPartOf(secondTerm, firstTerm)) {
+    return ASSOCIATION_SIMILARITY;
   }
-  if (areOpposites(firstTerm, secondTerm) || PARTICLES.has(firstTerm) || PARTICLES.has(secondTerm)) {
-    return 0;
-  }
-  if (isPartOf(firstTerm, secondTerm) || isPartOf(secondTerm, firstTerm)) {
-    return COMPOUND_SIMILARITY;
-  }
-  const excess = compareWords(firstTerm, secondTerm) - MIN_VECTOR_SIMILARITY;
-  return (VECTOR_WEIGHT * Math.max(0, excess)) / (1 - MIN_VECTOR_SIMILARITY);
+  return Math.max(0, compareWords(firstTerm, secondTerm) - MIN_VECTOR_SIMILARITY);
 }
 
 /** Returns the similarity of `term` to the closest of `otherTerms`. */
 export function matchTerm(term, otherTerms) {
-  return Math.max(0, ...otherTerms.map((otherTerm) => compareTerms(term, otherTerm)));
+  return otherTerms.reduce((best, otherTerm) => Math.max(best, compareTerms(term, otherTerm)), 0);
+}
+
+export function sumMatchedWeight(terms, otherTerms) {
+  return getSum(terms.map((term) => getTermWeight(term) * matchTerm(term, otherTerms)));
 }
 
 /** Returns the weighted share of `terms`, from 0 to 1, that have a counterpart in `otherTerms`. */
 export function measureOverlap(terms, otherTerms) {
-  const matchedWeight = getSum(terms.map((term) => getTermWeight(term) * matchTerm(term, otherTerms)));
-  return terms.length === 0 ? 0 : matchedWeight / getSum(terms.map(getTermWeight));
+  return terms.length === 0 ? 0 : sumMatchedWeight(terms, otherTerms) / getSum(terms.map(getTermWeight));
 }

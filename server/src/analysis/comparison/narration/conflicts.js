@@ -1,0 +1,205 @@
+// Where a trainee reports something else than the step says: another value, the opposite action, another object.
+import {compareQuantities, isUnitWord, listQuantities} from '../../language/quantities.js';
+import {areOpposites, shareOpposite} from '../../language/relations.js';
+import {joinTokens, joinWords} from '../../language/tokens.js';
+import {extractTerms, getTokenStem, hasEquivalent, isParticle, listTermTokens} from './terms.js';
+
+/**
+ * @typedef {object} Conflict
+ * @property {'action' | 'object' | 'quantity' | 'prohibition' | 'extent' | 'wording'} kind `wording` is a difference
+ *   that may be only a paraphrase.
+ * @property {string} said
+ * @property {string} expected
+ */
+
+// A number without a unit or a noun is a value only after these words. Elsewhere it may be a name or a pronoun.
+const SETTING_PATTERN = /\b(to|at|for|on|reads?|shows?|says|is) (about )?$/i;
+const EXTENT_PATTERN =
+  /\b(half ?way|part ?way|partly|partially|(only|just) (one|some|half|part|a few)|(one|some|half) of the|half the)\b/;
+const LIGHT_VERB = /^(be|put|take|go|come|get|bring|turn|switch|flip|move|pull|push|slide|power|leave|keep)$/;
+
+const listTokens = (scopes) => scopes.flatMap(({tokens}) => tokens);
+const listTerms = (scopes) => scopes.flatMap(({terms}) => terms);
+const listPairs = (firstItems, secondItems) =>
+  firstItems.flatMap((first) => secondItems.map((second) => [first, second]));
+const isNominal = (token) => /NOUN|ADJ/.test(token?.tag) && !isParticle(token.word);
+const formatWords = (tokens) => joinTokens(tokens).replace(/^\p{Lu}(?=\p{Ll})/u, (letter) => letter.toLowerCase());
+const createConflict = (kind, said, expected) => ({
+  kind,
+  said: formatWords(said.tokens),
+  expected: formatWords(expected.tokens),
+});
+
+/** Returns the nouns and adjectives from `startIndex` on. */
+function takeNominals(tokens, startIndex) {
+  const isEnd = (token, index) =>
+    index >= startIndex && (tokens[index - 1].punctuation || !(isNominal(token) || token.word === 'one'));
+  const endIndex = tokens.findIndex(isEnd);
+  return tokens.slice(startIndex, endIndex === -1 ? undefined : endIndex);
+}
+
+/** Adds to each quantity without a unit the `noun` that it counts. */
+function listValues({tokens}) {
+  const text = joinTokens(tokens);
+  return listQuantities(text).flatMap((quantity) => {
+    const endIndex = tokens.findLastIndex((_, index) => joinTokens(tokens.slice(0, index)).length < quantity.endIndex);
+    const nouns = quantity.unit ? [] : takeNominals(tokens, endIndex + 1);
+    const isValue = quantity.unit || nouns.length > 0 || SETTING_PATTERN.test(text.slice(0, quantity.startIndex));
+    return isValue
+      ? [{...quantity, text: `${quantity.text} ${joinWords(nouns)}`.trim(), noun: nouns.map(getTokenStem).at(-1)}]
+      : [];
+  });
+}
+
+function findQuantityConflict(scopes, {instructions}) {
+  const pairs = listPairs(scopes.flatMap(listValues), instructions.flatMap(listValues)).filter(
+    ([said, expected]) => said.noun === expected.noun,
+  );
+  const matchedValues = pairs.filter((pair) => compareQuantities(...pair) === 'equal').flat();
+  const [said, expected] =
+    pairs.findLast(
+      (pair) => compareQuantities(...pair) === 'conflict' && !pair.some((value) => matchedValues.includes(value)),
+    ) ?? [];
+  return said && {kind: 'quantity', said: said.text, expected: expected.text};
+}
+
+/** Returns the words that give an action its direction: its verb, its particle, and adverbs such as "clockwise". */
+function listDirections(scope) {
+  const verbs = scope.clauses.map(({action}) => action.token);
+  // A particle gives a direction only to a verb without one of its own: "take it out", but not "lay it out".
+  const hasLightVerb = verbs.every(({lemma}) => LIGHT_VERB.test(lemma));
+  const isDirection = (token) => verbs.includes(token) || (isParticle(token.word) ? hasLightVerb : token.tag === 'ADV');
+  return listTermTokens(scope.tokens)
+    .filter(isDirection)
+    .map((token) => ({...scope, term: getTokenStem(token), tag: token.tag}));
+}
+
+function findActionConflict(scopes, {title, instructions}) {
+  const saidDirections = scopes.flatMap(listDirections);
+  const saidTerms = [...saidDirections.map(({term}) => term), ...listTerms(scopes).filter(isParticle)];
+  const isSaid = ({term}) => hasEquivalent(term, saidTerms) || listTerms(scopes).includes(term);
+  const directions = [
+    ...title.flatMap(listDirections),
+    ...instructions.flatMap(listDirections).filter(({tag}) => tag === 'ADV'),
+  ];
+  const [said, expected] =
+    listPairs(
+      saidDirections.filter(({term}) => !listTerms(instructions).includes(term)),
+      directions.filter((direction) => !isSaid(direction)),
+    ).find(
+      ([first, second]) =>
+        areOpposites(first.term, second.term) ||
+        (isParticle(first.term) && isParticle(second.term) && first.verbs.some((verb) => second.verbs.includes(verb))),
+    ) ?? [];
+  const isOpposite =
+    said && areOpposites(said.term, expected.term) && said.terms.some((term) => expected.terms.includes(term));
+  return said && createConflict(isOpposite ? 'action' : 'wording', said, expected);
+}
+
+/** Returns each word that qualifies a noun, with the nouns that follow it: "old" and "filter" in "old filter bowl". */
+function listQualifiers({tokens}) {
+  return tokens.flatMap((token, index) => {
+    const heads = isNominal(token) || tokens[index - 1]?.tag === 'DET' ? takeNominals(tokens, index + 1) : [];
+    return heads.length > 0
+      ? [{term: getTokenStem(token), heads: heads.map(getTokenStem), tokens: [token, ...heads]}]
+      : [];
+  });
+}
+
+/** Finds "the outlet valve" for "the inlet valve". An unknown qualifier conflicts if all else repeats the title. */
+function findQualifierConflict(scopes, {instructions, terms, titleTerms}) {
+  const [saidStems, stepStems] = [scopes, instructions].map((items) => listTokens(items).map(getTokenStem));
+  const pairs = listPairs(
+    scopes.flatMap(listQualifiers).filter(({term}) => !hasEquivalent(term, stepStems)),
+    instructions.flatMap(listQualifiers).filter(({term}) => !hasEquivalent(term, saidStems)),
+  ).filter(([said, expected]) => !shareOpposite(said.term, expected.term));
+  const namesSameNoun = ({heads}, expected) =>
+    heads.some((head) => hasEquivalent(head, expected.heads) || (head === 'one' && scopes.length === 1));
+  const opposites = pairs.find(
+    ([said, expected]) => areOpposites(said.term, expected.term) && namesSameNoun(said, expected),
+  );
+  if (opposites) {
+    return createConflict('object', ...opposites);
+  }
+  const [said, expected] =
+    pairs.find(
+      ([first, second]) =>
+        !terms.includes(first.term) && titleTerms.includes(second.term) && first.heads.join() === second.heads.join(),
+    ) ?? [];
+  const isVerbatim = said && titleTerms.every((term) => term === expected.term || saidStems.includes(term));
+  return said && createConflict(isVerbatim ? 'object' : 'wording', said, expected);
+}
+
+/** Returns the object of each verb, and the noun phrase after each of its prepositions. */
+function listComplements({clauses}) {
+  return clauses.flatMap(({action, object, modifiers}) =>
+    [{preposition: null, object}, ...modifiers]
+      .map((part) => ({role: `${action.lemma} ${part.preposition?.replace(/(?<=.)to$/, '')}`, tokens: part.object}))
+      .map((part) => ({
+        ...part,
+        terms: extractTerms(part.tokens.filter(({tag, word}) => tag === 'NOUN' && !isUnitWord(word))),
+      }))
+      .filter(({terms}) => terms.length > 0),
+  );
+}
+
+/** Finds "drain it into the sink" for "drain it into the drum". It conflicts if all other words are the step's. */
+function findComplementConflict(scopes, {instructions, terms}) {
+  const saidTerms = listTerms(scopes);
+  const isAbsentFrom = (otherTerms) => (part) => !part.terms.some((term) => hasEquivalent(term, otherTerms));
+  const [said, expected] =
+    listPairs(
+      scopes.flatMap(listComplements).filter(isAbsentFrom(terms)),
+      instructions.flatMap(listComplements).filter(isAbsentFrom(saidTerms)),
+    ).find(([first, second]) => first.role === second.role) ?? [];
+  const isVerbatim =
+    said && saidTerms.every((term) => extractTerms(said.tokens).includes(term) || terms.includes(term));
+  return said && createConflict(isVerbatim ? 'object' : 'wording', said, expected);
+}
+
+/** Finds "I look at the valve" for "Close the valve": the step's object alone, with a verb that the step lacks. */
+function findOtherAction(scopes, {title, terms, titleTerms, verbs}) {
+  const saidTerms = listTerms(scopes);
+  const otherTerms = saidTerms.filter((term) => !terms.includes(term));
+  const hasDirection = saidTerms.some(
+    (term) => hasEquivalent(term, verbs) || (isParticle(term) && terms.includes(term)),
+  );
+  const said = scopes.find((scope) => otherTerms.length === 1 && scope.verbs.includes(otherTerms[0]));
+  const namesObject = said?.clauses.some(({object}) => extractTerms(object).some((term) => titleTerms.includes(term)));
+  return namesObject && !hasDirection && createConflict('wording', said, {tokens: listTokens(title)});
+}
+
+function findViolation(scopes, {prohibitions}) {
+  const isViolated = (said, {clauses: [{action, tokens}]}) => {
+    const terms = extractTerms(tokens.slice(tokens.indexOf(action.token)));
+    return terms.length > 1 && terms.every((term) => said.terms.includes(term));
+  };
+  const pair = listPairs(scopes, prohibitions).find(([said, prohibition]) => isViolated(said, prohibition));
+  return pair && createConflict('prohibition', ...pair);
+}
+
+function findLimitedExtent(scopes, {title, instructions}) {
+  const hasLimit = ({tokens}) => EXTENT_PATTERN.test(joinWords(tokens));
+  const said = !instructions.some(hasLimit) && scopes.find(hasLimit);
+  return said && createConflict('extent', said, {tokens: listTokens(title)});
+}
+
+const FINDERS = [
+  findActionConflict,
+  findQualifierConflict,
+  findQuantityConflict,
+  findViolation,
+  findLimitedExtent,
+  findComplementConflict,
+  findOtherAction,
+];
+
+/**
+ * @param {import('./statements.js').Scope[]} scopes What the trainee affirms about the step.
+ * @param {import('./stepProfiles.js').StepProfile} profile
+ * @returns {?Conflict}
+ */
+export function findConflict(scopes, profile) {
+  const conflicts = FINDERS.map((find) => find(scopes, profile)).filter(Boolean);
+  return conflicts.find(({kind}) => kind !== 'wording') ?? conflicts[0] ?? null;
+}
