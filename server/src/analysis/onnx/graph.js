@@ -10,6 +10,7 @@ const OPERATOR_SETS = [
 const DATA_TYPES = {
   Float32Array: TensorProto.DataType.FLOAT,
   Uint16Array: TensorProto.DataType.FLOAT16,
+  Int8Array: TensorProto.DataType.INT8,
   Uint8Array: TensorProto.DataType.UINT8,
   Int32Array: TensorProto.DataType.INT32,
   BigInt64Array: TensorProto.DataType.INT64,

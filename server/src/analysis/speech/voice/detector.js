@@ -9,8 +9,8 @@ import {FRAME_SIZE} from './ranges.js';
 const OVERLAP_SIZE = 64;
 const INPUT_SIZE = OVERLAP_SIZE + FRAME_SIZE;
 const STATE_SIZE = 128;
-/** The model is recurrent. Audio is cut into streams of about 15 s that run as one batch, which is far faster. */
-const FRAMES_PER_STREAM = 480;
+/** The model is recurrent. Audio is cut into streams of about 8 s that run as one batch, which is far faster. */
+const FRAMES_PER_STREAM = 240;
 
 /**
  * Loads Silero VAD. Resolves to a function from 16-bit samples to the probability of speech in each frame of

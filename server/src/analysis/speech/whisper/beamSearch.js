@@ -1,8 +1,9 @@
 import {TOKENS} from './tokenizer.js';
 
-export const BEAM_SIZE = 4;
+export const BEAM_SIZE = 3;
 /** A hypothesis this far below the best, in log probability, is dropped. Clear speech then needs only one or two. */
-const PRUNING_MARGIN = 2.5;
+const PRUNING_MARGIN = 2;
+const ENDING_LENGTH = 2;
 /** Less probable tokens are not considered, which leaves few to sort. */
 const MIN_LOG_PROBABILITY = -7;
 /** A loop is a run of at least this many tokens, which repeats one phrase at least `MIN_LOOP_REPETITIONS` times. */
@@ -53,6 +54,12 @@ function listExtensions({decodedTokens, score}, {entries, logProbabilities, alig
   }));
 }
 
+/** Hypotheses that end alike continue alike, so only the best of them stays in the beam. */
+function haveSameEnding(first, second) {
+  const ending = second.decodedTokens.slice(-ENDING_LENGTH);
+  return first.decodedTokens.slice(-ENDING_LENGTH).every(({token}, index) => token === ending[index].token);
+}
+
 function getMeanScore({decodedTokens, score}) {
   return score / decodedTokens.length;
 }
@@ -70,6 +77,7 @@ export async function searchBeams(decoder, initialTokens, {maxTokenCount, isAllo
       .flatMap((hypothesis, index) => listExtensions(hypothesis, predictions[index], isAllowed))
       .filter((candidate) => !endsInLoop(candidate))
       .sort((first, second) => second.score - first.score)
+      .filter((candidate, index, sorted) => index === sorted.findIndex((other) => haveSameEnding(candidate, other)))
       .filter((candidate, index, [leader]) => index < BEAM_SIZE && candidate.score > leader.score - PRUNING_MARGIN);
     const isFinished = ({token}) => token === TOKENS.endOfText || tokenCount === maxTokenCount;
     const beatsBest = (candidate) => !best || getMeanScore(candidate) > getMeanScore(best);

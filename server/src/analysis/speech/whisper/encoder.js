@@ -46,8 +46,10 @@ function buildGraph(checkpoint, melFilters) {
 /** Resolves to a function from at most 30 s of 16-bit samples to the keys and values that the decoder attends to. */
 export async function loadEncoder(checkpoint, melFilters) {
   const session = await createSession(buildGraph(checkpoint, melFilters).serialize());
+  // Read here, so that the returned function does not keep the checkpoint in memory.
+  const windowSize = checkpoint.dimensions.n_audio_ctx * SAMPLES_PER_POSITION;
   return function encodeAudio(samples) {
-    const input = new Float32Array(checkpoint.dimensions.n_audio_ctx * SAMPLES_PER_POSITION);
+    const input = new Float32Array(windowSize);
     const gain = measureGain(samples);
     samples.forEach((sample, index) => (input[index] = gain * sample));
     return session.run({samples: new Tensor(input, [1, 1, input.length])});

@@ -1,14 +1,14 @@
 import {convertToFloat32} from './checkpoint.js';
 
-const ZERO_POINT = 128;
-const MAX_MAGNITUDE = 127;
+/** Larger weights would overflow the 16-bit sums of processors that have AVX2 but not VNNI. */
+const MAX_MAGNITUDE = 64;
+const NO_ZERO_POINT = '';
+/** The layers whose input is of similar magnitude at every position of the audio. */
+const EVEN_INPUT_PATTERN = /^encoder.*\.(attn\.\w+|mlp\.0)$|cross_attn\.(key|value)$/;
 
-/**
- * Rounds `weights`, [output, input], to unsigned bytes, [input, output], with one scale for each output. Signed bytes
- * would overflow on processors without VNNI instructions.
- */
+/** Rounds `weights`, [output, input], to bytes, [input, output], with one scale for each output. */
 function quantizeWeights(weights, [outputSize, inputSize]) {
-  const bytes = new Uint8Array(weights.length);
+  const bytes = new Int8Array(weights.length);
   const scales = new Float32Array(outputSize);
   for (let output = 0; output < outputSize; output++) {
     const row = weights.subarray(output * inputSize, (output + 1) * inputSize);
@@ -18,8 +18,7 @@ function quantizeWeights(weights, [outputSize, inputSize]) {
     }
     scales[output] = peak / MAX_MAGNITUDE;
     for (let input = 0; input < inputSize; input++) {
-      // Storing truncates, so adding 0.5 rounds.
-      bytes[input * outputSize + output] = (row[input] * MAX_MAGNITUDE) / peak + ZERO_POINT + 0.5;
+      bytes[input * outputSize + output] = Math.floor((row[input] * MAX_MAGNITUDE) / peak + 0.5);
     }
   }
   return {bytes, scales};
@@ -32,21 +31,23 @@ export function createLayers(graph, checkpoint) {
     return graph.addConstant(convertToFloat32(float16Bits), shape);
   }
 
-  /** Multiplies in 8-bit integers. */
-  function addLinear(name, input) {
+  /** Multiplies in 8-bit integers. The operator rounds its whole input on one scale. */
+  function addProduct(name, input, bias = []) {
     const {float16Bits, shape} = checkpoint.readTensor(`${name}.weight`);
     const {bytes, scales} = quantizeWeights(convertToFloat32(float16Bits), shape);
-    // The operator rounds its whole input on one scale. A few positions have values far above the rest, which would
-    // then be rounded to noise, so each position is divided by its own peak first.
+    const weights = [graph.addConstant(bytes, shape.toReversed()), graph.addConstant(scales), NO_ZERO_POINT];
+    return graph.addNode('com.microsoft:DynamicQuantizeMatMul', [input, ...weights, ...bias]);
+  }
+
+  function addLinear(name, input) {
+    const bias = checkpoint.hasTensor(`${name}.bias`) ? [addWeights(`${name}.bias`)] : [];
+    if (EVEN_INPUT_PATTERN.test(name)) {
+      return addProduct(name, input, bias);
+    }
+    // A few positions have values far above the rest, which one scale would round to noise.
     const peaks = graph.addNode('ReduceMax', [graph.addNode('Abs', [input]), graph.addIntegers([-1])]);
-    const scaledProduct = graph.addNode('com.microsoft:DynamicQuantizeMatMul', [
-      graph.addNode('Div', [input, peaks]),
-      graph.addConstant(bytes, shape.toReversed()),
-      graph.addConstant(scales),
-      graph.addConstant(Uint8Array.of(ZERO_POINT), []),
-    ]);
-    const product = graph.addNode('Mul', [scaledProduct, peaks]);
-    return checkpoint.hasTensor(`${name}.bias`) ? graph.addNode('Add', [product, addWeights(`${name}.bias`)]) : product;
+    const product = graph.addNode('Mul', [addProduct(name, graph.addNode('Div', [input, peaks])), peaks]);
+    return bias.length > 0 ? graph.addNode('Add', [product, ...bias]) : product;
   }
 
   function addLayerNorm(name, input) {
