@@ -72,7 +72,8 @@ export function createRequestHandler({analysis, workDirectory}) {
       videosByPath.set(videoPath, {recording: await ingestRecording(videoPath, speechContext), speechContext});
     }
     const video = videosByPath.get(videoPath);
-    if (analysis.needsTranscript(video.recording) || !isDeepStrictEqual(video.speechContext, speechContext)) {
+    const hasOtherContext = speechContext && !isDeepStrictEqual(video.speechContext, speechContext);
+    if (hasOtherContext || analysis.needsTranscript(video.recording)) {
       video.recording = await analysis.transcribeRecording({recording: video.recording, videoPath, speechContext});
       video.speechContext = speechContext;
     }
@@ -90,10 +91,11 @@ export function createRequestHandler({analysis, workDirectory}) {
     },
 
     async compareAttempt({steps, reference, attempt}) {
+      const terms = attempt.videoPath && (await analysis.listRecognitionTerms({steps}));
       return analysis.compareAttempt({
         steps: steps.map((step) => ({...STEP_DEFAULTS, ...step})),
         reference: await loadRecording(reference),
-        attempt: await loadRecording(attempt),
+        attempt: await loadRecording(attempt, {terms}),
       });
     },
   };

@@ -72,6 +72,9 @@ export function createAnalysisService(settings, {logger} = {}) {
     /** Takes `{title, description, recording, signal}`; resolves to `{purpose, tools, steps}`. */
     generateSop: (request) => generateValidSop(request, {analyzer, logger}),
 
+    /** Takes an SOP's `{steps, tools}`; resolves to the `terms` with which a trainee's video is transcribed. */
+    listRecognitionTerms: (sop) => workerPool.runTask('listRecognitionTerms', sop),
+
     /** Takes `{steps, reference, attempt, signal}`; resolves to `{verdicts, score}`. */
     compareAttempt: (request) => scoreAttempt(request, {analyzer, logger}),
 

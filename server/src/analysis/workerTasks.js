@@ -50,6 +50,10 @@ export const generateSop = defineTask(async ({title, description, recording}) =>
   return generation.generateSop({title, description, recording: attachFrameSampler(recording, embedFrameFiles)});
 });
 
+export const listRecognitionTerms = defineTask(async ({steps, tools}) =>
+  (await importComparison()).listRecognitionTerms(steps, tools),
+);
+
 export const compareAttempt = defineTask(async ({steps, reference, attempt}) => {
   const comparison = await importComparison();
   return comparison.compareAttempt({

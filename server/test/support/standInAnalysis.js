@@ -97,6 +97,7 @@ export function createStandInAnalysis() {
     convertVideo,
     generateSop,
     compareAttempt,
+    listRecognitionTerms: async ({tools}) => tools,
     needsTranscript: () => false,
     transcribeRecording: async ({recording}) => recording,
     close: async () => {},

@@ -94,6 +94,15 @@ test('the glossary is stored trimmed and without repeats', async () => {
   assert.deepEqual(body.glossary, ['Torx', 'O ring']);
 });
 
+test("the recognizer gets the SOP's terms for the trainee's video", async () => {
+  const admin = await createUser(server, {plan: 'pro'});
+  const sop = await createReadySop(server, admin);
+
+  await createScoredAttempt(server, await createAssessment(server, admin, sop));
+
+  assert.deepEqual(recognizedTerms.at(-1), ['Filter wrench', 'Bucket']);
+});
+
 test("the recognizer gets the glossary for the expert's video and the trainee's", async () => {
   const admin = await createUser(server, {plan: 'pro'});
   await saveGlossary(admin, ['Loctite']);

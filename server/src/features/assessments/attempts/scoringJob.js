@@ -1,7 +1,7 @@
 import {computeScore} from '../../../analysis/comparison/score.js';
 import {AnalysisError} from '../../../base/AnalysisError.js';
 import {runProcessingJob} from '../../videos/processing/processingJob.js';
-import {listSteps} from '../../sops/queries.js';
+import {getRevision, listSteps} from '../../sops/queries.js';
 import {getGlossary} from '../../workspaces/glossary.js';
 import {canAssess} from '../../workspaces/planLimits.js';
 import {loadRecording} from '../../videos/recordings.js';
@@ -44,6 +44,12 @@ export function runScoringJob(dependencies, payload, helpers) {
   const {analysis, knex} = dependencies;
   const notifyManager = (transaction) => enqueueResultMail(transaction, payload.id);
 
+  async function getSpeechContext({sopId, revision, workspaceId}) {
+    const {steps, tools} = await getRevision(knex, sopId, revision);
+    const sopTerms = await analysis.listRecognitionTerms({steps, tools});
+    return {terms: [...new Set([...sopTerms, ...(await getGlossary(knex, workspaceId))])]};
+  }
+
   async function scoreAttempt(run, {sopId, revision, videoId, markerSecs}) {
     const steps = await listSteps(knex, sopId, revision);
     const reference = await loadRecording(dependencies, run, await getReferenceVideoId(knex, sopId, revision));
@@ -67,7 +73,7 @@ export function runScoringJob(dependencies, payload, helpers) {
     kind: 'attempt',
     payload,
     helpers,
-    getSpeechContext: async ({workspaceId}) => ({terms: await getGlossary(knex, workspaceId)}),
+    getSpeechContext,
     analyze: scoreAttempt,
     onFailure: notifyManager,
   });
