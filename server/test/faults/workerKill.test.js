@@ -14,7 +14,7 @@ const COMMON_BREAKPOINTS = {
   'reading the chunks': ['storage.read', '/chunks/'],
   'converting the video': ['analysis.ingestVideo'],
   'storing the files': ['storage.write', 'recording.json'],
-  'loading the stored video': ['storage.read', 'video.mp4'],
+  'loading the stored recording': ['storage.read', 'recording.json'],
 };
 const SOP_BREAKPOINTS = {...COMMON_BREAKPOINTS, 'generating the steps': ['analysis.generateSop']};
 const ATTEMPT_BREAKPOINTS = {...COMMON_BREAKPOINTS, 'comparing the videos': ['analysis.compareAttempt']};
