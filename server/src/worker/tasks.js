@@ -3,7 +3,7 @@ import {runDeletionJob} from '../base/storage/deletion.js';
 import {sendResultMail} from '../features/assessments/attempts/resultMail.js';
 import {runScoringJob} from '../features/assessments/attempts/scoringJob.js';
 import {runGenerationJob} from '../features/sops/generationJob.js';
-import {runConversionJob} from '../features/videos/processing/conversionJob.js';
+import {runConversionJob, runCutFootageJob} from '../features/videos/processing/conversionJob.js';
 
 /** Tasks that take minutes and several cores. */
 export function createVideoTasks(dependencies) {
@@ -15,7 +15,10 @@ export function createVideoTasks(dependencies) {
 
 /** Encoding has its own slots, so that no steps or score wait for it. */
 export function createConversionTasks(dependencies) {
-  return {convertVideo: (payload, helpers) => runConversionJob(dependencies, payload, helpers)};
+  return {
+    convertVideo: (payload, helpers) => runConversionJob(dependencies, payload, helpers),
+    removeCutFootage: (payload, helpers) => runCutFootageJob(dependencies, payload, helpers),
+  };
 }
 
 /** Tasks that must not wait behind video tasks. */

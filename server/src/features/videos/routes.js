@@ -6,7 +6,7 @@ import {ApiError, requireFound} from '../../base/errors.js';
 import {getAssetKey} from '../../base/storage/keys.js';
 import {formatWebVtt} from './captions.js';
 import {CAPTIONS_FILE, hasMediaAccess} from './mediaUrls.js';
-import {findVideo} from './videos.js';
+import {findVideo, hasConversionStatus} from './videos.js';
 
 const FRAME_FILE_PATTERN = new RegExp(`^${FRAME_DIRECTORY}/\\d{8}\\.jpg$`);
 const UNSATISFIABLE_RANGE = -1;
@@ -28,7 +28,7 @@ function getRequestedRange(request, response, sizeBytes) {
 
 async function sendStoredFile(storage, key, request, response) {
   const sizeBytes = requireFound(await storage.getSize(key), 'media file');
-  // A stored file never changes, but its link can be revoked, so a cache must ask before each use.
+  // A link can be revoked, so a cache must ask before each use.
   response.set({'Cache-Control': 'private, no-cache', ETag: `"${sizeBytes}"`});
   if (request.fresh) {
     response.status(304).end();
@@ -46,12 +46,6 @@ async function sendStoredFile(storage, key, request, response) {
   await pipeline(content, response);
 }
 
-async function requireConverted(knex, videoId) {
-  if (await knex('videos').where({id: videoId, conversionStatus: 'pending'}).first('id')) {
-    throw new ApiError('video_converting', `video ${videoId} has conversionStatus "pending"`);
-  }
-}
-
 export function createMediaRouter(dependencies) {
   const {knex, storage} = dependencies;
   const router = Router();
@@ -65,8 +59,8 @@ export function createMediaRouter(dependencies) {
     );
     // The signature is the credential, so other origins may embed the file.
     response.set({'Cross-Origin-Resource-Policy': 'cross-origin', 'X-Robots-Tag': 'noindex'});
-    if (fileName === VIDEO_FILE) {
-      await requireConverted(knex, videoId);
+    if (fileName === VIDEO_FILE && (await hasConversionStatus(knex, videoId, 'pending'))) {
+      throw new ApiError('video_converting', `video ${videoId} has conversionStatus "pending"`);
     }
     if (fileName === CAPTIONS_FILE) {
       const video = requireFound(await findVideo(knex, videoId), 'media file');

@@ -5,9 +5,11 @@ import {join} from 'node:path';
 import {VIDEO_FILE} from '../../../analysis/files.js';
 import {AnalysisError} from '../../../base/AnalysisError.js';
 import {enqueueFairJob} from '../../../base/jobs/fairQueue.js';
+import {probeMedia} from '../../../base/media/probe.js';
 import {withTemporaryDirectory} from '../../../base/media/temporaryDirectory.js';
 import {getAssetKey} from '../../../base/storage/keys.js';
 import {closeUpload, deleteFilesOfDeletedUpload, downloadVideo, setUploadStatus} from '../videoFiles.js';
+import {hasConversionStatus} from '../videos.js';
 import {RUN_TIMEOUT_MS} from './processingRun.js';
 
 const TASK_NAME = 'convertVideo';
@@ -23,7 +25,7 @@ export async function startConversion(transaction, videoId, workspaceId) {
 }
 
 export async function restartFailedConversion(knex, run, videoId) {
-  if (await knex('videos').where({id: videoId, conversionStatus: 'failed'}).first('id')) {
+  if (await hasConversionStatus(knex, videoId, 'failed')) {
     await run.commit((transaction, parent) => startConversion(transaction, videoId, parent.workspaceId));
   }
 }
@@ -62,22 +64,46 @@ async function convertAndStore(dependencies, videoId, {directory, signal}) {
   });
 }
 
-/** The `convertVideo` task. */
-export async function runConversionJob(dependencies, {videoId}, {abortSignal}) {
-  const {knex, logger} = dependencies;
-  if (!(await knex('videos').where({id: videoId, conversionStatus: 'pending'}).first('id'))) {
-    return;
-  }
+/** Calls `writeFiles({directory, signal})`. Resolves to the `AnalysisError` if it refuses the video. */
+async function runOnVideo({knex, logger}, videoId, {abortSignal}, writeFiles) {
   const signal = AbortSignal.any([abortSignal, AbortSignal.timeout(RUN_TIMEOUT_MS)]);
   try {
-    await withTemporaryDirectory((directory) => convertAndStore(dependencies, videoId, {directory, signal}));
+    await withTemporaryDirectory((directory) => writeFiles({directory, signal}));
+    return null;
   } catch (error) {
     if (!(error instanceof AnalysisError)) {
       throw error;
     }
     logger.warn({err: error, videoId}, 'conversion failed');
-    await failConversion(knex, videoId, error.code);
+    return error;
   } finally {
     await deleteFilesOfDeletedUpload(knex, videoId);
   }
+}
+
+/** The `convertVideo` task. */
+export async function runConversionJob(dependencies, {videoId}, helpers) {
+  const {knex} = dependencies;
+  if (!(await hasConversionStatus(knex, videoId, 'pending'))) {
+    return;
+  }
+  const refusal = await runOnVideo(dependencies, videoId, helpers, (run) =>
+    convertAndStore(dependencies, videoId, run),
+  );
+  if (refusal) {
+    await failConversion(knex, videoId, refusal.code);
+  }
+}
+
+/** The `removeCutFootage` task, which a migration enqueues. It encodes a stored video again if it has hidden packets. */
+export async function runCutFootageJob(dependencies, {videoId}, helpers) {
+  if (!(await hasConversionStatus(dependencies.knex, videoId, 'done'))) {
+    return;
+  }
+  await runOnVideo(dependencies, videoId, helpers, async (run) => {
+    const {video, audioTracks} = await probeMedia(await downloadVideo(dependencies, videoId, run), run);
+    if ([video, ...audioTracks].some((track) => track.isTrimmed)) {
+      await convertAndStore(dependencies, videoId, run);
+    }
+  });
 }
