@@ -1,6 +1,6 @@
 import {fetchSop, saveSteps} from '../../server/test/support/factories.js';
 import {pressButton, waitForText} from '../support/page.js';
-import {setConversionStatus} from '../support/samples.js';
+import {holdConversion} from '../support/samples.js';
 import {createFlaggedSop, createLongContent, exportPdfHtml, openSop} from '../support/sops.js';
 
 const A4_VIEWPORT = {width: 794, height: 1123};
@@ -91,11 +91,12 @@ async function captureStatuses({stack, user, sop, capture}) {
 }
 
 async function captureConversion({stack, user, sop, capture}) {
-  await setConversionStatus(stack, sop, 'pending');
+  const releaseConversion = await holdConversion(stack, sop);
   const page = await openSop(stack, user, sop);
   await waitForText(page, 'Preparing the video');
   await capture(page, 'status-video-converting');
-  await setConversionStatus(stack, sop, 'done');
+  await releaseConversion();
+  await stack.server.drainJobs();
 }
 
 async function captureLongestContent({stack, user, sop, capture}) {
