@@ -22,6 +22,14 @@ const layerZones = LAYERS.map((layer, index) => ({
   message: `src/${layer} may import only from the layers after it in LAYERS.`,
 }));
 
+const ANALYZERS = ['generation', 'comparison'];
+
+const analyzerZones = ANALYZERS.map((analyzer) => ({
+  target: ['language', ...ANALYZERS.filter((other) => other !== analyzer)].map((name) => `src/analysis/${name}`),
+  from: `src/analysis/${analyzer}`,
+  message: 'Code that generation and comparison share belongs in src/analysis/language, which imports neither.',
+}));
+
 export default [
   js.configs.recommended,
   {
@@ -36,7 +44,12 @@ export default [
   {
     files: ['src/**'],
     plugins: {import: importPlugin},
-    rules: {'import/no-restricted-paths': ['error', {basePath: import.meta.dirname, zones: layerZones}]},
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {basePath: import.meta.dirname, zones: [...layerZones, ...analyzerZones]},
+      ],
+    },
   },
   {files: ['src/pages/public/**'], languageOptions: {globals: globals.browser}},
 ];

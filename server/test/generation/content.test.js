@@ -66,15 +66,15 @@ test('does not list parts, hands or verbs as tools', () => {
   assert.deepEqual(tools, []);
 });
 
-test('takes the purpose from the description', () => {
+test('never puts the description in place of the purpose', () => {
   const {purpose} = generateFromSentences(['This is how to bleed a radiator.', 'First, open the vent.'], {
     description: ' Weekly care. ',
   });
 
-  assert.equal(purpose, 'Weekly care.');
+  assert.equal(purpose, 'How to bleed a radiator.');
 });
 
-test('takes the purpose from the introduction when there is no description', () => {
+test('takes the purpose from the introduction', () => {
   const {purpose} = generateFromSentences(["Today I'll show you how to bleed a radiator.", 'First, open the vent.']);
 
   assert.equal(purpose, 'How to bleed a radiator.');
@@ -84,12 +84,47 @@ test('takes the purpose from the title when nothing else states it', () => {
   assert.equal(generateFromSentences([], {title: 'Bleed a radiator'}).purpose, 'How to bleed a radiator.');
 });
 
-test('adds a warning from the introduction to the purpose', () => {
-  const {purpose} = generateFromSentences(['Hello everyone.', 'Never do this job alone.', 'First, open the hatch.'], {
-    description: 'Tank entry',
-  });
+test('leaves the purpose empty when neither the narration nor the title states it', () => {
+  assert.equal(generateFromSentences(['Hello everyone.', 'First, open the hatch.'], {title: 'Tank 4'}).purpose, '');
+});
 
-  assert.equal(purpose, 'Tank entry. Never do this job alone.');
+test('gives a warning from the introduction to the first step', () => {
+  const {steps} = generateFromSentences(['Hello everyone.', 'Never do this job alone.', 'First, open the hatch.']);
+
+  assert.equal(steps[0].caution, 'Never do this job alone.');
+});
+
+test('writes what the speaker is about to do as an instruction', () => {
+  const {steps} = generateFromSentences(["Okay so now I'm just going to loosen my clamp so that the hose can move."]);
+
+  assert.equal(steps[0].detail, 'Loosen the clamp so that the hose can move.');
+});
+
+test('keeps the condition of an action', () => {
+  const {steps} = generateFromSentences(['Open the door only if the light is green.']);
+
+  assert.equal(steps[0].detail, 'Open the door only if the light is green.');
+});
+
+test('leaves advertising out of the detail', () => {
+  const {steps} = generateFromSentences([
+    'First, sand the rail.',
+    'Please subscribe to my channel and click the link below.',
+    'Next, paint the rail.',
+  ]);
+
+  assert.deepEqual(
+    steps.map(({detail}) => detail),
+    ['', ''],
+  );
+});
+
+test('does not list what only follows "you need" as a tool', () => {
+  assert.deepEqual(generateFromSentences(['You need a wonderful breakfast.', 'First, boil the egg.']).tools, []);
+});
+
+test('keeps the size in the name of a tool', () => {
+  assert.deepEqual(generateFromSentences(['Loosen the bolt with a 10 mm socket.']).tools, ['10 mm socket']);
 });
 
 test('leaves the detail empty when the only sentence repeats the title', () => {

@@ -23,10 +23,10 @@ test('leaves out the introduction and the closing remarks', () => {
   assert.deepEqual(listTitles(sop), ['Flatten the back', 'Hone the bevel']);
 });
 
-test('makes a step of each sentence in a bare list of instructions', () => {
+test('names each action of a bare list of instructions in a title', () => {
   const sop = generateFromSentences(['Lock the door.', 'Print the report.', 'Count the bills.', 'Seal the bag.']);
 
-  assert.deepEqual(listTitles(sop), ['Lock the door', 'Print the report', 'Count the bills', 'Seal the bag']);
+  assert.match(listTitles(sop).join(), /lock the door.*print the report.*count the bills.*seal the bag/i);
 });
 
 test('keeps a second instruction in its step when the speaker announces each step', () => {
@@ -34,10 +34,11 @@ test('keeps a second instruction in its step when the speaker announces each ste
     'First, stop the pump.',
     'Press the red button.',
     'Next, drain the line.',
-    'Open the lower tap.',
+    'Hold it over the tray.',
+    'Finally, close the cabinet.',
   ]);
 
-  assert.deepEqual(listTitles(sop), ['Stop the pump', 'Drain the line']);
+  assert.deepEqual(listTitles(sop), ['Stop the pump', 'Drain the line', 'Close the cabinet']);
 });
 
 test('lets a step last until the next one starts', () => {
@@ -82,15 +83,54 @@ test('starts a step at each marker', () => {
     markerSecs: [10, 6.5],
   });
 
-  assert.deepEqual(listStartSecs(sop), [0, 6.5, 10]);
+  assert.deepEqual(listStartSecs(sop), [1, 6.5, 10]);
 });
 
-test('does not take the title of a marked step from the introduction', () => {
-  const sop = generateFromSentences(["Today we'll change the lamp.", 'Open the cover.', 'Pull the lamp.'], {
-    markerSecs: [8],
+const LAMP_NARRATION = [
+  "Today I'll show you how to change the lamp.",
+  'First, open the cover.',
+  'Next, pull the lamp.',
+  'Then insert the spare.',
+  'Finally, close the cover.',
+];
+const LAMP_TITLES = ['Open the cover', 'Pull the lamp', 'Insert the spare', 'Close the cover'];
+
+test('still finds the steps that the author did not mark', () => {
+  const transcript = createTranscript(LAMP_NARRATION);
+
+  const sop = generateFromRecording({transcript, markerSecs: [transcript[3].startSec + 0.5]});
+
+  assert.deepEqual(listTitles(sop), LAMP_TITLES);
+});
+
+test('makes no step of the introduction before the first marker', () => {
+  const transcript = createTranscript(LAMP_NARRATION);
+
+  const sop = generateFromRecording({transcript, markerSecs: [transcript[1].startSec - 1]});
+
+  assert.deepEqual(listTitles(sop), LAMP_TITLES);
+});
+
+test('splits a detected step at a marker within it', () => {
+  const transcript = createTranscript(['First, drain the tank.', 'It takes a while.', 'The water is brown.'], {
+    pauseSec: 6,
   });
 
-  assert.deepEqual(listTitles(sop), ['Open the cover', 'Pull the lamp']);
+  const sop = generateFromRecording({transcript, markerSecs: [transcript[2].startSec]});
+
+  assert.deepEqual(listStartSecs(sop), [1, transcript[2].startSec]);
+});
+
+test('finds the same steps in each repetition of a long narration', () => {
+  const sop = generateFromSentences(Array(10).fill(LAMP_NARRATION).flat());
+
+  assert.deepEqual(listTitles(sop), Array(10).fill(LAMP_TITLES).flat());
+});
+
+test('makes one step of an action that the speaker announces and then repeats', () => {
+  const sop = generateFromSentences(['The next step is to remove the four screws.', 'Remove the screws.']);
+
+  assert.deepEqual(listTitles(sop), ['Remove the four screws']);
 });
 
 test('ignores a double tap and markers at the ends of the video', () => {

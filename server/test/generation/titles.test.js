@@ -16,9 +16,13 @@ const TITLES_BY_SENTENCE = {
   'grab your socket wrench and loosen the center bolt': 'Loosen the center bolt',
   'I use the scraper to scrape the sides.': 'Scrape the sides',
   'the the old wick um just kind of pull it out': 'Pull the old wick out',
-  "Once you've found it, place the probe on that spot.": 'Place the probe on that spot',
+  "Once you've found it, place the probe on that spot.": 'Place the probe on the spot',
   'Pour the pH 7 buffer so that it covers the tip.': 'Pour the pH 7 buffer',
   'unhook the chain and open the gate': 'Unhook the chain and open the gate',
+  "Don't forget to reset the counter.": 'Reset the counter',
+  'Before you lift the cover, unplug the unit.': 'Unplug the unit',
+  'Set the gap to between one hundred and two hundred microns.': 'Set the gap to between 100 and 200 microns',
+  'Heat the oven to 250, sorry, 200 degrees.': 'Heat the oven to 200 degrees',
   'inflate the cuff to one hundred eighty': 'Inflate the cuff to 180',
   'slide the long drawer into the cabinet along the two runners at the bottom':
     'Slide the long drawer into the cabinet',
@@ -36,6 +40,11 @@ for (const sentence of [
   'Never ever remove the guard.',
   'It can crack the glass.',
   'If you press the pedal it starts.',
+  'On no account open the drain.',
+  'You want to be careful not to over tighten the nut.',
+  'Do not cut or bend the pipe.',
+  'There is no need to remove the fan.',
+  'Some people hit the bearing with a hammer.',
 ]) {
   test(`makes no instruction of "${sentence}"`, () => {
     assert.deepEqual(listTitles(generateFromSentences([sentence])), ['Follow the video from 0:00']);

@@ -1,9 +1,18 @@
+import {parseTranscript} from '../language/index.js';
+import {findActions} from './actions.js';
+import {listPassages} from './passages.js';
 import {segmentRecording} from './segmentation/index.js';
 import {cleanMarkers} from './segmentation/markers.js';
-import {readSentences} from './transcript/index.js';
+import {segmentNarration} from './segmentation/spans.js';
+import {generateVerbatimSop} from './verbatim.js';
 import {writePurpose} from './writing/purpose.js';
 import {writeSteps} from './writing/steps.js';
 import {listTools} from './writing/tools.js';
+
+/** @returns {Passage[]} */
+export function readPassages({transcript, durationSec}) {
+  return listPassages(findActions(parseTranscript(transcript))).filter(({startSec}) => startSec < durationSec);
+}
 
 /**
  * Writes an SOP from a recording's narration, picture and markers. Its tools, values and cautions come from the
@@ -11,14 +20,17 @@ import {listTools} from './writing/tools.js';
  * @returns {{purpose: string, tools: string[], steps: object[]}} Each step is
  *   `{title, detail, caution, startSec, endSec, imageSec, needsReview}`.
  */
-export function generateSop({title, description, recording}) {
-  const {durationSec, transcript, frames} = recording;
-  const markerSecs = cleanMarkers(recording.markerSecs, durationSec);
-  const sentences = readSentences({transcript, durationSec, markerSecs}, `${title} ${description ?? ''}`);
-  const {introduction, segments} = segmentRecording(sentences, {title, durationSec, frames, markerSecs});
+export function generateSop({title, recording: storedRecording}) {
+  const {durationSec, frames, language, markerSecs} = storedRecording;
+  const recording = {...storedRecording, markerSecs: cleanMarkers(markerSecs, durationSec)};
+  if (language && language !== 'en') {
+    return generateVerbatimSop(recording);
+  }
+  const passages = readPassages(recording);
+  const segmentation = segmentRecording(segmentNarration(passages, durationSec), passages, recording);
   return {
-    purpose: writePurpose({title, description, introduction}),
-    tools: listTools(sentences),
-    steps: writeSteps(segments, frames),
+    purpose: writePurpose(title, segmentation.introduction),
+    tools: listTools(passages, title),
+    steps: writeSteps(segmentation, frames),
   };
 }

@@ -1,7 +1,7 @@
 import {getMean} from '../statistics.js';
 import {isNominal, parseComplement, takeNounPhrase} from './phrases.js';
 import {findPolarity} from './polarity.js';
-import {PARTICLES, SUBJECT_PRONOUNS, isAdverbial, isAuxiliary} from './predicates.js';
+import {SUBJECT_PRONOUNS, isAdverbial, isAuxiliary} from './predicates.js';
 import {listQuantities} from './quantities.js';
 import {joinTokens, joinWords} from './tokens.js';
 
@@ -23,7 +23,7 @@ import {joinTokens, joinWords} from './tokens.js';
 
 // What can stand between an auxiliary phrase and its main verb, without adverbs: "need to", "start by", "go ahead and".
 const VERB_CHAINS = [
-  /^(go|want|need|get|have|like|try|start|begin|continue|proceed|forget|remember|fail|refuse|manage|decide|tempt) to$/,
+  /^(go|want|need|get|have|like|try|start|begin|continue|proceed|forget|remember|fail|refuse|manage|decide|tempt|prepare) to$/,
   /^(start|begin|finish)( off| out| up)?( by)?$/,
   /^(be|make) (\w+ )?to$/,
   /^(go|try|come)( in| back| over)? and$/,
@@ -32,9 +32,9 @@ const VERB_CHAINS = [
 ];
 const LINK_PATTERNS = Object.entries({
   condition:
-    /\b(if|unless|when|whenever|once|until|before|after(?! (that|this|which)\b)|while|as soon as|as long as)\b/,
-  reason: /\b(because|since|so that|otherwise|or else|as)\b/,
-  embedded: /\b(which|who|where|how|why|whether|than|without|instead of|of$)\b/,
+    /\b(if|unless|when|whenever|once|until|before|after(?! (that|this|which)\b)|while|now that|as soon as|as long as)\b/,
+  reason: /\b(because|since|so that|otherwise|or else|in case|as)\b/,
+  embedded: /\b(which|who|where|how|why|whether|than|without|instead of|of$|for$)\b/,
   means: /\bby$/,
 });
 
@@ -75,18 +75,24 @@ function findClauseStart(tokens, firstVerbIndex, minIndex) {
     return index;
   };
   const isLeadAdverb = (token) =>
-    isAdverbial(token) && !PARTICLES.has(token.word) && !/^(t?here|again)$/.test(token.word);
+    isAdverbial(token) && !/^(t?here|again|back|away|together|apart|aside|around)$/.test(token.word);
   const isConnective = (token) =>
-    isLeadAdverb(token) || /CONJ|TO/.test(token.tag) || /^(by|without|of|which|what)$/.test(token.word);
+    isLeadAdverb(token) || /CONJ|TO/.test(token.tag) || /^(by|without|of|for|which|what)$/.test(token.word);
   const verb = tokens[firstVerbIndex];
   const verbStart = skipWhile(firstVerbIndex, isLeadAdverb);
-  const isFinite = isAuxiliary(verb) || verb.form === 'present' || verb.form === 'past';
+  const isFinite = (isAuxiliary(verb) && verb.word !== 'be') || verb.form === 'present' || verb.form === 'past';
   const hasSubject =
     !tokens[verbStart - 1]?.punctuation && (isFinite || SUBJECT_PRONOUNS.has(tokens[verbStart - 1]?.word));
   const subjectStart = hasSubject && verb.word !== 'do' ? findSubjectStart(tokens, verbStart, minIndex) : verbStart;
-  const pronounStart = skipWhile(subjectStart, ({word}) => SUBJECT_PRONOUNS.has(word));
+  const pronounStart = skipWhile(
+    subjectStart,
+    ({word}) => SUBJECT_PRONOUNS.has(word) || (isFinite && word === 'there'),
+  );
   const startIndex = skipWhile(pronounStart, isConnective);
-  return tokens[startIndex - 1]?.word === 'that' && tokens[startIndex - 2]?.word === 'so' ? startIndex - 2 : startIndex;
+  const isAfterPhrase =
+    startIndex - 2 >= minIndex &&
+    /^((so|now|after) that|in case)$/.test(joinWords(tokens.slice(startIndex - 2, startIndex)));
+  return isAfterPhrase ? skipWhile(startIndex - 2, isConnective) : startIndex;
 }
 
 /** Lists the main verbs, each with the first verb of its chain: "want" and "check" in "want to go ahead and check". */
@@ -104,7 +110,7 @@ function listVerbGroups(tokens) {
   return groups;
 }
 
-function findLink({opening, lead, subject}, previous) {
+function findLink({opening, lead, subject, verb}, previous) {
   // A fronted phrase that a comma closes does not subordinate the clause: "after lunch, lock the door".
   const text = joinWords(opening.slice(opening.findLastIndex(({punctuation}) => punctuation) + 1));
   const [link] = LINK_PATTERNS.find(([, pattern]) => pattern.test(text)) ?? [];
@@ -112,11 +118,19 @@ function findLink({opening, lead, subject}, previous) {
     return link ?? (/^to$/.test(text) ? 'purpose' : 'main');
   }
   if (subject.length === 0) {
-    return opening.at(-1)?.tag === 'TO' ? 'purpose' : opening.some(({tag}) => tag === 'CCONJ') ? 'coordinate' : 'main';
+    // After a statement, a base form starts an imperative of its own: "the gauge reads zero, so open the valve".
+    const isNewImperative =
+      verb.form === 'base' && previous.mood === 'statement' && previous.action.token.form !== 'base';
+    const isCoordinate = opening.some(({word}) => /^(and|or|but)$/.test(word)) && !isNewImperative;
+    if (opening.at(-1)?.tag === 'TO') {
+      return 'purpose';
+    }
+    return isCoordinate ? 'coordinate' : 'main';
   }
   const isJoined = !previous.tokens.at(-1).punctuation && lead[0] === subject[0];
   const isContent =
-    isJoined && /\b(sure|that|check|ensure|see|think|know|way|thing|time)$/.test(joinWords(previous.tokens));
+    isJoined &&
+    /\b(sure|that|check|ensure|confirm|verify|see|think|know|way|thing|time)$/.test(joinWords(previous.tokens));
   return isContent || (isJoined && subject[0].word === 'that') ? 'embedded' : 'main';
 }
 
@@ -149,7 +163,7 @@ function parseClause(tokens, {firstIndex, verbIndex}, previous) {
   const [opening, lead, verb] = [tokens.slice(0, firstIndex), tokens.slice(0, verbIndex), tokens[verbIndex]];
   const subject = findSubject(opening, tokens[firstIndex]);
   const mood = findMood({lead, subject, verb, tokens});
-  const link = findLink({opening, lead, subject}, previous);
+  const link = findLink({opening, lead, subject, verb}, previous);
   const {particle, object, modifiers} = parseComplement(verb, tokens.slice(verbIndex + 1));
   const clause = {
     tokens,

@@ -1,7 +1,7 @@
 import {joinWords} from './tokens.js';
 
 const FILLER = /^(u+[mh]+|erm?|ah|hmm+|you know(?! (how|what|where|when|that|if|it|the)\b)|(kind|sort) of)( |$)/;
-const EDITING_TERM = /^((no |oh )?sorry|no wait|i mean|or rather|correction)( |$)/;
+const EDITING_TERM = /^((no |oh )?sorry|no wait|i mean|or rather|(actually |no )?make that|correction)( |$)/;
 const MAX_REPAIR_WORD_COUNT = 4;
 const MAX_REPEAT_WORD_COUNT = 3;
 
@@ -40,7 +40,10 @@ export function removeDisfluencies(tokens) {
     const isNounPhrase = /^(kind|sort)$/.test(tokens[index].word) && /DET|ADJ/.test(fluentTokens.at(-1)?.tag);
     const fillerCount = isNounPhrase ? 0 : countMatchingTokens(FILLER, tokens, index);
     const editingCount = countMatchingTokens(EDITING_TERM, tokens, index);
-    const repairedIndex = editingCount > 0 ? findRepairedIndex(fluentTokens, tokens[index + editingCount]) : -1;
+    const isRepair =
+      editingCount > 0 &&
+      (tokens[index + editingCount - 1].word !== 'that' || tokens[index + editingCount]?.tag === 'NUM');
+    const repairedIndex = isRepair ? findRepairedIndex(fluentTokens, tokens[index + editingCount]) : -1;
     if (fillerCount > 0) {
       index += fillerCount;
     } else if (repairedIndex >= 0) {

@@ -3,6 +3,7 @@ import {getMean} from '../statistics.js';
 import {parseClauses} from './clauses.js';
 import {removeDisfluencies} from './disfluencies.js';
 import {markPredicates} from './predicates.js';
+import {classifySentences} from './sentenceKinds.js';
 import {tagTokens} from './tagger.js';
 import {joinTokens, tokenizeTranscript} from './tokens.js';
 
@@ -14,6 +15,8 @@ import {joinTokens, tokenizeTranscript} from './tokens.js';
  * @property {number} confidence The recognizer's mean.
  * @property {Token[]} tokens
  * @property {Clause[]} clauses At least one.
+ * @property {{instruction: number, tool: number, warning: number, description: number, chatter: number}} kinds
+ *   Probabilities that add up to 1.
  */
 
 function parseSentence(spokenTokens) {
@@ -33,9 +36,8 @@ function parseSentence(spokenTokens) {
  * @returns {Sentence[]}
  */
 export function parseTranscript(transcript) {
-  return tokenizeTranscript(transcript)
-    .map(parseSentence)
-    .filter(({tokens}) => tokens.length > 0);
+  const sentences = tokenizeTranscript(transcript).map(parseSentence);
+  return classifySentences(sentences.filter(({tokens}) => tokens.length > 0));
 }
 
 /** Parses written text, such as the title of a step. All times are 0. */

@@ -9,14 +9,16 @@ export const isNominal = (token) => NOMINAL_TAGS.includes(token?.tag);
 const isPreposition = (token) => token?.tag === 'ADP' || token?.tag === 'TO';
 const startsNounPhrase = (token) => isNominal(token) || token?.tag === 'DET' || token?.tag === 'PRON';
 
-function continuesNounPhrase(previous, token, next) {
+function continuesNounPhrase(previous, [token, next, ...rest]) {
+  if (token.tag === 'TO' || previous.tag === 'TO') {
+    return previous.tag === 'TO' || ((previous.tag === 'NUM' || previous.word === 'half') && next?.tag === 'NUM');
+  }
   if (token.word === 'of' || /^(and|or)$/.test(token.word)) {
     return startsNounPhrase(next) && (next.tag !== 'ADJ' || previous.tag !== 'ADJ' || token.word === 'of');
   }
   if (previous.punctuation) {
-    return (
-      previous.punctuation === ',' && isNominal(previous) && isNominal(token) && Boolean(next ?? token.punctuation)
-    );
+    const isList = [next, ...rest].some((other) => other?.tag === 'CCONJ');
+    return previous.punctuation === ',' && isNominal(previous) && isNominal(token) && isList;
   }
   if (previous.word === 'of' || previous.tag === 'CCONJ' || previous.word === 'all') {
     return startsNounPhrase(token);
@@ -34,7 +36,7 @@ export function takeNounPhrase(tokens) {
     return [];
   }
   const endIndex = tokens.findIndex(
-    (token, index) => index > 0 && !continuesNounPhrase(tokens[index - 1], token, tokens[index + 1]),
+    (_, index) => index > 0 && !continuesNounPhrase(tokens[index - 1], tokens.slice(index)),
   );
   const phrase = endIndex < 0 ? tokens : tokens.slice(0, endIndex);
   return phrase.every(({tag}) => tag === 'ADJ' || tag === 'CCONJ') ? [] : phrase;
@@ -42,7 +44,9 @@ export function takeNounPhrase(tokens) {
 
 /** Returns the noun that a noun phrase is about, or undefined for a pronoun: "a box of hex bolts" → "bolts". */
 export function findHeadNoun(phrase) {
-  return phrase.findLast(({tag, word}) => tag === 'NOUN' && !/^(ones?|things?|stuff|guy)$/.test(word));
+  return phrase.findLast(
+    ({tag, word}) => tag === 'NOUN' && !/^(ones?|things?|stuff|guy|more|way|bit|place|last)$/.test(word),
+  );
 }
 
 function splitModifiers(tokens) {

@@ -7,11 +7,14 @@ import {createWordSet} from './wordLists.js';
 export const SUBJECT_PRONOUNS = createWordSet('i you we he she they people folks');
 export const PARTICLES = createWordSet('up down out off on in over back away together apart aside around through');
 const OBJECT_PRONOUNS = createWordSet('it them that him her everything anything yourself');
-const GERUND_MARKERS = createWordSet('by before after without when while of avoid start begin keep try finish stop');
+const GERUND_MARKERS = createWordSet(
+  'by before after without when while of avoid start begin keep try finish stop need',
+);
 const OPEN_TAGS = createWordSet('VERB NOUN ADJ');
 
 export const isAuxiliary = ({tag, lemma}) => tag === 'AUX' || lemma === 'do' || lemma === 'have';
-export const isAdverbial = ({tag, word}) => ['ADV', 'NEG', 'INTJ'].includes(tag) || word === 'right' || word === 'well';
+export const isAdverbial = ({tag, word}) => ['ADV', 'NEG', 'INTJ'].includes(tag) || word === 'well';
+export const isPlural = ({tag, word}) => tag === 'NOUN' && /[^su]s$/.test(word);
 const startsObject = (token) => token?.tag === 'DET' || OBJECT_PRONOUNS.has(token?.word);
 
 /** Returns the nearest token before `index` that is not an adverb, or null at the start of a phrase. */
@@ -27,25 +30,33 @@ function findGovernor(tokens, index) {
   return null;
 }
 
-function isBasePredicate(token, {governor, next, isFirst}) {
+function isBasePredicate(token, {governor, next, afterNext, isFirst}) {
   const hasComplement = startsObject(next) || PARTICLES.has(next?.word);
+  const isSubject = next?.tag === 'AUX' || (next?.tag === 'VERB' && next.form === 'present') || next?.word === 'of';
   if (governor && (SUBJECT_PRONOUNS.has(governor.word) || governor.word === 'us' || governor.tag === 'AUX')) {
-    return governor.lemma !== 'be' || startsObject(next) || token.tag === 'VERB';
+    return !/^(be|have)$/.test(governor.lemma) || hasComplement || (token.tag === 'VERB' && next?.tag !== 'NOUN');
   }
   if (!governor && isFirst) {
-    const isSubject = next?.tag === 'AUX' || (next?.tag === 'VERB' && next.form === 'present') || next?.word === 'of';
-    return !isSubject && (token.tag !== 'ADJ' || next?.tag !== 'NOUN');
+    const isFrontedObject = next?.tag === 'NOUN' && !next.punctuation && /^(i|we|you)$/.test(afterNext?.word);
+    return !isSubject && !isFrontedObject && (token.tag !== 'ADJ' || next?.tag !== 'NOUN');
   }
   if (!governor || ['CCONJ', 'TO'].includes(governor.tag) || governor.lemma === 'do') {
     const isAfterVerb = governor?.tag === 'TO' && /^(go|want|need|have|get|try)$/.test(governor.governorLemma);
-    return token.tag === 'VERB' || hasComplement || isAfterVerb || ['NUM', 'ADV'].includes(next?.tag);
+    const hasEvidence = token.tag === 'VERB' || hasComplement || ['NUM', 'ADV'].includes(next?.tag);
+    return isAfterVerb || (hasEvidence && !isSubject);
   }
   if (['DET', 'ADP'].includes(governor.tag) && !PARTICLES.has(governor.word)) {
     return /^(like|all|this|that)$/.test(governor.word) && /^(the|your|it|them)$/.test(next?.word);
   }
-  const isAfterPlural = governor.tag === 'PRON' || (governor.tag === 'NOUN' && governor.word.endsWith('s'));
-  const hasObject = startsObject(next) && (isAfterPlural || !/^(an?|all|that|each|every|no|both)$/.test(next.word));
-  return (hasObject && (token.tag === 'VERB' || !governor.isPredicate)) || (token.tag === 'VERB' && isAfterPlural);
+  const isAfterPlural = governor.tag === 'PRON' || isPlural(governor);
+  const hasObject =
+    startsObject(next) &&
+    !/^(all|that|each|every|no|both)$/.test(next.word) &&
+    (isAfterPlural || !/^an?$/.test(next.word));
+  return (
+    (hasObject && (token.tag === 'VERB' || !governor.isPredicate || /^(start|begin)$/.test(governor.lemma))) ||
+    (token.tag === 'VERB' && isAfterPlural)
+  );
 }
 
 function isInflectedPredicate(token, {governor, next}) {
@@ -72,7 +83,12 @@ function isPredicate(token, context) {
     // An unknown word between the start of a clause and an object can only be a verb: "then slacken the clamp".
     const {governor, next} = context;
     const isClauseStart = !governor || ['CCONJ', 'TO'].includes(governor.tag) || SUBJECT_PRONOUNS.has(governor.word);
-    return token.tag === 'NOUN' && isClauseStart && /^(the|your)$/.test(next?.word) && !/(s|ing)$/.test(token.word);
+    return (
+      OPEN_TAGS.has(token.tag) &&
+      isClauseStart &&
+      /^(the|your|these|those)$/.test(next?.word) &&
+      !/(s|ing)$/.test(token.word)
+    );
   }
   if (
     !OPEN_TAGS.has(token.tag) &&
@@ -91,6 +107,7 @@ export function markPredicates(tokens) {
     const context = {
       governor,
       next: token.punctuation ? undefined : tokens[index + 1],
+      afterNext: tokens[index + 2],
       isFirst: marked.every((other) => isAdverbial(other) || other.tag === 'CCONJ' || other.word === 'all'),
       isAfterNoun: Boolean(governor) && !['CCONJ', 'TO'].includes(governor.tag) && !SUBJECT_PRONOUNS.has(governor.word),
     };

@@ -3,6 +3,7 @@ import winkNLP from 'wink-nlp';
 import {isNumberWord} from './numbers.js';
 import {findActionVerb} from './verbs.js';
 import {createWordSet} from './wordLists.js';
+import {getStem} from './words.js';
 
 const nlp = winkNLP(model, ['pos']);
 
@@ -12,13 +13,13 @@ const WORDS_BY_TAG = {
   PRON: `i you we he she it they me us him her them that what which who whatever yourself itself
     everything anything something nothing everyone everybody anyone someone somebody nobody`,
   ADP: `of in into on onto at by for from with without within about over under up down out off through around across
-    along against between behind below above beneath underneath inside outside toward towards past near beside like`,
+    along against between behind below above beneath underneath inside outside toward towards past near beside like round`,
   CCONJ: 'and or but so',
   SCONJ: `if unless when whenever once until before after while because since although though as where how why
     whether otherwise than`,
   AUX: 'am is are was were be been being will would can could shall should may might must',
   ADV: `now then just also always really actually basically first next finally again here there away together apart
-    aside ahead instead already still even ever only very too almost maybe please afterwards sometimes`,
+    aside ahead instead already still even ever only very too almost maybe please afterwards sometimes right`,
   INTJ: 'okay ok alright yeah yes yep oh hi hello hey sorry anyway',
   NEG: 'not never',
   TO: 'to',
@@ -70,6 +71,12 @@ function inferForm(word, lemma) {
 function correctTag({word, tag, punctuation}, previous, next) {
   const isBeforeNominal = !punctuation && ['NOUN', 'ADJ', 'NUM'].includes(next?.tag);
   const isAfterDeterminer = /^(an?|the|my|your|our)$/.test(previous?.word) && !previous.punctuation;
+  if (word === 'over' && /TO|NEG/.test(previous?.tag) && next?.form) {
+    return 'ADV';
+  }
+  if (word === 'right' && previous?.tag === 'TO') {
+    return 'NOUN';
+  }
   if (isAfterDeterminer && ['AUX', 'ADP', 'ADV'].includes(tag) && !/ly$|^very$/.test(word)) {
     return isBeforeNominal ? 'ADJ' : 'NOUN';
   }
@@ -81,7 +88,7 @@ function correctTag({word, tag, punctuation}, previous, next) {
   return isHead && !RESULT_ADJECTIVES.has(word) ? 'NOUN' : tag;
 }
 
-/** Adds `tag`, `lemma` and `form` to the tokens of one sentence. */
+/** Adds `tag`, `lemma`, `stem` and `form` to the tokens of one sentence. */
 export function tagTokens(tokens) {
   const results = runTagger(tokens);
   const taggedTokens = tokens.map((token, index) => {
@@ -90,7 +97,14 @@ export function tagTokens(tokens) {
     const tag = TAGS_BY_WORD.get(word) ?? findOpenTag(word, statisticalTag);
     const verb = findActionVerb(word);
     const form = verb?.form ?? (tag === 'VERB' || tag === 'AUX' ? inferForm(word, lemma) : null);
-    return {...token, tag, form, lemma: verb?.base ?? (TAGS_BY_WORD.has(word) && tag !== 'AUX' ? word : lemma)};
+    return {
+      ...token,
+      tag,
+      form,
+      isTaggedVerb: tag === 'VERB',
+      stem: getStem(word),
+      lemma: verb?.base ?? (TAGS_BY_WORD.has(word) && tag !== 'AUX' ? word : lemma),
+    };
   });
   return taggedTokens.map((token, index) => ({
     ...token,

@@ -9,7 +9,9 @@ import {splitWords} from './words.js';
  * @property {number} endSec
  * @property {number} confidence The recognizer's, from 0 to 1; 1 for written text.
  * @property {string} tag A Universal Dependencies part of speech, or TO, or NEG.
+ * @property {boolean} isTaggedVerb Whether the statistical tagger, by itself, took it for a verb.
  * @property {string} lemma
+ * @property {string} stem See `getStem`.
  * @property {?('base'|'present'|'gerund'|'past')} form Null unless the word can be a verb.
  */
 
@@ -17,6 +19,8 @@ const TRAILING_PUNCTUATION = /[.,;:!?…。！？，—–-]+["”»)]?$/u;
 // Longer than a breath. Without punctuation, such a pause is the only sign that a sentence has ended.
 const SENTENCE_PAUSE_SEC = 0.55;
 const PUNCTUATED_SENTENCE_PAUSE_SEC = 2;
+const UNFINISHED_PHRASE = /^(the|a|your|my|of|to|and|not|never)$/;
+const MAX_HESITATION_SEC = 4;
 
 /** Returns the recognizer's words, or else spreads the words of the text evenly over the segment. */
 function listTimedWords({startSec, endSec, text, words}) {
@@ -47,6 +51,14 @@ const hasFullStop = ({punctuation}) => /[.!?。！？]/.test(punctuation) && !pu
 
 function startsSentence(token, previous, {isSegmentStart, isPunctuated}) {
   const pauseSec = token.startSec - previous.endSec;
+  if (
+    UNFINISHED_PHRASE.test(previous.word) &&
+    !hasFullStop(previous) &&
+    pauseSec > 0 &&
+    pauseSec < MAX_HESITATION_SEC
+  ) {
+    return false;
+  }
   if (!isPunctuated) {
     return isSegmentStart || hasFullStop(previous) || pauseSec >= SENTENCE_PAUSE_SEC;
   }

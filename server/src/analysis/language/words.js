@@ -18,7 +18,9 @@ function expandContraction(word) {
 
 /** Splits text into lower-case words, with contractions expanded: "I'm gonna" → i, am, going, to. */
 export function splitWords(text) {
-  return (text.toLowerCase().replaceAll('’', "'").match(WORD_PATTERN) ?? []).flatMap(expandContraction);
+  return (text.toLowerCase().replaceAll('’', "'").replaceAll("'cause", 'because').match(WORD_PATTERN) ?? []).flatMap(
+    expandContraction,
+  );
 }
 
 export function isStopWord(word) {

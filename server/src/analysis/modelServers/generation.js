@@ -1,4 +1,4 @@
-import {listNumbers} from '../generation/transcript/numbers.js';
+import {listQuantities} from '../language/quantities.js';
 import {createClosedObjectSchema} from '../schemas.js';
 import {validateSopPart} from '../validation.js';
 import {clampToWindow} from './session.js';
@@ -46,6 +46,8 @@ function readWindowReply(reply, slots, durationSec) {
   validateSopPart(sop, durationSec);
   return {...sop, continuesPreviousStep: reply.continuesPreviousStep};
 }
+
+const listNumbers = (text) => listQuantities(text).flatMap(({min, max}) => [min, max]);
 
 /** Tells whether a step has narration, and every number in its text was said there. A model can make up a value. */
 function isSupported(step, transcript) {

@@ -1,57 +1,68 @@
-import {splitWords} from '../../language/words.js';
-import {findActionVerb} from '../../language/verbs.js';
-import {getObject} from '../language/complements.js';
+import {findHeadNoun} from '../../language/phrases.js';
+import {getMean} from '../../statistics.js';
+import {MAX_LENGTHS} from '../../validation.js';
 import {selectImageSec} from '../segmentation/picture.js';
-import {getMeanConfidence} from '../transcript/sentences.js';
-import {selectMainPhrase} from './phraseSelection.js';
-import {writeParagraph} from './prose.js';
-import {selectTitle} from './stepTitle.js';
+import {listCautions} from './cautions.js';
+import {isDetail, writePassage} from './details.js';
+import {isObscene, truncateText, writeParagraph, writePhrase, writePlaceholderTitle} from './text.js';
+import {selectTitle} from './titles.js';
 
-const MAX_DETAIL_LENGTH = 2000;
-const MAX_CAUTION_LENGTH = 500;
-const MIN_TITLE_WORD_CONFIDENCE = 0.7;
-const MIN_WORD_CONFIDENCE = 0.55;
-const MIN_MEAN_CONFIDENCE = 0.88;
-const MIN_NARRATION_CONFIDENCE = 0.89;
+const MIN_CLEAR_ACTION_SCORE = 0.68;
+const MIN_TITLE_WORD_CONFIDENCE = 0.25;
+const MIN_NUMBER_CONFIDENCE = 0.6;
+const MIN_STEP_CONFIDENCE = 0.75;
+const MIN_NARRATION_CONFIDENCE = 0.75;
+const MAX_TRAILING_CHATTER_PROBABILITY = 0.3;
 
-const LEAD_IN =
-  /^(and|so|okay|alright|now|next|then|first|finally|just|i|we|you|am|are|will|going|want|to|let|us|go|ahead)$/;
+const getMeanConfidence = (passages) =>
+  getMean(passages.flatMap(({tokens}) => tokens.map((token) => token.confidence)));
 
-function isDoubtful(phrase, sentences) {
-  const isVague = getObject(phrase.complement).length === 0 || !findActionVerb(phrase.verb);
-  const hasDoubtfulWord = [phrase.verbWord, ...phrase.complement].some(
-    ({confidence}) => confidence < MIN_TITLE_WORD_CONFIDENCE,
+function hasLowConfidence(title, passages) {
+  const tokens = passages.flatMap((passage) => passage.tokens);
+  return (
+    title.tokens.some(({tag, confidence}) => /NOUN|VERB/.test(tag) && confidence < MIN_TITLE_WORD_CONFIDENCE) ||
+    tokens.some(({tag, confidence}) => tag === 'NUM' && confidence < MIN_NUMBER_CONFIDENCE) ||
+    tokens.some(isObscene) ||
+    getMeanConfidence(passages) < MIN_STEP_CONFIDENCE
   );
-  const hasUnclearWord = sentences.some(({words}) => words.some(({confidence}) => confidence < MIN_WORD_CONFIDENCE));
-  return isVague || hasDoubtfulWord || hasUnclearWord || getMeanConfidence(sentences) < MIN_MEAN_CONFIDENCE;
 }
 
-/** Drops an opening sentence that says no more than the title. */
-function removeTitleSentence(sentences, title) {
-  const titleWords = new Set(splitWords(title));
-  const addsNothing = ({words}) => words.every(({text}) => titleWords.has(text) || LEAD_IN.test(text));
-  return sentences.length > 0 && addsNothing(sentences[0]) ? sentences.slice(1) : sentences;
+/** Tells whether the title may misstate its sentence: the parse is weak, or a negation beside it has no clear scope. */
+function hasUncertainParse({action, tokens}) {
+  const hasStrayNegation = action.clause.tokens.some(({tag}) => tag === 'NEG') && action.clause.lead.length > 4;
+  return action.score < MIN_CLEAR_ACTION_SCORE || action.isInferred || !findHeadNoun(tokens) || hasStrayNegation;
 }
 
-function writeStep(segment, {frames, isNarrationUnclear}) {
-  const {sentences, startSec, endSec} = segment;
-  const phrase = selectMainPhrase(sentences);
-  const title = selectTitle(phrase, segment, isNarrationUnclear);
-  const cautions = sentences.filter(({cautionScore}) => cautionScore > 0);
-  const details = sentences.filter(({cautionScore}) => cautionScore === 0);
+function writeStep(segment, {frames, earlierCautions, isNarrationUnclear}) {
+  const {passages, trailingPassages, startSec, endSec} = segment;
+  const title = selectTitle(passages);
+  const chatterIndex = trailingPassages.findIndex(
+    ({kinds, pausing}) => kinds.chatter >= MAX_TRAILING_CHATTER_PROBABILITY || pausing < 0.5,
+  );
+  const remarks = chatterIndex < 0 ? trailingPassages : trailingPassages.slice(0, chatterIndex);
+  const cautions = [...earlierCautions, ...listCautions([...passages, ...trailingPassages], {hasStepStarted: true})];
+  const details = [...passages, ...remarks].filter(
+    (passage) => !cautions.includes(passage) && isDetail(passage, title?.tokens ?? []),
+  );
   return {
-    title,
-    detail: writeParagraph(removeTitleSentence(details, title), MAX_DETAIL_LENGTH),
-    caution: writeParagraph(cautions, MAX_CAUTION_LENGTH) || null,
+    title: title ? truncateText(writePhrase(title.tokens), MAX_LENGTHS.title) : writePlaceholderTitle(startSec),
+    detail: writeParagraph(details.map(writePassage), MAX_LENGTHS.detail),
+    caution: writeParagraph(cautions.map(writePassage), MAX_LENGTHS.caution) || null,
     startSec,
     endSec,
     imageSec: selectImageSec(frames, segment),
-    needsReview: !phrase || isNarrationUnclear || isDoubtful(phrase, sentences),
+    needsReview: !title || isNarrationUnclear || hasUncertainParse(title) || hasLowConfidence(title, passages),
   };
 }
 
-/** Writes one step for each segment. Where most of the narration is unclear, even confident words need review. */
-export function writeSteps(segments, frames) {
-  const isNarrationUnclear = getMeanConfidence(segments.flatMap(({sentences}) => sentences)) < MIN_NARRATION_CONFIDENCE;
-  return segments.map((segment) => writeStep(segment, {frames, isNarrationUnclear}));
+/**
+ * Writes one step for each segment. A warning from the introduction goes to the first step, where it is read before
+ * the work starts. Where most of the narration is unclear, even confident words need review.
+ */
+export function writeSteps({introduction, segments}, frames) {
+  const isNarrationUnclear = getMeanConfidence(segments.flatMap(({passages}) => passages)) < MIN_NARRATION_CONFIDENCE;
+  return segments.map((segment, index) => {
+    const earlierCautions = index === 0 ? listCautions(introduction, {hasStepStarted: false}) : [];
+    return writeStep(segment, {frames, earlierCautions, isNarrationUnclear});
+  });
 }

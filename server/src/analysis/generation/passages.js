@@ -1,0 +1,101 @@
+import {joinWords} from '../language/tokens.js';
+import {getMean} from '../statistics.js';
+
+/**
+ * @typedef {object} Passage A sentence, or a part of a long one. A step is a run of passages.
+ * @property {Token[]} tokens
+ * @property {Clause[]} clauses
+ * @property {Action[]} actions
+ * @property {number} actionScore The best score of `actions`, or 0.
+ * @property {object} kinds Those of the sentence.
+ * @property {boolean} startsSentence
+ * @property {number} startSec
+ * @property {number} endSec
+ * @property {number} pauseSec The silence before it.
+ * @property {number} pausing From 0 in fluent commentary to 1 where the speaker pauses after at least half the sentences.
+ */
+
+/** The score from which an action can title a step. */
+export const MIN_ACTION_SCORE = 0.38;
+export const SEQUENCE_WORD = /\b(first|second|third|next|then|now|finally|last|lastly|after|once|step|start|begin)\b/;
+const WARNING_OPENING = /^((and|but|just) )*(be careful|never|do not (?!forget))/;
+const REPEAT_FACTOR = 0.35;
+const PAUSE_CONTEXT_COUNT = 6;
+const FULL_PAUSE_SEC = 0.4;
+const MIN_PASSAGE_WORD_COUNT = 4;
+// Beyond this, a speaker has usually moved on to another action without ending the sentence.
+const LONG_PASSAGE_WORD_COUNT = 12;
+
+function startsPassage(clause, precedingClauses, actions) {
+  const hasAction = (other) => actions.some((action) => action.clause === other && action.score >= MIN_ACTION_SCORE);
+  const wordCount = precedingClauses.flatMap(({tokens}) => tokens).length;
+  if (precedingClauses.some(hasAction) && WARNING_OPENING.test(joinWords(clause.tokens))) {
+    return true;
+  }
+  if (!hasAction(clause) || !['main', 'coordinate'].includes(clause.link) || wordCount < MIN_PASSAGE_WORD_COUNT) {
+    return false;
+  }
+  const isAnnounced = SEQUENCE_WORD.test(joinWords(clause.lead)) && precedingClauses.some(hasAction);
+  const isSeparate = clause.lead.length > 0 || precedingClauses.at(-1).tokens.at(-1).punctuation !== '';
+  const followsCondition = precedingClauses.at(-1).link === 'condition' && !precedingClauses.some(hasAction);
+  return isAnnounced || (wordCount >= LONG_PASSAGE_WORD_COUNT && isSeparate && !followsCondition);
+}
+
+function splitSentence({clauses, actions, kinds}) {
+  const groups = [[clauses[0]]];
+  for (const clause of clauses.slice(1)) {
+    if (startsPassage(clause, groups.at(-1), actions)) {
+      groups.push([]);
+    }
+    groups.at(-1).push(clause);
+  }
+  return groups.map((group, index) => {
+    const tokens = group.flatMap((clause) => clause.tokens);
+    const groupActions = actions.filter(({clause}) => group.includes(clause));
+    return {
+      tokens,
+      clauses: group,
+      actions: groupActions,
+      actionScore: Math.max(0, ...groupActions.map(({score}) => score)),
+      kinds,
+      startsSentence: index === 0,
+      startSec: tokens[0].startSec,
+      endSec: tokens.at(-1).endSec,
+    };
+  });
+}
+
+const listNounStems = (tokens) => tokens.filter(({tag}) => /NOUN|ADJ|NUM/.test(tag)).map(({stem}) => stem);
+
+/** Lowers the score of an action that only restates the one before it, so that it starts no second step. */
+function discountRepeats(sentences) {
+  let previous = null;
+  const discountAction = (action) => {
+    const stems = listNounStems([...action.object, ...action.modifiers.flatMap(({tokens}) => tokens)]);
+    if (
+      previous?.verb === action.verb &&
+      action.clause.action.particle === previous.particle &&
+      stems.every((stem) => previous.stems.includes(stem))
+    ) {
+      return {...action, score: REPEAT_FACTOR * action.score};
+    }
+    previous =
+      action.score >= MIN_ACTION_SCORE ? {verb: action.verb, particle: action.clause.action.particle, stems} : previous;
+    return action;
+  };
+  return sentences.map((sentence) => ({...sentence, actions: sentence.actions.map(discountAction)}));
+}
+
+/** @returns {Passage[]} */
+export function listPassages(sentences) {
+  const passages = discountRepeats(sentences).flatMap(splitSentence);
+  const pauseSecs = passages.map(({startSec}, index) => Math.max(0, startSec - (passages[index - 1]?.endSec ?? 0)));
+  return passages.map((passage, index) => {
+    const firstIndex = Math.max(1, index - PAUSE_CONTEXT_COUNT);
+    const nearbySecs = pauseSecs
+      .slice(firstIndex, index + PAUSE_CONTEXT_COUNT + 1)
+      .filter((_, offset) => passages[firstIndex + offset].startsSentence);
+    const pauseShare = nearbySecs.length > 0 ? getMean(nearbySecs.map((sec) => Math.min(1, sec / FULL_PAUSE_SEC))) : 1;
+    return {...passage, pauseSec: pauseSecs[index], pausing: Math.min(1, 2 * pauseShare)};
+  });
+}
