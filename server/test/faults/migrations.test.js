@@ -18,9 +18,10 @@ describe('a populated database', () => {
 
   before(async () => {
     const {assessment} = await createAssessedSop(server);
-    await createScoredAttempt(server, assessment);
+    const attempt = await createScoredAttempt(server, assessment);
     manager = assessment.manager;
     await manager.api.post(`/sops/${assessment.sopId}/share`).expect(200);
+    await manager.api.post(`/attempts/${attempt.id}/share`).expect(200);
     waitingSop = await createProcessingSop(manager);
   });
 
