@@ -14,8 +14,9 @@ function getRow({data, dims: [, rowLength]}, index) {
 }
 
 /**
- * Resolves to `createDecoder(audio)`, where `audio` comes from the encoder. All the sequences of a decoder share one
- * append-only cache of keys and values, so beam search copies nothing when hypotheses branch.
+ * Resolves to `createDecoder(audio, maxEntryCount)`, where `audio` comes from the encoder. All the sequences of a
+ * decoder share one append-only cache of keys and values, with an entry for each token, so beam search copies nothing
+ * when hypotheses branch.
  */
 export async function loadDecoder(checkpoint, alignmentHeads) {
   const {n_text_layer: layerCount, n_text_head: headCount, n_text_state: width} = checkpoint.dimensions;
