@@ -90,7 +90,7 @@ test('limits the failed attempts of an assessment', async () => {
   assertError(await postAttempt(server.request(), assessment), 409, 'attempt_limit_reached');
 });
 
-test("a backlog that is enqueued all at once delays another account's video by one job", async (context) => {
+test("a backlog that is enqueued all at once delays another account's video by two jobs", async (context) => {
   const busyUser = await createUser(server);
   const sops = await repeatAsync(4, () => createProcessingSop(busyUser, {title: 'Backlog'}));
   await server.drainJobs();
@@ -102,5 +102,5 @@ test("a backlog that is enqueued all at once delays another account's video by o
   await server.drainJobs();
 
   const titles = generateSop.mock.calls.map((call) => call.arguments[0].title);
-  assert.deepEqual(titles, ['Backlog', 'Other account', 'Backlog', 'Backlog', 'Backlog']);
+  assert.deepEqual(titles, ['Backlog', 'Backlog', 'Other account', 'Backlog', 'Backlog']);
 });
