@@ -226,6 +226,7 @@ paths:
               properties:
                 name: {type: string, minLength: 1, maxLength: 80, pattern: '\S'}
                 requiresSecondApprover: {type: boolean}
+                timeZone: {$ref: '#/components/schemas/TimeZone'}
                 glossary:
                   {type: array, maxItems: 200, items: {type: string, minLength: 1, maxLength: 60, pattern: '\S'}}
       responses:
@@ -449,7 +450,7 @@ paths:
       summary: Saves a revision with the same steps. 409 `stale_revision` when `baseRevision` is not current.
       description: |
         Before the first revision, `purpose` and `tools` cannot change (409 `sop_not_ready`).
-        `documentNumber` (409 `document_number_in_use`) and `nextReviewOn` make no revision.
+        `documentNumber` (409 `document_number_in_use`), `nextReviewOn` and `validityMonths` make no revision.
       requestBody:
         required: true
         content:
@@ -466,6 +467,7 @@ paths:
                 tools: {$ref: '#/components/schemas/SopTools'}
                 documentNumber: {type: string, minLength: 1, maxLength: 40, pattern: '\S'}
                 nextReviewOn: {$ref: '#/components/schemas/NullableDate'}
+                validityMonths: {type: [integer, 'null'], minimum: 1, maximum: 120}
       responses:
         '200': {$ref: '#/components/responses/Sop'}
         default: {$ref: '#/components/responses/Error'}
@@ -776,6 +778,9 @@ paths:
     post:
       operationId: createAssessment
       summary: Idempotent by `id`, when given. 402 `pro_plan_required`; 409 `sop_not_ready`.
+      description: |
+        Takes `traineeId` or `traineeName`. A name finds the one active trainee who has it, ignoring case and accents, or
+        creates one; 409 `trainee_name_ambiguous` when several have it.
       requestBody:
         required: true
         content:
@@ -783,11 +788,15 @@ paths:
             schema:
               type: object
               additionalProperties: false
-              required: [sopId, traineeName]
+              required: [sopId]
               properties:
                 id: {$ref: '#/components/schemas/Id'}
                 sopId: {$ref: '#/components/schemas/Id'}
+                traineeId: {$ref: '#/components/schemas/Id'}
                 traineeName: {$ref: '#/components/schemas/PersonName'}
+                method: {$ref: '#/components/schemas/Method'}
+                dueOn: {$ref: '#/components/schemas/NullableDate'}
+                timeZone: {$ref: '#/components/schemas/TimeZone'}
                 passMark: {$ref: '#/components/schemas/PassMark'}
       responses:
         '201': {$ref: '#/components/responses/Assessment'}
@@ -814,9 +823,9 @@ paths:
                   items:
                     type: object
                     additionalProperties: false
-                    required: [traineeName]
                     properties:
                       id: {$ref: '#/components/schemas/Id'}
+                      traineeId: {$ref: '#/components/schemas/Id'}
                       traineeName: {$ref: '#/components/schemas/PersonName'}
       responses:
         '201':
@@ -839,10 +848,71 @@ paths:
       responses:
         '200': {$ref: '#/components/responses/Assessment'}
         default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateAssessment
+      summary: Moves it to another trainee, which replaces its invite link, or sets its due date. 400 `due_date_passed`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              minProperties: 1
+              properties:
+                traineeId: {$ref: '#/components/schemas/Id'}
+                dueOn: {$ref: '#/components/schemas/NullableDate'}
+      responses:
+        '200': {$ref: '#/components/responses/Assessment'}
+        default: {$ref: '#/components/responses/Error'}
     delete:
       operationId: deleteAssessment
       responses:
         '204': {description: Deleted with its attempts and their files.}
+        default: {$ref: '#/components/responses/Error'}
+  /assessments/{id}/checklist:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getChecklist
+      summary: The steps for an observation.
+      responses:
+        '200':
+          description: The revision that the invite shows.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [revision, title, passMark, traineeName, steps]
+                properties:
+                  revision: {type: integer}
+                  title: {type: string}
+                  passMark: {type: integer}
+                  traineeName: {type: string}
+                  steps: {type: array, items: {$ref: '#/components/schemas/Step'}}
+        default: {$ref: '#/components/responses/Error'}
+  /assessments/{id}/observations:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: recordObservation
+      summary: One verdict for each step makes a confirmed attempt. Idempotent by `id`. 402; 409 `wrong_method`, `trainee_inactive`, `sop_archived`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [id, revision, verdicts]
+              properties:
+                id: {$ref: '#/components/schemas/Id'}
+                revision: {$ref: '#/components/schemas/RevisionNumber'}
+                verdicts: {$ref: '#/components/schemas/VerdictInputs'}
+                managerNote: {type: [string, 'null'], maxLength: 2000}
+      responses:
+        '201': {$ref: '#/components/responses/Attempt'}
         default: {$ref: '#/components/responses/Error'}
   /assessments/{id}/invite:
     parameters:
@@ -861,18 +931,17 @@ paths:
   /trainees:
     get:
       operationId: listTrainees
-      summary: Up to 50 distinct trainee names, most recently invited first. Never paged.
+      summary: In name order.
       parameters:
         - $ref: '#/components/parameters/WorkspaceId'
-        - name: q
-          in: query
-          allowReserved: true
-          allowEmptyValue: true
-          description: Part of a name.
-          schema: {type: string, maxLength: 80}
+        - $ref: '#/components/parameters/TraineeSearch'
+        - $ref: '#/components/parameters/GroupId'
+        - {name: isActive, in: query, schema: {type: boolean, default: true}}
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
       responses:
         '200':
-          description: Suggestions.
+          description: One page.
           content:
             application/json:
               schema:
@@ -880,14 +949,410 @@ paths:
                 additionalProperties: false
                 required: [items, nextCursor]
                 properties:
-                  items:
-                    type: array
-                    items:
-                      type: object
-                      additionalProperties: false
-                      required: [traineeName]
-                      properties: {traineeName: {type: string}}
+                  items: {type: array, items: {$ref: '#/components/schemas/Trainee'}}
                   nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createTrainee
+      summary: Idempotent by `id`, when given. 402; 400 `invalid_email`; 409 `external_id_in_use`, `trainee_limit_reached`, `group_limit_reached`.
+      parameters:
+        - $ref: '#/components/parameters/WorkspaceId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [name]
+              properties:
+                id: {$ref: '#/components/schemas/Id'}
+                name: {$ref: '#/components/schemas/PersonName'}
+                externalId: {$ref: '#/components/schemas/ExternalId'}
+                email: {$ref: '#/components/schemas/OptionalEmail'}
+                language: {$ref: '#/components/schemas/TraineeLanguage'}
+                groups: {$ref: '#/components/schemas/GroupNames'}
+      responses:
+        '201': {$ref: '#/components/responses/Trainee'}
+        default: {$ref: '#/components/responses/Error'}
+  /trainees/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getTrainee
+      responses:
+        '200': {$ref: '#/components/responses/Trainee'}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateTrainee
+      summary: Deactivating ends the personal link and the invites; reactivating makes new ones. `groups` replaces the list.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              minProperties: 1
+              properties:
+                name: {$ref: '#/components/schemas/PersonName'}
+                externalId: {$ref: '#/components/schemas/ExternalId'}
+                email: {$ref: '#/components/schemas/OptionalEmail'}
+                language: {$ref: '#/components/schemas/TraineeLanguage'}
+                groups: {$ref: '#/components/schemas/GroupNames'}
+                isActive: {type: boolean}
+      responses:
+        '200': {$ref: '#/components/responses/Trainee'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: eraseTrainee
+      responses:
+        '204': {description: Deleted with their results and videos.}
+        default: {$ref: '#/components/responses/Error'}
+  /trainees/{id}/merge:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: mergeTrainees
+      summary: Moves the assessments and groups of `sourceId` to this trainee, and deletes `sourceId`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [sourceId]
+              properties:
+                sourceId: {$ref: '#/components/schemas/Id'}
+      responses:
+        '200': {$ref: '#/components/responses/Trainee'}
+        default: {$ref: '#/components/responses/Error'}
+  /trainees/{id}/link:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: replacePersonalLink
+      summary: Also replaces the invite links that the personal page shows. 409 `trainee_inactive`.
+      responses:
+        '200': {$ref: '#/components/responses/Trainee'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: revokePersonalLink
+      responses:
+        '204': {description: The link is revoked and the invite links are replaced.}
+        default: {$ref: '#/components/responses/Error'}
+  /trainees/{id}/qualifications:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: listQualifications
+      summary: One for each assigned SOP, by title. Never paged.
+      responses:
+        '200':
+          description: All of them.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items: {type: array, items: {$ref: '#/components/schemas/Qualification'}}
+                  nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        default: {$ref: '#/components/responses/Error'}
+  /trainees/{id}/records:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: listTrainingRecords
+      summary: Confirmed results and acknowledgements, newest first. Never paged.
+      responses:
+        '200':
+          description: All of them.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items: {type: array, items: {$ref: '#/components/schemas/TrainingRecord'}}
+                  nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        default: {$ref: '#/components/responses/Error'}
+  /link-mails:
+    post:
+      operationId: mailPersonalLinks
+      summary: Skips people without an address or link, and those mailed in the last 10 minutes. 402; 400 `too_many_trainees` above 500.
+      parameters:
+        - $ref: '#/components/parameters/WorkspaceId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              minProperties: 1
+              properties:
+                traineeIds: {type: array, maxItems: 500, items: {$ref: '#/components/schemas/Id'}}
+                groupId: {$ref: '#/components/schemas/Id'}
+      responses:
+        '202':
+          description: The mails are queued.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [sentCount, skippedCount]
+                properties:
+                  sentCount: {type: integer}
+                  skippedCount: {type: integer}
+        default: {$ref: '#/components/responses/Error'}
+  /printouts:
+    post:
+      operationId: createPrintout
+      summary: A link, valid for 15 minutes, to a trainee's record or to a sheet of QR cards, in the language of Accept-Language.
+      description: A record needs `traineeId`. Cards are for a trainee, a group or everyone; 400 `too_many_trainees` above 500.
+      parameters:
+        - $ref: '#/components/parameters/WorkspaceId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [type]
+              properties:
+                type: {type: string, enum: [record, cards]}
+                traineeId: {$ref: '#/components/schemas/Id'}
+                groupId: {$ref: '#/components/schemas/Id'}
+      responses:
+        '201':
+          description: The link.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Printout'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /trainee-imports/preview:
+    post:
+      operationId: previewTraineeImport
+      summary: Reads a CSV file or pasted list of any Content-Type, up to 1 MB and 5,000 people. Stores nothing.
+      description: 402; 400 `import_empty`, `import_unreadable`, `import_name_column_missing`, `import_too_large`.
+      requestBody:
+        content:
+          application/octet-stream: {}
+      parameters:
+        - $ref: '#/components/parameters/WorkspaceId'
+      responses:
+        '200':
+          description: The people in the list.
+          content: {application/json: {schema: {$ref: '#/components/schemas/TraineeImportPreview'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /trainee-imports:
+    post:
+      operationId: importTrainees
+      summary: All or none. Creates nobody who is on the roster. Errors as in `createTrainee`, with the `index` of the item.
+      parameters:
+        - $ref: '#/components/parameters/WorkspaceId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [items]
+              properties:
+                items:
+                  {type: array, minItems: 1, maxItems: 5000, items: {$ref: '#/components/schemas/TraineeImportItem'}}
+                groups: {$ref: '#/components/schemas/GroupNames'}
+                language: {$ref: '#/components/schemas/TraineeLanguage'}
+      responses:
+        '200':
+          description: What was imported.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [createdCount, existingCount, traineeIds]
+                properties:
+                  createdCount: {type: integer}
+                  existingCount: {type: integer}
+                  traineeIds: {type: array, description: In the order of `items`., items: {type: string}}
+        default: {$ref: '#/components/responses/Error'}
+  /trainee-groups:
+    get:
+      operationId: listTraineeGroups
+      summary: In name order. Never paged.
+      parameters:
+        - $ref: '#/components/parameters/WorkspaceId'
+      responses:
+        '200':
+          description: All of them.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items: {type: array, items: {$ref: '#/components/schemas/TraineeGroup'}}
+                  nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createTraineeGroup
+      summary: Returns the group of that name if there is one. 402; 409 `group_limit_reached`.
+      parameters:
+        - $ref: '#/components/parameters/WorkspaceId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [name]
+              properties:
+                name: {$ref: '#/components/schemas/GroupName'}
+      responses:
+        '201': {$ref: '#/components/responses/TraineeGroup'}
+        default: {$ref: '#/components/responses/Error'}
+  /trainee-groups/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    patch:
+      operationId: updateTraineeGroup
+      summary: Joining gives the group's assignments, and leaving keeps them. 409 `group_name_in_use`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              minProperties: 1
+              properties:
+                name: {$ref: '#/components/schemas/GroupName'}
+                addTraineeIds: {type: array, maxItems: 1000, items: {$ref: '#/components/schemas/Id'}}
+                removeTraineeIds: {type: array, maxItems: 1000, items: {$ref: '#/components/schemas/Id'}}
+      responses:
+        '200': {$ref: '#/components/responses/TraineeGroup'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteTraineeGroup
+      responses:
+        '204': {description: Its people and their assessments stay.}
+        default: {$ref: '#/components/responses/Error'}
+  /trainee-groups/{id}/assignments/{sopId}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+      - {name: sopId, in: path, required: true, schema: {$ref: '#/components/schemas/Id'}}
+    delete:
+      operationId: deleteGroupAssignment
+      responses:
+        '204': {description: People who join no longer get the SOP.}
+        default: {$ref: '#/components/responses/Error'}
+  /assignments:
+    post:
+      operationId: createAssignments
+      summary: Assigns each SOP to each person, all or none. Safe to repeat.
+      description: |
+        A workspace without a time zone adopts `timeZone`. 402; 400 `due_date_passed`, and `too_many_assignments` above
+        20,000; 409 `sop_not_ready`, `sop_archived`, `trainee_inactive`.
+      parameters:
+        - $ref: '#/components/parameters/WorkspaceId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [sopIds]
+              properties:
+                sopIds: {type: array, minItems: 1, maxItems: 50, items: {$ref: '#/components/schemas/Id'}}
+                traineeIds: {type: array, maxItems: 1000, items: {$ref: '#/components/schemas/Id'}}
+                groupIds: {type: array, maxItems: 20, items: {$ref: '#/components/schemas/Id'}}
+                method: {$ref: '#/components/schemas/Method'}
+                dueOn: {$ref: '#/components/schemas/NullableDate'}
+                passMark: {$ref: '#/components/schemas/PassMark'}
+                timeZone: {$ref: '#/components/schemas/TimeZone'}
+      responses:
+        '200':
+          description: What was assigned.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [createdCount, updatedCount, skippedCount, traineeCount]
+                properties:
+                  createdCount: {type: integer}
+                  updatedCount:
+                    {type: integer, description: Already open with this method and pass mark. They get `dueOn`.}
+                  skippedCount: {type: integer, description: Already qualified.}
+                  traineeCount: {type: integer}
+        default: {$ref: '#/components/responses/Error'}
+  /reports/attention:
+    get:
+      operationId: listAttention
+      summary: Those who have waited longest come first. Without `reason`, the first reason that has any.
+      parameters:
+        - $ref: '#/components/parameters/WorkspaceId'
+        - {name: reason, in: query, schema: {type: string, enum: [to_review, overdue, retraining]}}
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content: {application/json: {schema: {$ref: '#/components/schemas/AttentionList'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /reports/training-matrix:
+    get:
+      operationId: getTrainingMatrix
+      summary: Active trainees by name and assigned SOPs by age, paged apart. A filter keeps the rows and columns that match.
+      parameters:
+        - $ref: '#/components/parameters/WorkspaceId'
+        - $ref: '#/components/parameters/TraineeSearch'
+        - $ref: '#/components/parameters/GroupId'
+        - name: status
+          in: query
+          schema:
+            type: string
+            enum: [not_started, to_review, qualified, not_qualified, retraining_required, expired, overdue]
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - {name: sopCursor, in: query, schema: {type: string, maxLength: 1000}}
+        - {name: sopLimit, in: query, schema: {type: integer, minimum: 1, maximum: 50, default: 20}}
+      responses:
+        '200':
+          description: One page.
+          content: {application/json: {schema: {$ref: '#/components/schemas/TrainingMatrix'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /reports/training-totals:
+    get:
+      operationId: getTrainingTotals
+      summary: The totals of the whole matrix.
+      parameters:
+        - $ref: '#/components/parameters/WorkspaceId'
+        - $ref: '#/components/parameters/GroupId'
+      responses:
+        '200':
+          description: The totals.
+          content: {application/json: {schema: {$ref: '#/components/schemas/TrainingTotals'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /sops/{id}/missed-steps:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: listMissedSteps
+      summary: The steps of the shown revision, most missed first.
+      responses:
+        '200':
+          description: Counts over all scored attempts.
+          content: {application/json: {schema: {$ref: '#/components/schemas/MissedSteps'}}}
         default: {$ref: '#/components/responses/Error'}
   /reports/skills-matrix:
     get:
@@ -931,6 +1396,28 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Invite'}
+        default: {$ref: '#/components/responses/Error'}
+  /invites/{token}/acknowledge:
+    parameters:
+      - {name: token, in: path, required: true, schema: {type: string}}
+    post:
+      operationId: acknowledgeInvite
+      summary: Completes a `read` assessment. 402; 409 `wrong_method`, or `stale_revision` unless the invite shows `revision`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [revision]
+              properties:
+                revision: {$ref: '#/components/schemas/RevisionNumber'}
+      responses:
+        '200':
+          description: The invite.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Invite'}}}
         default: {$ref: '#/components/responses/Error'}
 
   /attempts:
@@ -1115,6 +1602,14 @@ components:
       in: query
       description: The previous page's `nextCursor`.
       schema: {type: string, maxLength: 1000}
+    GroupId: {name: groupId, in: query, schema: {$ref: '#/components/schemas/Id'}}
+    TraineeSearch:
+      name: q
+      in: query
+      allowReserved: true
+      allowEmptyValue: true
+      description: Words of a name, external id or address. Case and accents are ignored.
+      schema: {type: string, maxLength: 80}
     Limit: {name: limit, in: query, schema: {type: integer, minimum: 1, maximum: 100, default: 20}}
 
   responses:
@@ -1148,6 +1643,12 @@ components:
     Assessment:
       description: The assessment.
       content: {application/json: {schema: {$ref: '#/components/schemas/Assessment'}}}
+    Trainee:
+      description: The trainee.
+      content: {application/json: {schema: {$ref: '#/components/schemas/Trainee'}}}
+    TraineeGroup:
+      description: The group.
+      content: {application/json: {schema: {$ref: '#/components/schemas/TraineeGroup'}}}
     Attempt:
       description: The attempt.
       content: {application/json: {schema: {$ref: '#/components/schemas/Attempt'}}}
@@ -1166,6 +1667,14 @@ components:
         - invalid_receipt
         - purchase_pending
         - purchase_revoked
+        - invalid_email
+        - due_date_passed
+        - too_many_assignments
+        - too_many_trainees
+        - import_empty
+        - import_unreadable
+        - import_name_column_missing
+        - import_too_large
         # 401
         - unauthenticated
         # 402
@@ -1197,6 +1706,13 @@ components:
         - attempt_not_failed
         - verdicts_need_review
         - purchase_in_use
+        - external_id_in_use
+        - group_name_in_use
+        - trainee_name_ambiguous
+        - trainee_inactive
+        - trainee_limit_reached
+        - group_limit_reached
+        - wrong_method
         # 413, 415, 416
         - body_too_large
         - chunk_too_large
@@ -1243,6 +1759,8 @@ components:
         offset: {type: integer, description: 'With `offset_mismatch`: the stored offset.'}
         revision: {type: integer, description: 'With `stale_revision`: the current revision.'}
         workspaceId: {type: string, description: With `not_a_member` and `last_admin`.}
+        index: {type: integer, description: The item of an import that is at fault.}
+        line: {type: integer, description: With `import_unreadable`.}
         retryAfterSec: {type: integer, description: With `rate_limited`.}
 
     Id:
@@ -1338,7 +1856,7 @@ components:
     Workspace:
       type: object
       additionalProperties: false
-      required: [id, name, role, plan, isDefault, memberCount, requiresSecondApprover, glossary, permissions]
+      required: [id, name, role, plan, isDefault, memberCount, requiresSecondApprover, glossary, permissions, timeZone]
       properties:
         id: {type: string}
         name: {type: string, description: 'Empty until it is set, or until the first invitation.'}
@@ -1365,6 +1883,7 @@ components:
                 managePlan,
                 manageWorkspace,
               ]
+        timeZone: {type: [string, 'null'], description: Of due dates and records. Null acts as UTC.}
     Member:
       type: object
       additionalProperties: false
@@ -1476,6 +1995,7 @@ components:
               isSharingStopped,
               shareToken,
               shareUrl,
+              validityMonths,
             ]
           properties:
             ownerId: {type: string, description: The workspace's id.}
@@ -1500,6 +2020,7 @@ components:
             isSharingStopped: {type: boolean, description: The link was revoked and none was made since.}
             shareToken: {$ref: '#/components/schemas/NullableString'}
             shareUrl: {$ref: '#/components/schemas/NullableString'}
+            validityMonths: {type: [integer, 'null'], description: How long a qualification lasts.}
     Step:
       type: object
       additionalProperties: false
@@ -1629,6 +2150,12 @@ components:
           attempts,
           attemptLimit,
           createdAt,
+          traineeId,
+          method,
+          dueOn,
+          status,
+          isOverdue,
+          acknowledgements,
         ]
       properties:
         id: {type: string}
@@ -1642,10 +2169,41 @@ components:
         attempts: {type: array, description: Newest first., items: {$ref: '#/components/schemas/AttemptSummary'}}
         attemptLimit: {type: integer}
         createdAt: {$ref: '#/components/schemas/Timestamp'}
+        traineeId: {type: string}
+        method: {$ref: '#/components/schemas/Method'}
+        dueOn: {$ref: '#/components/schemas/NullableDate'}
+        status: {$ref: '#/components/schemas/QualificationStatus'}
+        isOverdue: {type: boolean}
+        acknowledgements:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [revision, createdAt]
+            properties:
+              revision: {type: integer}
+              createdAt: {$ref: '#/components/schemas/Timestamp'}
     AssessmentSummary:
       type: object
       additionalProperties: false
-      required: [id, sopId, creatorId, traineeName, passMark, inviteToken, inviteUrl, attempt, createdAt]
+      required:
+        [
+          id,
+          sopId,
+          creatorId,
+          traineeName,
+          passMark,
+          inviteToken,
+          inviteUrl,
+          attempt,
+          createdAt,
+          traineeId,
+          method,
+          dueOn,
+          status,
+          isOverdue,
+          acknowledgedAt,
+        ]
       properties:
         id: {type: string}
         sopId: {type: string}
@@ -1660,10 +2218,27 @@ components:
             null. With `toReview`, the newest one to review.
           oneOf: [{$ref: '#/components/schemas/AttemptSummary'}, {type: 'null'}]
         createdAt: {$ref: '#/components/schemas/Timestamp'}
+        traineeId: {type: string}
+        method: {$ref: '#/components/schemas/Method'}
+        dueOn: {$ref: '#/components/schemas/NullableDate'}
+        status: {$ref: '#/components/schemas/QualificationStatus'}
+        isOverdue: {type: boolean}
+        acknowledgedAt: {$ref: '#/components/schemas/NullableTimestamp'}
     AssessmentGroup:
       type: object
       additionalProperties: false
-      required: [sopId, sopTitle, thumbnailUrl, assessmentCount, passedCount, toReviewCount, mostMissedStep]
+      required:
+        [
+          sopId,
+          sopTitle,
+          thumbnailUrl,
+          assessmentCount,
+          passedCount,
+          toReviewCount,
+          mostMissedStep,
+          assignedCount,
+          qualifiedCount,
+        ]
       properties:
         sopId: {type: string}
         sopTitle: {type: string}
@@ -1681,6 +2256,303 @@ components:
             index: {type: integer, description: Zero-based.}
             title: {type: string}
             missedCount: {type: integer}
+        assignedCount: {type: integer, description: Active trainees who have the SOP.}
+        qualifiedCount: {type: integer, description: Those of them who are qualified today.}
+    Method: {type: string, enum: [video, observed, read]}
+    QualificationStatus:
+      {type: string, enum: [not_started, to_review, qualified, not_qualified, retraining_required, expired]}
+    TimeZone: {type: string, minLength: 1, maxLength: 64, description: 'An IANA name, such as Europe/Paris.'}
+    TraineeLanguage: {type: [string, 'null'], enum: [en, fr, es, null], description: Null follows the browser.}
+    ExternalId: {type: [string, 'null'], maxLength: 64, description: 'Unique in the workspace, ignoring case.'}
+    OptionalEmail: {type: [string, 'null'], maxLength: 254}
+    GroupName: {type: string, minLength: 1, maxLength: 60, pattern: '\S'}
+    GroupNames:
+      {
+        type: array,
+        maxItems: 20,
+        description: Unknown groups are created.,
+        items: {$ref: '#/components/schemas/GroupName'},
+      }
+    Trainee:
+      type: object
+      additionalProperties: false
+      required:
+        [
+          id,
+          name,
+          externalId,
+          email,
+          language,
+          isActive,
+          groups,
+          url,
+          assignedCount,
+          qualifiedCount,
+          overdueCount,
+          createdAt,
+        ]
+      properties:
+        id: {type: string}
+        name: {type: string}
+        externalId: {$ref: '#/components/schemas/NullableString'}
+        email: {$ref: '#/components/schemas/NullableString'}
+        language: {$ref: '#/components/schemas/TraineeLanguage'}
+        isActive: {type: boolean}
+        groups: {type: array, items: {type: string}}
+        url: {type: [string, 'null'], description: The personal link; null when revoked or inactive.}
+        assignedCount: {type: integer}
+        qualifiedCount: {type: integer}
+        overdueCount: {type: integer}
+        createdAt: {$ref: '#/components/schemas/Timestamp'}
+    TraineeGroup:
+      type: object
+      additionalProperties: false
+      required: [id, name, traineeCount, assignments]
+      properties:
+        id: {type: string}
+        name: {type: string}
+        traineeCount: {type: integer, description: Active ones.}
+        assignments:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [sopId, sopTitle, method, passMark, dueOn]
+            properties:
+              sopId: {type: string}
+              sopTitle: {type: string}
+              method: {$ref: '#/components/schemas/Method'}
+              passMark: {type: integer}
+              dueOn: {$ref: '#/components/schemas/NullableDate'}
+    TraineeImportItem:
+      type: object
+      additionalProperties: false
+      required: [name]
+      properties:
+        name: {$ref: '#/components/schemas/PersonName'}
+        externalId: {$ref: '#/components/schemas/ExternalId'}
+        email: {$ref: '#/components/schemas/OptionalEmail'}
+        groups: {$ref: '#/components/schemas/GroupNames'}
+    TraineeImportPreview:
+      type: object
+      additionalProperties: false
+      required: [items, notes]
+      properties:
+        items:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [name, email, externalId, groups]
+            properties:
+              name: {type: string}
+              email: {$ref: '#/components/schemas/NullableString'}
+              externalId: {$ref: '#/components/schemas/NullableString'}
+              groups: {type: array, items: {type: string}}
+        notes:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [index, code]
+            properties:
+              index: {type: integer}
+              code:
+                type: string
+                description: All but `on_roster` must be corrected before the import.
+                enum:
+                  [
+                    on_roster,
+                    name_missing,
+                    name_too_long,
+                    email_invalid,
+                    external_id_too_long,
+                    external_id_repeated,
+                    groups_invalid,
+                  ]
+    Printout:
+      type: object
+      additionalProperties: false
+      required: [url, expiresAt]
+      properties:
+        url: {type: string}
+        expiresAt: {$ref: '#/components/schemas/Timestamp'}
+    Qualification:
+      type: object
+      additionalProperties: false
+      required:
+        [
+          traineeId,
+          traineeName,
+          sopId,
+          sopTitle,
+          documentNumber,
+          isArchived,
+          status,
+          isOverdue,
+          dueOn,
+          validUntil,
+          assessmentId,
+          method,
+          attemptId,
+          score,
+        ]
+      properties:
+        traineeId: {type: string}
+        traineeName: {type: string}
+        sopId: {type: string}
+        sopTitle: {type: string}
+        documentNumber: {type: string}
+        isArchived: {type: boolean}
+        status: {$ref: '#/components/schemas/QualificationStatus'}
+        isOverdue: {type: boolean}
+        dueOn:
+          {
+            type: [string, 'null'],
+            format: date,
+            description: 'Null once it is met, and while a result waits for review.',
+          }
+        validUntil: {type: [string, 'null'], format: date, description: The last valid day.}
+        assessmentId: {type: string, description: The newest.}
+        method: {$ref: '#/components/schemas/Method'}
+        attemptId: {type: [string, 'null'], description: The result behind the status.}
+        score: {type: [integer, 'null']}
+    TrainingRecord:
+      type: object
+      additionalProperties: false
+      required:
+        [
+          sopId,
+          sopTitle,
+          documentNumber,
+          revision,
+          method,
+          outcome,
+          score,
+          assessorName,
+          completedAt,
+          completedOn,
+          assessmentId,
+          attemptId,
+        ]
+      properties:
+        sopId: {type: string}
+        sopTitle: {type: string}
+        documentNumber: {type: string}
+        revision: {type: integer}
+        method: {$ref: '#/components/schemas/Method'}
+        outcome: {type: string, enum: [passed, not_passed, critical_step_missed, acknowledged]}
+        score: {type: [integer, 'null']}
+        assessorName: {$ref: '#/components/schemas/NullableString'}
+        completedAt: {$ref: '#/components/schemas/Timestamp'}
+        completedOn: {type: string, format: date}
+        assessmentId: {type: string}
+        attemptId: {$ref: '#/components/schemas/NullableString'}
+    AttentionList:
+      type: object
+      additionalProperties: false
+      required: [items, nextCursor, reason, counts, today]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Qualification'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        reason: {type: [string, 'null'], enum: [to_review, overdue, retraining, null]}
+        counts:
+          description: Each up to 100.
+          type: object
+          additionalProperties: false
+          required: [toReview, overdue, retraining]
+          properties:
+            toReview: {type: integer}
+            overdue: {type: integer}
+            retraining: {type: integer}
+        today: {type: string, format: date}
+    TrainingMatrix:
+      type: object
+      additionalProperties: false
+      required: [sops, nextSopCursor, items, nextCursor]
+      properties:
+        sops:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [id, title, documentNumber]
+            properties:
+              id: {type: string}
+              title: {type: string}
+              documentNumber: {type: string}
+        nextSopCursor: {$ref: '#/components/schemas/NextCursor'}
+        items:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [traineeId, name, assignedCount, qualifiedCount, cells]
+            properties:
+              traineeId: {type: string}
+              name: {type: string}
+              assignedCount: {type: integer, description: Over all SOPs.}
+              qualifiedCount: {type: integer}
+              cells:
+                type: array
+                items:
+                  type: object
+                  additionalProperties: false
+                  required: [sopId, status, isOverdue, assessmentId]
+                  properties:
+                    sopId: {type: string}
+                    status: {$ref: '#/components/schemas/QualificationStatus'}
+                    isOverdue: {type: boolean}
+                    assessmentId: {type: string}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+    TrainingTotals:
+      type: object
+      additionalProperties: false
+      required: [traineeCount, assignedCount, overdueCount, statusCounts, sops]
+      properties:
+        traineeCount: {type: integer}
+        assignedCount: {type: integer}
+        overdueCount: {type: integer}
+        statusCounts:
+          type: object
+          additionalProperties: false
+          required: [not_started, to_review, qualified, not_qualified, retraining_required, expired]
+          properties:
+            not_started: {type: integer}
+            to_review: {type: integer}
+            qualified: {type: integer}
+            not_qualified: {type: integer}
+            retraining_required: {type: integer}
+            expired: {type: integer}
+        sops:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [sopId, assignedCount, qualifiedCount]
+            properties:
+              sopId: {type: string}
+              assignedCount: {type: integer}
+              qualifiedCount: {type: integer}
+    MissedSteps:
+      type: object
+      additionalProperties: false
+      required: [resultCount, items]
+      properties:
+        resultCount: {type: integer}
+        items:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [stepId, index, title, isCritical, missedCount, partlyCount]
+            properties:
+              stepId: {type: string}
+              index: {type: integer}
+              title: {type: string}
+              isCritical: {type: boolean}
+              missedCount: {type: integer}
+              partlyCount: {type: integer}
     SkillsMatrix:
       type: object
       additionalProperties: false
@@ -1808,6 +2680,8 @@ components:
               shareUrl,
               includeMedia,
               isSharingStopped,
+              traineeId,
+              method,
             ]
           properties:
             viewerRole:
@@ -1849,6 +2723,8 @@ components:
             shareUrl: {$ref: '#/components/schemas/NullableString'}
             includeMedia: {type: boolean}
             isSharingStopped: {type: boolean, description: The link was revoked and no new one was made.}
+            traineeId: {type: string}
+            method: {$ref: '#/components/schemas/Method'}
     AttemptEvent:
       type: object
       additionalProperties: false
@@ -1856,7 +2732,7 @@ components:
       properties:
         type:
           type: string
-          enum: [verdict_changed, verdict_checked, scored_manually, confirmed, reopened]
+          enum: [verdict_changed, verdict_checked, scored_manually, observed, confirmed, reopened]
           description: '`verdict_checked` accepts a doubtful verdict as it is.'
         stepId: {$ref: '#/components/schemas/NullableString'}
         previousVerdict: {oneOf: [{$ref: '#/components/schemas/Verdict'}, {type: 'null'}]}
@@ -1941,6 +2817,14 @@ components:
           attemptLimit,
           remainingAttemptCount,
           isScoringAvailable,
+          traineeLanguage,
+          method,
+          status,
+          isOverdue,
+          dueOn,
+          validUntil,
+          acknowledgedAt,
+          acknowledgedRevision,
         ]
       properties:
         assessmentId: {type: string}
@@ -1966,9 +2850,21 @@ components:
         durationSec: {type: integer}
         attempts: {type: array, description: Newest first., items: {$ref: '#/components/schemas/InviteAttempt'}}
         attemptLimit:
-          {type: integer, description: '5. Failed and unfinished attempts do not count, up to 20 attempts in all.'}
+          {
+            type: integer,
+            description: '5 since the last confirmed pass. Failed and unfinished ones do not count, up to 20.',
+          }
         remainingAttemptCount: {type: integer}
         isScoringAvailable: {type: boolean, description: False while the workspace is on the free plan.}
+        traineeLanguage: {$ref: '#/components/schemas/TraineeLanguage'}
+        method: {$ref: '#/components/schemas/Method'}
+        status: {$ref: '#/components/schemas/QualificationStatus'}
+        isOverdue: {type: boolean}
+        dueOn: {$ref: '#/components/schemas/NullableDate'}
+        validUntil: {$ref: '#/components/schemas/NullableDate'}
+        acknowledgedAt:
+          {type: [string, 'null'], format: date-time, description: Null again when the assignment is reopened.}
+        acknowledgedRevision: {type: [integer, 'null']}
     InviteAttempt:
       allOf:
         - $ref: '#/components/schemas/AttemptSummary'

@@ -1,6 +1,8 @@
 import express from 'express';
 import helmet from 'helmet';
-import {createAssessmentsRouter} from './features/assessments/routes.js';
+import {createAssessmentsRouter, TRAINING_HOOKS} from './features/assessments/routes.js';
+import {createReportsRouter} from './features/assessments/reports/routes.js';
+import {createTraineesRouter} from './features/trainees/routes.js';
 import {eraseTraineeRecordings} from './features/assessments/attempts/erasure.js';
 import {createAttemptsRouter} from './features/assessments/attempts/routes.js';
 import {identifyCaller} from './identifyCaller.js';
@@ -47,11 +49,13 @@ export function createApp(dependencies, {validateResponses = false} = {}) {
   });
   app.use(createAuthRouter(dependencies));
   app.use(createUsersRouter(dependencies, eraseTraineeRecordings));
-  app.use(createWorkspacesRouter(dependencies));
+  app.use(createWorkspacesRouter(dependencies, TRAINING_HOOKS));
   app.use(createPlansRouter(dependencies));
-  app.use(createSopsRouter(dependencies));
+  app.use(createSopsRouter(dependencies, TRAINING_HOOKS));
   app.use(createUploadsRouter(dependencies));
+  app.use(createTraineesRouter(dependencies, TRAINING_HOOKS));
   app.use(createAssessmentsRouter(dependencies));
+  app.use(createReportsRouter(dependencies));
   app.use(createAttemptsRouter(dependencies));
 
   app.use(handleUnknownRoute);

@@ -36,7 +36,7 @@ export async function fetchInvite(api, token) {
 
 /** @returns {Promise<string[]>} */
 export async function fetchTraineeNames(api) {
-  return (await api.get('/trainees')).data.items.map((item) => item.traineeName);
+  return (await api.get('/trainees', {params: {limit: 50}})).data.items.map((item) => item.name);
 }
 
 /** @returns {Promise<import('./schema').SkillsMatrix>} */

@@ -1,3 +1,4 @@
+import {enqueueDailyMails, MAIL_CHECK_INTERVAL_MS} from '../features/assessments/dailyMails.js';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {runTaskList} from 'graphile-worker';
 import pg from 'pg';
@@ -76,6 +77,7 @@ export function startWorker(dependencies) {
   }
 
   const runSweep = () => sweepExpiredData(dependencies);
+  const runDailyMails = () => enqueueDailyMails(dependencies);
 
   const poolLoops = [
     keepPoolRunning(createVideoTasks(dependencies), config.workerConcurrency),
@@ -85,6 +87,10 @@ export function startWorker(dependencies) {
   const maintenanceLoops = [
     repeatUntilAborted({logger, signal: maintenanceController.signal, intervalMs: HEARTBEAT_INTERVAL_MS}, recoverJobs),
     repeatUntilAborted({logger, signal: maintenanceController.signal, intervalMs: SWEEP_INTERVAL_MS}, runSweep),
+    repeatUntilAborted(
+      {logger, signal: maintenanceController.signal, intervalMs: MAIL_CHECK_INTERVAL_MS},
+      runDailyMails,
+    ),
   ];
 
   return {

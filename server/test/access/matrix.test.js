@@ -9,7 +9,15 @@ import {useTestServer} from '../support/testServer.js';
 
 const ROLES = ['author', 'manager', 'admin'];
 const NON_MEMBERS = ['removedMember', 'otherWorkspaceAdmin', 'trainee', 'invitee'];
-const WITHOUT_SESSION = ['nobody', 'signedOutUser', 'sopLink', 'resultLink', 'inviteLink', 'uploadToken'];
+const WITHOUT_SESSION = [
+  'nobody',
+  'signedOutUser',
+  'sopLink',
+  'resultLink',
+  'inviteLink',
+  'personalLink',
+  'uploadToken',
+];
 const ALLOWED = 'allowed';
 
 const server = useTestServer();
@@ -35,6 +43,7 @@ async function createFixture() {
     sopLink: await createLink(`/sops/${sop.id}/share`),
     resultLink: await createLink(`/attempts/${attempt.id}/share`),
     inviteLink: assessment.inviteToken,
+    personalLink: getLinkToken(resources.person.url),
     uploadToken: (await createAttempt(server, assessment)).uploadToken,
   };
   return {resources, tokens};

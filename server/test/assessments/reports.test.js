@@ -36,7 +36,7 @@ test('the matrix has one row for names that differ in case, and a cell for each 
     body.items.map(({traineeName, cells}) => [traineeName, cells.map((cell) => [cell.sopId, cell.attempt?.score])]),
     [
       [
-        'Trainee 07',
+        'trainee 07',
         [
           [otherSop.id, undefined],
           [sop.id, 100],

@@ -8,8 +8,13 @@ import {createAssessedSop, createProcessingSop, createScoredAttempt, fetchSop} f
 import {useTestServer} from '../support/testServer.js';
 
 const MIGRATION_NAMES = readdirSync(MIGRATIONS_DIRECTORY).sort();
-// An upgrade derives their rows from the users. test/upgrade checks what it derives.
-const RECREATED_TABLES = ['workspaces', 'members'];
+// An upgrade derives their rows from the users and assessments. test/upgrade checks what it derives.
+const RECREATED_TABLES = ['workspaces', 'members', 'trainees', 'qualifications'];
+
+async function dumpKeptRows(knex) {
+  const tables = await dumpTables(knex, RECREATED_TABLES);
+  return {...tables, assessments: tables.assessments.map(({traineeId, ...columns}) => columns)};
+}
 
 describe('a populated database', () => {
   const server = useTestServer();
@@ -27,14 +32,14 @@ describe('a populated database', () => {
 
   for (const [index, name] of [...MIGRATION_NAMES.entries()].slice(1)) {
     test(`keeps every row when it is upgraded from before ${name}`, async () => {
-      const expectedTables = await dumpTables(server.knex, RECREATED_TABLES);
+      const expectedTables = await dumpKeptRows(server.knex);
       for (let appliedCount = MIGRATION_NAMES.length; appliedCount > index; appliedCount--) {
         await server.knex.migrate.down({directory: MIGRATIONS_DIRECTORY});
       }
 
       await migrateDatabase(server.dependencies);
 
-      assert.deepEqual(await dumpTables(server.knex, RECREATED_TABLES), expectedTables);
+      assert.deepEqual(await dumpKeptRows(server.knex), expectedTables);
     });
   }
 

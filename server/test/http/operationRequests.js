@@ -6,6 +6,7 @@ import {
   createMember,
   createScoredAttempt,
   createSop,
+  createTrainee,
   createUpload,
   createUser,
 } from '../support/factories.js';
@@ -22,7 +23,23 @@ export async function createResources(server) {
   const upload = await createUpload(manager.api, {parentId: draft.id, sizeBytes: 1000});
   await recordCorrections(server.knex, manager.id, [{term: 'gochujang', replacedText: 'go to John'}]);
   const suggestion = await server.knex('glossarySuggestions').where({workspaceId: manager.id}).first('id');
-  return {manager, trainee, colleague, invitee, invitation, suggestion, sop, assessment, attempt, draft, upload};
+  const group = (await manager.api.post('/trainee-groups').send({name: 'Night shift'}).expect(201)).body;
+  const person = await createTrainee(manager);
+  return {
+    manager,
+    trainee,
+    colleague,
+    invitee,
+    invitation,
+    suggestion,
+    sop,
+    assessment,
+    attempt,
+    draft,
+    upload,
+    group,
+    person,
+  };
 }
 
 /**
@@ -32,13 +49,16 @@ export async function createResources(server) {
  * - `isDestructive`: it leaves `resources` unfit for further calls, as every DELETE does.
  * - `body`: a valid one, with every field.
  */
-export function getOperationRequests({manager, sop, assessment, attempt, draft}) {
+export function getOperationRequests({manager, sop, assessment, attempt, draft, group, person}) {
   const {email} = manager;
   const verdicts = attempt.steps.map(({id}) => ({stepId: id, verdict: 'done'}));
   const step = {id: randomUUID(), title: 'Step', detail: '', caution: null, startSec: 1, endSec: 2, imageSec: 1};
   const sopFields = {title: 'Title', description: 'Text', purpose: 'Text', tools: ['Tool']};
   const publication = {baseRevision: 1, changeNote: 'Text', requiresRetraining: true};
   const trainee = {id: randomUUID(), traineeName: 'Trainee 01'};
+  const details = {name: 'Trainee 02', externalId: 'E-2', email: 'trainee@example.com', groups: ['Day shift']};
+  const terms = {method: 'video', dueOn: '2099-01-31', passMark: 70, timeZone: 'Europe/Paris'};
+  const traineeIds = [assessment.traineeId];
   return {
     getHealth: {access: 'public'},
     requestSignInLink: {access: 'public', body: {email, language: 'en'}},
@@ -46,6 +66,7 @@ export function getOperationRequests({manager, sop, assessment, attempt, draft})
     signIn: {access: 'public', body: {email, password: 'long password'}},
     receiveAppleNotification: {access: 'public', body: {signedPayload: 'a.b.c'}},
     getInvite: {access: 'public'},
+    acknowledgeInvite: {access: 'public', body: {revision: 1}},
     createAttempt: {
       access: 'public',
       body: {id: randomUUID(), inviteToken: assessment.inviteToken, revision: 1, markerSecs: [1]},
@@ -62,11 +83,17 @@ export function getOperationRequests({manager, sop, assessment, attempt, draft})
     listAssessments: {access: 'manager'},
     listTrainees: {access: 'manager'},
     getSkillsMatrix: {access: 'manager'},
+    listAttention: {access: 'manager'},
+    getTrainingMatrix: {access: 'manager'},
+    getTrainingTotals: {access: 'manager'},
     exportResults: {access: 'manager'},
     listOwnAttempts: {access: 'user'},
 
     listWorkspaces: {access: 'user'},
-    updateWorkspace: {access: 'admin', body: {name: 'Name', requiresSecondApprover: false, glossary: ['Term']}},
+    updateWorkspace: {
+      access: 'admin',
+      body: {name: 'Name', requiresSecondApprover: false, glossary: ['Term'], timeZone: 'UTC'},
+    },
     listMembers: {access: 'author'},
     updateMember: {access: 'admin', body: {role: 'manager'}},
     removeMember: {access: 'admin'},
@@ -80,7 +107,10 @@ export function getOperationRequests({manager, sop, assessment, attempt, draft})
     dismissGlossarySuggestion: {access: 'admin'},
 
     getSop: {access: 'author'},
-    updateSop: {access: 'author', body: {...sopFields, documentNumber: 'WI-7', nextReviewOn: '2030-01-31'}},
+    updateSop: {
+      access: 'author',
+      body: {...sopFields, documentNumber: 'WI-7', nextReviewOn: '2030-01-31', validityMonths: 12},
+    },
     deleteSop: {access: 'manager'},
     saveSopSteps: {access: 'author', body: {...sopFields, baseRevision: 1, steps: [step]}},
     listSopFrames: {access: 'author'},
@@ -105,7 +135,42 @@ export function getOperationRequests({manager, sop, assessment, attempt, draft})
     getUpload: {access: 'author'},
     appendUploadChunk: {access: 'author', body: Buffer.from('abcd')},
 
-    createAssessment: {access: 'manager', body: {...trainee, sopId: sop.id, passMark: 70}},
+    createTrainee: {access: 'manager', body: {id: randomUUID(), ...details, language: 'fr'}},
+    getTrainee: {access: 'manager'},
+    updateTrainee: {access: 'manager', body: {...details, language: 'fr', isActive: true}},
+    eraseTrainee: {access: 'manager'},
+    mergeTrainees: {access: 'manager', isDestructive: true, body: {sourceId: assessment.traineeId}},
+    replacePersonalLink: {access: 'manager', isDestructive: true},
+    revokePersonalLink: {access: 'manager'},
+    listQualifications: {access: 'manager'},
+    listTrainingRecords: {access: 'manager'},
+    mailPersonalLinks: {access: 'manager', body: {traineeIds, groupId: group.id}},
+    createPrintout: {access: 'manager', body: {type: 'cards', traineeId: person.id, groupId: group.id}},
+    previewTraineeImport: {access: 'manager', body: Buffer.from('Trainee 03')},
+    importTrainees: {access: 'manager', body: {items: [details], groups: ['Night shift'], language: 'fr'}},
+    listTraineeGroups: {access: 'manager'},
+    createTraineeGroup: {access: 'manager', body: {name: 'Late shift'}},
+    updateTraineeGroup: {
+      access: 'manager',
+      body: {name: 'Nights', addTraineeIds: traineeIds, removeTraineeIds: [person.id]},
+    },
+    deleteTraineeGroup: {access: 'manager'},
+    deleteGroupAssignment: {access: 'manager'},
+
+    createAssignments: {access: 'manager', body: {sopIds: [sop.id], traineeIds, groupIds: [group.id], ...terms}},
+    updateAssessment: {access: 'manager', body: {traineeId: assessment.traineeId, dueOn: terms.dueOn}},
+    getChecklist: {access: 'manager'},
+    recordObservation: {
+      access: 'manager',
+      body: {
+        id: randomUUID(),
+        revision: 1,
+        verdicts: verdicts.map((verdict) => ({...verdict, comment: 'Text'})),
+        managerNote: 'Note',
+      },
+    },
+    listMissedSteps: {access: 'manager'},
+    createAssessment: {access: 'manager', body: {...trainee, sopId: sop.id, ...terms}},
     createAssessments: {access: 'manager', body: {sopId: sop.id, passMark: 70, trainees: [trainee]}},
     getAssessment: {access: 'manager'},
     deleteAssessment: {access: 'manager'},
@@ -124,7 +189,7 @@ export function getOperationRequests({manager, sop, assessment, attempt, draft})
   };
 }
 
-function fillPath(path, {manager, colleague, invitation, suggestion, sop, upload, assessment, attempt}) {
+function fillPath(path, {manager, colleague, invitation, suggestion, sop, upload, assessment, attempt, group, person}) {
   const resourcesByPrefix = {
     workspaces: manager,
     me: invitation,
@@ -132,12 +197,15 @@ function fillPath(path, {manager, colleague, invitation, suggestion, sop, upload
     uploads: upload,
     assessments: assessment,
     attempts: attempt,
+    trainees: person,
+    'trainee-groups': group,
   };
   const values = {
     id: resourcesByPrefix[path.split('/')[1]]?.id,
     userId: colleague.id,
     invitationId: invitation.id,
     suggestionId: suggestion.id,
+    sopId: sop.id,
     revision: 1,
     token: assessment.inviteToken,
   };

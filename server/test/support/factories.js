@@ -76,9 +76,18 @@ export async function saveSteps(user, sop, steps, fields) {
   return (await user.api.put(`/sops/${sop.id}/steps`).send(body).expect(200)).body;
 }
 
+export async function createTrainee(manager, fields) {
+  return (
+    await manager.api
+      .post('/trainees')
+      .send({name: 'Trainee 08', ...fields})
+      .expect(201)
+  ).body;
+}
+
 /** `user` must be on the pro plan. The result also holds `manager` and `revision` for the attempt factories. */
 export async function createAssessment(server, user, sop, fields) {
-  const body = {sopId: sop.id, traineeName: 'Trainee 07', ...fields};
+  const body = {sopId: sop.id, ...(!fields?.traineeId && {traineeName: 'Trainee 07'}), ...fields};
   const response = await user.api.post('/assessments').send(body).expect(201);
   return {...response.body, manager: user, revision: sop.revision};
 }

@@ -70,14 +70,15 @@ function listLeaves(value, path = '') {
   return entries.flatMap(([key, child]) => listLeaves(child, `${path}/${key}`));
 }
 
-/** The one intended difference: revision 2 of this SOP loses the review that it had carried over. */
-function removeCarriedReview(value) {
+/** Revision 2 of this SOP loses the review that it had carried over, and a confirmed pass restores all attempts. */
+function applyIntendedChanges(value) {
   const isCarrier = value.title === 'Edited after its review' && value.revision === 2;
   return {
     ...value,
     ...(isCarrier &&
       Object.fromEntries(CARRIED_REVIEW_FIELDS.filter((name) => name in value).map((name) => [name, null]))),
-    ...(value.items && {items: value.items.map(removeCarriedReview)}),
+    ...(value.items && {items: value.items.map(applyIntendedChanges)}),
+    ...(value.attemptLimit && value.remainingAttemptCount && {remainingAttemptCount: value.attemptLimit}),
   };
 }
 
@@ -87,10 +88,19 @@ for (const [index, {token, path, body}] of MANIFEST.responses.entries()) {
 
     assertFields(
       Object.fromEntries(listLeaves(response.body)),
-      Object.fromEntries(listLeaves(removeCarriedReview(body))),
+      Object.fromEntries(listLeaves(applyIntendedChanges(body))),
     );
   });
 }
+
+test('the stored name becomes a trainee, who has a personal link and the stored result', async () => {
+  const {items} = (await manager.api.get('/trainees').expect(200)).body;
+  const {body} = await manager.api.get(`/trainees/${items[0].id}/qualifications`).expect(200);
+
+  assert.equal(items.length, 1);
+  assert.match(items[0].url, /\/t\/[\w-]{21}$/);
+  assertFields(body.items[0], {traineeName: 'Trainee 07', status: 'qualified', attemptId: MANIFEST.attemptId});
+});
 
 test('the password still signs in, to the plan that was bought', async () => {
   const {email, password} = manager;

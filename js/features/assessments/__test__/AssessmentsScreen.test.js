@@ -68,7 +68,7 @@ test('a trainee opens the attempt that they pressed, not their newest', async ()
 });
 
 test('"Add all" enters every earlier trainee', async () => {
-  const items = Array.from({length: 40}, (_value, index) => ({traineeName: `Trainee ${index + 1}`}));
+  const items = Array.from({length: 40}, (_value, index) => ({name: `Trainee ${index + 1}`}));
   const {user} = await renderApp({
     plan: 'pro',
     route: {name: 'CreateAssessment'},

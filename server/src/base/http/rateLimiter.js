@@ -16,6 +16,7 @@ export const RATE_LIMITS = {
   reprocessingPerWorkspace: {points: 30, duration: HOUR_SEC},
   invitationsPerWorkspace: {points: 100, duration: HOUR_SEC},
   invitationsPerWorkspaceAndEmail: {points: 5, duration: HOUR_SEC},
+  linkMailsPerWorkspace: {points: 2000, duration: 24 * HOUR_SEC},
   uploadsPerParent: {points: 20, duration: HOUR_SEC},
 };
 
@@ -33,10 +34,10 @@ export function createRateLimiter(knex) {
     });
 
   return {
-    /** Counts one use of `key`, and throws `rate_limited` past the limit. */
-    async consume(limitName, key) {
+    /** Counts `count` uses of `key`, and throws `rate_limited` past the limit. */
+    async consume(limitName, key, count = 1) {
       try {
-        await getLimiter(limitName).consume(hashToken(key));
+        await getLimiter(limitName).consume(hashToken(key), count);
       } catch (rejection) {
         if (!(rejection instanceof RateLimiterRes)) {
           throw rejection;

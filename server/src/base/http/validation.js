@@ -5,10 +5,15 @@ import {ApiError} from '../errors.js';
 
 export const OPENAPI_PATH = fileURLToPath(new URL('../../../openapi.yaml', import.meta.url));
 
+const isImportPreview = (request) => request.path === '/trainee-imports/preview';
+
 /** PostgreSQL cannot store NUL, and would store a lone surrogate as U+FFFD. */
 function rejectInvalidText(request, response, next) {
   // Iterative, because the nesting of the body has not been validated yet.
-  const pendingEntries = Object.entries({query: request.query, body: request.body});
+  const pendingEntries = Object.entries({
+    query: request.query,
+    body: Buffer.isBuffer(request.body) ? {} : request.body,
+  });
   while (pendingEntries.length > 0) {
     const [name, value] = pendingEntries.pop();
     if (typeof value === 'string' && (value.includes('\0') || !value.isWellFormed())) {
@@ -29,9 +34,9 @@ function ignoreEmptyForm(request, response, next) {
   next();
 }
 
-/** A chunk is bytes whatever its Content-Type: fetch sends none, curl that of a form, and a browser the file's. */
-function labelChunkAsBytes(request, response, next) {
-  if (request.method === 'PUT' && request.path.startsWith('/uploads/')) {
+/** A chunk or a list is bytes whatever its Content-Type: fetch sends none, curl that of a form, a browser the file's. */
+function labelBodyAsBytes(request, response, next) {
+  if ((request.method === 'PUT' && request.path.startsWith('/uploads/')) || isImportPreview(request)) {
     request.headers['content-type'] = 'application/octet-stream';
   }
   next();
@@ -41,7 +46,8 @@ function labelChunkAsBytes(request, response, next) {
 export function createRequestValidation({validateResponses}) {
   return [
     ignoreEmptyForm,
-    labelChunkAsBytes,
+    labelBodyAsBytes,
+    express.raw({type: isImportPreview, limit: '1mb'}),
     express.json({limit: '1mb'}),
     rejectInvalidText,
     createOpenApiValidator({

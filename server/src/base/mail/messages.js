@@ -4,11 +4,18 @@ import {MAIL_STRINGS} from './strings.js';
 
 const templates = new Eta({views: fileURLToPath(new URL('.', import.meta.url)), cache: true});
 
-/** @param {Array<{text: string}|{code: string}|{url: string, label: string}>} blocks One for each paragraph. */
+function formatPlainText({text, code, url, heading, lines}) {
+  return text ?? code ?? url ?? [heading, ...lines.map((line) => `- ${line}`)].join('\n');
+}
+
+/**
+ * @param {Array<{text: string}|{code: string}|{url: string, label: string}|{heading: string, lines: string[]}>} blocks
+ *   One for each paragraph.
+ */
 export function renderMessage(language, subject, blocks) {
   return {
     subject,
-    text: `${blocks.map((block) => block.text ?? block.code ?? block.url).join('\n\n')}\n`,
+    text: `${blocks.map(formatPlainText).join('\n\n')}\n`,
     html: templates.render('message', {language, subject, blocks}),
   };
 }

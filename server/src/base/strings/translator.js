@@ -2,9 +2,12 @@ import {IntlMessageFormat} from 'intl-messageformat';
 import {en} from './en.js';
 import {es} from './es.js';
 import {fr} from './fr.js';
+import {trainingEn} from './training/en.js';
+import {trainingEs} from './training/es.js';
+import {trainingFr} from './training/fr.js';
 
 /** ICU messages by language. The first language is the default. */
-export const MESSAGES = {en, fr, es};
+export const MESSAGES = {en: {...en, ...trainingEn}, fr: {...fr, ...trainingFr}, es: {...es, ...trainingEs}};
 export const LANGUAGES = Object.keys(MESSAGES);
 
 /** Returns `translate(key, values)`, which gives plain text and throws for an unknown key. */

@@ -1,60 +1,147 @@
 import {randomUUID} from 'node:crypto';
+import {insertRows} from '../../base/database/bulkInsert.js';
+import {getToday, requireTimeZone} from '../../base/dates.js';
+import {ApiError, requireFound} from '../../base/errors.js';
 import {createLinkToken} from '../../base/tokens.js';
-import {groupRows} from '../../base/database/rows.js';
-import {ApiError} from '../../base/errors.js';
-import {lockSop} from '../sops/queries.js';
 import {requireNotArchived, requireSteps} from '../sops/preconditions.js';
+import {lockSop} from '../sops/queries.js';
+import {getTrainees} from '../trainees/queries.js';
+import {requireActive, resolveTraineeName} from '../trainees/trainees.js';
 import {requireProPlan} from '../workspaces/planLimits.js';
 import {lockWorkspace} from '../workspaces/workspaces.js';
+import {updateQualification, updateQualifications} from './qualifications/updateQualifications.js';
+
+export const DEFAULT_PASS_MARK = 70;
 
 const ASSESSMENT_COLUMNS = `
   assessments.id, assessments.sequence, assessments.created_at, sop_id, sop_sequence, assessments.workspace_id,
-  assessments.creator_id, trainee_name, trainee_key, pass_mark, invite_token, sops.title as sop_title`;
-const DEFAULT_PASS_MARK = 70;
-const MAX_SUGGESTION_COUNT = 50;
-const SUGGESTION_SOURCE_COUNT = 1000;
+  assessments.creator_id, trainee_id, trainees.name as trainee_name, trainees.external_id, trainees.is_active,
+  pass_mark, invite_token, method, due_on::text, sops.title as sop_title, document_number`;
+const COLUMN_TYPES = {
+  id: 'uuid',
+  sopId: 'uuid',
+  sopSequence: 'bigint',
+  workspaceId: 'uuid',
+  creatorId: 'uuid',
+  creatorName: 'text',
+  traineeId: 'uuid',
+  method: 'text',
+  dueOn: 'date',
+  passMark: 'integer',
+  inviteToken: 'text',
+  isInDigest: 'boolean',
+};
 
-function normalizeName(name) {
-  return name.trim().replace(/\s+/g, ' ');
-}
-
-/** Names with the same key are one trainee in suggestions and in the skills matrix. */
-function getTraineeKey(name) {
-  return normalizeName(name).normalize('NFC').toLowerCase();
-}
-
-/** Assessment rows with their SOP's current title. */
+/** Assessment rows with their trainee's name and their SOP's current title. */
 export function selectAssessments(knex) {
-  return knex('assessments').join('sops', 'sops.id', 'assessments.sopId').select(knex.raw(ASSESSMENT_COLUMNS));
+  return knex('assessments')
+    .join('sops', 'sops.id', 'assessments.sopId')
+    .join('trainees', 'trainees.id', 'traineeId')
+    .select(knex.raw(ASSESSMENT_COLUMNS));
 }
 
 export function findAssessment(knex, id) {
   return selectAssessments(knex).where('assessments.id', id).first();
 }
 
+/** Locks the workspace, and returns it with the assessment as it is under that lock. */
+export async function lockAssessment(transaction, {id, workspaceId}) {
+  const workspace = await lockWorkspace(transaction, workspaceId);
+  return {workspace, assessment: requireFound(await findAssessment(transaction, id), `assessment ${id}`)};
+}
+
+export function requireMethod({id, method}, expectedMethod) {
+  if (method !== expectedMethod) {
+    throw new ApiError('wrong_method', `assessment ${id} has method "${method}", expected "${expectedMethod}"`);
+  }
+}
+
+export function requireFutureDate(workspace, dueOn) {
+  if (dueOn && dueOn < getToday(workspace)) {
+    throw new ApiError('due_date_passed', `dueOn ${dueOn} is before the workspace's date, ${getToday(workspace)}`);
+  }
+}
+
+/** Locks the workspace. One without a time zone adopts the caller's, so that its dates are right from the first. */
+export async function lockWorkspaceInZone(transaction, workspaceId, timeZone) {
+  const workspace = await lockWorkspace(transaction, workspaceId);
+  if (!timeZone || workspace.timeZone) {
+    return workspace;
+  }
+  requireTimeZone(timeZone);
+  await transaction('workspaces').where({id: workspaceId}).update({timeZone});
+  await updateQualifications(transaction, {workspaceId});
+  return {...workspace, timeZone};
+}
+
+/**
+ * Skips a row whose id exists. The caller updates the qualifications.
+ * @param {{id?, sopId, sopSequence, traineeId, method, dueOn, passMark, isInDigest}[]} rows
+ */
+export async function insertAssessments(transaction, creator, rows) {
+  // Once a person must show the skill, an earlier read assessment must not let them qualify by acknowledging.
+  const practicalRows = rows.filter(({method}) => method !== 'read');
+  await transaction('assessments')
+    .where({method: 'read'})
+    .whereRaw('(trainee_id, sop_id) in (select * from unnest(?::uuid[], ?::uuid[]))', [
+      practicalRows.map(({traineeId}) => traineeId),
+      practicalRows.map(({sopId}) => sopId),
+    ])
+    .update({inviteToken: null});
+
+  const completeRows = rows.map((row) => ({
+    ...row,
+    id: row.id ?? randomUUID(),
+    workspaceId: creator.workspaceId,
+    creatorId: creator.userId,
+    creatorName: creator.displayName,
+    inviteToken: createLinkToken(),
+  }));
+  await insertRows(transaction, 'assessments', COLUMN_TYPES, completeRows, 'on conflict (id) do nothing');
+}
+
+async function getActiveTraineeId(transaction, workspaceId, id) {
+  const [trainee] = await getTrainees(transaction, workspaceId, [id]);
+  requireActive(trainee);
+  return trainee.id;
+}
+
+function resolveTrainee(transaction, workspaceId, {traineeId, traineeName}) {
+  if ((traineeId === undefined) === (traineeName === undefined)) {
+    throw new ApiError('invalid_request', 'exactly one of traineeId and traineeName is required');
+  }
+  return traineeId
+    ? getActiveTraineeId(transaction, workspaceId, traineeId)
+    : resolveTraineeName(transaction, workspaceId, traineeName);
+}
+
 /** Creates one assessment for each trainee, skipping ids that were created before. Returns all their rows, in order. */
-export function createAssessments(knex, creator, {sopId, passMark = DEFAULT_PASS_MARK, trainees}) {
+export function createAssessments(knex, creator, {sopId, trainees, timeZone, ...settings}) {
+  const {workspaceId} = creator;
+  const {method = 'video', dueOn, passMark = DEFAULT_PASS_MARK} = settings;
   requireProPlan(creator.plan);
   return knex.transaction(async (transaction) => {
-    await lockWorkspace(transaction, creator.workspaceId);
+    requireFutureDate(await lockWorkspaceInZone(transaction, workspaceId, timeZone), dueOn);
     const sop = await lockSop(transaction, sopId);
     requireSteps(sop);
     requireNotArchived(sop);
-    const newRows = trainees.map(({id = randomUUID(), traineeName}) => ({
-      id: id.toLowerCase(),
-      sopId,
-      sopSequence: sop.sequence,
-      workspaceId: sop.workspaceId,
-      creatorId: creator.userId,
-      creatorName: creator.displayName,
-      traineeName: normalizeName(traineeName),
-      traineeKey: getTraineeKey(traineeName),
-      passMark,
-      inviteToken: createLinkToken(),
-    }));
-    await transaction('assessments').insert(newRows).onConflict('id').ignore();
+    const commonColumns = {sopId, sopSequence: sop.sequence, method, dueOn, passMark, isInDigest: false};
+    const ids = trainees.map(({id = randomUUID()}) => id.toLowerCase());
+    const existingIds = await transaction('assessments').whereIn('id', ids).pluck('id');
+    const newRows = [];
+    for (const [index, id] of ids.entries()) {
+      if (!existingIds.includes(id)) {
+        newRows.push({
+          ...commonColumns,
+          id,
+          traineeId: await resolveTrainee(transaction, workspaceId, trainees[index]),
+        });
+      }
+    }
+    await insertAssessments(transaction, creator, newRows);
+    const traineeIds = newRows.map(({traineeId}) => traineeId);
+    await updateQualifications(transaction, {workspaceId, traineeIds, sopIds: [sopId]});
 
-    const ids = newRows.map((row) => row.id);
     const storedRows = await selectAssessments(transaction).where({sopId}).whereIn('assessments.id', ids);
     if (storedRows.length < ids.length) {
       throw new ApiError('id_conflict', 'an id is repeated, or is in use by another assessment');
@@ -63,29 +150,39 @@ export function createAssessments(knex, creator, {sopId, passMark = DEFAULT_PASS
   });
 }
 
-export async function renewInvite(knex, {id, sopId}) {
+/** A new date asks for a new result, and gets new reminders. */
+export async function setDueDate(transaction, assessmentIds, dueOn) {
+  await transaction('assessments')
+    .whereRaw('id = any(?) and due_on is distinct from ?::date', [assessmentIds, dueOn])
+    .update({dueOn, assignedAt: transaction.fn.now(), lastReminder: null});
+}
+
+/** A moved assessment gets a new invite link, because the other person holds the old one. */
+export async function updateAssessment(knex, key, {traineeId: newTraineeId, dueOn}) {
   await knex.transaction(async (transaction) => {
-    requireNotArchived(await lockSop(transaction, sopId));
-    await transaction('assessments').where({id}).update({inviteToken: createLinkToken()});
+    const {workspace, assessment} = await lockAssessment(transaction, key);
+    if (dueOn !== undefined && dueOn !== assessment.dueOn) {
+      requireFutureDate(workspace, dueOn);
+      await setDueDate(transaction, [assessment.id], dueOn);
+    }
+    if (newTraineeId && newTraineeId.toLowerCase() !== assessment.traineeId) {
+      const traineeId = await getActiveTraineeId(transaction, workspace.id, newTraineeId);
+      const inviteToken = assessment.inviteToken && createLinkToken();
+      await transaction('assessments').where({id: assessment.id}).update({traineeId, inviteToken, lastReminder: null});
+      await updateQualification(transaction, {...assessment, traineeId});
+    }
+    await updateQualification(transaction, assessment);
   });
 }
 
-export async function revokeInvite(knex, id) {
-  await knex('assessments').where({id}).update({inviteToken: null});
+export async function deleteAssessment(knex, key) {
+  await knex.transaction(async (transaction) => {
+    const {assessment} = await lockAssessment(transaction, key);
+    await transaction('assessments').where({id: assessment.id}).delete();
+    await updateQualification(transaction, assessment);
+  });
 }
 
-export async function deleteAssessment(knex, id) {
-  await knex('assessments').where({id}).delete();
-}
-
-/** Distinct names from the most recent assessments that match `searchText`, most recent first. */
-export async function listTraineeNames(knex, workspaceId, searchText = '') {
-  const recentAssessments = await knex('assessments')
-    .where({workspaceId})
-    .whereRaw('strpos(trainee_key, ?) > 0', [getTraineeKey(searchText)])
-    .orderBy('sequence', 'desc')
-    .limit(SUGGESTION_SOURCE_COUNT)
-    .select('traineeKey', 'traineeName');
-  const groups = [...groupRows(recentAssessments, 'traineeKey').values()];
-  return groups.slice(0, MAX_SUGGESTION_COUNT).map(([{traineeName}]) => ({traineeName}));
+export async function transferAssessments(transaction, sourceId, targetId) {
+  await transaction('assessments').where({traineeId: sourceId}).update({traineeId: targetId});
 }

@@ -1,27 +1,44 @@
+import {formatTimestamp} from '../../base/database/rows.js';
+import {getToday} from '../../base/dates.js';
+import {requireFound} from '../../base/errors.js';
 import {ATTEMPT_LIMIT} from '../videos/uploads/attemptLimits.js';
+import {listAcknowledgementsByAssessment} from './acknowledgements.js';
 import {listAttemptsByAssessment} from './attempts/queries.js';
 import {serializeAttemptSummary} from './attempts/views.js';
-import {formatTimestamp} from '../../base/database/rows.js';
+import {getInviteUrl} from './inviteTokens.js';
+import {findStatus} from './qualifications/queries.js';
 
-export function getInviteUrl(config, inviteToken) {
-  return inviteToken && `${config.publicUrl}/i/${inviteToken}`;
+/** The fields that `Assessment` and `AssessmentSummary` share. */
+export function serializeAssessment(config, assessment) {
+  const {id, sopId, creatorId, traineeId, traineeName, method, dueOn, passMark, inviteToken} = assessment;
+  return {
+    ...{id, sopId, creatorId, traineeId, traineeName, method, dueOn, passMark, inviteToken},
+    inviteUrl: getInviteUrl(config, inviteToken),
+    createdAt: formatTimestamp(assessment.createdAt),
+  };
 }
 
 /** The OpenAPI `Assessment` of each row of `selectAssessments`. */
-export async function describeAssessments({config, knex}, assessments) {
+export async function describeAssessments({config, knex}, member, assessments) {
   const assessmentIds = assessments.map((assessment) => assessment.id);
   const attemptsByAssessment = await listAttemptsByAssessment(knex, assessmentIds);
-  return assessments.map(({id, sopId, sopTitle, creatorId, traineeName, passMark, inviteToken, createdAt}) => ({
-    id,
-    sopId,
-    sopTitle,
-    creatorId,
-    traineeName,
-    passMark,
-    inviteToken,
-    inviteUrl: getInviteUrl(config, inviteToken),
-    attempts: (attemptsByAssessment.get(id) ?? []).map(serializeAttemptSummary),
-    attemptLimit: ATTEMPT_LIMIT,
-    createdAt: formatTimestamp(createdAt),
-  }));
+  const acknowledgementsByAssessment = await listAcknowledgementsByAssessment(knex, assessments);
+  const items = [];
+  for (const assessment of assessments) {
+    const qualification = await findStatus(knex, assessment, getToday(member));
+    const {status, isOverdue} = requireFound(qualification, `assessment ${assessment.id}`);
+    items.push({
+      ...serializeAssessment(config, assessment),
+      sopTitle: assessment.sopTitle,
+      status,
+      isOverdue,
+      attempts: (attemptsByAssessment.get(assessment.id) ?? []).map(serializeAttemptSummary),
+      attemptLimit: ATTEMPT_LIMIT,
+      acknowledgements: (acknowledgementsByAssessment.get(assessment.id) ?? []).map(({revision, createdAt}) => ({
+        revision,
+        createdAt: formatTimestamp(createdAt),
+      })),
+    });
+  }
+  return items;
 }

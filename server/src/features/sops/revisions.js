@@ -107,7 +107,12 @@ function needsRevision(sop, changes) {
  * Saves the given text fields and steps as one revision. What is omitted keeps its value.
  * `documentNumber` and `nextReviewOn` belong to the SOP, and are in no revision.
  */
-export async function editSop(knex, member, sopId, {baseRevision, documentNumber, nextReviewOn, ...changes}) {
+export async function editSop(
+  knex,
+  member,
+  sopId,
+  {baseRevision, documentNumber, nextReviewOn, validityMonths, ...changes},
+) {
   await knex.transaction(async (transaction) => {
     if (documentNumber !== undefined) {
       await lockWorkspace(transaction, member.workspaceId);
@@ -115,10 +120,12 @@ export async function editSop(knex, member, sopId, {baseRevision, documentNumber
     const sop = await lockSop(transaction, sopId);
     requireNotArchived(sop);
     requireLatestRevision(sop, baseRevision);
-    if (documentNumber !== undefined || nextReviewOn !== undefined) {
+    if (documentNumber !== undefined || nextReviewOn !== undefined || validityMonths !== undefined) {
       sop.documentNumber = documentNumber?.trim() ?? sop.documentNumber;
       await requireUnusedDocumentNumber(transaction, sop, sop.documentNumber);
-      await transaction('sops').where({id: sopId}).update({documentNumber: sop.documentNumber, nextReviewOn});
+      await transaction('sops')
+        .where({id: sopId})
+        .update({documentNumber: sop.documentNumber, nextReviewOn, validityMonths});
     }
     if (needsRevision(sop, changes)) {
       await saveEditedRevision(transaction, sop, member, changes);

@@ -2,6 +2,7 @@ import {Router} from 'express';
 import {createMediaUrls, createMemberGrant} from '../videos/mediaUrls.js';
 import {findVideo} from '../videos/videos.js';
 import {authorize, authorizeWorkspace} from '../workspaces/authorization.js';
+import {lockWorkspace} from '../workspaces/workspaces.js';
 import {returnSop, reviewSop, submitSop} from './publishing.js';
 import {findSop, getRevision, listRevisions, listSops} from './queries.js';
 import {editSop, restoreRevision} from './revisions.js';
@@ -14,7 +15,8 @@ import {
   serializeSopSummary,
 } from './views.js';
 
-export function createSopsRouter(dependencies) {
+/** @param training Its `updateQualifications` is called when a change can alter who is qualified. */
+export function createSopsRouter(dependencies, training) {
   const {config, knex, rateLimiter} = dependencies;
   const router = Router();
 
@@ -30,11 +32,22 @@ export function createSopsRouter(dependencies) {
     return describeSop(dependencies, actor, sop);
   }
 
+  /** Runs `changeSop(transaction)`, and updates the SOP's qualifications in the same transaction. */
+  function changeWithQualifications({id, workspaceId}, changeSop) {
+    return knex.transaction(async (transaction) => {
+      await lockWorkspace(transaction, workspaceId);
+      await changeSop(transaction);
+      await training.updateQualifications(transaction, {workspaceId, sopIds: [id]});
+    });
+  }
+
   /** A handler that calls `changeSop(knex, member, sopId, body)`, and replies with the SOP. */
-  function createEditHandler(changeSop) {
+  function createEditHandler(changeSop, affectsQualifications = () => false) {
     return async (request, response) => {
       const {sop, member} = await authorizeSop(request, 'editSops');
-      await changeSop(knex, member, sop.id, request.body ?? {});
+      const body = request.body ?? {};
+      const applyChange = (database) => changeSop(database, member, sop.id, body);
+      await (affectsQualifications(body) ? changeWithQualifications(sop, applyChange) : applyChange(knex));
       response.json(await fetchSop(request.actor, sop.id));
     };
   }
@@ -54,11 +67,17 @@ export function createSopsRouter(dependencies) {
     response.json(await fetchSop(actor, params.id));
   });
 
-  router.patch('/sops/:id', createEditHandler(editSop));
+  router.patch(
+    '/sops/:id',
+    createEditHandler(editSop, (body) => 'validityMonths' in body),
+  );
   router.put('/sops/:id/steps', createEditHandler(editSop));
   router.post('/sops/:id/submit', createEditHandler(submitSop));
   router.post('/sops/:id/return', createEditHandler(returnSop));
-  router.post('/sops/:id/review', createEditHandler(reviewSop));
+  router.post(
+    '/sops/:id/review',
+    createEditHandler(reviewSop, () => true),
+  );
 
   router.delete('/sops/:id', async (request, response) => {
     const {sop} = await authorizeSop(request, 'deleteSop');
@@ -68,13 +87,13 @@ export function createSopsRouter(dependencies) {
 
   router.post('/sops/:id/archive', async (request, response) => {
     const {sop} = await authorizeSop(request, 'archiveSops');
-    await archiveSop(knex, sop.id);
+    await changeWithQualifications(sop, (transaction) => archiveSop(transaction, sop.id));
     response.json(await fetchSop(request.actor, sop.id));
   });
 
   router.delete('/sops/:id/archive', async (request, response) => {
     const {sop} = await authorizeSop(request, 'archiveSops');
-    await unarchiveSop(knex, sop.id);
+    await changeWithQualifications(sop, (transaction) => unarchiveSop(transaction, sop.id));
     response.json(await fetchSop(request.actor, sop.id));
   });
 

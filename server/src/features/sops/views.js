@@ -129,6 +129,7 @@ export async function describeSop(dependencies, actor, sop) {
     isSharingStopped: sop.isSharingStopped,
     canPublish: !needsOtherApprover(sop, actor),
     canDelete: isAllowed(actor, 'deleteSop', sop),
+    validityMonths: sop.validityMonths,
     hasConfirmedResults: sop.hasConfirmedResults,
   };
 }

@@ -1,7 +1,8 @@
 /** A column for a query on `users`: the user's memberships, as `createUserActor` takes them. */
 export const MEMBERSHIPS_COLUMN = `(
   select coalesce(json_agg(json_build_object(
-    'id', members.id, 'workspaceId', workspace_id, 'role', role, 'isDefault', is_default, 'plan', plan)), '[]')
+    'id', members.id, 'workspaceId', workspace_id, 'role', role, 'isDefault', is_default, 'plan', plan,
+    'timeZone', time_zone)), '[]')
   from members join workspaces on workspaces.id = workspace_id where members.user_id = users.id) as memberships`;
 
 /**

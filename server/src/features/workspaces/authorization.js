@@ -6,7 +6,7 @@ import {areTokensEqual} from '../../base/tokens.js';
 /**
  * A user's membership of one workspace.
  * @typedef {{id: string, workspaceId: string, userId: string, displayName: string, role: string, plan: string,
- *   isDefault: boolean}} Member
+ *   isDefault: boolean, timeZone: string|null}} Member
  */
 
 /**

@@ -18,7 +18,8 @@ function authorizePath({actor, params}, permission) {
   return authorize(actor, permission, {workspaceId: params.id.toLowerCase()});
 }
 
-export function createWorkspacesRouter(dependencies) {
+/** @param training Its `updateQualifications` is called when the time zone changes. */
+export function createWorkspacesRouter(dependencies, training) {
   const {knex, rateLimiter} = dependencies;
   const router = Router();
 
@@ -34,7 +35,12 @@ export function createWorkspacesRouter(dependencies) {
 
   router.patch('/workspaces/:id', async (request, response) => {
     const {userId, workspaceId} = authorizePath(request, 'manageWorkspace');
-    await updateWorkspace(knex, workspaceId, request.body);
+    await knex.transaction(async (transaction) => {
+      await updateWorkspace(transaction, workspaceId, request.body);
+      if (request.body.timeZone) {
+        await training.updateQualifications(transaction, {workspaceId});
+      }
+    });
     response.json(await describeWorkspace(knex, userId, workspaceId));
   });
 

@@ -1,3 +1,4 @@
+import {requireTimeZone} from '../../base/dates.js';
 import {requireFound} from '../../base/errors.js';
 import {ROLE_PERMISSIONS} from './authorization.js';
 
@@ -23,9 +24,19 @@ function selectWorkspaces(knex, userId) {
     .select('workspaces.*', 'role', 'isDefault', knex.raw(`${memberCount} as member_count`));
 }
 
-function serializeWorkspace({id, name, role, plan, isDefault, memberCount, requiresSecondApprover, glossary}) {
+function serializeWorkspace({
+  id,
+  name,
+  role,
+  plan,
+  isDefault,
+  memberCount,
+  requiresSecondApprover,
+  glossary,
+  timeZone,
+}) {
   const permissions = ROLE_PERMISSIONS[role];
-  return {id, name, role, plan, isDefault, memberCount, requiresSecondApprover, glossary, permissions};
+  return {id, name, role, plan, isDefault, memberCount, requiresSecondApprover, glossary, timeZone, permissions};
 }
 
 /** The OpenAPI `Workspace`, as `userId` sees it. */
@@ -46,8 +57,11 @@ function normalizeGlossary(terms) {
   return trimmedTerms.filter((_term, index) => keys.indexOf(keys[index]) === index);
 }
 
-export async function updateWorkspace(knex, id, {name, requiresSecondApprover, glossary}) {
+export async function updateWorkspace(knex, id, {name, requiresSecondApprover, glossary, timeZone}) {
+  if (timeZone !== undefined) {
+    requireTimeZone(timeZone);
+  }
   await knex('workspaces')
     .where({id})
-    .update({name: name?.trim(), requiresSecondApprover, glossary: glossary && normalizeGlossary(glossary)});
+    .update({name: name?.trim(), requiresSecondApprover, timeZone, glossary: glossary && normalizeGlossary(glossary)});
 }

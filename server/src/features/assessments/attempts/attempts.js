@@ -1,3 +1,4 @@
+import {requireMethod} from '../assessments.js';
 import {findInvitedAssessment} from '../invites.js';
 import {createLinkToken} from '../../../base/tokens.js';
 import {ApiError, requireFound} from '../../../base/errors.js';
@@ -22,7 +23,7 @@ export function requireStatus({id, status}, expectedStatus) {
 }
 
 /** Locks the workspace, the SOP and the assessment, in the same order as a deletion. Returns the assessment. */
-async function lockInvite(transaction, inviteToken) {
+export async function lockInvite(transaction, inviteToken) {
   const assessment = requireFound(await findInvitedAssessment(transaction, inviteToken), 'invite');
   await lockWorkspace(transaction, assessment.workspaceId);
   await transaction('sops').where({id: assessment.sopId}).forKeyShare().first('id');
@@ -31,7 +32,7 @@ async function lockInvite(transaction, inviteToken) {
 }
 
 /** The feedback on an attempt names its revision's steps, so a draft that only members have seen is refused. */
-async function requireShownRevision(transaction, sopId, revision) {
+export async function requireShownRevision(transaction, sopId, revision) {
   if (!(await transaction('sopRevisions').where({sopId, revision, wasShown: true}).first('revision'))) {
     throw new ApiError('invalid_request', `revision ${revision} is not one that the invite has shown`);
   }
@@ -59,37 +60,34 @@ async function reserveSlot(transaction, assessmentId) {
   }
 }
 
+/** Adds the assessment's next attempt, and returns its row. Requires `lockWorkspace`. */
+export async function insertAttempt(transaction, {id: assessmentId, workspaceId, sopId}, columns) {
+  const {lastNumber} = await transaction('attempts').where({assessmentId}).max('number as lastNumber').first();
+  const [attempt] = await transaction('attempts')
+    .insert({assessmentId, workspaceId, sopId, number: (lastNumber ?? 0) + 1, ...columns})
+    .onConflict('id')
+    .ignore()
+    .returning('*');
+  if (!attempt) {
+    throw new ApiError('id_conflict', `id ${columns.id} is already in use`);
+  }
+  return attempt;
+}
+
 /** Returns the new attempt, or the one that this assessment already has with `id`. */
 export function createAttempt(knex, {id, inviteToken, revision, markerSecs}, traineeUserId = null) {
   return knex.transaction(async (transaction) => {
     const assessment = await lockInvite(transaction, inviteToken);
+    requireMethod(assessment, 'video');
     await requireShownRevision(transaction, assessment.sopId, revision);
     const takeColumns = {revision, markerSecs: serializeMarkers(markerSecs)};
-    const attempts = await transaction('attempts').where({assessmentId: assessment.id});
-    const repeatedAttempt = attempts.find((attempt) => attempt.id === id.toLowerCase());
+    const repeatedAttempt = await transaction('attempts').where({id, assessmentId: assessment.id}).first();
     if (repeatedAttempt) {
       return repeatAttempt(transaction, repeatedAttempt, takeColumns);
     }
     requireProPlan(assessment.plan);
     await reserveSlot(transaction, assessment.id);
-    const [attempt] = await transaction('attempts')
-      .insert({
-        id,
-        assessmentId: assessment.id,
-        workspaceId: assessment.workspaceId,
-        sopId: assessment.sopId,
-        number: Math.max(0, ...attempts.map((earlierAttempt) => earlierAttempt.number)) + 1,
-        inviteToken,
-        traineeUserId,
-        ...takeColumns,
-      })
-      .onConflict('id')
-      .ignore()
-      .returning('*');
-    if (!attempt) {
-      throw new ApiError('id_conflict', `id ${id} is already in use`);
-    }
-    return attempt;
+    return insertAttempt(transaction, assessment, {id, inviteToken, traineeUserId, ...takeColumns});
   });
 }
 

@@ -12,9 +12,17 @@ const SUMMARY_COLUMNS = `
 export function selectAttempts(knex) {
   return knex('attempts')
     .join('assessments', 'assessments.id', 'attempts.assessmentId')
+    .join('trainees', 'trainees.id', 'traineeId')
     .join('sopRevisions', {'sopRevisions.sopId': 'attempts.sopId', 'sopRevisions.revision': 'attempts.revision'})
-    .select('attempts.*', 'traineeName', 'passMark', 'sopRevisions.title as sopTitle')
-    .select('sopRevisions.videoId as referenceVideoId')
+    .select(
+      'attempts.*',
+      'traineeId',
+      'trainees.name as traineeName',
+      'method',
+      'passMark',
+      'sopRevisions.title as sopTitle',
+    )
+    .select('isInDigest', 'sopRevisions.videoId as referenceVideoId')
     .select(knex.raw('coalesce(attempts.invite_token = assessments.invite_token, false) as is_invite_valid'));
 }
 

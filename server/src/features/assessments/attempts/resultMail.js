@@ -23,10 +23,13 @@ async function findRecipient(knex, {workspaceId, assessmentId}) {
   return managers.find((member) => member.userId === creatorId) ?? managers[0];
 }
 
-/** The `sendResultMail` task. Nothing is sent for an attempt that was deleted or confirmed, or whose upload was refused. */
+/**
+ * The `sendResultMail` task. Nothing is sent for an attempt that was deleted or confirmed, whose upload was refused, or
+ * that the daily digest reports.
+ */
 export async function sendResultMail({knex, mailer}, attemptId) {
   const attempt = await findAttempt(knex, attemptId);
-  if (!attempt?.toReview) {
+  if (!attempt?.toReview || attempt.isInDigest) {
     return;
   }
   const {email, language} = await findRecipient(knex, attempt);

@@ -1,6 +1,7 @@
 import {lockWorkspace} from '../../workspaces/workspaces.js';
 import {listSteps} from '../../sops/queries.js';
 import {IDLE_PROCESSING_COLUMNS} from '../../videos/processing/processingState.js';
+import {updateQualification} from '../qualifications/updateQualifications.js';
 import {computeResultColumns} from './outcome.js';
 import {composeSummary, listStepResults} from './summary.js';
 import {listVerdicts} from './verdicts.js';
@@ -34,6 +35,7 @@ export async function updateCurrentResult(transaction, assessmentId) {
       await transaction('attempts').where({id: attempt.id}).update({isCurrent, isSuperseded});
     }
   }
+  await updateQualification(transaction, await transaction('assessments').where({id: assessmentId}).first());
 }
 
 /**

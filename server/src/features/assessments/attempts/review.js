@@ -97,6 +97,22 @@ export function reopenAttempt(knex, manager, id) {
   });
 }
 
+/** Scores and confirms an attempt that has no verdicts, from the manager's verdict on each step. */
+export async function saveManualVerdicts(transaction, manager, attempt, {inputs, eventType}) {
+  const steps = await listSteps(transaction, attempt.sopId, attempt.revision);
+  const inputsByStep = indexVerdictInputs(inputs, steps);
+  if (inputs.length < steps.length) {
+    throw new ApiError('invalid_request', `verdicts has ${inputs.length} items for ${steps.length} steps`);
+  }
+  const rows = steps.map(({id: stepId, imageSec}) => {
+    const {verdict, comment} = inputsByStep.get(stepId);
+    return {attemptId: attempt.id, stepId, verdict, managerComment: trimToNull(comment), referenceFrameSec: imageSec};
+  });
+  await transaction('stepVerdicts').insert(rows);
+  await saveResult(transaction, attempt, getConfirmationColumns(transaction, manager));
+  await recordEvent(transaction, attempt.id, manager, {type: eventType});
+}
+
 export function scoreAttemptManually(knex, manager, id, inputs) {
   return runReview(knex, id, async (transaction, attempt) => {
     requireProPlan(manager.plan);
@@ -104,17 +120,6 @@ export function scoreAttemptManually(knex, manager, id, inputs) {
     if (!attempt.videoId) {
       throw new ApiError('video_missing', `attempt ${id} has no stored video`);
     }
-    const steps = await listSteps(transaction, attempt.sopId, attempt.revision);
-    const inputsByStep = indexVerdictInputs(inputs, steps);
-    if (inputs.length < steps.length) {
-      throw new ApiError('invalid_request', `verdicts has ${inputs.length} items for ${steps.length} steps`);
-    }
-    const rows = steps.map(({id: stepId, imageSec}) => {
-      const {verdict, comment} = inputsByStep.get(stepId);
-      return {attemptId: id, stepId, verdict, managerComment: trimToNull(comment), referenceFrameSec: imageSec};
-    });
-    await transaction('stepVerdicts').insert(rows);
-    await saveResult(transaction, attempt, getConfirmationColumns(transaction, manager));
-    await recordEvent(transaction, id, manager, {type: 'scored_manually'});
+    await saveManualVerdicts(transaction, manager, attempt, {inputs, eventType: 'scored_manually'});
   });
 }

@@ -74,6 +74,7 @@ export async function describeResult({config, knex}, attempt, {referenceGrant, t
     sopId: attempt.sopId,
     sopTitle: attempt.sopTitle,
     traineeName: attempt.traineeName,
+    method: attempt.method,
     passMark: attempt.passMark,
     managerNote: getTraineeNote(attempt),
     reviewedBy: attempt.reviewedBy,
@@ -125,5 +126,6 @@ export async function describeAttempt(dependencies, {actor, attempt, language}) 
     ? await describeForManager(dependencies, attempt, language, findMembership(actor, attempt.workspaceId))
     : await describeForTrainee(dependencies, attempt, language);
   const summary = composeSummary(listStepResults(result), language);
-  return {...result, summary, traineeUserId: attempt.traineeUserId, videoAssetId: attempt.videoId};
+  const {traineeId, traineeUserId, videoId: videoAssetId} = attempt;
+  return {...result, summary, traineeId, traineeUserId, videoAssetId};
 }

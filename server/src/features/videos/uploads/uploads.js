@@ -28,7 +28,7 @@ async function requireUploadQuota(transaction, workspaceId) {
 async function reserveAttemptQuota(transaction, {id, assessmentId, status}) {
   // With a new video, a failed attempt counts against the limit again.
   if (status === 'failed') {
-    requireAttemptQuota(await transaction('attempts').where({assessmentId}).whereNot({id}).select('status'));
+    requireAttemptQuota(await transaction('attempts').where({assessmentId}).whereNot({id}));
   }
   await deleteOldRefusedVideos(transaction, assessmentId);
 }
