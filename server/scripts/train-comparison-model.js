@@ -12,7 +12,7 @@ import * as examples from './comparison/examples.js';
 
 const FOLD_COUNT = 5;
 const REMARK_GROUP_COUNT = 5 * FOLD_COUNT;
-const ATTEMPT_COUNT = 12;
+const ATTEMPT_COUNT = 8;
 
 const isWordFeature = (name) => name.includes(' ');
 const OPTIONS = {

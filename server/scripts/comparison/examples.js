@@ -8,7 +8,8 @@ import {createProcedure} from '../../src/analysis/comparison/narration/stepProfi
 import {listSubjectFeatures, scoreStatements} from '../../src/analysis/comparison/narration/subjects.js';
 
 const STEPS_PER_WORDING = 5;
-const RELEVANCE_ATTEMPT_COUNT = 8;
+const RELATED_COUNT = 8;
+const UNRELATED_COUNT = 12;
 
 const getRandom = createRandom(0);
 const pickItem = (items) => items[Math.floor(getRandom() * items.length)];
@@ -95,14 +96,15 @@ export function listCoverageExamples({steps, source}) {
   ]);
 }
 
-/** Every second attempt also has the small talk of other scripts, as a talkative trainee's would. */
+/** Every fourth narration is long: remarks and talk of other work stand between its sentences, as in a real video. */
 export function listRelevanceExamples(script, scripts, model) {
   const others = scripts.filter((other) => other !== script);
-  return Array.from({length: 2 * RELEVANCE_ATTEMPT_COUNT}, (_, index) => {
-    const isRelated = index < RELEVANCE_ATTEMPT_COUNT;
+  const pickAside = () => [pickItem(pickItem(others).smallTalk), ...pickItem(pickItem(others).steps).expert];
+  return Array.from({length: RELATED_COUNT + UNRELATED_COUNT}, (_, index) => {
+    const isRelated = index < RELATED_COUNT;
     const {sentences} = createAttempt(isRelated ? script : pickItem(others), getRandom);
-    const addSmallTalk = (sentence) => [sentence, ...(index % 4 === 0 ? pickItem(others).smallTalk : [])];
-    const statements = scoreStatements(parseSentences(sentences.flatMap(addSmallTalk)), script.procedure, model);
+    const narration = index % 4 === 0 ? sentences.flatMap((sentence) => [sentence, ...pickAside()]) : sentences;
+    const statements = scoreStatements(parseSentences(narration), script.procedure, model);
     return createQuestion(listRelevanceFeatures(statements, script.procedure) ?? {}, isRelated, script.source);
   });
 }

@@ -26,6 +26,12 @@ export function generateValidSop(request, {analyzer, logger}) {
   return retryInvalidOutput(analyze, {failure: GENERATION_FAILURE, logger});
 }
 
+export function addClipImages(clips, recording) {
+  const getImageSec = ({startSec, endSec}) =>
+    startSec === null ? null : snapToFrame(recording, (startSec + endSec) / 2);
+  return clips.map((clip) => ({...clip, imageSec: getImageSec(clip)}));
+}
+
 export async function scoreAttempt(request, {analyzer, logger}) {
   const {steps, reference, attempt} = request;
   if (attempt.fingerprints.some((fingerprint) => reference.fingerprints.includes(fingerprint))) {

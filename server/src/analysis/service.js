@@ -3,7 +3,7 @@ import {probeMedia} from '../base/media/probe.js';
 import {convertVideo, ingestVideo, transcribeMedia} from './ingestion.js';
 import {createServerAnalyzer} from './modelServers/analyzer.js';
 import {createServerTranscriber} from './modelServers/transcriber.js';
-import {generateValidSop, scoreAttempt} from './operations.js';
+import {addClipImages, generateValidSop, scoreAttempt} from './operations.js';
 import {DEFAULT_SPEECH_MODEL} from './speech/modelFiles.js';
 import {createWhisperTranscriber} from './speech/whisperTranscriber.js';
 import {createWorkerPool} from './workerPool.js';
@@ -77,6 +77,14 @@ export function createAnalysisService(settings, {logger} = {}) {
 
     /** Takes `{steps, reference, attempt, signal}`; resolves to `{verdicts, score}`. */
     compareAttempt: (request) => scoreAttempt(request, {analyzer, logger}),
+
+    /**
+     * Takes `{steps, recording, signal}`; resolves to `{startSec, endSec, imageSec, needsReview}` for each step, with
+     * null times if it is not in the recording. It never uses a model server.
+     */
+    async alignOutline({steps, recording, signal}) {
+      return addClipImages(await workerPool.runTask('alignOutline', {steps, recording}, {signal}), recording);
+    },
 
     async close() {
       await Promise.all([transcriber?.close?.(), analyzer.close?.(), workerPool.close()]);

@@ -63,6 +63,11 @@ export const compareAttempt = defineTask(async ({steps, reference, attempt}) => 
   });
 });
 
+export const alignOutline = defineTask(async ({steps, recording}) => {
+  const comparison = await importComparison();
+  return comparison.alignOutline({steps, recording: attachFrameSampler(recording, embedFrameFiles)});
+});
+
 export const assertUsableAttempt = defineTask(async ({reference, attempt}) => {
   const screening = await import('./comparison/screening.js');
   await screening.assertUsableAttempt({

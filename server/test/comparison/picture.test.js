@@ -66,6 +66,14 @@ test('requests review of every step that is read aloud in another room', async (
   assert.ok(verdicts.every(({needsReview, evidence}) => needsReview && evidence.basis === 'said_only'));
 });
 
+test('requests review of every step when the picture resembles only a few', async () => {
+  const verdicts = await compareScenes(
+    TRAINEE_SCENES.map((scene, index) => ({...scene, picture: index < 2 ? index : 20 + index})),
+  );
+
+  assert.ok(verdicts.every(({needsReview}) => needsReview));
+});
+
 test('requests review when the picture shows a step that the trainee declines', async () => {
   const verdicts = await compareScenes(TRAINEE_SCENES.with(3, {narration: 'I forgot to scrape the deck', picture: 3}));
 

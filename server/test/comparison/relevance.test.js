@@ -23,6 +23,23 @@ test('scores a paraphrase that shares almost no word with the steps', async () =
   assert.equal((await compareScenes(LOOSE_PARAPHRASE)).length, STEPS.length);
 });
 
+test('scores a talkative second presenter in another setting, and requests review of every step', async () => {
+  const scenes = [
+    'Hey folks, welcome back to the shed. It has rained all week and the lawn is a jungle, so this old girl needs some love.',
+    'Safety first. I always yank the cord, because I like having ten fingers.',
+    'This nut has been on since last spring. A long spanner and a bit of swearing, and there it goes.',
+    'Over at the bench I run the grinder along the edge. My neighbor pays twenty dollars for this. Then I see if it hangs level.',
+    'Look at all those clippings caked underneath. An old putty knife gets them off.',
+    'The blade goes back and I torque it down. Hit subscribe if this helped.',
+    'One last look at the motor for drips, and we are ready to mow.',
+  ].map((narration, picture) => ({narration, picture}));
+
+  const verdicts = await compareScenes(scenes, {room: 2});
+
+  assert.ok(verdicts.every(({needsReview}) => needsReview));
+  assert.ok(verdicts.filter(({verdict}) => verdict === 'done').length >= 4);
+});
+
 test('scores the right words in the reverse order', async () => {
   assert.equal((await compareScenes(removePictures(TRAINEE_SCENES).toReversed())).length, STEPS.length);
 });

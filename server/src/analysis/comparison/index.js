@@ -7,10 +7,11 @@ import {scoreStatements} from './narration/subjects.js';
 import {addFramesIfSparse} from './picture/density.js';
 import {assessVisualMatch} from './picture/visualMatch.js';
 import {scoreFrames, hasTimes, listStepFrames} from './picture/scoredFrames.js';
-import {assertStepsShown, screenAttempt} from './screening.js';
-import {locateSteps} from './timeline.js';
+import {assertStepsShown, mayMatchByChance, screenAttempt} from './screening.js';
+import {listExpectedSecs, locateSteps} from './timeline.js';
 
 export {listRecognitionTerms} from './narration/recognitionTerms.js';
+export {alignOutline} from './outline.js';
 
 const FRAMES_PER_NARRATED_STEP = 4;
 const FRAMES_PER_SILENT_STEP = 10;
@@ -78,7 +79,8 @@ export async function compareAttempt({steps, reference, attempt}, model = MODEL)
   const statements = sources.usesNarration ? allStatements : [];
   const {framesByStep, scoredFrames} = await comparePictures({steps, reference, attempt}, sources);
 
-  const locations = locateSteps({steps, reference, attempt, statements, scoredFrames});
+  const expectedSecs = listExpectedSecs(steps, reference, attempt);
+  const locations = locateSteps({expectedSecs, recording: attempt, statements, scoredFrames});
   const visualMatches = locations.map((location, index) =>
     assessVisualMatch(location.scoredFrames, index, framesByStep[index]),
   );
@@ -94,6 +96,7 @@ export async function compareAttempt({steps, reference, attempt}, model = MODEL)
       model,
     });
     const evidence = {location, speechMatch, visualMatch: visualMatches[stepIndex], isInReference: hasTimes(step)};
-    return createFinding(step, evidence, sources);
+    const finding = createFinding(step, evidence, sources);
+    return {...finding, needsReview: finding.needsReview || mayMatchByChance(visualMatches)};
   });
 }

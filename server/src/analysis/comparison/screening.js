@@ -1,8 +1,7 @@
 // Decides whether an attempt can be scored at all, and which of its narration and picture can be used.
 import {AnalysisError} from '../../base/AnalysisError.js';
 import {isCopyOfReference} from './copyDetection.js';
-import {scoreFeatures} from './narration/model.js';
-import {listRelevanceFeatures} from './narration/relevance.js';
+import {scoreRelevance} from './narration/relevance.js';
 import {hasActivity, measureSceneSimilarity} from './picture/scene.js';
 import {computeQuantile} from './selection.js';
 
@@ -66,8 +65,7 @@ export async function screenAttempt({reference, attempt, procedure, statements, 
     throw new AnalysisError('video_unusable', message);
   }
   const sceneSimilarity = canComparePicture ? measureSceneSimilarity(reference.frames, attempt.frames) : 0;
-  const features = listRelevanceFeatures(statements, procedure);
-  const relevance = features ? scoreFeatures(model.relevance, features) : -Infinity;
+  const relevance = scoreRelevance(statements, procedure, model);
   // Words in another language than the expert's match nothing, whatever they are about.
   const isComparable = getLanguage(attempt) === getLanguage(reference) || relevance >= MIN_RELEVANCE;
   if (relevance < MIN_RELEVANCE && sceneSimilarity < MIN_SCENE_SIMILARITY) {
@@ -101,4 +99,10 @@ export function assertStepsShown(visualMatches, {hasNarration, isOnTopic}) {
     const message = `no narration is about the procedure, and the frames show ${seenCount} of ${visualMatches.length} steps`;
     throw new AnalysisError('video_unrelated', message);
   }
+}
+
+/** The picture of another job in a similar setting resembles up to half of the steps by chance. */
+export function mayMatchByChance(visualMatches) {
+  const matches = visualMatches.filter(Boolean);
+  return matches.length > 0 && matches.filter(({isSeen}) => isSeen).length <= MIN_SEEN_SHARE * matches.length;
 }

@@ -2,17 +2,22 @@ import {alignSteps} from './alignment/alignSteps.js';
 import {createSegmentTable} from './alignment/segmentTable.js';
 import {hasTimes} from './picture/scoredFrames.js';
 
-// Costs of starting a step, in natural logarithms of odds.
+// Costs of skipping and of starting a step, in natural logarithms of odds.
+const SKIP_COST = 3.4;
 const MID_SENTENCE_COST = 3;
 // The more a trainee talks, the likelier it is that some sentence fits a step by chance.
 const SENTENCE_COUNT_COST_WEIGHT = 1.5;
 // Every interval has frames, so a segment that starts at a frame is weaker evidence than one that starts at a sentence.
 const FRAME_COST = 2.5;
 
+// How long someone talks about a step says less than how long the picture shows it.
+const PICTURE_DURATION_WEIGHT = 1.5;
+const SPEECH_DURATION_WEIGHT = 0.7;
 // An attempt may be shorter because the trainee is quick or because steps are missing. This splits the difference.
 const PACE_EXPONENT = 0.5;
 
-function listExpectedSecs(steps, reference, attempt) {
+/** Returns how long each step should take in `attempt`, or null for a step without times. */
+export function listExpectedSecs(steps, reference, attempt) {
   const pace = (attempt.durationSec / reference.durationSec) ** PACE_EXPONENT;
   return steps.map((step) => (hasTimes(step) ? pace * (step.endSec - step.startSec) : null));
 }
@@ -26,7 +31,7 @@ function listObservations({statements, scoredFrames, stepCount, durationSec}) {
       statement,
       timeSec: statement.startSec,
       stepScores: statement.stepScores,
-      startCost: sentenceCountCost + (statement.startsSentence ? 0 : MID_SENTENCE_COST),
+      startCost: (statement.startCost ?? sentenceCountCost) + (statement.startsSentence ? 0 : MID_SENTENCE_COST),
     })),
     ...scoredFrames.map((frame) => ({
       frame,
@@ -55,18 +60,25 @@ function listObservations({statements, scoredFrames, stepCount, durationSec}) {
  */
 
 /**
- * Finds when the trainee worked on each step, from the narration and the picture together.
+ * Finds when each step is worked on, from the narration and the picture together.
+ * A statement may bring its own `startCost`.
  * @returns {Location[]}
  */
-export function locateSteps({steps, reference, attempt, statements, scoredFrames}) {
+export function locateSteps({expectedSecs, recording, statements, scoredFrames, skipCost = SKIP_COST}) {
   const observations = listObservations({
     statements,
     scoredFrames,
-    stepCount: steps.length,
-    durationSec: attempt.durationSec,
+    stepCount: expectedSecs.length,
+    durationSec: recording.durationSec,
   });
-  const expectedSecs = listExpectedSecs(steps, reference, attempt);
-  const table = createSegmentTable({observations, expectedSecs, markerSecs: attempt.markerSecs});
+  const durationWeight = scoredFrames.length > 0 ? PICTURE_DURATION_WEIGHT : SPEECH_DURATION_WEIGHT;
+  const table = createSegmentTable({
+    observations,
+    expectedSecs,
+    markerSecs: recording.markerSecs,
+    skipCost,
+    durationWeight,
+  });
   return alignSteps(table).map(({segment, margin}) => {
     const members = segment ? observations.slice(segment.start, segment.end) : [];
     return {

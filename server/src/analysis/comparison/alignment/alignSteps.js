@@ -1,7 +1,7 @@
 import {computePrefixScores, computeSuffixScores, findBestPath, findBestSegment} from './segmentation.js';
 
 // Scores and costs are natural logarithms of odds.
-const MOVE_COST = 4.3;
+const MOVE_COST = 3.8;
 const MAX_PASS_COUNT = 4;
 
 /** A position is in order if it has no earlier step after it and no later step before it, moved steps aside. */

@@ -1,8 +1,6 @@
 import {getSegmentIndex} from './segmentation.js';
 
 // Scores and costs are natural logarithms of odds.
-const SKIP_COST = 3.4;
-const DURATION_WEIGHT = 0.7;
 const MAX_DURATION_COST = 4;
 const MARKER_TOLERANCE_SEC = 3;
 const UNMARKED_START_COST = 1;
@@ -11,11 +9,11 @@ const UNMARKED_START_COST = 1;
 const MAX_LENGTH_FACTOR = 4;
 const MIN_MAX_LENGTH = 40;
 
-function computeDurationCost(durationSec, expectedSec) {
+function computeDurationCost(durationSec, expectedSec, durationWeight) {
   if (expectedSec === null) {
     return 0;
   }
-  return Math.min(MAX_DURATION_COST, DURATION_WEIGHT * Math.log(durationSec / expectedSec) ** 2);
+  return Math.min(MAX_DURATION_COST, durationWeight * Math.log(durationSec / expectedSec) ** 2);
 }
 
 /** A marker adds no score. It only adds a cost to a start at another time, so it is never evidence of a step. */
@@ -33,9 +31,11 @@ function computeMarkerCost(startSec, markerSecs) {
  *   unlikely any step is to start there.
  * @param {(?number)[]} input.expectedSecs Per step, its expected duration, or null to accept any.
  * @param {number[]} input.markerSecs
+ * @param {number} input.skipCost
+ * @param {number} input.durationWeight How much an unexpected duration costs.
  * @returns {import('./segmentation.js').SegmentTable}
  */
-export function createSegmentTable({observations, expectedSecs, markerSecs}) {
+export function createSegmentTable({observations, expectedSecs, markerSecs, skipCost, durationWeight}) {
   const observationCount = observations.length;
   const meanLength = Math.ceil(observationCount / expectedSecs.length);
   const maxLength = Math.min(observationCount, Math.max(MIN_MAX_LENGTH, MAX_LENGTH_FACTOR * meanLength));
@@ -48,10 +48,10 @@ export function createSegmentTable({observations, expectedSecs, markerSecs}) {
         const {endSec, stepScores: observationScores} = observations[end - 1];
         total += observationScores[stepIndex];
         stepScores[getSegmentIndex(maxLength, start, end)] =
-          total - computeDurationCost(endSec - startSec, expectedSec);
+          total - computeDurationCost(endSec - startSec, expectedSec, durationWeight);
       }
     });
     return stepScores;
   });
-  return {observationCount, maxLength, skipCost: SKIP_COST, scores};
+  return {observationCount, maxLength, skipCost, scores};
 }

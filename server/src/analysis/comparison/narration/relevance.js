@@ -3,8 +3,9 @@
 import {GENERIC_STEMS} from '../../language/relations.js';
 import {findActionVerb} from '../../language/verbs.js';
 import {createTopicVector} from '../../language/wordVectors.js';
-import {getMean, getSum} from '../../statistics.js';
+import {getSum} from '../../statistics.js';
 import {computeDotProduct, normalizeVector} from '../../vectors.js';
+import {scoreFeatures} from './model.js';
 import {measureStepOrder} from './stepOrder.js';
 import {getTermWeight, isParticle, matchTerm} from './terms.js';
 
@@ -55,14 +56,18 @@ export function listRelevanceFeatures(statements, {profiles, background}) {
   const spokenVocabulary = [...new Set(spokenTerms)];
   const expertVocabulary = [...new Set(listContentTerms([...profiles, background]))];
   const stepTerms = listContentTerms(profiles.map(({terms, titleTerms}) => ({terms: [...terms, ...titleTerms]})));
-  const getBestScore = (stepIndex) => Math.max(0, ...workStatements.map(({stepScores}) => stepScores[stepIndex]));
   return {
     bias: 1,
     spokenShare: measureMatchedShare(spokenTerms, expertVocabulary),
     stepShare: measureMatchedShare(stepTerms, spokenVocabulary),
     topic: computeDotProduct(createSpecificTopic(spokenVocabulary), createSpecificTopic(expertVocabulary)),
     order: clampValue(measureStepOrder(workStatements), -MAX_ORDER_SCORE, MAX_ORDER_SCORE),
-    stepScore: getMean([...profiles.keys()].map(getBestScore)),
     size: Math.log(clampValue(spokenVocabulary.length, MIN_VOCABULARY_SIZE, MAX_VOCABULARY_SIZE) / MIN_VOCABULARY_SIZE),
   };
+}
+
+/** Returns the log odds that `statements` are about `procedure`. */
+export function scoreRelevance(statements, procedure, model) {
+  const features = listRelevanceFeatures(statements, procedure);
+  return features ? scoreFeatures(model.relevance, features) : -Infinity;
 }

@@ -10,6 +10,8 @@ const MIN_SUPPORT_SCORE = 0;
 const MIN_PART_SCORE = -1;
 const MIN_OUTLIER_SCORE = 3;
 const MIN_CORRECTION_OVERLAP = 0.5;
+// Of a claim and a refusal, the one that names the step better wins. This weighs the title's words against the score.
+const TITLE_OVERLAP_WEIGHT = 2;
 const MAX_QUOTED_COUNT = 3;
 const NOT_DONE_MARKER = /negation|omission|failure|postponement/;
 
@@ -29,18 +31,21 @@ const NOT_DONE_MARKER = /negation|omission|failure|postponement/;
  */
 
 const listScopes = (statements) => statements.flatMap(({scopes}) => scopes);
-const hasMarker = ({markers}, pattern) => markers.some(({kind}) => pattern.test(kind));
 
-/** Reads the statements of one sentence. */
-function readSentence(statements, profile, model) {
-  const {focus, features} = assessRefusal(statements, profile) ?? {};
-  return {statements, focus, probability: focus ? computeSigmoid(scoreFeatures(model.refusal, features)) : 0};
+/** Groups statements by sentence, and estimates for each sentence the probability that it refuses the step. */
+function readSentences(allStatements, profile, model) {
+  return [...new Set(allStatements.map(({context}) => context))].map((context) => {
+    const statements = allStatements.filter((statement) => statement.context === context);
+    const {focus, features} = assessRefusal(statements, profile) ?? {};
+    const probability = focus ? computeSigmoid(scoreFeatures(model.refusal, features)) : 0;
+    return {context, statements, focus, probability};
+  });
 }
 
-function readSentences(statements, profile, model) {
-  const contexts = [...new Set(statements.map(({context}) => context))];
-  const listMembers = (context) => statements.filter((statement) => statement.context === context);
-  return contexts.map((context) => readSentence(listMembers(context), profile, model));
+/** False for "I don't open it", but true for "I open it with no trouble". */
+function isAffirmed({tokens, clauses, markers}) {
+  const verbIndex = tokens.indexOf(clauses.at(-1)?.action.token ?? tokens.at(-1));
+  return !markers.some(({kind, token}) => /negation|omission/.test(kind) && tokens.indexOf(token) <= verbIndex);
 }
 
 const isRefusal = ({probability}) => probability > 0.5;
@@ -59,7 +64,7 @@ function findRefusedPart(scopes, profile) {
     .flatMap((scope) => listStepVerbs(scope, profile));
   const refusesOtherVerb = (scope) =>
     /main|contrast/.test(scope.link) &&
-    hasMarker(scope, NOT_DONE_MARKER) &&
+    scope.markers.some(({kind}) => NOT_DONE_MARKER.test(kind)) &&
     !isHarmless(scope, profile) &&
     listStepVerbs(scope, profile).some((verb) => !performedVerbs.includes(verb));
   return (performedVerbs.length > 0 && scopes.find(refusesOtherVerb)) || null;
@@ -77,44 +82,31 @@ function findRefusedPart(scopes, profile) {
 export function createSpeechMatch({statements, otherStatements, stepIndex, profile, model}) {
   const getScore = (statement) => statement.stepScores[stepIndex];
   const score = Math.max(...statements.map(getScore));
-  const relevant = statements.filter((statement) => getScore(statement) >= Math.min(MIN_SUPPORT_SCORE, score));
-  const sentences = readSentences(relevant, profile, model).filter(
-    (sentence, index, all) => !isCorrected(sentence, all.slice(index + 1), profile) || !isRefusal(sentence),
+  const selectFrom = (minScore) => statements.filter((statement) => getScore(statement) >= Math.min(minScore, score));
+  const sentences = readSentences(selectFrom(MIN_SUPPORT_SCORE), profile, model).filter(
+    (sentence, index, all) => !isRefusal(sentence) || !isCorrected(sentence, all.slice(index + 1), profile),
   );
-  const refusals = sentences.filter(isRefusal).flatMap((sentence) => sentence.statements);
-  const claims = sentences.filter((sentence) => !isRefusal(sentence)).flatMap((sentence) => sentence.statements);
-  const measureNaming = (items) =>
-    Math.max(...items.map((item) => getScore(item) + 2 * measureOverlap(profile.titleTerms, item.terms)));
-  const isRefused = refusals.length > 0 && measureNaming(refusals) >= measureNaming(claims);
+  const listSentenceScopes = ({context}) => listScopes(statements.filter((other) => other.context === context));
+  const claimSentences = sentences.filter((sentence) => !isRefusal(sentence));
+  const [claims, refusals] = [claimSentences, sentences.filter(isRefusal)].map((items) =>
+    items.flatMap((item) => item.statements),
+  );
+  const measureNaming = (item) =>
+    getScore(item) + TITLE_OVERLAP_WEIGHT * measureOverlap(profile.titleTerms, item.terms);
+  const refusal = refusals.find((item) => item === findBest([...refusals, ...claims], measureNaming)) ?? null;
   const bestClaims = claims.toSorted((first, second) => getScore(second) - getScore(first)).slice(0, MAX_QUOTED_COUNT);
-  const contextScopes = listScopes(statements.filter(({context}) => claims.some((claim) => claim.context === context)));
-  const affirmedScopes = contextScopes.filter((scope) => !hasMarker(scope, /negation|omission/));
-  const outliers = otherStatements.filter(
-    (other) => getScore(other) >= Math.max(MIN_OUTLIER_SCORE, ...other.stepScores),
-  );
-  const {features, missingPart} = assessCoverage(
-    statements.filter((statement) => getScore(statement) >= Math.min(MIN_PART_SCORE, score)),
-    profile,
-  );
+  const outliers = otherStatements.filter((item) => getScore(item) >= Math.max(MIN_OUTLIER_SCORE, ...item.stepScores));
+  const isClaimed = claims.length > 0 && refusal === null;
+  const {features, missingPart} = assessCoverage(selectFrom(MIN_PART_SCORE), profile);
   return {
     score,
     claims: claims.filter((claim) => bestClaims.includes(claim)),
-    refusal: isRefused ? findBest(refusals, getScore) : null,
+    refusal,
     refusalProbability: Math.max(0, ...sentences.map(({probability}) => probability)),
-    refusedPart:
-      sentences
-        .map((sentence) =>
-          findRefusedPart(
-            listScopes(statements.filter(({context}) => context === sentence.statements[0].context)),
-            profile,
-          ),
-        )
-        .find(Boolean) ?? null,
+    refusedPart: sentences.map((item) => findRefusedPart(listSentenceScopes(item), profile)).find(Boolean) ?? null,
     partialProbability: computeSigmoid(scoreFeatures(model.coverage, features)),
     missingPart,
-    conflict: findConflict(affirmedScopes, profile),
-    isContradicted: readSentences(outliers, profile, model).some(
-      (sentence) => isRefusal(sentence) === (claims.length > 0 && !isRefused),
-    ),
+    conflict: findConflict(claimSentences.flatMap(listSentenceScopes).filter(isAffirmed), profile),
+    isContradicted: readSentences(outliers, profile, model).some((sentence) => isRefusal(sentence) === isClaimed),
   };
 }
