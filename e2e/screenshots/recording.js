@@ -57,9 +57,9 @@ async function captureUnreadableVideo({openApp, demo, capture}) {
 }
 
 /** Answers the requests to `url` with the server's error `code`, until the routes are removed. */
-const refuseRequests = (page, url, {method, status, code}) =>
+const refuseRequests = (page, url, {method, bodyText = '', status, code}) =>
   page.route(url, (route) =>
-    route.request().method() === method
+    route.request().method() === method && route.request().postData().includes(bodyText)
       ? route.fulfill({status, json: {code}, headers: {'Access-Control-Allow-Origin': '*'}})
       : route.fallback(),
   );
@@ -86,7 +86,7 @@ async function captureRefusals({openApp, demo, capture}) {
 }
 
 async function captureUploads({page, capture}) {
-  await refuseRequests(page, '**/sops', {method: 'POST', status: 402, code: 'sop_limit_reached'});
+  await refuseRequests(page, '**/sops', {method: 'POST', bodyText: 'coffee', status: 402, code: 'sop_limit_reached'});
   await navigate(page, SOP_RECORDER);
   await recordSample(page, 'coffee-machine');
   await expect(page.getByRole('button', {name: 'Create SOP'})).toBeVisible();
@@ -94,7 +94,6 @@ async function captureUploads({page, capture}) {
   await submitTitle(page, 'Clean the coffee machine');
   await expect(page.getByRole('button', {name: 'Upgrade'})).toBeVisible();
   await capture(page, 'upload-refused');
-  await page.unrouteAll();
 
   await holdUploadRequests(page, 'PUT');
   await navigate(page, SOP_RECORDER);

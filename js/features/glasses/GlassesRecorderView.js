@@ -58,6 +58,7 @@ export function GlassesRecorderView({state, target, recording, errorCode, onStar
       <RecorderControls
         status={status}
         markerCount={markerCount}
+        hint={markerCount > 0 && !hasSteps ? getText('recording.markerHint', {position: markerCount + 1}) : undefined}
         onStart={status === 'idle' ? onStart : undefined}
         onStop={isConnected ? onStop : undefined}
         onNextStep={hasNextStep ? glasses.addMarker : undefined}

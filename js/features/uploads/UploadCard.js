@@ -52,14 +52,21 @@ export function UploadCard({upload}) {
   );
 }
 
-/** Retry stays in the card's menu when the failure has a remedy of its own. */
+/** A failure's own remedy takes the place of Retry, which stays in the card's menu. */
 function FailureActions({remedy, retry, save, discard}) {
   const {label, onPress} = remedy || retry;
   return (
     <>
       <Button size="compact" variant="text" label={label} onPress={onPress} />
-      {save && <Button size="compact" variant="text" label={save.label} onPress={save.onPress} />}
-      <IconButton icon={discard.icon} color="secondaryText" label={discard.label} onPress={discard.onPress} />
+      {[save, discard].filter(Boolean).map((action) => (
+        <IconButton
+          key={action.icon}
+          icon={action.icon}
+          color="secondaryText"
+          label={action.label}
+          onPress={action.onPress}
+        />
+      ))}
     </>
   );
 }

@@ -64,8 +64,10 @@ export function createSender({repository, uploadApi, platform: {files, backgroun
     const chunkBytes = sizer.getChunkBytes(start);
     const end = chunkBytes && Math.min(start + chunkBytes, sizeBytes);
     return uploadApi.sendBytes(upload, {start, end, onProgress, signal}).catch((error) => {
+      throwIfAborted(signal);
+      onProgress(0);
       // An error of the server's own says nothing about the size of the request.
-      if (!signal.aborted && !error.body?.code) {
+      if (!error.body?.code) {
         sizer.recordFailure();
       }
       throw error;
