@@ -33,7 +33,7 @@ export function createServices({platform, apiUrl, httpAdapter}) {
   const api = createApiClient({apiUrl, store, httpAdapter, getLanguageTag});
   const offlineCache = createOfflineCache({queryClient, store, platform});
   const getLocale = () => createLocale(getLanguageTag());
-  const showMessage = (text) => showToast(text, 'error');
+  const showMessage = (text) => showToast(text, 'info');
   const uploadQueue = createUploadQueue({store, api, platform, queryClient, getLocale, showMessage});
   const glasses = createGlassesService({platform, store, uploadQueue});
   const stopFunctions = [];

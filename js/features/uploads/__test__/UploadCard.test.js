@@ -1,5 +1,6 @@
 import {act, renderHook, screen} from '@testing-library/react-native';
 import {Provider} from 'react-redux';
+import {createWorkspaceRecord} from '../../../../dev/backend/records';
 import {createErrorReply} from '../../../../dev/backend/routes';
 import {createVideoBytes} from '../../../../dev/platform/memoryVideo';
 import {renderApp} from '../../../../dev/testing/renderApp';
@@ -99,7 +100,7 @@ describe('after a switch to another workspace', () => {
     const {services, backend} = await submitRecording(({faults}) => (faults.isOffline = true));
     const ids = isStillMember ? [backend.user.id, 'plant'] : ['plant'];
     act(() => {
-      services.store.dispatch(setWorkspaces(ids.map((id) => ({id, name: id, permissions: []}))));
+      services.store.dispatch(setWorkspaces(ids.map((id) => createWorkspaceRecord({id, plan: 'free'}))));
       services.store.dispatch(setWorkspaceId('plant'));
     });
     await advanceSeconds(0);
@@ -108,6 +109,7 @@ describe('after a switch to another workspace', () => {
   test('a recording is not listed', async () => {
     await switchWorkspace({isStillMember: true});
 
+    expect(screen.getByText('Waiting for connection')).toBeOnTheScreen();
     expect(screen.queryByText('Replace the filter')).toBeNull();
   });
 
