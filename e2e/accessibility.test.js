@@ -74,12 +74,24 @@ describe('no axe-core violation and no target under 48 points', () => {
     await expectAccessibleScreen(page, sop.title);
     await expectAccessibleRoutes(page, [['StepPlayer', {sopId: sop.id}, 'Step 1 of 4']]);
     await openRoute(page, 'SopDetail', {sopId: sop.id});
-    await expectAccessibleScreen(page, 'Follow step by step');
+    await expectAccessibleScreen(page, 'Share link');
     await pressButton(page, 'Share link');
     await expectAccessibleScreen(page, 'Send link');
     await pressButton(page, 'Close');
     await pressButton(page, /^Edit/);
     await expectAccessibleScreen(page, 'Edit steps');
+  });
+
+  test("on a workspace's screens", async () => {
+    const page = await stack.openApp({user: manager});
+
+    await expectAccessibleScreen(page, sop.title);
+    await expectAccessibleRoutes(page, [
+      ['Workspace', {}, 'Members'],
+      ['InviteMember', {}, 'Send the invitation'],
+      ['Glossary', {}, 'One on each line'],
+      ['SopDocument', {sopId: sop.id}, 'No date'],
+    ]);
   });
 
   test("on an assessment's screens", async () => {

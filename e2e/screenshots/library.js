@@ -1,4 +1,4 @@
-import {waitForText} from '../support/page.js';
+import {pressButton, waitForText} from '../support/page.js';
 
 const SOP_LIST_PATTERN = /\/sops(\?.*)?$/;
 const LONGEST_TITLE = 'Disassemble, descale, inspect and reassemble the walk-in freezer condensate pump';
@@ -34,6 +34,9 @@ export async function captureStates({demo, openApp, capture}) {
   await waitForText(page, 'No matching SOPs');
   await capture(page, 'library-no-matches');
   await page.getByRole('searchbox').fill('');
+  await pressButton(page, /Change a flat tire/);
+  await page.getByTestId('step-card').first().waitFor();
+  await pressButton(page, 'Back');
   await page.context().setOffline(true);
   await page.evaluate(() => window.stepwright.services.queryClient.invalidateQueries());
   await waitForText(page, 'You’re offline');

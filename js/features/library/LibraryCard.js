@@ -14,7 +14,7 @@ import {SopStatusChip} from '../../base/components/SopStatusChip';
 export const LibraryCard = memo(({sop}) => {
   const navigation = useNavigation();
   const locale = useLocale();
-  const isNewDraft = sop.publishingState === 'draft' && sop.publishedRevision === null;
+  const isNewDraft = sop.publishingState === 'draft' && sop.publishedRevision === null && !sop.shareEnabled;
   const hasUnpublishedChanges = ['draft', 'waiting'].includes(sop.publishingState) && sop.publishedRevision !== null;
   return (
     <SopCard
