@@ -434,6 +434,7 @@ paths:
                 title: {$ref: '#/components/schemas/SopTitle'}
                 description: {$ref: '#/components/schemas/SopDescription'}
                 markerSecs: {$ref: '#/components/schemas/MarkerSecs'}
+                outline: {$ref: '#/components/schemas/OutlineText'}
       responses:
         '201': {$ref: '#/components/responses/Sop'}
         default: {$ref: '#/components/responses/Error'}
@@ -593,6 +594,71 @@ paths:
       responses:
         '202': {$ref: '#/components/responses/Sop'}
         default: {$ref: '#/components/responses/Error'}
+  /outlines/preview:
+    post:
+      operationId: previewOutline
+      summary: The steps that an outline gives. Stores nothing.
+      parameters:
+        - $ref: '#/components/parameters/WorkspaceId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [outline]
+              properties:
+                outline: {$ref: '#/components/schemas/OutlineText'}
+      responses:
+        '200':
+          description: The parsed outline.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Outline'}}}
+        default: {$ref: '#/components/responses/Error'}
+  /sops/{id}/outline:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: applyOutline
+      summary: Starts the job that saves the outline's steps, each with its clip, as a revision.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [outline]
+              properties:
+                baseRevision: {type: integer, minimum: 0}
+                outline: {$ref: '#/components/schemas/OutlineText'}
+      responses:
+        '202': {$ref: '#/components/responses/Sop'}
+        default: {$ref: '#/components/responses/Error'}
+  /sops/{id}/replacements:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: createReplacement
+      summary: Creates the upload of a new video for an SOP that has steps. Idempotent by `id`.
+      description: |
+        The last byte starts the job that aligns the steps to the new video and saves them as a revision.
+        When the video cannot be stored, the upload is `rejected` and the SOP is `ready` as before.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [id, sizeBytes]
+              properties:
+                id: {$ref: '#/components/schemas/Id'}
+                sizeBytes: {type: integer, minimum: 1}
+                markerSecs: {$ref: '#/components/schemas/MarkerSecs'}
+      responses:
+        '201': {$ref: '#/components/responses/Upload'}
+        default: {$ref: '#/components/responses/Error'}
   /sops/{id}/revisions:
     parameters:
       - $ref: '#/components/parameters/Id'
@@ -723,6 +789,13 @@ paths:
       security: [{sessionToken: []}, {uploadToken: []}]
       responses:
         '200': {$ref: '#/components/responses/Upload'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteUpload
+      summary: Deletes an unfinished upload, such as a replacement, and keeps its parent. 409 `video_exists` after its last byte.
+      security: [{sessionToken: []}, {uploadToken: []}]
+      responses:
+        '204': {description: Deleted.}
         default: {$ref: '#/components/responses/Error'}
     put:
       operationId: appendUploadChunk
@@ -1664,6 +1737,8 @@ components:
         - code_attempts_exhausted
         - current_password_required
         - sign_up_closed
+        - too_many_steps
+        - outline_too_long
         - invalid_receipt
         - purchase_pending
         - purchase_revoked
@@ -2037,6 +2112,23 @@ components:
         imageUrl: {type: [string, 'null'], description: The frame nearest to `imageSec`.}
         isCritical: {type: boolean}
         needsReview: {type: boolean}
+    OutlineText:
+      type: string
+      maxLength: 20000
+      description: Written steps, one to a line. 400 `too_many_steps` or `outline_too_long` past the limits of a revision.
+    Outline:
+      type: object
+      additionalProperties: false
+      required: [introduction, steps]
+      properties:
+        introduction: {type: string, description: The text above the first step. It becomes the purpose.}
+        steps:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [title, detail]
+            properties: {title: {type: string}, detail: {type: string}}
     StepInput:
       type: object
       description: A `Step` can be sent back as it is; `index` and `imageUrl` are ignored.
@@ -2093,7 +2185,7 @@ components:
         ]
       properties:
         revision: {type: integer}
-        source: {type: string, enum: [generated, edited, restored]}
+        source: {type: string, enum: [generated, edited, restored, outlined, replaced]}
         restoredFrom: {type: [integer, 'null']}
         title: {type: string}
         stepCount: {type: integer}

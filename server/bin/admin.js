@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 // Commands for the operator. Each module of commands/ exports a `Command`.
 import {createDatabase} from '../src/base/database/connection.js';
+import {importCommand} from './commands/import.js';
 import {setPlanCommand, setWorkspacePlanCommand} from './commands/setPlan.js';
 import {addAdminCommand, createAccountCommand, listWorkspacesCommand} from './commands/workspaces.js';
 import {backupCommand, restoreCommand, sweepFilesCommand} from './commands/backup.js';
@@ -16,6 +17,7 @@ const COMMANDS = {
   'create-account': createAccountCommand,
   'list-workspaces': listWorkspacesCommand,
   'add-admin': addAdminCommand,
+  import: importCommand,
   backup: backupCommand,
   restore: restoreCommand,
   'sweep-files': sweepFilesCommand,

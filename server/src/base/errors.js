@@ -6,6 +6,8 @@ export const ERROR_STATUSES = {
   code_attempts_exhausted: 400,
   current_password_required: 400,
   sign_up_closed: 400,
+  too_many_steps: 400,
+  outline_too_long: 400,
   invalid_receipt: 400,
   purchase_pending: 400,
   purchase_revoked: 400,

@@ -66,6 +66,17 @@ async function generateSop({recording}) {
   return {purpose: 'Keep the water clean.', tools: ['Filter wrench', 'Bucket'], steps};
 }
 
+/** Steps start at the markers, or else every 3 s. One whose title starts with "Absent" is not in the video. */
+async function alignOutline({steps, recording}) {
+  throwScriptedError(parseScript(await readFile(recording.videoPath)).analysisError);
+  return steps.map(({title}, index) => {
+    const startSec = recording.markerSecs[index] ?? FRAME_SECS[index % FRAME_SECS.length];
+    return title.startsWith('Absent')
+      ? {startSec: null, endSec: null, imageSec: null, needsReview: true}
+      : {startSec, endSec: startSec + 3, imageSec: startSec, needsReview: false};
+  });
+}
+
 async function compareAttempt({steps, attempt}) {
   const script = parseScript(await readFile(attempt.videoPath));
   throwScriptedError(script.analysisError);
@@ -96,6 +107,7 @@ export function createStandInAnalysis() {
     ingestVideo,
     convertVideo,
     generateSop,
+    alignOutline,
     compareAttempt,
     listRecognitionTerms: async ({tools}) => tools,
     needsTranscript: () => false,

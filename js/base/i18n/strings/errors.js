@@ -16,6 +16,8 @@ export default {
     pro_plan_required: 'Assessments need the Pro plan.',
     not_found: 'This is no longer available.',
     revision_limit_reached: 'This SOP has reached its limit of revisions. Record a new SOP to change it further.',
+    too_many_steps: 'An SOP can have up to 60 steps. Split this one in two.',
+    outline_too_long: 'One part of this text is too long. Put each step on its own line.',
     stale_revision: 'This SOP was changed on another device.',
     sop_not_ready: 'This SOP has no steps yet.',
     sop_processing: 'The steps are being rewritten. Try again when that’s done.',
@@ -76,6 +78,8 @@ export default {
     not_found: 'Cet élément n’est plus disponible.',
     revision_limit_reached:
       'Cette procédure a atteint sa limite de révisions. Enregistrez-en une nouvelle pour la modifier encore.',
+    too_many_steps: 'Une procédure compte au plus 60 étapes. Divisez celle-ci en deux.',
+    outline_too_long: 'Une partie de ce texte est trop longue. Mettez chaque étape sur sa propre ligne.',
     stale_revision: 'Cette procédure a été modifiée sur un autre appareil.',
     sop_not_ready: 'Cette procédure n’a pas encore d’étapes.',
     sop_processing: 'Les étapes sont en cours de réécriture. Réessayez ensuite.',
@@ -135,6 +139,8 @@ export default {
     not_found: 'Esto ya no está disponible.',
     revision_limit_reached:
       'Este procedimiento alcanzó su límite de revisiones. Graba uno nuevo para seguir cambiándolo.',
+    too_many_steps: 'Un procedimiento admite hasta 60 pasos. Divide este en dos.',
+    outline_too_long: 'Una parte del texto es demasiado larga. Pon cada paso en su propia línea.',
     stale_revision: 'Este procedimiento se modificó en otro dispositivo.',
     sop_not_ready: 'Este procedimiento aún no tiene pasos.',
     sop_processing: 'Se están reescribiendo los pasos. Inténtalo cuando termine.',

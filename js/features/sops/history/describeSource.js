@@ -2,6 +2,8 @@ const SOURCES = {
   generated: {key: 'sops.history.generated', keyWithAuthor: 'sops.history.generated', icon: 'creation'},
   edited: {key: 'sops.history.edited', keyWithAuthor: 'sops.history.editedBy', icon: 'pencil-outline'},
   restored: {key: 'sops.history.restored', keyWithAuthor: 'sops.history.restoredBy', icon: 'backup-restore'},
+  outlined: {key: 'sops.history.outlined', keyWithAuthor: 'sops.history.outlinedBy', icon: 'content-paste'},
+  replaced: {key: 'sops.history.replaced', keyWithAuthor: 'sops.history.replacedBy', icon: 'video-switch-outline'},
 };
 
 /** Returns the `{label, icon}` that say how a revision was made, and by whom. */

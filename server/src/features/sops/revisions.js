@@ -18,6 +18,12 @@ import {createSteps} from './steps.js';
 
 const CONTENT_FIELDS = ['title', 'description', 'purpose', 'tools', 'steps'];
 
+/** Deletes the replacements that were rejected or superseded. */
+async function deleteUnusedUploads(transaction, sopId) {
+  const usedIds = transaction('sopRevisions').where({sopId}).whereNotNull('videoId').select('videoId');
+  await transaction('uploads').where({sopId}).whereNot({status: 'receiving'}).whereNotIn('assetId', usedIds).delete();
+}
+
 /**
  * Appends an unreviewed revision to the locked `sop`, makes it the latest, and sets the SOP to `ready`.
  * @param {{source, restoredFrom?, author, videoId, isAiDraft, title, description, purpose, tools, steps}} content
@@ -41,11 +47,14 @@ export async function appendRevision(transaction, sop, content) {
       status: 'ready',
       publishingState: 'draft',
       revision: key.revision,
+      videoId,
+      outline: null,
       title,
       description,
       searchVector: createSearchVector(transaction, {...content, documentNumber: sop.documentNumber}),
       updatedAt: transaction.fn.now(),
     });
+  await deleteUnusedUploads(transaction, sop.id);
 }
 
 function applyTextChanges(sop, {title, description, purpose, tools}) {

@@ -1,12 +1,24 @@
 import {Router} from 'express';
 import {createMediaUrls, createMemberGrant} from '../videos/mediaUrls.js';
+import {serializeUpload} from '../videos/uploads/uploads.js';
 import {findVideo} from '../videos/videos.js';
 import {authorize, authorizeWorkspace} from '../workspaces/authorization.js';
 import {lockWorkspace} from '../workspaces/workspaces.js';
+import {parseOutline} from './outline.js';
 import {returnSop, reviewSop, submitSop} from './publishing.js';
 import {findSop, getRevision, listRevisions, listSops} from './queries.js';
+import {createReplacement} from './replacement.js';
 import {editSop, restoreRevision} from './revisions.js';
-import {archiveSop, createSop, deleteSop, regenerateSop, shareSop, stopSharingSop, unarchiveSop} from './sops.js';
+import {
+  applyOutline,
+  archiveSop,
+  createSop,
+  deleteSop,
+  regenerateSop,
+  shareSop,
+  stopSharingSop,
+  unarchiveSop,
+} from './sops.js';
 import {
   describeSop,
   getSopShareUrl,
@@ -109,6 +121,26 @@ export function createSopsRouter(dependencies, training) {
     await rateLimiter.consume('reprocessingPerWorkspace', sop.workspaceId);
     await regenerateSop(knex, member, sop.id);
     response.status(202).json(await fetchSop(request.actor, sop.id));
+  });
+
+  router.post('/outlines/preview', ({actor, body}, response) => {
+    authorizeWorkspace(actor, 'editSops');
+    response.json(parseOutline(body.outline));
+  });
+
+  router.post('/sops/:id/outline', async (request, response) => {
+    const {sop, member} = await authorizeSop(request, 'editSops');
+    await rateLimiter.consume('reprocessingPerWorkspace', sop.workspaceId);
+    await applyOutline(knex, member, sop.id, request.body);
+    response.status(202).json(await fetchSop(request.actor, sop.id));
+  });
+
+  router.post('/sops/:id/replacements', async (request, response) => {
+    const {sop, member} = await authorizeSop(request, 'editSops');
+    if (!(await knex('uploads').where({id: request.body.id}).first('id'))) {
+      await rateLimiter.consume('uploadsPerParent', sop.id);
+    }
+    response.status(201).json(serializeUpload(await createReplacement(knex, member, sop.id, request.body)));
   });
 
   router.get('/sops/:id/revisions', async (request, response) => {

@@ -6,13 +6,20 @@ import {authorize} from '../workspaces/authorization.js';
 import {getSopLimit} from '../workspaces/planLimits.js';
 import {lockWorkspace} from '../workspaces/workspaces.js';
 import {allocateDocumentNumber} from './documentNumbers.js';
-import {requireNotArchived, requireRevisionQuota, requireSteps} from './preconditions.js';
+import {serializeOutline} from './outline.js';
+import {
+  requireIdle,
+  requireLatestRevision,
+  requireNotArchived,
+  requireRevisionQuota,
+  requireSteps,
+} from './preconditions.js';
 import {lockSop} from './queries.js';
 import {createSearchVector} from './search.js';
 
 const STOPPED_SHARING_COLUMNS = {shareToken: null, isSharingStopped: true};
 
-const getRequesterColumns = ({userId, displayName}) => ({requesterId: userId, requesterName: displayName});
+export const getRequesterColumns = ({userId, displayName}) => ({requesterId: userId, requesterName: displayName});
 
 async function requireSopQuota(transaction, {id: workspaceId, plan}) {
   const sopLimit = getSopLimit(plan);
@@ -26,7 +33,7 @@ async function requireSopQuota(transaction, {id: workspaceId, plan}) {
 }
 
 /** Does nothing when the member's workspace already has the SOP `id`. */
-export async function createSop(knex, member, {id, title, description, markerSecs}) {
+export async function createSop(knex, member, {id, title, description, markerSecs, outline}) {
   const {workspaceId} = member;
   await knex.transaction(async (transaction) => {
     const workspace = await lockWorkspace(transaction, workspaceId);
@@ -45,6 +52,7 @@ export async function createSop(knex, member, {id, title, description, markerSec
         title: title.trim(),
         description: trimToNull(description),
         markerSecs: serializeMarkers(markerSecs),
+        outline: serializeOutline(outline),
         searchVector: createSearchVector(transaction, {documentNumber, title, description}),
       })
       .onConflict('id')
@@ -68,6 +76,28 @@ export async function regenerateSop(knex, member, id) {
     } else if (sop.status !== 'processing') {
       throw new ApiError('video_missing', `SOP ${id} has status "${sop.status}" and no stored video`);
     }
+  });
+}
+
+/** Starts the job that replaces the SOP's steps by those of `outline`. */
+export async function applyOutline(knex, member, id, {baseRevision, outline: text}) {
+  const outline = serializeOutline(text);
+  if (outline === null) {
+    throw new ApiError('invalid_request', 'outline has no steps');
+  }
+  await knex.transaction(async (transaction) => {
+    const sop = await lockSop(transaction, id);
+    requireNotArchived(sop);
+    requireLatestRevision(sop, baseRevision);
+    requireIdle(sop);
+    requireRevisionQuota(sop);
+    if (!sop.videoId) {
+      throw new ApiError('video_missing', `SOP ${id} has status "${sop.status}" and no stored video`);
+    }
+    await transaction('sops')
+      .where({id})
+      .update({...getRequesterColumns(member), outline});
+    await startProcessing(transaction, 'sop', sop);
   });
 }
 

@@ -25,6 +25,10 @@ export default {
     restoreMessage: 'It becomes the newest revision, as a draft. The current one stays in History.',
     restoredToast: 'Revision {number} restored',
     editedBy: 'Written by {name}',
+    outlined: 'From pasted steps',
+    outlinedBy: 'Steps pasted by {name}',
+    replaced: 'New video',
+    replacedBy: 'New video by {name}',
     restoredBy: 'Restored from revision {number} by {name}',
   },
   fr: {
@@ -54,6 +58,10 @@ export default {
       'Elle devient la version la plus récente, en brouillon. La version actuelle reste dans l’historique.',
     restoredToast: 'Version {number} restaurée',
     editedBy: 'Rédigée par {name}',
+    outlined: 'Étapes collées',
+    outlinedBy: 'Étapes collées par {name}',
+    replaced: 'Nouvelle vidéo',
+    replacedBy: 'Nouvelle vidéo de {name}',
     restoredBy: 'Restaurée depuis la version {number} par {name}',
   },
   es: {
@@ -82,6 +90,10 @@ export default {
     restoreMessage: 'Pasa a ser la versión más reciente, como borrador. La actual queda en el historial.',
     restoredToast: 'Versión {number} restaurada',
     editedBy: 'Escrita por {name}',
+    outlined: 'Pasos pegados',
+    outlinedBy: 'Pasos pegados por {name}',
+    replaced: 'Vídeo nuevo',
+    replacedBy: 'Vídeo nuevo de {name}',
     restoredBy: 'Restaurada de la versión {number} por {name}',
   },
 };

@@ -35,7 +35,7 @@ function shouldRetry(error, {job, abortSignal}) {
  * @param {{id: string, runId: string}} options.payload
  * @param {(parent: object) => Promise<object>} options.getSpeechContext See analysis/speech/prompt.js.
  * @param {(run: import('./processingRun.js').Run, parent: object) => Promise<void>} options.analyze Must call `run.commit`.
- * @param {(transaction) => Promise<void>} [options.onFailure] Runs in the transaction that records a final failure.
+ * @param {(transaction, errorCode) => Promise<void>} [options.onFailure] Runs in the transaction that records a final failure.
  */
 export async function runProcessingJob(dependencies, {kind, payload, helpers, getSpeechContext, analyze, onFailure}) {
   const {knex, logger} = dependencies;
@@ -59,8 +59,9 @@ export async function runProcessingJob(dependencies, {kind, payload, helpers, ge
       if (isRefused && !currentParent.videoId) {
         await rejectUpload(transaction, run, error.code);
       }
-      await failProcessing(transaction, kind, id, isRefused ? error.code : 'processing_failed');
-      await onFailure?.(transaction);
+      const errorCode = isRefused ? error.code : 'processing_failed';
+      await failProcessing(transaction, kind, id, errorCode);
+      await onFailure?.(transaction, errorCode);
     });
   }
 

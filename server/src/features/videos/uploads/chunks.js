@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {ApiError, requireFound} from '../../../base/errors.js';
-import {lockParent, startProcessing} from '../processing/processingState.js';
+import {lockParent, PARENT_KINDS, startProcessing} from '../processing/processingState.js';
 import {getChunkPrefix} from '../../../base/storage/keys.js';
 import {getParentKey} from './access.js';
 import {splitIntoChunks} from './requestBody.js';
@@ -53,6 +53,11 @@ function commitChunk(knex, upload, {offset, byteCount, storageKey}) {
       .where({assetId})
       .update({receivedBytes, status: isComplete ? 'received' : 'receiving', updatedAt: transaction.fn.now()});
     if (isComplete) {
+      await transaction('uploads')
+        .where({assetId})
+        .update({receivedAt: transaction.raw('clock_timestamp()')});
+      // The job stores a video only for a parent without one. A replaced video stays with its revisions.
+      await transaction(PARENT_KINDS[kind].table).where({id: parentId}).update({videoId: null});
       await startProcessing(transaction, kind, parent);
     }
   });

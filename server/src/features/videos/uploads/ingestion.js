@@ -12,8 +12,12 @@ import {getNarrationColumns} from '../videos.js';
 // A write mostly waits, for the disk's sync or the store's reply.
 const WRITE_CONCURRENCY = 8;
 
+/** An SOP can have several uploads. Its job concerns the one that was completed last. */
 async function getAssetId(knex, {kind, parentId}) {
-  const {assetId} = await knex('uploads').where(PARENT_KINDS[kind].uploadColumn, parentId).first('assetId');
+  const {assetId} = await knex('uploads')
+    .where(PARENT_KINDS[kind].uploadColumn, parentId)
+    .orderByRaw('received_at desc nulls last')
+    .first('assetId');
   return assetId;
 }
 

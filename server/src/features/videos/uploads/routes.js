@@ -2,7 +2,7 @@ import {Router} from 'express';
 import {authorizeDiscard, authorizeUpload, getAccessibleUpload} from './access.js';
 import {appendBytes} from './chunks.js';
 import {createChunkTracker} from './chunksInFlight.js';
-import {discardUpload} from './discard.js';
+import {deleteUpload, discardUpload} from './discard.js';
 import {createUpload, serializeUpload} from './uploads.js';
 
 export function createUploadsRouter(dependencies) {
@@ -26,6 +26,11 @@ export function createUploadsRouter(dependencies) {
 
   router.get('/uploads/:id', async ({actor, params}, response) => {
     response.json(serializeUpload(await getAccessibleUpload(dependencies, actor, params.id)));
+  });
+
+  router.delete('/uploads/:id', async ({actor, params}, response) => {
+    await deleteUpload(knex, await getAccessibleUpload(dependencies, actor, params.id));
+    response.status(204).end();
   });
 
   router.put('/uploads/:id', async (request, response) => {

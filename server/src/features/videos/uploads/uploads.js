@@ -12,7 +12,7 @@ export function serializeUpload({id, receivedBytes, status, errorCode}) {
 }
 
 /** The attempt limit bounds the open uploads of trainees. */
-async function requireUploadQuota(transaction, workspaceId) {
+export async function requireUploadQuota(transaction, workspaceId) {
   const [{count}] = await transaction('uploads')
     .where({workspaceId, status: 'receiving'})
     .whereNotNull('sopId')
@@ -43,11 +43,23 @@ async function lockWorkspaceAndParent(transaction, kind, id) {
   return requireFound(await lockParent(transaction, kind, {id}), resourceName);
 }
 
-/** Creates the upload of an SOP or attempt in place of its unfinished or rejected one. A repeated call returns the row. */
-export function createUpload(knex, {id, kind, parentId, sizeBytes}) {
+export function requireAllowedSize(sizeBytes) {
   if (sizeBytes > MAX_VIDEO_BYTES) {
     throw new ApiError('video_too_large', `sizeBytes ${sizeBytes} exceeds the limit of ${MAX_VIDEO_BYTES}`);
   }
+}
+
+export async function insertUpload(transaction, columns) {
+  const [upload] = await transaction('uploads').insert(columns).onConflict('id').ignore().returning('*');
+  if (!upload) {
+    throw new ApiError('id_conflict', `id ${columns.id} is already in use`);
+  }
+  return upload;
+}
+
+/** Creates the upload of an SOP or attempt in place of its unfinished or rejected one. A repeated call returns the row. */
+export function createUpload(knex, {id, kind, parentId, sizeBytes}) {
+  requireAllowedSize(sizeBytes);
   const {table, uploadColumn} = PARENT_KINDS[kind];
   const parentReference = {[uploadColumn]: parentId};
   return knex.transaction(async (transaction) => {
@@ -58,7 +70,8 @@ export function createUpload(knex, {id, kind, parentId, sizeBytes}) {
     if (repeatedUpload) {
       return repeatedUpload;
     }
-    if (parent.videoId || !['uploading', 'failed'].includes(parent.status)) {
+    const hasSteps = kind === 'sop' && parent.revision > 0;
+    if (parent.videoId || hasSteps || !['uploading', 'failed'].includes(parent.status)) {
       throw new ApiError('video_exists', `${kind} ${parentId} has already received its video`);
     }
     await transaction('uploads').where(parentReference).delete();
@@ -70,15 +83,7 @@ export function createUpload(knex, {id, kind, parentId, sizeBytes}) {
     await transaction(table)
       .where({id: parentId})
       .update({...IDLE_PROCESSING_COLUMNS, status: 'uploading', updatedAt: transaction.fn.now()});
-    const [upload] = await transaction('uploads')
-      .insert({id, workspaceId: parent.workspaceId, sizeBytes, ...parentReference})
-      .onConflict('id')
-      .ignore()
-      .returning('*');
-    if (!upload) {
-      throw new ApiError('id_conflict', `id ${id} is already in use`);
-    }
-    return upload;
+    return insertUpload(transaction, {id, workspaceId: parent.workspaceId, sizeBytes, ...parentReference});
   });
 }
 
@@ -104,6 +109,12 @@ async function expireAbandonedUpload(transaction, kind, id) {
 
 /** Fails the SOPs and attempts whose upload has stopped, and deletes what was received. A new upload revives them. */
 export async function expireAbandonedUploads(knex) {
+  // A replacement's SOP does not wait for it.
+  await knex('uploads')
+    .where({status: 'receiving'})
+    .whereRaw('updated_at < now() - ?::interval', [ABANDONMENT_TIMEOUT])
+    .whereExists(knex('sops').whereRaw('sops.id = uploads.sop_id and revision > 0'))
+    .delete();
   for (const kind of Object.keys(PARENT_KINDS)) {
     for (const id of await selectAbandonedParents(knex, kind).pluck('id')) {
       await knex.transaction((transaction) => expireAbandonedUpload(transaction, kind, id));
