@@ -32,8 +32,11 @@ export function listSubjectExamples({steps, smallTalk, overview, procedure, sour
   const label = (sentences, answer) => parseSentences(sentences).map((statement) => ({...statement, answer}));
   const listSteps = (key) => steps.flatMap((step, index) => label(step[key], index));
   const [opening, closing] = overview.map((sentence) => label([sentence], steps.length));
+  const [greeting, farewell, ...asides] = label([...remarks, ...smallTalk], steps.length + 1);
+  const work = listSteps('done');
+  const body = [...opening, ...work.toSpliced(Math.floor(work.length / 2), 0, ...asides), ...closing];
   const narrations = [
-    [...opening, ...label([...smallTalk, ...remarks], steps.length + 1), ...listSteps('done'), ...closing],
+    source % 2 === 0 ? body : [greeting, ...body, farewell],
     listSteps('declined'),
     listSteps('partly'),
   ];

@@ -73,6 +73,12 @@ test('takes talk about the whole job as evidence for no step', async () => {
   assert.deepEqual([verdict, evidence.quote], ['missed', null]);
 });
 
+test('recognizes talk about the whole job after a greeting', async () => {
+  const scenes = createScenes(['Hi there.', 'My name is Sam.', OPENING, ...REPORTS.toSpliced(3, 1)]);
+
+  assert.equal((await compareScenes(scenes, {steps: STEPS, reference}))[3].verdict, 'missed');
+});
+
 test('requests review of every step of a narration that is not in English', async () => {
   const verdicts = await compareReports(REPORTS, {language: 'nl'});
 

@@ -12,7 +12,6 @@ const RECENCY_BONUS = 0.1;
 const MIN_REPORT_MATCH = 0.7;
 const MIN_CAUTION_OVERLAP = 0.7;
 const DEFECT_TERMS = ['leak', 'crack', 'hole', 'nois', 'dirt', 'rust', 'problem', 'error', 'lump', 'bubbl', 'smoke'];
-const WAITING_VERBS = ['wait', 'leav', 'let', 'keep', 'soak', 'cool'];
 
 /** Returns the verbs of the step that `scope` uses, or has a synonym of. */
 export function listStepVerbs(scope, {verbs}) {
@@ -134,14 +133,12 @@ function listFeatures(focus, context, profile) {
     reportElsewhere: context.some((scope) => scope !== focus && findReportVerb(scope)),
     stepMatch: Math.min(1, sumMatchedWeight(focus.terms, profile.terms)),
     noMarker: context.every(({markers}) => markers.length === 0),
-    performedLater: laterScopes.some(isPerformed),
     performedEarlier: context.slice(0, focusIndex).some(isPerformed),
     doneLater: laterScopes.some(
       ({markers, clauses}) =>
         markers.length === 0 && /^(do|does|doing)$/.test(clauses[0]?.action.token.word) && clauses[0].object.length > 0,
     ),
     oppositeState: kinds.includes('inaction') && focus.terms.some(isOpposite),
-    waitingStep: kinds.includes('inaction') && profile.terms.some((term) => WAITING_VERBS.includes(term)),
     markerOfStep: kinds.some((kind) =>
       profile.instructions.some(({markers}) => markers.some((marker) => marker.kind === kind)),
     ),

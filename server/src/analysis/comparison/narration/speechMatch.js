@@ -9,6 +9,7 @@ import {measureOverlap} from './terms.js';
 const MIN_SUPPORT_SCORE = 0;
 const MIN_PART_SCORE = -1;
 const MIN_OUTLIER_SCORE = 3;
+const MIN_OUTLIER_LEAD = 2;
 const MIN_CORRECTION_OVERLAP = 0.5;
 // Of a claim and a refusal, the one that names the step better wins. This weighs the title's words against the score.
 const TITLE_OVERLAP_WEIGHT = 2;
@@ -46,6 +47,11 @@ function readSentences(allStatements, profile, model) {
 function isAffirmed({tokens, clauses, markers}) {
   const verbIndex = tokens.indexOf(clauses.at(-1)?.action.token ?? tokens.at(-1));
   return !markers.some(({kind, token}) => /negation|omission/.test(kind) && tokens.indexOf(token) <= verbIndex);
+}
+
+function isClearlyAbout(stepScores, stepIndex) {
+  const nextBestScore = Math.max(...stepScores.toSpliced(stepIndex, 1));
+  return stepScores[stepIndex] >= Math.max(MIN_OUTLIER_SCORE, nextBestScore + MIN_OUTLIER_LEAD);
 }
 
 const isRefusal = ({probability}) => probability > 0.5;
@@ -95,7 +101,7 @@ export function createSpeechMatch({statements, otherStatements, stepIndex, profi
     getScore(item) + TITLE_OVERLAP_WEIGHT * measureOverlap(profile.titleTerms, item.terms);
   const refusal = refusals.find((item) => item === findBest([...refusals, ...claims], measureNaming)) ?? null;
   const bestClaims = claims.toSorted((first, second) => getScore(second) - getScore(first)).slice(0, MAX_QUOTED_COUNT);
-  const outliers = otherStatements.filter((item) => getScore(item) >= Math.max(MIN_OUTLIER_SCORE, ...item.stepScores));
+  const outliers = otherStatements.filter(({stepScores}) => isClearlyAbout(stepScores, stepIndex));
   const isClaimed = claims.length > 0 && refusal === null;
   const {features, missingPart} = assessCoverage(selectFrom(MIN_PART_SCORE), profile);
   return {

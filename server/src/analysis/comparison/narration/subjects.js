@@ -1,5 +1,4 @@
 // What each statement is about: one of the steps, the job as a whole, or something else.
-import {areOpposites} from '../../language/relations.js';
 import {joinWords} from '../../language/tokens.js';
 import {readWordList} from '../../language/wordLists.js';
 import {getStem, isStopWord} from '../../language/words.js';
@@ -20,6 +19,10 @@ import {
 const MISLEADING_SHARE = 0.05;
 const MIN_OTHER_PROBABILITY = 0.05;
 const SCORE_OFFSET = -0.5;
+
+// Talk about the whole job is likeliest among this many first and last statements.
+const OPENING_COUNT = 4;
+const CLOSING_COUNT = 3;
 
 const SMALL_TALK_TERMS = readWordList(new URL('wordLists/smallTalk.txt', import.meta.url)).map(getStem);
 const SMALL_TALK_TOPIC = createTopicVector(SMALL_TALK_TERMS);
@@ -48,22 +51,19 @@ function listMatchFeatures({terms, scopes}, profiles, matchesByTerm) {
       features[getMatchKind(term, similarities[index], profile)] +=
         (getTermWeight(term) * similarities[index]) / Math.sqrt(spread);
     }
-    const isOpposite = (term) => profile.titleTerms.some((titleTerm) => areOpposites(term, titleTerm));
     return {
       ...features,
       anyMatch: Math.sqrt(getSum(Object.values(features))),
       titleCoverage: measureOverlap(profile.titleTerms, terms),
       termCoverage: measureOverlap(profile.terms, terms),
-      titleVerb: matchTerm(profile.titleTerms[0] ?? '', terms),
       verb: Math.max(0, ...verbs.map((verb) => matchTerm(verb, profile.verbs))),
-      opposite: terms.some((term) => !profile.terms.includes(term) && isOpposite(term)),
       topic: computeDotProduct(topic, profile.topic),
       stepSize: Math.log(5 + profile.terms.length),
     };
   });
 }
 
-function describeSmallTalk({terms, tokens, scopes}, procedureTerms, procedureTopic) {
+function describeSmallTalk({terms, tokens, scopes}, procedureTerms) {
   const topic = createTopicVector(terms);
   const clauses = scopes.flatMap((scope) => scope.clauses);
   return {
@@ -75,7 +75,6 @@ function describeSmallTalk({terms, tokens, scopes}, procedureTerms, procedureTop
     otherQuestion: scopes[0].markers[0]?.kind === 'question',
     otherWord: terms.some((term) => SMALL_TALK_TERMS.includes(term) && !procedureTerms.includes(term)),
     otherTopic: computeDotProduct(topic, SMALL_TALK_TOPIC),
-    otherProcedureTopic: computeDotProduct(topic, procedureTopic),
     otherLength: Math.log(1 + terms.length),
     otherGerund: tokens.slice(0, 4).some(({word}) => /(?<!th|morn|even)ing$/.test(word)),
     otherSpeakerAction: clauses.some(({mood, action}) => mood === 'personal' && action.lemma !== 'be'),
@@ -106,12 +105,12 @@ export function listSubjectFeatures(statements, {profiles, background}) {
       ...backgroundFeatures,
       job: 1,
       jobWording: OVERVIEW_PATTERN.test(joinWords(statement.tokens)),
-      jobFirstOrLast: index === 0 || index === statements.length - 1,
+      jobAtEdge: index < OPENING_COUNT || index >= statements.length - CLOSING_COUNT,
       jobMarker: statement.scopes.some(({markers}) => markers.length > 0),
       jobProcedureTopic: computeDotProduct(createTopicVector(statement.terms), procedureTopic),
       jobOverlap: measureOverlap(statement.terms, background.terms),
     };
-    return [...stepFeatures, jobFeatures, describeSmallTalk(statement, procedureTerms, procedureTopic)];
+    return [...stepFeatures, jobFeatures, describeSmallTalk(statement, procedureTerms)];
   });
 }
 
