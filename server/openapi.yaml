@@ -500,6 +500,10 @@ paths:
                 purpose: {$ref: '#/components/schemas/SopPurpose'}
                 tools: {$ref: '#/components/schemas/SopTools'}
                 steps: {type: array, minItems: 1, maxItems: 60, items: {$ref: '#/components/schemas/StepInput'}}
+                transcript:
+                  type: array
+                  description: One item for each caption of the SOP's `transcript`, in the same order.
+                  items: {$ref: '#/components/schemas/TranscriptCaptionInput'}
       responses:
         '200': {$ref: '#/components/responses/Sop'}
         default: {$ref: '#/components/responses/Error'}
@@ -2060,6 +2064,7 @@ components:
               steps,
               captions,
               captionsUrl,
+              transcript,
               narrationStatus,
               reviewedBy,
               latest,
@@ -2080,6 +2085,10 @@ components:
             tools: {type: array, items: {type: string}}
             steps: {type: array, items: {$ref: '#/components/schemas/Step'}}
             captions: {type: array, items: {$ref: '#/components/schemas/Caption'}}
+            transcript:
+              type: array
+              description: Every caption of the revision. `captions` has those that are neither hidden nor empty.
+              items: {$ref: '#/components/schemas/TranscriptCaption'}
             captionsUrl: {type: [string, 'null'], description: The captions as WebVTT; null when there are none.}
             narrationStatus: {$ref: '#/components/schemas/NarrationStatus'}
             reviewedBy: {type: [string, 'null'], description: The reviewer's display name; may be empty.}
@@ -2099,17 +2108,19 @@ components:
     Step:
       type: object
       additionalProperties: false
-      required: [id, index, title, detail, caution, startSec, endSec, imageSec, imageUrl, isCritical, needsReview]
+      required:
+        [id, index, title, detail, caution, startSec, endSec, imageSec, imageUrl, annotation, isCritical, needsReview]
       properties:
         id: {type: string, description: Stable across saves and restores; a regeneration creates new ids.}
         index: {type: integer, description: Zero-based.}
-        title: {type: string}
+        title: {type: string, description: 'A generated step without words is titled "Follow the video from M:SS".'}
         detail: {type: string}
         caution: {$ref: '#/components/schemas/NullableString'}
         startSec: {$ref: '#/components/schemas/NullableSeconds'}
         endSec: {$ref: '#/components/schemas/NullableSeconds'}
         imageSec: {$ref: '#/components/schemas/NullableSeconds'}
-        imageUrl: {type: [string, 'null'], description: The frame nearest to `imageSec`.}
+        imageUrl: {type: [string, 'null'], description: The frame nearest to `imageSec` with `annotation` drawn on it.}
+        annotation: {$ref: '#/components/schemas/Annotation'}
         isCritical: {type: boolean}
         needsReview: {type: boolean}
     OutlineText:
@@ -2146,6 +2157,39 @@ components:
         needsReview: {type: boolean}
         index: {type: integer}
         imageUrl: {$ref: '#/components/schemas/NullableString'}
+        annotation: {$ref: '#/components/schemas/Annotation'}
+    Annotation:
+      type: [object, 'null']
+      description: >-
+        An arrow that points at `to`, or the ellipse in the box with the corners `from` and `to`. Coordinates are
+        fractions of the image's width and height, from its top left. A step without an image has none.
+      additionalProperties: false
+      required: [shape, fromX, fromY, toX, toY]
+      properties:
+        shape: {type: string, enum: [arrow, circle]}
+        fromX: {type: number, minimum: 0, maximum: 1}
+        fromY: {type: number, minimum: 0, maximum: 1}
+        toX: {type: number, minimum: 0, maximum: 1}
+        toY: {type: number, minimum: 0, maximum: 1}
+    TranscriptCaption:
+      type: object
+      additionalProperties: false
+      required: [startSec, endSec, text, isHidden]
+      properties:
+        startSec: {type: number}
+        endSec: {type: number}
+        text: {type: string}
+        isHidden: {type: boolean}
+    TranscriptCaptionInput:
+      type: object
+      description: A `TranscriptCaption` can be sent back as it is; its times are ignored.
+      additionalProperties: false
+      required: [text]
+      properties:
+        text: {type: string, maxLength: 4000}
+        isHidden: {type: boolean}
+        startSec: {type: number}
+        endSec: {type: number}
     Caption:
       type: object
       additionalProperties: false
@@ -2205,8 +2249,9 @@ components:
       allOf:
         - $ref: '#/components/schemas/RevisionSummary'
         - type: object
-          required: [description, purpose, tools, steps, videoUrl]
+          required: [description, purpose, tools, steps, transcript, videoUrl]
           properties:
+            transcript: {type: array, items: {$ref: '#/components/schemas/TranscriptCaption'}}
             videoUrl: {$ref: '#/components/schemas/NullableString'}
             description: {$ref: '#/components/schemas/NullableString'}
             purpose: {type: string}

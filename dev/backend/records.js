@@ -69,7 +69,7 @@ export function createPublishedFields({revision, title, stepCount, createdAt}, {
 }
 
 export function createStepRecord(fields, index) {
-  const emptyFields = createFields(['caution', 'startSec', 'endSec', 'imageSec', 'imageUrl'], null);
+  const emptyFields = createFields(['caution', 'startSec', 'endSec', 'imageSec', 'imageUrl', 'annotation'], null);
   return {id: uuid.v4(), detail: '', isCritical: false, needsReview: false, ...emptyFields, ...fields, index};
 }
 
@@ -101,7 +101,7 @@ export function createSopRecord(fields) {
     ...createFields(['canPublish', 'canDelete'], true),
     ...createFields(['isAiDraft', 'hasConfirmedResults', 'isSharingStopped'], false),
     ...createFields(['publishedRevision', 'latest', 'published', 'nextReviewOn', 'archivedAt'], null),
-    ...createFields(['tools', 'steps', 'captions'], []),
+    ...createFields(['tools', 'steps', 'captions', 'transcript'], []),
     ...createFields(['stepCount', 'revision'], 0),
     ...createFields(['canRetry', 'shareEnabled'], false),
     ...createFields(['createdAt', 'updatedAt'], getTimestamp()),

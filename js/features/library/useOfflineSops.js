@@ -11,7 +11,7 @@ async function readStoredSops(offlineCache) {
   const savedIds = new Set(savedSops.map(({id}) => id));
   savedSops.sort((first, second) => second.createdAt.localeCompare(first.createdAt));
   return [
-    ...savedSops.map(({captions, ...sop}) => ({...sop, isSaved: true})),
+    ...savedSops.map(({captions, transcript, ...sop}) => ({...sop, isSaved: true})),
     ...lists.flatMap(listPageItems).filter(({id}) => !savedIds.has(id)),
   ];
 }

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {Card, Column, Text, Thumbnail, Touchable, useIsNarrow} from '../../base/components';
 import {formatDuration, useLocale} from '../../base/i18n';
 import {createStyles, RADIUS, SPACING} from '../../base/theme';
+import {AnnotatedImage} from './AnnotatedImage';
 import {Caution} from './Caution';
 import {StepFlags} from './StepFlags';
 
@@ -57,6 +58,7 @@ export function StepCard({step, index, onPress, isActive = false, isCached = fal
           ) : null}
         </View>
         {!isTitleShort && title}
+        <AnnotatedImage step={step} isCached={isCached} />
         {step.caution ? <Caution text={step.caution} /> : null}
         {!isDetailShort && detail}
       </Body>

@@ -1,4 +1,8 @@
 import {SopDetailScreen} from './detail/SopDetailScreen';
+import {StepAnnotationScreen} from './editor/annotation/StepAnnotationScreen';
+import {SopCaptionsScreen} from './editor/captions/SopCaptionsScreen';
+import {SopCheckScreen} from './editor/check/SopCheckScreen';
+import {StepClipScreen} from './editor/clip/StepClipScreen';
 import {SopDetailsEditorScreen} from './editor/SopDetailsEditorScreen';
 import {SopEditorScreen} from './editor/SopEditorScreen';
 import {StepEditorScreen} from './editor/StepEditorScreen';
@@ -19,6 +23,10 @@ export const routes = [
   {name: 'SopEditor', component: SopEditorScreen, options: WITHOUT_SWIPE},
   {name: 'SopDetailsEditor', component: SopDetailsEditorScreen},
   {name: 'StepEditor', component: StepEditorScreen},
+  {name: 'SopCheck', component: SopCheckScreen},
+  {name: 'SopCaptions', component: SopCaptionsScreen},
+  {name: 'StepClip', component: StepClipScreen, options: WITHOUT_SWIPE},
+  {name: 'StepAnnotation', component: StepAnnotationScreen, options: WITHOUT_SWIPE},
   {name: 'StepImage', component: StepImageScreen},
   {name: 'SopHistory', component: SopHistoryScreen},
   {name: 'SopRevision', component: SopRevisionScreen},

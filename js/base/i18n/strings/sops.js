@@ -1,3 +1,6 @@
+import annotation from './sops/annotation';
+import captions from './sops/captions';
+import check from './sops/check';
 import detail from './sops/detail';
 import editor from './sops/editor';
 import history from './sops/history';
@@ -7,7 +10,7 @@ import publishing from './sops/publishing';
 import share from './sops/share';
 import video from './sops/video';
 
-const GROUPS = {detail, editor, history, pdf, player, publishing, share, video};
+const GROUPS = {annotation, captions, check, detail, editor, history, pdf, player, publishing, share, video};
 
 function collectGroups(language) {
   return Object.fromEntries(Object.entries(GROUPS).map(([name, group]) => [name, group[language]]));

@@ -29,7 +29,7 @@ export function NextActionBar({sop, openEditor, onPublish}) {
       return sop.canPublish ? {label: getText('sops.publishing.reviewChanges'), icon: 'file-compare', onPress} : null;
     }
     if (flaggedIds.length > 0) {
-      const onPress = () => openEditor({stepId: flaggedIds[0], flaggedIds});
+      const onPress = () => openEditor({isCheck: true});
       return {label: getText('sops.detail.checkSteps', {count: flaggedIds.length}), icon: 'spellcheck', onPress};
     }
     if (sop.latest?.returnedAt) {

@@ -3,17 +3,20 @@ import {Button} from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
 import {useSop} from '../useSop';
 import {selectHasChanges} from './draftsSlice';
+import {hasPlaceholderTitle} from './placeholderTitle';
 
 /**
  * "Save and publish" or "Send for approval". `saving` is the result of useSaveDraft. It is disabled while a step is
- * flagged for wording, and when there is nothing new to publish.
+ * flagged for wording, and when there is nothing new to publish. With `isConfirming`, which is for a screen that shows
+ * every step, only a step without a title disables it.
  */
-export function PublishButton({sopId, draft, saving, ...buttonProps}) {
+export function PublishButton({sopId, draft, saving, isConfirming = false, ...buttonProps}) {
   const {getText} = useLocale();
   const {data: sop} = useSop(sopId);
   const hasChanges = useSelector((state) => selectHasChanges(state, sopId));
   const {steps} = draft.content;
-  const isChecked = steps.length > 0 && !steps.some((step) => step.needsReview);
+  const isChecked =
+    steps.length > 0 && !steps.some((step) => (isConfirming ? hasPlaceholderTitle(step) : step.needsReview));
   const {saveLabelKey, icon} = saving.publicationMethod;
   return (
     <Button

@@ -1,10 +1,11 @@
 import {useCallback, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
-import {Button, Card, Column, EmptyState, ListRow, Screen, Text} from '../../../base/components';
+import {Button, Column, EmptyState, Screen, Text} from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
 import {SPACING} from '../../../base/theme';
 import {createStep} from './content';
+import {DetailsCard} from './DetailsCard';
 import {insertStep, moveStep, undoEdit} from './draftsSlice';
 import {EditorBar} from './EditorBar';
 import {PublishButton} from './PublishButton';
@@ -30,7 +31,7 @@ export function SopEditorScreen({navigation, route}) {
   if (!draft) {
     return null;
   }
-  const {steps, title} = draft.content;
+  const {steps} = draft.content;
 
   function addStep(index) {
     const step = createStep();
@@ -43,16 +44,6 @@ export function SopEditorScreen({navigation, route}) {
     return <StepRow step={item} index={index} isInvalid={isInvalid} onOpen={openStep} onOpenMenu={setMenuStepId} />;
   }
 
-  const detailsRow = (
-    <Card hasPadding={false} style={styles.details}>
-      <ListRow
-        icon="text-box-edit-outline"
-        label={title}
-        description={getText('sops.editor.detailsSummary')}
-        onPress={() => navigation.navigate('SopDetailsEditor', {sopId})}
-      />
-    </Card>
-  );
   const addButton = (
     <Column style={styles.add}>
       {steps.length < MAX_STEP_COUNT ? (
@@ -84,7 +75,7 @@ export function SopEditorScreen({navigation, route}) {
         onReorder={({from, to}) => editDraft(moveStep, {stepId: steps[from].id, targetIndex: to})}
         shouldUpdateActiveItem
         cellAnimations={DRAGGED_CELL_STYLE}
-        ListHeaderComponent={detailsRow}
+        ListHeaderComponent={<DetailsCard sopId={sopId} content={draft.content} style={styles.details} />}
         ListEmptyComponent={
           <EmptyState
             icon="format-list-numbered"

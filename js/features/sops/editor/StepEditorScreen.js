@@ -1,8 +1,11 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Button, EmptyState, IconButton, Row, Screen} from '../../../base/components';
+import {getClip, useClipPlayback} from '../../../base/components/video';
 import {useLocale} from '../../../base/i18n';
-import {undoEdit, updateStep} from './draftsSlice';
+import {RADIUS} from '../../../base/theme';
+import {undoEdit} from './draftsSlice';
 import {EditorBar} from './EditorBar';
+import {EditorVideo} from './EditorVideo';
 import {PublishButton} from './PublishButton';
 import {StepForm} from './StepForm';
 import {UndoBar} from './UndoBar';
@@ -11,19 +14,16 @@ import {useSaveDraft} from './useSaveDraft';
 
 const PREVIOUS_BUTTON_SIZE = 52;
 
-/**
- * Edits one step of the draft, and pages to its neighbors.
- * With the route param `flaggedIds` it pages through those steps only, and going on confirms a step's wording.
- */
+/** Edits one step of the draft, and pages to its neighbors. */
 export function StepEditorScreen({navigation, route}) {
-  const {sopId, stepId, flaggedIds} = route.params;
+  const {sopId, stepId} = route.params;
   const {getText} = useLocale();
   const {draft, editDraft} = useDraft(sopId);
   const saving = useSaveDraft(sopId);
   if (!draft) {
     return null;
   }
-  const steps = draft.content.steps.filter((step) => !flaggedIds || flaggedIds.includes(step.id));
+  const {steps} = draft.content;
   // Undo, or a merge with a newer revision, can remove the step.
   const index = Math.max(
     0,
@@ -36,24 +36,11 @@ export function StepEditorScreen({navigation, route}) {
   if (!step) {
     return (
       <Screen header={<EditorBar draft={draft} saving={saving} />}>
-        <EmptyState icon="check" tone="success" title={getText('sops.editor.nothingToCheck')} />
+        <EmptyState icon="format-list-numbered" title={getText('sops.editor.emptyTitle')} />
       </Screen>
     );
   }
 
-  function goForward() {
-    if (flaggedIds) {
-      editDraft(updateStep, {stepId: step.id, changes: {needsReview: false}});
-    }
-    if (isLast) {
-      saving.saveDraft();
-    } else {
-      showStep(index + 1);
-    }
-  }
-
-  const position = {number: index + 1, total: steps.length};
-  const forwardKey = flaggedIds ? 'sops.editor.looksRight' : 'sops.editor.next';
   const footer = (
     <>
       {draft.undo && <UndoBar undo={draft.undo} onUndo={() => editDraft(undoEdit)} />}
@@ -68,22 +55,32 @@ export function StepEditorScreen({navigation, route}) {
           onPress={() => showStep(index - 1)}
         />
         <Button
-          label={getText(isLast ? 'sops.editor.finish' : forwardKey)}
-          icon={isLast || flaggedIds ? 'check' : 'arrow-right'}
+          label={getText(isLast ? 'sops.editor.finish' : 'sops.editor.next')}
+          icon={isLast ? 'check' : 'arrow-right'}
           isDisabled={saving.isSaving}
-          onPress={goForward}
+          onPress={isLast ? saving.saveDraft : () => showStep(index + 1)}
           style={styles.forward}
         />
       </Row>
     </>
   );
-  const title = getText(flaggedIds ? 'sops.editor.checkPosition' : 'sops.player.position', position);
+  const title = getText('sops.player.position', {number: index + 1, total: steps.length});
   return (
     <Screen header={<EditorBar title={title} draft={draft} saving={saving} />} footer={footer}>
-      <StepForm sopId={sopId} step={step} draft={draft} editDraft={editDraft} isWordingCheck={Boolean(flaggedIds)} />
-      {!flaggedIds && <PublishButton sopId={sopId} draft={draft} saving={saving} variant="outline" />}
+      {getClip(step) && <ClipPreview sopId={sopId} step={step} savedSteps={draft.base.steps} />}
+      <StepForm sopId={sopId} step={step} draft={draft} editDraft={editDraft} />
+      <PublishButton sopId={sopId} draft={draft} saving={saving} variant="outline" />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({forward: {flex: 1}});
+function ClipPreview({sopId, step, savedSteps}) {
+  const playback = useClipPlayback(step, {isPlaying: false});
+  return (
+    <View style={styles.video}>
+      <EditorVideo sopId={sopId} playback={playback} steps={savedSteps} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({forward: {flex: 1}, video: {borderRadius: RADIUS.field, overflow: 'hidden'}});

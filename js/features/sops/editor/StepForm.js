@@ -1,43 +1,30 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo, useEffect, useState} from 'react';
-import {Keyboard, StyleSheet} from 'react-native';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {Banner, Card, ListRow, TextField} from '../../../base/components';
-import {formatClip, getClip, useClipPlayback, VideoPlayer} from '../../../base/components/video';
+import {formatClip, getClip} from '../../../base/components/video';
 import {formatDuration, useLocale} from '../../../base/i18n';
-import {RADIUS} from '../../../base/theme';
-import {useSop} from '../useSop';
-import {ClipSheet} from './ClipSheet';
+import {SHAPES} from './annotation/geometry';
 import {createFieldProps} from './createFieldProps';
 import {updateStep} from './draftsSlice';
+import {getWrittenTitle, hasPlaceholderTitle} from './placeholderTitle';
+import {SpokenSentences} from './SpokenSentences';
 import {validateStep} from './validation';
 
-/** A step's clip and fields. It stays mounted between steps, so that the keyboard and the video stay too. */
-export function StepForm({sopId, step, draft, editDraft, isWordingCheck}) {
+/** A step's fields. It stays mounted between steps, so that the keyboard stays too. */
+export function StepForm({sopId, step, draft, editDraft}) {
   const navigation = useNavigation();
   const {getText} = useLocale();
-  const {data: sop, refetch} = useSop(sopId);
-  const [isClipSheetVisible, setIsClipSheetVisible] = useState(false);
+  const [focusedField, setFocusedField] = useState(null);
   const clip = getClip(step);
   const changeStep = (changes) => editDraft(updateStep, {stepId: step.id, changes});
-  const form = {values: step, errors: draft.isValidated ? validateStep(step) : {}, onChange: changeStep, getText};
-
-  function openClipSheet() {
-    Keyboard.dismiss();
-    setIsClipSheetVisible(true);
-  }
+  const openScreen = (routeName) => navigation.navigate(routeName, {sopId, stepId: step.id});
+  const values = {...step, title: getWrittenTitle(step)};
+  const form = {values, errors: draft.isValidated ? validateStep(step) : {}, onChange: changeStep, getText};
+  const bindField = (field) => ({...createFieldProps(form, field), onFocus: () => setFocusedField(field)});
 
   return (
     <>
-      {sop?.videoUrl && clip && (
-        <ClipPreview
-          sop={sop}
-          {...clip}
-          imageUrl={step.imageUrl}
-          isAutoPlaying={isWordingCheck}
-          isCovered={isClipSheetVisible}
-          onRefreshUrl={refetch}
-        />
-      )}
       <TextField
         label={getText('sops.editor.stepTitle')}
         autoFocus={step.title === ''}
@@ -45,17 +32,17 @@ export function StepForm({sopId, step, draft, editDraft, isWordingCheck}) {
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
         inputStyle={styles.shortInput}
-        {...createFieldProps(form, 'title')}
+        {...bindField('title')}
       />
-      <TextField label={getText('sops.editor.stepDetail')} multiline {...createFieldProps(form, 'detail')} />
+      <TextField label={getText('sops.editor.stepDetail')} multiline {...bindField('detail')} />
       <TextField
         label={getText('sops.editor.caution')}
         placeholder={getText('sops.editor.cautionPlaceholder')}
         inputStyle={styles.shortInput}
         multiline
-        {...createFieldProps(form, 'caution')}
+        {...bindField('caution')}
       />
-      {step.needsReview && !isWordingCheck && (
+      {step.needsReview && !hasPlaceholderTitle(step) && (
         <Banner
           icon="help-circle-outline"
           message={getText('sops.detail.checkWording')}
@@ -67,14 +54,22 @@ export function StepForm({sopId, step, draft, editDraft, isWordingCheck}) {
           icon="content-cut"
           label={getText('sops.editor.clip')}
           value={clip ? formatClip(clip) : getText('sops.editor.none')}
-          onPress={openClipSheet}
+          onPress={() => openScreen('StepClip')}
         />
         <ListRow
           icon="image-outline"
           label={getText('sops.editor.image')}
           value={step.imageSec === null ? getText('sops.editor.none') : formatDuration(step.imageSec)}
-          onPress={() => navigation.navigate('StepImage', {sopId, stepId: step.id})}
+          onPress={() => openScreen('StepImage')}
         />
+        {step.imageSec !== null && (
+          <ListRow
+            icon="draw"
+            label={getText('sops.annotation.title')}
+            value={getText(step.annotation ? SHAPES[step.annotation.shape].key : 'sops.editor.none')}
+            onPress={() => openScreen('StepAnnotation')}
+          />
+        )}
         <ListRow
           role="checkbox"
           aria-checked={step.isCritical}
@@ -85,41 +80,14 @@ export function StepForm({sopId, step, draft, editDraft, isWordingCheck}) {
           onPress={() => changeStep({isCritical: !step.isCritical})}
         />
       </Card>
-      {sop?.videoUrl && (
-        <ClipSheet
-          isVisible={isClipSheetVisible}
-          onClose={() => setIsClipSheetVisible(false)}
-          sop={sop}
-          step={step}
-          steps={draft.content.steps}
-          editDraft={editDraft}
-          onRefreshUrl={refetch}
-        />
-      )}
+      <SpokenSentences
+        transcript={draft.content.transcript}
+        step={step}
+        focusedField={focusedField}
+        onChange={changeStep}
+      />
     </>
   );
 }
 
-// Memoized, so that typing does not re-render the player.
-const ClipPreview = memo(({sop, startSec, endSec, imageUrl, isAutoPlaying, isCovered, onRefreshUrl}) => {
-  const playback = useClipPlayback({startSec, endSec}, {isPlaying: isAutoPlaying});
-  useEffect(() => {
-    if (isCovered) {
-      playback.pause();
-    }
-  }, [playback, isCovered]);
-  return (
-    <VideoPlayer
-      isClipOnly
-      playback={playback}
-      url={sop.videoUrl}
-      posterUrl={imageUrl}
-      isPosterCached
-      captions={sop.captions}
-      onRefreshUrl={onRefreshUrl}
-      style={styles.video}
-    />
-  );
-});
-
-const styles = StyleSheet.create({shortInput: {minHeight: 56}, video: {borderRadius: RADIUS.field}});
+const styles = StyleSheet.create({shortInput: {minHeight: 56}});

@@ -21,7 +21,10 @@ export function StepImageScreen({navigation, route}) {
   const step = draft?.content.steps.find(({id}) => id === stepId);
 
   function selectFrame({timeSec, url}) {
-    editDraft(updateStep, {stepId, changes: {imageSec: timeSec, imageUrl: url}});
+    // An annotation belongs to its frame.
+    if (timeSec !== step.imageSec) {
+      editDraft(updateStep, {stepId, changes: {imageSec: timeSec, imageUrl: url, annotation: null}});
+    }
     navigation.goBack();
   }
 

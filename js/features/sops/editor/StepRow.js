@@ -6,6 +6,7 @@ import {formatClip, getClip} from '../../../base/components/video';
 import {useLocale} from '../../../base/i18n';
 import {createStyles, SHADOWS, SPACING, TARGET_SIZE} from '../../../base/theme';
 import {StepFlags} from '../StepFlags';
+import {getWrittenTitle} from './placeholderTitle';
 
 /** A draggable row. Its callbacks take the step's id, so that they stay the same between renders. */
 export const StepRow = memo(({step, index, isInvalid, onOpen, onOpenMenu}) => {
@@ -15,6 +16,7 @@ export const StepRow = memo(({step, index, isInvalid, onOpen, onOpenMenu}) => {
   const isDragging = useIsActive();
   const isNarrow = useIsNarrow();
   const clip = getClip(step);
+  const title = getWrittenTitle(step).trim();
   const number = index + 1;
   return (
     <Card
@@ -29,8 +31,8 @@ export const StepRow = memo(({step, index, isInvalid, onOpen, onOpenMenu}) => {
       <Touchable onPress={() => onOpen(step.id)} style={styles.body}>
         {!isNarrow && <Thumbnail uri={step.imageUrl} isCached placeholderIcon="image-outline" style={styles.image} />}
         <Column gap="xs" isFlexible>
-          <Text variant="title" color={step.title.trim() ? 'text' : 'secondaryText'} numberOfLines={3}>
-            {step.title.trim() || getText('sops.editor.untitled')}
+          <Text variant="title" color={title ? 'text' : 'secondaryText'} numberOfLines={3}>
+            {title || getText('sops.editor.untitled')}
           </Text>
           <Text variant="small" color="secondaryText">
             {getText('sops.editor.stepNumber', {number})}

@@ -6,6 +6,8 @@ import {createStyles, RADIUS, SHADOWS, SPACING, TARGET_SIZE} from '../../../base
 
 const MESSAGE_KEYS = {
   deleted: 'sops.editor.stepDeleted',
+  cleared: 'sops.check.detailCleared',
+  marked: 'sops.editor.boundaryMarked',
   merged: 'sops.editor.stepsMerged',
   mergedApart: 'sops.editor.stepsMergedApart',
   split: 'sops.editor.stepSplit',

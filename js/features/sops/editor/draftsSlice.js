@@ -1,8 +1,9 @@
-import {createSelector, createSlice} from '@reduxjs/toolkit';
+import {createSelector, createSlice, current} from '@reduxjs/toolkit';
 import {endSession, setWorkspaces, startSession} from '../../../base/api/sessionSlice';
 import {createContent, isSameContent, STEP_TEXT_FIELDS} from './content';
 import {mergeContent} from './mergeContent';
-import {areClipsApart, mergeSteps, splitStep} from './stepOperations';
+import {hasPlaceholderTitle} from './placeholderTitle';
+import {areClipsApart, markBoundary, mergeSteps, splitStep} from './stepOperations';
 
 /**
  * The editor's state for each SOP id. Drafts with changes are stored, so they outlive the process and an expired
@@ -13,7 +14,7 @@ import {areClipsApart, mergeSteps, splitStep} from './stepOperations';
  * @property {number} baseRevision
  * @property {import('./content').Content} base The content of `baseRevision`.
  * @property {import('./content').Content} content
- * @property {{kind: 'deleted' | 'merged' | 'mergedApart' | 'split', steps: object[]} | null} undo Lasts until the next edit.
+ * @property {{kind: string, stepId: string, steps: object[]} | null} undo Lasts until the next edit. UndoBar lists the kinds.
  * @property {boolean} isValidated True after a save was refused for invalid fields, which then show their errors.
  */
 
@@ -27,7 +28,7 @@ function hasChanges(draft) {
 
 /**
  * Returns a reducer that applies `editSteps(steps, index, payload)`, where `index` is that of `payload.stepId`.
- * With `getUndoKind(steps, index)` the edit can be undone.
+ * When `getUndoKind(steps, index, payload)` returns a kind, the edit can be undone.
  */
 function createStepReducer(editSteps, getUndoKind) {
   return (drafts, {payload}) => {
@@ -36,7 +37,8 @@ function createStepReducer(editSteps, getUndoKind) {
     const index = steps.findIndex(({id}) => id === payload.stepId);
     // A merge with a newer revision can remove the step that an open screen is editing.
     if (index !== -1) {
-      draft.undo = getUndoKind ? {kind: getUndoKind(steps, index), steps: [...steps]} : null;
+      const kind = getUndoKind?.(steps, index, payload);
+      draft.undo = kind ? {kind, stepId: payload.stepId, steps: current(steps)} : null;
       editSteps(steps, index, payload);
     }
   };
@@ -81,11 +83,25 @@ const draftsSlice = createSlice({
       drafts[sopId].content.steps.splice(index, 0, step);
       drafts[sopId].undo = null;
     },
-    /** Editing the text of a step settles its wording flag. */
-    updateStep: createStepReducer((steps, index, {changes}) => {
-      const isTextChange = STEP_TEXT_FIELDS.some((field) => field in changes);
-      Object.assign(steps[index], isTextChange && {needsReview: false}, changes);
-    }),
+    updateCaption(drafts, {payload: {sopId, index, changes}}) {
+      Object.assign(drafts[sopId].content.transcript[index], changes);
+    },
+    setCaptionsHidden(drafts, {payload: {sopId, isHidden}}) {
+      drafts[sopId].content.transcript.forEach((caption) => Object.assign(caption, {isHidden}));
+    },
+    confirmSteps(drafts, {payload: {sopId}}) {
+      drafts[sopId].content.steps.forEach((step) => Object.assign(step, {needsReview: false}));
+    },
+    /** Editing the text of a step settles its wording flag, once the step has a title. `undoKind` is optional. */
+    updateStep: createStepReducer(
+      (steps, index, {changes}) => {
+        const step = Object.assign(steps[index], changes);
+        if (STEP_TEXT_FIELDS.some((field) => field in changes) && !hasPlaceholderTitle(step)) {
+          step.needsReview = false;
+        }
+      },
+      (_steps, _index, {undoKind}) => undoKind,
+    ),
     moveStep: createStepReducer((steps, index, {targetIndex}) =>
       steps.splice(targetIndex, 0, ...steps.splice(index, 1)),
     ),
@@ -100,6 +116,10 @@ const draftsSlice = createSlice({
     splitStepAtTime: createStepReducer(
       (steps, index, options) => steps.splice(index, 1, ...splitStep(steps[index], options)),
       () => 'split',
+    ),
+    markStepBoundary: createStepReducer(
+      (steps, index, options) => steps.splice(index, 2, ...markBoundary(steps[index], steps[index + 1], options)),
+      () => 'marked',
     ),
     undoEdit(drafts, {payload: {sopId}}) {
       const draft = drafts[sopId];
@@ -130,11 +150,15 @@ export const {
   markValidated,
   updateDetails,
   insertStep,
+  updateCaption,
+  setCaptionsHidden,
+  confirmSteps,
   updateStep,
   moveStep,
   deleteStep,
   mergeWithNextStep,
   splitStepAtTime,
+  markStepBoundary,
   undoEdit,
 } = draftsSlice.actions;
 export const {selectDraft, selectHasChanges, selectChangedSopDrafts} = draftsSlice.selectors;

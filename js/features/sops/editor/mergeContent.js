@@ -3,13 +3,20 @@ import {
   DETAIL_FIELDS,
   indexById,
   isReordered,
+  isSameCaptionTime,
   isSameStep,
+  listCaptionChanges,
   listChangedFields,
   STEP_FIELDS,
 } from './content';
 
 // Fields that are only valid together.
-const LINKED_FIELDS = {startSec: ['endSec'], endSec: ['startSec'], imageSec: ['imageUrl']};
+const LINKED_FIELDS = {
+  startSec: ['endSec'],
+  endSec: ['startSec'],
+  imageSec: ['imageUrl', 'annotation'],
+  annotation: ['imageSec', 'imageUrl'],
+};
 
 function mergeFields(fields, base, local, remote) {
   const changedFields = listChangedFields(fields, base, local).flatMap((field) => [
@@ -53,6 +60,13 @@ function mergeStepLists(base, local, remote) {
   return ids.map((id) => mergeStep(baseById.get(id), localById.get(id), remoteById.get(id))).filter(Boolean);
 }
 
+function mergeTranscripts(base, local, remote) {
+  const localCaptions = new Map(listCaptionChanges(base, local).map(({index, after}) => [index, after]));
+  return remote.transcript.map((caption, index) =>
+    isSameCaptionTime(localCaptions.get(index), caption) ? localCaptions.get(index) : caption,
+  );
+}
+
 /**
  * Three-way merge of the `local` and `remote` descendants of the content `base`.
  * Where both changed a field, `local` wins: the remote value is still in the history, and the local one is not.
@@ -61,5 +75,6 @@ export function mergeContent(base, local, remote) {
   return {
     ...mergeFields(DETAIL_FIELDS, base, local, remote),
     steps: mergeStepLists(base.steps, local.steps, remote.steps),
+    transcript: mergeTranscripts(base, local, remote),
   };
 }

@@ -7,7 +7,7 @@ import {useLocale} from '../../../base/i18n';
 import {useServices} from '../../../base/ServicesContext';
 import {rebaseDraft, selectDraft, selectHasChanges} from './draftsSlice';
 
-/** Returns `openEditor()` for the list of steps, or `openEditor({stepId, flaggedIds?})` for one step. */
+/** Returns `openEditor()` for the list of steps, `openEditor({stepId})` for one, or `openEditor({isCheck: true})`. */
 export function useOpenEditor(sop) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
@@ -15,7 +15,7 @@ export function useOpenEditor(sop) {
   const isOffline = useIsOffline();
   const {getText, getErrorText} = useLocale();
 
-  return function openEditor(stepParams) {
+  return function openEditor({stepId, isCheck} = {}) {
     if (isOffline) {
       showToast(getText('sops.editor.needsConnection'), 'info');
     } else if (sop.status === 'processing') {
@@ -28,12 +28,8 @@ export function useOpenEditor(sop) {
         showToast(getText('sops.editor.changedMeanwhile'), 'info');
       }
       // Unsaved changes may have deleted the step, so they resume at the list.
-      const isListShown = !stepParams || hasChanges;
-      navigation.navigate(isListShown ? 'SopEditor' : 'StepEditor', {
-        sopId: sop.id,
-        isFirstScreen: true,
-        ...stepParams,
-      });
+      const routeName = stepId && !hasChanges ? 'StepEditor' : 'SopEditor';
+      navigation.navigate(isCheck ? 'SopCheck' : routeName, {sopId: sop.id, isFirstScreen: true, stepId});
     }
   };
 }

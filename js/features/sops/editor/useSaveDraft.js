@@ -10,11 +10,11 @@ import {useWorkspace} from '../../workspaces/useWorkspace';
 import {getPublicationMethod} from '../publishing/publication';
 import {getSopQueryKey, isSopDeleted, useSopCacheUpdate} from '../useSop';
 import {createSaveRequest} from './content';
-import {markValidated, rebaseDraft, selectDraft, selectHasChanges} from './draftsSlice';
+import {confirmSteps, markValidated, rebaseDraft, selectDraft, selectHasChanges} from './draftsSlice';
 import {findProblem} from './validation';
 
 /**
- * Saves the draft as a revision and returns to the SOP. `publishDraft` also publishes that revision or sends it for
+ * Saves the draft as a revision and returns to the SOP. `publishDraft` also confirms flagged steps, and publishes that revision or sends it for
  * approval, as `publicationMethod` says. On any failure the draft stays, and `error` says why.
  */
 export function useSaveDraft(sopId) {
@@ -85,6 +85,9 @@ export function useSaveDraft(sopId) {
   }
 
   function submitDraft(isPublishing) {
+    if (isPublishing) {
+      store.dispatch(confirmSteps({sopId}));
+    }
     const draft = selectDraft(store.getState(), sopId);
     Keyboard.dismiss();
     if (mutation.isPending) {

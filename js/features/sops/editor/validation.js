@@ -2,6 +2,7 @@ import {parseTools} from './content';
 
 // The limits of PUT /sops/{id}/steps in server/openapi.yaml.
 export const MAX_STEP_COUNT = 60;
+export const MAX_CAPTION_LENGTH = 4000;
 const STEP_MAX_LENGTHS = {title: 200, detail: 4000, caution: 1000};
 const DETAIL_MAX_LENGTHS = {title: 80, description: 2000, purpose: 2000};
 const MIN_TITLE_LENGTH = 3;

@@ -1,9 +1,12 @@
 import {Card, Chip, Column, Icon, Row, Text} from '../../../base/components';
 import {formatDuration, useLocale} from '../../../base/i18n';
 import {createStyles, SPACING} from '../../../base/theme';
+import {SHAPES} from '../editor/annotation/geometry';
+import {formatPreciseTime} from '../formatPreciseTime';
 
 const KINDS = {
   details: {key: 'sops.editor.details', icon: 'text-box-edit-outline', tone: 'info'},
+  captions: {key: 'sops.captions.title', icon: 'closed-caption-outline', tone: 'info'},
   reordered: {key: 'sops.history.reordered', icon: 'swap-vertical', tone: 'order'},
   added: {key: 'sops.history.stepAdded', icon: 'plus', tone: 'success'},
   removed: {key: 'sops.history.stepRemoved', icon: 'minus', tone: 'error'},
@@ -19,6 +22,7 @@ const FIELD_KEYS = {
   startSec: 'sops.history.start',
   endSec: 'sops.history.end',
   imageSec: 'sops.editor.image',
+  annotation: 'sops.annotation.title',
   isCritical: 'sops.editor.criticalStep',
   needsReview: 'sops.detail.checkWording',
 };
@@ -27,15 +31,12 @@ const SIDES = {
   after: {key: 'sops.history.after', icon: 'plus', tone: 'success'},
 };
 
-// A trim can move a time by less than a second.
-function formatPreciseTime(timeSec) {
-  const tenthCount = Math.round(timeSec * 10);
-  return `${formatDuration(tenthCount / 10)}.${tenthCount % 10}`;
-}
-
 function formatValue(value, getText) {
   if (typeof value === 'boolean') {
     return getText(value ? 'sops.history.yes' : 'sops.history.no');
+  }
+  if (value?.shape) {
+    return getText(SHAPES[value.shape].key);
   }
   return typeof value === 'number' ? formatPreciseTime(value) : value;
 }
@@ -56,6 +57,15 @@ export function ChangeCard({change}) {
             </Text>
             <FieldValue side="before" text={formatValue(change.before[field], getText)} />
             <FieldValue side="after" text={formatValue(change.after[field], getText)} />
+          </Column>
+        ))}
+        {change.captionChanges?.map(({index, before, after}) => (
+          <Column key={index} gap="xs">
+            <Text variant="caption" color="secondaryText">
+              {formatDuration(after.startSec)}
+            </Text>
+            <FieldValue side="before" text={before.isHidden ? null : before.text} />
+            <FieldValue side="after" text={after.isHidden ? null : after.text} />
           </Column>
         ))}
       </Column>

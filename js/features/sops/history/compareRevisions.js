@@ -1,8 +1,17 @@
-import {createContent, DETAIL_FIELDS, indexById, isReordered, listChangedFields, STEP_FIELDS} from '../editor/content';
+import {
+  createContent,
+  DETAIL_FIELDS,
+  indexById,
+  isReordered,
+  listCaptionChanges,
+  listChangedFields,
+  STEP_FIELDS,
+} from '../editor/content';
 
 /**
  * Returns what changed from the revision `previous` to `current`. `number` is a step's one-based position.
- * @returns {Array<{kind: 'reordered'} | {kind: 'details' | 'added' | 'removed' | 'edited', number?: number,
+ * @returns {Array<{kind: 'reordered'} | {kind: 'captions', captionChanges: object[]} |
+ *   {kind: 'details' | 'added' | 'removed' | 'edited', number?: number,
  *   before?: object, after?: object, fields?: string[]}>}
  */
 export function compareRevisions(previous, current) {
@@ -18,10 +27,12 @@ export function compareRevisions(previous, current) {
   const removals = before.steps.flatMap((step, index) =>
     afterById.has(step.id) ? [] : {kind: 'removed', number: index + 1, before: step},
   );
+  const captionChanges = listCaptionChanges(before, after);
   return [
     {kind: 'details', fields: listChangedFields(DETAIL_FIELDS, before, after), before, after},
     ...(isReordered(before.steps, after.steps) ? [{kind: 'reordered'}] : []),
     ...stepChanges,
     ...removals,
+    ...(captionChanges.length > 0 ? [{kind: 'captions', captionChanges}] : []),
   ].filter(({fields}) => !fields || fields.length > 0);
 }

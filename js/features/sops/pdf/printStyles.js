@@ -29,6 +29,7 @@ h3 { font-size: 12.5pt; line-height: 1.3; }
 .step::after { content: ''; display: block; clear: both; }
 .number { float: left; width: 22pt; height: 22pt; border-radius: 11pt; color: ${colors.onPrimary}; background: ${colors.primary}; font-weight: 700; line-height: 22pt; text-align: center; }
 .image { float: right; max-width: 170pt; max-height: 150pt; margin: 0 0 4pt 14pt; border-radius: 6pt; }
+.annotated { max-width: 250pt; max-height: 230pt; }
 .texts { margin-left: 32pt; padding-top: 2pt; }
 .time { font-size: 9pt; }
 .detail { margin-top: 6pt; }

@@ -43,7 +43,7 @@ function renderStep({step, index, imageUri, locale: {getText}}) {
   const caution = `<div class="caution">${renderText('strong', getText('sops.editor.caution'))}${renderText('p', step.caution)}</div>`;
   return `<li class="step">
     <div class="number">${index + 1}</div>
-    ${imageUri ? `<img class="image" alt="" src="${escapeHtml(imageUri)}">` : ''}
+    ${imageUri ? `<img class="${step.annotation ? 'image annotated' : 'image'}" alt="" src="${escapeHtml(imageUri)}">` : ''}
     <div class="texts">
       ${renderText('h3', step.title)}
       ${renderText('p', clip && formatClip(clip), 'secondary time')}

@@ -15,13 +15,14 @@ const SUMMARY_COLUMNS = `
   step_count, reviewed_at, is_ai_draft, videos.id as video_id, duration_sec`;
 const DETAIL_COLUMNS = `${SUMMARY_COLUMNS},
   workspace_id, creator_id, is_sharing_stopped, purpose, tools, author_id, reviewed_by,
-  narration_status, frame_secs, captions`;
+  narration_status, frame_secs, captions, transcript`;
 const MEMBER_COLUMNS = `${DETAIL_COLUMNS}, validity_months,
   (select requires_second_approver from workspaces where workspaces.id = sops.workspace_id),
   exists (select from assessments where sop_id = sops.id) as has_assessments,
   exists (select from attempts where sop_id = sops.id and attempts.reviewed_at is not null)
     or exists (select from assessments join acknowledgements on assessment_id = id where sop_id = sops.id) as has_confirmed_results`;
-const STEP_COLUMNS = 'id, index, title, detail, caution, start_sec, end_sec, image_sec, is_critical, needs_review';
+const STEP_COLUMNS =
+  'id, index, title, detail, caution, start_sec, end_sec, image_sec, annotation, is_critical, needs_review';
 
 /** SOPs, each joined with one of its revisions and that revision's video. */
 function selectSops(knex, revisionExpression) {

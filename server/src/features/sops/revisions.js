@@ -1,4 +1,5 @@
 import {trimToNull} from '../../base/database/rows.js';
+import {editTranscript, getTranscript} from '../videos/captions.js';
 import {IDLE_PROCESSING_COLUMNS} from '../videos/processing/processingState.js';
 import {findVideo} from '../videos/videos.js';
 import {recordCorrections} from '../workspaces/glossary.js';
@@ -16,7 +17,15 @@ import {getRevision, listSteps, lockSop} from './queries.js';
 import {createSearchVector} from './search.js';
 import {createSteps} from './steps.js';
 
-const CONTENT_FIELDS = ['title', 'description', 'purpose', 'tools', 'steps'];
+const CONTENT_FIELDS = ['title', 'description', 'purpose', 'tools', 'steps', 'transcript'];
+
+/** The corrected captions of the SOP's latest revision, or null when it has none or is of another video. */
+async function findEditedTranscript(transaction, sop, videoId) {
+  const row = await transaction('sopRevisions')
+    .where({sopId: sop.id, revision: sop.revision, videoId})
+    .first('transcript');
+  return row?.transcript ?? null;
+}
 
 /** Deletes the replacements that were rejected or superseded. */
 async function deleteUnusedUploads(transaction, sopId) {
@@ -26,14 +35,17 @@ async function deleteUnusedUploads(transaction, sopId) {
 
 /**
  * Appends an unreviewed revision to the locked `sop`, makes it the latest, and sets the SOP to `ready`.
+ * Without `content.transcript`, corrected captions carry over for as long as the video is the same.
  * @param {{source, restoredFrom?, author, videoId, isAiDraft, title, description, purpose, tools, steps}} content
  */
 export async function appendRevision(transaction, sop, content) {
   const {source, restoredFrom, author, videoId, isAiDraft, title, description, purpose, tools, steps} = content;
+  const {transcript = await findEditedTranscript(transaction, sop, videoId)} = content;
   const key = {sopId: sop.id, revision: sop.revision + 1};
   await transaction('sopRevisions').insert({
     ...key,
     ...{source, restoredFrom, videoId, isAiDraft, title, description, purpose, tools},
+    transcript: transcript && JSON.stringify(transcript),
     stepCount: steps.length,
     authorId: author.userId,
     authorName: author.displayName,
@@ -93,6 +105,7 @@ async function saveEditedRevision(transaction, sop, member, changes) {
     videoId: sop.videoId,
     isAiDraft: Boolean(sop.isAiDraft) && (await hasGeneratedText(transaction, sop.id, steps)),
     ...applyTextChanges(sop, changes),
+    transcript: changes.transcript && editTranscript(getTranscript(sop), changes.transcript),
     steps,
   });
 }

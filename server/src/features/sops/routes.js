@@ -152,8 +152,8 @@ export function createSopsRouter(dependencies, training) {
   router.get('/sops/:id/revisions/:revision', async (request, response) => {
     const {sop, member} = await authorizeSop(request, 'readSops');
     const revision = await getRevision(knex, sop.id, Number(request.params.revision));
-    const mediaUrls = createMediaUrls(config, await findVideo(knex, revision.videoId), createMemberGrant(member));
-    response.json(serializeRevision(revision, mediaUrls));
+    const video = await findVideo(knex, revision.videoId);
+    response.json(serializeRevision(revision, video, createMediaUrls(config, video, createMemberGrant(member))));
   });
 
   router.post('/sops/:id/revisions/:revision/restore', async (request, response) => {

@@ -17,6 +17,7 @@ function requireValidTimes({startSec, endSec}, index, durationSec) {
 function createStep(input, index, video) {
   const {startSec = null, endSec = null, imageSec = startSec} = input;
   requireValidTimes({startSec, endSec}, index, video.durationSec);
+  const frameSec = findNearestFrameSec(video.frameSecs, imageSec);
   return {
     id: input.id?.toLowerCase() ?? randomUUID(),
     index,
@@ -25,7 +26,8 @@ function createStep(input, index, video) {
     caution: trimToNull(input.caution),
     startSec,
     endSec,
-    imageSec: findNearestFrameSec(video.frameSecs, imageSec),
+    imageSec: frameSec,
+    annotation: frameSec === null ? null : (input.annotation ?? null),
     isCritical: input.isCritical ?? false,
     needsReview: input.needsReview ?? false,
   };

@@ -1,5 +1,6 @@
 import {formatTimestamp} from '../../base/database/rows.js';
 import {SOP_FAILURE_MESSAGES} from '../../base/errors.js';
+import {getTranscript, listVisibleCaptions} from '../videos/captions.js';
 import {canRetryProcessing, serializeProcessingState} from '../videos/processing/processingState.js';
 import {createMediaUrls, createMemberGrant} from '../videos/mediaUrls.js';
 import {roundDuration} from '../videos/videos.js';
@@ -12,9 +13,9 @@ export function getSopShareUrl(config, shareToken) {
 }
 
 export function serializeStep(step, mediaUrls) {
-  const {id, index, title, detail, caution, startSec, endSec, imageSec, isCritical, needsReview} = step;
-  const imageUrl = mediaUrls.getFrameUrl(imageSec);
-  return {id, index, title, detail, caution, startSec, endSec, imageSec, imageUrl, isCritical, needsReview};
+  const {id, index, title, detail, caution, startSec, endSec, imageSec, annotation, isCritical, needsReview} = step;
+  const imageUrl = mediaUrls.getFrameUrl(imageSec, annotation);
+  return {id, index, title, detail, caution, startSec, endSec, imageSec, imageUrl, annotation, isCritical, needsReview};
 }
 
 export function serializeSopSummary(config, sop, grant) {
@@ -64,16 +65,26 @@ export function serializeRevisionSummary(row) {
   };
 }
 
-export function serializeRevision(revision, mediaUrls) {
+export function serializeRevision(revision, video, mediaUrls) {
+  const transcript = getTranscript({transcript: revision.transcript, captions: video?.captions});
   const {description, purpose, tools} = revision;
   const steps = revision.steps.map((step) => serializeStep(step, mediaUrls));
-  return {...serializeRevisionSummary(revision), description, purpose, tools, steps, videoUrl: mediaUrls.videoUrl};
+  return {
+    ...serializeRevisionSummary(revision),
+    description,
+    purpose,
+    tools,
+    steps,
+    transcript,
+    videoUrl: mediaUrls.videoUrl,
+  };
 }
 
 /** The revision that `sop` was read with, with media URLs under `grant`. */
 async function describeContent({config, knex}, sop, grant) {
   const steps = await listSteps(knex, sop.id, sop.revision);
-  const mediaUrls = createMediaUrls(config, {id: sop.videoId, frameSecs: sop.frameSecs, captions: sop.captions}, grant);
+  const mediaUrls = createMediaUrls(config, {id: sop.videoId, frameSecs: sop.frameSecs}, grant);
+  const captions = listVisibleCaptions(getTranscript(sop));
   return {
     documentNumber: sop.documentNumber,
     title: sop.title,
@@ -86,8 +97,8 @@ async function describeContent({config, knex}, sop, grant) {
     reviewedBy: sop.reviewedBy,
     nextReviewOn: sop.nextReviewOn,
     steps: steps.map((step) => serializeStep(step, mediaUrls)),
-    captions: sop.captions ?? [],
-    captionsUrl: mediaUrls.captionsUrl,
+    captions,
+    captionsUrl: captions.length > 0 ? mediaUrls.getCaptionsUrl(sop.revision) : null,
     videoUrl: mediaUrls.videoUrl,
     thumbnailUrl: mediaUrls.thumbnailUrl,
     durationSec: roundDuration(sop.durationSec),
@@ -121,6 +132,7 @@ export async function describeSop(dependencies, actor, sop) {
     ...serializeSopSummary(config, sop, grant),
     ...content,
     ...revisions,
+    transcript: getTranscript(sop),
     ownerId: sop.workspaceId,
     videoAssetId: sop.videoId,
     narrationStatus: sop.narrationStatus,

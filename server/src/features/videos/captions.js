@@ -1,3 +1,5 @@
+import {ApiError} from '../../base/errors.js';
+
 const MAX_CAPTION_WORDS = 12;
 
 function splitSegment({startSec, endSec, text, words = []}) {
@@ -19,6 +21,29 @@ function splitSegment({startSec, endSec, text, words = []}) {
 /** Splits long transcript segments that have word times into captions of similar length. */
 export function createCaptions(transcript) {
   return transcript.flatMap(splitSegment);
+}
+
+/**
+ * Returns a revision's captions, the hidden ones included: its own `transcript`, or else its video's `captions`.
+ * @returns {{startSec: number, endSec: number, text: string, isHidden: boolean}[]}
+ */
+export function getTranscript({transcript, captions}) {
+  return transcript ?? (captions ?? []).map((caption) => ({...caption, isHidden: false}));
+}
+
+export function listVisibleCaptions(transcript) {
+  return transcript.filter(({text, isHidden}) => !isHidden && text !== '').map(({isHidden, ...caption}) => caption);
+}
+
+/** Applies one `{text, isHidden}` of `edits` to each caption. Times cannot be edited. Throws `invalid_request`. */
+export function editTranscript(transcript, edits) {
+  if (edits.length !== transcript.length) {
+    throw new ApiError('invalid_request', `transcript has ${edits.length} captions; expected ${transcript.length}`);
+  }
+  return transcript.map((caption, index) => {
+    const {text, isHidden = false} = edits[index];
+    return {...caption, text: text.toWellFormed().replace(/\s+/g, ' ').trim(), isHidden};
+  });
 }
 
 function formatCueTime(timeSec) {

@@ -1,12 +1,14 @@
 import {extname} from 'node:path';
+import {buffer} from 'node:stream/consumers';
 import {pipeline} from 'node:stream/promises';
 import {Router} from 'express';
 import {FRAME_DIRECTORY, THUMBNAIL_FILE, VIDEO_FILE} from '../../analysis/files.js';
 import {ApiError, requireFound} from '../../base/errors.js';
 import {getAssetKey} from '../../base/storage/keys.js';
-import {formatWebVtt} from './captions.js';
+import {drawAnnotation, parseAnnotatedFile} from './annotations.js';
+import {formatWebVtt, listVisibleCaptions} from './captions.js';
 import {CAPTIONS_FILE, hasMediaAccess} from './mediaUrls.js';
-import {findVideo, hasConversionStatus} from './videos.js';
+import {findTranscript, hasConversionStatus} from './videos.js';
 
 const FRAME_FILE_PATTERN = new RegExp(`^${FRAME_DIRECTORY}/\\d{8}\\.jpg$`);
 const UNSATISFIABLE_RANGE = -1;
@@ -46,15 +48,26 @@ async function sendStoredFile(storage, key, request, response) {
   await pipeline(content, response);
 }
 
+async function sendAnnotatedFrame(storage, key, annotation, request, response) {
+  const sizeBytes = requireFound(await storage.getSize(key), 'media file');
+  response.set({'Cache-Control': 'private, no-cache', ETag: `"${sizeBytes}"`});
+  if (request.fresh) {
+    response.status(304).end();
+    return;
+  }
+  response.type('jpg').send(await drawAnnotation(await buffer(await storage.read(key)), annotation));
+}
+
 export function createMediaRouter(dependencies) {
   const {knex, storage} = dependencies;
   const router = Router();
 
   router.get('/media/:videoId/*path', async (request, response) => {
     const {videoId} = request.params;
-    const fileName = request.params.path.join('/');
+    const {storedFile: fileName, annotation} = parseAnnotatedFile(request.params.path.join('/'));
+    const captionsRevision = fileName === CAPTIONS_FILE ? Number(request.query.revision) : undefined;
     requireFound(
-      isServedFile(fileName) && (await hasMediaAccess(dependencies, videoId, request.query.access)),
+      isServedFile(fileName) && (await hasMediaAccess(dependencies, videoId, request.query.access, captionsRevision)),
       'media file',
     );
     // The signature is the credential, so other origins may embed the file.
@@ -63,8 +76,13 @@ export function createMediaRouter(dependencies) {
       throw new ApiError('video_converting', `video ${videoId} has conversionStatus "pending"`);
     }
     if (fileName === CAPTIONS_FILE) {
-      const video = requireFound(await findVideo(knex, videoId), 'media file');
-      response.type('vtt').set('Cache-Control', 'no-store').send(formatWebVtt(video.captions));
+      const transcript = requireFound(await findTranscript(knex, videoId, captionsRevision), 'media file');
+      response
+        .type('vtt')
+        .set('Cache-Control', 'no-store')
+        .send(formatWebVtt(listVisibleCaptions(transcript)));
+    } else if (annotation) {
+      await sendAnnotatedFrame(storage, getAssetKey(videoId, fileName), annotation, request, response);
     } else {
       await sendStoredFile(storage, getAssetKey(videoId, fileName), request, response);
     }

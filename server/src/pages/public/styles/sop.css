@@ -76,6 +76,20 @@
   object-fit: contain;
 }
 
+/* A drawing needs more room than a thumbnail. */
+.step-image.annotated {
+  display: block;
+  float: none;
+  width: fit-content;
+  margin: 0 0 10px;
+}
+
+.step-image.annotated img {
+  width: auto;
+  max-width: 100%;
+  max-height: 300px;
+}
+
 @media screen and (max-width: 899.98px) {
   .sop-page {
     padding-top: 0;
