@@ -17,7 +17,6 @@ test('scripted attempts keep their accuracy', async () => {
   const metrics = summarizeAttempts(await runAttempts(procedures, {attemptCount: 6}));
 
   const {macroF1, unflaggedErrorRate, reviewRate, refusedRate, unrelatedScoredRate} = metrics;
-  console.log(formatMetrics(metrics));
   assert.ok(macroF1 >= 0.72 && unflaggedErrorRate <= 0.025 && reviewRate <= 0.38, formatMetrics(metrics));
   assert.ok(refusedRate <= 0.08 && unrelatedScoredRate <= 0.05, formatMetrics(metrics));
 });
