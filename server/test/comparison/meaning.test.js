@@ -61,6 +61,12 @@ test('applies a refusal to its own verb only', async () => {
   assert.deepEqual(getValues(await compareReports(reports)).slice(0, 2), ['missed', 'done']);
 });
 
+test('requests review of a sentence that both reports a step and takes it back', async () => {
+  const {needsReview} = await compareReport(1, "I close the inlet valve, but it won't move.");
+
+  assert.equal(needsReview, true);
+});
+
 test('requests review of a qualifier that it does not know', async () => {
   const {needsReview} = await compareReport(1, 'Shutting the bypass valve.');
 

@@ -48,13 +48,14 @@ function estimateMatchProbability({margin}, {score}) {
 }
 
 function judgeRefusal({location, speechMatch, visualMatch}) {
-  const {refusal, refusalProbability} = speechMatch;
+  const {refusal, refusalProbability, isRefusalAmbiguous} = speechMatch;
   return {
     completeness: 'missed',
     basis: 'declined',
     quote: formatQuote([refusal]),
     facts: [{code: 'declined', timeSec: refusal.startSec}, visualMatch?.isClear && {code: 'picture_disagrees'}],
     needsReview:
+      isRefusalAmbiguous ||
       refusalProbability * estimateMatchProbability(location, speechMatch) < MIN_CERTAINTY ||
       Boolean(visualMatch?.isClear),
   };

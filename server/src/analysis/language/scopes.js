@@ -20,7 +20,7 @@ const MARKER_PATTERNS = Object.entries({
   needlessness:
     /\b(unnecessary|pointless|overkill|waste|enough|(have to|will) do$|(looks?|seems?|is|are) (fine|okay)|to me$)\b/g,
   hypothesis:
-    /\b(would(?! better)|should|could|might|ought|supposed|meant|thought about|wanted|wish|pretend\w*|imagine|(was|were) (going|about))\b/g,
+    /\b(would(?! better)|should|could|might|ought|supposed|meant|thought about|wanted|wish|pretend\w*|imagine|(was|were) (\w+ )?(going|about))\b/g,
   habit: /\b(normally|usually|ideally|used to|says? to|tells? \w+ to)\b/g,
   postponement:
     /\b(later|tomorrow|afterwards|yet|(next|another|other) (time|day|week)|(can|to) wait|(come|get) back|plan|remind me|after (lunch|the break))\b/g,

@@ -13,6 +13,7 @@ const MIN_OUTLIER_LEAD = 2;
 const MIN_CORRECTION_OVERLAP = 0.5;
 // Of a claim and a refusal, the one that names the step better wins. This weighs the title's words against the score.
 const TITLE_OVERLAP_WEIGHT = 2;
+const MIN_NAMING_OVERLAP = 0.4;
 const MAX_QUOTED_COUNT = 3;
 const NOT_DONE_MARKER = /negation|omission|failure|postponement/;
 
@@ -23,6 +24,7 @@ const NOT_DONE_MARKER = /negation|omission|failure|postponement/;
  * @property {number} score The highest log odds among the statements that one is about the step.
  * @property {Statement[]} claims The few statements that best describe doing it, in time order.
  * @property {?Statement} refusal A statement that says that it was not done.
+ * @property {boolean} isRefusalAmbiguous Its sentence also names the step without any marker.
  * @property {number} refusalProbability Of the sentence that is likeliest to say so.
  * @property {?{tokens: object[]}} refusedPart Words that refuse one part, while another part is claimed.
  * @property {number} partialProbability
@@ -52,6 +54,10 @@ function isAffirmed({tokens, clauses, markers}) {
 function isClearlyAbout(stepScores, stepIndex) {
   const nextBestScore = Math.max(...stepScores.toSpliced(stepIndex, 1));
   return stepScores[stepIndex] >= Math.max(MIN_OUTLIER_SCORE, nextBestScore + MIN_OUTLIER_LEAD);
+}
+
+function namesStepPlainly({markers, terms}, {titleTerms}) {
+  return markers.length === 0 && measureOverlap(titleTerms, terms) >= MIN_NAMING_OVERLAP;
 }
 
 const isRefusal = ({probability}) => probability > 0.5;
@@ -108,6 +114,7 @@ export function createSpeechMatch({statements, otherStatements, stepIndex, profi
     score,
     claims: claims.filter((claim) => bestClaims.includes(claim)),
     refusal,
+    isRefusalAmbiguous: refusal?.context.some((scope) => namesStepPlainly(scope, profile)) ?? false,
     refusalProbability: Math.max(0, ...sentences.map(({probability}) => probability)),
     refusedPart: sentences.map((item) => findRefusedPart(listSentenceScopes(item), profile)).find(Boolean) ?? null,
     partialProbability: computeSigmoid(scoreFeatures(model.coverage, features)),
