@@ -96,6 +96,7 @@ for (const [name, extension, muxerArguments] of [
   ['an MP4 with its index last', 'mp4', []],
   ['a Matroska file', 'mkv', []],
   ['an AVI file', 'avi', []],
+  ['a WMV file', 'wmv', ['-c:v', 'wmv2']],
 ]) {
   for (const fraction of [0.1, 0.5, 0.9]) {
     test(`refuses ${name} cut to ${fraction} of its size as truncated`, async () => {
@@ -111,6 +112,20 @@ test('accepts what a browser recorded before it was interrupted', async () => {
   const bytes = await fs.readFile(
     await renderFile(['-i', await renderSilentVideo(20), '-c', 'copy', '-live', '1'], 'mkv'),
   );
+
+  const {durationSec} = await ingestBytes(bytes.subarray(0, bytes.length / 2));
+
+  assert.ok(durationSec > 8 && durationSec < 12, `durationSec is ${durationSec}`);
+});
+
+test('accepts a whole WMV file', async () => {
+  const inputPath = await renderFile(['-i', await renderSilentVideo(20), '-c:v', 'wmv2'], 'wmv');
+
+  assert.equal((await probeMedia(inputPath)).isTruncated, false);
+});
+
+test('accepts what a camcorder wrote to an MPEG-TS file before it was interrupted', async () => {
+  const bytes = await fs.readFile(await renderFile(['-i', await renderSilentVideo(20), '-c', 'copy'], 'ts'));
 
   const {durationSec} = await ingestBytes(bytes.subarray(0, bytes.length / 2));
 

@@ -12,6 +12,7 @@ import {
   MIN_DURATION_TOLERANCE_SEC,
   VIDEO_CODECS,
 } from './formats.js';
+import {detectTruncation} from './truncation.js';
 
 const HDR_TRANSFERS = ['smpte2084', 'arib-std-b67'];
 const INTERLACED_FIELD_ORDERS = ['tt', 'bb', 'tb', 'bt'];
@@ -19,7 +20,6 @@ const READ_LIMIT_SEC = MAX_DURATION_SEC + 10;
 const MAX_AUDIO_TRACK_COUNT = 8;
 /** An AAC encoder starts with up to this many packets of padding, which the edit list hides. */
 const MAX_PRIMING_PACKET_COUNT = 3;
-const AVI_DURATION_TOLERANCE_SEC = 0.5;
 const REPORT_ENTRIES = [
   'format=format_name,start_time,duration',
   'stream=index,codec_type,codec_name,pix_fmt,width,height,sample_aspect_ratio,color_transfer,field_order,' +
@@ -137,16 +137,6 @@ function getPeakFrameRate(packets) {
   return Math.max(...countsBySecond.values());
 }
 
-/** A browser's WebM and a camcorder's stream state no length, so they are whole wherever they end. */
-function detectTruncation({format, log}, container, videoStream) {
-  if (container === 'avi') {
-    const [numerator, denominator] = videoStream.time_base.split('/');
-    const statedSec = (videoStream.nb_frames * numerator) / denominator;
-    return statedSec > getEndSec(videoStream.packets) + AVI_DURATION_TOLERANCE_SEC;
-  }
-  return TRUNCATED_MP4_PATTERN.test(log) || (log.includes('File ended prematurely') && format.duration !== undefined);
-}
-
 /** @returns {Promise<Media>} */
 export async function probeMedia(inputPath, {signal} = {}) {
   // A missing file is the host's failure; ffprobe would report it like a damaged upload.
@@ -157,12 +147,13 @@ export async function probeMedia(inputPath, {signal} = {}) {
   const audioStreams = selectStreams(report, 'audio', AUDIO_CODECS).slice(0, MAX_AUDIO_TRACK_COUNT);
   const streams = [videoStream, ...audioStreams];
   const durationSec = Number(Math.max(...streams.map(({packets}) => getEndSec(packets))).toFixed(3));
+  const videoEndSec = getEndSec(videoStream.packets);
   const packetHashes = streams.slice(0, 2).flatMap(({packets}) => packets.map((packet) => packet.hash));
   return {
     path: inputPath,
     container,
     durationSec,
-    isTruncated: detectTruncation(report, container, videoStream),
+    isTruncated: await detectTruncation(inputPath, {container, report, videoStream, videoEndSec}),
     fingerprint: createHash('sha256').update(packetHashes.join()).digest('hex'),
     video: {
       index: videoStream.index,
