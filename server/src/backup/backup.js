@@ -15,6 +15,13 @@ async function assertStorageMatches(knex, keys) {
   }
 }
 
+/** A scheduled run on a rebuilt server, before the restore, would replace the backup with an empty one. */
+async function assertDatabaseInUse(knex, backupStorage) {
+  if (!(await knex('users').first('id')) && (await listFileSizes(backupStorage)).size > 0) {
+    throw new Error('the database has no user, but the backup has videos; restore it, or name another directory');
+  }
+}
+
 /**
  * Updates the backup in `directory` while the server runs. The previous dump and its files stay until the new dump and
  * its files are complete.
@@ -24,6 +31,7 @@ export async function createBackup({knex, storage, databaseUrl}, directory) {
   const backupStorage = createDirectoryStorage(directory);
   const partialDumpPath = join(directory, `${DUMP_FILE}.partial`);
   await mkdir(directory, {recursive: true, mode: 0o700});
+  await assertDatabaseInUse(knex, backupStorage);
 
   return withDeletionPaused(knex, async (pauseTransaction) => {
     try {

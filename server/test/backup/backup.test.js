@@ -9,7 +9,7 @@ import {useTemporaryDirectories} from '../media/support/analysis.js';
 import {runAdminCommand} from '../support/admin.js';
 import {createReadySop, createUser} from '../support/factories.js';
 import {skipJobDelays} from '../support/jobs.js';
-import {useTestServer} from '../support/testServer.js';
+import {startTestServer, useTestServer} from '../support/testServer.js';
 
 const server = useTestServer();
 const createDirectory = useTemporaryDirectories();
@@ -46,6 +46,18 @@ for (const [cause, getSettings, stderr] of [
     assert.ok(existsSync(videoPath));
   });
 }
+
+test('keeps the previous backup when the server was rebuilt with an empty database', async (context) => {
+  const {directory, videoPath} = await createBackedUpSop();
+  const emptyServer = await startTestServer();
+  context.after(() => emptyServer.close());
+  const {databaseUrl, mediaDirectory} = emptyServer.dependencies.config;
+
+  const backup = runBackup(directory, {DATABASE_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory});
+
+  await assert.rejects(backup, {code: 1, stderr: /has no user/});
+  assert.ok(existsSync(videoPath));
+});
 
 test('removes a deleted video from the backup at the next run', async () => {
   const {user, sop, directory, videoPath} = await createBackedUpSop();
