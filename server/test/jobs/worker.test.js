@@ -4,7 +4,7 @@ import {test} from 'node:test';
 import {recordHeartbeats, releaseOrphanedJobs} from '../../src/base/jobs/heartbeats.js';
 import {startWorker} from '../../src/worker/worker.js';
 import {createProcessingSop, createUser, fetchSop} from '../support/factories.js';
-import {listJobs, skipJobDelays} from '../support/jobs.js';
+import {listJobs, skipJobDelays, waitForJobs} from '../support/jobs.js';
 import {useTestServer} from '../support/testServer.js';
 import {waitUntil} from '../support/waitUntil.js';
 
@@ -75,4 +75,14 @@ test('leaves the job of a worker that has a heartbeat', async () => {
   await releaseOrphanedJobs(server.knex);
 
   assert.equal((await listJobs(server.knex, 'generateSop')).at(-1).lockedBy, 'live-pool');
+});
+
+test('waitForJobs reports a job that awaits its retry', async (context) => {
+  const {knex} = server;
+  await knex('graphileWorker._privateJobs').delete();
+  await knex.raw("select graphile_worker.add_job('deleteFiles', run_at := now() + interval '1 hour')");
+  await knex('graphileWorker._privateJobs').update({attempts: 1, lastError: 'deadlock detected'});
+  context.after(() => knex('graphileWorker._privateJobs').delete());
+
+  await assert.rejects(waitForJobs(knex), {message: 'job deleteFiles failed: deadlock detected'});
 });

@@ -4,13 +4,18 @@ import {createPoolOptions} from '../../src/base/jobs/queue.js';
 import {createConversionTasks, createShortTasks, createVideoTasks} from '../../src/worker/tasks.js';
 import {waitUntil} from './waitUntil.js';
 
-/** Waits until no job is running or due. */
-export async function waitForJobs(knex) {
+/** Waits until no job is running or due. Unless `allowsFailures` is set, it then throws if a job awaits its retry. */
+export async function waitForJobs(knex, {allowsFailures = false} = {}) {
+  let jobs;
   await waitUntil(async () => {
-    const {rows} = await knex.raw(`select id from graphile_worker.jobs
-      where locked_at is not null or (run_at <= now() and attempts < max_attempts)`);
-    return rows.length === 0;
+    ({rows: jobs} = await knex.raw(`select task_identifier, last_error,
+      locked_at is not null or (run_at <= now() and attempts < max_attempts) as is_active from graphile_worker.jobs`));
+    return !jobs.some((job) => job.isActive);
   });
+  const failedJob = jobs.find((job) => job.lastError !== null);
+  if (failedJob && !allowsFailures) {
+    throw new Error(`job ${failedJob.taskIdentifier} failed: ${failedJob.lastError}`);
+  }
 }
 
 /**

@@ -32,7 +32,8 @@ export async function startTestServer({environment, hasWorker = false, ...option
   return {
     ...server,
     request: (token) => createClient(server.url, token),
-    drainJobs: (jobOptions) => (hasWorker ? waitForJobs(server.knex) : drainJobs(server.dependencies, jobOptions)),
+    drainJobs: (jobOptions) =>
+      hasWorker ? waitForJobs(server.knex, jobOptions) : drainJobs(server.dependencies, jobOptions),
 
     /** The storage keys of all files in the media directory. */
     async listFiles() {
