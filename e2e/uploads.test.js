@@ -109,7 +109,7 @@ test('Discard on a stale card keeps the finished SOP', async () => {
   await expect(getCard(page)).toBeHidden();
   await page.evaluate(() => (window.stepwright.faults.isOffline = false));
 
-  await expect(page.getByText('its SOP was kept')).toBeVisible();
+  await pressButton(page, 'Keep the SOP');
   await expectFinishedUpload(page);
 });
 

@@ -11,6 +11,7 @@ import {UploadCard} from '../uploads/UploadCard';
 import {useMergedUploads, useUsedSopCount} from '../uploads/useUploads';
 import {OwnInvitations} from '../workspaces/OwnInvitations';
 import {EmptyLibrary} from './EmptyLibrary';
+import {KeptSopPrompt} from './KeptSopPrompt';
 import {LibraryCard} from './LibraryCard';
 import {LibraryHeader} from './LibraryHeader';
 import {useOfflineSops} from './useOfflineSops';
@@ -64,6 +65,7 @@ export function LibraryScreen({navigation}) {
   return (
     <Screen header={header} isScrollable={false}>
       <ConnectionBanner />
+      <KeptSopPrompt />
       <PagedList
         result={result}
         data={rows}

@@ -25,7 +25,6 @@ function selectFreeSopCount(state) {
 export function createUploadQueue({store, api, platform, queryClient, getLocale, showMessage}) {
   const {crashReports} = platform;
   const getOwner = () => ({ownerId: selectUserId(store.getState()), workspaceId: selectWorkspaceId(store.getState())});
-  const onDiscardRefused = ({kind}) => showMessage(getLocale().getText(`uploads.alreadySent.${kind}`));
   const repository = createUploadRepository({store, platform});
   const uploadApi = createUploadApi({api, store, platform});
   const {recoverDrafts, ...drafts} = createDrafts({repository, platform, getOwner});
@@ -36,6 +35,14 @@ export function createUploadQueue({store, api, platform, queryClient, getLocale,
 
   const listAvailableUploads = () =>
     repository.listUploads().filter((upload) => isAvailableTo(upload, getOwner().ownerId));
+
+  function onDiscardRefused({id, kind}) {
+    if (kind === 'sop') {
+      store.dispatch(uploadActions.addKeptSopId(id));
+    } else {
+      showMessage(getLocale().getText('uploads.alreadySent.attempt'));
+    }
+  }
 
   function listTasks() {
     const isRunning = unsubscribers.length > 0 && pauses.size === 0;
@@ -88,7 +95,8 @@ export function createUploadQueue({store, api, platform, queryClient, getLocale,
 
   /**
    * Deletes the recording, and undoes its upload now or when the connection returns. `upload` is the one that the user
-   * was shown: it may have finished since, and then its SOP or attempt stays and the user is told.
+   * was shown: it may have finished since, and then its SOP or attempt stays. The user is told, and chooses
+   * whether to delete an SOP.
    */
   async function discardUpload(upload) {
     const status = repository.getUpload(upload.id)?.status ?? 'stored';

@@ -1,8 +1,9 @@
 import {getDirectoryName, getIdentityName, RECORDINGS_DIRECTORY} from './fileNames';
-import {parseUploads, serializeUploads} from './storedFormat';
+import {findVersion1Identity, parseUploads, serializeUploads} from './storedFormat';
 import {uploadActions} from './uploadsSlice';
 
 const STORAGE_KEY = 'uploads';
+const UNREADABLE_STORAGE_KEY = 'uploads.unreadable';
 // Stored beside the video too, so that its owner is known when the list is lost.
 const IDENTITY_FIELDS = [
   'id',
@@ -33,7 +34,7 @@ export function createUploadRepository({store, platform: {storage, files, crashR
       store.dispatch(uploadActions.addUploads(text ? await parseUploads(text, files) : []));
     } catch (error) {
       // The next write would replace the only copy of these recordings' titles and markers.
-      await storage.setItem(`${STORAGE_KEY}.unreadable`, text);
+      await storage.setItem(UNREADABLE_STORAGE_KEY, text);
       crashReports.recordError(error);
     }
   }
@@ -65,14 +66,20 @@ export function createUploadRepository({store, platform: {storage, files, crashR
   async function reconcileDirectory(id) {
     const hasIdentity = Boolean(await files.getSize(getIdentityName(id)));
     const upload = getUpload(id);
-    if (hasIdentity && !upload) {
-      await addUpload(JSON.parse(await files.readText(getIdentityName(id))));
-      return true;
+    if (upload) {
+      if (!hasIdentity) {
+        await writeIdentity(upload);
+      }
+      return false;
     }
-    if (!hasIdentity && upload) {
-      await writeIdentity(upload);
+    // Version 1 wrote no identity files.
+    const identity = hasIdentity
+      ? JSON.parse(await files.readText(getIdentityName(id)))
+      : findVersion1Identity((await storage.getItem(UNREADABLE_STORAGE_KEY)) ?? '', id);
+    if (identity) {
+      await addUpload(identity);
     }
-    return false;
+    return identity !== null;
   }
 
   /** Gives each recording both an entry and an identity file, from whichever it has. Returns the new entries. */

@@ -31,6 +31,20 @@ async function migrateFromVersion1({isCreated, isReceived, prefersOriginal, ...f
   };
 }
 
+/** Returns the identity of upload `id` from the damaged `text` of a version 1 list, or null if its entry is not whole. */
+export function findVersion1Identity(text, id) {
+  // An entry starts with its id, and ends before the next entry or with the list.
+  const pattern = new RegExp(`\\{"id":"${id}",.*?\\}(?=,\\{"id":|\\]\\}$)`);
+  const [entryText] = text.match(pattern) ?? [];
+  if (!entryText) {
+    return null;
+  }
+  const {kind, ownerId, createdAt, title, description, markerSecs, inviteToken, revision} = JSON.parse(entryText);
+  const details = {createdAt, title, description, markerSecs, inviteToken, revision};
+  const workspaceId = kind === 'sop' ? ownerId : null;
+  return {id, kind, ownerId, workspaceId, originalName: getOriginalName(id, 'mp4'), ...details};
+}
+
 /** Resolves with the uploads of a stored list of any released version. Rejects when `text` is not one. */
 export async function parseUploads(text, files) {
   const {version, uploads} = JSON.parse(text);

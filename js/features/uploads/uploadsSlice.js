@@ -9,7 +9,7 @@ import {applyEvent} from './uploadMachine';
 
 const slice = createSlice({
   name: 'uploads',
-  initialState: {byId: {}, progressById: {}, recoveredDraftIds: []},
+  initialState: {byId: {}, progressById: {}, recoveredDraftIds: [], keptSopIds: []},
   reducers: {
     addUploads(state, {payload: uploads}) {
       uploads.forEach((upload) => (state.byId[upload.id] = upload));
@@ -31,6 +31,13 @@ const slice = createSlice({
       if (state.byId[id]) {
         state.progressById[id] = {...state.progressById[id], errorCode: null, ...progress};
       }
+    },
+    /** Records an SOP that the server kept after a Discard, until the user has been asked about it. */
+    addKeptSopId(state, {payload: id}) {
+      state.keptSopIds.push(id);
+    },
+    removeKeptSopId(state, {payload: id}) {
+      state.keptSopIds = state.keptSopIds.filter((keptId) => keptId !== id);
     },
     setRecoveredDraftIds(state, {payload}) {
       state.recoveredDraftIds = payload;

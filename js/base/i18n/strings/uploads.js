@@ -24,6 +24,15 @@ export default {
     refused: '{cause}. The video is still on this phone.',
     serverFull: 'The server is out of space. The video stays on this phone until there’s room.',
     notificationTitle: 'Uploading your video',
+    keptSop: {
+      title: 'The upload had already finished',
+      unusedMessage: 'Your video became the SOP “{title}”. Delete that too? This can’t be undone.',
+      usedMessage:
+        'Your video became the SOP “{title}”, which may be in use, so it was kept. Open it to check it or delete it.',
+      delete: 'Delete the SOP',
+      open: 'Open the SOP',
+      keep: 'Keep the SOP',
+    },
     alreadySent: {
       sop: 'That video had already been uploaded, so its SOP was kept. Open it to delete it.',
       attempt: 'That video had already been sent, so your attempt was kept.',
@@ -54,6 +63,16 @@ export default {
     refused: '{cause}. La vidéo reste sur ce téléphone.',
     serverFull: 'Le serveur est plein. La vidéo reste sur ce téléphone en attendant de la place.',
     notificationTitle: 'Envoi de votre vidéo',
+    keptSop: {
+      title: 'L’envoi était déjà terminé',
+      unusedMessage:
+        'Votre vidéo est devenue la procédure « {title} ». La supprimer aussi ? Cette action est irréversible.',
+      usedMessage:
+        'Votre vidéo est devenue la procédure « {title} », peut-être déjà utilisée : elle est conservée. Ouvrez-la pour la vérifier ou la supprimer.',
+      delete: 'Supprimer la procédure',
+      open: 'Ouvrir la procédure',
+      keep: 'Garder la procédure',
+    },
     alreadySent: {
       sop: 'Cette vidéo était déjà envoyée : sa procédure est conservée. Ouvrez-la pour la supprimer.',
       attempt: 'Cette vidéo était déjà envoyée : votre tentative est conservée.',
@@ -84,6 +103,15 @@ export default {
     refused: '{cause}. El vídeo sigue en este teléfono.',
     serverFull: 'El servidor está lleno. El vídeo se queda en este teléfono hasta que haya espacio.',
     notificationTitle: 'Subiendo tu vídeo',
+    keptSop: {
+      title: 'La subida ya había terminado',
+      unusedMessage: 'Tu vídeo se convirtió en el procedimiento «{title}». ¿Eliminarlo también? No se puede deshacer.',
+      usedMessage:
+        'Tu vídeo se convirtió en el procedimiento «{title}», que puede estar en uso, así que se conserva. Ábrelo para revisarlo o eliminarlo.',
+      delete: 'Eliminar el procedimiento',
+      open: 'Abrir el procedimiento',
+      keep: 'Conservar el procedimiento',
+    },
     alreadySent: {
       sop: 'Ese vídeo ya se había subido, así que se conserva su procedimiento. Ábrelo para eliminarlo.',
       attempt: 'Ese vídeo ya se había enviado, así que se conserva tu intento.',

@@ -95,6 +95,56 @@ test('does not list a recording that was discarded offline', async () => {
   expect(screen.queryByText('Replace the filter')).toBeNull();
 });
 
+describe('a Discard that is confirmed after the upload has ended', () => {
+  async function discardTooLate(sopFields) {
+    const app = await submitRefusedRecording();
+    await pressButton(app, 'Discard');
+    Object.assign(app.backend.sops.get(app.id), {status: 'ready', revision: 1, ...sopFields});
+    await act(() => app.services.uploadQueue.removeUpload(app.id));
+    await pressButton(app, 'Delete the video');
+    await advanceSeconds(1);
+    return app;
+  }
+
+  test('deletes the new SOP when the user chooses to', async () => {
+    const app = await discardTooLate();
+
+    await pressButton(app, 'Delete the SOP');
+    await advanceSeconds(1);
+
+    expect(app.backend.sops.size).toBe(0);
+  });
+
+  test('keeps the new SOP when the user chooses to', async () => {
+    const app = await discardTooLate();
+
+    await pressButton(app, 'Keep the SOP');
+    await advanceSeconds(1);
+
+    expect(app.backend.sops.size).toBe(1);
+    expect(screen.queryByText('The upload had already finished')).toBeNull();
+  });
+
+  test('only offers to open an SOP that has been shared', async () => {
+    const app = await discardTooLate({shareUrl: 'https://example.com/s/token'});
+    expect(screen.queryByText('Delete the SOP')).toBeNull();
+
+    await pressButton(app, 'Open the SOP');
+
+    expect(app.navigation.getCurrentRoute().params).toEqual({sopId: app.id});
+  });
+});
+
+test('keeps a video that the server rejects as truncated, and says why', async () => {
+  const replyRejected = () => ({body: {id: 'upload', offset: 1, status: 'rejected', errorCode: 'video_truncated'}});
+
+  const {platform, id} = await submitRecording((backend) => backend.on('PUT /uploads/:id', replyRejected));
+
+  const expectedText = 'The video file is incomplete: its end is missing. The video is still on this phone.';
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  expect(await platform.files.list('recordings')).toContain(`recordings/${id}/original.mp4`);
+});
+
 describe('after a switch to another workspace', () => {
   async function switchWorkspace({isStillMember}) {
     const {services, backend} = await submitRecording(({faults}) => (faults.isOffline = true));

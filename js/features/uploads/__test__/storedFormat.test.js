@@ -84,7 +84,18 @@ describe('version 1', () => {
     expect(queue.getUpload(findStored('other account').id).ownerId).toBe('user-2');
   });
 
-  test('an unreadable list gives its videos to nobody, and keeps them', async () => {
+  test.each(['draft', 'other account', 'attempt sending'])(
+    'a list without its first bytes returns "%s" to its owner as a draft',
+    async (title) => {
+      const {id, ownerId, markerSecs} = findStored(title);
+
+      const {queue} = await startWithVersion1({storedText: JSON.stringify(VERSION_1.storedList).slice(5)});
+
+      expect(queue.getUpload(id)).toMatchObject({status: 'draft', ownerId, title, markerSecs});
+    },
+  );
+
+  test('a list without a whole entry gives its videos to nobody, and keeps them', async () => {
     const {store, listFiles} = await startWithVersion1({storedText: '{"version":1,"upl'});
 
     expect(store.getState().uploads.byId).toEqual({});
