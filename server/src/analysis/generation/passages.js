@@ -9,6 +9,7 @@ import {getMean} from '../statistics.js';
  * @property {number} actionScore The best score of `actions`, or 0.
  * @property {object} kinds Those of the sentence.
  * @property {boolean} startsSentence
+ * @property {boolean} isFraming Whether it belongs to the introduction or the closing remarks.
  * @property {number} startSec
  * @property {number} endSec
  * @property {number} pauseSec The silence before it.
@@ -17,8 +18,12 @@ import {getMean} from '../statistics.js';
 
 /** The score from which an action can title a step. */
 export const MIN_ACTION_SCORE = 0.38;
+/** The score from which an action is beyond doubt. */
+export const MIN_CLEAR_ACTION_SCORE = 0.65;
 export const SEQUENCE_WORD = /\b(first|second|third|next|then|now|finally|last|lastly|after|once|step|start|begin)\b/;
 const WARNING_OPENING = /^((and|but|just) )*(be careful|never|do not (?!forget))/;
+const TOPIC_STATEMENT = /\b(show you|(this|that|here) is|learn|demonstrates?) how\b|\bthis video\b/;
+const MIN_FRAMING_PROBABILITY = 0.5;
 const REPEAT_FACTOR = 0.35;
 const PAUSE_CONTEXT_COUNT = 6;
 const FULL_PAUSE_SEC = 0.4;
@@ -35,9 +40,10 @@ function startsPassage(clause, precedingClauses, actions) {
   if (!hasAction(clause) || !['main', 'coordinate'].includes(clause.link) || wordCount < MIN_PASSAGE_WORD_COUNT) {
     return false;
   }
-  const isAnnounced = SEQUENCE_WORD.test(joinWords(clause.lead)) && precedingClauses.some(hasAction);
+  const followsAction = precedingClauses.some((other) => other.link !== 'condition' && hasAction(other));
+  const isAnnounced = SEQUENCE_WORD.test(joinWords(clause.lead)) && followsAction;
   const isSeparate = clause.lead.length > 0 || precedingClauses.at(-1).tokens.at(-1).punctuation !== '';
-  const followsCondition = precedingClauses.at(-1).link === 'condition' && !precedingClauses.some(hasAction);
+  const followsCondition = precedingClauses.at(-1).link === 'condition' && !followsAction;
   return isAnnounced || (wordCount >= LONG_PASSAGE_WORD_COUNT && isSeparate && !followsCondition);
 }
 
@@ -86,9 +92,28 @@ function discountRepeats(sentences) {
   return sentences.map((sentence) => ({...sentence, actions: sentence.actions.map(discountAction)}));
 }
 
+/**
+ * Marks the talk before and after the work, in which no step starts: up to the last greeting or list of tools before
+ * the first clear action, and from the first chatter after the last one.
+ */
+function markFraming(passages) {
+  const isClear = ({actionScore}) => actionScore >= MIN_CLEAR_ACTION_SCORE;
+  const isChatter = ({kinds, tokens}) => kinds.chatter >= MIN_FRAMING_PROBABILITY || TOPIC_STATEMENT.test(joinWords(tokens));
+  const [firstIndex, lastIndex] = [passages.findIndex(isClear), passages.findLastIndex(isClear)];
+  const openingEndIndex = passages.findLastIndex(
+    (passage, index) => index < firstIndex && (isChatter(passage) || passage.kinds.tool >= MIN_FRAMING_PROBABILITY),
+  );
+  const closingIndex = passages.findIndex((passage, index) => lastIndex >= 0 && index > lastIndex && isChatter(passage));
+  return passages.map((passage, index) => {
+    const isRestatedTopic = !isClear(passage) && TOPIC_STATEMENT.test(joinWords(passage.tokens));
+    const isFraming = index <= openingEndIndex || (closingIndex >= 0 && index >= closingIndex) || isRestatedTopic;
+    return isFraming ? {...passage, isFraming, actions: [], actionScore: 0} : {...passage, isFraming};
+  });
+}
+
 /** @returns {Passage[]} */
 export function listPassages(sentences) {
-  const passages = discountRepeats(sentences).flatMap(splitSentence);
+  const passages = markFraming(discountRepeats(sentences).flatMap(splitSentence));
   const pauseSecs = passages.map(({startSec}, index) => Math.max(0, startSec - (passages[index - 1]?.endSec ?? 0)));
   return passages.map((passage, index) => {
     const firstIndex = Math.max(1, index - PAUSE_CONTEXT_COUNT);

@@ -4,7 +4,7 @@ import {findHeadNoun} from '../../language/phrases.js';
 import {joinWords} from '../../language/tokens.js';
 import {predictLabels} from '../../linearModel.js';
 import {getSum} from '../../statistics.js';
-import {MIN_ACTION_SCORE} from '../passages.js';
+import {MIN_ACTION_SCORE, MIN_CLEAR_ACTION_SCORE} from '../passages.js';
 import {listPassageFeatures, listSpanFeatures} from './features.js';
 
 /** Fitted by scripts/train-segmenter.js. */
@@ -19,14 +19,13 @@ const OMISSION_COSTS = {fluent: 0, paused: 0.3};
 const ORDINAL = /\b(first|second|third|next|finally|last|lastly|step|after that)\b/;
 const MIN_WORK_PAUSE_SEC = 1.3;
 const MAX_TITLE_ACTION_COUNT = 2;
-const MIN_CLEAR_ACTION_SCORE = 0.65;
 
 const interpolate = ({fluent, paused}, pausing) => fluent + (paused - fluent) * pausing;
 
 /** Tells whether the speaker says outright that a step starts: "next, close the valve". */
 function isAnnouncedStep({actions, startsSentence, pausing}) {
   const action = actions.find(({score}) => score >= MIN_CLEAR_ACTION_SCORE);
-  const lead = joinWords(action?.clause.lead ?? []);
+  const lead = action ? joinWords([...actions[0].clause.lead, ...action.clause.lead]) : '';
   return (
     ORDINAL.test(lead) ||
     (startsSentence && pausing > 0.5 && /^(then|now)\b/.test(lead) && Boolean(findHeadNoun(action.clause.object)))
@@ -50,7 +49,7 @@ export function listSpans(passages, durationSec) {
       const {startSec, pausing} = passages[startIndex];
       spans.push({startIndex, endIndex, startSec, endSec, pausing});
     }
-    return spans.filter(({startSec}) => startSec < endSec);
+    return spans.filter(({startIndex, startSec}) => startSec < endSec && !passages[startIndex].isFraming);
   });
 }
 

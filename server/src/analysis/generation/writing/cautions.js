@@ -10,7 +10,7 @@ const MAX_CHATTER_PROBABILITY = 0.5;
 const ALERT =
   /\b(careful|caution|beware|watch (out|your)|mind (the|your)|take care (not|to|when|with)|refrain|not (allowed|permitted)|prohibited|forbidden)\b/;
 const NO_NEED = /\bno (need|reason) to\b/;
-const PERMISSION = /\b(need|have to|worry|bother|matter|used to|instead|rather|without|afraid|hesitate)\b/;
+const PERMISSION = /\b(will not|need|have to|worry|bother|matter|used to|instead|rather|without|afraid|hesitate)\b/;
 
 /** Tells whether a clause forbids something, unlike one that only makes it optional or reports an omission. */
 function isProhibition({polarity, mood, lead, action, link}) {

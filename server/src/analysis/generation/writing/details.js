@@ -10,63 +10,70 @@ const MIN_REWRITTEN_FORM_SCORE = 0.8;
 const OPENER = /^(and|so|but|now|then|next|first|finally|lastly|okay|ok|alright|right|well|oh|yeah|yes|just|anyway)$/;
 // The words that can frame an action without adding to it: "what we're going to want to do is go ahead and".
 const FRAME =
-  /^(i|we|you|us|let|am|are|is|will|go|going|to|want|need|have|got|do|what|ahead|and|just|now|also|by|start|begin|be)$/;
+  /^(i|we|you|us|let|am|are|is|be|will|go|going|to|want|need|have|got|do|what|ahead|and|just|now|also|by|start|begin)$/;
+const STEP_ANNOUNCEMENT = /^((so|and|now|then|the) )*(first|next|last|final) \w+ (\w+ )*(is|will be)( to)?( just)?\b/;
+const ASIDE = /^(\w+ )?as (you (can|will) see|i (said|mentioned|explained)( \w+){0,2})$/;
 
-/** Turns "I'm just going to loosen" into "loosen". Any other word before the verb, such as "never" or "can", stays. */
-function rewriteClause(clause, isFirst) {
-  const {lead, tokens, mood, formScore, action, link} = clause;
-  const isRewritable =
-    mood === 'personal' && formScore >= MIN_REWRITTEN_FORM_SCORE && ['main', 'coordinate'].includes(link);
-  if (!isRewritable) {
-    return tokens;
+/** Returns the words before the verb that an imperative keeps, or null if dropping the others would lose meaning. */
+function shortenLead({lead, mood}) {
+  const isAdverb = ({word, tag}) => tag === 'ADV' && !FRAME.test(word);
+  const [announcement] = joinWords(lead).match(STEP_ANNOUNCEMENT) ?? [];
+  if (announcement) {
+    return lead.slice(announcement.split(' ').length);
   }
   const frameIndex = lead.findIndex(({word}) => /^(what|i|we|you|let)$/.test(word));
-  const isInRelativeClause = lead[frameIndex - 1]?.word === 'thing' || lead[frameIndex - 1]?.word === 'that';
-  const frame = frameIndex < 0 ? [] : lead.slice(frameIndex);
-  const isAdverb = ({word, tag}) => tag === 'ADV' && !FRAME.test(word);
-  if (
-    !frame.every((token) => FRAME.test(token.word) || isAdverb(token)) ||
-    isInRelativeClause ||
-    (frameIndex < 0 && isFirst)
-  ) {
-    return tokens;
+  if (mood !== 'personal' || frameIndex < 0 || /^(thing|that)$/.test(lead[frameIndex - 1]?.word)) {
+    return null;
   }
-  const rest = tokens.slice(lead.length + 1).map((token, index, all) => {
+  const frame = lead.slice(frameIndex);
+  const isEmptyFrame = frame.every((token) => FRAME.test(token.word) || isAdverb(token));
+  return isEmptyFrame ? [...lead.slice(0, frameIndex), ...frame.filter(isAdverb)] : null;
+}
+
+function writeImperative({tokens, lead, action}, shortLead) {
+  const complement = tokens.slice(lead.length + 1).map((token, index, all) => {
     const isBodyPart = listWordClasses(all.slice(index, index + 3)).includes('bodyParts');
     return /^(my|our)$/.test(token.word) ? replaceText(token, isBodyPart ? 'your' : 'the') : token;
   });
-  const opening = frameIndex < 0 ? lead : lead.slice(0, frameIndex);
-  return [...opening, ...frame.filter(isAdverb), replaceText(action.token, action.lemma), ...rest];
+  return [...shortLead, replaceText(action.token, action.lemma), ...complement];
 }
 
-function rewriteClauses(clauses, actions) {
+/** Turns "I'm just loosening it and pulling" into "loosen it and pull", and drops asides to the viewer. */
+function rewriteClauses({clauses, actions}) {
   let isImperative = false;
   return clauses.flatMap((clause) => {
-    const isAction = actions.some((action) => action.clause === clause);
-    const tokens = isAction ? rewriteClause(clause, !isImperative) : clause.tokens;
-    isImperative ||= tokens !== clause.tokens;
-    return tokens;
+    const {link, formScore, subject, lead, tokens} = clause;
+    const isAction = actions.some((action) => action.clause === clause) && formScore >= MIN_REWRITTEN_FORM_SCORE;
+    const isContinuation = isImperative && link === 'coordinate' && subject.length === 0;
+    const shortLead = isContinuation ? lead : shortenLead(clause);
+    isImperative = isAction && shortLead !== null && ['main', 'coordinate'].includes(link);
+    if (isImperative) {
+      return writeImperative(clause, shortLead);
+    }
+    return ASIDE.test(joinWords(tokens)) ? [] : tokens;
   });
 }
 
-/** Writes a passage without its conversational opening. */
-export function writePassage({clauses, actions}) {
-  const tokens = rewriteClauses(clauses, actions);
-  const isOpener = ({word}, index) =>
-    (OPENER.test(word) &&
-      !/^(that|thing|step|of)$/.test(tokens[index + 1]?.word) &&
-      tokens[index + 1]?.tag !== 'NOUN') ||
-    (word === 'all' && tokens[index + 1]?.word === 'right');
-  const startIndex = tokens.findIndex((token, index) => !isOpener(token, index));
-  return startIndex < 0 ? '' : writeSentence(tokens.slice(startIndex));
+function rewritePassage(passage) {
+  const tokens = rewriteClauses(passage);
+  const isOpener = ({word, punctuation}, next) =>
+    (OPENER.test(word) && (punctuation !== '' || !(/^(that|thing|of)$/.test(next?.word) || next?.tag === 'NOUN'))) ||
+    (word === 'all' && next?.word === 'right');
+  const startIndex = tokens.findIndex((token, index) => !isOpener(token, tokens[index + 1]));
+  return startIndex < 0 ? [] : tokens.slice(startIndex);
+}
+
+/** Writes a passage as an instruction, without its conversational opening. */
+export function writePassage(passage) {
+  return writeSentence(rewritePassage(passage));
 }
 
 /** Tells whether a passage belongs in the detail: it is about the work, and says more than `titleTokens`. */
-export function isDetail({tokens, kinds, actions}, titleTokens) {
+export function isDetail(passage, titleTokens) {
   const titleStems = new Set(titleTokens.map(({stem}) => stem));
-  const hasCondition = actions.some(({clause}) => clause.condition);
-  const addsWord = tokens.some(
-    (token) => !isStopWord(token.word) && !titleStems.has(token.stem) && !SEQUENCE_WORD.test(joinWords([token])),
+  const hasCondition = passage.actions.some(({clause}) => clause.condition);
+  const addsWord = rewritePassage(passage).some(
+    ({word, stem}) => !isStopWord(word) && !titleStems.has(stem) && !SEQUENCE_WORD.test(word),
   );
-  return kinds.chatter < MAX_CHATTER_PROBABILITY && (addsWord || hasCondition);
+  return !passage.isFraming && passage.kinds.chatter < MAX_CHATTER_PROBABILITY && (addsWord || hasCondition);
 }

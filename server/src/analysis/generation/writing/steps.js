@@ -1,13 +1,13 @@
 import {findHeadNoun} from '../../language/phrases.js';
 import {getMean} from '../../statistics.js';
 import {MAX_LENGTHS} from '../../validation.js';
+import {MIN_CLEAR_ACTION_SCORE} from '../passages.js';
 import {selectImageSec} from '../segmentation/picture.js';
 import {listCautions} from './cautions.js';
 import {isDetail, writePassage} from './details.js';
 import {isObscene, truncateText, writeParagraph, writePhrase, writePlaceholderTitle} from './text.js';
 import {selectTitle} from './titles.js';
 
-const MIN_CLEAR_ACTION_SCORE = 0.68;
 const MIN_TITLE_WORD_CONFIDENCE = 0.25;
 const MIN_NUMBER_CONFIDENCE = 0.6;
 const MIN_STEP_CONFIDENCE = 0.75;
@@ -30,7 +30,7 @@ function hasLowConfidence(title, passages) {
 /** Tells whether the title may misstate its sentence: the parse is weak, or a negation beside it has no clear scope. */
 function hasUncertainParse({action, tokens}) {
   const hasStrayNegation = action.clause.tokens.some(({tag}) => tag === 'NEG') && action.clause.lead.length > 4;
-  return action.score < MIN_CLEAR_ACTION_SCORE || action.isInferred || !findHeadNoun(tokens) || hasStrayNegation;
+  return action.score <= MIN_CLEAR_ACTION_SCORE || action.isInferred || !findHeadNoun(tokens) || hasStrayNegation;
 }
 
 function writeStep(segment, {frames, earlierCautions, isNarrationUnclear}) {

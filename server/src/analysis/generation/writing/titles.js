@@ -19,7 +19,8 @@ function rewriteNounPhrase(tokens) {
   const withoutQuantifier = /^a (little )?bit of /.test(joinWords(tokens))
     ? tokens.slice(tokens.findIndex(({word}) => word === 'of') + 1)
     : tokens;
-  return withoutQuantifier.map((token, index) => {
+  const isCounting = (token, index) => token.tag === 'NUM' && token.punctuation && withoutQuantifier[index + 1]?.tag === 'NUM';
+  return withoutQuantifier.filter((token, index) => !isCounting(token, index)).map((token, index) => {
     if (token.tag !== 'DET') {
       const isSentenceCase = index === 0 && /^[A-Z][a-z]+$/.test(token.text);
       return isSentenceCase ? replaceText(token, token.word) : token;
@@ -41,7 +42,7 @@ function listTitleModifiers({object, modifiers}) {
     const [first] = tokens;
     const isFiller = tokens.every(({word, tag}) => FILLER_WORD.test(word) || tag === 'DET');
     const isPhrase =
-      preposition && preposition !== 'like' && (findHeadNoun(phrase) || phrase.some(({tag}) => tag === 'NUM'));
+      preposition && preposition !== 'like' && phrase.some(({tag, word}) => /NOUN|NUM/.test(tag) && !/^(more|last|way)$/.test(word));
     const isWord = tokens.length === 1 && (PARTICLES.has(first.word) || /ADV|ADJ/.test(first.tag));
     const isLink = tokens.length === 1 && (preposition || first.word === 'and');
     if (previous?.punctuation || !(isFiller || isPhrase || isWord || isLink || PARTICLES.has(tokens.at(-1).word))) {

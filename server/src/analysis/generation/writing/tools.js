@@ -15,11 +15,14 @@ const INSTRUMENT_CUE = /^(with|use|using|used|grab|need|wear)$/;
 const INCIDENTAL_ADJECTIVE =
   /^(new|old|clean|fresh|good|nice|little|same|other|own|simple|regular|separate|damp|dry|wet|first|second|real|trusty)$/;
 
+/** Accepts "9/16", "8mm" and "half-inch", but no count and no misheard unit. */
+const isSizeWord = (word) => /\d[./]\d/.test(word) || isUnitWord(word.replace(/^(\d+|[a-z]+-)-?/, ''));
+
 /** Returns the tool's name that ends at `index`, with its size and type: "9/16 inch Allen wrench". */
 function takeToolName(tokens, index) {
   const isModifier = (modifierIndex) => {
     const [token, next] = tokens.slice(modifierIndex);
-    const isSize = token.tag === 'NUM' && (/\D/.test(token.word.replace(/^[a-z]+$/, '')) || isUnitWord(next.word));
+    const isSize = token.tag === 'NUM' && (isSizeWord(token.word) || isUnitWord(next.word));
     const isType =
       /NOUN|ADJ/.test(token.tag) &&
       !INCIDENTAL_ADJECTIVE.test(token.word) &&
