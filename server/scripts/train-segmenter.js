@@ -21,6 +21,7 @@ const SCRIPT_VARIANTS = [
   {pauseSec: 1.5, isPunctuated: true},
   {pauseSec: 3.5, isPunctuated: true},
   {pauseSec: 3.5, isPunctuated: false},
+  {pauseSec: 3, isPunctuated: false},
   {pauseSec: 3.5, isPunctuated: true, selectSentences: listStepsOnly},
 ];
 const SPAN_SAMPLING_INTERVALS = {youcook2: 5, scripts: 1};
@@ -85,7 +86,7 @@ function listSpanExamples({passages, passageExamples, durationSec, steps, source
 
 function fitModel(recordings) {
   const passageExamples = recordings.flatMap((recording) => recording.passageExamples);
-  const options = {weightDecay: 0.002, minGroupCount: 12};
+  const options = {weightDecay: 0.03, minGroupCount: 12};
   const passageModel = fitLinearModel(passageExamples, {...options, labels: ['start', 'inside', 'outside']});
   const spanExamples = recordings.flatMap((recording) => listSpanExamples(recording, passageModel));
   return {
@@ -104,7 +105,7 @@ function evaluateRecording({passages, durationSec, steps, source}, model) {
 }
 
 function printCrossValidation(recordings) {
-  const results = crossValidate(recordings, {foldCount: 3, fit: fitModel, evaluate: evaluateRecording});
+  const results = crossValidate(recordings, {foldCount: 4, fit: fitModel, evaluate: evaluateRecording});
   for (const source of Object.keys(IOU_THRESHOLDS)) {
     const [precision, recall] = ['precision', 'recall'].map((key) =>
       getMean(results.filter((result) => result.source === source).map((result) => result[key])),

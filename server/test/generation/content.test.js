@@ -136,3 +136,14 @@ test('writes an instruction that holds a warning as the caution only', () => {
 
   assert.deepEqual([detail, caution], ['', 'Open the valve slowly because the steam can burn you.']);
 });
+
+test('leaves the talk after the last step out of its detail', () => {
+  const {steps} = generateFromSentences([
+    'First, drain the tank.',
+    'Finally, close the lid.',
+    "And that's it, thanks for watching.",
+    'We bought the lid for about 20 dollars.',
+  ]);
+
+  assert.equal(steps.at(-1).detail, '');
+});

@@ -29,16 +29,24 @@ test('names each action of a bare list of instructions in a title', () => {
   assert.match(listTitles(sop).join(), /lock the door.*print the report.*count the bills.*seal the bag/i);
 });
 
-test('keeps a second instruction in its step when the speaker announces each step', () => {
-  const sop = generateFromSentences([
-    'First, stop the pump.',
-    'Press the red button.',
-    'Next, drain the line.',
-    'Hold it over the tray.',
-    'Finally, close the cabinet.',
-  ]);
+test('keeps an instruction in the announced step that it directly follows', () => {
+  const transcript = [
+    ...createTranscript(['First, stop the pump.', 'Press the red button.'], {pauseSec: 0.6}),
+    ...createTranscript(['Next, drain the line.', 'Open the lower tap.'], {pauseSec: 0.6, startSec: 8}),
+    ...createTranscript(['Finally, close the cabinet.'], {startSec: 15}),
+  ];
 
-  assert.deepEqual(listTitles(sop), ['Stop the pump', 'Drain the line', 'Close the cabinet']);
+  assert.deepEqual(listTitles(generateFromRecording({transcript})), [
+    'Stop the pump',
+    'Drain the line',
+    'Close the cabinet',
+  ]);
+});
+
+test('makes a step of an unannounced instruction that follows a pause', () => {
+  const sop = generateFromSentences(['First, stop the pump.', 'Tighten the gland nut.', 'Finally, close the cabinet.']);
+
+  assert.deepEqual(listTitles(sop), ['Stop the pump', 'Tighten the gland nut', 'Close the cabinet']);
 });
 
 test('lets a step last until the next one starts', () => {

@@ -23,6 +23,8 @@ const TITLES_BY_SENTENCE = {
   'Before you lift the cover, unplug the unit.': 'Unplug the unit',
   'Set the gap to between one hundred and two hundred microns.': 'Set the gap to between 100 and 200 microns',
   'Heat the oven to 250, sorry, 200 degrees.': 'Heat the oven to 200 degrees',
+  'Step two, remove the screws.': 'Remove the screws',
+  'Check that the gauge reads 90 bar.': 'Check that the gauge reads 90 bar',
   'inflate the cuff to one hundred eighty': 'Inflate the cuff to 180',
   'slide the long drawer into the cabinet along the two runners at the bottom':
     'Slide the long drawer into the cabinet',
@@ -41,6 +43,8 @@ for (const sentence of [
   'It can crack the glass.',
   'If you press the pedal it starts.',
   'On no account open the drain.',
+  'It would be a mistake to remove the guard.',
+  'Do not open the hatch and reach inside.',
   'You want to be careful not to over tighten the nut.',
   'Do not cut or bend the pipe.',
   'There is no need to remove the fan.',

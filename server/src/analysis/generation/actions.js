@@ -59,7 +59,7 @@ function scoreVerb(clause, {verb, object}) {
 }
 
 function scoreObject({object, modifiers, isInferred}) {
-  if (findHeadNoun(object) || object.some(({tag}) => tag === 'NUM')) {
+  if (findHeadNoun(object) || object.some(({tag, word}) => tag === 'NUM' || word === 'everything')) {
     return isInferred ? OBJECT_SCORES.inferred : OBJECT_SCORES.noun;
   }
   if (!modifiers.some((modifier) => modifier.preposition && findHeadNoun(modifier.object))) {
@@ -68,9 +68,9 @@ function scoreObject({object, modifiers, isInferred}) {
   return object.length > 0 ? OBJECT_SCORES.pronounAndPlace : OBJECT_SCORES.placeOnly;
 }
 
-/** The classifier often takes a plain instruction for another kind, so only chatter counts fully against it. */
+/** The classifier often takes a plain instruction for another kind, so those count in part, and chatter counts against it. */
 function scoreSentence({instruction, tool, warning, description, chatter}) {
-  return Math.sqrt(instruction + 0.4 * (tool + warning + description)) * Math.min(1, 1.4 * (1 - chatter));
+  return (instruction + 0.4 * warning + 0.3 * description + 0.2 * tool) ** 0.75 * Math.min(1, 1.4 * (1 - chatter));
 }
 
 /** Returns the action of the clause at `index`, with the score of its verb and object. */

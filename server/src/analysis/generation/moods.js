@@ -8,6 +8,7 @@ const SCORES = {direct: 1, indirect: 0.9, state: 0.6, precondition: 0.5, elabora
 const DIRECTIVE = /\b(is|be) ((important|necessary|essential|best|better|easiest) )?to\b/;
 const ANNOUNCEMENT = /\b(step|thing|job|do|time)\b/;
 const ADVICE = /\b(suggest|recommend|important|sure)( that)?$/;
+const HABIT = /\b(every (\w+ )?|times an? )(hours?|day|morning|night|shift|week|month|year)\b/;
 const REMOTE = /\b(could|may|might|yesterday|tomorrow|ago|later|(last|next) (time|week|month|year))\b/;
 
 /** "I suggest that you mark the cap" and "once you have secured the wrench" still name work to be done. */
@@ -35,14 +36,15 @@ function scoreDependentClause(governor) {
   return formScore * (isComplete ? SCORES.elaboration : SCORES.direct);
 }
 
-function scoreMainClause({mood, lead, subject, action, modifiers, condition}) {
+function scoreMainClause({tokens, mood, lead, subject, action, modifiers, condition}) {
   const leadText = joinWords(lead);
   if (mood === 'statement') {
     const isDone = /^(he|she)$/.test(subject[0]?.word) || DIRECTIVE.test(leadText) || CAUSATIVE_VERBS.has(action.lemma);
     return isDone && !/\b(can|could|may|might|would)\b/.test(leadText) ? SCORES.indirect : SCORES.none;
   }
   const isCompleted = action.token.form === 'past' && mood !== 'passive' && /\b(have|has|had|am|are)\b/.test(leadText);
-  if (isCompleted || REMOTE.test(leadText)) {
+  const isHabit = mood === 'personal' && HABIT.test(joinWords(tokens));
+  if (isCompleted || isHabit || REMOTE.test(leadText)) {
     return SCORES.remote;
   }
   // Without a time, a place or an obligation, a passive more often describes a state: "the valve is closed".

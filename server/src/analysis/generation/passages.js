@@ -1,3 +1,4 @@
+import {isListed} from '../language/lexicon.js';
 import {joinWords} from '../language/tokens.js';
 import {getMean} from '../statistics.js';
 
@@ -16,7 +17,9 @@ import {getMean} from '../statistics.js';
  * @property {number} pausing From 0 in fluent commentary to 1 where the speaker pauses after at least half the sentences.
  */
 
-/** The score from which an action can title a step. */
+/** The score from which an action titles a step better than a placeholder does. */
+export const MIN_TITLE_ACTION_SCORE = 0.2;
+/** The score from which an action can be a step of its own. */
 export const MIN_ACTION_SCORE = 0.38;
 /** The score from which an action is beyond doubt. */
 export const MIN_CLEAR_ACTION_SCORE = 0.65;
@@ -34,7 +37,7 @@ const LONG_PASSAGE_WORD_COUNT = 12;
 function startsPassage(clause, precedingClauses, actions) {
   const hasAction = (other) => actions.some((action) => action.clause === other && action.score >= MIN_ACTION_SCORE);
   const wordCount = precedingClauses.flatMap(({tokens}) => tokens).length;
-  if (precedingClauses.some(hasAction) && WARNING_OPENING.test(joinWords(clause.tokens))) {
+  if (precedingClauses.some(({formScore}) => formScore > 0) && WARNING_OPENING.test(joinWords(clause.tokens))) {
     return true;
   }
   if (!hasAction(clause) || !['main', 'coordinate'].includes(clause.link) || wordCount < MIN_PASSAGE_WORD_COUNT) {
@@ -98,12 +101,17 @@ function discountRepeats(sentences) {
  */
 function markFraming(passages) {
   const isClear = ({actionScore}) => actionScore >= MIN_CLEAR_ACTION_SCORE;
-  const isChatter = ({kinds, tokens}) => kinds.chatter >= MIN_FRAMING_PROBABILITY || TOPIC_STATEMENT.test(joinWords(tokens));
+  const isChatter = ({kinds, tokens}) =>
+    kinds.chatter >= MIN_FRAMING_PROBABILITY || TOPIC_STATEMENT.test(joinWords(tokens));
+  const isToolList = ({kinds, tokens}) =>
+    kinds.tool >= MIN_FRAMING_PROBABILITY || tokens.filter((_, index) => isListed('tools', tokens, index)).length > 1;
   const [firstIndex, lastIndex] = [passages.findIndex(isClear), passages.findLastIndex(isClear)];
   const openingEndIndex = passages.findLastIndex(
-    (passage, index) => index < firstIndex && (isChatter(passage) || passage.kinds.tool >= MIN_FRAMING_PROBABILITY),
+    (passage, index) => index < firstIndex && (isChatter(passage) || isToolList(passage)),
   );
-  const closingIndex = passages.findIndex((passage, index) => lastIndex >= 0 && index > lastIndex && isChatter(passage));
+  const closingIndex = passages.findIndex(
+    (passage, index) => lastIndex >= 0 && index > lastIndex && isChatter(passage),
+  );
   return passages.map((passage, index) => {
     const isRestatedTopic = !isClear(passage) && TOPIC_STATEMENT.test(joinWords(passage.tokens));
     const isFraming = index <= openingEndIndex || (closingIndex >= 0 && index >= closingIndex) || isRestatedTopic;

@@ -31,7 +31,8 @@ function findGovernor(tokens, index) {
 }
 
 function isBasePredicate(token, {governor, next, afterNext, isFirst}) {
-  const hasComplement = startsObject(next) || PARTICLES.has(next?.word);
+  const hasComplement =
+    startsObject(next) || PARTICLES.has(next?.word) || (token.word === 'check' && next?.word === 'you');
   const isSubject = next?.tag === 'AUX' || (next?.tag === 'VERB' && next.form === 'present') || next?.word === 'of';
   if (governor && (SUBJECT_PRONOUNS.has(governor.word) || governor.word === 'us' || governor.tag === 'AUX')) {
     return !/^(be|have)$/.test(governor.lemma) || hasComplement || (token.tag === 'VERB' && next?.tag !== 'NOUN');
@@ -78,6 +79,9 @@ function isInflectedPredicate(token, {governor, next}) {
 function isPredicate(token, context) {
   if (isAuxiliary(token) || /^(gets|goes|comes|needs)$/.test(token.word)) {
     return true;
+  }
+  if (token.word === 'step' && context.next?.tag === 'NUM') {
+    return false;
   }
   if (!token.form) {
     // An unknown word between the start of a clause and an object can only be a verb: "then slacken the clamp".

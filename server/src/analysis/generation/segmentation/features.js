@@ -2,12 +2,14 @@
 import {findHeadNoun} from '../../language/phrases.js';
 import {joinWords} from '../../language/tokens.js';
 import {isStopWord} from '../../language/words.js';
+import {createTopicVector} from '../../language/wordVectors.js';
 import {createIndicators} from '../../linearModel.js';
 import {getMean, getSum} from '../../statistics.js';
 import {MIN_ACTION_SCORE, SEQUENCE_WORD} from '../passages.js';
 
 const CONTEXT_PASSAGE_COUNT = 6;
 const SHORT_PAUSE_SEC = 1.3;
+const TOPIC_SCALE = 4;
 const TYPICAL_STEP_SEC = 12;
 const POSITION_BIN_COUNT = 12;
 const ANAPHOR = /^(it|them|those|these|each|again|too|also)$/;
@@ -18,7 +20,8 @@ const isOpening = ({clauses}) => /\b(first|start|begin)\b/.test(joinWords(clause
 const computeLogOdds = (probability) => Math.log((probability + 0.01) / (1.01 - probability));
 
 function prefixFeatures(prefix, features, factor = 1) {
-  return Object.fromEntries(Object.entries(features).map(([name, value]) => [`${prefix} ${name}`, factor * value]));
+  const entries = factor === 0 ? [] : Object.entries(features);
+  return Object.fromEntries(entries.map(([name, value]) => [`${prefix} ${name}`, factor * value]));
 }
 
 function listContextIndexes(passages, index) {
@@ -35,6 +38,11 @@ function describeContent(passage) {
   return passage
     ? {...passage.kinds, action: passage.actionScore, isAnnounced: Number(isAnnounced(passage))}
     : {none: 1};
+}
+
+function describeTopic({tokens}) {
+  const vector = createTopicVector(tokens.map(({stem}) => stem));
+  return Object.fromEntries(Array.from(vector, (value, index) => [`topic ${index}`, TOPIC_SCALE * value]));
 }
 
 function describeAction(passages, index) {
@@ -106,7 +114,10 @@ export function listPassageFeatures(passages, index) {
     `position ${Math.floor((POSITION_BIN_COUNT * index) / passages.length)}`,
   ]);
   // Words and position are learned from commentary, and say little about a speaker who marks steps with pauses.
-  return {...splitByPausing(features, pausing), ...prefixFeatures('word', wordFeatures, 0.5 * (1 - pausing))};
+  return {
+    ...splitByPausing(features, pausing),
+    ...prefixFeatures('word', {...wordFeatures, ...describeTopic(passage)}, 0.5 * (1 - pausing)),
+  };
 }
 
 /**

@@ -11,9 +11,9 @@ import {listPassageFeatures, listSpanFeatures} from './features.js';
 const MODEL = JSON.parse(fs.readFileSync(new URL('model.json', import.meta.url), 'utf8'));
 const MAX_SPAN_PASSAGE_COUNT = 12;
 // Selecting a span pays from about half the F1 that the model reaches, which is higher where the speaker pauses.
-const MIN_STEP_PROBABILITIES = {fluent: 0.15, paused: 0.3};
+const MIN_STEP_PROBABILITIES = {fluent: 0.15, paused: 0.35};
 // What it is worth to keep an instruction in some step, in the same unit.
-const INSTRUCTION_GAINS = {fluent: 0.05, paused: 0.4};
+const INSTRUCTION_GAINS = {fluent: 0.01, paused: 0.45};
 // What it costs to leave a clear action out of every title.
 const OMISSION_COSTS = {fluent: 0, paused: 0.3};
 const ORDINAL = /\b(first|second|third|next|finally|last|lastly|step|after that)\b/;

@@ -1,7 +1,7 @@
 import {listWordClasses} from '../../language/lexicon.js';
 import {joinWords} from '../../language/tokens.js';
 import {findActionVerb} from '../../language/verbs.js';
-import {MIN_ACTION_SCORE} from '../passages.js';
+import {MIN_TITLE_ACTION_SCORE} from '../passages.js';
 
 const MIN_WARNING_PROBABILITY = 0.35;
 // A named hazard or a prohibition needs less support from the classifier.
@@ -33,7 +33,8 @@ function isWarning({tokens, clauses, kinds, actionScore}, hasStepStarted) {
     return kinds.warning >= MIN_SUPPORTED_WARNING_PROBABILITY;
   }
   const isPlainInstruction =
-    actionScore >= MIN_ACTION_SCORE && !listWordClasses(tokens).some((name) => /weakHazards|bodyParts/.test(name));
+    actionScore >= MIN_TITLE_ACTION_SCORE &&
+    !listWordClasses(tokens).some((name) => /weakHazards|bodyParts/.test(name));
   const isPermission = clauses.some(({polarity}) => polarity !== 'positive') && PERMISSION.test(joinWords(tokens));
   return hasStepStarted && !isPermission && !isPlainInstruction && kinds.warning >= MIN_WARNING_PROBABILITY;
 }

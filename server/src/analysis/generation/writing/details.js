@@ -5,7 +5,7 @@ import {isStopWord} from '../../language/words.js';
 import {SEQUENCE_WORD} from '../passages.js';
 import {replaceText, writeSentence} from './text.js';
 
-const MAX_CHATTER_PROBABILITY = 0.4;
+const MAX_CHATTER_PROBABILITY = 0.25;
 const MIN_REWRITTEN_FORM_SCORE = 0.8;
 const OPENER = /^(and|so|but|now|then|next|first|finally|lastly|okay|ok|alright|right|well|oh|yeah|yes|just|anyway)$/;
 // The words that can frame an action without adding to it: "what we're going to want to do is go ahead and".

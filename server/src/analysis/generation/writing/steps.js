@@ -33,13 +33,20 @@ function hasUncertainParse({action, tokens}) {
   return action.score <= MIN_CLEAR_ACTION_SCORE || action.isInferred || !findHeadNoun(tokens) || hasStrayNegation;
 }
 
+/** Lists what a step keeps of the talk that follows it: instructions, and what a pausing speaker adds before any chatter. */
+function listRemarks(trailingPassages) {
+  const endIndex = trailingPassages.findIndex(
+    ({kinds, pausing}) => kinds.chatter >= MAX_TRAILING_CHATTER_PROBABILITY || pausing < 0.5,
+  );
+  return trailingPassages.filter(
+    ({actionScore}, index) => endIndex < 0 || index < endIndex || actionScore >= MIN_CLEAR_ACTION_SCORE,
+  );
+}
+
 function writeStep(segment, {frames, earlierCautions, isNarrationUnclear}) {
   const {passages, trailingPassages, startSec, endSec} = segment;
   const title = selectTitle(passages);
-  const chatterIndex = trailingPassages.findIndex(
-    ({kinds, pausing}) => kinds.chatter >= MAX_TRAILING_CHATTER_PROBABILITY || pausing < 0.5,
-  );
-  const remarks = chatterIndex < 0 ? trailingPassages : trailingPassages.slice(0, chatterIndex);
+  const remarks = listRemarks(trailingPassages);
   const cautions = [...earlierCautions, ...listCautions([...passages, ...trailingPassages], {hasStepStarted: true})];
   const details = [...passages, ...remarks].filter(
     (passage) => !cautions.includes(passage) && isDetail(passage, title?.tokens ?? []),

@@ -24,6 +24,10 @@ export function replaceText(token, text) {
   return {...token, text, word: text};
 }
 
+export function removeFinalPunctuation(tokens) {
+  return tokens.map((token, index) => (index === tokens.length - 1 ? {...token, punctuation: ''} : token));
+}
+
 /** Writes tokens with numbers as digits and a capital first letter. */
 export function writePhrase(tokens) {
   const text = joinTokens(
