@@ -66,3 +66,9 @@ test('does not flag a clear instruction', () => {
 test('flags a title whose verb has no object', () => {
   assert.equal(generateFromSentences(['Now place for warning sign.']).steps[0].needsReview, true);
 });
+
+test('flags a step with an announcement that the parser cannot read', () => {
+  const {steps} = generateFromSentences(['First, rinse the jar.', 'Next, over to the capping business.']);
+
+  assert.equal(steps[0].needsReview, true);
+});

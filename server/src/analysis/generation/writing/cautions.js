@@ -8,7 +8,7 @@ const MIN_WARNING_PROBABILITY = 0.35;
 const MIN_SUPPORTED_WARNING_PROBABILITY = 0.05;
 const MAX_CHATTER_PROBABILITY = 0.5;
 const ALERT =
-  /\b(careful|caution|beware|watch (out|your)|mind (the|your)|take care (not|to|when|with)|refrain|not (allowed|permitted)|prohibited|forbidden)\b/;
+  /\b(careful|caution|beware|watch (out|your)|mind (the|your)|take care (not|to|when|with)|refrain|(stay|steer) (away|clear)|not (allowed|permitted)|prohibited|forbidden)\b/;
 const NO_NEED = /\bno (need|reason) to\b/;
 const PERMISSION = /\b(will not|need|have to|worry|bother|matter|used to|instead|rather|without|afraid|hesitate)\b/;
 

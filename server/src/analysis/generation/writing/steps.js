@@ -1,13 +1,16 @@
 import {findHeadNoun} from '../../language/phrases.js';
+import {joinWords} from '../../language/tokens.js';
 import {getMean} from '../../statistics.js';
 import {MAX_LENGTHS} from '../../validation.js';
-import {MIN_CLEAR_ACTION_SCORE} from '../passages.js';
+import {MIN_CLEAR_ACTION_SCORE, MIN_TITLE_ACTION_SCORE, SEQUENCE_WORD} from '../passages.js';
 import {selectImageSec} from '../segmentation/picture.js';
 import {listCautions} from './cautions.js';
 import {isDetail, writePassage} from './details.js';
 import {isObscene, truncateText, writeParagraph, writePhrase, writePlaceholderTitle} from './text.js';
 import {selectTitle} from './titles.js';
 
+const ANNOUNCEMENT_WORD_COUNT = 3;
+const MIN_INSTRUCTION_PROBABILITY = 0.6;
 const MIN_TITLE_WORD_CONFIDENCE = 0.25;
 const MIN_NUMBER_CONFIDENCE = 0.6;
 const MIN_STEP_CONFIDENCE = 0.75;
@@ -43,6 +46,12 @@ function listRemarks(trailingPassages) {
   );
 }
 
+/** Tells whether a passage reads like an instruction although no action was found in it, so that a step may be missing. */
+function isUnparsedInstruction({kinds, tokens, actionScore}) {
+  const isAnnounced = SEQUENCE_WORD.test(joinWords(tokens.slice(0, ANNOUNCEMENT_WORD_COUNT)));
+  return actionScore < MIN_TITLE_ACTION_SCORE && (isAnnounced || kinds.instruction >= MIN_INSTRUCTION_PROBABILITY);
+}
+
 function writeStep(segment, {frames, earlierCautions, isNarrationUnclear}) {
   const {passages, trailingPassages, startSec, endSec} = segment;
   const title = selectTitle(passages);
@@ -58,7 +67,12 @@ function writeStep(segment, {frames, earlierCautions, isNarrationUnclear}) {
     startSec,
     endSec,
     imageSec: selectImageSec(frames, segment),
-    needsReview: !title || isNarrationUnclear || hasUncertainParse(title) || hasLowConfidence(title, passages),
+    needsReview:
+      !title ||
+      isNarrationUnclear ||
+      hasUncertainParse(title) ||
+      hasLowConfidence(title, passages) ||
+      details.some(isUnparsedInstruction),
   };
 }
 
