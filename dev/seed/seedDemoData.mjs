@@ -1,4 +1,5 @@
 import {createDemoClient, createSampleAttempt, createSampleSop} from './demoClient.mjs';
+import {seedTraining} from './seedTraining.mjs';
 
 export const TEST_PASSWORD = 'stepwright-demo';
 export const TEST_LOGINS = {
@@ -48,6 +49,7 @@ export async function seedDemoData(server) {
   };
   const {url: shareUrl} = await client.post(`/sops/${sops.waterFilter.id}/share`);
 
+  const people = await seedTraining(client, sops);
   const attempts = {};
   for (const [name, {traineeName, sampleName}] of Object.entries(TRAINEE_TAKES)) {
     const assessment = await client.post('/assessments', {sopId: sops.waterFilter.id, traineeName, passMark: 85});
@@ -64,5 +66,6 @@ export async function seedDemoData(server) {
     shareUrl,
     attempts,
     openAssessment,
+    people,
   };
 }

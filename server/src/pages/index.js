@@ -1,6 +1,8 @@
+import {setImmediate} from 'node:timers/promises';
 import {Router} from 'express';
 import {findInvite} from '../features/assessments/invites.js';
 import {findSharedResult} from '../features/assessments/attempts/sharedResult.js';
+import {findPersonalPage, findPrintoutPage} from '../features/assessments/traineePages.js';
 import {isDatabaseOutage} from '../base/database/errors.js';
 import {getRequestLanguage} from '../base/strings/translator.js';
 import {findSharedSop} from '../features/sops/sharedSop.js';
@@ -8,8 +10,19 @@ import {createAppLinksRouter} from './appLinks.js';
 import {createAssetsRouter} from './assets.js';
 import {createPageHeaders} from './headers.js';
 import {createPageSender} from './pageSender.js';
+import {renderQrCode} from './training.js';
 
-const LINK_PATHS = ['/s', '/r', '/i', '/a'];
+const LINK_PATHS = ['/s', '/r', '/i', '/a', '/t', '/p'];
+
+async function findPrintoutWithQrCodes(dependencies, token) {
+  const printout = await findPrintoutPage(dependencies, token);
+  for (const card of printout?.cards ?? []) {
+    card.qrCode = await renderQrCode(card.url);
+    // A sheet of 500 takes about a second, during which other requests must be served.
+    await setImmediate();
+  }
+  return printout;
+}
 
 /** Serves the pages that need no app and no account, their assets, and the app link files. */
 export function createPagesRouter(dependencies) {
@@ -19,12 +32,12 @@ export function createPagesRouter(dependencies) {
   const sendPage = createPageSender();
 
   /** `findResource` resolves to null for an unknown or revoked token. */
-  function createLinkHandler(templateName, findResource) {
+  function createLinkHandler(getTemplateName, findResource) {
     return async (request, response) => {
       const {token} = request.params;
       const resource = await findResource(dependencies, token, getRequestLanguage(request));
       if (resource) {
-        sendPage(response, templateName, {resource, token});
+        sendPage(response, getTemplateName(resource), {resource, token}, resource.language ?? resource.traineeLanguage);
       } else {
         sendPage(response.status(404), 'unavailable');
       }
@@ -45,9 +58,26 @@ export function createPagesRouter(dependencies) {
   router.use('/.well-known', createAppLinksRouter(config));
   router.use(LINK_PATHS, pageHeaders);
   router.get('/', pageHeaders, (_request, response) => sendPage(response, 'landing'));
-  router.get('/s/:token', createLinkHandler('sop', findSharedSop));
-  router.get('/r/:token', createLinkHandler('result', findSharedResult));
-  router.get('/i/:token', createLinkHandler('invite', findInvite));
+  router.get(
+    '/s/:token',
+    createLinkHandler(() => 'sop', findSharedSop),
+  );
+  router.get(
+    '/r/:token',
+    createLinkHandler(() => 'result', findSharedResult),
+  );
+  router.get(
+    '/i/:token',
+    createLinkHandler(({method}) => (method === 'video' ? 'invite' : 'study'), findInvite),
+  );
+  router.get(
+    '/t/:token',
+    createLinkHandler(() => 'personal', findPersonalPage),
+  );
+  router.get(
+    '/p/:token',
+    createLinkHandler(({type}) => type, findPrintoutWithQrCodes),
+  );
   // The token is not looked up: mail scanners load this page, and the reply must not reveal whether it is valid.
   router.get('/a/:token', (request, response) => sendPage(response, 'signIn', {token: request.params.token}));
   router.use(LINK_PATHS, handleError);

@@ -5,13 +5,19 @@ import {LANGUAGES, TRANSLATORS, getRequestLanguage} from '../base/strings/transl
 import {renderIcon} from './icons.js';
 import {formatDuration} from './public/scripts/duration.js';
 import {VERDICT_STYLES, createTimeline, getOutcome, groupByVerdict} from './results.js';
+import {METHOD_ICONS, getRecordChip, getStatusChip, groupByProgress} from './training.js';
 
 const SHARED_HELPERS = {
+  METHOD_ICONS,
+  TRANSLATORS,
   VERDICT_STYLES,
   composeSummary,
   createTimeline,
   formatDuration,
   getOutcome,
+  getRecordChip,
+  getStatusChip,
+  groupByProgress,
   groupByVerdict,
   listStepResults,
   renderIcon,
@@ -19,11 +25,13 @@ const SHARED_HELPERS = {
 
 function createHelpers(language) {
   const dateFormat = new Intl.DateTimeFormat(language, {dateStyle: 'medium', timeZone: 'UTC'});
-  return {...SHARED_HELPERS, language, translate: TRANSLATORS[language], formatDate: dateFormat.format};
+  // A calendar date parses as midnight in UTC, so it is the same day for every reader.
+  const formatDay = (date) => dateFormat.format(new Date(date));
+  return {...SHARED_HELPERS, language, translate: TRANSLATORS[language], formatDate: dateFormat.format, formatDay};
 }
 
 /**
- * Returns `sendPage(response, templateName, data)`, which renders a template in the request's language.
+ * Returns `sendPage(response, templateName, data, language)`, which renders a template, by default in the request's language.
  * A template reads `data` as `it`, and has every helper in scope.
  */
 export function createPageSender() {
@@ -35,8 +43,8 @@ export function createPageSender() {
     functionHeader: `const {${Object.keys(helpersByLanguage.en)}} = it.helpers;`,
   });
 
-  return function sendPage(response, templateName, data = {}) {
-    const language = getRequestLanguage(response.req);
+  return function sendPage(response, templateName, data = {}, preferredLanguage = null) {
+    const language = preferredLanguage ?? getRequestLanguage(response.req);
     const html = eta.render(templateName, {...data, helpers: helpersByLanguage[language]});
     response.vary('Accept-Language').set('Content-Language', language).send(html);
   };

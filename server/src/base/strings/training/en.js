@@ -37,9 +37,10 @@ export const trainingEn = {
   'read.formTitle': 'Your acknowledgement',
   'read.statement': 'I, {name}, have read and understood revision {revision} of {documentNumber}, and will follow it.',
   'read.acknowledge': 'Acknowledge',
-  'read.doneText': 'You acknowledged revision {revision} on {date}.',
-  'read.staleRevision':
-    'The procedure changed while you were reading, so nothing was recorded. Please read this revision.',
+  'read.failed': 'Your acknowledgement was not saved. Check your connection and try again.',
+  'read.noScript': 'Turn on JavaScript in your browser to acknowledge.',
+  'read.reload': 'Read the new revision',
+  'read.staleRevision': 'The procedure changed while you were reading, so nothing was recorded.',
   'read.paused': 'Acknowledgements are paused. You can still read the steps. Please tell your manager.',
 
   'observed.title': 'Show your manager',

@@ -37,8 +37,10 @@ export const trainingEs = {
   'read.formTitle': 'Tu confirmación',
   'read.statement': 'Yo, {name}, he leído y entendido la revisión {revision} de {documentNumber}, y la seguiré.',
   'read.acknowledge': 'Confirmar',
-  'read.doneText': 'Confirmaste la revisión {revision} el {date}.',
-  'read.staleRevision': 'El procedimiento cambió mientras leías, así que no se registró nada. Lee esta revisión.',
+  'read.failed': 'Tu confirmación no se guardó. Comprueba la conexión e inténtalo de nuevo.',
+  'read.noScript': 'Activa JavaScript en tu navegador para confirmar.',
+  'read.reload': 'Leer la nueva revisión',
+  'read.staleRevision': 'El procedimiento cambió mientras leías, así que no se registró nada.',
   'read.paused': 'Las confirmaciones están en pausa. Puedes seguir leyendo los pasos. Avisa a tu responsable.',
 
   'observed.title': 'Muéstraselo a tu responsable',

@@ -18,7 +18,7 @@ export const trainingFr = {
   'training.expired': 'Votre qualification a expiré. Refaites la procédure pour la renouveler.',
 
   'personal.title': 'Votre formation',
-  'personal.progress': '{count} sur {total} {count, plural, one {terminée} other {terminées}}',
+  'personal.progress': 'Terminées : {count} sur {total}',
   'personal.toDo': 'À faire',
   'personal.waiting': 'Chez votre responsable',
   'personal.done': 'Terminées',
@@ -39,9 +39,10 @@ export const trainingFr = {
   'read.statement':
     'Moi, {name}, j’ai lu et compris la révision {revision} de {documentNumber}, et je m’engage à la suivre.',
   'read.acknowledge': 'Confirmer',
-  'read.doneText': 'Vous avez confirmé la révision {revision} le {date}.',
-  'read.staleRevision':
-    'La procédure a changé pendant votre lecture : rien n’a été enregistré. Merci de lire cette révision.',
+  'read.failed': 'Votre confirmation n’a pas été enregistrée. Vérifiez votre connexion et réessayez.',
+  'read.noScript': 'Activez JavaScript dans votre navigateur pour confirmer.',
+  'read.reload': 'Lire la nouvelle révision',
+  'read.staleRevision': 'La procédure a changé pendant votre lecture. Rien n’a été enregistré.',
   'read.paused': 'Les confirmations sont suspendues. Vous pouvez toujours lire les étapes. Prévenez votre responsable.',
 
   'observed.title': 'Montrez-le à votre responsable',

@@ -20,6 +20,11 @@ function selectMatchingCells(knex, {status, today}) {
   return query;
 }
 
+/** `exists` lets PostgreSQL read all matching cells first. This form is checked row by row, until the page is full. */
+function filterByMatch(query, cells) {
+  query.whereRaw('? is not null', [cells.select('sopId').limit(1)]);
+}
+
 function filterByGroup(query, groupId) {
   if (groupId) {
     query.whereRaw('trainee_id in (select trainee_id from group_members where group_id = ?)', [groupId]);
@@ -30,7 +35,7 @@ function fetchColumns(knex, workspaceId, filters, page) {
   const cells = selectMatchingCells(knex, filters).whereRaw('sop_id = sops.id').modify(filterByGroup, filters.groupId);
   const query = knex('sops')
     .where({workspaceId, archivedAt: null})
-    .whereExists(cells)
+    .modify(filterByMatch, cells)
     .select('id', 'title', 'documentNumber', 'sequence');
   return fetchPage(query, page, {columns: ['sequence'], order: 'asc'});
 }
@@ -42,7 +47,7 @@ function fetchRows(knex, workspaceId, filters, sopIds, page) {
     .modify(filterTrainees, filters)
     .select('id as traineeId', 'name', 'assignedCount', 'qualifiedCount', 'cells', 'sortKey');
   if (filters.status) {
-    query.whereExists(selectMatchingCells(knex, filters).whereRaw('trainee_id = trainees.id'));
+    filterByMatch(query, selectMatchingCells(knex, filters).whereRaw('trainee_id = trainees.id'));
   }
   return fetchPage(query, page, TRAINEE_SORT_KEY);
 }

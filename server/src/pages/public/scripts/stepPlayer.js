@@ -55,7 +55,7 @@ export function createStepPlayer(dialog, renewUrl) {
       moveBy(1);
     } else {
       stepIndex = 0;
-      dialog.close();
+      dialog.close('finished');
     }
   }
 

@@ -1,6 +1,7 @@
 /* An attempt that this page is sending is shown by its upload card, and a retake waits for the pending result. */
 #invite:not([data-state='idle']) .attempt[data-status='uploading'],
 #invite:has(.attempt[data-status='processing']) #start,
+#reopened:not(:has(.banner)),
 #attempts:not(:has(.attempt)) {
   display: none;
 }

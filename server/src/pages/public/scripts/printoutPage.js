@@ -1,0 +1,3 @@
+import {bindActions} from './dom.js';
+
+bindActions(document, {print: () => window.print()});
