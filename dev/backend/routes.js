@@ -121,7 +121,7 @@ export function createUploadRoutes({sops, attempts, uploads}) {
   function completeParent({kind, parentId}) {
     const parent = (kind === 'sop' ? sops : attempts).get(parentId);
     attempts.forEach((attempt) => (attempt.isCurrent &&= attempt.assessmentId !== parent.assessmentId));
-    Object.assign(parent, kind === 'sop' ? createGeneratedFields() : createScoredFields(parent));
+    Object.assign(parent, kind === 'sop' ? createGeneratedFields(parent.revision + 1) : createScoredFields(parent));
   }
 
   return {
@@ -136,6 +136,14 @@ export function createUploadRoutes({sops, attempts, uploads}) {
       sops.delete(parentId);
       return NO_CONTENT;
     },
+    'POST /sops/:id/replacements': withRecord(sops, (sop, {body}) => {
+      uploads.set(body.id, uploads.get(body.id) ?? {...body, kind: 'sop', parentId: sop.id, offset: 0});
+      return {status: 201, body: describeUpload(uploads.get(body.id))};
+    }),
+    'DELETE /uploads/:id': withRecord(uploads, ({id}) => {
+      uploads.delete(id);
+      return NO_CONTENT;
+    }),
     'GET /uploads/:id': withRecord(uploads, (upload) => ({body: describeUpload(upload)})),
     'PUT /uploads/:id': withRecord(uploads, (upload, {headers, body}) => {
       if (Number(headers['Upload-Offset']) !== upload.offset) {

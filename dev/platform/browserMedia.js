@@ -51,6 +51,25 @@ export function createBrowserCamera({store, sampleVideos}) {
   return {Preview, chooseVideo};
 }
 
+/** Picks videos with the browser's file dialog. */
+export function createBrowserPicker({store}) {
+  const createPickedVideo = (file) => ({
+    fileName: file.name,
+    extension: 'mp4',
+    moveTo: async (name) => store.set(name, new Uint8Array(await file.arrayBuffer())),
+  });
+  return {
+    pickVideos: ({maxCount}) =>
+      new Promise((resolve) => {
+        const attributes = {type: 'file', accept: 'video/*', multiple: maxCount > 1};
+        const input = Object.assign(document.createElement('input'), attributes);
+        input.addEventListener('change', () => resolve([...input.files].map(createPickedVideo)));
+        input.addEventListener('cancel', () => resolve([]));
+        input.click();
+      }),
+  };
+}
+
 function waitForEvent(video, eventName) {
   return new Promise((resolve, reject) => {
     video.addEventListener(eventName, resolve, {once: true});

@@ -1,7 +1,7 @@
 /* eslint-env browser */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {del, get, keys, set} from 'idb-keyval';
-import {createBrowserCamera, createBrowserCompressor} from './browserMedia';
+import {createBrowserCamera, createBrowserCompressor, createBrowserPicker} from './browserMedia';
 import {createCommonServices, createSimulatedBackground} from './createCommonServices';
 import {createStoredFiles, sendWithFetch} from './createStoredFiles';
 import {listSampleVideos} from './listSampleVideos';
@@ -39,6 +39,7 @@ export function createBrowserPlatform({sendRequest = sendWithFetch} = {}) {
     background: createSimulatedBackground({files, suspendsApp: parameters.get('system') === 'ios'}),
     camera: {Preview, fileExtension: 'mp4'},
     compressor: createBrowserCompressor({store}),
+    videoPicker: createBrowserPicker({store}),
     connectivity: {subscribe: subscribeToConnectivity},
     device: {getLanguageTag: () => navigator.language},
     cameraRoll: {

@@ -55,6 +55,7 @@ export function createMemoryPlatform({sendRequest = sendWithFetch, initialUrl, l
   const bytesByName = new Map();
   const onlineEmitter = createEmitter();
   const files = createStoredFiles({store: bytesByName, sendRequest, createUri: (name) => `memory://${name}`});
+  const chosenVideos = [];
   let isOnline = true;
 
   return {
@@ -69,6 +70,14 @@ export function createMemoryPlatform({sendRequest = sendWithFetch, initialUrl, l
     background: createSimulatedBackground({files}),
     camera: createMemoryCamera(bytesByName),
     compressor: createMemoryCompressor(bytesByName),
+    videoPicker: {
+      pickVideos: async () =>
+        chosenVideos.splice(0).map(({fileName, bytes}) => ({
+          fileName,
+          extension: 'mp4',
+          moveTo: (name) => files.writeBytes(name, bytes),
+        })),
+    },
     connectivity: {
       subscribe(listener) {
         listener(isOnline);
@@ -80,6 +89,8 @@ export function createMemoryPlatform({sendRequest = sendWithFetch, initialUrl, l
       ...controls,
       writeFile: (name, bytes) => bytesByName.set(name, bytes),
       readFile: (name) => bytesByName.get(name),
+      /** Sets the `{fileName, bytes}` that the next picker returns. */
+      chooseVideos: (videos) => chosenVideos.push(...videos),
       setOnline(value) {
         isOnline = value;
         onlineEmitter.emit(value);

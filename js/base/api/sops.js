@@ -51,6 +51,16 @@ export async function regenerateSop(api, sopId) {
   return (await api.post(`/sops/${sopId}/regenerate`)).data;
 }
 
+/** @returns {Promise<import('./schema').Outline>} */
+export async function previewOutline(api, outline) {
+  return (await api.post('/outlines/preview', {outline})).data;
+}
+
+/** @returns {Promise<Sop>} The SOP is processing until the outline's steps have their clips. */
+export async function applyOutline(api, sopId, outline) {
+  return (await api.post(`/sops/${sopId}/outline`, {outline})).data;
+}
+
 /** @returns {Promise<import('./schema').Frame[]>} */
 export async function fetchFrames(api, sopId) {
   return (await api.get(`/sops/${sopId}/frames`)).data.items;

@@ -38,9 +38,10 @@ export function createUploadApi({api, store, platform: {files, background}}) {
   return {
     /** Creates the SOP or attempt. For an attempt, the result has its `uploadToken`. */
     async createParent(upload) {
-      const {id, kind, ownerId, title, description, inviteToken, revision, markerSecs} = upload;
+      const {id, kind, ownerId, title, description, outline, inviteToken, revision, markerSecs} = upload;
       if (kind === 'sop') {
-        return (await api.post('/sops', {id, title, description, markerSecs}, {headers: getHeaders(upload)})).data;
+        const body = {id, title, description, markerSecs, outline: outline || undefined};
+        return (await api.post('/sops', body, {headers: getHeaders(upload)})).data;
       }
       // An attempt recorded while signed out must not join the account of whoever signs in next.
       const headers = ownerId === null ? {Authorization: false} : {};
@@ -50,14 +51,22 @@ export function createUploadApi({api, store, platform: {files, background}}) {
     /** Rejects with `video_exists` when the server already has the video. */
     async discardUpload(upload, signal) {
       const {id: parentId, kind} = upload;
-      await api.post('/uploads/discard', {kind, parentId}, {headers: getHeaders(upload), signal});
+      const options = {headers: getHeaders(upload), signal};
+      if (!upload.replacedSopId) {
+        await api.post('/uploads/discard', {kind, parentId}, options);
+      } else if (upload.file) {
+        await api.delete(`/uploads/${upload.file.uploadId}`, options);
+      }
     },
 
     /** @returns {Promise<RemoteUpload>} The existing upload when it has been created before. */
     async createUpload(upload, signal) {
-      const {id: parentId, kind, file} = upload;
-      const body = {id: file.uploadId, kind, parentId, sizeBytes: file.sizeBytes};
-      return (await api.post('/uploads', body, {headers: getHeaders(upload), signal})).data;
+      const {id: parentId, kind, file, replacedSopId, markerSecs} = upload;
+      const [url, fields] = replacedSopId
+        ? [`/sops/${replacedSopId}/replacements`, {markerSecs}]
+        : ['/uploads', {kind, parentId}];
+      const body = {id: file.uploadId, sizeBytes: file.sizeBytes, ...fields};
+      return (await api.post(url, body, {headers: getHeaders(upload), signal})).data;
     },
 
     /** @returns {Promise<RemoteUpload>} */

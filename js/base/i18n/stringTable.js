@@ -3,6 +3,7 @@ import auth from './strings/auth';
 import common from './strings/common';
 import errors from './strings/errors';
 import glasses from './strings/glasses';
+import imports from './strings/imports';
 import library from './strings/library';
 import plan from './strings/plan';
 import recording from './strings/recording';
@@ -17,6 +18,7 @@ const SECTIONS = {
   common,
   errors,
   glasses,
+  imports,
   library,
   plan,
   recording,

@@ -5,6 +5,7 @@ import NetInfo from '@react-native-community/netinfo';
 import * as firebase from '@react-native-firebase/app';
 import * as crashlyticsLibrary from '@react-native-firebase/crashlytics';
 import {File as ExpoFile} from 'expo-file-system';
+import {launchImageLibraryAsync} from 'expo-image-picker';
 import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
 import {AccessibilityInfo, AppState, Linking, Platform} from 'react-native';
 import BackgroundService from 'react-native-background-actions';
@@ -31,6 +32,7 @@ import {createLinks} from './links';
 import {createPdf} from './pdf';
 import {createPermissions} from './permissions';
 import {createShare} from './share';
+import {createVideoPicker} from './videoPicker';
 import {createWifi} from './wifi';
 
 /** Creates the phone's device services. This is the only module that imports libraries that need a phone. */
@@ -54,6 +56,7 @@ export function createNativePlatform({apiUrl}) {
     camera: createCamera({library: cameraLibrary, fileSystem, ...system}),
     compressor: createCompressor({library: compressorLibrary, fileSystem, files}),
     cameraRoll: createCameraRoll({CameraRoll, permissionsLibrary, fileSystem, ...system}),
+    videoPicker: createVideoPicker({launchImageLibraryAsync, fileSystem}),
     permissions: createPermissions({library: permissionsLibrary, ...system}),
     share: createShare({Share}),
     pdf: createPdf({generatePDF}),

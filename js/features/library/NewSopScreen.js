@@ -1,12 +1,13 @@
+import {useMutationState} from '@tanstack/react-query';
 import {View} from 'react-native';
 import {useUser} from '../../base/api/useUser';
 import {Icon, Row, Screen, Text, TitleBar} from '../../base/components';
-import {GlassesChoices} from '../glasses/GlassesChoices';
 import {useLocale} from '../../base/i18n';
 import {UpgradePrompt} from '../plan/UpgradePrompt';
 import {createStyles, RADIUS, SPACING} from '../../base/theme';
 import {useUsedSopCount} from '../uploads/useUploads';
-import {SourceCard} from '../recording/SourceCard';
+import {PICKING_KEY} from '../recording/PickerCard';
+import {VideoSources} from '../sops/VideoSources';
 
 const TARGET = {kind: 'sop'};
 const TIPS = [
@@ -15,11 +16,14 @@ const TIPS = [
   {icon: 'alert-outline', textKey: 'recording.tipCautions'},
 ];
 
-export function NewSopScreen({navigation}) {
+export function NewSopScreen() {
   const {getText} = useLocale();
   const styles = useStyles();
   const sopLimit = useUser()?.sopLimit ?? Infinity;
-  const isLimitReached = useUsedSopCount() >= sopLimit;
+  const freeSopCount = sopLimit - useUsedSopCount();
+  // Picked videos count against the limit at once, and their card must stay to show the outcome.
+  const isPicking = useMutationState({filters: {mutationKey: PICKING_KEY}}).some(({status}) => status !== 'idle');
+  const isLimitReached = freeSopCount <= 0 && !isPicking;
 
   return (
     <Screen header={<TitleBar isModal title={getText('recording.newSop')} />}>
@@ -28,13 +32,7 @@ export function NewSopScreen({navigation}) {
       ) : (
         <>
           <Text variant="heading">{getText('recording.sourceHeading')}</Text>
-          <SourceCard
-            icon="cellphone"
-            title={getText('recording.phoneTitle')}
-            description={getText('recording.phoneDescription')}
-            onPress={() => navigation.navigate('Recorder', {target: TARGET})}
-          />
-          <GlassesChoices target={TARGET} />
+          <VideoSources target={TARGET} maxCount={freeSopCount} />
           <View style={styles.tips}>
             <Text role="heading" variant="label" color="info">
               {getText('recording.tipsTitle')}

@@ -19,7 +19,7 @@ export function DraftScreen({draft, title, submitLabel, onSubmit, children}) {
   }
 
   async function discardDraft() {
-    if (await confirmDiscard()) {
+    if (await confirmDiscard({upload: draft})) {
       navigation.goBack();
       uploadQueue.removeUpload(draft.id).catch(platform.crashReports.recordError);
     }

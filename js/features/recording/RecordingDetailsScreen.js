@@ -19,5 +19,6 @@ export function RecordingDetailsScreen({route}) {
       </Screen>
     );
   }
-  return draft.kind === 'sop' ? <TitleForm draft={draft} /> : <SubmitConfirmation draft={draft} />;
+  const isNewSop = draft.kind === 'sop' && !draft.replacedSopId;
+  return isNewSop ? <TitleForm draft={draft} /> : <SubmitConfirmation draft={draft} />;
 }

@@ -4,9 +4,10 @@ import {FormField} from '../../base/components';
 import {useLocale} from '../../base/i18n';
 import {useServices} from '../../base/ServicesContext';
 import {DraftScreen} from './DraftScreen';
+import {TITLE_LENGTH} from './fileTitles';
+import {cleanOutline, OutlineField} from './OutlineField';
 import {useSubmitDraft} from './useSubmitDraft';
 
-const TITLE_LENGTH = {min: 3, max: 80};
 const DESCRIPTION_LENGTH = {min: 0, max: 2000};
 
 // The server stores no NUL, and pasted text can contain one.
@@ -23,7 +24,7 @@ export function TitleForm({draft}) {
   const {uploadQueue, platform} = useServices();
   const submitDraft = useSubmitDraft(draft);
   const {control, handleSubmit, subscribe} = useForm({
-    defaultValues: {title: draft.title, description: draft.description ?? ''},
+    defaultValues: {title: draft.title, description: draft.description ?? '', outline: draft.outline ?? ''},
   });
 
   useEffect(
@@ -36,8 +37,8 @@ export function TitleForm({draft}) {
     [subscribe, uploadQueue, platform, draft.id],
   );
 
-  const submitForm = handleSubmit(({title, description}) =>
-    submitDraft({title: cleanText(title), description: cleanText(description) || null}),
+  const submitForm = handleSubmit(({title, description, outline}) =>
+    submitDraft({title: cleanText(title), description: cleanText(description) || null, outline: cleanOutline(outline)}),
   );
 
   return (
@@ -55,6 +56,7 @@ export function TitleForm({draft}) {
         rules={{validate: (text) => hasLength(text, TITLE_LENGTH) || getText('recording.titleLength', TITLE_LENGTH)}}
         returnKeyType="done"
       />
+      <OutlineField control={control} />
       <FormField
         control={control}
         name="description"

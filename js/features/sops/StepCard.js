@@ -11,7 +11,16 @@ const MAX_SHORT_TITLE_LENGTH = 70;
 const MAX_SHORT_DETAIL_LENGTH = 50;
 
 /** A numbered step. `onPress` plays it, or only selects it if it has no time. `children` are buttons under it. */
-export function StepCard({step, index, onPress, isActive = false, isCached = false, isAuthor = false, children}) {
+export function StepCard({
+  step,
+  index,
+  onPress,
+  isActive = false,
+  isCached = false,
+  isAuthor = false,
+  isAiDraft,
+  children,
+}) {
   const styles = useStyles();
   const {getText} = useLocale();
   const isNarrow = useIsNarrow();
@@ -45,7 +54,7 @@ export function StepCard({step, index, onPress, isActive = false, isCached = fal
           <Column gap="xs" isFlexible style={styles.texts}>
             {isTitleShort && title}
             {isDetailShort && detail}
-            <StepFlags step={step} isAuthor={isAuthor} />
+            <StepFlags step={step} isAuthor={isAuthor} isAiDraft={isAiDraft} />
           </Column>
           {step.imageUrl || time ? (
             <Thumbnail

@@ -1,8 +1,16 @@
 import {Chip, Row} from '../../base/components';
 import {useLocale} from '../../base/i18n';
 
-/** The chips of a step. The wording flag is for the author, so it needs `isAuthor`. */
-export function StepFlags({step, isAuthor = false}) {
+/** In steps that a person wrote, only the clip can be in doubt. */
+function getReviewKey(step, isAiDraft) {
+  if (step.startSec === null) {
+    return 'imports.clipNotFound';
+  }
+  return isAiDraft ? 'sops.detail.checkWording' : 'imports.checkClip';
+}
+
+/** The chips of a step. The review flag is for the author, so it needs `isAuthor`. */
+export function StepFlags({step, isAuthor = false, isAiDraft = true}) {
   const {getText} = useLocale();
   const needsReview = isAuthor && step.needsReview;
   if (!step.isCritical && !needsReview) {
@@ -11,7 +19,7 @@ export function StepFlags({step, isAuthor = false}) {
   return (
     <Row gap="xs" isWrapping>
       {step.isCritical && <Chip label={getText('sops.detail.critical')} icon="alert-octagon-outline" tone="error" />}
-      {needsReview && <Chip label={getText('sops.detail.checkWording')} icon="help-circle-outline" tone="warning" />}
+      {needsReview && <Chip label={getText(getReviewKey(step, isAiDraft))} icon="help-circle-outline" tone="warning" />}
     </Row>
   );
 }

@@ -13,6 +13,8 @@ import {StepPlayerScreen} from './player/StepPlayerScreen';
 import {SopApprovalScreen} from './publishing/SopApprovalScreen';
 import {SopDocumentScreen} from './publishing/SopDocumentScreen';
 import {SopReturnScreen} from './publishing/SopReturnScreen';
+import {ReplaceVideoScreen} from './ReplaceVideoScreen';
+import {SopOutlineScreen} from './SopOutlineScreen';
 
 // iOS's swipe back would compete with the drag handles at the screen's edge, and with gloved taps in the player.
 const WITHOUT_SWIPE = {gestureEnabled: false};
@@ -28,6 +30,8 @@ export const routes = [
   {name: 'StepClip', component: StepClipScreen, options: WITHOUT_SWIPE},
   {name: 'StepAnnotation', component: StepAnnotationScreen, options: WITHOUT_SWIPE},
   {name: 'StepImage', component: StepImageScreen},
+  {name: 'SopOutline', component: SopOutlineScreen},
+  {name: 'ReplaceVideo', component: ReplaceVideoScreen},
   {name: 'SopHistory', component: SopHistoryScreen},
   {name: 'SopRevision', component: SopRevisionScreen},
   {name: 'SopApproval', component: SopApprovalScreen},

@@ -21,7 +21,9 @@ export function UploadCard({upload}) {
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   const {chipStatus, subtitle, fraction} = describeUpload(upload, progress, locale);
-  const title = upload.title.trim() || locale.getText('uploads.untitled');
+  const title = upload.replacedSopId
+    ? locale.getText('imports.newVideo', {title: upload.title})
+    : upload.title.trim() || locale.getText('uploads.untitled');
   const openDraft = () => navigation.navigate('RecordingDetails', {draftId: id});
   const openMenu = () => setIsMenuVisible(true);
 

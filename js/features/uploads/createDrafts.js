@@ -1,15 +1,17 @@
 import uuid from 'react-native-uuid';
-import {MIN_DURATION_SEC} from '../../base/limits';
+import {MAX_DURATION_SEC, MIN_DURATION_SEC} from '../../base/limits';
 import {getOriginalName, getThumbnailName} from './fileNames';
 
 // Several times the size of a recording of MIN_DURATION_SEC.
 const MAX_SHORT_VIDEO_BYTES = 10 * 1024 * 1024;
+// The server's tolerance above MAX_DURATION_SEC.
+const DURATION_TOLERANCE_SEC = 2;
 
 /** Creates uploads and takes them to the status `draft`. `getOwner()` returns the current `ownerId` and `workspaceId`. */
-export function createDrafts({repository, platform: {files, compressor, camera}, getOwner}) {
+export function createDrafts({repository, platform: {files, compressor, camera, crashReports}, getOwner}) {
   /** Persists a draft before its first frame is recorded. Returns its `id` and the `fileName` to record to. */
   async function createDraft({target, markerSecs = [], extension = camera.fileExtension}) {
-    const {kind, title = '', assessmentId, inviteToken, revision} = target;
+    const {kind, title = '', replacedSopId, assessmentId, inviteToken, revision} = target;
     const {ownerId, workspaceId} = getOwner();
     const id = uuid.v4();
     const originalName = getOriginalName(id, extension);
@@ -21,6 +23,7 @@ export function createDrafts({repository, platform: {files, compressor, camera},
       createdAt: new Date().toISOString(),
       originalName,
       title,
+      replacedSopId,
       assessmentId,
       inviteToken,
       revision,
@@ -74,6 +77,26 @@ export function createDrafts({repository, platform: {files, compressor, camera},
     return id;
   }
 
+  /**
+   * Makes a draft of a PickedVideo (js/base/platform/videoPicker.js).
+   * @returns {Promise<{id: string} | {errorCode: 'video_too_short' | 'video_too_long' | 'copy_failed'}>}
+   */
+  async function importPickedVideo({target, video}) {
+    const {id, fileName} = await createDraft({target, extension: video.extension});
+    const refuseVideo = (errorCode) => repository.removeUpload(id).then(() => ({errorCode}));
+    try {
+      await video.moveTo(fileName);
+    } catch (error) {
+      crashReports.recordError(error);
+      return refuseVideo('copy_failed');
+    }
+    if (!(await finishDraft(id, {endReason: 'picked'}))) {
+      return {errorCode: 'video_too_short'};
+    }
+    const isTooLong = repository.getUpload(id).durationSec > MAX_DURATION_SEC + DURATION_TOLERANCE_SEC;
+    return isTooLong ? refuseVideo('video_too_long') : {id};
+  }
+
   /** Finishes the recordings that were running when the process ended. Returns the drafts that predate this launch. */
   async function recoverDrafts() {
     const uploads = [...repository.listUploads(), ...(await repository.reconcileDirectories())];
@@ -83,5 +106,5 @@ export function createDrafts({repository, platform: {files, compressor, camera},
     return uploads.map(({id}) => repository.getUpload(id)).filter((upload) => upload?.status === 'draft');
   }
 
-  return {createDraft, finishDraft, importDraft, recoverDrafts};
+  return {createDraft, finishDraft, importDraft, importPickedVideo, recoverDrafts};
 }

@@ -12,6 +12,9 @@ export function createSender({repository, uploadApi, platform: {files, backgroun
 
   /** Not abortable: a Discard must not reach the server before the SOP or attempt that it undoes. */
   async function createParent(upload) {
+    if (upload.replacedSopId) {
+      return {type: 'parentCreated'};
+    }
     try {
       const {uploadToken} = await uploadApi.createParent(upload);
       refreshQueries();
@@ -38,7 +41,8 @@ export function createSender({repository, uploadApi, platform: {files, backgroun
         throw error;
       }
       if (upload.kind === 'sop') {
-        throw new UploadFailure('sop_deleted', `SOP ${id} was not found`);
+        const code = upload.replacedSopId ? 'replaced_sop_deleted' : 'sop_deleted';
+        throw new UploadFailure(code, `SOP ${upload.replacedSopId ?? id} was not found`);
       }
       // The upload token has ended with its invite link. Repeating the attempt's creation returns a new one.
       await repository.dispatchEvent(id, await createParent(upload));
@@ -108,6 +112,10 @@ export function createSender({repository, uploadApi, platform: {files, backgroun
         reopenAfter(error, {id, offset, signal}),
       );
       onChunkStored();
+    }
+    // An SOP that is ready is not polled, so it would not show that its new video is processing.
+    if (upload.replacedSopId) {
+      refreshQueries();
     }
     return getEvent(upload, remote);
   }

@@ -36,11 +36,11 @@ export function createUploadQueue({store, api, platform, queryClient, getLocale,
   const listAvailableUploads = () =>
     repository.listUploads().filter((upload) => isAvailableTo(upload, getOwner().ownerId));
 
-  function onDiscardRefused({id, kind}) {
-    if (kind === 'sop') {
+  function onDiscardRefused({id, kind, replacedSopId}) {
+    if (kind === 'sop' && !replacedSopId) {
       store.dispatch(uploadActions.addKeptSopId(id));
     } else {
-      showMessage(getLocale().getText('uploads.alreadySent.attempt'));
+      showMessage(getLocale().getText(`uploads.alreadySent.${replacedSopId ? 'replacement' : 'attempt'}`));
     }
   }
 
@@ -115,16 +115,16 @@ export function createUploadQueue({store, api, platform, queryClient, getLocale,
     await Promise.all(uploads.map(({id}) => repository.removeUpload(id)));
   }
 
-  /** Sends a refused recording to the selected workspace. It needs a new id: the old one may be in use in the other. */
+  /** Sends a refused recording to the selected workspace as a new SOP. It needs a new id: the old one may be in use in the other. */
   async function moveToSelectedWorkspace(id) {
-    const {status, title, description, originalName, durationSec, markerSecs} = repository.getUpload(id) ?? {};
+    const {status, title, description, outline, originalName, durationSec, markerSecs} = repository.getUpload(id) ?? {};
     if (status !== 'failed') {
       return;
     }
     await repository.dispatchEvent(id, {type: 'moveStarted'});
     const target = {kind: 'sop', title};
     const newId = await drafts.importDraft({target, sourceName: originalName, durationSec, markerSecs});
-    await submitDraft(newId, {description});
+    await submitDraft(newId, {description, outline});
     await repository.removeUpload(id);
   }
 

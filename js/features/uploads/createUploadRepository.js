@@ -13,6 +13,7 @@ const IDENTITY_FIELDS = [
   'createdAt',
   'originalName',
   'title',
+  'replacedSopId',
   'assessmentId',
   'inviteToken',
   'revision',

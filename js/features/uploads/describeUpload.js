@@ -5,6 +5,7 @@ const FAILURE_KEYS = {
   file_missing: 'uploads.fileMissing',
   compression_failed: 'uploads.compressionFailed',
   sop_deleted: 'uploads.sopDeleted',
+  replaced_sop_deleted: 'imports.replacedSopDeleted',
   invite_unavailable: 'uploads.inviteUnavailable',
   not_a_member: 'uploads.notAMember',
 };

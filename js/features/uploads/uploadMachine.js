@@ -10,12 +10,14 @@
  * @property {string} originalName The recorded file, which is kept until the server has stored a video.
  * @property {string} title
  * @property {string} [description]
+ * @property {string} [outline] The author's written steps, as pasted.
+ * @property {string} [replacedSopId] The SOP whose video this one replaces. The upload then creates no parent.
  * @property {string} [assessmentId]
  * @property {string} [inviteToken]
  * @property {number} [revision]
  * @property {number[]} markerSecs
  * @property {number | null} durationSec Null when the phone cannot read the video.
- * @property {'stopped' | 'limit' | 'interrupted' | 'battery_low' | 'storage_full'} [endReason]
+ * @property {'stopped' | 'limit' | 'interrupted' | 'battery_low' | 'storage_full' | 'picked'} [endReason]
  * @property {boolean} [hasThumbnail]
  * @property {number} [unfinishedCompressionCount] Compressions in a row during which the process ended.
  * @property {{name: string, sizeBytes: number, uploadId: string} | null} [file] The file chosen for sending.

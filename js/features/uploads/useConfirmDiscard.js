@@ -5,10 +5,10 @@ import {useLocale} from '../../base/i18n';
 export function useConfirmDiscard() {
   const confirmAction = useConfirm();
   const {getText} = useLocale();
-  return ({cancelLabel = getText('recording.keep')} = {}) =>
+  return ({upload, cancelLabel = getText('recording.keep')} = {}) =>
     confirmAction({
       title: getText('recording.discardTitle'),
-      message: getText('recording.discardMessage'),
+      message: getText(upload?.endReason === 'picked' ? 'imports.discardMessage' : 'recording.discardMessage'),
       confirmLabel: getText('recording.deleteVideo'),
       cancelLabel,
       isDestructive: true,

@@ -24,15 +24,18 @@ export function useUploadActions(upload) {
   }
 
   async function discardUpload() {
-    if (await confirmDiscard()) {
+    if (await confirmDiscard({upload})) {
       uploadQueue.discardUpload(upload).catch(recordError);
     }
   }
 
   function getRemedy() {
+    const sendAsNewSop = () => uploadQueue.moveToSelectedWorkspace(id).catch(recordError);
     if (errorCode === 'not_a_member') {
-      const onPress = () => uploadQueue.moveToSelectedWorkspace(id).catch(recordError);
-      return {icon: 'folder-move-outline', label: getText('uploads.sendToThisWorkspace'), onPress};
+      return {icon: 'folder-move-outline', label: getText('uploads.sendToThisWorkspace'), onPress: sendAsNewSop};
+    }
+    if (errorCode === 'replaced_sop_deleted') {
+      return {icon: 'plus', label: getText('imports.createNewSop'), onPress: sendAsNewSop};
     }
     if (errorCode === 'sop_limit_reached') {
       return {icon: 'star-outline', label: getText('uploads.upgrade'), onPress: () => navigation.navigate('Upgrade')};
@@ -45,11 +48,12 @@ export function useUploadActions(upload) {
   return {
     remedy: getRemedy(),
     retry: status === 'failed' && {icon: 'refresh', label: getText('common.retry'), onPress: retryUpload},
-    save: errorCode !== 'file_missing' && {
-      icon: 'download-outline',
-      label: getText('uploads.saveToCameraRoll'),
-      onPress: saveToCameraRoll,
-    },
+    save: errorCode !== 'file_missing' &&
+      upload.endReason !== 'picked' && {
+        icon: 'download-outline',
+        label: getText('uploads.saveToCameraRoll'),
+        onPress: saveToCameraRoll,
+      },
     discard: {icon: 'delete-outline', label: getText('common.discard'), onPress: discardUpload, isDestructive: true},
   };
 }

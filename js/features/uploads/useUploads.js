@@ -42,6 +42,9 @@ export function useUploads({kind, inviteToken} = {}) {
 
 /** Whether the server's `row` is ahead of `upload`. The phone keeps its copy until the video has been converted. */
 function isSuperseded(upload, row) {
+  if (upload.replacedSopId) {
+    return isQueued(upload) && !isTransferring(upload);
+  }
   const hasVideo = row && row.status !== 'uploading' && (row.status !== 'failed' || !isTransferring(upload));
   return isQueued(upload) && Boolean(hasVideo);
 }
@@ -77,10 +80,17 @@ export function useInviteUploads(inviteToken, {data: invite, isSuccess, isFetche
   return useMergedUploads(invite?.attempts ?? [], {kind: 'attempt', inviteToken});
 }
 
+/** The new video of an SOP, until the server has received it or the user has discarded it. */
+export function useReplacementUpload(sopId) {
+  return useUploads({kind: 'sop'}).find((upload) => upload.replacedSopId === sopId && !isSuperseded(upload));
+}
+
 /** The workspace's SOPs on the server, plus the recordings that will become one as far as the plan has room. */
 export function useUsedSopCount() {
   const {sopCount = 0, sopLimit} = useUser() ?? {};
-  const localCount = useUploads({kind: 'sop'}).filter(({status}) => UNCREATED_STATUSES.includes(status)).length;
+  const localCount = useUploads({kind: 'sop'}).filter(
+    ({status, replacedSopId}) => UNCREATED_STATUSES.includes(status) && !replacedSopId,
+  ).length;
   return Math.max(sopCount, Math.min(sopCount + localCount, sopLimit ?? Infinity));
 }
 

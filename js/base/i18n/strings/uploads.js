@@ -34,6 +34,7 @@ export default {
       keep: 'Keep the SOP',
     },
     alreadySent: {
+      replacement: 'That video had already been uploaded. To go back, restore the earlier revision from History.',
       sop: 'That video had already been uploaded, so its SOP was kept. Open it to delete it.',
       attempt: 'That video had already been sent, so your attempt was kept.',
     },
@@ -74,6 +75,8 @@ export default {
       keep: 'Garder la procédure',
     },
     alreadySent: {
+      replacement:
+        'Cette vidéo était déjà envoyée. Pour revenir en arrière, restaurez la version précédente dans l’historique.',
       sop: 'Cette vidéo était déjà envoyée : sa procédure est conservée. Ouvrez-la pour la supprimer.',
       attempt: 'Cette vidéo était déjà envoyée : votre tentative est conservée.',
     },
@@ -113,6 +116,7 @@ export default {
       keep: 'Conservar el procedimiento',
     },
     alreadySent: {
+      replacement: 'Ese vídeo ya se había subido. Para volver atrás, restaura la versión anterior desde el historial.',
       sop: 'Ese vídeo ya se había subido, así que se conserva su procedimiento. Ábrelo para eliminarlo.',
       attempt: 'Ese vídeo ya se había enviado, así que se conserva tu intento.',
     },

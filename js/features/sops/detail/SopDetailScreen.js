@@ -99,7 +99,12 @@ function SopDetail({sop, onRefreshUrl, navigation}) {
         {hasSteps ? (
           <>
             <SopNotice sop={sop} onRetry={actions.retryGeneration} />
-            <StepList steps={sop.steps} playback={playback} openEditor={isInUse ? openEditor : null} />
+            <StepList
+              steps={sop.steps}
+              isAiDraft={sop.isAiDraft}
+              playback={playback}
+              openEditor={isInUse ? openEditor : null}
+            />
             {assessmentAction && <Button variant="tonal" {...assessmentAction} />}
             <DocumentSection sop={sop} />
           </>

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {MenuSheet} from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
+import {useReplacementUpload} from '../../uploads/useUploads';
 import {useHasPermission} from '../../workspaces/useWorkspace';
 import {getPublicationMethod, hasUnwrittenSteps} from '../publishing/publication';
 
@@ -11,6 +12,7 @@ export function SopMenu({isVisible, onClose, sop, actions, assessmentAction, onP
   const hasSteps = sop.steps.length > 0;
   const canArchive = useHasPermission('archiveSops') && hasSteps;
   const canChange = hasSteps && sop.status !== 'processing' && !sop.archivedAt;
+  const canReplace = !useReplacementUpload(sop.id) && canChange;
   const isPublishable = canChange && sop.publishingState === 'draft' && !hasUnwrittenSteps(sop);
   const publication = getPublicationMethod(sop.canPublish);
   const items = [
@@ -21,6 +23,11 @@ export function SopMenu({isVisible, onClose, sop, actions, assessmentAction, onP
       label: getText('sops.history.title'),
       icon: 'history',
       onPress: () => navigation.navigate('SopHistory', {sopId: sop.id}),
+    },
+    canReplace && {
+      label: getText('imports.replaceVideo'),
+      icon: 'video-switch-outline',
+      onPress: () => navigation.navigate('ReplaceVideo', {sopId: sop.id, title: sop.title}),
     },
     canChange && {label: getText('sops.detail.regenerate'), icon: 'creation', onPress: actions.confirmRegeneration},
     canArchive &&

@@ -1,6 +1,9 @@
+import {useNavigation} from '@react-navigation/native';
 import {useIsOffline} from '../../../base/api/connectionSlice';
 import {Banner} from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
+import {UploadCard} from '../../uploads/UploadCard';
+import {useReplacementUpload} from '../../uploads/useUploads';
 import {ReturnNotice} from '../history/RevisionContent';
 import {hasUnwrittenSteps} from '../publishing/publication';
 import {ProcessingCard} from './ProcessingCard';
@@ -15,6 +18,11 @@ const NARRATION_KEYS = {
 export function SopNotice({sop, onRetry}) {
   const {getText, getErrorText} = useLocale();
   const isOffline = useIsOffline();
+  const navigation = useNavigation();
+  const replacement = useReplacementUpload(sop.id);
+  if (replacement) {
+    return <UploadCard upload={replacement} />;
+  }
   if (isOffline) {
     return (
       <Banner
@@ -46,5 +54,11 @@ export function SopNotice({sop, onRetry}) {
     return <ReturnNotice revision={sop.latest} />;
   }
   const narrationKey = hasUnwrittenSteps(sop) && NARRATION_KEYS[sop.narrationStatus];
-  return narrationKey ? <Banner tone="neutral" icon="microphone-off" message={getText(narrationKey)} /> : null;
+  const action = {
+    label: getText('imports.pasteSteps'),
+    onPress: () => navigation.navigate('SopOutline', {sopId: sop.id}),
+  };
+  return narrationKey ? (
+    <Banner tone="neutral" icon="microphone-off" message={getText(narrationKey)} action={action} />
+  ) : null;
 }

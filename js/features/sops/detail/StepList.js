@@ -7,14 +7,21 @@ import {SPACING} from '../../../base/theme';
 import {StepCard} from '../StepCard';
 
 /** `openEditor` is null when the steps cannot be edited. */
-export function StepList({steps, playback, openEditor}) {
+export function StepList({steps, isAiDraft, playback, openEditor}) {
   return steps.map((step, index) => (
-    <PlayableStep key={step.id} step={step} index={index} playback={playback} openEditor={openEditor} />
+    <PlayableStep
+      key={step.id}
+      step={step}
+      index={index}
+      isAiDraft={isAiDraft}
+      playback={playback}
+      openEditor={openEditor}
+    />
   ));
 }
 
 /** A step that seeks the video, is outlined while it plays, and then offers its editor. */
-function PlayableStep({step, index, playback, openEditor}) {
+function PlayableStep({step, index, isAiDraft, playback, openEditor}) {
   const {getText} = useLocale();
   const isActive = usePlaybackState(
     playback,
@@ -31,7 +38,7 @@ function PlayableStep({step, index, playback, openEditor}) {
   }
 
   return (
-    <StepCard step={step} index={index} isActive={isActive} isCached isAuthor onPress={playStep}>
+    <StepCard step={step} index={index} isActive={isActive} isCached isAuthor isAiDraft={isAiDraft} onPress={playStep}>
       {wasPressed && openEditor && (
         <Button
           label={getText('sops.detail.editStep')}

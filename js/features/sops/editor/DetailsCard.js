@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {Card, ListRow} from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
 
-/** The rows that open what `content` holds besides its steps. */
+/** The rows that open what `content` holds besides its steps, and the screen for pasting steps. */
 export function DetailsCard({sopId, content: {title, transcript}, style}) {
   const navigation = useNavigation();
   const {getText} = useLocale();
@@ -22,6 +22,11 @@ export function DetailsCard({sopId, content: {title, transcript}, style}) {
           onPress={() => navigation.navigate('SopCaptions', {sopId})}
         />
       )}
+      <ListRow
+        icon="content-paste"
+        label={getText('imports.pasteSteps')}
+        onPress={() => navigation.navigate('SopOutline', {sopId})}
+      />
     </Card>
   );
 }

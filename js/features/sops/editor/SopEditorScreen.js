@@ -4,6 +4,7 @@ import ReorderableList from 'react-native-reorderable-list';
 import {Button, Column, EmptyState, Screen, Text} from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
 import {SPACING} from '../../../base/theme';
+import {useSop} from '../useSop';
 import {createStep} from './content';
 import {DetailsCard} from './DetailsCard';
 import {insertStep, moveStep, undoEdit} from './draftsSlice';
@@ -25,6 +26,7 @@ export function SopEditorScreen({navigation, route}) {
   const {sopId} = route.params;
   const {getText} = useLocale();
   const {draft, editDraft} = useDraft(sopId);
+  const isAiDraft = useSop(sopId).data?.isAiDraft;
   const saving = useSaveDraft(sopId);
   const [menuStepId, setMenuStepId] = useState(null);
   const openStep = useCallback((stepId) => navigation.navigate('StepEditor', {sopId, stepId}), [navigation, sopId]);
@@ -41,7 +43,16 @@ export function SopEditorScreen({navigation, route}) {
 
   function renderStep({item, index}) {
     const isInvalid = draft.isValidated && hasErrors(validateStep(item));
-    return <StepRow step={item} index={index} isInvalid={isInvalid} onOpen={openStep} onOpenMenu={setMenuStepId} />;
+    return (
+      <StepRow
+        step={item}
+        index={index}
+        isInvalid={isInvalid}
+        isAiDraft={isAiDraft}
+        onOpen={openStep}
+        onOpenMenu={setMenuStepId}
+      />
+    );
   }
 
   const addButton = (

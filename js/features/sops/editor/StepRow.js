@@ -9,7 +9,7 @@ import {StepFlags} from '../StepFlags';
 import {getWrittenTitle} from './placeholderTitle';
 
 /** A draggable row. Its callbacks take the step's id, so that they stay the same between renders. */
-export const StepRow = memo(({step, index, isInvalid, onOpen, onOpenMenu}) => {
+export const StepRow = memo(({step, index, isInvalid, isAiDraft, onOpen, onOpenMenu}) => {
   const styles = useStyles();
   const {getText} = useLocale();
   const startDrag = useReorderableDrag();
@@ -38,7 +38,7 @@ export const StepRow = memo(({step, index, isInvalid, onOpen, onOpenMenu}) => {
             {getText('sops.editor.stepNumber', {number})}
             {clip && ` · ${formatClip(clip)}`}
           </Text>
-          <StepFlags step={step} isAuthor />
+          <StepFlags step={step} isAuthor isAiDraft={isAiDraft} />
         </Column>
       </Touchable>
       <IconButton

@@ -35,7 +35,7 @@ export function RevisionContent({current, previous}) {
       {current.purpose ? <Text>{current.purpose}</Text> : null}
       <ToolChips tools={current.tools} />
       {current.steps.map((step, index) => (
-        <StepCard key={step.id} step={step} index={index} isAuthor />
+        <StepCard key={step.id} step={step} index={index} isAuthor isAiDraft={current.isAiDraft} />
       ))}
     </>
   );

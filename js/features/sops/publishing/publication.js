@@ -26,7 +26,7 @@ export function listFlaggedIds(steps) {
   return steps.filter((step) => step.needsReview).map((step) => step.id);
 }
 
-/** Without understood narration, a flagged step has no words of its own yet. */
-export function hasUnwrittenSteps({narrationStatus, steps}) {
-  return narrationStatus !== 'understood' && steps.some((step) => step.needsReview);
+/** Without understood narration, a flagged step of an AI draft has no words of its own yet. */
+export function hasUnwrittenSteps({isAiDraft, narrationStatus, steps}) {
+  return isAiDraft && narrationStatus !== 'understood' && steps.some((step) => step.needsReview);
 }

@@ -110,7 +110,7 @@ export const CheckCard = memo((props) => {
         {isExpanded && (
           <Row isWrapping style={styles.footer}>
             <Column>
-              <StepFlags step={step} isAuthor />
+              <StepFlags step={step} isAuthor isAiDraft={sop?.isAiDraft} />
             </Column>
             {step.needsReview && !hasPlaceholderTitle(step) ? (
               <Button
