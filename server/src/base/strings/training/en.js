@@ -11,7 +11,7 @@ export const trainingEn = {
   'outcome.acknowledged': 'Acknowledged',
 
   'training.due': 'Due {date}',
-  'training.overdue': 'Overdue since {date}',
+  'training.overdue': 'Overdue · due {date}',
   'training.validUntil': 'Valid until {date}',
   'training.score': 'Score {score}',
   'training.retraining_required': 'This procedure has changed since you last did it. Please go through it again.',

@@ -11,7 +11,7 @@ export const trainingEs = {
   'outcome.acknowledged': 'Lectura confirmada',
 
   'training.due': 'Para el {date}',
-  'training.overdue': 'Con retraso desde el {date}',
+  'training.overdue': 'Venció el {date}',
   'training.validUntil': 'Válida hasta el {date}',
   'training.score': 'Puntuación: {score}',
   'training.retraining_required': 'Este procedimiento ha cambiado desde tu última formación. Hazla de nuevo.',

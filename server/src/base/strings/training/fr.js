@@ -11,7 +11,7 @@ export const trainingFr = {
   'outcome.acknowledged': 'Lecture confirmée',
 
   'training.due': 'Pour le {date}',
-  'training.overdue': 'En retard depuis le {date}',
+  'training.overdue': 'En retard · prévu le {date}',
   'training.validUntil': 'Valable jusqu’au {date}',
   'training.score': 'Score : {score}',
   'training.retraining_required': 'Cette procédure a changé depuis votre dernière formation. Merci de la refaire.',

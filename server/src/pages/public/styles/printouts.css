@@ -169,7 +169,6 @@
   .record-table .chip {
     padding: 0;
     background: none;
-    white-space: nowrap;
   }
 
   body:has(.card-sheet) .site-header {

@@ -74,12 +74,16 @@
   flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  gap: 6px 12px;
+  gap: 2px 12px;
   padding-block: 12px;
 }
 
-.history li > div {
-  flex: 1 1 11rem;
+.history h3 {
+  flex: 1 1 8rem;
+}
+
+.history p {
+  width: 100%;
 }
 
 .history li + li {
