@@ -6,6 +6,7 @@ import {listSmallTargets, listViolations} from './support/accessibility.js';
 import {expect} from './support/expect.js';
 import {openRoute, pressButton, waitForText} from './support/page.js';
 import {useStack} from './support/stack.js';
+import {openRoster} from './support/training.js';
 
 const AXE_OPTIONS = {
   // The other rules are about a web page's landmarks and heading levels, which a phone screen lacks.
@@ -102,6 +103,21 @@ describe('no axe-core violation and no target under 48 points', () => {
       ['CreateAssessment', {sopId: sop.id}, 'Earlier trainees'],
       ['Assessment', {assessmentId: assessment.id}, 'Attempts'],
       ['Result', {attemptId: attempt.id}, 'Order of work'],
+    ]);
+  });
+
+  test('on the screens of people and assignments', async () => {
+    const page = await openRoster(stack, manager);
+
+    await expectAccessibleScreen(page, 'Qualified: 0 of 1');
+    await page.getByRole('tab', {name: 'Skills matrix'}).click();
+    await expectAccessibleScreen(page, '0/1');
+    await expectAccessibleRoutes(page, [
+      ['Trainee', {traineeId: assessment.traineeId}, 'Training record'],
+      ['TraineeForm', {}, 'Add person'],
+      ['ImportTrainees', {}, 'Choose a CSV file'],
+      ['Assign', {}, 'How they qualify'],
+      ['MissedSteps', {sopId: sop.id, sopTitle: sop.title}, 'From 1 result'],
     ]);
   });
 });

@@ -47,7 +47,7 @@ export function createMemoryBackend(userFields) {
       path: pathname,
       query: Object.fromEntries(searchParams),
       headers,
-      body: typeof body === 'string' ? JSON.parse(body) : body,
+      body: typeof body === 'string' && headers['Content-Type'] !== 'text/plain' ? JSON.parse(body) : body,
     };
     requests.push(request);
     const reply = await routeRequest(request);

@@ -46,6 +46,7 @@ export function createWorkspaceRecord({id, plan}) {
     memberCount: 1,
     requiresSecondApprover: false,
     glossary: [],
+    timeZone: null,
     permissions,
   };
 }
@@ -100,7 +101,7 @@ export function createSopRecord(fields) {
     publishingState: 'draft',
     ...createFields(['canPublish', 'canDelete'], true),
     ...createFields(['isAiDraft', 'hasConfirmedResults', 'isSharingStopped'], false),
-    ...createFields(['publishedRevision', 'latest', 'published', 'nextReviewOn', 'archivedAt'], null),
+    ...createFields(['publishedRevision', 'latest', 'published', 'nextReviewOn', 'validityMonths', 'archivedAt'], null),
     ...createFields(['tools', 'steps', 'captions', 'transcript'], []),
     ...createFields(['stepCount', 'revision'], 0),
     ...createFields(['canRetry', 'shareEnabled'], false),
@@ -124,6 +125,12 @@ export function createAssessmentRecord(sop, {id = uuid.v4(), traineeName, passMa
     passMark,
     inviteToken,
     inviteUrl,
+    traineeId: uuid.v4(),
+    method: 'video',
+    status: 'not_started',
+    dueOn: null,
+    isOverdue: false,
+    acknowledgements: [],
     attempts: [],
     attemptLimit: 5,
     createdAt: getTimestamp(),
@@ -131,7 +138,7 @@ export function createAssessmentRecord(sop, {id = uuid.v4(), traineeName, passMa
 }
 
 export function createAttemptRecord({id, assessment, sop}) {
-  const {sopId, sopTitle, traineeName, passMark} = assessment;
+  const {sopId, sopTitle, traineeId, traineeName, method, passMark} = assessment;
   return {
     id,
     assessmentId: assessment.id,
@@ -141,7 +148,9 @@ export function createAttemptRecord({id, assessment, sop}) {
     viewerRole: 'manager',
     sopId,
     sopTitle,
+    traineeId,
     traineeName,
+    method,
     passMark,
     steps: sop.steps,
     ...createFields(['verdicts', 'history', 'workOrder'], []),

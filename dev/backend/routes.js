@@ -161,19 +161,22 @@ export function createUploadRoutes({sops, attempts, uploads}) {
 const findCurrentResult = (attempts) => attempts.find(({isCurrent}) => isCurrent);
 const isConfirmedPass = (attempt) => attempt?.outcome === 'passed' && attempt.reviewedAt !== null;
 
-function summarizeAssessment({attempts, attemptLimit, sopTitle, ...fields}) {
-  return {...fields, attempt: findCurrentResult(attempts) ?? attempts[0] ?? null};
+function summarizeAssessment({attempts, attemptLimit, sopTitle, acknowledgements, ...fields}) {
+  return {...fields, acknowledgedAt: null, attempt: findCurrentResult(attempts) ?? attempts[0] ?? null};
 }
 
 export function createAssessmentRoutes({user, sops, assessments, attempts}) {
   function describeGroup(sopId) {
     const items = [...assessments.values()].filter((assessment) => assessment.sopId === sopId);
+    const passedCount = items.filter((item) => isConfirmedPass(findCurrentResult(item.attempts))).length;
     return {
       sopId,
       sopTitle: items[0].sopTitle,
       thumbnailUrl: null,
       assessmentCount: items.length,
-      passedCount: items.filter((item) => isConfirmedPass(findCurrentResult(item.attempts))).length,
+      passedCount,
+      assignedCount: items.length,
+      qualifiedCount: passedCount,
       toReviewCount: items.filter((item) => item.attempts.some(({toReview}) => toReview)).length,
       mostMissedStep: null,
     };

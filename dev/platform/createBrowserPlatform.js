@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {del, get, keys, set} from 'idb-keyval';
 import {createBrowserCamera, createBrowserCompressor, createBrowserPicker} from './browserMedia';
+import {DateDialog, pickFile} from './browserPickers';
 import {createCommonServices, createSimulatedBackground} from './createCommonServices';
 import {createStoredFiles, sendWithFetch} from './createStoredFiles';
 import {listSampleVideos} from './listSampleVideos';
@@ -42,6 +43,15 @@ export function createBrowserPlatform({sendRequest = sendWithFetch} = {}) {
     videoPicker: createBrowserPicker({store}),
     connectivity: {subscribe: subscribeToConnectivity},
     device: {getLanguageTag: () => navigator.language},
+    documents: {pickFile},
+    datePicker: {Dialog: DateDialog},
+    links: {
+      ...services.links,
+      async openUrl(url) {
+        await services.links.openUrl(url);
+        window.open(url, '_blank', 'noopener');
+      },
+    },
     cameraRoll: {
       async saveVideo(name) {
         await services.cameraRoll.saveVideo(name);

@@ -13,6 +13,7 @@ export function createCommonServices({initialUrl = null} = {}) {
     savedVideos: [],
     errors: [],
     copiedTexts: [],
+    openedUrls: [],
     settingsOpenCount: 0,
   };
   const keepAwakeTags = new Set();
@@ -39,7 +40,11 @@ export function createCommonServices({initialUrl = null} = {}) {
     keyboard: {Provider: KeyboardProvider, AwareScrollView: ScrollView, AvoidingView: KeyboardAvoidingView},
     screenReader: {moveFocus() {}},
     appState: {isForeground: () => isForeground, subscribe: foregroundEmitter.subscribe},
-    links: {getInitialUrl: async () => initialUrl, subscribe: linkEmitter.subscribe},
+    links: {
+      getInitialUrl: async () => initialUrl,
+      subscribe: linkEmitter.subscribe,
+      openUrl: async (url) => outputs.openedUrls.push(url),
+    },
     billing: {isAvailable: false},
     controls: {
       outputs,

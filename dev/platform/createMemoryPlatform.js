@@ -1,5 +1,5 @@
 import {useEffect, useEffectEvent} from 'react';
-import {View} from 'react-native';
+import {TextInput, View} from 'react-native';
 import {createCommonServices, createSimulatedBackground} from './createCommonServices';
 import {createEmitter} from './createEmitter';
 import {createSimulatedRecording} from './createSimulatedRecording';
@@ -45,6 +45,10 @@ function createMemoryCompressor(bytesByName) {
   };
 }
 
+function DateDialog({isVisible, date, onConfirm}) {
+  return isVisible && <TextInput testID="date-dialog" value={date} onChangeText={onConfirm} />;
+}
+
 /**
  * Device services for Jest. `sendRequest({method, url, headers, body, signal})` carries file transfers and resolves
  * with `{status, headers, body}`.
@@ -57,6 +61,7 @@ export function createMemoryPlatform({sendRequest = sendWithFetch, initialUrl, l
   const files = createStoredFiles({store: bytesByName, sendRequest, createUri: (name) => `memory://${name}`});
   const chosenVideos = [];
   let isOnline = true;
+  let documentBytes = null;
 
   return {
     ...services,
@@ -84,6 +89,10 @@ export function createMemoryPlatform({sendRequest = sendWithFetch, initialUrl, l
         return onlineEmitter.subscribe(listener);
       },
     },
+    documents: {
+      pickFile: async () => documentBytes && {size: documentBytes.length, readBytes: async () => documentBytes},
+    },
+    datePicker: {Dialog: DateDialog},
     device: {getLanguageTag: () => languageTag},
     controls: {
       ...controls,
@@ -91,6 +100,7 @@ export function createMemoryPlatform({sendRequest = sendWithFetch, initialUrl, l
       readFile: (name) => bytesByName.get(name),
       /** Sets the `{fileName, bytes}` that the next picker returns. */
       chooseVideos: (videos) => chosenVideos.push(...videos),
+      chooseDocument: (bytes) => (documentBytes = bytes),
       setOnline(value) {
         isOnline = value;
         onlineEmitter.emit(value);

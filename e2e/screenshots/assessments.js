@@ -1,18 +1,17 @@
-import {randomUUID} from 'node:crypto';
 import {createUser} from '../../server/test/support/factories.js';
+import {assignSops} from '../../server/test/support/training.js';
 import {pressButton, waitForText} from '../support/page.js';
 import {uploadSample} from '../support/samples.js';
 import {LARGE_TEXT_VIEWPORTS, LONGEST_NAME} from '../support/screenshots.js';
-
-const ASSESSMENTS_TAB = {name: 'Home', params: {screen: 'Assessments'}};
+import {ASSESSMENTS_TAB, importTrainees} from '../support/training.js';
 
 async function captureLists({demo, openApp, capture}) {
   const page = await openApp({user: demo.user, route: ASSESSMENTS_TAB});
   await waitForText(page, 'Trainee 07');
-  await capture(page, 'list', {viewports: LARGE_TEXT_VIEWPORTS});
-  await page.getByRole('tab', {name: /To review/}).click();
+  await capture(page, 'list-to-review', {viewports: LARGE_TEXT_VIEWPORTS});
+  await page.getByRole('tab', {name: 'All', exact: true}).click();
   await waitForText(page, 'Trainee 07');
-  await capture(page, 'list-to-review');
+  await capture(page, 'list', {viewports: LARGE_TEXT_VIEWPORTS});
   await page.getByRole('tab', {name: 'Skills matrix'}).click();
   await waitForText(page, 'Trainee 07');
   await capture(page, 'list-matrix', {viewports: LARGE_TEXT_VIEWPORTS});
@@ -32,36 +31,40 @@ async function captureCreation({demo, openApp, capture}) {
   await waitForText(page, 'Change a flat tire');
   await capture(page, 'create-choose-sop');
   await page.getByRole('dialog').getByText('Change a flat tire').click();
-  await page.getByLabel('Trainee name').fill(`Trainee 21\nTrainee 22\n${LONGEST_NAME}`);
+  await page.getByLabel('Trainee name').fill('Trainee 21\nTrainee 22');
+  await capture(page, 'create-list');
+  await page.getByLabel('Trainee name').fill(LONGEST_NAME);
   await capture(page, 'create');
-  await pressButton(page, 'Create 3 invites');
-  await waitForText(page, '3 invites are ready');
-  await capture(page, 'create-links');
-  await pressButton(page, 'Done');
-  await pressButton(page, /longest name/);
-  await waitForText(page, 'Send the invite link');
-  await capture(page, 'assessment-no-attempt');
-  await pressButton(page, 'Invite link');
+  await pressButton(page, 'Create invite');
+  await waitForText(page, 'Send link');
   await capture(page, 'assessment-share');
+  await pressButton(page, 'Close');
+  await capture(page, 'assessment-no-attempt');
 
   const {items} = await demo.client.get('/assessments', {params: {sopId: demo.sops.flatTire.id}});
-  await Promise.all(items.map(({id}) => demo.client.delete(`/assessments/${id}`)));
+  await Promise.all(
+    items
+      .filter(({traineeName}) => traineeName === LONGEST_NAME)
+      .map(({traineeId}) => demo.client.delete(`/trainees/${traineeId}`)),
+  );
 }
 
 async function captureTeam({stack, openApp, capture}) {
   const manager = await createUser(stack.server, {plan: 'pro'});
   const names = [LONGEST_NAME, ...Array.from({length: 39}, (_value, index) => `Trainee ${index + 11}`)];
+  const traineeIds = await importTrainees(
+    manager,
+    names.map((name) => ({name})),
+  );
   for (const sampleName of ['coffee-machine', 'water-filter']) {
-    const {id} = await uploadSample(stack, manager, sampleName);
-    const body = {sopId: id, trainees: names.map((traineeName) => ({id: randomUUID(), traineeName}))};
-    await manager.api.post('/assessment-batches').send(body).expect(201);
+    await assignSops(manager, [await uploadSample(stack, manager, sampleName)], {traineeIds});
   }
   const page = await openApp({user: manager, route: ASSESSMENTS_TAB});
   await pressButton(page, /Replace the water filter/);
   await waitForText(page, 'Clean the coffee machine');
   await capture(page, 'team-collapsed');
   await pressButton(page, 'Create assessment');
-  await waitForText(page, 'Add all 40');
+  await waitForText(page, 'Earlier trainees');
   await capture(page, 'team-create', {viewports: LARGE_TEXT_VIEWPORTS});
 }
 

@@ -1,7 +1,6 @@
 // The loading, error and offline states of the assessment screens, and the screen after a crash.
 import {waitForText} from '../support/page.js';
-
-const ASSESSMENTS_TAB = {name: 'Home', params: {screen: 'Assessments'}};
+import {ASSESSMENTS_TAB} from '../support/training.js';
 
 const REQUEST_STATES = {
   loading: {handleRoute: () => {}},
@@ -15,13 +14,20 @@ const REQUEST_STATES = {
 
 function listScreens({user, openAssessment}) {
   return [
-    {name: 'assessments', urlPattern: /\/assessments(\?.*)?$/, user, route: ASSESSMENTS_TAB},
-    {name: 'matrix', urlPattern: /\/skills-matrix/, user, route: ASSESSMENTS_TAB, tabName: 'Skills matrix'},
+    {name: 'assessments', urlPattern: /\/(assessments|attention)(\?.*)?$/, user, route: ASSESSMENTS_TAB},
+    {name: 'matrix', urlPattern: /\/training-matrix/, user, route: ASSESSMENTS_TAB, tabName: 'Skills matrix'},
     {
       name: 'assessment',
       urlPattern: /\/assessments\/[\w-]+$/,
       user,
       route: {name: 'Assessment', params: {assessmentId: openAssessment.id}},
+    },
+    {name: 'roster', urlPattern: /\/trainees(\?.*)?$/, user, route: ASSESSMENTS_TAB, tabName: 'People'},
+    {
+      name: 'person',
+      urlPattern: /\/trainees\//,
+      user,
+      route: {name: 'Trainee', params: {traineeId: openAssessment.traineeId}},
     },
     {name: 'invite', urlPattern: /\/invites\/[\w-]+$/, link: openAssessment.inviteUrl},
   ];

@@ -6,6 +6,7 @@ import {routes as planRoutes} from '../features/plan/routes';
 import {routes as recordingRoutes} from '../features/recording/routes';
 import {routes as settingsRoutes} from '../features/settings/routes';
 import {routes as sopRoutes} from '../features/sops/routes';
+import {routes as traineeRoutes} from '../features/trainees/routes';
 import {routes as workspaceRoutes} from '../features/workspaces/routes';
 import {HomeTabs} from './HomeTabs';
 
@@ -21,6 +22,7 @@ export const ROUTES = [
   ...recordingRoutes,
   ...sopRoutes,
   ...assessmentRoutes,
+  ...traineeRoutes,
   ...glassesRoutes,
   ...planRoutes,
   ...settingsRoutes,

@@ -1,6 +1,8 @@
+import {getDeviceTimeZone} from '../i18n';
+
 /** @typedef {import('./schema').Assessment} Assessment */
 
-const EXPORT_TIMEOUT_MS = 120_000;
+const ASSIGNMENT_TIMEOUT_MS = 60_000;
 
 /** Resolves with `{items, nextCursor, groups, toReviewCount}`. */
 export async function fetchAssessmentPage(api, {toReview, cursor, signal}) {
@@ -12,9 +14,30 @@ export async function fetchAssessment(api, assessmentId) {
   return (await api.get(`/assessments/${assessmentId}`)).data;
 }
 
-/** @returns {Promise<Assessment[]>} One for each of `trainees`, which are `{id, traineeName}`. */
-export async function createAssessments(api, {sopId, passMark, trainees}) {
-  return (await api.post('/assessment-batches', {sopId, passMark, trainees})).data.items;
+/** @returns {Promise<Assessment>} A workspace without a time zone adopts this device's. */
+export async function createAssessment(api, fields) {
+  return (await api.post('/assessments', {...fields, timeZone: getDeviceTimeZone()})).data;
+}
+
+/** Resolves with `{createdCount, updatedCount, skippedCount, traineeCount}`. Repeating it creates nothing twice. */
+export async function createAssignments(api, fields) {
+  const body = {...fields, timeZone: getDeviceTimeZone()};
+  return (await api.post('/assignments', body, {timeout: ASSIGNMENT_TIMEOUT_MS})).data;
+}
+
+/** `changes` is `{traineeId?, dueOn?}`. */
+export async function updateAssessment(api, assessmentId, changes) {
+  await api.patch(`/assessments/${assessmentId}`, changes);
+}
+
+/** Resolves with `{revision, title, passMark, traineeName, steps}`. */
+export async function fetchChecklist(api, assessmentId) {
+  return (await api.get(`/assessments/${assessmentId}/checklist`)).data;
+}
+
+/** @returns {Promise<import('./schema').Attempt>} It is scored and confirmed. */
+export async function createObservation(api, assessmentId, observation) {
+  return (await api.post(`/assessments/${assessmentId}/observations`, observation)).data;
 }
 
 export async function deleteAssessment(api, assessmentId) {
@@ -34,18 +57,6 @@ export async function fetchInvite(api, token) {
   return (await api.get(`/invites/${token}`, {headers: {Authorization: false}})).data;
 }
 
-/** @returns {Promise<string[]>} */
-export async function fetchTraineeNames(api) {
-  return (await api.get('/trainees', {params: {limit: 50}})).data.items.map((item) => item.name);
-}
-
-/** @returns {Promise<import('./schema').SkillsMatrix>} */
-export async function fetchSkillsMatrixPage(api, {cursor, signal}) {
-  return (await api.get('/reports/skills-matrix', {params: {cursor}, signal})).data;
-}
-
-/** Resolves with the CSV text. Decoding may or may not keep the byte order mark that spreadsheets need. */
-export async function fetchResultsCsv(api) {
-  const {data} = await api.get('/reports/results.csv', {responseType: 'text', timeout: EXPORT_TIMEOUT_MS});
-  return data.replace(/^\uFEFF?/, '\uFEFF');
+export async function acknowledgeInvite(api, token, revision) {
+  await api.post(`/invites/${token}/acknowledge`, {revision}, {headers: {Authorization: false}});
 }

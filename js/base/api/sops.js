@@ -94,3 +94,8 @@ export async function rotateSopLink(api, sopId) {
 export async function stopSharingSop(api, sopId) {
   await api.delete(`/sops/${sopId}/share`);
 }
+
+/** @returns {Promise<Sop>} With null, a qualification on the SOP never expires. */
+export async function setSopValidity(api, sopId, validityMonths) {
+  return (await api.patch(`/sops/${sopId}`, {validityMonths})).data;
+}

@@ -3,14 +3,14 @@ import {FormField} from './FormField';
 
 const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/;
 
-export function EmailField(fieldProps) {
+export function EmailField({isOptional = false, ...fieldProps}) {
   const {getText} = useLocale();
   return (
     <FormField
       name="email"
       label={getText('auth.email')}
       rules={{
-        required: getText('auth.emailRequired'),
+        required: !isOptional && getText('auth.emailRequired'),
         pattern: {value: EMAIL_PATTERN, message: getText('auth.emailInvalid')},
       }}
       inputMode="email"

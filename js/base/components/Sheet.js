@@ -8,9 +8,9 @@ import {Overlay, OverlayTitle} from './Overlay';
 
 /**
  * A bottom sheet. It renders in a portal, outside its screen's navigation context: pass navigation in as callbacks,
- * and keep the state of an input in a component inside the sheet.
+ * and keep the state of an input in a component inside the sheet. `footer` stays under the content that scrolls.
  */
-export function Sheet({isVisible, onClose, title, hasPadding = true, children}) {
+export function Sheet({isVisible, onClose, title, hasPadding = true, footer, children}) {
   const styles = useStyles();
   const {AvoidingView} = usePlatform().keyboard;
   const {height} = useSafeAreaFrame();
@@ -36,10 +36,14 @@ export function Sheet({isVisible, onClose, title, hasPadding = true, children}) 
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[hasPadding && styles.padded, {paddingBottom: bottom + SPACING.lg}]}
+            contentContainerStyle={[
+              hasPadding && styles.padded,
+              {paddingBottom: footer ? SPACING.sm : bottom + SPACING.lg},
+            ]}
           >
             {children}
           </ScrollView>
+          {footer ? <View style={[styles.footer, {paddingBottom: Math.max(bottom, SPACING.md)}]}>{footer}</View> : null}
         </View>
       </AvoidingView>
     </Overlay>
@@ -56,5 +60,6 @@ const useStyles = createStyles((colors) => ({
   shrinkable: {flexShrink: 1},
   titleRow: {flexDirection: 'row', alignItems: 'center', paddingLeft: 16, paddingRight: 4, paddingTop: SPACING.md},
   title: {flex: 1},
+  footer: {paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.outline},
   padded: {gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs},
 }));

@@ -1,3 +1,4 @@
 export * from './createLocale';
 export * from './formatDuration';
 export * from './LocaleContext';
+export * from './timeZone';

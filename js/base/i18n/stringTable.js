@@ -9,6 +9,7 @@ import plan from './strings/plan';
 import recording from './strings/recording';
 import settings from './strings/settings';
 import sops from './strings/sops';
+import trainees from './strings/trainees';
 import uploads from './strings/uploads';
 import workspaces from './strings/workspaces';
 
@@ -24,6 +25,7 @@ const SECTIONS = {
   recording,
   settings,
   sops,
+  trainees,
   uploads,
   workspaces,
 };

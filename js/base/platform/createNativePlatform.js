@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {CameraRoll} from '@react-native-camera-roll/camera-roll';
 import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
+import * as documentsLibrary from '@react-native-documents/picker';
 import * as firebase from '@react-native-firebase/app';
 import * as crashlyticsLibrary from '@react-native-firebase/crashlytics';
 import {File as ExpoFile} from 'expo-file-system';
@@ -14,6 +15,7 @@ import blobUtil from 'react-native-blob-util';
 import * as compressorLibrary from 'react-native-compressor';
 import {generatePDF} from 'react-native-html-to-pdf';
 import {KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardProvider} from 'react-native-keyboard-controller';
+import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import * as permissionsLibrary from 'react-native-permissions';
 import Share from 'react-native-share';
 import * as cameraLibrary from 'react-native-vision-camera';
@@ -26,6 +28,8 @@ import {createCameraRoll} from './cameraRoll';
 import {createCompressor} from './compressor';
 import {createConnectivity} from './connectivity';
 import {createCrashReports} from './crashReports';
+import {createDatePicker} from './datePicker';
+import {createDocuments} from './documents';
 import {createFiles} from './files';
 import {createFileSystem} from './fileSystem';
 import {createLinks} from './links';
@@ -59,6 +63,8 @@ export function createNativePlatform({apiUrl}) {
     videoPicker: createVideoPicker({launchImageLibraryAsync, fileSystem}),
     permissions: createPermissions({library: permissionsLibrary, ...system}),
     share: createShare({Share}),
+    documents: createDocuments({library: documentsLibrary, blobUtil}),
+    datePicker: createDatePicker({DateTimePickerModal, ...system}),
     pdf: createPdf({generatePDF}),
     clipboard: {setString: async (text) => Clipboard.setString(text)},
     connectivity: createConnectivity({NetInfo, apiUrl}),

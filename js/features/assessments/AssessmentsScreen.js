@@ -1,57 +1,86 @@
 import {useMutation} from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import {useState} from 'react';
-import {fetchResultsCsv} from '../../base/api/assessments';
+import {StyleSheet} from 'react-native';
+import {useIsOffline} from '../../base/api/connectionSlice';
 import {listPageItems} from '../../base/api/pagedQuery';
-import {AddButton, FilterTabs, IconButton, Row, Screen, showToast, TabHeader} from '../../base/components';
+import {fetchResultsCsv} from '../../base/api/reports';
+import {useUser} from '../../base/api/useUser';
+import {
+  AddButton,
+  FilterTabs,
+  IconButton,
+  Row,
+  Screen,
+  showToast,
+  SkeletonList,
+  TabHeader,
+} from '../../base/components';
 import {useLocale} from '../../base/i18n';
 import {useServices} from '../../base/ServicesContext';
+import {SPACING} from '../../base/theme';
+import {useRefreshOnFocus, useTraineePages, useTrainingRefresh} from '../trainees/queries';
+import {Roster} from '../trainees/roster/Roster';
 import {ConnectionBanner} from '../uploads/ConnectionBanner';
 import {useUploads} from '../uploads/useUploads';
 import {AssessmentList} from './list/AssessmentList';
+import {AttentionList, formatCount} from './list/AttentionList';
 import {OwnAttemptList} from './list/OwnAttemptList';
-import {SkillsMatrix} from './list/SkillsMatrix';
-import {useAssessmentPages, useAssessmentRefresh, useOwnAttemptPages, useRefreshOnFocus} from './queries';
-
-// The server stops counting one above this.
-const MAX_BADGE_COUNT = 99;
+import {SkillsMatrix} from './matrix/SkillsMatrix';
+import {useAssessmentPages, useAttentionPages, useOwnAttemptPages} from './queries';
 
 const VIEWS = {
-  all: <AssessmentList key="all" toReview={false} />,
-  toReview: <AssessmentList key="toReview" toReview />,
+  attention: <AttentionList />,
+  all: <AssessmentList />,
+  people: <Roster />,
   matrix: <SkillsMatrix />,
   own: <OwnAttemptList />,
 };
 
+/** `wasNeeded` keeps the first answer, so that a later count does not switch the view. It is null until then. */
+function useAttention() {
+  const {data, isPending} = useAttentionPages();
+  const isOffline = useIsOffline();
+  const [wasNeeded, setWasNeeded] = useState(null);
+  const count = Object.values(data?.pages[0].counts ?? {}).reduce((sum, reasonCount) => sum + reasonCount, 0);
+  if (wasNeeded === null && (!isPending || isOffline)) {
+    setWasNeeded(count > 0);
+  }
+  return {count, wasNeeded};
+}
+
 export function AssessmentsScreen({navigation}) {
   const {getText} = useLocale();
-  const firstPage = useAssessmentPages({toReview: false}).data?.pages[0];
-  const hasAssessments = firstPage?.items.length > 0;
+  const attention = useAttention();
+  const isPro = useUser()?.plan === 'pro';
+  const hasAssessments = listPageItems(useAssessmentPages({toReview: false}).data).length > 0 || attention.count > 0;
+  const hasTrainees = listPageItems(useTraineePages().data).length > 0;
   const ownAttempts = listPageItems(useOwnAttemptPages().data);
   const uploads = useUploads({kind: 'attempt'});
   const hasOwnAttempts = ownAttempts.length > 0 || uploads.length > 0;
   const [chosenView, setChosenView] = useState(null);
-  const refreshAssessments = useAssessmentRefresh();
+  const refreshTraining = useTrainingRefresh();
   useRefreshOnFocus();
 
   function selectView(name) {
     setChosenView(name);
-    refreshAssessments();
+    refreshTraining();
   }
 
-  const badge = firstPage?.toReviewCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : firstPage?.toReviewCount;
-  const toReviewLabel = [getText('assessments.list.toReview'), badge].filter(Boolean).join(' · ');
+  const attentionLabel = [getText('assessments.attention.title'), attention.count > 0 && formatCount(attention.count)];
   const tabs = [
+    hasAssessments && {name: 'attention', label: attentionLabel.filter(Boolean).join(' · ')},
     {name: 'all', label: getText('assessments.list.all')},
-    hasAssessments && {name: 'toReview', label: toReviewLabel},
+    (isPro || hasTrainees) && {name: 'people', label: getText('trainees.title')},
     hasAssessments && {name: 'matrix', label: getText('assessments.list.matrix')},
     hasOwnAttempts && {name: 'own', label: getText('assessments.list.own')},
   ].filter(Boolean);
-  const defaultView = hasOwnAttempts && !hasAssessments ? 'own' : 'all';
-  const view = tabs.some((tab) => tab.name === chosenView) ? chosenView : defaultView;
+  const preferredViews = [chosenView, attention.wasNeeded && 'attention', !hasAssessments && 'own', 'all'];
+  const view = preferredViews.find((name) => tabs.some((tab) => tab.name === name));
+  const isUndecided = chosenView === null && attention.wasNeeded === null;
 
   const actions = (
-    <Row>
+    <Row gap="xs" style={styles.actions}>
       <ExportButton />
       <AddButton
         isIconOnly
@@ -68,7 +97,7 @@ export function AssessmentsScreen({navigation}) {
   return (
     <Screen header={header} isScrollable={false}>
       <ConnectionBanner />
-      {VIEWS[view]}
+      {isUndecided ? <SkeletonList style={styles.skeleton} /> : VIEWS[view]}
     </Screen>
   );
 }
@@ -94,3 +123,5 @@ function ExportButton() {
     />
   );
 }
+
+const styles = StyleSheet.create({actions: {marginLeft: -SPACING.sm}, skeleton: {padding: SPACING.lg}});

@@ -1,8 +1,9 @@
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Column, Text, Touchable, useIsNarrow} from '../../base/components';
 import {useLocale} from '../../base/i18n';
-import {createStyles, RADIUS, SPACING} from '../../base/theme';
-import {OutcomeChip} from './chips';
+import {SPACING} from '../../base/theme';
+import {Avatar} from '../trainees/Avatar';
+import {StyledChip} from '../trainees/statuses';
 import {getOutcomeStyle} from './outcomes';
 
 function describeAttempt(attempt, {getText, getErrorText, formatTimeAgo}) {
@@ -22,20 +23,17 @@ function describeAttempt(attempt, {getText, getErrorText, formatTimeAgo}) {
     .join(' · ');
 }
 
-/** A row with the state of `attempt`. Without an attempt it shows `subtitle`. */
-export function AttemptRow({avatarText, title, subtitle, attempt, onPress}) {
-  const styles = useStyles();
+/** A row with the state of `attempt`. Without one it shows `subtitle` and the chip `pendingStyle`. `children` follow the texts. */
+export function AttemptRow({avatarText, title, subtitle, attempt, pendingStyle, onPress, children}) {
   const locale = useLocale();
   const isNarrow = useIsNarrow();
   const isScored = attempt?.status === 'scored';
-  const chip = !isScored && <OutcomeChip attempt={attempt} style={!isNarrow && styles.trailingChip} />;
+  const chip = !isScored && (
+    <StyledChip {...(attempt ? getOutcomeStyle(attempt) : pendingStyle)} style={!isNarrow && styles.trailingChip} />
+  );
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <View aria-hidden style={styles.avatar}>
-        <Text variant="label" color="info" maxFontSizeMultiplier={1.2}>
-          {avatarText}
-        </Text>
-      </View>
+      <Avatar text={avatarText} />
       <Column isFlexible style={styles.texts}>
         <Text variant="title" numberOfLines={2}>
           {title}
@@ -44,6 +42,7 @@ export function AttemptRow({avatarText, title, subtitle, attempt, onPress}) {
           {attempt ? describeAttempt(attempt, locale) : subtitle}
         </Text>
         {isNarrow && chip}
+        {children}
       </Column>
       {!isNarrow && chip}
       {isScored && (
@@ -55,7 +54,7 @@ export function AttemptRow({avatarText, title, subtitle, attempt, onPress}) {
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -64,14 +63,6 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
-  avatar: {
-    width: 38,
-    height: 38,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.infoContainer,
-  },
   texts: {gap: 2},
   trailingChip: {alignSelf: 'center', maxWidth: '42%'},
-}));
+});

@@ -1,11 +1,5 @@
-import {Chip} from '../../base/components';
-import {useLocale} from '../../base/i18n';
+import {StyledChip} from '../trainees/statuses';
 import {getOutcomeStyle, VERDICT_STYLES} from './outcomes';
-
-function StyledChip({labelKey, ...chipProps}) {
-  const {getText} = useLocale();
-  return <Chip label={getText(labelKey)} {...chipProps} />;
-}
 
 export function VerdictChip({verdict, style}) {
   return <StyledChip {...VERDICT_STYLES[verdict]} style={style} />;

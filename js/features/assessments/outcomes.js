@@ -1,3 +1,5 @@
+import {METHOD_STYLES, RECORD_STYLES} from '../trainees/statuses';
+
 /** The tone, icon and label of each verdict, in the order in which a manager chooses among them. */
 export const VERDICT_STYLES = {
   done: {tone: 'success', icon: 'check-circle', labelKey: 'assessments.verdict.done'},
@@ -13,17 +15,23 @@ const UNSCORED_STYLES = {
 };
 
 const OUTCOME_STYLES = {
-  not_passed: {tone: 'error', icon: 'close-circle', labelKey: 'assessments.outcome.notPassed'},
-  critical_step_missed: {tone: 'error', icon: 'alert-octagon', labelKey: 'assessments.outcome.criticalStepMissed'},
+  ...RECORD_STYLES,
   needs_review: {tone: 'warning', icon: 'help-circle-outline', labelKey: 'assessments.outcome.needsReview'},
-  passed: {tone: 'success', icon: 'check-circle', labelKey: 'assessments.outcome.passed'},
 };
 
-/** Returns the tone, icon and label of an attempt, or of none. */
+const PENDING_STYLES = {
+  video: {tone: 'neutral', icon: 'email-outline', labelKey: 'assessments.outcome.noAttempt'},
+  observed: {tone: 'neutral', icon: METHOD_STYLES.observed.icon, labelKey: 'assessments.outcome.toObserve'},
+  read: {tone: 'neutral', icon: METHOD_STYLES.read.icon, labelKey: 'assessments.outcome.toRead'},
+};
+
+/** Returns the tone, icon and label of an assessment without an attempt. One cached by an earlier release has no method. */
+export function getPendingStyle({method = 'video', acknowledgedAt}) {
+  return acknowledgedAt ? RECORD_STYLES.acknowledged : PENDING_STYLES[method];
+}
+
+/** Returns the tone, icon and label of an attempt. */
 export function getOutcomeStyle(attempt) {
-  if (!attempt) {
-    return {tone: 'neutral', icon: 'email-outline', labelKey: 'assessments.outcome.noAttempt'};
-  }
   return attempt.status === 'scored' ? OUTCOME_STYLES[attempt.outcome] : UNSCORED_STYLES[attempt.status];
 }
 

@@ -1,18 +1,12 @@
-import {useFocusEffect, useIsFocused} from '@react-navigation/native';
-import {useInfiniteQuery, useMutation, useQuery} from '@tanstack/react-query';
-import {useCallback} from 'react';
-import {
-  fetchAssessment,
-  fetchAssessmentPage,
-  fetchInvite,
-  fetchSkillsMatrixPage,
-  fetchTraineeNames,
-} from '../../base/api/assessments';
+import {useIsFocused} from '@react-navigation/native';
+import {keepPreviousData, useInfiniteQuery, useMutation, useQuery} from '@tanstack/react-query';
+import {fetchAssessment, fetchAssessmentPage, fetchChecklist, fetchInvite} from '../../base/api/assessments';
 import {fetchAttempt, fetchOwnAttemptPage} from '../../base/api/attempts';
 import {createPagedQueryOptions, listPageItems} from '../../base/api/pagedQuery';
+import {fetchAttentionPage, fetchMissedSteps, fetchTrainingTotals} from '../../base/api/reports';
 import {useServices} from '../../base/ServicesContext';
+import {ROOT_KEY, useTrainingRefresh} from '../trainees/queries';
 
-const ROOT_KEY = 'assessments';
 const PROCESSING_POLL_INTERVAL_MS = 1500;
 // Trainees submit and managers confirm from other devices.
 const IDLE_POLL_INTERVAL_MS = 20_000;
@@ -20,7 +14,7 @@ const IDLE_POLL_INTERVAL_MS = 20_000;
 const getAttemptKey = (attemptId) => [ROOT_KEY, 'attempt', attemptId];
 
 /** Returns a `refetchInterval` for a focused screen. `listAttempts` picks the attempts out of the query's data. */
-function usePolling(listAttempts) {
+export function usePolling(listAttempts = () => []) {
   function getPollInterval({state: {data, error}}) {
     if (!data || error?.status === 404) {
       return false;
@@ -44,14 +38,40 @@ export function useAssessmentPages({toReview}) {
   });
 }
 
-export function useSkillsMatrixPages() {
+export function useAttentionPages(reason) {
   const {api} = useServices();
   return useInfiniteQuery({
-    queryKey: [ROOT_KEY, 'matrix'],
-    ...createPagedQueryOptions((page) => fetchSkillsMatrixPage(api, page)),
-    refetchInterval: usePolling((data) =>
-      listPageItems(data).flatMap(({cells}) => cells.flatMap(({attempt}) => attempt ?? [])),
-    ),
+    queryKey: [ROOT_KEY, 'attention', {reason}],
+    // Later pages keep the reason that the server chose for the first.
+    queryFn: ({pageParam, signal}) => fetchAttentionPage(api, {...pageParam, signal}),
+    initialPageParam: {reason},
+    getNextPageParam: (page) => (page.nextCursor ? {reason: page.reason, cursor: page.nextCursor} : null),
+    placeholderData: keepPreviousData,
+    refetchInterval: usePolling(),
+  });
+}
+
+export function useTrainingTotals(groupId) {
+  const {api} = useServices();
+  return useQuery({
+    queryKey: [ROOT_KEY, 'totals', {groupId}],
+    queryFn: () => fetchTrainingTotals(api, groupId),
+    refetchInterval: usePolling(),
+  });
+}
+
+export function useMissedSteps(sopId) {
+  const {api} = useServices();
+  return useQuery({queryKey: [ROOT_KEY, 'missedSteps', sopId], queryFn: () => fetchMissedSteps(api, sopId)});
+}
+
+/** The checklist of one observation. It is never refetched, so its steps do not change under the manager's verdicts. */
+export function useChecklist(assessmentId, observationId) {
+  const {api} = useServices();
+  return useQuery({
+    queryKey: ['checklist', observationId],
+    queryFn: () => fetchChecklist(api, assessmentId),
+    staleTime: 'static',
   });
 }
 
@@ -62,11 +82,6 @@ export function useOwnAttemptPages() {
     ...createPagedQueryOptions((page) => fetchOwnAttemptPage(api, page)),
     refetchInterval: usePolling(listPageItems),
   });
-}
-
-export function useTraineeNames() {
-  const {api} = useServices();
-  return useQuery({queryKey: [ROOT_KEY, 'trainees'], queryFn: () => fetchTraineeNames(api)}).data ?? [];
 }
 
 export function useAssessment(assessmentId) {
@@ -97,33 +112,17 @@ export function useInvite(token) {
   });
 }
 
-/** Returns a function that refetches every assessment query in use, and resolves when they are current. */
-export function useAssessmentRefresh() {
-  const {queryClient} = useServices();
-  return () => queryClient.invalidateQueries({queryKey: [ROOT_KEY]});
-}
-
-/** Refetches the assessment queries whenever the screen comes into view. A request that is under way is kept. */
-export function useRefreshOnFocus() {
-  const {queryClient} = useServices();
-  useFocusEffect(
-    useCallback(() => {
-      queryClient.invalidateQueries({queryKey: [ROOT_KEY]}, {cancelRefetch: false});
-    }, [queryClient]),
-  );
-}
-
 /** A mutation of one attempt. `sendRequest(api, attemptId, variables)` resolves with the updated attempt. */
 export function useAttemptMutation(attemptId, sendRequest) {
   const {api, queryClient} = useServices();
-  const refreshAssessments = useAssessmentRefresh();
+  const refreshTraining = useTrainingRefresh();
   return useMutation({
     mutationFn: (variables) => sendRequest(api, attemptId, variables),
     // Quick changes to several verdicts are applied in the order in which they were made.
     scope: {id: attemptId},
     onSuccess(attempt) {
       queryClient.setQueryData(getAttemptKey(attemptId), attempt);
-      refreshAssessments();
+      refreshTraining();
     },
   });
 }

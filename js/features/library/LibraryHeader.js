@@ -1,11 +1,10 @@
 import {useState} from 'react';
 import {useUser} from '../../base/api/useUser';
-import {AddButton, FilterTabs, TabHeader} from '../../base/components';
+import {AddButton, FilterTabs, SearchField, TabHeader} from '../../base/components';
 import {useLocale} from '../../base/i18n';
 import {useUsedSopCount} from '../uploads/useUploads';
 import {getWorkspaceName, useHasSeveralWorkspaces, useWorkspace} from '../workspaces/useWorkspace';
 import {WorkspaceSheet} from '../workspaces/WorkspaceSheet';
-import {SearchField} from './SearchField';
 
 /** `filterName` is 'all' or a publishing state. An empty Library has no search, filters or add button. */
 export function LibraryHeader({isLibraryEmpty, searchText, onChangeSearchText, filterName, onSelectFilter, onAdd}) {
@@ -32,7 +31,7 @@ export function LibraryHeader({isLibraryEmpty, searchText, onChangeSearchText, f
     >
       {!isLibraryEmpty && (
         <>
-          <SearchField value={searchText} onChangeText={onChangeSearchText} />
+          <SearchField label={getText('library.search')} value={searchText} onChangeText={onChangeSearchText} />
           <FilterTabs tabs={tabs} selectedName={filterName} onSelect={onSelectFilter} />
         </>
       )}

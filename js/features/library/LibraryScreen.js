@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useDebounce} from 'use-debounce';
-import {EmptyState, PagedList, Screen} from '../../base/components';
+import {EmptyState, PagedList, Screen, SEARCH_DELAY_MS} from '../../base/components';
 import {GlassesRecordingPrompt} from '../glasses/GlassesRecordingPrompt';
 import {useLocale} from '../../base/i18n';
 import {SPACING} from '../../base/theme';
@@ -15,7 +15,7 @@ import {KeptSopPrompt} from './KeptSopPrompt';
 import {LibraryCard} from './LibraryCard';
 import {LibraryHeader} from './LibraryHeader';
 import {useOfflineSops} from './useOfflineSops';
-import {SEARCH_DELAY_MS, useSopList} from './useSopList';
+import {useSopList} from './useSopList';
 
 const getRowKey = ({upload, sop}) => (upload ?? sop).id;
 const renderRow = ({item}) => (item.upload ? <UploadCard upload={item.upload} /> : <LibraryCard sop={item.sop} />);

@@ -4,7 +4,6 @@ import {fetchSopPage} from '../../base/api/library';
 import {createPagedQueryOptions, listPageItems} from '../../base/api/pagedQuery';
 import {useServices} from '../../base/ServicesContext';
 
-export const SEARCH_DELAY_MS = 250;
 const POLL_INTERVALS_MS = {processing: 1000, uploading: 10_000};
 
 function getPollInterval({state}) {

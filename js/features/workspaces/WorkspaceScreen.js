@@ -16,6 +16,7 @@ import {useLocale} from '../../base/i18n';
 import {InvitationList} from './InvitationList';
 import {MemberList} from './MemberList';
 import {useWorkspaceList, useWorkspaceMutation} from './queries';
+import {formatTimeZone} from './TimeZoneScreen';
 import {getWorkspaceName, useHasPermission, useWorkspace} from './useWorkspace';
 
 export function WorkspaceScreen({navigation}) {
@@ -68,6 +69,12 @@ function WorkspaceOptions({workspace, hasOtherMembers}) {
         label={getText('workspaces.glossary')}
         description={getText('workspaces.termCount', {count: workspace.glossary.length})}
         onPress={() => navigation.navigate('Glossary')}
+      />
+      <ListRow
+        icon="earth"
+        label={getText('workspaces.timeZone')}
+        description={workspace.timeZone ? formatTimeZone(workspace.timeZone) : getText('workspaces.noTimeZone')}
+        onPress={() => navigation.navigate('TimeZone')}
       />
       {(hasOtherMembers || workspace.requiresSecondApprover) && (
         <ChoiceRow

@@ -18,7 +18,7 @@ import {QR_CODE_SIZE} from './QrCode';
 /**
  * Shares `url`, which is null while there is no link. `onCreate`, `onRotate` and `onStop` return promises and lead to
  * a new `url`; the last two are optional. The optional `onOpen` runs in the same way when the sheet opens.
- * `children` are extra options.
+ * `revokeMessage` replaces the warning before a link ends. `children` are extra options.
  */
 export function ShareSheet({isVisible, onClose, title, ...contentProps}) {
   return (
@@ -28,7 +28,7 @@ export function ShareSheet({isVisible, onClose, title, ...contentProps}) {
   );
 }
 
-function ShareContent({description, url, subject, onOpen, onCreate, onRotate, onStop, children}) {
+function ShareContent({description, revokeMessage, url, subject, onOpen, onCreate, onRotate, onStop, children}) {
   const {getText} = useLocale();
   const confirmAction = useConfirm();
   const {mutate: changeLink, isPending, error} = useMutation({mutationFn: (sendRequest) => sendRequest()});
@@ -40,7 +40,7 @@ function ShareContent({description, url, subject, onOpen, onCreate, onRotate, on
   }, [initialRequest, changeLink]);
 
   async function revokeLink({title, confirmLabel, sendRequest, successMessage}) {
-    const message = getText('sops.share.revokeMessage');
+    const message = revokeMessage ?? getText('sops.share.revokeMessage');
     if (await confirmAction({title, message, confirmLabel, isDestructive: true})) {
       changeLink(sendRequest, {onSuccess: () => showToast(successMessage)});
     }

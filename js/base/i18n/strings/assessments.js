@@ -1,10 +1,11 @@
+import assigning from './assessments/assigning';
 import inviting from './assessments/inviting';
 import list from './assessments/list';
 import result from './assessments/result';
 import review from './assessments/review';
 import shared from './assessments/shared';
 
-const PARTS = [inviting, list, result, review, shared];
+const PARTS = [assigning, inviting, list, result, review, shared];
 
 function mergeParts(language) {
   return Object.assign({}, ...PARTS.map((part) => part[language]));

@@ -8,9 +8,10 @@ import pdf from './sops/pdf';
 import player from './sops/player';
 import publishing from './sops/publishing';
 import share from './sops/share';
+import training from './sops/training';
 import video from './sops/video';
 
-const GROUPS = {annotation, captions, check, detail, editor, history, pdf, player, publishing, share, video};
+const GROUPS = {annotation, captions, check, detail, editor, history, pdf, player, publishing, share, training, video};
 
 function collectGroups(language) {
   return Object.fromEntries(Object.entries(GROUPS).map(([name, group]) => [name, group[language]]));

@@ -34,3 +34,10 @@ test.each([
 
   expect(screen.queryByRole('button', {name: /Record/})).toBeNull();
 });
+
+test.each(['read', 'observed'])('the %s method offers no recording', async (method) => {
+  await renderInvite({method});
+  await screen.findByText('Assessment for Trainee 07');
+
+  expect(screen.queryByRole('button', {name: /Record/})).toBeNull();
+});

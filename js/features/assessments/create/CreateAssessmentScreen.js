@@ -1,38 +1,31 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import uuid from 'react-native-uuid';
-import {createAssessments} from '../../../base/api/assessments';
-import {useUser} from '../../../base/api/useUser';
-import {Banner, FormField, FormScreen, Screen, TitleBar} from '../../../base/components';
+import {createAssessment} from '../../../base/api/assessments';
+import {Banner, Button, FormScreen} from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
-import {UpgradePrompt} from '../../plan/UpgradePrompt';
 import {useServices} from '../../../base/ServicesContext';
 import {getSopQueryKey} from '../../sops/useSop';
-import {useAssessmentRefresh} from '../queries';
-import {parseTraineeNames} from './parseTraineeNames';
+import {ProGate} from '../../trainees/ProGate';
+import {useTrainingRefresh} from '../../trainees/queries';
+import {DEFAULT_PASS_MARK, parsePassMark, PassMarkField} from './PassMarkField';
 import {SopPicker} from './SopPicker';
 import {TraineeField} from './TraineeField';
-
-const DEFAULT_PASS_MARK = 70;
-const PASS_MARK_PATTERN = /^\s*(0*(100|\d{1,2})\s*%?\s*)?$/;
 
 /** `sopId` is optional, and names an SOP whose screen is open below this one. */
 export function CreateAssessmentScreen({navigation, route: {params}}) {
   const {getText} = useLocale();
-  if (useUser()?.plan !== 'pro') {
-    return (
-      <Screen header={<TitleBar isModal title={getText('assessments.create.title')} />}>
-        <UpgradePrompt reason="assessments" />
-      </Screen>
-    );
-  }
-  return <AssessmentForm sopId={params?.sopId} navigation={navigation} />;
+  return (
+    <ProGate title={getText('assessments.create.title')}>
+      <AssessmentForm sopId={params?.sopId} navigation={navigation} />
+    </ProGate>
+  );
 }
 
-/** Returns a function that gives the same id for the same request, so that a repeated one creates no duplicates. */
+/** Returns a function that gives the same id for the same request, so that a repeated one creates no duplicate. */
 function useRequestIds() {
   const [idsByRequest] = useState(() => new Map());
-  return function getRequestId(...fields) {
+  return function getRequestId(fields) {
     const key = JSON.stringify(fields);
     idsByRequest.set(key, idsByRequest.get(key) ?? uuid.v4());
     return idsByRequest.get(key);
@@ -40,42 +33,66 @@ function useRequestIds() {
 }
 
 function AssessmentForm({sopId, navigation}) {
-  const {getText} = useLocale();
+  const {getText, getErrorText} = useLocale();
   const {api, queryClient} = useServices();
-  const refreshAssessments = useAssessmentRefresh();
+  const refreshTraining = useTrainingRefresh();
   const getRequestId = useRequestIds();
   const [initialSop] = useState(() => queryClient.getQueryData(getSopQueryKey(sopId)) ?? null);
-  const form = useForm({defaultValues: {sop: initialSop, names: '', passMark: String(DEFAULT_PASS_MARK)}});
+  const form = useForm({
+    defaultValues: {sop: initialSop, name: '', traineeId: null, passMark: String(DEFAULT_PASS_MARK)},
+  });
   const {control} = form;
-  const [chosenSop, namesText] = useWatch({control, name: ['sop', 'names']});
+  const chosenSop = useWatch({control, name: 'sop'});
+  const [nextRoute, setNextRoute] = useState(null);
 
-  function saveAssessments({sop, names, passMark: passMarkText}) {
-    const passMark = passMarkText.trim() === '' ? DEFAULT_PASS_MARK : parseInt(passMarkText, 10);
-    const trainees = parseTraineeNames(names).map((traineeName) => ({
-      id: getRequestId(sop.id, passMark, traineeName),
-      traineeName,
-    }));
-    return createAssessments(api, {sopId: sop.id, passMark, trainees});
-  }
-
-  function showInvites(assessments) {
-    refreshAssessments();
-    if (assessments.length === 1) {
-      navigation.replace('Assessment', {assessmentId: assessments[0].id, isSharing: true});
-    } else {
-      navigation.replace('InviteLinks', {assessments});
+  async function saveAssessment({sop, name, traineeId, passMark}) {
+    const fields = {
+      sopId: sop.id,
+      passMark: parsePassMark(passMark),
+      ...(traineeId ? {traineeId} : {traineeName: name.trim()}),
+    };
+    try {
+      return await createAssessment(api, {id: getRequestId(fields), ...fields});
+    } catch (error) {
+      if (error.code !== 'trainee_name_ambiguous') {
+        throw error;
+      }
+      form.setError('name', {message: getErrorText(error)});
+      return null;
     }
   }
 
-  const submitLabel = getText('assessments.create.submit', {count: Math.max(1, parseTraineeNames(namesText).length)});
+  function showInvite({id}) {
+    refreshTraining();
+    navigation.replace('Assessment', {assessmentId: id, isSharing: true});
+  }
+
+  /** The next screen takes over the input, so leaving for it asks no question. */
+  function continueIn(name, params) {
+    form.reset(form.getValues());
+    setNextRoute({name, params: {sops: chosenSop ? [chosenSop] : [], ...params}});
+  }
+
+  function assignSeveral() {
+    const {traineeId, name, passMark} = form.getValues();
+    continueIn('Assign', {trainees: traineeId ? [{id: traineeId, name}] : [], passMark});
+  }
+
+  // Leaving in an effect lets the discard guard see the reset form first.
+  useEffect(() => {
+    if (nextRoute) {
+      navigation.replace(nextRoute.name, nextRoute.params);
+    }
+  }, [navigation, nextRoute]);
+
   return (
     <FormScreen
       isModal
       title={getText('assessments.create.title')}
       form={form}
-      submitLabel={submitLabel}
-      saveValues={saveAssessments}
-      onSaved={showInvites}
+      submitLabel={getText('assessments.create.submit')}
+      saveValues={saveAssessment}
+      onSaved={showInvite}
     >
       <SopPicker control={control} />
       {chosenSop?.reviewedAt === null && (
@@ -85,14 +102,14 @@ function AssessmentForm({sopId, navigation}) {
           detail={getText('assessments.create.draftMessage')}
         />
       )}
-      <TraineeField control={control} />
-      <FormField
-        control={control}
-        name="passMark"
-        label={getText('assessments.create.passMark')}
-        hint={getText('assessments.create.passMarkHint')}
-        rules={{pattern: {value: PASS_MARK_PATTERN, message: getText('assessments.create.passMarkInvalid')}}}
-        inputMode="numeric"
+      <TraineeField control={control} onImport={(text) => continueIn('ImportTrainees', {text})} />
+      <PassMarkField control={control} />
+      <Button
+        label={getText('assessments.create.assignSeveral')}
+        icon="account-multiple-outline"
+        variant="text"
+        size="compact"
+        onPress={assignSeveral}
       />
     </FormScreen>
   );

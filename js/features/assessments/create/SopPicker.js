@@ -1,24 +1,21 @@
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
-import {useDebounce} from 'use-debounce';
 import {
-  Button,
   Card,
   Column,
-  ErrorBanner,
   Icon,
+  SearchChoices,
   Sheet,
-  SkeletonList,
   Text,
-  TextField,
   Thumbnail,
   Touchable,
   useAnnouncement,
   useIsNarrow,
+  useSearch,
 } from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
-import {SEARCH_DELAY_MS, useSopList} from '../../library/useSopList';
+import {useSopList} from '../../library/useSopList';
 import {SPACING} from '../../../base/theme';
 
 /** The form's `sop` field: a card that opens a searchable list of the SOPs that have steps. */
@@ -48,7 +45,12 @@ export function SopPicker({control}) {
           {fieldState.error.message}
         </Text>
       )}
-      <Sheet isVisible={isOpen} onClose={() => setIsOpen(false)} title={getText('assessments.create.chooseSop')}>
+      <Sheet
+        isVisible={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={getText('assessments.create.chooseSop')}
+        hasPadding={false}
+      >
         <SopChoices onChoose={chooseSop} />
       </Sheet>
     </Column>
@@ -84,38 +86,36 @@ function SopSummary({sop}) {
 
 function SopChoices({onChoose}) {
   const {getText} = useLocale();
-  const [searchText, setSearchText] = useState('');
-  const [query] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
+  const {query, ...searchProps} = useSearch();
   const {sops, result} = useSopList(query);
   const choices = sops.filter((sop) => sop.stepCount > 0);
   return (
-    <>
-      <TextField label={getText('library.search')} value={searchText} onChangeText={setSearchText} maxLength={200} />
-      {result.isPending && <SkeletonList rowCount={2} />}
+    <SearchChoices
+      searchLabel={getText('library.search')}
+      result={result}
+      isEmpty={choices.length === 0}
+      emptyText={getText(query ? 'library.noMatchesTitle' : 'assessments.create.noSops')}
+      {...searchProps}
+    >
       {choices.map((sop) => (
         <Touchable key={sop.id} onPress={() => onChoose(sop)} style={styles.choice}>
           <SopSummary sop={sop} />
         </Touchable>
       ))}
-      {result.isSuccess && choices.length === 0 && (
-        <Text color="secondaryText">{getText(query ? 'library.noMatchesTitle' : 'assessments.create.noSops')}</Text>
-      )}
-      <ErrorBanner error={result.error} />
-      {result.hasNextPage && (
-        <Button
-          label={getText('assessments.create.showMore')}
-          variant="text"
-          isLoading={result.isFetchingNextPage}
-          onPress={() => result.fetchNextPage()}
-        />
-      )}
-    </>
+    </SearchChoices>
   );
 }
 
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md},
-  choice: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  choice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 56,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 6,
+  },
   thumbnail: {width: 68, height: 52},
   error: {paddingHorizontal: 14},
 });

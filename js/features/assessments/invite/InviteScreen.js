@@ -1,10 +1,8 @@
 import {useState} from 'react';
-import {Button, Chip, Column, QueryLoader, Screen, SectionTitle, Text, TitleBar} from '../../../base/components';
+import {Button, Column, QueryLoader, Screen, SectionTitle, Text, TitleBar} from '../../../base/components';
 import {GlassesChoices} from '../../glasses/GlassesChoices';
 import {GlassesRecordingPrompt} from '../../glasses/GlassesRecordingPrompt';
 import {useLocale} from '../../../base/i18n';
-import {StepCard} from '../../sops/StepCard';
-import {ToolChips} from '../../sops/ToolChips';
 import {ConnectionBanner} from '../../uploads/ConnectionBanner';
 import {UploadCard} from '../../uploads/UploadCard';
 import {isQueued} from '../../uploads/uploadMachine';
@@ -14,6 +12,8 @@ import {findLatestAttempt} from '../outcomes';
 import {useInvite} from '../queries';
 import {AttemptFeedback} from './AttemptFeedback';
 import {Briefing} from './Briefing';
+import {InviteSteps} from './InviteSteps';
+import {StudyInvite} from './StudyInvite';
 
 /** What an invite link opens, signed in or not. A recording on this phone stays reachable whatever the link's state. */
 export function InviteScreen({
@@ -37,17 +37,21 @@ export function InviteScreen({
       notFound={notFound}
       persistentContent={uploadCards}
     >
-      {(invite) => (
-        <InviteDetail
-          token={token}
-          initialAttemptId={attemptId}
-          invite={invite}
-          attempts={attempts}
-          uploads={uploads}
-          uploadCards={uploadCards}
-          navigation={navigation}
-        />
-      )}
+      {(invite) =>
+        ['read', 'observed'].includes(invite.method) ? (
+          <StudyInvite token={token} invite={invite} />
+        ) : (
+          <InviteDetail
+            token={token}
+            initialAttemptId={attemptId}
+            invite={invite}
+            attempts={attempts}
+            uploads={uploads}
+            uploadCards={uploadCards}
+            navigation={navigation}
+          />
+        )
+      }
     </QueryLoader>
   );
 }
@@ -94,21 +98,7 @@ function InviteDetail({token, initialAttemptId, invite, attempts, uploads, uploa
       )}
       {shownAttempt && <AttemptFeedback attempt={shownAttempt} invite={invite} />}
       <Briefing invite={invite} remainingCount={remainingCount} />
-      <Button
-        label={getText('assessments.invite.watch')}
-        icon="play"
-        variant="tonal"
-        onPress={() => navigation.navigate('InvitePlayer', {token})}
-      />
-      <SectionTitle>{getText('common.stepCount', {count: steps.length})}</SectionTitle>
-      {invite.reviewedAt === null && (
-        <Chip tone="warning" icon="creation" label={getText('assessments.invite.draft')} />
-      )}
-      {invite.purpose ? <Text variant="small">{invite.purpose}</Text> : null}
-      <ToolChips tools={invite.tools} />
-      {steps.map((step, index) => (
-        <StepCard key={step.id} step={step} index={index} isCached />
-      ))}
+      <InviteSteps token={token} invite={invite} />
       {canRecord && (
         <>
           <SectionTitle>{getText('assessments.invite.glasses')}</SectionTitle>

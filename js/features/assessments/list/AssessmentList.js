@@ -6,9 +6,11 @@ import {useUser} from '../../../base/api/useUser';
 import {Button, EmptyState, PagedList} from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
 import {createStyles, RADIUS, SPACING} from '../../../base/theme';
+import {getInitials} from '../../trainees/Avatar';
+import {OVERDUE_STYLE, STATUS_STYLES, StyledChip} from '../../trainees/statuses';
 import {AttemptRow} from '../AttemptRow';
+import {getPendingStyle} from '../outcomes';
 import {useAssessmentPages} from '../queries';
-import {getInitials} from './getInitials';
 import {GroupHeader} from './GroupHeader';
 
 /** A header row for each SOP, followed by a row for each of its assessments unless the SOP is collapsed. */
@@ -27,10 +29,10 @@ function createRows(data, collapsedSopIds) {
   });
 }
 
-export function AssessmentList({toReview}) {
+export function AssessmentList() {
   const styles = useStyles();
   const {getText} = useLocale();
-  const result = useAssessmentPages({toReview});
+  const result = useAssessmentPages({toReview: false});
   const [collapsedSopIds, setCollapsedSopIds] = useState([]);
   const rows = useMemo(() => createRows(result.data, collapsedSopIds), [result.data, collapsedSopIds]);
 
@@ -57,22 +59,12 @@ export function AssessmentList({toReview}) {
     );
   }
 
-  const emptyState = toReview ? (
-    <EmptyState
-      icon="check-all"
-      tone="success"
-      title={getText('assessments.list.allReviewedTitle')}
-      message={getText('assessments.list.allReviewedMessage')}
-    />
-  ) : (
-    <NoAssessments />
-  );
   return (
     <PagedList
       result={result}
       data={rows}
       renderItem={renderRow}
-      emptyState={emptyState}
+      emptyState={<NoAssessments />}
       offlineNote={getText('assessments.list.offlineNote')}
       contentStyle={styles.list}
     />
@@ -102,7 +94,8 @@ const AssessmentRow = memo(({assessment, isLast}) => {
   const styles = useStyles();
   const navigation = useNavigation();
   const {getText, formatDate} = useLocale();
-  const {id, traineeName, attempt, inviteToken, createdAt} = assessment;
+  const {id, traineeName, attempt, inviteToken, createdAt, status, isOverdue} = assessment;
+  const isReopened = ['retraining_required', 'expired'].includes(status);
 
   function openRow() {
     if (attempt) {
@@ -124,8 +117,12 @@ const AssessmentRow = memo(({assessment, isLast}) => {
             : getText('assessments.detail.revoked')
         }
         attempt={attempt}
+        pendingStyle={getPendingStyle(assessment)}
         onPress={openRow}
-      />
+      >
+        {isReopened && <StyledChip {...STATUS_STYLES[status]} />}
+        {isOverdue && <StyledChip {...OVERDUE_STYLE} />}
+      </AttemptRow>
     </View>
   );
 });

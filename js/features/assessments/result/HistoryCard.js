@@ -8,6 +8,7 @@ const EVENT_STYLES = {
   verdict_changed: {icon: 'pencil-outline', labelKey: 'assessments.history.verdictChanged'},
   verdict_checked: {icon: 'check', labelKey: 'assessments.history.verdictChecked'},
   scored_manually: {icon: 'account-edit-outline', labelKey: 'assessments.history.scoredManually'},
+  observed: {icon: 'account-eye-outline', labelKey: 'assessments.history.observed'},
   confirmed: {icon: 'account-check-outline', labelKey: 'assessments.history.confirmed'},
   reopened: {icon: 'lock-open-variant-outline', labelKey: 'assessments.history.reopened'},
 };

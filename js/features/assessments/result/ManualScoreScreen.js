@@ -1,13 +1,10 @@
-import {useController, useForm} from 'react-hook-form';
-import {StyleSheet} from 'react-native';
+import {useForm} from 'react-hook-form';
 import {scoreAttemptManually} from '../../../base/api/attempts';
-import {Banner, Button, Card, FormScreen, QueryLoader, Text} from '../../../base/components';
+import {FormScreen, QueryLoader} from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
-import {SPACING} from '../../../base/theme';
 import {useAttempt, useAttemptMutation} from '../queries';
-import {StepHeading} from './StepHeading';
 import {TraineeVideo} from './TraineeVideo';
-import {VerdictPicker} from './VerdictPicker';
+import {createVerdictValues, MissingVerdictsBanner, parseVerdictValues, VerdictFields} from './VerdictFields';
 
 export function ManualScoreScreen({route: {params}}) {
   const {getText} = useLocale();
@@ -21,59 +18,19 @@ export function ManualScoreScreen({route: {params}}) {
 
 function ManualScoreForm({attempt, onRefreshUrl}) {
   const {getText} = useLocale();
-  const form = useForm({defaultValues: Object.fromEntries(attempt.steps.map((step) => [step.id, '']))});
+  const form = useForm({defaultValues: createVerdictValues(attempt.steps)});
   const scoring = useAttemptMutation(attempt.id, scoreAttemptManually);
-  const missingCount = Object.keys(form.formState.errors).length;
-  const saveVerdicts = (values) =>
-    scoring.mutateAsync(Object.entries(values).map(([stepId, verdict]) => ({stepId, verdict})));
-
-  function markRemainingSteps() {
-    for (const {id} of attempt.steps.filter((step) => !form.getValues(step.id))) {
-      form.setValue(id, 'done', {shouldDirty: true, shouldValidate: true});
-    }
-  }
-
   return (
     <FormScreen
       isModal
       title={getText('assessments.manual.title')}
       form={form}
       submitLabel={getText('assessments.result.confirm')}
-      saveValues={saveVerdicts}
+      saveValues={(values) => scoring.mutateAsync(parseVerdictValues(values))}
       pinnedContent={<TraineeVideo attempt={attempt} onRefreshUrl={onRefreshUrl} isPinned />}
-      notice={
-        missingCount > 0 && (
-          <Banner isAlert tone="error" message={getText('assessments.manual.missingCount', {count: missingCount})} />
-        )
-      }
+      notice={<MissingVerdictsBanner errors={form.formState.errors} />}
     >
-      {attempt.steps.map((step) => (
-        <StepVerdictField key={step.id} control={form.control} step={step} />
-      ))}
-      <Button
-        label={getText('assessments.manual.markRestDone')}
-        icon="check-all"
-        variant="tonal"
-        onPress={markRemainingSteps}
-      />
+      <VerdictFields form={form} steps={attempt.steps} />
     </FormScreen>
   );
 }
-
-function StepVerdictField({control, step}) {
-  const {getText} = useLocale();
-  const {field, fieldState} = useController({control, name: step.id, rules: {required: true}});
-  return (
-    <Card style={styles.card}>
-      <StepHeading index={step.index} title={step.title} />
-      <VerdictPicker label={step.title} value={field.value} onChange={field.onChange} />
-      {fieldState.error && (
-        <Text variant="small" color="error">
-          {getText('assessments.manual.verdictRequired')}
-        </Text>
-      )}
-    </Card>
-  );
-}
-
-const styles = StyleSheet.create({card: {gap: SPACING.md, padding: 14}});

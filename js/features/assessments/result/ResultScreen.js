@@ -4,7 +4,7 @@ import {IconButton, MenuSheet, QueryLoader, Screen, TitleBar} from '../../../bas
 import {useLocale} from '../../../base/i18n';
 import {useServices} from '../../../base/ServicesContext';
 import {useAttempt} from '../queries';
-import {useDeletion} from '../useDeletion';
+import {useDeletion} from '../../trainees/useDeletion';
 import {ResultShareSheet} from './ResultShareSheet';
 import {ReviewButtons} from './ReviewButtons';
 import {ScoredResult} from './ScoredResult';

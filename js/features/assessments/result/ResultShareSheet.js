@@ -5,14 +5,14 @@ import {ErrorBanner, ListRow} from '../../../base/components';
 import {ShareSheet} from '../../../base/components/share';
 import {useLocale} from '../../../base/i18n';
 import {useServices} from '../../../base/ServicesContext';
-import {useAssessmentRefresh} from '../queries';
+import {useTrainingRefresh} from '../../trainees/queries';
 
 export function ResultShareSheet({attempt: {id, shareUrl, includeMedia, sopTitle}, isVisible, onClose}) {
   const {getText} = useLocale();
   const {api} = useServices();
-  const refreshAssessments = useAssessmentRefresh();
+  const refreshTraining = useTrainingRefresh();
   const mediaChange = useMutation({
-    mutationFn: () => shareAttempt(api, id, {includeMedia: !includeMedia}).then(refreshAssessments),
+    mutationFn: () => shareAttempt(api, id, {includeMedia: !includeMedia}).then(refreshTraining),
   });
 
   /** Another device may have revoked the link. Only a result that was never shared gets one without a tap. */
@@ -21,7 +21,7 @@ export function ResultShareSheet({attempt: {id, shareUrl, includeMedia, sopTitle
     if (!attempt.shareUrl && !attempt.isSharingStopped) {
       await shareAttempt(api, id);
     }
-    await refreshAssessments();
+    await refreshTraining();
   }
 
   return (
@@ -33,9 +33,9 @@ export function ResultShareSheet({attempt: {id, shareUrl, includeMedia, sopTitle
       url={shareUrl}
       subject={sopTitle}
       onOpen={prepareLink}
-      onCreate={() => shareAttempt(api, id).then(refreshAssessments)}
-      onRotate={() => rotateAttemptLink(api, id).then(refreshAssessments)}
-      onStop={() => stopSharingAttempt(api, id).then(refreshAssessments)}
+      onCreate={() => shareAttempt(api, id).then(refreshTraining)}
+      onRotate={() => rotateAttemptLink(api, id).then(refreshTraining)}
+      onStop={() => stopSharingAttempt(api, id).then(refreshTraining)}
     >
       {shareUrl && (
         <ListRow

@@ -19,6 +19,7 @@ export function ScoredResult({attempt}) {
   const [editedIndex, setEditedIndex] = useState(null);
   const stepResults = useMemo(() => listStepResults(attempt), [attempt]);
   const isManager = attempt.viewerRole === 'manager';
+  const hasVideo = attempt.method !== 'observed';
   const reviewIndexes = stepResults.filter((stepResult) => !isDoneWell(stepResult)).map(({index}) => index);
   const editedStep = stepResults[editedIndex];
 
@@ -31,7 +32,7 @@ export function ScoredResult({attempt}) {
   const reopenResult = useReopening(attempt.id);
   const action = attempt.reviewedAt
     ? {label: getText('assessments.result.reopen'), onPress: reopenResult}
-    : reviewIndexes.length > 0 && {label: getText('assessments.result.review'), onPress: reviewSteps};
+    : hasVideo && reviewIndexes.length > 0 && {label: getText('assessments.result.review'), onPress: reviewSteps};
 
   return (
     <>
@@ -42,7 +43,7 @@ export function ScoredResult({attempt}) {
         passMark={attempt.passMark}
       />
       <ResultNotices attempt={attempt} stepResults={stepResults} action={isManager && action} />
-      <OrderTimeline stepResults={stepResults} workOrder={attempt.workOrder} />
+      {hasVideo && <OrderTimeline stepResults={stepResults} workOrder={attempt.workOrder} />}
       <ResultTexts attempt={attempt} />
       <VerdictGroups
         stepResults={stepResults}
@@ -51,7 +52,7 @@ export function ScoredResult({attempt}) {
             key={stepResult.stepId}
             attemptId={attempt.id}
             stepResult={stepResult}
-            onCompare={compareStep}
+            onCompare={hasVideo ? compareStep : null}
             onChangeVerdict={isManager ? setEditedIndex : null}
           />
         )}

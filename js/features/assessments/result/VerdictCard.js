@@ -7,7 +7,7 @@ import {CommentButton} from './CommentButton';
 import {Evidence} from './Evidence';
 import {StepHeading} from './StepHeading';
 
-/** One step of a result. `onCompare` and the optional `onChangeVerdict` take the step's index. */
+/** One step of a result. The optional `onCompare` and `onChangeVerdict` take the step's index. */
 export const VerdictCard = memo(({attemptId, stepResult, onCompare, onChangeVerdict}) => {
   const styles = useStyles();
   const {getText} = useLocale();
@@ -21,29 +21,31 @@ export const VerdictCard = memo(({attemptId, stepResult, onCompare, onChangeVerd
     <Card testID="verdict-card" style={[styles.card, onChangeVerdict && styles.cardWithButton]}>
       <StepHeading {...stepResult} />
       <Evidence stepResult={stepResult} />
-      <Touchable
-        aria-label={`${getText('assessments.result.compareStep', {number: index + 1})}: ${expertCaption} ${traineeCaption}`}
-        onPress={() => onCompare(index)}
-      >
-        <Row>
-          <Thumbnail
-            uri={evidence.referenceFrameUrl ?? imageUrl}
-            badge={expertCaption}
-            badgeIcon="play"
-            style={styles.frame}
-          />
-          {traineeSec === null ? (
-            <View style={[styles.frame, styles.missingFrame]}>
-              <Icon name="eye-off-outline" size={18} color="secondaryText" />
-              <Text variant="small" color="secondaryText" isCentered>
-                {traineeCaption}
-              </Text>
-            </View>
-          ) : (
-            <Thumbnail uri={evidence.traineeFrameUrl} badge={traineeCaption} badgeIcon="play" style={styles.frame} />
-          )}
-        </Row>
-      </Touchable>
+      {onCompare && (
+        <Touchable
+          aria-label={`${getText('assessments.result.compareStep', {number: index + 1})}: ${expertCaption} ${traineeCaption}`}
+          onPress={() => onCompare(index)}
+        >
+          <Row>
+            <Thumbnail
+              uri={evidence.referenceFrameUrl ?? imageUrl}
+              badge={expertCaption}
+              badgeIcon="play"
+              style={styles.frame}
+            />
+            {traineeSec === null ? (
+              <View style={[styles.frame, styles.missingFrame]}>
+                <Icon name="eye-off-outline" size={18} color="secondaryText" />
+                <Text variant="small" color="secondaryText" isCentered>
+                  {traineeCaption}
+                </Text>
+              </View>
+            ) : (
+              <Thumbnail uri={evidence.traineeFrameUrl} badge={traineeCaption} badgeIcon="play" style={styles.frame} />
+            )}
+          </Row>
+        </Touchable>
+      )}
       {onChangeVerdict && (
         <Row gap="xs" isWrapping style={styles.buttons}>
           <CommentButton attemptId={attemptId} stepResult={stepResult} />

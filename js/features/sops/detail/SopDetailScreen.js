@@ -19,6 +19,7 @@ import {SopShareSheet} from './SopShareSheet';
 import {SopSummary} from './SopSummary';
 import {StepList} from './StepList';
 import {useRemoteDeletion} from './useRemoteDeletion';
+import {TrainingSection} from './TrainingSection';
 import {useSopActions} from './useSopActions';
 
 const PORTRAIT_VIDEO_HEIGHT_RATIO = 0.35;
@@ -106,6 +107,7 @@ function SopDetail({sop, onRefreshUrl, navigation}) {
               openEditor={isInUse ? openEditor : null}
             />
             {assessmentAction && <Button variant="tonal" {...assessmentAction} />}
+            <TrainingSection sop={sop} />
             <DocumentSection sop={sop} />
           </>
         ) : (

@@ -39,11 +39,13 @@ export function useSaveDraft(sopId) {
     return sop.revision;
   }
 
-  async function sendDraft({draft, isPublishing}) {
+  async function sendDraft({draft, isPublishing, requiresRetraining}) {
     try {
       const revision = hasChanges() ? await saveChanges(draft) : draft.baseRevision;
       if (isPublishing) {
-        await adoptRevision(await publicationMethod.sendRequest(api, sopId, {baseRevision: revision}));
+        await adoptRevision(
+          await publicationMethod.sendRequest(api, sopId, {baseRevision: revision, requiresRetraining}),
+        );
       }
       return revision;
     } catch (error) {
@@ -84,7 +86,7 @@ export function useSaveDraft(sopId) {
     }
   }
 
-  function submitDraft(isPublishing) {
+  function submitDraft({isPublishing, requiresRetraining}) {
     if (isPublishing) {
       store.dispatch(confirmSteps({sopId}));
     }
@@ -98,13 +100,13 @@ export function useSaveDraft(sopId) {
     } else if (findProblem(draft.content)) {
       store.dispatch(markValidated({sopId}));
     } else {
-      mutation.mutate({draft, isPublishing}, {onSuccess: closeIfUnchanged});
+      mutation.mutate({draft, isPublishing, requiresRetraining}, {onSuccess: closeIfUnchanged});
     }
   }
 
   return {
-    saveDraft: () => submitDraft(false),
-    publishDraft: () => submitDraft(true),
+    saveDraft: () => submitDraft({isPublishing: false}),
+    publishDraft: ({requiresRetraining} = {}) => submitDraft({isPublishing: true, requiresRetraining}),
     publicationMethod,
     isSaving: mutation.isPending,
     error: mutation.error,

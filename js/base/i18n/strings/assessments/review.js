@@ -17,6 +17,7 @@ export default {
       verdictChecked: 'Step {number} checked: “{verdict}”',
       scoredManually: 'Scored by hand and confirmed',
       confirmed: 'Confirmed',
+      observed: 'Observed and signed off',
       reopened: 'Reopened',
     },
     manual: {
@@ -52,6 +53,7 @@ export default {
       verdictChecked: 'Étape {number} vérifiée : « {verdict} »',
       scoredManually: 'Noté à la main et confirmé',
       confirmed: 'Confirmé',
+      observed: 'Observé et validé',
       reopened: 'Rouvert',
     },
     manual: {
@@ -87,6 +89,7 @@ export default {
       verdictChecked: 'Paso {number} revisado: «{verdict}»',
       scoredManually: 'Puntuado a mano y confirmado',
       confirmed: 'Confirmado',
+      observed: 'Observado y firmado',
       reopened: 'Reabierto',
     },
     manual: {

@@ -1,9 +1,10 @@
 import {TextInput, View} from 'react-native';
-import {Icon, IconButton} from '../../base/components';
-import {useLocale} from '../../base/i18n';
-import {createStyles, FONTS, RADIUS, SPACING, TARGET_SIZE, useTheme} from '../../base/theme';
+import {useLocale} from '../i18n';
+import {createStyles, FONTS, RADIUS, SPACING, TARGET_SIZE, useTheme} from '../theme';
+import {Icon} from './Icon';
+import {IconButton} from './IconButton';
 
-export function SearchField({value, onChangeText}) {
+export function SearchField({label, value, onChangeText}) {
   const styles = useStyles();
   const {colors} = useTheme();
   const {getText} = useLocale();
@@ -12,8 +13,8 @@ export function SearchField({value, onChangeText}) {
       <Icon name="magnify" color="secondaryText" />
       <TextInput
         role="searchbox"
-        aria-label={getText('library.search')}
-        placeholder={getText('library.search')}
+        aria-label={label}
+        placeholder={label}
         placeholderTextColor={colors.secondaryText}
         value={value}
         onChangeText={onChangeText}

@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {showToast, useConfirm} from '../../base/components';
 import {useLocale} from '../../base/i18n';
-import {useAssessmentRefresh} from './queries';
+import {useTrainingRefresh} from './queries';
 
 /** Returns a function that asks `{title, message}`, sends the deletion, and leaves the deleted resource's screen. */
 export function useDeletion() {
   const navigation = useNavigation();
   const confirmAction = useConfirm();
-  const refreshAssessments = useAssessmentRefresh();
+  const refreshTraining = useTrainingRefresh();
   const {getText, getErrorText} = useLocale();
 
   return async function confirmDeletion({title, message, sendRequest}) {
@@ -21,6 +21,6 @@ export function useDeletion() {
       return;
     }
     navigation.goBack();
-    refreshAssessments();
+    refreshTraining();
   };
 }
