@@ -81,6 +81,11 @@ describe('no axe-core violation and no target under 48 points', () => {
     await pressButton(page, 'Close');
     await pressButton(page, /^Edit/);
     await expectAccessibleScreen(page, 'Edit steps');
+    await expectAccessibleRoutes(page, [
+      ['SopCheck', {sopId: sop.id}, 'Check the steps'],
+      ['SopCaptions', {sopId: sop.id}, 'Hide all'],
+      ['StepClip', {sopId: sop.id, stepId: sop.steps[1].id}, 'Step 3 starts here'],
+    ]);
   });
 
   test("on a workspace's screens", async () => {

@@ -69,7 +69,8 @@ export async function captureStates({stack, capture}) {
 
   const {body: link} = await user.api.post(`/sops/${sop.id}/share`).expect(200);
   const linkPage = await stack.openPage(link.url);
-  await capture(linkPage, 'link-annotated', {fullPage: true});
+  await linkPage.locator('.annotated').evaluate((image) => image.scrollIntoView({block: 'center'}));
+  await capture(linkPage, 'link-annotated');
   const pdfPage = await stack.openPage('about:blank');
   await pdfPage.setContent(await exportPdfHtml(page));
   await capture(pdfPage, 'pdf-annotated', {viewports: [{width: 690, height: 1000}]});

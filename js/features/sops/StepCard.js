@@ -33,6 +33,7 @@ export function StepCard({
     accessibilityState: {selected: isActive},
     accessibilityHint: isPlayable ? getText('sops.detail.playFrom', {time}) : undefined,
   };
+  const imageProps = {isCached, badge: time, badgeIcon: isPlayable ? 'play' : null};
   const isTitleShort = step.title.length <= MAX_SHORT_TITLE_LENGTH;
   const title = <Text variant="title">{step.title}</Text>;
   const isDetailShort = isTitleShort && !isNarrow && step.detail.length <= MAX_SHORT_DETAIL_LENGTH;
@@ -56,18 +57,12 @@ export function StepCard({
             {isDetailShort && detail}
             <StepFlags step={step} isAuthor={isAuthor} isAiDraft={isAiDraft} />
           </Column>
-          {step.imageUrl || time ? (
-            <Thumbnail
-              uri={step.imageUrl}
-              isCached={isCached}
-              badge={time}
-              badgeIcon={isPlayable ? 'play' : null}
-              style={isNarrow ? styles.narrowImage : styles.image}
-            />
+          {(step.imageUrl || time) && !step.annotation ? (
+            <Thumbnail uri={step.imageUrl} {...imageProps} style={isNarrow ? styles.narrowImage : styles.image} />
           ) : null}
         </View>
         {!isTitleShort && title}
-        <AnnotatedImage step={step} isCached={isCached} />
+        <AnnotatedImage step={step} {...imageProps} />
         {step.caution ? <Caution text={step.caution} /> : null}
         {!isDetailShort && detail}
       </Body>

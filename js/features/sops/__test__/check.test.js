@@ -4,7 +4,7 @@ import {buildSteps, renderSop, STEP_TITLES} from './renderSop';
 const PLACEHOLDER_TITLE = 'Follow the video from 0:10';
 const TRANSCRIPT = [
   {startSec: 2, endSec: 4, text: 'Close the valve.'},
-  {startSec: 11, endSec: 12, text: 'press the red button'},
+  {startSec: 11, endSec: 12, text: 'Next, press the red button'},
   {startSec: 12, endSec: 14, text: 'on the housing.'},
   {startSec: 16, endSec: 18, text: 'Wipe up the water.'},
 ].map((caption) => ({...caption, isHidden: false}));
@@ -57,7 +57,7 @@ test('shows a placeholder title as an empty field, and does not publish it', asy
 test('inserts the first tapped sentence as the missing title, and the next as instructions', async () => {
   const {sop, pressButton, saveChanges} = await renderCheck({title: PLACEHOLDER_TITLE});
 
-  await pressButton('Insert: press the red button on the housing.');
+  await pressButton('Insert: Next, press the red button on the housing.');
   await pressButton('Insert: Wipe up the water.');
   await saveChanges();
 

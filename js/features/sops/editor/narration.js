@@ -3,6 +3,8 @@ import {getWrittenTitle} from './placeholderTitle';
 
 const MAX_PAUSE_SEC = 1;
 const MAX_SENTENCE_LENGTH = 160;
+// "Next, " leads from one sentence to another, and says nothing in a title.
+const LEAD_IN_PATTERN = /^(?:(?:and|so|okay|well|now|then|next|first|second|third|finally),\s+|(?:and|then)\s+)+/i;
 const SENTENCE_END_PATTERN = /[.!?。！？]$/;
 
 function isContinuation(sentence, caption) {
@@ -35,7 +37,7 @@ export function listSpokenSentences(transcript, step) {
 const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 export function convertToTitle(sentenceText) {
-  return capitalize(sentenceText.replace(/[.,;。]+$/, ''));
+  return capitalize(sentenceText.replace(LEAD_IN_PATTERN, '').replace(/[.,;。]+$/, ''));
 }
 
 /** Returns the field of `step` that takes a sentence: the title while there is none, or else where the user typed. */

@@ -1,9 +1,9 @@
-import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
-import {Image, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Button, ErrorState, Row, Screen, SkeletonBlock, Text, TitleBar} from '../../../../base/components';
 import {useLocale} from '../../../../base/i18n';
 import {SPACING} from '../../../../base/theme';
+import {useImageSize} from '../../useImageSize';
 import {updateStep} from '../draftsSlice';
 import {findNearestFrameIndex} from '../stepOperations';
 import {useDraft} from '../useDraft';
@@ -11,15 +11,11 @@ import {useFrames} from '../useFrames';
 import {AnnotationCanvas} from './AnnotationCanvas';
 import {createAnnotationAt, getTargetPoint, SHAPES} from './geometry';
 
-function fetchImageSize(url) {
-  return new Promise((resolve, reject) => Image.getSize(url, (width, height) => resolve({width, height}), reject));
-}
-
 /** The frame at `imageSec` as it is stored, with its size. A saved step's `imageUrl` already has its annotation. */
 function useFrame(sopId, imageSec) {
   const framesQuery = useFrames(sopId);
   const url = framesQuery.data?.[findNearestFrameIndex(framesQuery.data, imageSec)]?.url;
-  const sizeQuery = useQuery({queryKey: ['imageSize', url], queryFn: () => fetchImageSize(url), enabled: Boolean(url)});
+  const sizeQuery = useImageSize(url);
   const {error, refetch} = url ? sizeQuery : framesQuery;
   return {url, size: sizeQuery.data, error, refetch};
 }

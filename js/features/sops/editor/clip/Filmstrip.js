@@ -2,7 +2,7 @@ import {useRef, useState} from 'react';
 import {View} from 'react-native';
 import {Column, Row, Text, Thumbnail} from '../../../../base/components';
 import {usePlaybackState} from '../../../../base/components/video';
-import {formatDuration} from '../../../../base/i18n';
+import {useLocale} from '../../../../base/i18n';
 import {createStyles, RADIUS, SPACING, TARGET_SIZE} from '../../../../base/theme';
 import {formatPreciseTime} from '../../formatPreciseTime';
 import {clampValue, findNearestFrameIndex, trimClip} from '../stepOperations';
@@ -10,6 +10,7 @@ import {convertToRatio, convertToTime, formatPercent, getFilmstripRange} from '.
 import {GRIP_WIDTH, TrimHandle} from './TrimHandle';
 
 const THUMBNAIL_COUNT = 6;
+const TIME_KEYS = {startSec: 'sops.history.start', endSec: 'sops.history.end'};
 
 /**
  * The frames around `clip`, with a handle at each end. The video follows a dragged handle, and a touch elsewhere seeks.
@@ -17,6 +18,7 @@ const THUMBNAIL_COUNT = 6;
  */
 export function Filmstrip({clip, frames, durationSec, playback, onChange}) {
   const styles = useStyles();
+  const {getText} = useLocale();
   const stripRef = useRef(null);
   const [draggedClip, setDraggedClip] = useState(null);
   const range = getFilmstripRange(clip, durationSec);
@@ -78,13 +80,17 @@ export function Filmstrip({clip, frames, durationSec, playback, onChange}) {
         <Playhead range={range} playback={playback} />
         {shownClip && ['startSec', 'endSec'].map(renderHandle)}
       </View>
-      <Row aria-hidden style={styles.times}>
-        {['startSec', 'endSec'].map((field) => (
-          <Text key={field} variant="label" color={shownClip ? 'text' : 'secondaryText'} style={styles.time}>
-            {shownClip ? formatPreciseTime(shownClip[field]) : formatDuration(range[field])}
-          </Text>
-        ))}
-      </Row>
+      {shownClip && (
+        <Row aria-hidden style={styles.times}>
+          {Object.entries(TIME_KEYS).map(([field, key]) => (
+            <Text
+              key={field}
+              variant="label"
+              style={styles.time}
+            >{`${getText(key)} ${formatPreciseTime(shownClip[field])}`}</Text>
+          ))}
+        </Row>
+      )}
     </Column>
   );
 }

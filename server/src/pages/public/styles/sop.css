@@ -81,7 +81,7 @@
   display: block;
   float: none;
   width: fit-content;
-  margin: 0 0 10px;
+  margin: 8px 0;
 }
 
 .step-image.annotated img {
