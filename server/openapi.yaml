@@ -502,6 +502,7 @@ paths:
                 steps: {type: array, minItems: 1, maxItems: 60, items: {$ref: '#/components/schemas/StepInput'}}
                 transcript:
                   type: array
+                  maxItems: 2000
                   description: One item for each caption of the SOP's `transcript`, in the same order.
                   items: {$ref: '#/components/schemas/TranscriptCaptionInput'}
       responses:
