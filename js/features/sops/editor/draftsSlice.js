@@ -1,7 +1,7 @@
 import {createSelector, createSlice, current} from '@reduxjs/toolkit';
 import {endSession, setWorkspaces, startSession} from '../../../base/api/sessionSlice';
 import {createContent, isSameContent, STEP_TEXT_FIELDS} from './content';
-import {mergeContent} from './mergeContent';
+import {adoptVideo, mergeContent} from './mergeContent';
 import {hasPlaceholderTitle} from './placeholderTitle';
 import {areClipsApart, markBoundary, mergeSteps, splitStep} from './stepOperations';
 
@@ -11,6 +11,7 @@ import {areClipsApart, markBoundary, mergeSteps, splitStep} from './stepOperatio
  * @typedef {object} Draft
  * @property {string} ownerId The user who is editing.
  * @property {string} workspaceId
+ * @property {string} [videoId] The video of `baseRevision`.
  * @property {number} baseRevision
  * @property {import('./content').Content} base The content of `baseRevision`.
  * @property {import('./content').Content} content
@@ -57,12 +58,14 @@ const draftsSlice = createSlice({
       }
       const base = createContent(sop);
       const content = draft ? mergeContent(ancestor ?? draft.base, draft.content, base) : base;
+      const isVideoReplaced = Boolean(draft?.videoId) && draft.videoId !== sop.videoAssetId;
       drafts[sop.id] = {
         ownerId: userId,
         workspaceId: sop.ownerId,
         baseRevision: sop.revision,
+        videoId: sop.videoAssetId,
         base,
-        content,
+        content: isVideoReplaced ? adoptVideo(content, base) : content,
         undo: null,
         isValidated: false,
       };

@@ -1,5 +1,6 @@
 import {
   areSameSteps,
+  createStep,
   DETAIL_FIELDS,
   indexById,
   isReordered,
@@ -77,4 +78,17 @@ export function mergeContent(base, local, remote) {
     steps: mergeStepLists(base.steps, local.steps, remote.steps),
     transcript: mergeTranscripts(base, local, remote),
   };
+}
+
+/** For a `remote` of another video: `content` keeps its text, and takes everything that belongs to a video from it. */
+export function adoptVideo(content, remote) {
+  const remoteById = indexById(remote.steps);
+  const steps = content.steps.map((step) => {
+    const {startSec, endSec, imageSec, imageUrl, annotation, needsReview} = remoteById.get(step.id) ?? {
+      ...createStep(),
+      needsReview: true,
+    };
+    return {...step, startSec, endSec, imageSec, imageUrl, annotation, needsReview};
+  });
+  return {...content, steps, transcript: remote.transcript};
 }
