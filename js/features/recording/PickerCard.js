@@ -35,17 +35,14 @@ export function PickerCard({target, maxCount}) {
   }
 
   function showResults(results) {
-    const importedCount = results.filter(({id}) => id).length;
-    if (importedCount === 0) {
-      return;
-    }
-    if (results.length === 1) {
+    const refusedCount = results.filter(({errorCode}) => errorCode).length;
+    if (refusedCount > 0) {
+      // On a small screen, the banners that name them are out of view.
+      showToast(getText('imports.refusedCount', {count: refusedCount}), 'error');
+    } else if (results.length === 1) {
       navigation.navigate('RecordingDetails', {draftId: results[0].id});
-      return;
-    }
-    showToast(getText('imports.queued', {count: importedCount}));
-    // Otherwise this screen stays, and names the refused videos.
-    if (importedCount === results.length) {
+    } else if (results.length > 1) {
+      showToast(getText('imports.queued', {count: results.length}));
       leaveDraft(navigation, target);
     }
   }
