@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import {before, describe, test} from 'node:test';
-import {createAssessedSop, createScoredAttempt, createUser} from '../server/test/support/factories.js';
+import {createAssessedSop, createScoredAttempt, createUser, setTags} from '../server/test/support/factories.js';
 import {createStandInAnalysis} from '../server/test/support/standInAnalysis.js';
 import {listSmallTargets, listViolations} from './support/accessibility.js';
 import {expect} from './support/expect.js';
 import {openRoute, pressButton, waitForText} from './support/page.js';
+import {storePlayableVideo} from './support/playableVideos.js';
 import {useStack} from './support/stack.js';
 import {openRoster} from './support/training.js';
 
@@ -85,6 +86,31 @@ describe('no axe-core violation and no target under 48 points', () => {
       ['SopCheck', {sopId: sop.id}, 'Check the steps'],
       ['SopCaptions', {sopId: sop.id}, 'Hide all'],
       ['StepClip', {sopId: sop.id, stepId: sop.steps[1].id}, 'Step 3 starts here'],
+    ]);
+  });
+
+  test("on a tag's screens", async () => {
+    await setTags(manager, sop, ['Ice machine']);
+    const page = await stack.openApp({user: manager});
+
+    await expectAccessibleRoutes(page, [['SopTags', {sopId: sop.id}, 'Add tag']]);
+    await pressButton(page, 'Filter by tag');
+    await expectAccessibleScreen(page, 'All SOPs');
+    await page.getByRole('radio', {name: 'Ice machine'}).click();
+    await expectAccessibleScreen(page, 'Ice machine');
+    await pressButton(page, 'Share or print this tag');
+    await expectAccessibleScreen(page, 'Create link');
+  });
+
+  test('on the players, with a video', async () => {
+    const records = await createAssessedSop(stack.server);
+    const {id: attemptId} = await createScoredAttempt(stack.server, records.assessment);
+    await storePlayableVideo(stack, records.sop);
+    const page = await stack.openApp({user: records.manager});
+
+    await expectAccessibleRoutes(page, [
+      ['StepPlayer', {sopId: records.sop.id}, '1×'],
+      ['Compare', {attemptId}, 'Trainee · '],
     ]);
   });
 

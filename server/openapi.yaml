@@ -401,6 +401,9 @@ paths:
           in: query
           description: '`published` is every SOP with a `publishedRevision`. When omitted, all but the archived ones.'
           schema: {$ref: '#/components/schemas/PublishingState'}
+        - name: tagId
+          in: query
+          schema: {$ref: '#/components/schemas/Id'}
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -733,6 +736,97 @@ paths:
       - $ref: '#/components/parameters/Id'
     post:
       operationId: rotateSopLink
+      summary: Revokes the link and creates a new one.
+      responses:
+        '200': {$ref: '#/components/responses/Link'}
+        default: {$ref: '#/components/responses/Error'}
+  /sops/{id}/tags:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    put:
+      operationId: setSopTags
+      summary: Replaces the SOP's tags, creating the new ones. Makes no revision.
+      description: >-
+        Names that differ only in case, accents or spacing are one tag. Tags with no SOP and no link are deleted.
+        409 `tag_limit_reached` above 200 tags in a workspace, and `tag_full` above 500 SOPs with one tag.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [names]
+              properties:
+                names: {type: array, maxItems: 20, items: {$ref: '#/components/schemas/TagName'}}
+      responses:
+        '200': {$ref: '#/components/responses/Sop'}
+        default: {$ref: '#/components/responses/Error'}
+
+  /tags:
+    get:
+      operationId: listTags
+      summary: All of the workspace's tags, in name order.
+      parameters:
+        - $ref: '#/components/parameters/WorkspaceId'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [items, nextCursor]
+                properties:
+                  items: {type: array, items: {$ref: '#/components/schemas/Tag'}}
+                  nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        default: {$ref: '#/components/responses/Error'}
+  /tags/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    patch:
+      operationId: renameTag
+      summary: Keeps the link. 409 `tag_name_in_use`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [name]
+              properties:
+                name: {$ref: '#/components/schemas/TagName'}
+      responses:
+        '200':
+          description: The tag.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Tag'}}}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteTag
+      responses:
+        '204': {description: The tag and its link are gone. Its SOPs stay.}
+        default: {$ref: '#/components/responses/Error'}
+  /tags/{id}/share:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: shareTag
+      summary: Returns the link to the tag's published SOPs, creating it if there is none.
+      responses:
+        '200': {$ref: '#/components/responses/Link'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: stopSharingTag
+      responses:
+        '204': {description: 'The link, its SOP pages, labels and media URLs are revoked.'}
+        default: {$ref: '#/components/responses/Error'}
+  /tags/{id}/share/rotate:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: rotateTagLink
       summary: Revokes the link and creates a new one.
       responses:
         '200': {$ref: '#/components/responses/Link'}
@@ -1792,6 +1886,9 @@ components:
         - trainee_inactive
         - trainee_limit_reached
         - group_limit_reached
+        - tag_name_in_use
+        - tag_limit_reached
+        - tag_full
         - wrong_method
         # 413, 415, 416
         - body_too_large
@@ -1997,6 +2094,19 @@ components:
         replacedText: {type: string, description: What the generated text last had in its place.}
         correctionCount: {type: integer}
 
+    TagName: {type: string, maxLength: 40, pattern: '\S'}
+    Tag:
+      type: object
+      additionalProperties: false
+      required: [id, name, sopCount, shareableSopCount, shareUrl]
+      properties:
+        id: {type: string}
+        name: {type: string}
+        sopCount: {type: integer, description: Without archived SOPs.}
+        shareableSopCount:
+          type: integer
+          description: Those that the link shows. They are published, and their sharing was not stopped.
+        shareUrl: {type: [string, 'null'], description: 'With `/labels` appended, the sheet of QR labels.'}
     SopSummary:
       type: object
       required:
@@ -2021,6 +2131,7 @@ components:
           isAiDraft,
           nextReviewOn,
           archivedAt,
+          tags,
           shareEnabled,
           createdAt,
           updatedAt,
@@ -2041,6 +2152,15 @@ components:
         revision: {$ref: '#/components/schemas/RevisionNumber'}
         reviewedAt: {type: [string, 'null'], format: date-time, description: Of the latest revision.}
         documentNumber: {type: string, description: Unique in the workspace.}
+        tags:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [id, name]
+            properties:
+              id: {type: string}
+              name: {type: string}
         publishedRevision:
           type: [integer, 'null']
           description: What the link and invites show. While it is null, they show the latest revision.

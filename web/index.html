@@ -22,6 +22,12 @@
         max-width: 480px;
         overflow: hidden;
       }
+      /* A phone in landscape. */
+      @media (max-height: 480px) {
+        #root {
+          max-width: none;
+        }
+      }
       input,
       textarea {
         outline: none;

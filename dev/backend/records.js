@@ -102,7 +102,7 @@ export function createSopRecord(fields) {
     ...createFields(['canPublish', 'canDelete'], true),
     ...createFields(['isAiDraft', 'hasConfirmedResults', 'isSharingStopped'], false),
     ...createFields(['publishedRevision', 'latest', 'published', 'nextReviewOn', 'validityMonths', 'archivedAt'], null),
-    ...createFields(['tools', 'steps', 'captions', 'transcript'], []),
+    ...createFields(['tags', 'tools', 'steps', 'captions', 'transcript'], []),
     ...createFields(['stepCount', 'revision'], 0),
     ...createFields(['canRetry', 'shareEnabled'], false),
     ...createFields(['createdAt', 'updatedAt'], getTimestamp()),

@@ -89,6 +89,7 @@ export function createSopRoutes({user, sops, assessments}) {
       sops.set(id, sops.get(id) ?? createSopRecord({id, title, description, ownerId: user.id}));
       return {status: 201, body: sops.get(id)};
     },
+    'GET /tags': () => ({body: createPage([])}),
     'GET /sops/:id': withRecord(sops, (sop) => ({body: sop})),
     'PATCH /sops/:id': withRecord(sops, saveRevision),
     'PUT /sops/:id/steps': withRecord(sops, saveRevision),

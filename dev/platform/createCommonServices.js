@@ -17,6 +17,7 @@ export function createCommonServices({initialUrl = null} = {}) {
     settingsOpenCount: 0,
   };
   const keepAwakeTags = new Set();
+  const rotationHolderIds = new Set();
   const foregroundEmitter = createEmitter();
   const linkEmitter = createEmitter();
   let isForeground = true;
@@ -36,6 +37,10 @@ export function createCommonServices({initialUrl = null} = {}) {
     cameraRoll: {saveVideo: async (name) => outputs.savedVideos.push(name)},
     clipboard: {setString: async (text) => outputs.copiedTexts.push(text)},
     crashReports: {recordError: (error) => outputs.errors.push(error)},
+    orientation: {
+      allowRotation: async (holderId) => rotationHolderIds.add(holderId),
+      disallowRotation: async (holderId) => rotationHolderIds.delete(holderId),
+    },
     keepAwake: {activate: async (tag) => keepAwakeTags.add(tag), deactivate: async (tag) => keepAwakeTags.delete(tag)},
     keyboard: {Provider: KeyboardProvider, AwareScrollView: ScrollView, AvoidingView: KeyboardAvoidingView},
     screenReader: {moveFocus() {}},
@@ -49,6 +54,7 @@ export function createCommonServices({initialUrl = null} = {}) {
     controls: {
       outputs,
       keepAwakeTags,
+      rotationHolderIds,
       setPermission: (kind, status) => (statusByKind[kind] = status),
       setForeground(value) {
         isForeground = value;

@@ -13,6 +13,7 @@ import {createRequestLogger} from './base/logger.js';
 import {createPagesRouter} from './pages/index.js';
 import {createPlansRouter} from './features/plans/routes.js';
 import {createSopsRouter} from './features/sops/routes.js';
+import {createTagsRouter} from './features/sops/tags/routes.js';
 import {createUploadsRouter} from './features/videos/uploads/routes.js';
 import {createUsersRouter} from './features/accounts/routes.js';
 import {createWorkspacesRouter} from './features/workspaces/routes.js';
@@ -52,6 +53,7 @@ export function createApp(dependencies, {validateResponses = false} = {}) {
   app.use(createWorkspacesRouter(dependencies, TRAINING_HOOKS));
   app.use(createPlansRouter(dependencies));
   app.use(createSopsRouter(dependencies, TRAINING_HOOKS));
+  app.use(createTagsRouter(dependencies));
   app.use(createUploadsRouter(dependencies));
   app.use(createTraineesRouter(dependencies, TRAINING_HOOKS));
   app.use(createAssessmentsRouter(dependencies));

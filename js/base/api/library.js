@@ -1,4 +1,4 @@
 /** @returns {Promise<{items: import('./schema').SopSummary[], nextCursor: string | null}>} */
-export async function fetchSopPage(api, {query, publishingState, cursor, signal}) {
-  return (await api.get('/sops', {params: {q: query || undefined, publishingState, cursor}, signal})).data;
+export async function fetchSopPage(api, {query, publishingState, tagId, cursor, signal}) {
+  return (await api.get('/sops', {params: {q: query || undefined, publishingState, tagId, cursor}, signal})).data;
 }

@@ -9,6 +9,7 @@ import plan from './strings/plan';
 import recording from './strings/recording';
 import settings from './strings/settings';
 import sops from './strings/sops';
+import tags from './strings/tags';
 import trainees from './strings/trainees';
 import uploads from './strings/uploads';
 import workspaces from './strings/workspaces';
@@ -25,6 +26,7 @@ const SECTIONS = {
   recording,
   settings,
   sops,
+  tags,
   trainees,
   uploads,
   workspaces,

@@ -8,6 +8,7 @@ import * as crashlyticsLibrary from '@react-native-firebase/crashlytics';
 import {File as ExpoFile} from 'expo-file-system';
 import {launchImageLibraryAsync} from 'expo-image-picker';
 import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
+import * as orientationLibrary from 'expo-screen-orientation';
 import {AccessibilityInfo, AppState, Linking, Platform} from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import * as bleLibrary from 'react-native-ble-plx';
@@ -33,6 +34,7 @@ import {createDocuments} from './documents';
 import {createFiles} from './files';
 import {createFileSystem} from './fileSystem';
 import {createLinks} from './links';
+import {createOrientation} from './orientation';
 import {createPdf} from './pdf';
 import {createPermissions} from './permissions';
 import {createShare} from './share';
@@ -71,6 +73,7 @@ export function createNativePlatform({apiUrl}) {
     appState: createAppState({AppState}),
     background: createBackground({BackgroundService, ExpoFile, permissionsLibrary, files, ...system}),
     keepAwake: {activate: activateKeepAwakeAsync, deactivate: deactivateKeepAwake},
+    orientation: createOrientation({library: orientationLibrary}),
     keyboard: {
       Provider: KeyboardProvider,
       AwareScrollView: KeyboardAwareScrollView,

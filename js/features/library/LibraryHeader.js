@@ -7,7 +7,15 @@ import {getWorkspaceName, useHasSeveralWorkspaces, useWorkspace} from '../worksp
 import {WorkspaceSheet} from '../workspaces/WorkspaceSheet';
 
 /** `filterName` is 'all' or a publishing state. An empty Library has no search, filters or add button. */
-export function LibraryHeader({isLibraryEmpty, searchText, onChangeSearchText, filterName, onSelectFilter, onAdd}) {
+export function LibraryHeader({
+  isLibraryEmpty,
+  searchText,
+  onChangeSearchText,
+  filterName,
+  onSelectFilter,
+  tagFilter,
+  onAdd,
+}) {
   const {getText} = useLocale();
   const workspace = useWorkspace();
   const canSwitch = useHasSeveralWorkspaces() && workspace !== null;
@@ -27,7 +35,14 @@ export function LibraryHeader({isLibraryEmpty, searchText, onChangeSearchText, f
       title={canSwitch ? getWorkspaceName(workspace, getText) : getText('common.libraryTab')}
       titleAction={canSwitch && {hint: getText('workspaces.switch'), onPress: () => setIsSwitching(true)}}
       subtitle={getText(limit ? 'library.freeCount' : 'library.proCount', {count, limit})}
-      actions={!isLibraryEmpty && <AddButton label={getText('library.newSop')} onPress={onAdd} />}
+      actions={
+        !isLibraryEmpty && (
+          <>
+            {tagFilter}
+            <AddButton label={getText('library.newSop')} onPress={onAdd} />
+          </>
+        )
+      }
     >
       {!isLibraryEmpty && (
         <>

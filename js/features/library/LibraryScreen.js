@@ -6,6 +6,7 @@ import {EmptyState, PagedList, Screen, SEARCH_DELAY_MS} from '../../base/compone
 import {GlassesRecordingPrompt} from '../glasses/GlassesRecordingPrompt';
 import {useLocale} from '../../base/i18n';
 import {SPACING} from '../../base/theme';
+import {useTags} from '../sops/tags/useTags';
 import {ConnectionBanner} from '../uploads/ConnectionBanner';
 import {UploadCard} from '../uploads/UploadCard';
 import {useMergedUploads, useUsedSopCount} from '../uploads/useUploads';
@@ -14,6 +15,8 @@ import {EmptyLibrary} from './EmptyLibrary';
 import {KeptSopPrompt} from './KeptSopPrompt';
 import {LibraryCard} from './LibraryCard';
 import {LibraryHeader} from './LibraryHeader';
+import {TagBar} from './tags/TagBar';
+import {TagFilter} from './tags/TagFilter';
 import {useOfflineSops} from './useOfflineSops';
 import {useSopList} from './useSopList';
 
@@ -28,9 +31,14 @@ export function LibraryScreen({navigation}) {
   const [query] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
   const [filterName, setFilterName] = useState('all');
   const publishingState = filterName === 'all' ? undefined : filterName;
-  const isFiltered = query !== '' || filterName !== 'all';
-  const {sops: onlineSops, result} = useSopList(query, {publishingState, isPolled: useIsFocused()});
-  const offlineSops = useOfflineSops({query, publishingState});
+  const {data: tags = []} = useTags();
+  const [selectedTagId, setSelectedTagId] = useState(null);
+  // A tag that has been deleted stops filtering.
+  const tag = tags.find(({id}) => id === selectedTagId);
+  const tagId = tag?.id;
+  const isFiltered = query !== '' || filterName !== 'all' || tag !== undefined;
+  const {sops: onlineSops, result} = useSopList(query, {publishingState, tagId, isPolled: useIsFocused()});
+  const offlineSops = useOfflineSops({query, publishingState, tagId});
   const sops = offlineSops ?? onlineSops;
   const merged = useMergedUploads(sops, {kind: 'sop'});
   const rows = useMemo(
@@ -59,6 +67,7 @@ export function LibraryScreen({navigation}) {
       onChangeSearchText={setSearchText}
       filterName={filterName}
       onSelectFilter={setFilterName}
+      tagFilter={tags.length > 0 && <TagFilter tags={tags} selectedTag={tag} onSelect={setSelectedTagId} />}
       onAdd={openNewSop}
     />
   );
@@ -66,6 +75,7 @@ export function LibraryScreen({navigation}) {
     <Screen header={header} isScrollable={false}>
       <ConnectionBanner />
       <KeptSopPrompt />
+      {tag && <TagBar tag={tag} onClear={() => setSelectedTagId(null)} />}
       <PagedList
         result={result}
         data={rows}

@@ -43,7 +43,13 @@ function matchesState(sop, publishingState) {
   return publishingState === 'published' ? sop.publishedRevision !== null : sop.publishingState === publishingState;
 }
 
+function matchesTag({tags = []}, tagId) {
+  return !tagId || tags.some(({id}) => id === tagId);
+}
+
 /** Applies the filters of `GET /sops` on the phone: every word of `query` starts a word, or is its plural or singular. */
-export function filterSops(sops, {query, publishingState}) {
-  return sops.filter((sop) => matchesState(sop, publishingState) && (query === '' || matchesQuery(sop, query)));
+export function filterSops(sops, {query, publishingState, tagId}) {
+  return sops.filter(
+    (sop) => matchesState(sop, publishingState) && matchesTag(sop, tagId) && (query === '' || matchesQuery(sop, query)),
+  );
 }

@@ -17,7 +17,7 @@ async function readStoredSops(offlineCache) {
 }
 
 /** Offline, returns the SOPs on this phone that match. Returns null online, and when the phone has none. */
-export function useOfflineSops({query, publishingState}) {
+export function useOfflineSops({query, publishingState, tagId}) {
   const {offlineCache} = useServices();
   const isOffline = useIsOffline();
   const {data: sops} = useQuery({
@@ -27,7 +27,7 @@ export function useOfflineSops({query, publishingState}) {
     staleTime: 0,
   });
   return useMemo(
-    () => (isOffline && sops?.length > 0 ? filterSops(sops, {query, publishingState}) : null),
-    [isOffline, sops, query, publishingState],
+    () => (isOffline && sops?.length > 0 ? filterSops(sops, {query, publishingState, tagId}) : null),
+    [isOffline, sops, query, publishingState, tagId],
   );
 }

@@ -13,15 +13,15 @@ function getPollInterval({state}) {
 }
 
 /** The pages of the workspace's SOPs that match `query`. With `isPolled` they refresh while one is unfinished. */
-export function useSopList(query, {publishingState, isPolled = false} = {}) {
+export function useSopList(query, {publishingState, tagId, isPolled = false} = {}) {
   const {api} = useServices();
   const result = useInfiniteQuery({
     // An undefined filter is not part of the key, so the whole list keeps its offline entry when a filter is added.
-    queryKey: ['sops', {query: query || undefined, publishingState}],
-    ...createPagedQueryOptions((page) => fetchSopPage(api, {query, publishingState, ...page})),
+    queryKey: ['sops', {query: query || undefined, publishingState, tagId}],
+    ...createPagedQueryOptions((page) => fetchSopPage(api, {query, publishingState, tagId, ...page})),
     placeholderData: keepPreviousData,
     refetchInterval: isPolled && getPollInterval,
-    meta: {isAvailableOffline: query === '' && !publishingState},
+    meta: {isAvailableOffline: query === '' && !publishingState && !tagId},
   });
   const sops = useMemo(() => listPageItems(result.data), [result.data]);
   return {sops, result};

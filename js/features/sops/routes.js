@@ -15,6 +15,7 @@ import {SopDocumentScreen} from './publishing/SopDocumentScreen';
 import {SopReturnScreen} from './publishing/SopReturnScreen';
 import {ReplaceVideoScreen} from './ReplaceVideoScreen';
 import {SopOutlineScreen} from './SopOutlineScreen';
+import {SopTagsScreen} from './tags/SopTagsScreen';
 
 // iOS's swipe back would compete with the drag handles at the screen's edge, and with gloved taps in the player.
 const WITHOUT_SWIPE = {gestureEnabled: false};
@@ -36,6 +37,7 @@ export const routes = [
   {name: 'SopRevision', component: SopRevisionScreen},
   {name: 'SopApproval', component: SopApprovalScreen},
   {name: 'SopReturn', component: SopReturnScreen},
+  {name: 'SopTags', component: SopTagsScreen},
   {name: 'SopDocument', component: SopDocumentScreen},
   {name: 'StepPlayer', component: StepPlayerScreen, options: WITHOUT_SWIPE},
 ].map((route) => ({access: 'signedIn', ...route}));

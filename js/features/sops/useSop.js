@@ -34,6 +34,8 @@ export function useSopCacheUpdate(sopId) {
     // A response that was requested before the change would undo it.
     await queryClient.cancelQueries({queryKey});
     queryClient.setQueryData(queryKey, (sop) => ({...sop, ...changes}));
-    ['sops', 'sopRevisions', 'assessments'].forEach((name) => queryClient.invalidateQueries({queryKey: [name]}));
+    ['sops', 'sopRevisions', 'tags', 'assessments'].forEach((name) =>
+      queryClient.invalidateQueries({queryKey: [name]}),
+    );
   };
 }

@@ -1,7 +1,7 @@
 import pino from 'pino';
 import pinoHttp from 'pino-http';
 
-const TOKEN_PATH = /^\/+(s|r|i|a|t|p|invites)\/+[^/]+/i;
+const TOKEN_PATH = /^\/+(s|c|r|i|a|t|p|invites)\/+[^/]+/i;
 
 export function createLogger(level, destination) {
   // PostgreSQL puts row values in `detail` and `where`; SMTP errors list the recipients.

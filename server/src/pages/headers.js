@@ -12,7 +12,7 @@ export function createPageHeaders(config) {
         baseUri: ["'none'"],
         connectSrc: ["'self'"],
         fontSrc: ["'self'"],
-        formAction: ["'none'"],
+        formAction: ["'self'"],
         frameAncestors: ["'none'"],
         imgSrc: ["'self'", getPublicOrigin],
         mediaSrc: ["'self'", getPublicOrigin, 'blob:'],

@@ -6,22 +6,49 @@ import {findPersonalPage, findPrintoutPage} from '../features/assessments/traine
 import {isDatabaseOutage} from '../base/database/errors.js';
 import {getRequestLanguage} from '../base/strings/translator.js';
 import {findSharedSop} from '../features/sops/sharedSop.js';
+import {findSharedTag, findTaggedSop} from '../features/sops/tags/sharedTag.js';
 import {createAppLinksRouter} from './appLinks.js';
 import {createAssetsRouter} from './assets.js';
 import {createPageHeaders} from './headers.js';
 import {createPageSender} from './pageSender.js';
 import {renderQrCode} from './training.js';
 
-const LINK_PATHS = ['/s', '/r', '/i', '/a', '/t', '/p'];
+const LINK_PATHS = ['/s', '/c', '/r', '/i', '/a', '/t', '/p'];
+const MAX_SEARCH_LENGTH = 200;
 
-async function findPrintoutWithQrCodes(dependencies, token) {
-  const printout = await findPrintoutPage(dependencies, token);
-  for (const card of printout?.cards ?? []) {
-    card.qrCode = await renderQrCode(card.url);
+/** Gives each of `items` the `qrCode` of its `url`. */
+async function addQrCodes(items) {
+  for (const item of items) {
+    item.qrCode = await renderQrCode(item.url);
     // A sheet of 500 takes about a second, during which other requests must be served.
     await setImmediate();
   }
+}
+
+async function findPrintoutWithQrCodes(dependencies, token) {
+  const printout = await findPrintoutPage(dependencies, token);
+  await addQrCodes(printout?.cards ?? []);
   return printout;
+}
+
+/** One label for the tag's page, and one for each of its SOPs. */
+async function findTagLabels(dependencies, token) {
+  const tag = await findSharedTag(dependencies, token);
+  if (!tag) {
+    return null;
+  }
+  const labels = [{url: tag.url}, ...tag.sops.map((sop) => ({url: sop.url, sop}))];
+  await addQrCodes(labels);
+  return {name: tag.name, labels};
+}
+
+function searchSharedTag(dependencies, token, _language, {query}) {
+  const searchText = typeof query.q === 'string' ? query.q.slice(0, MAX_SEARCH_LENGTH).trim() : '';
+  return findSharedTag(dependencies, token, searchText);
+}
+
+function findTaggedSopOfPath(dependencies, token, _language, {params}) {
+  return findTaggedSop(dependencies, token, params.sopId);
 }
 
 /** Serves the pages that need no app and no account, their assets, and the app link files. */
@@ -35,7 +62,7 @@ export function createPagesRouter(dependencies) {
   function createLinkHandler(getTemplateName, findResource) {
     return async (request, response) => {
       const {token} = request.params;
-      const resource = await findResource(dependencies, token, getRequestLanguage(request));
+      const resource = await findResource(dependencies, token, getRequestLanguage(request), request);
       if (resource) {
         sendPage(response, getTemplateName(resource), {resource, token}, resource.language ?? resource.traineeLanguage);
       } else {
@@ -61,6 +88,18 @@ export function createPagesRouter(dependencies) {
   router.get(
     '/s/:token',
     createLinkHandler(() => 'sop', findSharedSop),
+  );
+  router.get(
+    '/c/:token',
+    createLinkHandler(() => 'tag', searchSharedTag),
+  );
+  router.get(
+    '/c/:token/labels',
+    createLinkHandler(() => 'labels', findTagLabels),
+  );
+  router.get(
+    '/c/:token/:sopId',
+    createLinkHandler(() => 'sop', findTaggedSopOfPath),
   );
   router.get(
     '/r/:token',

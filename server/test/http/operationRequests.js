@@ -25,7 +25,14 @@ export async function createResources(server) {
   const suggestion = await server.knex('glossarySuggestions').where({workspaceId: manager.id}).first('id');
   const group = (await manager.api.post('/trainee-groups').send({name: 'Night shift'}).expect(201)).body;
   const person = await createTrainee(manager);
+  const [tag] = (
+    await manager.api
+      .put(`/sops/${sop.id}/tags`)
+      .send({names: ['Line 1']})
+      .expect(200)
+  ).body.tags;
   return {
+    tag,
     manager,
     trainee,
     colleague,
@@ -139,6 +146,13 @@ export function getOperationRequests({manager, sop, assessment, attempt, draft, 
     shareSop: {access: 'author'},
     stopSharingSop: {access: 'author'},
     rotateSopLink: {access: 'author'},
+    setSopTags: {access: 'author', body: {names: ['Line 1', 'Line 2']}},
+    listTags: {access: 'author'},
+    renameTag: {access: 'author', body: {name: 'LINE 1'}},
+    deleteTag: {access: 'author'},
+    shareTag: {access: 'author'},
+    stopSharingTag: {access: 'author'},
+    rotateTagLink: {access: 'author'},
     createUpload: {
       access: 'author',
       isDestructive: true,
@@ -203,11 +217,13 @@ export function getOperationRequests({manager, sop, assessment, attempt, draft, 
   };
 }
 
-function fillPath(path, {manager, colleague, invitation, suggestion, sop, upload, assessment, attempt, group, person}) {
+function fillPath(path, resources) {
+  const {manager, colleague, invitation, suggestion, sop, tag, upload, assessment, attempt, group, person} = resources;
   const resourcesByPrefix = {
     workspaces: manager,
     me: invitation,
     sops: sop,
+    tags: tag,
     uploads: upload,
     assessments: assessment,
     attempts: attempt,

@@ -76,6 +76,11 @@ export async function saveSteps(user, sop, steps, fields) {
   return (await user.api.put(`/sops/${sop.id}/steps`).send(body).expect(200)).body;
 }
 
+/** Returns the SOP's tags. */
+export async function setTags(user, {id}, names) {
+  return (await user.api.put(`/sops/${id}/tags`).send({names}).expect(200)).body.tags;
+}
+
 export async function createTrainee(manager, fields) {
   return (
     await manager.api

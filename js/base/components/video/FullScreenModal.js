@@ -4,18 +4,28 @@ import {useLocale} from '../../i18n';
 import {createStyles, SPACING} from '../../theme';
 import {IconButton} from '../IconButton';
 
-/** Covers the screen with `children`. The app is locked to portrait, so a landscape video is rotated to fill it. */
+const MODAL_ORIENTATIONS = ['portrait', 'landscape'];
+
+/** Covers the screen with `children`. While the window is in portrait, a landscape video is rotated to fill it. */
 export function FullScreenModal({isLandscape, onClose, children}) {
   const styles = useStyles();
   const {getText} = useLocale();
-  const {width, height} = useWindowDimensions();
-  const {top, bottom} = useSafeAreaInsets();
-  const safeHeight = height - top - bottom;
-  const isRotated = isLandscape && safeHeight > width;
+  const window = useWindowDimensions();
+  const {top, right, bottom, left} = useSafeAreaInsets();
+  const width = window.width - left - right;
+  const height = window.height - top - bottom;
+  const isRotated = isLandscape && height > width;
+  const padding = {paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left};
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <View style={[styles.backdrop, {paddingTop: top, paddingBottom: bottom}]}>
-        <View style={isRotated ? [styles.rotated, {width: safeHeight, height: width}] : {width, height: safeHeight}}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={MODAL_ORIENTATIONS}
+      aria-label={getText('sops.video.fullScreen')}
+      onRequestClose={onClose}
+    >
+      <View style={[styles.backdrop, padding]}>
+        <View style={isRotated ? [styles.rotated, {width: height, height: width}] : {width, height}}>
           {children}
           <IconButton
             icon="close"

@@ -8,77 +8,103 @@ import {IconButton} from '../IconButton';
 import {Row} from '../Stack';
 import {Text} from '../Text';
 import {formatClip} from './intervals';
+import {MediaLabel} from './MediaLabel';
 import {usePlaybackState} from './playback';
+import {SpeedButton} from './SpeedButton';
 import {Timeline} from './Timeline';
 
-/**
- * `variant` is 'regular'; 'clip', with the looping interval in place of the timeline, and larger targets; or
- * 'compact', with only mute and full screen.
- */
-export function VideoControls({playback, variant, steps, durationSec, hasCaptions, isFullScreen, onToggleFullScreen}) {
-  const {getText} = useLocale();
-  const isPlaying = usePlaybackState(playback, (state) => state.isPlaying);
-  const isMuted = usePlaybackState(playback, (state) => state.isMuted);
-  const isCaptionVisible = usePlaybackState(playback, (state) => state.isCaptionVisible);
-  const hasTimeline = variant === 'regular';
-  const buttonProps = {color: 'onMedia', size: variant === 'clip' ? TARGET_SIZE.large : TARGET_SIZE.regular};
-  const timeLabel = <TimeLabel playback={playback} durationSec={durationSec} isClipOnly={variant === 'clip'} />;
+/** The buttons that invert a field of the playback's state, by the name of that field. */
+const TOGGLES = {
+  isPlaying: {
+    methodName: 'togglePlaying',
+    on: {icon: 'pause', labelKey: 'sops.video.pause'},
+    off: {icon: 'play', labelKey: 'sops.video.play'},
+  },
+  isCaptionVisible: {
+    methodName: 'toggleCaptions',
+    on: {icon: 'closed-caption', labelKey: 'sops.video.hideCaptions'},
+    off: {icon: 'closed-caption-outline', labelKey: 'sops.video.showCaptions'},
+  },
+  isMuted: {
+    methodName: 'toggleMuted',
+    on: {icon: 'volume-off', labelKey: 'sops.video.unmute'},
+    off: {icon: 'volume-high', labelKey: 'sops.video.mute'},
+  },
+};
+
+/** Play, the timeline, captions and full screen. With `isCompact` there are only mute and full screen. */
+export function VideoControls({playback, steps, durationSec, isCompact, hasCaptions, ...fullScreenProps}) {
   return (
     <View>
       <Scrim />
       <View style={styles.buttons}>
-        {variant !== 'compact' && (
+        {!isCompact && (
           <>
-            <IconButton
-              icon={isPlaying ? 'pause' : 'play'}
-              label={getText(isPlaying ? 'sops.video.pause' : 'sops.video.play')}
-              onPress={playback.togglePlaying}
-              {...buttonProps}
-            />
+            <ToggleButton name="isPlaying" playback={playback} />
             <View style={styles.position}>
-              {hasTimeline ? (
-                <Timeline playback={playback} steps={steps} durationSec={durationSec}>
-                  {timeLabel}
-                </Timeline>
-              ) : (
-                timeLabel
-              )}
+              <Timeline playback={playback} steps={steps} durationSec={durationSec}>
+                <TimeLabel playback={playback} durationSec={durationSec} />
+              </Timeline>
             </View>
-            {hasCaptions && (
-              <IconButton
-                icon={isCaptionVisible ? 'closed-caption' : 'closed-caption-outline'}
-                label={getText(isCaptionVisible ? 'sops.video.hideCaptions' : 'sops.video.showCaptions')}
-                onPress={playback.toggleCaptions}
-                {...buttonProps}
-              />
-            )}
+            {hasCaptions && <ToggleButton name="isCaptionVisible" playback={playback} />}
           </>
         )}
-        {(!hasTimeline || isFullScreen) && (
-          <IconButton
-            icon={isMuted ? 'volume-off' : 'volume-high'}
-            label={getText(isMuted ? 'sops.video.unmute' : 'sops.video.mute')}
-            onPress={playback.toggleMuted}
-            {...buttonProps}
-          />
-        )}
-        {variant !== 'clip' && (
-          <IconButton
-            icon={isFullScreen ? 'fullscreen-exit' : 'fullscreen'}
-            label={getText(isFullScreen ? 'sops.video.exitFullScreen' : 'sops.video.fullScreen')}
-            onPress={onToggleFullScreen}
-            {...buttonProps}
-          />
-        )}
+        {(isCompact || fullScreenProps.isFullScreen) && <ToggleButton name="isMuted" playback={playback} />}
+        <FullScreenButton {...fullScreenProps} />
       </View>
     </View>
   );
 }
 
-function TimeLabel({playback, durationSec, isClipOnly}) {
+/** The controls of a looping clip, with targets for gloved hands and slow motion in place of the timeline. */
+export function ClipControls({playback, hasCaptions, ...fullScreenProps}) {
+  const clip = usePlaybackState(playback, (state) => state.clip);
+  const rate = usePlaybackState(playback, (state) => state.rate);
+  const size = TARGET_SIZE.large;
+  return (
+    <>
+      {clip && !fullScreenProps.isFullScreen && <MediaLabel icon="repeat" text={formatClip(clip)} />}
+      <View>
+        <Scrim />
+        <View style={[styles.buttons, styles.centered]}>
+          <ToggleButton name="isPlaying" playback={playback} size={size} />
+          <SpeedButton rate={rate} onChange={playback.setRate} size={size} />
+          {hasCaptions && <ToggleButton name="isCaptionVisible" playback={playback} size={size} />}
+          <ToggleButton name="isMuted" playback={playback} size={size} />
+          <FullScreenButton size={size} {...fullScreenProps} />
+        </View>
+      </View>
+    </>
+  );
+}
+
+/** `name` is a key of TOGGLES. */
+function ToggleButton({name, playback, size}) {
+  const {getText} = useLocale();
+  const isOn = usePlaybackState(playback, (state) => state[name]);
+  const {icon, labelKey} = TOGGLES[name][isOn ? 'on' : 'off'];
+  const onPress = playback[TOGGLES[name].methodName];
+  return <IconButton icon={icon} color="onMedia" size={size} label={getText(labelKey)} onPress={onPress} />;
+}
+
+function FullScreenButton({isFullScreen, onToggleFullScreen, size}) {
+  const {getText} = useLocale();
+  return (
+    <IconButton
+      icon={isFullScreen ? 'fullscreen-exit' : 'fullscreen'}
+      color="onMedia"
+      size={size}
+      label={getText(isFullScreen ? 'sops.video.exitFullScreen' : 'sops.video.fullScreen')}
+      onPress={onToggleFullScreen}
+    />
+  );
+}
+
+function TimeLabel({playback, durationSec}) {
   const isLooping = usePlaybackState(playback, (state) => state.clip !== null);
-  const label = usePlaybackState(playback, ({clip, timeSec}) =>
-    isClipOnly && clip ? formatClip(clip) : `${formatDuration(timeSec)} / ${formatDuration(Math.round(durationSec))}`,
+  const label = usePlaybackState(
+    playback,
+    ({timeSec}) => `${formatDuration(timeSec)} / ${formatDuration(Math.round(durationSec))}`,
   );
   return (
     <Row gap="xs" style={styles.time}>
@@ -117,6 +143,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
+  centered: {justifyContent: 'center'},
   position: {flex: 1},
   time: {pointerEvents: 'none'},
   digits: {flexShrink: 1, fontVariant: ['tabular-nums']},

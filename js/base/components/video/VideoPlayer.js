@@ -3,16 +3,17 @@ import {View} from 'react-native';
 import {createStyles} from '../../theme';
 import {FullScreenModal} from './FullScreenModal';
 import {useIsCovered} from './useIsCovered';
-import {VideoControls} from './VideoControls';
+import {ClipControls, VideoControls} from './VideoControls';
 import {VideoSurface} from './VideoSurface';
 
 const NO_ITEMS = [];
 
 /**
  * A video driven by `playback` (see usePlayback). It is 16:9 unless it has a `height`, or a
- * `portraitHeight` and a portrait video.
+ * `portraitHeight` and a portrait video, or fills its parent with `isFlexible`.
+ * `fullScreenOverlay` lies over the picture in full screen.
  * `steps` divide the timeline. `onRefreshUrl` refetches the data that holds the signed `url`.
- * `isClipOnly` and `isCompact` reduce the controls (see VideoControls); compact players can play at the same time.
+ * `isClipOnly` selects ClipControls, and `isCompact` reduces VideoControls; compact players can play at the same time.
  */
 export function VideoPlayer({
   playback,
@@ -21,8 +22,11 @@ export function VideoPlayer({
   captions = NO_ITEMS,
   isClipOnly = false,
   isCompact = false,
+  isFlexible = false,
   height,
   portraitHeight = height,
+  fullScreenOverlay,
+  onAspectRatio,
   style,
   ...props
 }) {
@@ -36,8 +40,21 @@ export function VideoPlayer({
     }
   }, [playback, isCovered]);
 
-  const inlineVariant = (isCompact && 'compact') || (isClipOnly && 'clip') || 'regular';
+  function handleMetadata(metadata) {
+    setMetadata(metadata);
+    if (metadata.aspectRatio > 0) {
+      onAspectRatio?.(metadata.aspectRatio);
+    }
+  }
+
   const frameHeight = aspectRatio < 1 ? portraitHeight : height;
+  const sizeStyle = frameHeight ? {height: frameHeight} : styles.widescreen;
+  const controlProps = {
+    playback,
+    hasCaptions: captions.length > 0,
+    isFullScreen,
+    onToggleFullScreen: () => setIsFullScreen(!isFullScreen),
+  };
   const surface = (
     <VideoSurface
       key={url.split('?')[0]}
@@ -47,26 +64,28 @@ export function VideoPlayer({
       isCompact={isCompact && !isFullScreen}
       isSharingAudio={isCompact}
       isCovered={isCovered}
-      onMetadata={setMetadata}
+      onMetadata={handleMetadata}
       {...props}
     >
-      <VideoControls
-        playback={playback}
-        steps={steps}
-        durationSec={durationSec}
-        hasCaptions={captions.length > 0}
-        variant={isFullScreen ? 'regular' : inlineVariant}
-        isFullScreen={isFullScreen}
-        onToggleFullScreen={() => setIsFullScreen(!isFullScreen)}
-      />
+      {isClipOnly ? (
+        <ClipControls {...controlProps} />
+      ) : (
+        <VideoControls
+          steps={steps}
+          durationSec={durationSec}
+          isCompact={isCompact && !isFullScreen}
+          {...controlProps}
+        />
+      )}
     </VideoSurface>
   );
 
   return (
-    <View style={[styles.frame, frameHeight ? {height: frameHeight} : styles.widescreen, style]}>
+    <View style={[styles.frame, isFlexible ? styles.flexible : sizeStyle, style]}>
       {isFullScreen ? (
         <FullScreenModal isLandscape={aspectRatio > 1} onClose={() => setIsFullScreen(false)}>
           {surface}
+          {fullScreenOverlay}
         </FullScreenModal>
       ) : (
         surface
@@ -78,4 +97,5 @@ export function VideoPlayer({
 const useStyles = createStyles((colors) => ({
   frame: {width: '100%', backgroundColor: colors.media, overflow: 'hidden'},
   widescreen: {aspectRatio: 16 / 9},
+  flexible: {flex: 1},
 }));

@@ -28,6 +28,7 @@ export function VideoSurface({
   const [isBuffering, setIsBuffering] = useState(false);
   const isPlaying = usePlaybackState(playback, (state) => state.isPlaying);
   const isMuted = usePlaybackState(playback, (state) => state.isMuted);
+  const rate = usePlaybackState(playback, (state) => state.rate);
   const isUnstarted = usePlaybackState(playback, (state) => !state.isPlaying && state.timeSec === 0);
   const isReady = status === 'ready';
 
@@ -57,6 +58,7 @@ export function VideoSurface({
         source={source}
         paused={!isPlaying || !isReady}
         muted={isMuted}
+        rate={rate}
         // On Android, a player that takes the audio focus pauses the other one.
         disableFocus={isMuted || isSharingAudio}
         // On iOS a mounted player forces the playback audio category, which would silence a recording above it.

@@ -8,7 +8,7 @@ import {getClip} from './intervals';
  */
 export function createPlayback({clip = null, timeSec = clip?.startSec ?? 0, isPlaying = false, isMuted = false} = {}) {
   const emitter = new EventEmitter();
-  let state = {timeSec, isPlaying, clip, isMuted, isCaptionVisible: false};
+  let state = {timeSec, isPlaying, clip, isMuted, rate: 1, isCaptionVisible: false};
 
   function updateState(changes) {
     state = {...state, ...changes};
@@ -48,6 +48,7 @@ export function createPlayback({clip = null, timeSec = clip?.startSec ?? 0, isPl
     togglePlaying: () => updateState({isPlaying: !state.isPlaying}),
     toggleMuted: () => updateState({isMuted: !state.isMuted}),
     toggleCaptions: () => updateState({isCaptionVisible: !state.isCaptionVisible}),
+    setRate: (rate) => updateState({rate}),
     seekTo,
     playFrom: (targetSec) => moveTo(targetSec, {clip: null, isPlaying: true}),
     /** Moves to the start of `nextClip` and loops it, without changing whether the video plays. */

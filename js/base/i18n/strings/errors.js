@@ -72,6 +72,9 @@ export default {
     import_name_column_missing: 'No column holds names. Give one the heading “Name”.',
     import_too_large: 'Import up to 5,000 people and 1 MB at a time.',
     sop_archived: 'This SOP is archived.',
+    tag_name_in_use: 'Another tag has this name.',
+    tag_limit_reached: 'This workspace has 200 tags, which is the most. Delete one first.',
+    tag_full: 'One of these tags already has 500 SOPs, which is the most.',
     document_number_in_use: 'Another SOP has this number.',
   },
   fr: {
@@ -149,6 +152,9 @@ export default {
     import_name_column_missing: 'Aucune colonne ne contient de noms. Intitulez-en une « Nom ».',
     import_too_large: 'Importez jusqu’à 5 000 personnes et 1 Mo à la fois.',
     sop_archived: 'Cette procédure est archivée.',
+    tag_name_in_use: 'Un autre tag porte ce nom.',
+    tag_limit_reached: 'Cet espace a déjà 200 tags, le maximum. Supprimez-en un d’abord.',
+    tag_full: 'L’un de ces tags compte déjà 500 procédures, le maximum.',
     document_number_in_use: 'Une autre procédure porte ce numéro.',
   },
   es: {
@@ -225,6 +231,9 @@ export default {
     import_name_column_missing: 'Ninguna columna contiene nombres. Titula una «Nombre».',
     import_too_large: 'Importa hasta 5000 personas y 1 MB a la vez.',
     sop_archived: 'Este procedimiento está archivado.',
+    tag_name_in_use: 'Otra etiqueta tiene este nombre.',
+    tag_limit_reached: 'Este espacio ya tiene 200 etiquetas, el máximo. Elimina una primero.',
+    tag_full: 'Una de estas etiquetas ya tiene 500 procedimientos, el máximo.',
     document_number_in_use: 'Otro procedimiento tiene este número.',
   },
 };

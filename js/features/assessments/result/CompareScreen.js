@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {
   Banner,
   Button,
@@ -7,11 +7,11 @@ import {
   ErrorBanner,
   QueryLoader,
   Row,
-  Screen,
   Text,
   TitleBar,
   useAnnouncement,
 } from '../../../base/components';
+import {StageScreen, useRotation} from '../../../base/components/video';
 import {useLocale} from '../../../base/i18n';
 import {SPACING} from '../../../base/theme';
 import {VERDICT_STYLES} from '../outcomes';
@@ -59,6 +59,7 @@ function StepComparison({
   onClose,
 }) {
   const {getText} = useLocale();
+  const {isLandscape} = useRotation();
   const [position, setPosition] = useState(initialIndex);
   const stepResults = listStepResults(attempt);
   const stepResult = stepResults[stepIndexes[position]];
@@ -97,8 +98,19 @@ function StepComparison({
       </Row>
     </>
   );
+  const clips = (
+    <ClipPair
+      isFlexible={isLandscape}
+      attempt={attempt}
+      stepResult={stepResult}
+      fallbackSec={findExpectedSec(stepResults, stepResult.index)}
+      onRefreshUrl={onRefreshUrl}
+    />
+  );
   return (
-    <Screen
+    <StageScreen
+      isLandscape={isLandscape}
+      stage={clips}
       header={
         <TitleBar
           isModal
@@ -107,49 +119,41 @@ function StepComparison({
         />
       }
       footer={footer}
-      contentStyle={styles.content}
+      panelStyle={styles.panel}
     >
-      <StepHeading
-        index={stepResult.index}
-        title={stepResult.title}
-        verdict={attempt.viewerRole === 'trainee' && stepResult.verdict}
-      />
-      {isConfirming && (
-        <Banner
-          tone={needsVerdict ? 'warning' : 'success'}
-          icon={needsVerdict ? 'help-circle-outline' : 'check-circle'}
-          message={getText(needsVerdict ? 'assessments.compare.doubtful' : 'assessments.compare.checked', {
-            verdict: getText(VERDICT_STYLES[stepResult.verdict].labelKey),
-          })}
+      <ScrollView key={position} contentContainerStyle={[styles.content, isLandscape && styles.sideContent]}>
+        <StepHeading
+          index={stepResult.index}
+          title={stepResult.title}
+          verdict={attempt.viewerRole === 'trainee' && stepResult.verdict}
         />
-      )}
-      <ClipPair
-        key={`clips:${position}`}
-        attempt={attempt}
-        stepResult={stepResult}
-        fallbackSec={findExpectedSec(stepResults, stepResult.index)}
-        onRefreshUrl={onRefreshUrl}
-      />
-      {attempt.viewerRole === 'manager' && (
-        <VerdictEditor
-          key={`verdict:${position}`}
-          attemptId={attempt.id}
-          stepResult={stepResult}
-          isBlank={needsVerdict}
-        />
-      )}
-      {(stepResult.originalVerdict !== null || stepResult.comment !== '') && (
-        <Card style={styles.evidence}>
-          <Evidence stepResult={stepResult} />
-        </Card>
-      )}
-      {attempt.viewerRole === 'manager' && <CommentButton attemptId={attempt.id} stepResult={stepResult} />}
-    </Screen>
+        {isConfirming && (
+          <Banner
+            tone={needsVerdict ? 'warning' : 'success'}
+            icon={needsVerdict ? 'help-circle-outline' : 'check-circle'}
+            message={getText(needsVerdict ? 'assessments.compare.doubtful' : 'assessments.compare.checked', {
+              verdict: getText(VERDICT_STYLES[stepResult.verdict].labelKey),
+            })}
+          />
+        )}
+        {attempt.viewerRole === 'manager' && (
+          <VerdictEditor attemptId={attempt.id} stepResult={stepResult} isBlank={needsVerdict} />
+        )}
+        {(stepResult.originalVerdict !== null || stepResult.comment !== '') && (
+          <Card style={styles.evidence}>
+            <Evidence stepResult={stepResult} />
+          </Card>
+        )}
+        {attempt.viewerRole === 'manager' && <CommentButton attemptId={attempt.id} stepResult={stepResult} />}
+      </ScrollView>
+    </StageScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {paddingTop: SPACING.xs},
+  panel: {flex: 1},
+  content: {gap: SPACING.md, padding: SPACING.lg},
+  sideContent: {paddingVertical: 0},
   score: {paddingHorizontal: SPACING.md},
   previousButton: {flexGrow: 1},
   nextButton: {flexGrow: 3},

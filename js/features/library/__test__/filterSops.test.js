@@ -32,3 +32,9 @@ test.each([
 
   expect(filterSops(sops, {query: '', publishingState}).map(({title}) => title)).toEqual(expectedTitles);
 });
+
+test('a tag selects its SOPs, and none that was cached without tags', () => {
+  const sops = [{title: 'tagged', tags: [{id: 'mixer'}]}, {title: 'other', tags: [{id: 'oven'}]}, {title: 'old'}];
+
+  expect(filterSops(sops.map(createSop), {query: '', tagId: 'mixer'}).map(({title}) => title)).toEqual(['tagged']);
+});

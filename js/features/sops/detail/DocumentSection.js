@@ -3,8 +3,8 @@ import {ListRow, ListSection} from '../../../base/components';
 import {useLocale} from '../../../base/i18n';
 import {describeReview} from '../describeReview';
 
-/** The published revision with its approver, the document number and the next review. */
-export function DocumentSection({sop: {id: sopId, published, documentNumber, nextReviewOn, archivedAt}}) {
+/** The published revision with its approver, the tags, the document number and the next review. */
+export function DocumentSection({sop: {id: sopId, published, documentNumber, nextReviewOn, archivedAt, tags = []}}) {
   const navigation = useNavigation();
   const locale = useLocale();
   const {getText, formatDate} = locale;
@@ -17,6 +17,14 @@ export function DocumentSection({sop: {id: sopId, published, documentNumber, nex
         description={published && describeReview({...published, publishingState: 'published'}, locale)}
         onPress={() => navigation.navigate('SopHistory', {sopId})}
       />
+      {!archivedAt && (
+        <ListRow
+          icon="tag-outline"
+          label={getText('tags.title')}
+          description={tags.map(({name}) => name).join(' · ') || getText('tags.none')}
+          onPress={() => navigation.navigate('SopTags', {sopId})}
+        />
+      )}
       {!archivedAt && (
         <ListRow
           icon="calendar-check-outline"

@@ -18,6 +18,11 @@ export function SopMenu({isVisible, onClose, sop, actions, assessmentAction, onP
   const items = [
     isPublishable && {label: getText(publication.labelKey), icon: publication.icon, onPress: onPublish},
     assessmentAction,
+    !sop.archivedAt && {
+      label: getText('tags.title'),
+      icon: 'tag-outline',
+      onPress: () => navigation.navigate('SopTags', {sopId: sop.id}),
+    },
     hasSteps && {label: getText('sops.detail.exportPdf'), icon: 'file-pdf-box', onPress: actions.exportPdf},
     hasSteps && {
       label: getText('sops.history.title'),

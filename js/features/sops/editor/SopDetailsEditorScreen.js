@@ -3,6 +3,7 @@ import {useLocale} from '../../../base/i18n';
 import {createFieldProps} from './createFieldProps';
 import {updateDetails} from './draftsSlice';
 import {EditorBar} from './EditorBar';
+import {FlaggedStepsNote} from './FlaggedStepsNote';
 import {PublishButton} from './PublishButton';
 import {useDraft} from './useDraft';
 import {useSaveDraft} from './useSaveDraft';
@@ -33,6 +34,7 @@ export function SopDetailsEditorScreen({route}) {
         {...createFieldProps(form, 'tools')}
       />
       <TextField label={getText('sops.editor.description')} multiline {...createFieldProps(form, 'description')} />
+      <FlaggedStepsNote steps={draft.content.steps} />
       <PublishButton sopId={sopId} draft={draft} saving={saving} variant="outline" />
     </Screen>
   );

@@ -9,6 +9,7 @@ import {createStep} from './content';
 import {DetailsCard} from './DetailsCard';
 import {insertStep, moveStep, undoEdit} from './draftsSlice';
 import {EditorBar} from './EditorBar';
+import {FlaggedStepsNote} from './FlaggedStepsNote';
 import {PublishButton} from './PublishButton';
 import {StepMenu} from './StepMenu';
 import {StepRow} from './StepRow';
@@ -75,7 +76,12 @@ export function SopEditorScreen({navigation, route}) {
   return (
     <Screen
       header={<EditorBar title={getText('sops.editor.title')} draft={draft} saving={saving} />}
-      footer={<PublishButton sopId={sopId} draft={draft} saving={saving} />}
+      footer={
+        <>
+          <FlaggedStepsNote steps={steps} />
+          <PublishButton sopId={sopId} draft={draft} saving={saving} />
+        </>
+      }
       isScrollable={false}
     >
       <ReorderableList

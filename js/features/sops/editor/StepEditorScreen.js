@@ -6,6 +6,7 @@ import {RADIUS} from '../../../base/theme';
 import {undoEdit} from './draftsSlice';
 import {EditorBar} from './EditorBar';
 import {EditorVideo} from './EditorVideo';
+import {FlaggedStepsNote} from './FlaggedStepsNote';
 import {PublishButton} from './PublishButton';
 import {StepForm} from './StepForm';
 import {UndoBar} from './UndoBar';
@@ -69,6 +70,7 @@ export function StepEditorScreen({navigation, route}) {
     <Screen header={<EditorBar title={title} draft={draft} saving={saving} />} footer={footer}>
       {getClip(step) && <ClipPreview sopId={sopId} step={step} savedSteps={draft.base.steps} />}
       <StepForm sopId={sopId} step={step} draft={draft} editDraft={editDraft} />
+      <FlaggedStepsNote steps={steps} />
       <PublishButton sopId={sopId} draft={draft} saving={saving} variant="outline" />
     </Screen>
   );

@@ -1,27 +1,27 @@
 import {useState} from 'react';
-import {AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
-import {Button, IconButton, Row, Screen, Text, Thumbnail, TitleBar, useIsNarrow} from '../../../base/components';
-import {getClip, useClipPlayback, VideoPlayer} from '../../../base/components/video';
+import {AccessibilityInfo, ScrollView, StyleSheet} from 'react-native';
+import {IconButton, Text, Thumbnail, TitleBar, useIsNarrow} from '../../../base/components';
+import {getClip, StageScreen, useClipPlayback, useRotation, VideoPlayer} from '../../../base/components/video';
 import {useLocale} from '../../../base/i18n';
 import {useKeepAwake} from '../../../base/platform/useKeepAwake';
 import {SPACING, TARGET_SIZE} from '../../../base/theme';
+import {AnnotatedImage} from '../AnnotatedImage';
 import {Caution} from '../Caution';
 import {StepFlags} from '../StepFlags';
 import {ToolChips} from '../ToolChips';
+import {StepButtons} from './StepButtons';
 import {StepListSheet} from './StepListSheet';
+import {StepOverlay} from './StepOverlay';
 import {StepProgress} from './StepProgress';
-
-// The share of the window's height that a portrait video or an image takes. A landscape video is 16:9.
-const MEDIA_HEIGHT_RATIOS = {narrow: 0.32, regular: 0.42};
 
 const MAX_LARGE_TITLE_LENGTH = 60;
 
 // A long title is set smaller, so that the caution under it stays in view.
-function getTitleVariant(title, isNarrow) {
+function getTitleVariant(title, isCompact) {
   if (title.length > MAX_LARGE_TITLE_LENGTH) {
     return 'barTitle';
   }
-  return isNarrow ? 'heading' : 'screenTitle';
+  return isCompact ? 'heading' : 'screenTitle';
 }
 
 function listMentionedTools(tools, {title, detail}) {
@@ -36,7 +36,7 @@ function listMentionedTools(tools, {title, detail}) {
 export function StepPlayer({sop, onClose, onRefreshUrl, onFinish = onClose, finishLabel, isCached = false}) {
   const {getText} = useLocale();
   const isNarrow = useIsNarrow();
-  const mediaHeight = Math.round(useWindowDimensions().height * MEDIA_HEIGHT_RATIOS[isNarrow ? 'narrow' : 'regular']);
+  const {isLandscape} = useRotation();
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [isListVisible, setIsListVisible] = useState(false);
   const {steps} = sop;
@@ -73,72 +73,48 @@ export function StepPlayer({sop, onClose, onRefreshUrl, onFinish = onClose, fini
       <StepProgress index={index} stepCount={steps.length} label={describePosition(index)} />
     </>
   );
-  const previousProps = {
+  const previous = {
     label: getText('sops.player.previous'),
     isDisabled: index === 0,
     onPress: () => showStep(index - 1),
   };
-  const footer = (
-    <Row gap="md">
-      {isNarrow ? (
-        <IconButton
-          icon="arrow-left"
-          color="info"
-          background="infoContainer"
-          size={TARGET_SIZE.large}
-          {...previousProps}
-        />
-      ) : (
-        <Button variant="outline" size="large" style={styles.previous} {...previousProps} />
-      )}
-      {isLast ? (
-        <Button
-          label={finishLabel ?? getText('sops.player.finish')}
-          icon="check"
-          size="large"
-          onPress={() => onFinish()}
-          style={styles.next}
-        />
-      ) : (
-        <Button
-          label={getText('sops.player.next')}
-          icon="arrow-right"
-          size="large"
-          onPress={() => showStep(index + 1)}
-          style={styles.next}
-        />
-      )}
-    </Row>
-  );
+  const nextStep = {label: getText('sops.player.next'), icon: 'arrow-right', onPress: () => showStep(index + 1)};
+  const finish = {label: finishLabel ?? getText('sops.player.finish'), icon: 'check', onPress: () => onFinish()};
+  const next = isLast ? finish : nextStep;
+  // Finishing can open another screen, which a full-screen video would cover.
+  const overlayNext = {...nextStep, isDisabled: isLast};
+  const stage =
+    sop.videoUrl && getClip(step) ? (
+      <VideoPlayer
+        isClipOnly
+        isFlexible
+        playback={playback}
+        url={sop.videoUrl}
+        posterUrl={step.imageUrl ?? sop.thumbnailUrl}
+        isPosterCached={isCached}
+        captions={sop.captions}
+        onRefreshUrl={onRefreshUrl}
+        fullScreenOverlay={<StepOverlay step={step} number={index + 1} previous={previous} next={overlayNext} />}
+      />
+    ) : (
+      step.imageUrl && <Thumbnail uri={step.imageUrl} isCached={isCached} resizeMode="contain" style={styles.image} />
+    );
 
   return (
-    <Screen header={header} footer={footer} isScrollable={false}>
-      {sop.videoUrl && getClip(step) ? (
-        <VideoPlayer
-          isClipOnly
-          playback={playback}
-          url={sop.videoUrl}
-          posterUrl={step.imageUrl ?? sop.thumbnailUrl}
-          isPosterCached={isCached}
-          captions={sop.captions}
-          onRefreshUrl={onRefreshUrl}
-          portraitHeight={mediaHeight}
-        />
-      ) : (
-        step.imageUrl && (
-          <Thumbnail
-            uri={step.imageUrl}
-            isCached={isCached}
-            resizeMode="contain"
-            style={[styles.image, {height: mediaHeight}]}
-          />
-        )
-      )}
-      <ScrollView key={step.id} contentContainerStyle={styles.texts}>
-        <Text variant={getTitleVariant(step.title, isNarrow)}>{step.title}</Text>
+    <StageScreen
+      isLandscape={isLandscape}
+      header={header}
+      stage={stage}
+      footer={<StepButtons previous={previous} next={next} isCompact={isNarrow || isLandscape} />}
+      stageStyle={styles.stage}
+      panelStyle={styles.panel}
+    >
+      <ScrollView key={step.id} contentContainerStyle={[styles.texts, isLandscape && styles.denseTexts]}>
+        <Text variant={getTitleVariant(step.title, isNarrow || isLandscape)}>{step.title}</Text>
         <StepFlags step={step} />
-        {step.caution ? <Caution text={step.caution} isLarge /> : null}
-        {step.detail ? <Text variant="large">{step.detail}</Text> : null}
+        {step.caution ? <Caution text={step.caution} isLarge={!isLandscape} /> : null}
+        {step.detail ? <Text variant={isLandscape ? 'body' : 'large'}>{step.detail}</Text> : null}
+        {getClip(step) && <AnnotatedImage step={step} isCached={isCached} />}
         <ToolChips tools={listMentionedTools(sop.tools, step)} />
       </ScrollView>
       <StepListSheet
@@ -148,13 +124,16 @@ export function StepPlayer({sop, onClose, onRefreshUrl, onFinish = onClose, fini
         currentIndex={index}
         onSelect={showStep}
       />
-    </Screen>
+    </StageScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  previous: {minWidth: 112},
-  next: {flex: 1},
-  image: {borderRadius: 0},
+  // The picture takes all the room that the text leaves.
+  stage: {flex: 1, minHeight: '45%'},
+  // The minimum height keeps the picture still between steps with short texts.
+  panel: {flexShrink: 1, minHeight: '24%'},
+  image: {flex: 1, borderRadius: 0},
   texts: {gap: SPACING.md, padding: SPACING.lg},
+  denseTexts: {gap: SPACING.sm, paddingVertical: 0},
 });

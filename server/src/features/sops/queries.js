@@ -13,10 +13,13 @@ const SUMMARY_COLUMNS = `
   archived_at, coalesce(sop_revisions.revision, 0) as revision, coalesce(sop_revisions.title, sops.title) as title,
   case when sops.revision = 0 then sops.description else sop_revisions.description end as description,
   step_count, reviewed_at, is_ai_draft, videos.id as video_id, duration_sec`;
+const TAGS_COLUMN = `
+  (select coalesce(json_agg(json_build_object('id', tags.id, 'name', name) order by name_key), '[]')
+   from sop_tags join tags on tags.id = tag_id where sop_tags.sop_id = sops.id) as tags`;
 const DETAIL_COLUMNS = `${SUMMARY_COLUMNS},
   workspace_id, creator_id, is_sharing_stopped, purpose, tools, author_id, reviewed_by,
   narration_status, frame_secs, captions, transcript`;
-const MEMBER_COLUMNS = `${DETAIL_COLUMNS}, validity_months,
+const MEMBER_COLUMNS = `${DETAIL_COLUMNS}, ${TAGS_COLUMN}, validity_months,
   (select requires_second_approver from workspaces where workspaces.id = sops.workspace_id),
   exists (select from assessments where sop_id = sops.id) as has_assessments,
   exists (select from attempts where sop_id = sops.id and attempts.reviewed_at is not null)
@@ -61,12 +64,15 @@ function filterByPublishingState(query, publishingState) {
   }
 }
 
-export function listSops(knex, workspaceId, {q: searchText = '', publishingState, ...page}) {
+export function listSops(knex, workspaceId, {q: searchText = '', publishingState, tagId, ...page}) {
   const query = selectSops(knex, LATEST_REVISION)
     .where({workspaceId})
     .modify(filterByPublishingState, publishingState)
     .modify(filterBySearchText, searchText)
-    .select(knex.raw(SUMMARY_COLUMNS));
+    .select(knex.raw(`${SUMMARY_COLUMNS}, ${TAGS_COLUMN}`));
+  if (tagId) {
+    query.whereIn('sops.id', knex('sopTags').where({tagId}).select('sopId'));
+  }
   return fetchPage(query, page, {columns: ['sequence']});
 }
 

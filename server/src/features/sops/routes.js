@@ -19,6 +19,7 @@ import {
   stopSharingSop,
   unarchiveSop,
 } from './sops.js';
+import {setSopTags} from './tags/tags.js';
 import {
   describeSop,
   getSopShareUrl,
@@ -84,6 +85,7 @@ export function createSopsRouter(dependencies, training) {
     createEditHandler(editSop, (body) => 'validityMonths' in body),
   );
   router.put('/sops/:id/steps', createEditHandler(editSop));
+  router.put('/sops/:id/tags', createEditHandler(setSopTags));
   router.post('/sops/:id/submit', createEditHandler(submitSop));
   router.post('/sops/:id/return', createEditHandler(returnSop));
   router.post(

@@ -32,12 +32,13 @@ export function createSearchVector(knex, {documentNumber, title, description, pu
   return knex.raw('array_to_tsvector(?::text[])', [limitWords(words)]);
 }
 
+function listOtherForms(word) {
+  return [pluralize.singular(word), pluralize.plural(word)].filter((form) => form && !form.startsWith(word));
+}
+
 /** A tsquery term for the words that start with `word`, and for its singular and plural. */
 function createWordQuery(word) {
-  const otherForms = [pluralize.singular(word), pluralize.plural(word)].filter(
-    (form) => form && !form.startsWith(word),
-  );
-  return `(${[`'${word}':*`, ...otherForms.map((form) => `'${form}'`)].join(' | ')})`;
+  return `(${[`'${word}':*`, ...listOtherForms(word).map((form) => `'${form}'`)].join(' | ')})`;
 }
 
 /** Narrows a query on `sops` to those that have every word of `searchText`. */
@@ -46,4 +47,15 @@ export function filterBySearchText(query, searchText) {
   if (words.length > 0) {
     query.whereRaw('search_vector @@ ?::tsquery', [words.map(createWordQuery).join(' & ')]);
   }
+}
+
+/** Returns `isMatch(text)`, which applies the rule of `filterBySearchText` to text that has no search vector. */
+export function createTextMatcher(searchText) {
+  const terms = splitWords(searchText).map((prefix) => ({prefix, otherForms: listOtherForms(prefix)}));
+  return function isMatch(text) {
+    const words = splitWords(text);
+    return terms.every(({prefix, otherForms}) =>
+      words.some((word) => word.startsWith(prefix) || otherForms.includes(word)),
+    );
+  };
 }

@@ -36,6 +36,7 @@ export function serializeSopSummary(config, sop, grant) {
     isAiDraft: sop.isAiDraft ?? false,
     reviewedAt: formatTimestamp(sop.reviewedAt),
     nextReviewOn: sop.nextReviewOn,
+    tags: sop.tags,
     shareEnabled: sop.shareToken !== null,
     archivedAt: formatTimestamp(sop.archivedAt),
     createdAt: formatTimestamp(sop.createdAt),

@@ -1,6 +1,6 @@
 import {insertRows} from '../../base/database/bulkInsert.js';
 import {ApiError, requireFound} from '../../base/errors.js';
-import {getNameKey, normalizeName} from './names.js';
+import {getNameKey, normalizeName} from '../../base/names.js';
 
 export const MAX_GROUP_COUNT = 200;
 

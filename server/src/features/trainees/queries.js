@@ -1,7 +1,7 @@
 import {fetchPage} from '../../base/database/paging.js';
 import {isLinkToken} from '../../base/tokens.js';
 import {requireFound} from '../../base/errors.js';
-import {getNameKey} from './names.js';
+import {getNameKey} from '../../base/names.js';
 
 export const TRAINEE_SORT_KEY = {columns: ['sortKey'], order: 'asc', type: 'text'};
 

@@ -5,7 +5,7 @@ import {trimToNull} from '../../base/database/rows.js';
 import {isEmailAddress} from '../../base/emailAddress.js';
 import {ApiError} from '../../base/errors.js';
 import {createLinkToken} from '../../base/tokens.js';
-import {getNameKey, normalizeName} from './names.js';
+import {getNameKey, normalizeName} from '../../base/names.js';
 
 export const MAX_TRAINEE_COUNT = 10_000;
 

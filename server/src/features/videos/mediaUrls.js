@@ -5,7 +5,7 @@ import {getAnnotatedFile} from './annotations.js';
 /**
  * Why a media URL was issued. The signature covers `token`, which is not part of the URL, so the URL stops working
  * when the row `id` has another token or none.
- * @typedef {{type: 'member'|'trainee'|'sop'|'invite'|'result', id: string, token: string}} Grant
+ * @typedef {{type: 'member'|'trainee'|'sop'|'tag'|'invite'|'result', id: string, token: string}} Grant
  */
 
 export const CAPTIONS_FILE = 'captions.vtt';
@@ -20,12 +20,17 @@ const CURRENT_TOKEN_QUERIES = {
       .first('role as token'),
   trainee: (knex, id) => knex('attempts').where({id}).first('traineeUserId as token'),
   sop: (knex, id) => knex('sops').where({id}).first('shareToken as token'),
+  tag: (knex, id) =>
+    knex('shareableSopTags')
+      .join('tags', 'tags.id', 'tagId')
+      .where('shareableSopTags.id', id)
+      .first('shareToken as token'),
   invite: (knex, id) => knex('assessments').where({id}).first('inviteToken as token'),
   result: (knex, id) => knex('attempts').where({id, includeMedia: true}).first('shareToken as token'),
 };
 
 const UUID = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
-const ACCESS_PATTERN = new RegExp(`^(member|trainee|sop|invite|result)\\.(${UUID})\\.(\\d{1,12})\\.([\\w-]+)$`);
+const ACCESS_PATTERN = new RegExp(`^(member|trainee|sop|tag|invite|result)\\.(${UUID})\\.(\\d{1,12})\\.([\\w-]+)$`);
 
 export const NO_MEDIA_URLS = {videoUrl: null, thumbnailUrl: null, getCaptionsUrl: () => null, getFrameUrl: () => null};
 

@@ -3,6 +3,7 @@ export default {
     title: 'Check the steps',
     hint: 'Read the steps, and tap any text to change it.',
     flaggedSteps: {one: 'Step {numbers} needs a close look.', other: 'Steps {numbers} need a close look.'},
+    flaggedFirst: {one: 'To publish, first check step {numbers}.', other: 'To publish, first check steps {numbers}.'},
     untitledSteps: {one: 'Give step {numbers} a title first.', other: 'Give steps {numbers} a title first.'},
     confirmation: 'This confirms every step above.',
     playStep: 'Play step {number}',
@@ -19,6 +20,10 @@ export default {
     title: 'Relire les étapes',
     hint: 'Lisez les étapes et touchez un texte pour le modifier.',
     flaggedSteps: {one: 'L’étape {numbers} est à vérifier.', other: 'Les étapes {numbers} sont à vérifier.'},
+    flaggedFirst: {
+      one: 'Pour publier, vérifiez d’abord l’étape {numbers}.',
+      other: 'Pour publier, vérifiez d’abord les étapes {numbers}.',
+    },
     untitledSteps: {
       one: 'Donnez d’abord un titre à l’étape {numbers}.',
       other: 'Donnez d’abord un titre aux étapes {numbers}.',
@@ -38,6 +43,10 @@ export default {
     title: 'Revisar los pasos',
     hint: 'Lee los pasos y toca un texto para cambiarlo.',
     flaggedSteps: {one: 'Revisa bien el paso {numbers}.', other: 'Revisa bien los pasos {numbers}.'},
+    flaggedFirst: {
+      one: 'Para publicar, revisa primero el paso {numbers}.',
+      other: 'Para publicar, revisa primero los pasos {numbers}.',
+    },
     untitledSteps: {
       one: 'Primero ponle título al paso {numbers}.',
       other: 'Primero ponles título a los pasos {numbers}.',

@@ -1,4 +1,4 @@
-import {getNameKey} from '../names.js';
+import {getNameKey} from '../../../base/names.js';
 
 /** "Alpha, Ann" and "Ann Alpha" have the same key. */
 function getWordKey(name) {

@@ -2,7 +2,7 @@ import {decodeBuffer} from 'encoding-sniffer';
 import {isUtf8} from 'node:buffer';
 import {trimToNull} from '../../../base/database/rows.js';
 import {ApiError} from '../../../base/errors.js';
-import {normalizeName} from '../names.js';
+import {normalizeName} from '../../../base/names.js';
 import {parseMailbox, readLines} from './lists.js';
 import {findHeader, readTable} from './tables.js';
 

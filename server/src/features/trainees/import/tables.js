@@ -1,7 +1,7 @@
 // Reads a table that has a header.
 import {parse as parseCsv} from 'csv-parse/sync';
 import {ApiError} from '../../../base/errors.js';
-import {getNameKey} from '../names.js';
+import {getNameKey} from '../../../base/names.js';
 
 export const DELIMITERS = ['\t', ';', ',', '|'];
 

@@ -1,4 +1,5 @@
 import {bindActions, showOnlyIndex} from './dom.js';
+import {bindPlaybackControls} from './playbackControls.js';
 import {createVideoController, readClip} from './videoController.js';
 import {createWakeLock} from './wakeLock.js';
 
@@ -9,7 +10,6 @@ import {createWakeLock} from './wakeLock.js';
 export function createStepPlayer(dialog, renewUrl) {
   const video = dialog.querySelector('video');
   const steps = dialog.querySelectorAll('.player-step');
-  const getButton = (action) => dialog.querySelector(`[data-action="${action}"]`);
   const controller = createVideoController(video, renewUrl);
   const wakeLock = createWakeLock();
   // A newer revision can have fewer steps than the one that stored the state.
@@ -18,8 +18,7 @@ export function createStepPlayer(dialog, renewUrl) {
 
   function updatePlayback() {
     const hasClip = readClip(steps[stepIndex]) !== null;
-    getButton('toggle-pause').setAttribute('aria-pressed', isPaused);
-    getButton('toggle-pause').disabled = !hasClip;
+    dialog.querySelector('[data-action="toggle-pause"]').setAttribute('aria-pressed', isPaused);
     if (hasClip && !isPaused) {
       controller.play();
     } else {
@@ -38,8 +37,10 @@ export function createStepPlayer(dialog, renewUrl) {
     });
     dialog.querySelector('[data-label="next"]').hidden = isLastStep;
     dialog.querySelector('[data-label="finish"]').hidden = !isLastStep;
-    dialog.querySelector('.player-body').scrollTop = 0;
-    getButton('previous-step').disabled = index === 0;
+    dialog.querySelector('.player-steps').scrollTop = 0;
+    for (const button of dialog.querySelectorAll('[data-action="previous-step"]')) {
+      button.disabled = index === 0;
+    }
     controller.setClip(readClip(steps[index]));
     updatePlayback();
   }
@@ -83,11 +84,8 @@ export function createStepPlayer(dialog, renewUrl) {
       isPaused = !isPaused;
       updatePlayback();
     },
-    'toggle-sound'(button) {
-      video.muted = !video.muted;
-      button.setAttribute('aria-pressed', !video.muted);
-    },
   });
+  bindPlaybackControls(dialog, video);
   document.addEventListener('keydown', ({key}) => {
     const offset = {ArrowLeft: -1, ArrowRight: 1}[key];
     if (dialog.open && offset) {

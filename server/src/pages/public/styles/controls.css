@@ -192,3 +192,37 @@ progress::-moz-progress-bar {
   color: #ffffff;
   text-align: center;
 }
+
+.playback-buttons {
+  display: flex;
+  justify-content: center;
+  gap: min(16px, 1.5vw);
+  background: var(--video-background);
+  color: #ffffff;
+}
+
+.playback-buttons .icon-button {
+  flex: 0 1 64px;
+  height: 64px;
+  font-size: 1.5rem;
+}
+
+.playback-buttons :focus-visible {
+  outline-color: #ffffff;
+  outline-offset: -4px;
+}
+
+.speed-value {
+  padding: 3px 7px;
+  border: 2px solid;
+  border-radius: 999px;
+  font-size: 0.875rem;
+  font-weight: 700;
+  white-space: nowrap;
+}
+
+.speed.slow .speed-value {
+  border-color: #ffffff;
+  background: #ffffff;
+  color: #102525;
+}

@@ -156,8 +156,7 @@
   margin: -4px -8px -8px auto;
 }
 
-.frames,
-.comparison-clips {
+.frames {
   display: grid;
   grid-template-columns: 1fr 1fr;
   gap: 12px;
@@ -191,35 +190,10 @@
   font-size: 0.875rem;
 }
 
-.comparison {
-  max-width: 1120px;
-  padding-top: 8px;
-}
-
-.comparison-header {
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
-  margin-right: -12px;
-}
-
-.comparison-clips {
-  --video-max-height: 60svh;
-}
-
-.comparison-clips .empty {
-  aspect-ratio: 16 / 9;
-}
-
 @media (max-width: 599.98px) {
   .timeline {
     grid-template-columns: 1fr;
     gap: 4px;
-  }
-
-  .comparison-clips {
-    --video-max-height: 32svh;
-    grid-template-columns: 1fr;
   }
 }
 

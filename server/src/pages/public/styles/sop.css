@@ -11,6 +11,11 @@
   font-size: 1.5rem;
 }
 
+.back-link {
+  align-self: start;
+  margin: -16px 0 -12px -10px;
+}
+
 .follow-bar .button {
   width: 100%;
 }
