@@ -122,7 +122,7 @@ test('To review lists only unconfirmed results', async () => {
   await createScoredAttempt(stack.server, assessment);
   const page = await stack.openApp({user: manager, route: ASSESSMENTS_TAB});
 
-  await page.getByRole('tab', {name: 'To review · 1'}).click();
+  await page.getByRole('tab', {name: /^1\s*To review/}).click();
 
   await expect(page.getByRole('button', {name: /Trainee/})).toHaveText([/Trainee 07/]);
 });
@@ -151,7 +151,7 @@ test('To review lists an attempt that got no score', async () => {
   await createScoredAttempt(stack.server, assessment, {analysisError: 'video_too_dark'});
   const page = await stack.openApp({user: manager, route: ASSESSMENTS_TAB});
 
-  await page.getByRole('tab', {name: 'To review · 1'}).click();
+  await page.getByRole('tab', {name: /^1\s*To review/}).click();
 
   await expect(page.getByRole('button', {name: /Trainee 07.*No score/})).toBeVisible();
 });

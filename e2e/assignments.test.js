@@ -156,6 +156,6 @@ test('the skills matrix reaches its last cell with the names in view, and render
     assert.ok(await page.getByRole('button', {name: 'Trainee 220, Job 30, Not started'}).isVisible());
   }).toPass({intervals: [100]});
 
-  await expect(page.getByRole('button', {name: /^Trainee 220, Qualified/})).toBeInViewport();
+  await expect(page.getByRole('button', {name: /^Trainee 220\s*0\/30/})).toBeInViewport();
   assert.ok((await page.locator('[aria-label$="Not started"]').count()) < 1000);
 });

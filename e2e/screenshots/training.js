@@ -1,7 +1,7 @@
 // People, assignments and the skills matrix. A team needs many SOPs, so it has a server with the stand-in analysis.
 import {createScoredAttempt, createUser, reviewSop, saveSteps} from '../../server/test/support/factories.js';
 import {createStandInAnalysis} from '../../server/test/support/standInAnalysis.js';
-import {assignSops, fetchItems, postObservation} from '../../server/test/support/training.js';
+import {assignSops, fetchItems, getDateFromToday, postObservation} from '../../server/test/support/training.js';
 import {fillField, openRoute, pressButton, scrollToText, waitForText} from '../support/page.js';
 import {LARGE_TEXT_VIEWPORTS, LONGEST_NAME} from '../support/screenshots.js';
 import {startStack} from '../support/stack.js';
@@ -31,7 +31,7 @@ function createPerson(_value, index) {
   };
 }
 
-/** Returns a manager whose team has every method, and every status that needs no time to pass. */
+/** Returns a manager whose team has every method, and every status except `expired`. */
 async function createTeam(server) {
   const manager = await createUser(server, {plan: 'pro', displayName: 'Demo Manager'});
   const sops = [];
@@ -56,6 +56,11 @@ async function createTeam(server) {
       }
     }
   }
+  await server
+    .knex('qualifications')
+    .where({sopId: sops[0].id, status: 'not_started'})
+    .whereIn('traineeId', traineeIds.slice(0, 4))
+    .update({dueOn: getDateFromToday(-3)});
   await saveSteps(manager, sops[2], sops[2].steps.slice(1));
   await reviewSop(manager, sops[2], {requiresRetraining: true});
   return {
@@ -71,7 +76,10 @@ async function captureTab({stack, capture, manager, sops}) {
   const page = await stack.openApp({user: manager, route: ASSESSMENTS_TAB});
   await waitForText(page, 'Trainee 02');
   await capture(page, 'attention', {viewports: LARGE_TEXT_VIEWPORTS});
-  await page.getByRole('tab', {name: /^Retraining/}).click();
+  await page.getByRole('tab', {name: /Overdue/}).click();
+  await waitForText(page, 'Was due');
+  await capture(page, 'attention-overdue');
+  await page.getByRole('tab', {name: /Retraining/}).click();
   await waitForText(page, 'Retraining required');
   await capture(page, 'attention-retraining');
   await page.getByRole('tab', {name: 'All', exact: true}).click();

@@ -67,15 +67,18 @@ function AssessmentForm({sopId, navigation}) {
     navigation.replace('Assessment', {assessmentId: id, isSharing: true});
   }
 
-  /** The next screen takes over the input, so leaving for it asks no question. */
-  function continueIn(name, params) {
-    form.reset(form.getValues());
+  /** With `carriesInput`, the next screen takes over what was typed, so leaving for it asks no question. */
+  function continueIn(name, params, {carriesInput}) {
+    if (carriesInput) {
+      form.reset(form.getValues());
+    }
     setNextRoute({name, params: {sops: chosenSop ? [chosenSop] : [], ...params}});
   }
 
   function assignSeveral() {
     const {traineeId, name, passMark} = form.getValues();
-    continueIn('Assign', {trainees: traineeId ? [{id: traineeId, name}] : [], passMark});
+    const trainees = traineeId ? [{id: traineeId, name}] : [];
+    continueIn('Assign', {trainees, passMark}, {carriesInput: Boolean(traineeId) || name.trim() === ''});
   }
 
   // Leaving in an effect lets the discard guard see the reset form first.
@@ -102,7 +105,7 @@ function AssessmentForm({sopId, navigation}) {
           detail={getText('assessments.create.draftMessage')}
         />
       )}
-      <TraineeField control={control} onImport={(text) => continueIn('ImportTrainees', {text})} />
+      <TraineeField control={control} onImport={(text) => continueIn('ImportTrainees', {text}, {carriesInput: true})} />
       <PassMarkField control={control} />
       <Button
         label={getText('assessments.create.assignSeveral')}

@@ -98,7 +98,6 @@ function ReasonTile({tone, icon, labelKey, count, isSelected, onPress}) {
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      aria-label={`${getText(labelKey)} · ${formatCount(count)}`}
       onPress={onPress}
       style={[styles.tile, isSelected && {borderColor: colors[tone], backgroundColor: colors[`${tone}Container`]}]}
     >

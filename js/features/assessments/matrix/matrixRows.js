@@ -38,7 +38,7 @@ export function MatrixHeader({columns, totals, ...lineProps}) {
     return (
       <Touchable
         key={id}
-        aria-label={[title, counts && getText('trainees.qualifiedOn', counts)].filter(Boolean).join(', ')}
+        accessibilityHint={counts && getText('trainees.qualifiedOn', counts)}
         onPress={() => navigation.navigate('MissedSteps', {sopId: id, sopTitle: title})}
         style={styles.column}
       >
@@ -83,7 +83,7 @@ export const MatrixRow = memo(({trainee, columns, getCell, ...lineProps}) => {
   const {traineeId, name, qualifiedCount, assignedCount} = trainee;
   const nameButton = (
     <Touchable
-      aria-label={`${name}, ${getText('trainees.qualifiedOn', {qualifiedCount, assignedCount})}`}
+      accessibilityHint={getText('trainees.qualifiedOn', {qualifiedCount, assignedCount})}
       onPress={() => navigation.navigate('Trainee', {traineeId})}
       style={styles.name}
     >

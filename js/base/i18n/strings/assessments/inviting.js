@@ -84,7 +84,7 @@ export default {
       assignSeveral: 'Plusieurs personnes ou procédures',
       submit: 'Créer l’invitation',
       nameRequired: 'Saisissez le nom de l’apprenant.',
-      earlierTrainees: 'Apprenants récents',
+      earlierTrainees: 'Apprenants inscrits',
       passMark: 'Seuil de réussite',
       passMarkHint: 'La note minimale pour réussir, de 0 à 100.',
       passMarkInvalid: 'Saisissez un nombre entier de 0 à 100.',

@@ -41,7 +41,7 @@ export default {
   fr: {
     attention: {
       title: 'À traiter',
-      retraining: 'À requalifier',
+      retraining: 'À refaire',
       empty: {
         all: 'Rien à traiter',
         to_review: 'Rien à vérifier',

@@ -38,7 +38,7 @@ export default {
   },
   fr: {
     title: 'Personnes',
-    everyone: 'Tout le monde',
+    everyone: 'Tous',
     inactivePeople: 'Personnes désactivées',
     search: 'Rechercher une personne',
     noMatches: 'Aucune personne ne correspond',
