@@ -49,6 +49,7 @@ const createRequestBodies = (inviteToken) => ({
   'POST /sops': {id: ID.replace(/1$/, '2'), title: 'Change a tire'},
   'PATCH /sops/:id': {title: 'Change a tire'},
   'PUT /sops/:id/steps': {baseRevision: 1, steps: [{title: 'Raise the van'}]},
+  'POST /sops/:id/replacements': {id: ID.replace(/1$/, '3'), sizeBytes: 1},
   'POST /uploads': {id: ID},
   'PUT /uploads/:id': new Uint8Array(0),
   'POST /assessments': {sopId: ID, traineeName: 'Trainee 02'},

@@ -3,7 +3,7 @@ import {findVersion1Identity, parseUploads, serializeUploads} from './storedForm
 import {uploadActions} from './uploadsSlice';
 
 const STORAGE_KEY = 'uploads';
-const UNREADABLE_STORAGE_KEY = 'uploads.unreadable';
+const UNREADABLE_STORAGE_KEY = 'unreadableUploads';
 // Stored beside the video too, so that its owner is known when the list is lost.
 const IDENTITY_FIELDS = [
   'id',

@@ -119,7 +119,7 @@ describe.each([
   test('is preserved', async () => {
     const {platform} = await restartWithText();
 
-    expect(await platform.storage.getItem('uploads.unreadable')).toBe(text);
+    expect(await platform.storage.getItem('unreadableUploads')).toBe(text);
   });
 
   test('returns a recording to its owner, whoever is signed in', async () => {
