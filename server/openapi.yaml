@@ -298,7 +298,7 @@ paths:
         default: {$ref: '#/components/responses/Error'}
     post:
       operationId: createInvitation
-      summary: Needs `manageMembers`. Mails an invitation, valid for 14 days; a repeated call renews it. 409 `already_member`.
+      summary: Needs `manageMembers`. Mails an invitation, valid for 14 days; a repeated call renews it. 409 `already_member` or `inviting_closed`.
       requestBody:
         required: true
         content:
@@ -1871,6 +1871,7 @@ components:
         - document_number_in_use
         - last_admin
         - already_member
+        - inviting_closed
         - offset_mismatch
         - video_exists
         - video_missing
@@ -2370,8 +2371,9 @@ components:
       allOf:
         - $ref: '#/components/schemas/RevisionSummary'
         - type: object
-          required: [description, purpose, tools, steps, transcript, videoUrl]
+          required: [description, purpose, tools, steps, transcript, videoAssetId, videoUrl]
           properties:
+            videoAssetId: {$ref: '#/components/schemas/NullableString'}
             transcript: {type: array, items: {$ref: '#/components/schemas/TranscriptCaption'}}
             videoUrl: {$ref: '#/components/schemas/NullableString'}
             description: {$ref: '#/components/schemas/NullableString'}

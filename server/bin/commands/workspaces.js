@@ -30,8 +30,11 @@ export const createAccountCommand = {
 
   async execute({knex, environment}, [emailText]) {
     const email = normalizeEmail(emailText);
-    await createUser(knex, {email, plan: readWorkspaceSettings(environment).defaultPlan});
-    return `${email} can sign in with a code sent by e-mail`;
+    const user = await createUser(knex, {email, plan: readWorkspaceSettings(environment).defaultPlan});
+    // An account that already exists may have come by invitation.
+    const defaultWorkspaceIds = knex('members').where({userId: user.id, isDefault: true}).select('workspaceId');
+    await knex('workspaces').whereIn('id', defaultWorkspaceIds).update({canInvite: true});
+    return `${email} can sign in with a code sent by e-mail, and invite others`;
   },
 };
 

@@ -37,6 +37,7 @@ export const ERROR_STATUSES = {
   document_number_in_use: 409,
   last_admin: 409,
   already_member: 409,
+  inviting_closed: 409,
   offset_mismatch: 409,
   video_exists: 409,
   video_missing: 409,

@@ -28,6 +28,37 @@ test('an invited address gets an account, on DEFAULT_PLAN', async () => {
   assertFields((await signInByCode(server, email)).user, {email, plan: 'pro'});
 });
 
+async function signInInvitedUser() {
+  const {email} = await createInvitation(await createUser(server));
+  const {user, token} = await signInByCode(server, email);
+  return {...user, api: server.request(token)};
+}
+
+const invite = (user, workspaceId) =>
+  user.api.post(`/workspaces/${workspaceId}/invitations`).send({email: createEmail(), role: 'author'});
+
+test('an invited account cannot invite to its own workspace', async () => {
+  const user = await signInInvitedUser();
+
+  assertError(await invite(user, user.id), 409, 'inviting_closed');
+});
+
+test('leaving the default workspace gives none that can invite', async () => {
+  const user = await signInInvitedUser();
+  await user.api.delete(`/workspaces/${user.id}/members/${user.id}`).expect(204);
+  const {workspaceId} = (await user.api.get('/me')).body;
+
+  assertError(await invite(user, workspaceId), 409, 'inviting_closed');
+});
+
+test('create-account lets an invited account invite', async () => {
+  const user = await signInInvitedUser();
+
+  await runAdmin('create-account', user.email);
+
+  await invite(user, user.id).expect(201);
+});
+
 test('create-account makes an account that can sign in', async () => {
   const email = createEmail();
 

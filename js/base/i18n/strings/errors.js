@@ -54,6 +54,7 @@ export default {
     role_required: 'Your role in this workspace doesn’t allow that. Ask an admin.',
     last_admin: 'A workspace needs an admin. Make another member an admin first.',
     already_member: 'That person is already a member.',
+    inviting_closed: 'On this server, this workspace can’t invite people. Ask whoever runs the server to allow it.',
     second_approver_required: 'Another member must approve this revision.',
     sop_not_waiting: 'This SOP is no longer waiting for approval.',
     invalid_email: 'That e-mail address isn’t valid.',
@@ -134,6 +135,8 @@ export default {
     role_required: 'Votre rôle dans cet espace ne le permet pas. Adressez-vous à un admin.',
     last_admin: 'Un espace doit garder un admin. Nommez d’abord un autre admin.',
     already_member: 'Cette personne est déjà membre.',
+    inviting_closed:
+      'Sur ce serveur, cet espace ne peut inviter personne. Demandez l’autorisation à qui gère le serveur.',
     second_approver_required: 'Un autre membre doit approuver cette version.',
     sop_not_waiting: 'Cette procédure n’attend plus d’approbation.',
     invalid_email: 'Cette adresse e-mail n’est pas valide.',
@@ -213,6 +216,8 @@ export default {
     role_required: 'Tu rol en este espacio no lo permite. Consulta a un administrador.',
     last_admin: 'Un espacio necesita un administrador. Nombra antes a otro.',
     already_member: 'Esa persona ya es miembro.',
+    inviting_closed:
+      'En este servidor, este espacio no puede invitar a nadie. Pide permiso a quien gestiona el servidor.',
     second_approver_required: 'Otro miembro debe aprobar esta versión.',
     sop_not_waiting: 'Este procedimiento ya no espera aprobación.',
     invalid_email: 'Ese correo no es válido.',

@@ -3,18 +3,18 @@ import {ApiError, requireFound} from '../../base/errors.js';
 import {hasInvitation} from '../workspaces/invitations.js';
 import {leaveAllWorkspaces} from '../workspaces/members.js';
 import {getSopLimit} from '../workspaces/planLimits.js';
-import {createDefaultWorkspace} from '../workspaces/workspaces.js';
+import {createDefaultWorkspace, getDefaultWorkspaceColumns} from '../workspaces/workspaces.js';
 
 export function findUser(knex, email) {
   return knex('users').where({email}).first();
 }
 
 /** Creates the user with a workspace of the same id, unless `email` has an account. Returns the user either way. */
-export function createUser(knex, {plan, ...columns}) {
+export function createUser(knex, {plan, canInvite, ...columns}) {
   return knex.transaction(async (transaction) => {
     const [newUser] = await transaction('users').insert(columns, ['id']).onConflict('email').ignore();
     if (newUser) {
-      await createDefaultWorkspace(transaction, {id: newUser.id, userId: newUser.id, plan});
+      await createDefaultWorkspace(transaction, {id: newUser.id, userId: newUser.id, plan, canInvite});
     }
     return findUser(transaction, columns.email);
   });
@@ -26,7 +26,7 @@ export async function findOrCreateUser({config, knex}, {email, language}) {
   if (!user && config.signUp === 'invited' && !(await hasInvitation(knex, email))) {
     throw new ApiError('sign_up_closed', 'SIGN_UP is "invited", and email has no account and no invitation');
   }
-  return user ?? createUser(knex, {email, language, plan: config.defaultPlan});
+  return user ?? createUser(knex, {email, language, ...getDefaultWorkspaceColumns(config)});
 }
 
 /** The OpenAPI `User`, with the plan of the workspace `workspaceId`, or else of the user's default workspace. */

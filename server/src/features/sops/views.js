@@ -77,6 +77,7 @@ export function serializeRevision(revision, video, mediaUrls) {
     tools,
     steps,
     transcript,
+    videoAssetId: revision.videoId,
     videoUrl: mediaUrls.videoUrl,
   };
 }

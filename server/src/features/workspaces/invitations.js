@@ -45,6 +45,9 @@ async function saveInvitation(transaction, columns) {
 export function createInvitation({config, knex}, {id: inviterId, workspaceId}, {email, role}) {
   return knex.transaction(async (transaction) => {
     const workspace = await lockWorkspace(transaction, workspaceId);
+    if (config.signUp === 'invited' && !workspace.canInvite) {
+      throw new ApiError('inviting_closed', `SIGN_UP is "invited", and workspace ${workspaceId} may not invite`);
+    }
     const members = await selectMembers(transaction, workspaceId);
     if (members.some((member) => member.email === email)) {
       throw new ApiError('already_member', `email belongs to a member of workspace ${workspaceId}`);

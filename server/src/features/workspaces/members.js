@@ -2,7 +2,7 @@ import {formatTimestamp} from '../../base/database/rows.js';
 import {ApiError} from '../../base/errors.js';
 import {loadUserActor} from './actors.js';
 import {authorize} from './authorization.js';
-import {createDefaultWorkspace, lockWorkspace} from './workspaces.js';
+import {createDefaultWorkspace, getDefaultWorkspaceColumns, lockWorkspace} from './workspaces.js';
 
 /** The workspace's members with their users' fields, oldest first. */
 export function selectMembers(knex, workspaceId) {
@@ -63,7 +63,7 @@ export async function removeMember({config, knex}, actor, {workspaceId, userId})
     const member = await lockAndAuthorize(transaction, actor, 'removeMember', {workspaceId, userId});
     await deleteMember(transaction, member);
     if (member.isDefault) {
-      await createDefaultWorkspace(transaction, {userId, plan: config.defaultPlan});
+      await createDefaultWorkspace(transaction, {userId, ...getDefaultWorkspaceColumns(config)});
     }
   });
 }

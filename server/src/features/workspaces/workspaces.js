@@ -2,9 +2,17 @@ import {requireTimeZone} from '../../base/dates.js';
 import {requireFound} from '../../base/errors.js';
 import {ROLE_PERMISSIONS} from './authorization.js';
 
+/**
+ * The columns of a workspace that the operator did not create. With SIGN_UP=invited it cannot invite, or any account,
+ * even a removed member's, could admit strangers to the server.
+ */
+export function getDefaultWorkspaceColumns({defaultPlan, signUp}) {
+  return {plan: defaultPlan, canInvite: signUp === 'open'};
+}
+
 /** Creates the user's default workspace, with the user as its admin. Without `id`, it gets a random one. */
-export async function createDefaultWorkspace(transaction, {id, userId, plan}) {
-  const [workspace] = await transaction('workspaces').insert({id, plan}, ['id']);
+export async function createDefaultWorkspace(transaction, {id, userId, plan, canInvite}) {
+  const [workspace] = await transaction('workspaces').insert({id, plan, canInvite}, ['id']);
   await transaction('members').insert({workspaceId: workspace.id, userId, role: 'admin', isDefault: true});
 }
 
