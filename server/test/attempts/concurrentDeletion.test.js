@@ -57,3 +57,17 @@ for (const [operationName, prepareOperation] of Object.entries(OPERATIONS)) {
     });
   }
 }
+
+test("an update of the workspace's qualifications survives the deletion of an SOP", async () => {
+  const {manager, sop} = await createAssessedSop(server);
+  // The deletion starts after the update has read the assessments, and before it has written their qualifications.
+  const lock = await holdLock(server.knex, 'lock table qualifications in share mode');
+
+  await Promise.all([
+    manager.api.patch(`/workspaces/${manager.id}`).send({timeZone: 'Europe/Paris'}).expect(200),
+    waitForBlockedQueries(server.knex, 1).then(() => manager.api.delete(`/sops/${sop.id}`).expect(204)),
+    waitForBlockedQueries(server.knex, 2).then(lock.release),
+  ]);
+
+  assert.deepEqual(await server.knex('qualifications').where({sopId: sop.id}), []);
+});

@@ -1,9 +1,21 @@
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {beforeEach, test} from 'node:test';
 import {assertError, assertFields} from '../support/assertions.js';
-import {createMember, createReadySop, createUser, fetchSop, reviewSop, saveSteps} from '../support/factories.js';
+import {
+  createMember,
+  createReadySop,
+  createUser,
+  fetchSop,
+  reviewSop,
+  saveSteps,
+  sendChunk,
+} from '../support/factories.js';
 import {holdLock, waitForBlockedQueries} from '../support/locks.js';
+import {openPartialChunk, waitForPartialFile} from '../support/partialChunk.js';
 import {useTestServer} from '../support/testServer.js';
+
+const NEW_VIDEO = Buffer.from('the new video');
 
 const server = useTestServer();
 let approver;
@@ -18,6 +30,10 @@ beforeEach(async () => {
 });
 
 const post = (user, action, body) => user.api.post(`/sops/${sop.id}/${action}`).send(body);
+
+async function createReplacement(user) {
+  return (await post(user, 'replacements', {id: randomUUID(), sizeBytes: NEW_VIDEO.length}).expect(201)).body;
+}
 
 async function listMails(user) {
   await server.drainJobs();
@@ -34,6 +50,36 @@ test('the member who asks for a regeneration is the author of its revision', asy
   await server.drainJobs();
 
   assertError(await post(approver, 'review'), 409, 'second_approver_required');
+});
+
+test('the sender of a new video is the author of its revision, whoever regenerated meanwhile', async () => {
+  const upload = await createReplacement(author);
+  await post(approver, 'regenerate').expect(202);
+  await server.drainJobs();
+
+  await sendChunk(author.api, upload, {offset: 0, body: NEW_VIDEO}).expect(200);
+  await server.drainJobs();
+
+  assertError(await post(author, 'review'), 409, 'second_approver_required');
+});
+
+test('starting to send a new video does not change the author of a queued outline', async () => {
+  await post(author, 'outline', {baseRevision: 1, outline: '1. Add 10 spoons\n2. Stir'}).expect(202);
+
+  await createReplacement(approver);
+  await server.drainJobs();
+
+  assertError(await post(author, 'review'), 409, 'second_approver_required');
+});
+
+test('a member who is removed while sending a new video makes no revision', async () => {
+  const upload = await createReplacement(author);
+  const chunk = await openPartialChunk(server, author, upload, {offset: 0, body: NEW_VIDEO, sentByteCount: 5});
+  await waitForPartialFile(server, 5);
+  await approver.api.delete(`/workspaces/${approver.id}/members/${author.id}`).expect(204);
+
+  assert.equal(await chunk.finish(), 404);
+  assertFields(await fetchSop(approver, sop), {status: 'ready', revision: 1});
 });
 
 test('sending for approval mails the other members once', async () => {

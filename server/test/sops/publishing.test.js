@@ -79,6 +79,15 @@ test('an invite shows the published revision, and refuses an attempt at a later 
   assertError(await postAttempt(server.request(), {...assessment, revision: 2}), 400, 'invalid_request');
 });
 
+test("an assessment has the published title, which goes into its invite's message", async () => {
+  const {manager, sop, assessment} = await createAssessedSop(server);
+  await reviewSop(manager, sop);
+
+  await saveSteps(manager, sop, sop.steps, {title: 'Draft title'});
+
+  assertFields((await manager.api.get(`/assessments/${assessment.id}`)).body, {sopTitle: sop.title});
+});
+
 test('a review stores its note and whether it requires retraining, and a second one changes neither', async () => {
   const user = await createUser(server);
   const sop = await createReadySop(server, user);

@@ -31,6 +31,7 @@ export async function startTestServer({environment, hasWorker = false, ...option
   });
   return {
     ...server,
+    mediaDirectory,
     request: (token) => createClient(server.url, token),
     drainJobs: (jobOptions) =>
       hasWorker ? waitForJobs(server.knex, jobOptions) : drainJobs(server.dependencies, jobOptions),

@@ -3,8 +3,7 @@ import {hash} from 'node:crypto';
 /**
  * Makes each connection keep the plan of the Knex `query`: planning a short read takes longer than running it.
  * Call it last. The query must have few distinct SQL texts (no `whereIn`), and must name its columns, because a
- * prepared `select *` fails once a migration adds one. A value that changes the planner's estimates, such as
- * an owner's id, is written `(select ?)`; PostgreSQL would otherwise plan anew whenever a plan for that value is cheaper.
+ * prepared `select *` fails once a migration adds one.
  */
 export function prepareStatement(query) {
   return query.options({name: hash('sha256', query.toSQL().sql, 'base64url')});

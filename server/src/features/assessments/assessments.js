@@ -4,7 +4,7 @@ import {getToday, requireTimeZone} from '../../base/dates.js';
 import {ApiError, requireFound} from '../../base/errors.js';
 import {createLinkToken} from '../../base/tokens.js';
 import {requireNotArchived, requireSteps} from '../sops/preconditions.js';
-import {lockSop} from '../sops/queries.js';
+import {lockSop, SHOWN_REVISION} from '../sops/queries.js';
 import {getTrainees} from '../trainees/queries.js';
 import {requireActive, resolveTraineeName} from '../trainees/trainees.js';
 import {requireProPlan} from '../workspaces/planLimits.js';
@@ -16,7 +16,8 @@ export const DEFAULT_PASS_MARK = 70;
 const ASSESSMENT_COLUMNS = `
   assessments.id, assessments.sequence, assessments.created_at, sop_id, sop_sequence, assessments.workspace_id,
   assessments.creator_id, trainee_id, trainees.name as trainee_name, trainees.external_id, trainees.is_active,
-  pass_mark, invite_token, method, due_on::text, sops.title as sop_title, document_number`;
+  pass_mark, invite_token, method, due_on::text, document_number,
+  (select title from sop_revisions where (sop_id, revision) = (sops.id, ${SHOWN_REVISION})) as sop_title`;
 const COLUMN_TYPES = {
   id: 'uuid',
   sopId: 'uuid',
@@ -32,7 +33,7 @@ const COLUMN_TYPES = {
   isInDigest: 'boolean',
 };
 
-/** Assessment rows with their trainee's name and their SOP's current title. */
+/** Assessment rows with their trainee's name and the SOP's title as their invite shows it. */
 export function selectAssessments(knex) {
   return knex('assessments')
     .join('sops', 'sops.id', 'assessments.sopId')

@@ -1,4 +1,6 @@
+import {prepareStatement} from '../../base/database/prepareStatement.js';
 import {getToday} from '../../base/dates.js';
+import {SHOWN_REVISION} from '../sops/queries.js';
 import {createMediaUrls, createMemberGrant} from '../videos/mediaUrls.js';
 import {STATUS_SQL} from './qualifications/status.js';
 
@@ -13,7 +15,7 @@ const SOP_GROUPS = `
      from (select step_id, count(*) as missed_count
            from attempts, unnest(missed_step_ids) step_id
            where attempts.sop_id = sops.id group by step_id) misses
-       join sop_steps steps on (steps.sop_id, steps.revision, steps.id) = (sops.id, sops.revision, step_id)
+       join sop_steps steps on (steps.sop_id, steps.revision, steps.id) = (sops.id, ${SHOWN_REVISION}, step_id)
      order by missed_count desc, steps.index limit 1) as most_missed_step
   from sops, lateral (
     select count(*)::int as assigned_count, count(*) filter (where ${STATUS_SQL} = 'qualified')::int as qualified_count
@@ -22,7 +24,7 @@ const SOP_GROUPS = `
 
 /** The OpenAPI `AssessmentGroup` of each SOP, newest first. */
 export async function describeSopGroups({config, knex}, member, sopIds) {
-  const {rows} = await knex.raw(SOP_GROUPS, {sopIds, today: getToday(member)});
+  const {rows} = await prepareStatement(knex.raw(SOP_GROUPS, {sopIds, today: getToday(member)}));
   return rows.map(({videoId, ...group}) => ({
     ...group,
     thumbnailUrl: createMediaUrls(config, {id: videoId}, createMemberGrant(member)).thumbnailUrl,

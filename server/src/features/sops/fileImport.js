@@ -56,6 +56,10 @@ export async function importVideoFile(dependencies, member, {videoPath, outlineP
   await createSop(knex, member, {id, title: createTitle(videoPath), outline});
   const upload = await createUpload(knex, {id, kind: 'sop', parentId: id, sizeBytes});
   const offset = upload.receivedBytes;
-  await appendBytes(dependencies, upload, {offset, source: createReadStream(videoPath, {start: offset})});
+  await appendBytes(dependencies, upload, {
+    offset,
+    source: createReadStream(videoPath, {start: offset}),
+    senderId: member.userId,
+  });
   return 'imported';
 }

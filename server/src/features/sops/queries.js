@@ -4,7 +4,7 @@ import {requireFound} from '../../base/errors.js';
 import {filterBySearchText} from './search.js';
 
 const LATEST_REVISION = 'sops.revision';
-const SHOWN_REVISION = 'coalesce(published_revision, sops.revision)';
+export const SHOWN_REVISION = 'coalesce(published_revision, sops.revision)';
 
 // Before the first revision, the SOP's own title, description and video stand in.
 const SUMMARY_COLUMNS = `

@@ -5,7 +5,6 @@ import {insertUpload, requireAllowedSize, requireUploadQuota} from '../videos/up
 import {lockWorkspace} from '../workspaces/workspaces.js';
 import {requireNotArchived, requireRevisionQuota, requireSteps} from './preconditions.js';
 import {lockSop} from './queries.js';
-import {getRequesterColumns} from './sops.js';
 
 /** Returns the row of the upload. A repeated call returns the same row. */
 export function createReplacement(knex, member, sopId, {id, sizeBytes, markerSecs}) {
@@ -22,7 +21,6 @@ export function createReplacement(knex, member, sopId, {id, sizeBytes, markerSec
     requireNotArchived(sop);
     requireRevisionQuota(sop);
     await requireUploadQuota(transaction, workspaceId);
-    await transaction('sops').where({id: sopId}).update(getRequesterColumns(member));
     return insertUpload(transaction, {id, workspaceId, sopId, sizeBytes, markerSecs: serializeMarkers(markerSecs)});
   });
 }

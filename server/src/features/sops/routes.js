@@ -95,7 +95,7 @@ export function createSopsRouter(dependencies, training) {
 
   router.delete('/sops/:id', async (request, response) => {
     const {sop} = await authorizeSop(request, 'deleteSop');
-    await deleteSop(knex, request.actor, sop.id);
+    await deleteSop(knex, request.actor, sop);
     response.status(204).end();
   });
 

@@ -1,7 +1,12 @@
 import {createLinkToken} from '../../base/tokens.js';
 import {trimToNull} from '../../base/database/rows.js';
 import {ApiError} from '../../base/errors.js';
-import {canRetryProcessing, serializeMarkers, startProcessing} from '../videos/processing/processingState.js';
+import {
+  canRetryProcessing,
+  getRequesterColumns,
+  serializeMarkers,
+  startProcessing,
+} from '../videos/processing/processingState.js';
 import {authorize} from '../workspaces/authorization.js';
 import {getSopLimit} from '../workspaces/planLimits.js';
 import {lockWorkspace} from '../workspaces/workspaces.js';
@@ -18,8 +23,6 @@ import {lockSop} from './queries.js';
 import {createSearchVector} from './search.js';
 
 const STOPPED_SHARING_COLUMNS = {shareToken: null, isSharingStopped: true};
-
-export const getRequesterColumns = ({userId, displayName}) => ({requesterId: userId, requesterName: displayName});
 
 async function requireSopQuota(transaction, {id: workspaceId, plan}) {
   const sopLimit = getSopLimit(plan);
@@ -133,8 +136,9 @@ export async function unarchiveSop(knex, id) {
 }
 
 /** Foreign keys delete the SOP's other rows, and a trigger on `uploads` enqueues the deletion of the files. */
-export async function deleteSop(knex, actor, id) {
+export async function deleteSop(knex, actor, {id, workspaceId}) {
   await knex.transaction(async (transaction) => {
+    await lockWorkspace(transaction, workspaceId);
     // Authorized under the lock, because an assessment created meanwhile takes away an author's right to delete.
     authorize(actor, 'deleteSop', await lockSop(transaction, id));
     await transaction('sops').where({id}).delete();

@@ -1,4 +1,5 @@
 import {fetchPage} from '../../../base/database/paging.js';
+import {prepareStatement} from '../../../base/database/prepareStatement.js';
 import {groupRows} from '../../../base/database/rows.js';
 import {requireFound} from '../../../base/errors.js';
 import {lockParent} from '../../videos/processing/processingState.js';
@@ -40,9 +41,9 @@ export function listOwnAttempts(knex, traineeUserId, page) {
 
 /** @returns {Promise<Map<string, object[]>>} Each assessment's attempts, newest first. */
 export async function listAttemptsByAssessment(knex, assessmentIds) {
-  const attempts = await knex('attempts')
+  const query = knex('attempts')
     .whereRaw('assessment_id = any(?)', [assessmentIds])
     .orderBy('number', 'desc')
     .select(knex.raw(SUMMARY_COLUMNS));
-  return groupRows(attempts, 'assessmentId');
+  return groupRows(await prepareStatement(query), 'assessmentId');
 }

@@ -1,10 +1,11 @@
 import {prepareStatement} from '../../../base/database/prepareStatement.js';
+import {SHOWN_REVISION} from '../../sops/queries.js';
 import {IS_OVERDUE_SQL, STATUS_SQL} from './status.js';
 
 /** The title and document number are those that the trainee sees. */
 const JOIN_SHOWN_REVISION = `
   join sops on sops.id = qualifications.sop_id
-  join sop_revisions on (sop_revisions.sop_id, sop_revisions.revision) = (sops.id, coalesce(published_revision, sops.revision))`;
+  join sop_revisions on (sop_revisions.sop_id, sop_revisions.revision) = (sops.id, ${SHOWN_REVISION})`;
 
 const QUALIFICATION_COLUMNS = `
   qualifications.trainee_id, trainees.name as trainee_name, qualifications.sop_id, sop_revisions.title as sop_title,

@@ -18,6 +18,11 @@ export function serializeMarkers(markerSecs = []) {
   return JSON.stringify(markerSecs.toSorted((first, second) => first - second));
 }
 
+/** The columns of `sops` that name the author of the revision that its job will make. */
+export function getRequesterColumns({userId, displayName}) {
+  return {requesterId: userId, requesterName: displayName};
+}
+
 /** Every change to an upload or to the processing columns takes this lock first. Returns undefined without a match. */
 export function lockParent(transaction, kind, conditions) {
   return transaction(PARENT_KINDS[kind].table).where(conditions).forNoKeyUpdate().first();

@@ -1,7 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {ApiError, requireFound} from '../../../base/errors.js';
-import {lockParent, PARENT_KINDS, startProcessing} from '../processing/processingState.js';
+import {getRequesterColumns, lockParent, PARENT_KINDS, startProcessing} from '../processing/processingState.js';
 import {getChunkPrefix} from '../../../base/storage/keys.js';
+import {loadUserActor} from '../../workspaces/actors.js';
+import {authorize} from '../../workspaces/authorization.js';
 import {getParentKey} from './access.js';
 import {splitIntoChunks} from './requestBody.js';
 
@@ -35,7 +37,13 @@ async function requireChunkQuota(transaction, assetId) {
   }
 }
 
-function commitChunk(knex, upload, {offset, byteCount, storageKey}) {
+/** Makes the sender the author of the video's revision. They are authorized again, because one request can last hours. */
+async function recordSender(transaction, sop, senderId) {
+  const member = authorize(await loadUserActor(transaction, senderId, sop.workspaceId), 'editSops', sop);
+  await transaction('sops').where({id: sop.id}).update(getRequesterColumns(member));
+}
+
+function commitChunk(knex, upload, {offset, byteCount, storageKey, senderId}) {
   const {assetId} = upload;
   const {kind, parentId} = getParentKey(upload);
   return knex.transaction(async (transaction) => {
@@ -53,6 +61,9 @@ function commitChunk(knex, upload, {offset, byteCount, storageKey}) {
       .where({assetId})
       .update({receivedBytes, status: isComplete ? 'received' : 'receiving', updatedAt: transaction.fn.now()});
     if (isComplete) {
+      if (kind === 'sop') {
+        await recordSender(transaction, parent, senderId);
+      }
       await transaction('uploads')
         .where({assetId})
         .update({receivedAt: transaction.raw('clock_timestamp()')});
@@ -67,7 +78,7 @@ function commitChunk(knex, upload, {offset, byteCount, storageKey}) {
  * Stores `source` at `offset`, and returns its length. No lock is held while bytes arrive: each request writes its own
  * object and the first to finish is kept, so a stalled request, in any process, never blocks the one that resumes.
  */
-async function appendChunk(dependencies, upload, {offset, source, shouldSkipStored}) {
+async function appendChunk(dependencies, upload, {offset, source, shouldSkipStored, senderId}) {
   const {knex, storage} = dependencies;
   const storageKey = `${getChunkPrefix(upload.assetId)}/${randomUUID()}`;
   const byteCount = await storeChunk(storage, storageKey, source);
@@ -79,12 +90,17 @@ async function appendChunk(dependencies, upload, {offset, source, shouldSkipStor
     }
     if (overlapBytes < byteCount) {
       const part = await storage.read(storageKey, {start: overlapBytes, end: byteCount - 1});
-      await appendChunk(dependencies, upload, {offset: offset + overlapBytes, source: part, shouldSkipStored});
+      await appendChunk(dependencies, upload, {
+        offset: offset + overlapBytes,
+        source: part,
+        shouldSkipStored,
+        senderId,
+      });
     }
   }
 
   try {
-    await commitChunk(knex, upload, {offset, byteCount, storageKey});
+    await commitChunk(knex, upload, {offset, byteCount, storageKey, senderId});
   } catch (error) {
     // After a database error the commit may have happened, so the object must stay.
     if (!(error instanceof ApiError)) {
@@ -98,13 +114,13 @@ async function appendChunk(dependencies, upload, {offset, source, shouldSkipStor
 /**
  * Stores the bytes of `source`, which start at `offset`, as far as they arrive, and returns the updated upload.
  * With `shouldSkipStored` they may overlap stored bytes: iOS repeats a broken request from its first byte, and the
- * broken one can be committed while the repetition arrives.
+ * broken one can be committed while the repetition arrives. An SOP's upload needs `senderId`, the sending user's id.
  */
-export async function appendBytes(dependencies, upload, {offset, source, shouldSkipStored}) {
+export async function appendBytes(dependencies, upload, {offset, source, shouldSkipStored, senderId}) {
   requireOffset(upload, shouldSkipStored ? Math.max(offset, upload.receivedBytes) : offset);
   let position = offset;
   for await (const chunk of splitIntoChunks(source, upload.sizeBytes - offset)) {
-    position += await appendChunk(dependencies, upload, {offset: position, source: chunk, shouldSkipStored});
+    position += await appendChunk(dependencies, upload, {offset: position, source: chunk, shouldSkipStored, senderId});
   }
   if (position === offset) {
     throw new ApiError('invalid_request', `request body at offset ${offset} is empty`);

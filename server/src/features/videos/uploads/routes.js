@@ -41,7 +41,8 @@ export function createUploadsRouter(dependencies) {
     // The connection must outlive a refused chunk, or the client could not read the error.
     const source = request.iterator({destroyOnReturn: false});
     const shouldSkipStored = request.query.skipStored === true;
-    response.json(serializeUpload(await appendBytes(dependencies, upload, {offset, source, shouldSkipStored})));
+    const options = {offset, source, shouldSkipStored, senderId: actor.userId};
+    response.json(serializeUpload(await appendBytes(dependencies, upload, options)));
   });
 
   return router;
