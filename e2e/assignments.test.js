@@ -111,7 +111,8 @@ test('publishing from the editor can require retraining, which the tab then list
   await page.getByRole('textbox').first().fill('Close both valves');
 
   await pressButton(page, 'Save and publish');
-  await pressButton(page, /^Requires retraining/);
+  await page.getByRole('checkbox', {name: /^Requires retraining/}).click();
+  await pressButton(page, 'Save and publish');
   await waitForText(page, /Revision 2 /);
 
   const tabPage = await stack.openApp({user: manager, route: ASSESSMENTS_TAB});

@@ -27,6 +27,8 @@ async function submitEdit() {
   }
   await fillField(authorPage, 'Step title', NEW_STEP_TITLE);
   await pressButton(authorPage, 'Send for approval');
+  await fillField(authorPage, 'What changed (optional)', 'Names both valves');
+  await pressButton(authorPage, 'Send for approval');
   await waitForText(authorPage, 'Waiting for approval');
   return {...team, url, authorPage};
 }

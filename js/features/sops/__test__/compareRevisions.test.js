@@ -10,6 +10,7 @@ test.each([
   ['an insertion, which is not a reorder', buildRevision('axbc'), [{kind: 'added', number: 2}]],
   ['a removal', buildRevision('ab'), [{kind: 'removed', number: 3}]],
   ['a reorder', buildRevision('cab'), [{kind: 'reordered'}]],
+  ['another video', {...PREVIOUS, videoAssetId: 'other'}, [{kind: 'video'}]],
   ['a new tool', {...PREVIOUS, tools: ['Bucket']}, [{kind: 'details', fields: ['tools']}]],
 ])('reports %s', (_description, current, expectedChanges) => {
   expect(compareRevisions(PREVIOUS, current)).toMatchObject(expectedChanges);

@@ -4,8 +4,8 @@ import {buildSteps, renderSop} from './renderSop';
 const FLAGGED_STEPS = buildSteps({1: {needsReview: true}});
 const APPROVAL = {reviewedAt: '2027-01-10T12:00:00Z', reviewedBy: 'Demo Approver'};
 
-async function renderEditedTitle() {
-  const app = await renderSop();
+async function renderEditedTitle(fields) {
+  const app = await renderSop(fields);
   await app.pressButton('Edit');
   await app.pressButton(/Step 1 ·/);
   fireEvent.changeText(screen.getByLabelText('Step title'), 'Shut the valve');
@@ -98,6 +98,20 @@ describe('publishing', () => {
     expect(sop).toMatchObject({revision: 2, publishedRevision: 2});
   });
 
+  test('Save and publish sends a change note when the SOP has confirmed results', async () => {
+    const {sop, backend, pressButton} = await renderEditedTitle({publishedRevision: 1, hasConfirmedResults: true});
+    backend.on('POST /sops/:id/review', ({body: {changeNote}}) => ({
+      body: Object.assign(sop, {changeNote, publishedRevision: 2, publishingState: 'published'}),
+    }));
+    await pressButton('Save and publish');
+    fireEvent.changeText(screen.getByLabelText('What changed (optional)'), 'New seal');
+
+    await pressButton('Save and publish');
+
+    await screen.findByText('Follow step by step');
+    expect(sop.changeNote).toBe('New seal');
+  });
+
   test('Save and publish does not publish another member’s unread changes', async () => {
     const {sop, pressButton} = await renderEditedTitle();
     Object.assign(sop, {revision: 2, steps: [{...sop.steps[0], title: 'Shut the valve'}]});
@@ -115,6 +129,17 @@ describe('labels', () => {
 
     expect(screen.getByText('Draft')).toBeOnTheScreen();
     expect(await exportPdfHtml(app)).toContain('>Draft, not yet reviewed<');
+  });
+
+  test('the PDF has the published revision, not a later draft', async () => {
+    const app = await renderSop({revision: 2, publishedRevision: 1, steps: buildSteps({0: {title: 'Add 10 spoons'}})});
+    const published = {revision: 1, ...APPROVAL, steps: buildSteps({0: {title: 'Add 1 spoon'}})};
+    app.backend.on('GET /sops/:id/revisions/:revision', () => ({body: published}));
+
+    const html = await exportPdfHtml(app);
+
+    expect(html).toMatch(/Revision 1.*Approved by Demo Approver.*Add 1 spoon/s);
+    expect(html).not.toContain('Add 10 spoons');
   });
 
   test('a next review that has come is due', async () => {

@@ -24,7 +24,7 @@ export function SopShareSheet({sop, isVisible, onClose}) {
       onClose={onClose}
       title={getText('sops.detail.shareTitle')}
       description={getText('sops.detail.shareDescription')}
-      subject={sop.title}
+      subject={sop.published?.title ?? sop.title}
       url={sop.shareUrl}
       onOpen={prepareLink}
       onCreate={createLink}

@@ -39,12 +39,12 @@ export function useSaveDraft(sopId) {
     return sop.revision;
   }
 
-  async function sendDraft({draft, isPublishing, requiresRetraining}) {
+  async function sendDraft({draft, isPublishing, publicationFields}) {
     try {
       const revision = hasChanges() ? await saveChanges(draft) : draft.baseRevision;
       if (isPublishing) {
         await adoptRevision(
-          await publicationMethod.sendRequest(api, sopId, {baseRevision: revision, requiresRetraining}),
+          await publicationMethod.sendRequest(api, sopId, {baseRevision: revision, ...publicationFields}),
         );
       }
       return revision;
@@ -86,7 +86,7 @@ export function useSaveDraft(sopId) {
     }
   }
 
-  function submitDraft({isPublishing, requiresRetraining}) {
+  function submitDraft({isPublishing, publicationFields}) {
     if (isPublishing) {
       store.dispatch(confirmSteps({sopId}));
     }
@@ -100,13 +100,13 @@ export function useSaveDraft(sopId) {
     } else if (findProblem(draft.content)) {
       store.dispatch(markValidated({sopId}));
     } else {
-      mutation.mutate({draft, isPublishing, requiresRetraining}, {onSuccess: closeIfUnchanged});
+      mutation.mutate({draft, isPublishing, publicationFields}, {onSuccess: closeIfUnchanged});
     }
   }
 
   return {
     saveDraft: () => submitDraft({isPublishing: false}),
-    publishDraft: ({requiresRetraining} = {}) => submitDraft({isPublishing: true, requiresRetraining}),
+    publishDraft: (publicationFields) => submitDraft({isPublishing: true, publicationFields}),
     publicationMethod,
     isSaving: mutation.isPending,
     error: mutation.error,

@@ -7,6 +7,7 @@ import {formatPreciseTime} from '../formatPreciseTime';
 const KINDS = {
   details: {key: 'sops.editor.details', icon: 'text-box-edit-outline', tone: 'info'},
   captions: {key: 'sops.captions.title', icon: 'closed-caption-outline', tone: 'info'},
+  video: {key: 'sops.history.videoChanged', icon: 'video-switch-outline', tone: 'order'},
   reordered: {key: 'sops.history.reordered', icon: 'swap-vertical', tone: 'order'},
   added: {key: 'sops.history.stepAdded', icon: 'plus', tone: 'success'},
   removed: {key: 'sops.history.stepRemoved', icon: 'minus', tone: 'error'},

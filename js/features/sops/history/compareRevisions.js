@@ -10,7 +10,7 @@ import {
 
 /**
  * Returns what changed from the revision `previous` to `current`. `number` is a step's one-based position.
- * @returns {Array<{kind: 'reordered'} | {kind: 'captions', captionChanges: object[]} |
+ * @returns {Array<{kind: 'video' | 'reordered'} | {kind: 'captions', captionChanges: object[]} |
  *   {kind: 'details' | 'added' | 'removed' | 'edited', number?: number,
  *   before?: object, after?: object, fields?: string[]}>}
  */
@@ -29,6 +29,7 @@ export function compareRevisions(previous, current) {
   );
   const captionChanges = listCaptionChanges(before, after);
   return [
+    ...(previous.videoAssetId !== current.videoAssetId ? [{kind: 'video'}] : []),
     {kind: 'details', fields: listChangedFields(DETAIL_FIELDS, before, after), before, after},
     ...(isReordered(before.steps, after.steps) ? [{kind: 'reordered'}] : []),
     ...stepChanges,

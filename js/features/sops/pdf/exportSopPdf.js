@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import {isNetworkError} from '../../../base/api/ApiError';
-import {fetchSop} from '../../../base/api/sops';
+import {fetchRevision, fetchSop} from '../../../base/api/sops';
 import {getCachedImageName} from '../../../base/components/useCachedImage';
 import {renderSopHtml} from './renderSopHtml';
 
@@ -24,12 +24,23 @@ async function fetchCurrentSop(api, cachedSop) {
   }
 }
 
+/** A PDF goes to workers, so it has the revision that the link shows, and no later draft. */
+async function fetchShownSop(api, cachedSop) {
+  const sop = await fetchCurrentSop(api, cachedSop);
+  if (sop.publishedRevision === null || sop.publishedRevision === sop.revision) {
+    return sop;
+  }
+  const published = await fetchRevision(api, sop.id, sop.publishedRevision);
+  return {...sop, ...published, latest: published, publishingState: 'published'};
+}
+
 /**
  * Prints the SOP and opens the system share sheet. Images are embedded from the offline cache, because the print
- * engine does not wait for network images. Rejects when an image is neither cached nor reachable.
+ * engine does not wait for network images. Rejects when an image, or the published revision, is neither cached nor
+ * reachable.
  */
 export async function exportSopPdf({api, cachedSop, platform: {files, pdf, share}, locale}) {
-  const sop = await fetchCurrentSop(api, cachedSop);
+  const sop = await fetchShownSop(api, cachedSop);
   const limitConcurrency = pLimit(MAX_CONCURRENT_DOWNLOADS);
   const imageUris = await Promise.all(
     sop.steps.map(({imageUrl}) => imageUrl && limitConcurrency(() => readImage(files, imageUrl))),

@@ -7,8 +7,6 @@ export default {
     months: {one: '{count} month', other: '{count} months'},
     shortenTitle: 'Limit qualifications to {period}?',
     shortenMessage: 'Anyone who qualified longer ago must qualify again. Their records are kept.',
-    keepQualifications: 'Keep qualifications',
-    keepQualificationsHint: 'For a change that doesn’t affect how the job is done',
   },
   fr: {
     title: 'Formation',
@@ -19,8 +17,6 @@ export default {
     shortenTitle: 'Limiter les qualifications à {period} ?',
     shortenMessage:
       'Les personnes qualifiées depuis plus longtemps devront se requalifier. Leurs dossiers sont conservés.',
-    keepQualifications: 'Garder les qualifications',
-    keepQualificationsHint: 'Pour un changement sans effet sur la façon de travailler',
   },
   es: {
     title: 'Formación',
@@ -30,7 +26,5 @@ export default {
     months: {one: '{count} mes', other: '{count} meses'},
     shortenTitle: '¿Limitar las cualificaciones a {period}?',
     shortenMessage: 'Quien se cualificó hace más tiempo deberá repetir. Su historial se conserva.',
-    keepQualifications: 'Mantener las cualificaciones',
-    keepQualificationsHint: 'Para un cambio que no afecta a cómo se hace el trabajo',
   },
 };
