@@ -15,7 +15,7 @@ export function CheckCardHeader({step, number, onPlay, onTrim, onMerge, onDelete
   return (
     <Row gap={null} style={styles.header}>
       <Touchable
-        aria-label={getText('sops.check.playStep', {number})}
+        accessibilityHint={getText('sops.check.playStep', {number})}
         disabled={!clip}
         onPress={onPlay}
         style={styles.clip}
