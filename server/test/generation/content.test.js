@@ -147,3 +147,32 @@ test('leaves the talk after the last step out of its detail', () => {
 
   assert.equal(steps.at(-1).detail, '');
 });
+
+for (const remark of [
+  "I'd advise against removing the guard.",
+  "It's not a good idea to remove the guard.",
+  "Open the drain valve and you'll flood the room.",
+  "If you open the drain valve now, you'll flood the room.",
+  'Using bleach would pit the steel.',
+  'Put no oil on the belt.',
+]) {
+  test(`makes a caution and no step of "${remark}"`, () => {
+    const {steps} = generateFromSentences(['First, open the steam valve.', remark]);
+
+    assert.deepEqual(
+      steps.map(({title, caution}) => ({title, caution})),
+      [{title: 'Open the steam valve', caution: remark}],
+    );
+  });
+}
+
+for (const remark of ['No, wait, leave it shut.', 'Imagine you drop the bolt.', 'We no longer grease the stem.']) {
+  test(`keeps "${remark}" in the detail and flags the step`, () => {
+    const {steps} = generateFromSentences(['First, open the steam valve.', remark]);
+
+    assert.deepEqual(
+      steps.map(({detail, needsReview}) => ({detail, needsReview})),
+      [{detail: remark, needsReview: true}],
+    );
+  });
+}

@@ -72,3 +72,30 @@ test('flags a step with an announcement that the parser cannot read', () => {
 
   assert.equal(steps[0].needsReview, true);
 });
+
+for (const [sentences, title] of [
+  [['Your next job is removing the racks.'], 'Remove the racks'],
+  [['Next, the chamber needs a scrub.'], 'Scrub the chamber'],
+  [['Now open the red valve, no, the blue valve.'], 'Open the blue valve'],
+  [['Now tighten the nut to thirty.', 'Sorry, I meant forty newton meters.'], 'Tighten the nut to 40 newton meters'],
+  [['Now close the valve, okay?'], 'Close the valve'],
+]) {
+  test(`titles "${sentences.join(' ')}" as "${title}"`, () => {
+    assert.deepEqual(listTitles(generateFromSentences(sentences)), [title]);
+  });
+}
+
+test('makes no step of the announcement of the whole job', () => {
+  const sop = generateFromSentences(
+    ["We're going to replace the belt.", 'Remove the guard.', 'Next, loosen the motor.', 'Then fit the new belt.'],
+    {title: 'Replace the belt'},
+  );
+
+  assert.deepEqual(listTitles(sop), ['Remove the guard', 'Loosen the motor', 'Fit the new belt']);
+});
+
+test('joins the fetching of a part to the step that uses it', () => {
+  const sop = generateFromSentences(['First, open the lid.', 'Now take the screws.', 'Next, tighten the hinge.']);
+
+  assert.deepEqual(listTitles(sop), ['Open the lid', 'Tighten the hinge']);
+});

@@ -4,7 +4,14 @@ import {joinWords} from '../language/tokens.js';
 import {findActionVerb} from '../language/verbs.js';
 import {findAntecedent} from './antecedents.js';
 import {scoreForms} from './moods.js';
-import {CAUSATIVE_VERBS, NON_ACTION_VERBS, hasDestination, hasLightVerb, isTool} from './verbClasses.js';
+import {
+  CAUSATIVE_VERBS,
+  NON_ACTION_VERBS,
+  findVerbalNoun,
+  hasDestination,
+  hasLightVerb,
+  isTool,
+} from './verbClasses.js';
 
 /**
  * @typedef {object} Action
@@ -34,10 +41,9 @@ function normalizeClause(clause) {
     const particles = isParticleSeparate ? [{preposition: null, object: [], tokens: [particle, ...object]}] : [];
     return {verb: CAUSATIVE_VERBS.get(action.lemma), object: subject, modifiers: [...particles, ...modifiers]};
   }
-  // "Give the jar a good shake" → "shake the jar".
-  const verbalNoun = action.lemma === 'give' && !modifiers[0]?.preposition && modifiers[0]?.object.at(-1);
-  if (verbalNoun && findActionVerb(verbalNoun.word)) {
-    return {verb: verbalNoun.lemma, object, modifiers: modifiers.slice(1)};
+  const verb = findVerbalNoun(clause)?.lemma;
+  if (verb) {
+    return action.lemma === 'give' ? {verb, object, modifiers: modifiers.slice(1)} : {verb, object: subject, modifiers};
   }
   return {verb: action.lemma, object, modifiers};
 }

@@ -1,7 +1,7 @@
 import {parseTranscript} from '../language/index.js';
 import {findActions} from './actions.js';
 import {listPassages} from './passages.js';
-import {segmentRecording} from './segmentation/index.js';
+import {joinPreparations, segmentRecording} from './segmentation/index.js';
 import {cleanMarkers} from './segmentation/markers.js';
 import {segmentNarration} from './segmentation/spans.js';
 import {generateVerbatimSop} from './verbatim.js';
@@ -10,8 +10,8 @@ import {writeSteps} from './writing/steps.js';
 import {listTools} from './writing/tools.js';
 
 /** @returns {Passage[]} */
-export function readPassages({transcript, durationSec}) {
-  return listPassages(findActions(parseTranscript(transcript))).filter(({startSec}) => startSec < durationSec);
+export function readPassages({transcript, durationSec}, title = '') {
+  return listPassages(findActions(parseTranscript(transcript)), title).filter(({startSec}) => startSec < durationSec);
 }
 
 /**
@@ -26,8 +26,9 @@ export function generateSop({title, recording: storedRecording}) {
   if (language && language !== 'en') {
     return generateVerbatimSop(recording);
   }
-  const passages = readPassages(recording);
-  const segmentation = segmentRecording(segmentNarration(passages, durationSec), passages, recording);
+  const passages = readPassages(recording, title);
+  const intervals = joinPreparations(segmentNarration(passages, durationSec), passages);
+  const segmentation = segmentRecording(intervals, passages, recording);
   return {
     purpose: writePurpose(title, segmentation.introduction),
     tools: listTools(passages, title),

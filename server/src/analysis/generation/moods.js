@@ -1,15 +1,31 @@
 // Scores how far the grammar of a clause presents it as something to do now, whatever its verb and object are.
+import {listWordClasses} from '../language/lexicon.js';
 import {joinWords} from '../language/tokens.js';
 import {findActionVerb} from '../language/verbs.js';
 import {SEQUENCE_WORD} from './passages.js';
-import {CAUSATIVE_VERBS, hasLightVerb} from './verbClasses.js';
+import {CAUSATIVE_VERBS, findVerbalNoun, hasLightVerb} from './verbClasses.js';
 
 const SCORES = {direct: 1, indirect: 0.9, state: 0.6, precondition: 0.5, elaboration: 0.45, remote: 0.3, none: 0};
 const DIRECTIVE = /\b(is|be) ((important|necessary|essential|best|better|easiest) )?to\b/;
-const ANNOUNCEMENT = /\b(step|thing|job|do|time)\b/;
+const ANNOUNCEMENT = /\b(step|stage|thing|job|task|do|time)\b/;
 const ADVICE = /\b(suggest|recommend|important|sure)( that)?$/;
 const HABIT = /\b(every (\w+ )?|times an? )(hours?|day|morning|night|shift|week|month|year)\b/;
-const REMOTE = /\b(could|may|might|yesterday|tomorrow|ago|later|(last|next) (time|week|month|year))\b/;
+const REMOTE = /\b(could|may|might|yesterday|tomorrow|ago|later|(says?|said) to|(last|next) (time|week|month|year))\b/;
+const SUPPOSITION = /\b(imagine|suppose|supposing|pretend|let us say|what if)\b/;
+
+/** Tells whether a clause predicts harm rather than a step: "and you will strip the thread". */
+export function isConsequence({lead, action}) {
+  const leadText = joinWords(lead);
+  const isPrediction = /\byou (will|would|could|can|might|may)\b/.test(leadText) && !SEQUENCE_WORD.test(leadText);
+  return (
+    isPrediction && !leadText.endsWith(' to') && listWordClasses([action.token]).some((name) => /hazards/i.test(name))
+  );
+}
+
+/** Tells whether a clause rejects its action, before the verb or in the object: "put no oil on the belt". */
+export function isNegative({polarity, object}) {
+  return polarity !== 'positive' || /^(no (?!more|less)|neither )/.test(joinWords(object));
+}
 
 /** "I suggest that you mark the cap" and "once you have secured the wrench" still name work to be done. */
 function scoreSubordinateClause({mood, link, lead}, previous) {
@@ -24,7 +40,7 @@ function scoreSubordinateClause({mood, link, lead}, previous) {
 
 /** "To" and "by" name the real action after "use the key", and only explain it after "turn the key". */
 function scoreDependentClause(governor) {
-  if (!governor || (governor.action.lemma === 'be' && ANNOUNCEMENT.test(joinWords(governor.tokens)))) {
+  if (!governor || (/^(be|time)$/.test(governor.action.lemma) && ANNOUNCEMENT.test(joinWords(governor.tokens)))) {
     return SCORES.indirect;
   }
   const {action, object, formScore} = governor;
@@ -36,10 +52,13 @@ function scoreDependentClause(governor) {
   return formScore * (isComplete ? SCORES.elaboration : SCORES.direct);
 }
 
-function scoreMainClause({tokens, mood, lead, subject, action, modifiers, condition}) {
+function scoreMainClause(clause) {
+  const {tokens, mood, lead, subject, action, modifiers, condition} = clause;
   const leadText = joinWords(lead);
   if (mood === 'statement') {
-    const isDone = /^(he|she)$/.test(subject[0]?.word) || DIRECTIVE.test(leadText) || CAUSATIVE_VERBS.has(action.lemma);
+    const isAnnounced = action.token.form === 'gerund' && ANNOUNCEMENT.test(joinWords(subject));
+    const isReworded = CAUSATIVE_VERBS.has(action.lemma) || findVerbalNoun(clause);
+    const isDone = /^(he|she)$/.test(subject[0]?.word) || DIRECTIVE.test(leadText) || isAnnounced || isReworded;
     return isDone && !/\b(can|could|may|might|would)\b/.test(leadText) ? SCORES.indirect : SCORES.none;
   }
   const isCompleted = action.token.form === 'past' && mood !== 'passive' && /\b(have|has|had|am|are)\b/.test(leadText);
@@ -53,9 +72,16 @@ function scoreMainClause({tokens, mood, lead, subject, action, modifiers, condit
   return mood === 'passive' && !isEvent ? SCORES.state : SCORES.direct;
 }
 
-function scoreForm(clause, previous) {
-  const {action, polarity, mood, link} = clause;
-  if (!action || polarity !== 'positive' || mood === 'question' || link === 'reason') {
+/** "Imagine you drop it" and "force it and you will crack it" only suppose their actions. */
+function isSupposed(clause, previous, next) {
+  const isThreatened = next?.lead[0]?.word === 'and' && isConsequence(next);
+  const isImagined = SUPPOSITION.test(joinWords([...(previous?.tokens ?? []), ...clause.lead]));
+  return isThreatened || isImagined || (Boolean(previous) && isConsequence(clause));
+}
+
+function scoreForm(clause, previous, next) {
+  const {action, mood, link} = clause;
+  if (!action || isNegative(clause) || mood === 'question' || link === 'reason' || isSupposed(clause, previous, next)) {
     return SCORES.none;
   }
   if (link === 'condition' || link === 'embedded') {
@@ -70,8 +96,8 @@ function scoreForm(clause, previous) {
 /** Adds `formScore`, from 0 to 1, to the clauses of one sentence. */
 export function scoreForms(parsedClauses) {
   const clauses = [];
-  for (const clause of parsedClauses) {
-    clauses.push({...clause, formScore: scoreForm(clause, clauses.at(-1))});
+  for (const [index, clause] of parsedClauses.entries()) {
+    clauses.push({...clause, formScore: scoreForm(clause, clauses.at(-1), parsedClauses[index + 1])});
   }
   return clauses;
 }

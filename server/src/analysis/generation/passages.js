@@ -1,5 +1,7 @@
 import {isListed} from '../language/lexicon.js';
+import {findHeadNoun} from '../language/phrases.js';
 import {joinWords} from '../language/tokens.js';
+import {getContentStems} from '../language/words.js';
 import {getMean} from '../statistics.js';
 
 /**
@@ -26,8 +28,12 @@ export const MIN_CLEAR_ACTION_SCORE = 0.65;
 export const SEQUENCE_WORD = /\b(first|second|third|next|then|now|finally|last|lastly|after|once|step|start|begin)\b/;
 const WARNING_OPENING = /^((and|but|just) )*(be careful|never|do not (?!forget))/;
 const TOPIC_STATEMENT = /\b(show you|(this|that|here) is|learn|demonstrates?) how\b|\bthis video\b/;
+const JOB_INTRODUCTION = /\b(today|this (video|morning|tutorial|lesson))\b/;
+const MIN_ANNOUNCED_ACTION_COUNT = 2;
 const MIN_FRAMING_PROBABILITY = 0.5;
 const REPEAT_FACTOR = 0.35;
+const RECENT_ACTION_COUNT = 5;
+const MIN_RESTATED_STEM_COUNT = 3;
 const PAUSE_CONTEXT_COUNT = 6;
 const FULL_PAUSE_SEC = 0.4;
 const MIN_PASSAGE_WORD_COUNT = 4;
@@ -76,33 +82,52 @@ function splitSentence({clauses, actions, kinds}) {
 
 const listNounStems = (tokens) => tokens.filter(({tag}) => /NOUN|ADJ|NUM/.test(tag)).map(({stem}) => stem);
 
-/** Lowers the score of an action that only restates the one before it, so that it starts no second step. */
+/** Lowers the score of an action that only restates a recent one, so that it starts no second step. */
 function discountRepeats(sentences) {
-  let previous = null;
+  const earlier = [];
   const discountAction = (action) => {
+    const verb = `${action.verb} ${action.clause.action.particle}`;
     const stems = listNounStems([...action.object, ...action.modifiers.flatMap(({tokens}) => tokens)]);
-    if (
-      previous?.verb === action.verb &&
-      action.clause.action.particle === previous.particle &&
-      stems.every((stem) => previous.stems.includes(stem))
-    ) {
-      return {...action, score: REPEAT_FACTOR * action.score};
+    const countNewStems = (other) => stems.filter((stem) => !other.stems.includes(stem)).length;
+    // A job can return to an action, so further back than the last one, most of a long wording must recur.
+    const isRestated = (other) =>
+      other.verb === verb &&
+      (other === earlier.at(-1)
+        ? countNewStems(other) === 0
+        : countNewStems(other) <= 1 && stems.length - countNewStems(other) >= MIN_RESTATED_STEM_COUNT);
+    const isRepeat = earlier.slice(-RECENT_ACTION_COUNT).some(isRestated);
+    if (action.score >= MIN_ACTION_SCORE) {
+      earlier.push({verb, stems});
     }
-    previous =
-      action.score >= MIN_ACTION_SCORE ? {verb: action.verb, particle: action.clause.action.particle, stems} : previous;
-    return action;
+    return isRepeat ? {...action, score: REPEAT_FACTOR * action.score} : action;
   };
   return sentences.map((sentence) => ({...sentence, actions: sentence.actions.map(discountAction)}));
+}
+
+/** Finds the first action if it names the whole job: "today we are replacing the belt", or the words of the title. */
+function findJobAnnouncement(passages, title) {
+  const [first, ...rest] = passages.filter(({actionScore}) => actionScore >= MIN_ACTION_SCORE);
+  if (rest.length < MIN_ANNOUNCED_ACTION_COUNT) {
+    return null;
+  }
+  const {clause, object} = first.actions.find(({score}) => score >= MIN_ACTION_SCORE);
+  const titleStems = getContentStems(title);
+  const isTitle = [clause.action.token, findHeadNoun(object)].every((token) => titleStems.includes(token?.stem));
+  const words = joinWords(first.tokens);
+  return !/\b(first|start|begin)\b/.test(words) && (isTitle || JOB_INTRODUCTION.test(words)) ? first : null;
 }
 
 /**
  * Marks the talk before and after the work, in which no step starts: up to the last greeting or list of tools before
  * the first clear action, and from the first chatter after the last one.
  */
-function markFraming(passages) {
-  const isClear = ({actionScore}) => actionScore >= MIN_CLEAR_ACTION_SCORE;
-  const isChatter = ({kinds, tokens}) =>
-    kinds.chatter >= MIN_FRAMING_PROBABILITY || TOPIC_STATEMENT.test(joinWords(tokens));
+function markFraming(passages, title) {
+  const announcement = findJobAnnouncement(passages, title);
+  const isClear = (passage) => passage.actionScore >= MIN_CLEAR_ACTION_SCORE && passage !== announcement;
+  const isChatter = (passage) =>
+    passage.kinds.chatter >= MIN_FRAMING_PROBABILITY ||
+    TOPIC_STATEMENT.test(joinWords(passage.tokens)) ||
+    passage === announcement;
   const isToolList = ({kinds, tokens}) =>
     kinds.tool >= MIN_FRAMING_PROBABILITY || tokens.filter((_, index) => isListed('tools', tokens, index)).length > 1;
   const [firstIndex, lastIndex] = [passages.findIndex(isClear), passages.findLastIndex(isClear)];
@@ -120,8 +145,8 @@ function markFraming(passages) {
 }
 
 /** @returns {Passage[]} */
-export function listPassages(sentences) {
-  const passages = markFraming(discountRepeats(sentences).flatMap(splitSentence));
+export function listPassages(sentences, title) {
+  const passages = markFraming(discountRepeats(sentences).flatMap(splitSentence), title);
   const pauseSecs = passages.map(({startSec}, index) => Math.max(0, startSec - (passages[index - 1]?.endSec ?? 0)));
   return passages.map((passage, index) => {
     const firstIndex = Math.max(1, index - PAUSE_CONTEXT_COUNT);

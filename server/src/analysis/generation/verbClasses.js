@@ -1,4 +1,5 @@
 import {listWordClasses} from '../language/lexicon.js';
+import {findActionVerb} from '../language/verbs.js';
 import {readWordList} from '../language/wordLists.js';
 
 const readVerbs = (name) => new Set(readWordList(new URL(`wordLists/${name}.txt`, import.meta.url)));
@@ -11,6 +12,14 @@ export const CAUSATIVE_VERBS = new Map(Object.entries({come: 'take', go: 'put'})
 
 export function hasDestination({modifiers}) {
   return modifiers.some(({preposition}) => DESTINATION.test(preposition));
+}
+
+/** Returns the noun that names the action in "give the jar a shake" and "the jar needs a shake", if there is one. */
+export function findVerbalNoun({action, subject, object, modifiers: [modifier]}) {
+  const isReceived = /^(needs|gets)$/.test(action.token.word) && subject.length > 0 && object[0]?.word === 'a';
+  const isGiven = action.lemma === 'give' && !modifier?.preposition;
+  const noun = (isReceived && object.at(-1)) || (isGiven && modifier?.object.at(-1));
+  return noun && findActionVerb(noun.word) ? noun : null;
 }
 
 export function isTool(nounPhrase) {

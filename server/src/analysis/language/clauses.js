@@ -27,9 +27,11 @@ const VERB_CHAINS = [
   /^(start|begin|finish)( off| out| up)?( by)?$/,
   /^(be|make) (\w+ )?to$/,
   /^(go|try|come)( in| back| over)? and$/,
-  /^(let (us|me)|keep|try|avoid|get|need|go|used to|do be( to)?)$/,
+  /^(let (us|me)|keep|try|avoid|skip|stop|get|need|go|used to|do be( to)?)$/,
   /^make sure( that)? (you|we|i)$/,
 ];
+// "Close the valve, okay?" asks nothing.
+const QUESTION_TAG = /^(okay|ok|alright|yeah)$/;
 const LINK_PATTERNS = Object.entries({
   condition:
     /\b(if|unless|when|whenever|once|until|before|after(?! (that|this|which)\b)|while|now that|as soon as|as long as)\b/,
@@ -77,7 +79,7 @@ function findClauseStart(tokens, firstVerbIndex, minIndex) {
   const isLeadAdverb = (token) =>
     isAdverbial(token) && !/^(t?here|again|back|away|together|apart|aside|around)$/.test(token.word);
   const isConnective = (token) =>
-    isLeadAdverb(token) || /CONJ|TO/.test(token.tag) || /^(by|without|of|for|which|what)$/.test(token.word);
+    isLeadAdverb(token) || /CONJ|TO/.test(token.tag) || /^(by|without|against|of|for|which|what)$/.test(token.word);
   const verb = tokens[firstVerbIndex];
   const verbStart = skipWhile(firstVerbIndex, isLeadAdverb);
   const isFinite = (isAuxiliary(verb) && verb.word !== 'be') || verb.form === 'present' || verb.form === 'past';
@@ -136,7 +138,8 @@ function findLink({opening, lead, subject, verb}, previous) {
 
 function findMood({lead, subject, verb, tokens}) {
   const isInverted = lead.some((token, index) => isAuxiliary(token) && SUBJECT_PRONOUNS.has(lead[index + 1]?.word));
-  if (tokens.at(-1).punctuation.includes('?') || (isInverted && subject.length === 0 && lead.length <= 4)) {
+  const isAsked = tokens.at(-1).punctuation.includes('?') && !QUESTION_TAG.test(tokens.at(-1).word);
+  if (isAsked || (isInverted && subject.length === 0 && lead.length <= 4)) {
     return 'question';
   }
   const auxiliary = lead.findLast((token) => !isAdverbial(token));

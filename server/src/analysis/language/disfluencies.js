@@ -1,7 +1,8 @@
 import {joinWords} from './tokens.js';
 
 const FILLER = /^(u+[mh]+|erm?|ah|hmm+|you know(?! (how|what|where|when|that|if|it|the)\b)|(kind|sort) of)( |$)/;
-const EDITING_TERM = /^((no |oh )?sorry|no wait|i mean|or rather|(actually |no )?make that|correction)( |$)/;
+const EDITING_TERM = /^((no |oh )?sorry|no wait|i meant?|or rather|(actually |no )?make that|correction)( |$)/;
+const NUMBER_CORRECTION = /^((no|oh|sorry|wait|actually) )*(sorry|no wait|i meant?|make that|correction)$/;
 const MAX_REPAIR_WORD_COUNT = 4;
 const MAX_REPEAT_WORD_COUNT = 3;
 
@@ -33,13 +34,30 @@ function findRepairedIndex(fluentTokens, repair) {
   return repair?.tag === 'PRON' ? -1 : index;
 }
 
+/** Joins a sentence that corrects a number to the one before it: "Tighten it to 30. Sorry, I meant 40." */
+export function joinCorrections(sentences) {
+  const joined = [];
+  for (const tokens of sentences) {
+    const numberIndex = tokens.findIndex(({tag}) => tag === 'NUM');
+    const isCorrection = numberIndex > 0 && NUMBER_CORRECTION.test(joinWords(tokens.slice(0, numberIndex)));
+    const hasNumber = joined
+      .at(-1)
+      ?.slice(-MAX_REPAIR_WORD_COUNT)
+      .some(({tag}) => tag === 'NUM');
+    joined.push(isCorrection && hasNumber ? [...joined.pop(), ...tokens] : tokens);
+  }
+  return joined;
+}
+
 /** Removes fillers, repeated function words, and words that the speaker corrects. */
 export function removeDisfluencies(tokens) {
   let fluentTokens = [];
   for (let index = 0; index < tokens.length;) {
     const isNounPhrase = /^(kind|sort)$/.test(tokens[index].word) && /DET|ADJ/.test(fluentTokens.at(-1)?.tag);
     const fillerCount = isNounPhrase ? 0 : countMatchingTokens(FILLER, tokens, index);
-    const editingCount = countMatchingTokens(EDITING_TERM, tokens, index);
+    const isInterjectedNo =
+      tokens[index].word === 'no' && tokens[index].punctuation && fluentTokens.at(-1)?.punctuation;
+    const editingCount = countMatchingTokens(EDITING_TERM, tokens, index) || (isInterjectedNo ? 1 : 0);
     const isRepair =
       editingCount > 0 &&
       (tokens[index + editingCount - 1].word !== 'that' || tokens[index + editingCount]?.tag === 'NUM');

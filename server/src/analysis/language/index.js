@@ -1,7 +1,7 @@
 // The language layer: English narration or text, parsed once into sentences and clauses.
 import {getMean} from '../statistics.js';
 import {parseClauses} from './clauses.js';
-import {removeDisfluencies} from './disfluencies.js';
+import {joinCorrections, removeDisfluencies} from './disfluencies.js';
 import {markPredicates} from './predicates.js';
 import {classifySentences} from './sentenceKinds.js';
 import {tagTokens} from './tagger.js';
@@ -20,7 +20,7 @@ import {joinTokens, tokenizeTranscript} from './tokens.js';
  */
 
 function parseSentence(spokenTokens) {
-  const tokens = markPredicates(removeDisfluencies(tagTokens(spokenTokens)));
+  const tokens = markPredicates(removeDisfluencies(spokenTokens));
   return {
     text: joinTokens(tokens),
     startSec: spokenTokens[0].startSec,
@@ -36,7 +36,7 @@ function parseSentence(spokenTokens) {
  * @returns {Sentence[]}
  */
 export function parseTranscript(transcript) {
-  const sentences = tokenizeTranscript(transcript).map(parseSentence);
+  const sentences = joinCorrections(tokenizeTranscript(transcript).map(tagTokens)).map(parseSentence);
   return classifySentences(sentences.filter(({tokens}) => tokens.length > 0));
 }
 

@@ -1,13 +1,13 @@
 import {joinWords} from './tokens.js';
 
 const NEGATION =
-  /\b(not|never|no|nobody|nothing|without|instead of|rather than|avoid|forget|fail|refuse|tempted|used to)\b/g;
+  /\b(not|never|no|nobody|nothing|without|instead of|rather than|avoid|forget|fail|refuse|tempted|used to)\b|\b(against|skip|skipped|stop)$/g;
 // These contain a negation, or none, and mean the opposite.
 const SUGGESTION = /\bwhy (do )?not\b|\bnot (hurt|be afraid|hesitate)\b/;
 const DISSUASION = /\bthe last thing (you|we) (ever )?(want|need)\b/;
 // A word of the governing clause that rejects the infinitive after it: "it is a mistake to", "resist the urge to".
 const REJECTION =
-  /\b(mistake|dangerous|unsafe|wrong|bad|urge|temptation|tempting|forbidden|no (need|reason)|not (supposed|allowed|meant|safe))\b/;
+  /\b(mistake|dangerous|unsafe|wrong|bad|urge|temptation|tempting|forbidden|no (need|reason)|not (supposed|allowed|meant|safe|wise|a good|recommended|advisable|necessary))\b/;
 
 /** Returns the words before the verb that can negate it. A comma ends a negation, but not in "never, ever, open it". */
 function findScope(lead) {

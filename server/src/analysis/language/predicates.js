@@ -8,7 +8,7 @@ export const SUBJECT_PRONOUNS = createWordSet('i you we he she they people folks
 export const PARTICLES = createWordSet('up down out off on in over back away together apart aside around through');
 const OBJECT_PRONOUNS = createWordSet('it them that him her everything anything yourself');
 const GERUND_MARKERS = createWordSet(
-  'by before after without when while of avoid start begin keep try finish stop need',
+  'by before after without when while of avoid start begin keep try finish stop skip against need',
 );
 const OPEN_TAGS = createWordSet('VERB NOUN ADJ');
 

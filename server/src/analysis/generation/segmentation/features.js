@@ -11,6 +11,7 @@ const CONTEXT_PASSAGE_COUNT = 6;
 const SHORT_PAUSE_SEC = 1.3;
 const TOPIC_SCALE = 4;
 const TYPICAL_STEP_SEC = 12;
+const TYPICAL_VIDEO_SEC = 300;
 const POSITION_BIN_COUNT = 12;
 const ANAPHOR = /^(it|them|those|these|each|again|too|also)$/;
 
@@ -124,7 +125,7 @@ export function listPassageFeatures(passages, index) {
  * Describes a run of passages for the model that tells whether it is exactly one step.
  * @param {{start: number, inside: number, outside: number}[]} roles The first model's output for each passage.
  */
-export function listSpanFeatures({startIndex, endIndex, startSec, endSec, pausing}, roles) {
+export function listSpanFeatures({startIndex, endIndex, startSec, endSec, pausing, durationSec}, roles) {
   const [first, ...rest] = roles.slice(startIndex, endIndex);
   const next = roles[endIndex] ?? {start: 0, inside: 0, outside: 1};
   const length = Math.log(Math.max(1, endSec - startSec) / TYPICAL_STEP_SEC);
@@ -145,5 +146,8 @@ export function listSpanFeatures({startIndex, endIndex, startSec, endSec, pausin
     length,
     squaredLength: length ** 2,
   };
-  return splitByPausing(features, pausing);
+  // A commentator takes longer over each step of a long video.
+  const videoLength = Math.log(durationSec / TYPICAL_VIDEO_SEC);
+  const videoFeatures = {length: videoLength, stepLength: videoLength * length};
+  return {...splitByPausing(features, pausing), ...prefixFeatures('video', videoFeatures, 1 - pausing)};
 }

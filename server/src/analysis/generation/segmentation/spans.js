@@ -11,13 +11,14 @@ import {listPassageFeatures, listSpanFeatures} from './features.js';
 const MODEL = JSON.parse(fs.readFileSync(new URL('model.json', import.meta.url), 'utf8'));
 const MAX_SPAN_PASSAGE_COUNT = 12;
 // Selecting a span pays from about half the F1 that the model reaches, which is higher where the speaker pauses.
-const MIN_STEP_PROBABILITIES = {fluent: 0.15, paused: 0.35};
+const MIN_STEP_PROBABILITIES = {fluent: 0.14, paused: 0.35};
 // What it is worth to keep an instruction in some step, in the same unit.
 const INSTRUCTION_GAINS = {fluent: 0.01, paused: 0.45};
 // What it costs to leave a clear action out of every title.
 const OMISSION_COSTS = {fluent: 0, paused: 0.3};
 const ORDINAL = /\b(first|second|third|next|finally|last|lastly|step|after that)\b/;
 const MIN_WORK_PAUSE_SEC = 1.3;
+const MIN_DOUBTFUL_START_PROBABILITY = 0.4;
 const MAX_TITLE_ACTION_COUNT = 2;
 
 const interpolate = ({fluent, paused}, pausing) => fluent + (paused - fluent) * pausing;
@@ -47,7 +48,7 @@ export function listSpans(passages, durationSec) {
       startIndex += 1
     ) {
       const {startSec, pausing} = passages[startIndex];
-      spans.push({startIndex, endIndex, startSec, endSec, pausing});
+      spans.push({startIndex, endIndex, startSec, endSec, pausing, durationSec});
     }
     return spans.filter(({startIndex, startSec}) => startSec < endSec && !passages[startIndex].isFraming);
   });
@@ -96,12 +97,22 @@ function computeGain({startIndex, endIndex, pausing}, probability, passages) {
   return probability - interpolate(MIN_STEP_PROBABILITIES, pausing) + getSum(instructionGains) - omissionCost;
 }
 
-/** @returns {{startSec: number, endSec: number}[]} In order; what lies between them is no part of the work. */
+/**
+ * @returns {{startSec: number, endSec: number, mayHideStep: boolean}[]} In order; what lies between them is no part of
+ *   the work. `mayHideStep` tells that an action inside the interval could also be a step of its own.
+ */
 export function segmentNarration(passages, durationSec, {passageModel, spanModel} = MODEL) {
   const roles = passages.map((_, index) => predictLabels(passageModel, listPassageFeatures(passages, index)));
   const spans = listSpans(passages, durationSec).map((span) => {
     const {step} = predictLabels(spanModel, listSpanFeatures(span, roles));
     return {...span, gain: computeGain(span, step, passages)};
   });
-  return selectSpans(spans).map(({startSec, endSec}) => ({startSec, endSec}));
+  const mayStartStep = ({actionScore, pausing}, {start}) =>
+    actionScore >= MIN_ACTION_SCORE && start * pausing >= MIN_DOUBTFUL_START_PROBABILITY;
+  const doubts = passages.map((passage, index) => mayStartStep(passage, roles[index]));
+  return selectSpans(spans).map(({startIndex, endIndex, startSec, endSec}) => ({
+    startSec,
+    endSec,
+    mayHideStep: doubts.slice(startIndex + 1, endIndex).includes(true),
+  }));
 }

@@ -2,10 +2,13 @@
 import {listWordClasses} from '../../language/lexicon.js';
 import {joinWords} from '../../language/tokens.js';
 import {isStopWord} from '../../language/words.js';
-import {SEQUENCE_WORD} from '../passages.js';
+import {MIN_TITLE_ACTION_SCORE, SEQUENCE_WORD} from '../passages.js';
 import {replaceText, writeSentence} from './text.js';
 
-const MAX_CHATTER_PROBABILITY = 0.25;
+const MAX_CHATTER_PROBABILITY = 0.12;
+// Losing an instruction costs more than losing a description, so a likely one may sound more like chatter.
+const INSTRUCTION_ALLOWANCE = 0.4;
+const MAX_REMARK_INSTRUCTION_PROBABILITY = 0.4;
 const MIN_REWRITTEN_FORM_SCORE = 0.8;
 const OPENER = /^(and|so|but|now|then|next|first|finally|lastly|okay|ok|alright|right|well|oh|yeah|yes|just|anyway)$/;
 // The words that can frame an action without adding to it: "what we're going to want to do is go ahead and".
@@ -68,6 +71,19 @@ export function writePassage(passage) {
   return writeSentence(rewritePassage(passage));
 }
 
+/** Tells whether the speaker only talks about themselves: "I have got my friend here". */
+function isPersonalRemark({tokens, clauses, kinds, actionScore}) {
+  const isPersonal = clauses.some(({subject}) => /^(i|he|she)$/.test(subject[0]?.word));
+  const hasValue = clauses.some(({quantities}) => quantities.length > 0);
+  return (
+    isPersonal &&
+    actionScore < MIN_TITLE_ACTION_SCORE &&
+    kinds.instruction < MAX_REMARK_INSTRUCTION_PROBABILITY &&
+    !hasValue &&
+    !listWordClasses(tokens).includes('tools')
+  );
+}
+
 /** Tells whether a passage belongs in the detail: it is about the work, and says more than `titleTokens`. */
 export function isDetail(passage, titleTokens) {
   const titleStems = new Set(titleTokens.map(({stem}) => stem));
@@ -75,5 +91,9 @@ export function isDetail(passage, titleTokens) {
   const addsWord = rewritePassage(passage).some(
     ({word, stem}) => !isStopWord(word) && !titleStems.has(stem) && !SEQUENCE_WORD.test(word),
   );
-  return !passage.isFraming && passage.kinds.chatter < MAX_CHATTER_PROBABILITY && (addsWord || hasCondition);
+  const isAside =
+    passage.isFraming ||
+    passage.kinds.chatter >= MAX_CHATTER_PROBABILITY + INSTRUCTION_ALLOWANCE * passage.kinds.instruction ||
+    isPersonalRemark(passage);
+  return !isAside && (addsWord || hasCondition);
 }
