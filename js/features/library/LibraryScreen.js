@@ -20,7 +20,7 @@ import {TagFilter} from './tags/TagFilter';
 import {useOfflineSops} from './useOfflineSops';
 import {useSopList} from './useSopList';
 
-const getRowKey = ({upload, sop}) => (upload ?? sop).id;
+const getRowKey = ({upload, sop}) => (upload ? `upload ${upload.id}` : sop.id);
 const renderRow = ({item}) => (item.upload ? <UploadCard upload={item.upload} /> : <LibraryCard sop={item.sop} />);
 
 const listRows = (uploads, sops) => [...uploads.map((upload) => ({upload})), ...sops.map((sop) => ({sop}))];

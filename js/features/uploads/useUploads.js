@@ -6,6 +6,7 @@ import {useServices} from '../../base/ServicesContext';
 import {isAvailableTo, isQueued, isTransferring} from './uploadMachine';
 
 const UNCREATED_STATUSES = ['draft', 'compressing', 'creating'];
+const FINISHED_ROW_STATUSES = ['ready', 'scored'];
 
 const isListed = ({status}) => status !== 'recording' && status !== 'discarded';
 
@@ -51,7 +52,8 @@ function isSuperseded(upload, row) {
 
 /**
  * Merges `useUploads(filter)` with the server's SOPs or attempts, so that each recording is shown once and a discarded
- * one not at all. Returns the `uploads` and the `rows` to show.
+ * one not at all. Only a finished row whose video failed to convert is shown beside its upload. Returns the `uploads`
+ * and the `rows` to show.
  */
 export function useMergedUploads(rows, filter) {
   const ownUploads = useOwnUploads();
@@ -59,7 +61,10 @@ export function useMergedUploads(rows, filter) {
   return useMemo(() => {
     const findRow = (upload) => rows.find(({id}) => id === upload.id);
     const uploads = listedUploads.filter((upload) => !isSuperseded(upload, findRow(upload)));
-    const hiddenIds = [...uploads, ...ownUploads.filter(({status}) => status === 'discarded')].map(({id}) => id);
+    const unfinishedUploads = uploads.filter((upload) => !FINISHED_ROW_STATUSES.includes(findRow(upload)?.status));
+    const hiddenIds = [...unfinishedUploads, ...ownUploads.filter(({status}) => status === 'discarded')].map(
+      ({id}) => id,
+    );
     return {uploads, rows: rows.filter(({id}) => !hiddenIds.includes(id))};
   }, [rows, listedUploads, ownUploads]);
 }

@@ -8,6 +8,7 @@ import {
   createAssessment,
   createProcessingSop,
   createScoredAttempt,
+  createUpload,
   createUser,
   fetchSop,
 } from '../support/factories.js';
@@ -96,5 +97,15 @@ test('a regeneration repeats a conversion that has used all its attempts', async
   await user.api.post(`/sops/${sop.id}/regenerate`).expect(202);
   await server.drainJobs();
 
+  assert.deepEqual((await requestVideo(sop).expect(200)).body, VIDEO);
+});
+
+test('a new upload repeats a failed conversion with the stored bytes', async (context) => {
+  const {user, sop} = await createUnconvertedSop(context, new AnalysisError('not_a_video', 'damaged frame'));
+
+  const upload = await createUpload(user.api, {parentId: sop.id, sizeBytes: VIDEO.length});
+  await server.drainJobs();
+
+  assert.equal((await user.api.get(`/uploads/${upload.id}`)).body.status, 'stored');
   assert.deepEqual((await requestVideo(sop).expect(200)).body, VIDEO);
 });

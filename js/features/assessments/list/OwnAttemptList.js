@@ -30,5 +30,15 @@ export function OwnAttemptList({emptyState}) {
     );
   }
 
-  return <PagedList result={result} data={[...uploads, ...attempts]} renderItem={renderRow} emptyState={emptyState} />;
+  const getRowKey = (item) => (uploads.includes(item) ? `upload ${item.id}` : item.id);
+
+  return (
+    <PagedList
+      result={result}
+      keyExtractor={getRowKey}
+      data={[...uploads, ...attempts]}
+      renderItem={renderRow}
+      emptyState={emptyState}
+    />
+  );
 }

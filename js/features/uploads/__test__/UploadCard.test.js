@@ -82,6 +82,18 @@ describe('after the last byte', () => {
     expect(screen.queryByText('Checking the video…')).toBeNull();
     expect(listUploads(app)).toHaveLength(1);
   });
+
+  test('does not hide a finished SOP when its video fails to convert', async () => {
+    const app = await submitReceivedRecording();
+    Object.assign(app.backend.sops.get(app.id), {status: 'ready', revision: 1});
+    await advanceSeconds(11);
+
+    app.backend.on('GET /uploads/:id', () => ({body: {status: 'rejected', errorCode: 'processing_failed'}}));
+    await advanceSeconds(61);
+
+    expect(screen.getByText('Failed')).toBeOnTheScreen();
+    expect(screen.getByText('Ready')).toBeOnTheScreen();
+  });
 });
 
 test('does not list a recording that was discarded offline', async () => {

@@ -1,6 +1,8 @@
 import {deleteOldRefusedVideos, requireAttemptQuota} from './attemptLimits.js';
 import {ApiError, requireFound} from '../../../base/errors.js';
+import {startConversion} from '../processing/conversionJob.js';
 import {failProcessing, IDLE_PROCESSING_COLUMNS, lockParent, PARENT_KINDS} from '../processing/processingState.js';
+import {hasConversionStatus} from '../videos.js';
 import {lockWorkspace} from '../../workspaces/workspaces.js';
 
 export const MAX_VIDEO_BYTES = 500 * 1024 * 1024;
@@ -57,6 +59,16 @@ export async function insertUpload(transaction, columns) {
   return upload;
 }
 
+/** The server still has the uploaded bytes, so the existing upload takes the new `id` and no byte is sent again. */
+async function repeatConversion(transaction, {videoId, workspaceId}, id) {
+  if (await transaction('uploads').where({id}).whereNot({assetId: videoId}).first('id')) {
+    throw new ApiError('id_conflict', `id ${id} is already in use`);
+  }
+  await startConversion(transaction, videoId, workspaceId);
+  const [upload] = await transaction('uploads').where({assetId: videoId}).update({id}).returning('*');
+  return upload;
+}
+
 /** Creates the upload of an SOP or attempt in place of its unfinished or rejected one. A repeated call returns the row. */
 export function createUpload(knex, {id, kind, parentId, sizeBytes}) {
   requireAllowedSize(sizeBytes);
@@ -69,6 +81,9 @@ export function createUpload(knex, {id, kind, parentId, sizeBytes}) {
       .first();
     if (repeatedUpload) {
       return repeatedUpload;
+    }
+    if (parent.videoId && (await hasConversionStatus(transaction, parent.videoId, 'failed'))) {
+      return repeatConversion(transaction, parent, id);
     }
     const hasSteps = kind === 'sop' && parent.revision > 0;
     if (parent.videoId || hasSteps || !['uploading', 'failed'].includes(parent.status)) {
