@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {ApiError, requireFound} from '../../../base/errors.js';
-import {getRequesterColumns, lockParent, PARENT_KINDS, startProcessing} from '../processing/processingState.js';
+import {getRequesterColumns, lockParent, startProcessing} from '../processing/processingState.js';
 import {getChunkPrefix} from '../../../base/storage/keys.js';
 import {loadUserActor} from '../../workspaces/actors.js';
 import {authorize} from '../../workspaces/authorization.js';
@@ -37,6 +37,13 @@ async function requireChunkQuota(transaction, assetId) {
   }
 }
 
+/** The job stores the upload that was received last, if its SOP has no video. The old video stays with its revisions. */
+async function selectReplacement(transaction, {assetId, sopId}) {
+  const receivedAt = transaction.raw('clock_timestamp()');
+  await transaction('uploads').where({assetId}).update({receivedAt});
+  await transaction('sops').where({id: sopId}).update({videoId: null});
+}
+
 /** Makes the sender the author of the video's revision. They are authorized again, because one request can last hours. */
 async function recordSender(transaction, sop, senderId) {
   const member = authorize(await loadUserActor(transaction, senderId, sop.workspaceId), 'editSops', sop);
@@ -60,15 +67,14 @@ function commitChunk(knex, upload, {offset, byteCount, storageKey, senderId}) {
     await transaction('uploads')
       .where({assetId})
       .update({receivedBytes, status: isComplete ? 'received' : 'receiving', updatedAt: transaction.fn.now()});
+    const isReplacement = kind === 'sop' && parent.revision > 0;
+    if (isComplete && isReplacement) {
+      await selectReplacement(transaction, upload);
+    }
     if (isComplete) {
       if (kind === 'sop') {
         await recordSender(transaction, parent, senderId);
       }
-      await transaction('uploads')
-        .where({assetId})
-        .update({receivedAt: transaction.raw('clock_timestamp()')});
-      // The job stores a video only for a parent without one. A replaced video stays with its revisions.
-      await transaction(PARENT_KINDS[kind].table).where({id: parentId}).update({videoId: null});
       await startProcessing(transaction, kind, parent);
     }
   });
