@@ -1526,21 +1526,6 @@ paths:
           description: Counts over all scored attempts.
           content: {application/json: {schema: {$ref: '#/components/schemas/MissedSteps'}}}
         default: {$ref: '#/components/responses/Error'}
-  /reports/skills-matrix:
-    get:
-      operationId: getSkillsMatrix
-      summary: Trainees by SOPs, paged by trainee in name order. Names that differ only in case are one trainee.
-      parameters:
-        - $ref: '#/components/parameters/WorkspaceId'
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
-      responses:
-        '200':
-          description: One page.
-          content:
-            application/json:
-              schema: {$ref: '#/components/schemas/SkillsMatrix'}
-        default: {$ref: '#/components/responses/Error'}
   /reports/results.csv:
     get:
       operationId: exportResults
@@ -2813,41 +2798,6 @@ components:
               isCritical: {type: boolean}
               missedCount: {type: integer}
               partlyCount: {type: integer}
-    SkillsMatrix:
-      type: object
-      additionalProperties: false
-      required: [sops, items, nextCursor]
-      properties:
-        sops:
-          type: array
-          description: The SOPs that this page's cells refer to, in title order.
-          items:
-            type: object
-            additionalProperties: false
-            required: [id, title]
-            properties: {id: {type: string}, title: {type: string}}
-        items:
-          type: array
-          items:
-            type: object
-            additionalProperties: false
-            required: [traineeName, cells]
-            properties:
-              traineeName: {type: string}
-              cells:
-                type: array
-                description: One for each SOP that the trainee was invited to.
-                items:
-                  type: object
-                  additionalProperties: false
-                  required: [sopId, assessmentId, attempt]
-                  properties:
-                    sopId: {type: string}
-                    assessmentId: {type: string}
-                    attempt:
-                      description: As in `AssessmentSummary`, among the trainee's assessments of this SOP.
-                      oneOf: [{$ref: '#/components/schemas/AttemptSummary'}, {type: 'null'}]
-        nextCursor: {$ref: '#/components/schemas/NextCursor'}
 
     AttemptSummary:
       type: object

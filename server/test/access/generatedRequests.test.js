@@ -78,7 +78,7 @@ async function assertNoServerError(request) {
 async function assertReadable({manager, sop, assessment, attempt}) {
   const sharePaths = [`/sops/${sop.id}/share`, `/attempts/${attempt.id}/share`];
   const links = await Promise.all(sharePaths.map(async (path) => (await manager.api.post(path)).body.url));
-  const listPaths = ['/me', '/sops', '/assessments', '/trainees', '/reports/skills-matrix', '/reports/results.csv'];
+  const listPaths = ['/me', '/sops', '/assessments', '/trainees', '/reports/training-matrix', '/reports/results.csv'];
   for (const path of [...listPaths, ...[...links, assessment.inviteUrl].map(getRequestPath)]) {
     await manager.api.get(path).expect(200);
   }

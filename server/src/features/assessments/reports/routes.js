@@ -8,7 +8,6 @@ import {listRecords} from '../qualifications/records.js';
 import {getAttentionReport} from './attention.js';
 import {getMissedSteps} from './missedSteps.js';
 import {writeResultsCsv} from './resultsCsv.js';
-import {getSkillsMatrix} from './skillsMatrix.js';
 import {getTrainingMatrix, getTrainingTotals} from './trainingMatrix.js';
 
 export function createReportsRouter({knex}) {
@@ -25,11 +24,6 @@ export function createReportsRouter({knex}) {
   router.get('/reports/attention', createReportHandler(getAttentionReport));
   router.get('/reports/training-matrix', createReportHandler(getTrainingMatrix));
   router.get('/reports/training-totals', createReportHandler(getTrainingTotals));
-
-  router.get('/reports/skills-matrix', async ({actor, query}, response) => {
-    const {workspaceId} = authorizeWorkspace(actor, 'manageTraining');
-    response.json(await getSkillsMatrix(knex, workspaceId, query));
-  });
 
   router.get('/reports/results.csv', async ({actor}, response) => {
     const member = authorizeWorkspace(actor, 'manageTraining');
