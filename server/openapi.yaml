@@ -1324,7 +1324,7 @@ paths:
   /trainee-imports:
     post:
       operationId: importTrainees
-      summary: All or none. Creates nobody who is on the roster. Errors as in `createTrainee`, with the `index` of the item.
+      summary: All or none. Creates nobody who is on the roster. 409 `trainee_name_ambiguous`, or an error of `createTrainee`, with the `index` of the item.
       parameters:
         - $ref: '#/components/parameters/WorkspaceId'
       requestBody:
@@ -2613,6 +2613,7 @@ components:
                     email_invalid,
                     external_id_too_long,
                     external_id_repeated,
+                    name_ambiguous,
                     groups_invalid,
                   ]
     Printout:

@@ -47,6 +47,11 @@ for (const [description, text, expectedPeople] of [
   ['a name and an address on each line', 'Ann Alpha a@example.com\nBob Beta (b@example.com)', ANN_AND_BOB],
   ['a numbered list with a repeat', '1. José Alpha\n2) Bob\n3. JOSE  ALPHA', ['José Alpha', 'Bob']],
   ['full names in pairs', 'Ann Alpha, Bob Beta\nCy Gamma, Di Delta', ['Ann Alpha', 'Bob Beta', 'Cy Gamma', 'Di Delta']],
+  [
+    'a long name among last and first names',
+    'Alpha, Ann\nDe la Cruz, Ana Maria\nBeta, Bob',
+    ['Alpha, Ann', 'De la Cruz, Ana Maria', 'Beta, Bob'],
+  ],
   ['one column of names with commas', 'Name\nAlpha, Ann\n"Beta, Bob"', ['Alpha, Ann', 'Beta, Bob']],
   [
     'a French header under a title',
@@ -122,4 +127,44 @@ test('imports nobody when one address is invalid, and names the item', async () 
 
   assertFields(response.body, {code: 'invalid_email', index: 1});
   assert.deepEqual(await fetchItems(manager, '/trainees'), []);
+});
+
+test('a column of row numbers is not an external id', async () => {
+  const {body} = await postPreview('No.,Name\n1,Ann').expect(200);
+
+  assertFields(body.items[0], {name: 'Ann', externalId: null});
+});
+
+test('refuses a row with the external id of someone else on the roster', async () => {
+  await createTrainee(manager, {name: 'Ann Alpha', externalId: '1'});
+
+  const {body} = await postPreview('ID,Name\n1,Bob Beta').expect(200);
+
+  assert.deepEqual(body.notes, [{index: 0, code: 'external_id_repeated'}]);
+  assertError(await postImport(body.items), 409, 'external_id_in_use');
+});
+
+test('finds a person with a changed last name by external id', async () => {
+  const {id} = await createTrainee(manager, {name: 'Ann Alpha', externalId: '1'});
+
+  const {body} = await postImport([{name: 'Ann Beta', externalId: '1'}]).expect(200);
+
+  assert.deepEqual(body.traineeIds, [id]);
+});
+
+test('refuses a row that matches two people on the roster', async () => {
+  await Promise.all(['1', '2'].map((externalId) => createTrainee(manager, {name: 'Ann', externalId})));
+
+  const {body} = await postPreview('Ann <a@example.com>').expect(200);
+
+  assert.deepEqual(body.notes, [{index: 0, code: 'name_ambiguous'}]);
+  assertError(await postImport(body.items), 409, 'trainee_name_ambiguous');
+});
+
+test('the preview matches one person on the roster with only one of two namesakes', async () => {
+  await createTrainee(manager, {name: 'Ann'});
+
+  const {body} = await postPreview('Ann <a@example.com>\nAnn <b@example.com>').expect(200);
+
+  assert.deepEqual(body.notes, [{index: 0, code: 'on_roster'}]);
 });

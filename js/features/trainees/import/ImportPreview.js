@@ -26,6 +26,12 @@ import {GroupFields, LanguageField, parseGroupValues} from '../traineeFields';
 import {countRows, hasProblem, listImportItems, updateRow} from './importRows';
 import {ImportRowSheet} from './ImportRowSheet';
 
+const NOTES_BY_ERROR_CODE = {
+  invalid_email: 'email_invalid',
+  external_id_in_use: 'external_id_repeated',
+  trainee_name_ambiguous: 'name_ambiguous',
+};
+
 /** The people that the server read, to correct and then import. `onChangeRows(null)` returns to the source. */
 export function ImportPreview({rows, groupName, onChangeRows, onImported}) {
   const {getText} = useLocale();
@@ -48,8 +54,8 @@ export function ImportPreview({rows, groupName, onChangeRows, onImported}) {
       onImported({...totals, trainees: [...traineesById.values()]});
     },
     onError({code, body}) {
-      if (code === 'invalid_email') {
-        onChangeRows(updateRow(rows, rows[body.index].id, {note: 'email_invalid'}));
+      if (code in NOTES_BY_ERROR_CODE) {
+        onChangeRows(updateRow(rows, rows[body.index].id, {note: NOTES_BY_ERROR_CODE[code]}));
       }
     },
   });

@@ -3,7 +3,7 @@ import {isEmailAddress} from '../../../base/emailAddress.js';
 import {ApiError} from '../../../base/errors.js';
 import {addGroupMembers, resolveGroupNames} from '../groups.js';
 import {getTraineeColumns, insertTrainees} from '../trainees.js';
-import {createPersonIndex, isSameName} from './matching.js';
+import {createPersonIndex, isSameName, isSimilarName} from './matching.js';
 import {parsePeople} from './parsePeople.js';
 
 // The limits of `TraineeImportItem` in openapi.yaml.
@@ -16,7 +16,7 @@ const PROBLEM_CHECKS = {
 };
 
 function selectRoster(knex, workspaceId) {
-  const columns = ['id', 'name', 'email', 'externalId'];
+  const columns = ['id', 'name', 'email', 'externalId', 'isActive'];
   return knex('trainees').where({workspaceId}).orderBy('isActive', 'desc').orderBy('sortKey').select(columns);
 }
 
@@ -32,9 +32,9 @@ function mergeRepeatedRows(rows) {
   const index = createPersonIndex([]);
   const people = [];
   for (const row of rows) {
-    const person = index.find(row);
-    // One external id with two names is a mistake in the list. Both rows stay, so that the preview shows it.
-    if (person && isSameName(person, row)) {
+    const [person, otherPerson] = index.listMatches(row);
+    // A row that fits two people, or has the external id of another name, stays, so that the preview shows it.
+    if (person && !otherPerson && isSameName(person, row)) {
       completePerson(index, person, row);
       person.groups = [...new Set([...person.groups, ...row.groups])];
     } else {
@@ -43,22 +43,6 @@ function mergeRepeatedRows(rows) {
     }
   }
   return people;
-}
-
-/** The response of `previewTraineeImport`. */
-export async function previewImport(knex, workspaceId, bytes) {
-  const items = mergeRepeatedRows(parsePeople(bytes));
-  const roster = createPersonIndex(await selectRoster(knex, workspaceId));
-  const repeatedIndexes = listRepeatedExternalIds(items);
-  const notes = items.flatMap((item, index) => {
-    const codes = [
-      ...Object.keys(PROBLEM_CHECKS).filter((code) => PROBLEM_CHECKS[code](item)),
-      ...(repeatedIndexes.has(index) ? ['external_id_repeated'] : []),
-      ...(roster.find(item) ? ['on_roster'] : []),
-    ];
-    return codes.map((code) => ({index, code}));
-  });
-  return {items, notes};
 }
 
 /** @returns {Set<number>} The index of each item whose external id an earlier item has under another name. */
@@ -76,30 +60,60 @@ function listRepeatedExternalIds(items) {
   return indexes;
 }
 
+/**
+ * Matches each row with the roster and the rows before it. A row with a `conflict` cannot be imported without a guess.
+ * @returns {{trainee?: object, isNew?: boolean, isCompleted?: boolean, conflict?: string}[]}
+ */
+function matchRows(trainees, rows) {
+  const roster = createPersonIndex(trainees);
+  const repeatedIndexes = listRepeatedExternalIds(rows);
+  return rows.map((row, index) => {
+    const matches = roster.listMatches(row);
+    const [match] = matches;
+    if (repeatedIndexes.has(index) || (match && row.name !== '' && !isSimilarName(match, row))) {
+      return {conflict: 'external_id_repeated'};
+    }
+    if (matches.filter(({isActive}) => isActive).length > 1) {
+      return {conflict: 'name_ambiguous'};
+    }
+    if (match) {
+      return {trainee: match, isCompleted: completePerson(roster, match, row)};
+    }
+    const trainee = {id: randomUUID(), isActive: true, ...row};
+    roster.add(trainee);
+    return {trainee, isNew: true};
+  });
+}
+
+/** The response of `previewTraineeImport`. */
+export async function previewImport(knex, workspaceId, bytes) {
+  const items = mergeRepeatedRows(parsePeople(bytes));
+  const notes = matchRows(await selectRoster(knex, workspaceId), items).flatMap(({isNew, conflict}, index) => {
+    const problems = Object.keys(PROBLEM_CHECKS).filter((code) => PROBLEM_CHECKS[code](items[index]));
+    const codes = isNew ? problems : [...problems, conflict ?? 'on_roster'];
+    return codes.map((code) => ({index, code}));
+  });
+  return {items, notes};
+}
+
+function requireNoConflict({conflict}, index) {
+  if (conflict === 'external_id_repeated') {
+    throw new ApiError('external_id_in_use', `item ${index} has the externalId of someone with another name`, {index});
+  }
+  if (conflict === 'name_ambiguous') {
+    throw new ApiError('trainee_name_ambiguous', `item ${index} matches several trainees`, {index});
+  }
+}
+
 /** Adds the people who are not on the roster, and completes those who are. Requires `lockWorkspace`. */
 export async function importTrainees(transaction, workspaceId, {items, groups: commonGroups = [], language}) {
   const rows = items.map((item, index) => getTraineeColumns({...item, language}, {index}));
-  const [repeatedIndex] = listRepeatedExternalIds(rows);
-  if (repeatedIndex !== undefined) {
-    const message = `items ${repeatedIndex} has the externalId of an earlier item with another name`;
-    throw new ApiError('external_id_in_use', message, {index: repeatedIndex});
-  }
-
-  const roster = createPersonIndex(await selectRoster(transaction, workspaceId));
-  const newTrainees = new Set();
-  const completedTrainees = new Set();
-  const traineeIds = rows.map((row) => {
-    const match = roster.find(row);
-    const trainee = match ?? {id: randomUUID(), ...row};
-    if (!match) {
-      roster.add(trainee);
-      newTrainees.add(trainee);
-    } else if (completePerson(roster, trainee, row) && !newTrainees.has(trainee)) {
-      completedTrainees.add(trainee);
-    }
-    return trainee.id;
-  });
-  await insertTrainees(transaction, workspaceId, [...newTrainees]);
+  const matches = matchRows(await selectRoster(transaction, workspaceId), rows);
+  matches.forEach(requireNoConflict);
+  const traineeIds = matches.map(({trainee}) => trainee.id);
+  const newTrainees = matches.filter(({isNew}) => isNew).map(({trainee}) => trainee);
+  const completedTrainees = matches.filter(({isCompleted}) => isCompleted).map(({trainee}) => trainee);
+  await insertTrainees(transaction, workspaceId, newTrainees);
   for (const {id, email, externalId} of completedTrainees) {
     await transaction('trainees').where({id}).update({email, externalId});
   }
@@ -110,8 +124,8 @@ export async function importTrainees(transaction, workspaceId, {items, groups: c
     groupNames[index].map((name) => ({groupId: getGroupId(name), traineeId})),
   );
   return {
-    createdCount: newTrainees.size,
-    existingCount: new Set(traineeIds).size - newTrainees.size,
+    createdCount: newTrainees.length,
+    existingCount: new Set(traineeIds).size - newTrainees.length,
     traineeIds,
     newMemberships: await addGroupMembers(transaction, memberships),
   };

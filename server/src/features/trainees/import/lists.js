@@ -45,9 +45,12 @@ function readList(text) {
   const rows = parseRows(text, delimiter).map((cells) => cells.filter(Boolean));
   const isFullName = (cell) => cell.includes(' ');
   const isTable = rows.length > 1 && rows.every((cells) => cells.length <= (delimiter === '\t' ? 3 : 2));
+  const pairs = rows.filter((cells) => cells.length === 2);
+  // Among names such as "Alpha, Ann", "De la Cruz, Ana Maria" is one person too.
+  const hasMostlyNameParts = pairs.filter((cells) => !cells.every(isFullName)).length > pairs.length / 2;
   return rows.flatMap((cells) => {
     const addressCount = cells.filter(hasAddress).length;
-    const isNameInParts = isTable && (delimiter === '\t' || !cells.every(isFullName));
+    const isNameInParts = isTable && (delimiter === '\t' || hasMostlyNameParts || !cells.every(isFullName));
     if (addressCount === 1 || (addressCount === 0 && isNameInParts)) {
       return readCells(cells, delimiter === '\t' ? ' ' : ', ');
     }

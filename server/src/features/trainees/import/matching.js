@@ -1,12 +1,20 @@
 import {getNameKey} from '../../../base/names.js';
 
-/** "Alpha, Ann" and "Ann Alpha" have the same key. */
-function getWordKey(name) {
+function listWords(name) {
   return getNameKey(name)
     .split(/[\s,]+/)
-    .filter(Boolean)
-    .sort()
-    .join(' ');
+    .filter(Boolean);
+}
+
+/** "Alpha, Ann" and "Ann Alpha" have the same key. */
+function getWordKey(name) {
+  return listWords(name).sort().join(' ');
+}
+
+/** A changed last name or an added initial leaves a word in common. */
+export function isSimilarName(first, second) {
+  const words = listWords(first.name);
+  return listWords(second.name).some((word) => words.includes(word));
 }
 
 export function isSameName(first, second) {
@@ -16,7 +24,7 @@ export function isSameName(first, second) {
 const areCompatible = (first, second) => !first || !second || first.toLowerCase() === second.toLowerCase();
 
 /**
- * Finds the person whom a list's row describes. An external id decides alone. Otherwise the name must match and nothing
+ * Finds the people whom a list's row can describe. An external id decides alone. Otherwise the name must match and nothing
  * may conflict, because two people can share a name, and a shop can share an address.
  * @param {{name: string, email?: string|null, externalId?: string|null}[]} people
  */
@@ -35,18 +43,20 @@ export function createPersonIndex(people) {
     }
   }
 
-  function find(row) {
+  /** The matches of the strongest kind: by external id, by address and name, or by name. */
+  function listMatches(row) {
     const keys = getKeys(row);
     const listPeople = (key) => [...(peopleByKey.get(key) ?? [])];
     const isCompatible = ({email, externalId}) =>
       areCompatible(email, row.email) && areCompatible(externalId, row.externalId);
-    return (
-      listPeople(keys.externalId)[0] ??
-      listPeople(keys.email).find(isCompatible) ??
-      listPeople(keys.name).find(isCompatible)
-    );
+    const matchLists = [
+      listPeople(keys.externalId),
+      listPeople(keys.email).filter(isCompatible),
+      listPeople(keys.name).filter(isCompatible),
+    ];
+    return matchLists.find((matches) => matches.length > 0) ?? [];
   }
 
   people.forEach(add);
-  return {add, find};
+  return {add, listMatches};
 }

@@ -10,11 +10,12 @@ const MAX_HEADER_LENGTH = 2000;
 const NAME_FIELDS = ['name', 'firstName', 'lastName'];
 
 // Matched against a heading in lower case, without accents or punctuation. English, French and Spanish.
+// "No" or "Number" alone is not an external id, because it often counts the rows.
 const HEADING_PATTERNS = {
   email:
     /^((work|primary|employee) )?(e ?mail|mail)( address| 1 value)?$|^(adresse )?(courriel|e ?mail)$|^correo( electronico)?$/,
   externalId:
-    /^((external|employee|staff|worker|payroll|badge|personnel|trainee|user) ?)?(id|number|no|nr)$|^badge$|^(matricule|identifiant|identificador|legajo)$|^(id|numero) (de |d )?(empleado|employe|externo|externe)$/,
+    /^(external|employee|staff|worker|payroll|badge|personnel|trainee|user) ?(id|number|no|nr)$|^(id|badge)$|^(matricule|identifiant|identificador|legajo)$|^(id|numero) (de |d )?(empleado|employe|externo|externe)$/,
   groups:
     /^(group|team|shift|department|dept|shop|store|site|location|crew|groupe|equipe|service|magasin|grupo|equipo|turno|departamento|tienda)s?( name)?$/,
   firstName: /^(first|given) ?name$|^(forename|first|prenom)$/,
