@@ -1,20 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {updateAssessment} from '../../base/api/assessments';
-import {ListRow, ListSection, Sheet, useConfirm} from '../../base/components';
+import {Banner, ListRow, ListSection, Sheet, useConfirm} from '../../base/components';
 import {useLocale} from '../../base/i18n';
 import {useTrainingMutation} from '../trainees/queries';
 import {TraineeChoices} from '../trainees/TraineeChoices';
 import {DueDateSheet} from './assign/DueDateSheet';
 
 /** An assessment's person and due date, and moving it to another person. */
-export function AssessmentOptions({assessment: {id, traineeId, traineeName, dueOn}}) {
+export function AssessmentOptions({assessment: {id, traineeId, traineeName, status, dueOn}}) {
   const navigation = useNavigation();
   const {getText, formatDate} = useLocale();
   const confirmAction = useConfirm();
   const [openSheet, setOpenSheet] = useState(null);
   const update = useTrainingMutation((api, changes) => updateAssessment(api, id, changes));
   const closeSheet = () => setOpenSheet(null);
+  const isReopened = ['retraining_required', 'expired'].includes(status);
 
   async function confirmMove(trainee) {
     closeSheet();
@@ -30,6 +31,9 @@ export function AssessmentOptions({assessment: {id, traineeId, traineeName, dueO
 
   return (
     <>
+      {isReopened && !dueOn && (
+        <Banner tone="warning" icon="calendar-outline" message={getText('assessments.dueDate.reopened')} />
+      )}
       <ListSection>
         <ListRow
           icon="account-outline"

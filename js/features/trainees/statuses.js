@@ -35,7 +35,7 @@ export function StyledChip({labelKey, ...chipProps}) {
 
 /** Returns the chip of the date that matters for a qualification: when it is due, or else when it ends. */
 export function describeDeadline({status, isOverdue, dueOn, validUntil}, {getText, formatDate}) {
-  if (dueOn && status !== 'qualified') {
+  if (dueOn && (isOverdue || status !== 'qualified')) {
     const date = formatDate(dueOn);
     return isOverdue
       ? {tone: 'error', icon: OVERDUE_STYLE.icon, label: getText('trainees.overdueSince', {date})}

@@ -73,6 +73,39 @@ test('someone who joins after the due date gets as many days as the group had', 
   assertFields(await fetchQualification(manager, newcomer, sop), {dueOn: getDateFromToday(14), isOverdue: false});
 });
 
+test('a result that awaited review when the due date changed meets the new date', async () => {
+  const attempt = await createScoredAttempt(server, await assignSop(manager, trainee, sop));
+  await postAssignment({dueOn: getDateFromToday(5)}).expect(200);
+
+  await manager.api.post(`/attempts/${attempt.id}/confirm`).expect(200);
+
+  assertFields(await fetchQualification(manager, trainee, sop), {status: 'qualified', dueOn: null});
+});
+
+async function createReopenedAssessment(dueOn) {
+  const assessment = await assignSop(manager, trainee, sop, {method: 'read', dueOn});
+  await postAcknowledgement(server, assessment, 1).expect(200);
+  await publishChange(manager, sop, {requiresRetraining: true});
+  return assessment;
+}
+
+test('a reopened assessment does not show the due date that was met', async () => {
+  const {id} = await createReopenedAssessment(getDateFromToday(5));
+
+  const {body} = await manager.api.get(`/assessments/${id}`).expect(200);
+
+  assertFields(body, {status: 'retraining_required', dueOn: null});
+});
+
+test('a reopened assessment can be given its earlier due date again', async () => {
+  const dueOn = getDateFromToday(5);
+  const {id} = await createReopenedAssessment(dueOn);
+
+  await manager.api.patch(`/assessments/${id}`).send({dueOn}).expect(200);
+
+  assertFields(await fetchQualification(manager, trainee, sop), {dueOn});
+});
+
 test("today is the workspace's, which adopts the first time zone that it is sent", async () => {
   const [earlyZone, lateZone] = ['Pacific/Pago_Pago', 'Pacific/Kiritimati'];
   const dueOn = getDateFromToday(0, earlyZone);
@@ -143,6 +176,20 @@ test('someone who must now show the skill cannot qualify through their earlier r
 
   assertError(await postAcknowledgement(server, reading, 1), 404, 'not_found');
 });
+
+for (const [description, transferAssessment] of Object.entries({
+  merge: ({traineeId}) => manager.api.post(`/trainees/${trainee.id}/merge`).send({sourceId: traineeId}),
+  move: ({id}) => manager.api.patch(`/assessments/${id}`).send({traineeId: trainee.id}),
+})) {
+  test(`a ${description} that brings a later observed assessment ends the read invite`, async () => {
+    const reading = await assignSop(manager, trainee, sop, {method: 'read'});
+    const observed = await assignSop(manager, await createTrainee(manager), sop, {method: 'observed'});
+
+    await transferAssessment(observed).expect(200);
+
+    assertError(await postAcknowledgement(server, reading, 1), 404, 'not_found');
+  });
+}
 
 test('someone who passed on their last attempt has attempts for retraining', async () => {
   const assessment = await assignSop(manager, trainee, sop);

@@ -3,7 +3,13 @@ import {before, describe, test} from 'node:test';
 import {parse as parseCsv} from 'csv-parse/sync';
 import {updateQualifications} from '../../src/features/assessments/qualifications/updateQualifications.js';
 import {assertFields, fetchAllPages, fetchStatus} from '../support/assertions.js';
-import {createMember, createReadySop, createScoredAttempt, createTrainee} from '../support/factories.js';
+import {
+  createAssessment,
+  createMember,
+  createReadySop,
+  createScoredAttempt,
+  createTrainee,
+} from '../support/factories.js';
 import {useTestServer} from '../support/testServer.js';
 import {
   assignSop,
@@ -186,4 +192,30 @@ describe('a workspace with four trainees', () => {
   test('a printout link with a changed signature opens nothing', async () => {
     assert.equal(await fetchStatus(`${await createPrintoutUrl(manager, {type: 'cards'})}x`), 404);
   });
+});
+
+test('the printed status has the method that earned it, not that of a newer assessment', async () => {
+  const setup = await createTrainingSetup(server);
+  const traineeId = setup.trainee.id;
+  const reading = await assignSop(setup.manager, setup.trainee, setup.sop, {method: 'read'});
+  await postAcknowledgement(server, reading, 1).expect(200);
+  await createAssessment(server, setup.manager, setup.sop, {traineeId, method: 'observed'});
+
+  const html = await (await fetch(await createPrintoutUrl(setup.manager, {type: 'record', traineeId}))).text();
+
+  assert.match(html, /Read.*Qualified/s);
+  assert.doesNotMatch(html, /Observed/);
+});
+
+test('the record names the manager who changed a verdict after the confirmation', async () => {
+  const setup = await createTrainingSetup(server);
+  const colleague = await createMember(server, setup.manager, 'manager');
+  await colleague.api.patch('/me').send({displayName: 'Second Manager'}).expect(200);
+  const {body} = await postObservation(await assignSop(setup.manager, setup.trainee, setup.sop, {method: 'observed'}));
+
+  const verdicts = [{stepId: setup.sop.steps[0].id, verdict: 'missed'}];
+  await colleague.api.patch(`/attempts/${body.id}`).send({verdicts}).expect(200);
+
+  const [record] = await fetchItems(setup.manager, `/trainees/${setup.trainee.id}/records`);
+  assertFields(record, {score: 75, assessorName: 'Second Manager'});
 });

@@ -151,7 +151,7 @@ for (const [completedAt, timeZone, validityMonths, expectedDate] of [
   ['2028-01-31T12:00:00Z', null, 1, '2028-02-29'],
 ]) {
   test(`a pass at ${completedAt} in ${timeZone} with ${validityMonths} months is valid until ${expectedDate}`, () => {
-    const results = [{isConfirmed: true, isPass: true, revision: 1, completedAt: new Date(completedAt)}];
+    const results = [{isPass: true, revision: 1, completedAt: new Date(completedAt), confirmedAt: new Date()}];
     const assessment = {dueOn: null, assignedAt: new Date(0)};
 
     const {validUntil} = computeQualification({assessment, results, retrainingRevision: 0, validityMonths, timeZone});

@@ -6,6 +6,7 @@ test.each([
   [{status: 'not_started', dueOn: '2027-03-01'}, 'Due Mar 1, 2027'],
   [{status: 'not_started', dueOn: '2027-03-01', isOverdue: true}, 'Was due Mar 1, 2027'],
   [{status: 'qualified', dueOn: '2027-03-01', validUntil: '2028-01-01'}, 'Valid until Jan 1, 2028'],
+  [{status: 'qualified', dueOn: '2027-03-01', isOverdue: true}, 'Was due Mar 1, 2027'],
   [{status: 'expired', validUntil: '2026-01-01'}, 'Ended Jan 1, 2026'],
   [{status: 'retraining_required', validUntil: '2028-01-01'}, undefined],
 ])('the deadline of %j is %j', (qualification, expected) => {

@@ -9,6 +9,7 @@ import {getTrainees} from '../trainees/queries.js';
 import {requireActive, resolveTraineeName} from '../trainees/trainees.js';
 import {requireProPlan} from '../workspaces/planLimits.js';
 import {lockWorkspace} from '../workspaces/workspaces.js';
+import {revokeSupersededReadInvites} from './inviteTokens.js';
 import {updateQualification, updateQualifications} from './qualifications/updateQualifications.js';
 
 export const DEFAULT_PASS_MARK = 70;
@@ -80,16 +81,6 @@ export async function lockWorkspaceInZone(transaction, workspaceId, timeZone) {
  * @param {{id?, sopId, sopSequence, traineeId, method, dueOn, passMark, isInDigest}[]} rows
  */
 export async function insertAssessments(transaction, creator, rows) {
-  // Once a person must show the skill, an earlier read assessment must not let them qualify by acknowledging.
-  const practicalRows = rows.filter(({method}) => method !== 'read');
-  await transaction('assessments')
-    .where({method: 'read'})
-    .whereRaw('(trainee_id, sop_id) in (select * from unnest(?::uuid[], ?::uuid[]))', [
-      practicalRows.map(({traineeId}) => traineeId),
-      practicalRows.map(({sopId}) => sopId),
-    ])
-    .update({inviteToken: null});
-
   const completeRows = rows.map((row) => ({
     ...row,
     id: row.id ?? randomUUID(),
@@ -99,6 +90,7 @@ export async function insertAssessments(transaction, creator, rows) {
     inviteToken: createLinkToken(),
   }));
   await insertRows(transaction, 'assessments', COLUMN_TYPES, completeRows, 'on conflict (id) do nothing');
+  await revokeSupersededReadInvites(transaction, [...new Set(rows.map(({traineeId}) => traineeId))]);
 }
 
 async function getActiveTraineeId(transaction, workspaceId, id) {
@@ -151,10 +143,14 @@ export function createAssessments(knex, creator, {sopId, trainees, timeZone, ...
   });
 }
 
-/** A new date asks for a new result, and gets new reminders. */
+/** A new date asks for a new result, and gets new reminders. So does the same date on a reopened assessment. */
 export async function setDueDate(transaction, assessmentIds, dueOn) {
+  const isReopened = `exists (
+    select from qualifications
+    where (trainee_id, sop_id) = (assessments.trainee_id, assessments.sop_id)
+      and qualifications.due_on is null and status not in ('qualified', 'to_review'))`;
   await transaction('assessments')
-    .whereRaw('id = any(?) and due_on is distinct from ?::date', [assessmentIds, dueOn])
+    .whereRaw(`id = any(?) and (due_on is distinct from ?::date or ${isReopened})`, [assessmentIds, dueOn])
     .update({dueOn, assignedAt: transaction.fn.now(), lastReminder: null});
 }
 
@@ -162,7 +158,7 @@ export async function setDueDate(transaction, assessmentIds, dueOn) {
 export async function updateAssessment(knex, key, {traineeId: newTraineeId, dueOn}) {
   await knex.transaction(async (transaction) => {
     const {workspace, assessment} = await lockAssessment(transaction, key);
-    if (dueOn !== undefined && dueOn !== assessment.dueOn) {
+    if (dueOn !== undefined) {
       requireFutureDate(workspace, dueOn);
       await setDueDate(transaction, [assessment.id], dueOn);
     }
@@ -170,6 +166,7 @@ export async function updateAssessment(knex, key, {traineeId: newTraineeId, dueO
       const traineeId = await getActiveTraineeId(transaction, workspace.id, newTraineeId);
       const inviteToken = assessment.inviteToken && createLinkToken();
       await transaction('assessments').where({id: assessment.id}).update({traineeId, inviteToken, lastReminder: null});
+      await revokeSupersededReadInvites(transaction, [traineeId]);
       await updateQualification(transaction, {...assessment, traineeId});
     }
     await updateQualification(transaction, assessment);
@@ -186,4 +183,5 @@ export async function deleteAssessment(knex, key) {
 
 export async function transferAssessments(transaction, sourceId, targetId) {
   await transaction('assessments').where({traineeId: sourceId}).update({traineeId: targetId});
+  await revokeSupersededReadInvites(transaction, [targetId]);
 }

@@ -34,3 +34,15 @@ export async function replaceInvites(transaction, traineeId) {
   const ids = await transaction('assessments').where({traineeId}).whereNotNull('inviteToken').pluck('id');
   await createInviteTokens(transaction, ids);
 }
+
+/** Once a person must show the skill, an earlier read assessment must not let them qualify by acknowledging. */
+export async function revokeSupersededReadInvites(transaction, traineeIds) {
+  await transaction.raw(
+    `update assessments set invite_token = null
+     where trainee_id = any(?) and method = 'read' and invite_token is not null and exists (
+       select from assessments later
+       where (later.trainee_id, later.sop_id) = (assessments.trainee_id, assessments.sop_id)
+         and later.method <> 'read' and later.sequence > assessments.sequence)`,
+    [traineeIds],
+  );
+}

@@ -24,6 +24,12 @@ export async function findPersonalPage({knex}, token) {
   };
 }
 
+/** A status that was earned by reading must not be printed beside the method of a newer assessment. */
+function applyResultMethod(qualification, records) {
+  const record = qualification.status !== 'to_review' && records.find(({sopId}) => sopId === qualification.sopId);
+  return record ? {...qualification, method: record.method} : qualification;
+}
+
 async function describeRecord({knex}, printout) {
   const trainee = await findTrainee(knex, printout.traineeId);
   if (!trainee) {
@@ -31,7 +37,9 @@ async function describeRecord({knex}, printout) {
   }
   const today = getToday(printout);
   const qualifications = await listQualifications(knex, trainee.id, today);
-  return {...printout, trainee, today, qualifications, records: await listRecords(knex, trainee.id, printout.timeZone)};
+  const records = await listRecords(knex, trainee.id, printout.timeZone);
+  const printedQualifications = qualifications.map((qualification) => applyResultMethod(qualification, records));
+  return {...printout, trainee, today, qualifications: printedQualifications, records};
 }
 
 async function describeCardSheet({config, knex}, printout) {

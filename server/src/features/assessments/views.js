@@ -26,12 +26,15 @@ export async function describeAssessments({config, knex}, member, assessments) {
   const items = [];
   for (const assessment of assessments) {
     const qualification = await findStatus(knex, assessment, getToday(member));
-    const {status, isOverdue} = requireFound(qualification, `assessment ${assessment.id}`);
+    const {status, isOverdue, dueOn} = requireFound(qualification, `assessment ${assessment.id}`);
+    const isOpen = !['qualified', 'to_review'].includes(status);
     items.push({
       ...serializeAssessment(config, assessment),
       sopTitle: assessment.sopTitle,
       status,
       isOverdue,
+      // A reopened assessment still stores the date that its earlier pass met, which no longer applies.
+      dueOn: isOpen && dueOn === null ? null : assessment.dueOn,
       attempts: (attemptsByAssessment.get(assessment.id) ?? []).map(serializeAttemptSummary),
       attemptLimit: ATTEMPT_LIMIT,
       acknowledgements: (acknowledgementsByAssessment.get(assessment.id) ?? []).map(({revision, createdAt}) => ({

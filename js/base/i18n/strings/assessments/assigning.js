@@ -28,6 +28,7 @@ export default {
     dueDate: {
       title: 'Due date',
       none: 'No due date',
+      reopened: 'This assignment was reopened. Set a due date to send reminders.',
       inWeeks: {one: 'In {count} week', other: 'In {count} weeks'},
       choose: 'Choose a date',
     },
@@ -71,6 +72,7 @@ export default {
     dueDate: {
       title: 'Échéance',
       none: 'Aucune échéance',
+      reopened: 'Cette formation est rouverte. Fixez une échéance pour envoyer des rappels.',
       inWeeks: {one: 'Dans {count} semaine', other: 'Dans {count} semaines'},
       choose: 'Choisir une date',
     },
@@ -113,6 +115,7 @@ export default {
     dueDate: {
       title: 'Fecha límite',
       none: 'Sin fecha límite',
+      reopened: 'Esta formación se ha reabierto. Fija una fecha límite para enviar recordatorios.',
       inWeeks: {one: 'En {count} semana', other: 'En {count} semanas'},
       choose: 'Elegir una fecha',
     },

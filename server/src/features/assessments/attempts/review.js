@@ -44,19 +44,23 @@ async function changeVerdict(transaction, manager, row, input) {
   }
 }
 
+function getConfirmationColumns(transaction, manager) {
+  return {reviewedAt: transaction.fn.now(), reviewedBy: manager.displayName};
+}
+
+/** Whoever changes a verdict of a confirmed result becomes its assessor: the earlier one confirmed another score. */
 async function changeVerdicts(transaction, manager, attempt, inputs) {
   requireStatus(attempt, 'scored');
   const steps = await listSteps(transaction, attempt.sopId, attempt.revision);
   const rows = await transaction('stepVerdicts').where({attemptId: attempt.id});
+  let hasChangedVerdict = false;
   for (const [stepId, input] of indexVerdictInputs(inputs, steps)) {
     const row = rows.find((candidate) => candidate.stepId === stepId);
+    hasChangedVerdict ||= input.verdict !== row.verdict;
     await changeVerdict(transaction, manager, row, input);
   }
-  await saveResult(transaction, attempt);
-}
-
-function getConfirmationColumns(transaction, manager) {
-  return {reviewedAt: transaction.fn.now(), reviewedBy: manager.displayName};
+  const changes = attempt.reviewedAt && hasChangedVerdict ? getConfirmationColumns(transaction, manager) : {};
+  await saveResult(transaction, attempt, changes);
 }
 
 export function updateAttempt(knex, manager, id, {managerNote, verdicts}) {

@@ -10,14 +10,14 @@ export const IS_OVERDUE_SQL = 'coalesce(qualifications.is_active and qualificati
 
 /**
  * A scored attempt or an acknowledgement. An acknowledgement is a confirmed pass.
- * @typedef {{isConfirmed: boolean, isPass: boolean, revision: number, completedAt: Date}} Result
+ * @typedef {{isPass: boolean, revision: number, completedAt: Date, confirmedAt: Date|null}} Result
  */
 
 function getStoredStatus(latestResult, retrainingRevision) {
   if (!latestResult) {
     return 'not_started';
   }
-  if (!latestResult.isConfirmed) {
+  if (!latestResult.confirmedAt) {
     return 'to_review';
   }
   if (!latestResult.isPass) {
@@ -40,8 +40,9 @@ export function computeQualification({assessment, results, retrainingRevision, v
   const status = getStoredStatus(latestResult, retrainingRevision);
   const canExpire = status === 'qualified' && validityMonths !== null;
   // A due date is met once, so retraining later is not overdue. Nor is a trainee late who waits for a review.
+  // The time of the confirmation counts, so a result that awaited review when the date was set meets it too.
   const isDueDateMet = results.some(
-    ({isConfirmed, isPass, completedAt}) => isConfirmed && isPass && completedAt >= assessment.assignedAt,
+    ({isPass, confirmedAt}) => isPass && confirmedAt !== null && confirmedAt >= assessment.assignedAt,
   );
   return {
     status,

@@ -38,12 +38,11 @@ async function listResults(transaction, scope) {
     .join('attempts', 'assessmentId', 'assessments.id')
     .where({status: 'scored'})
     .select('attempts.id as attemptId', 'score', 'revision', 'attempts.createdAt as completedAt', 'attempts.sequence')
-    .select(transaction.raw("reviewed_at is not null as is_confirmed, outcome = 'passed' as is_pass"));
+    .select(transaction.raw("reviewed_at as confirmed_at, outcome = 'passed' as is_pass"));
   const acknowledgements = selectAssessments()
     .join('acknowledgements', 'assessmentId', 'assessments.id')
-    .select(
-      transaction.raw('null, null, revision, acknowledgements.created_at, acknowledgements.sequence, true, true'),
-    );
+    .select(transaction.raw('null, null, revision, acknowledgements.created_at, acknowledgements.sequence'))
+    .select(transaction.raw('acknowledgements.created_at, true'));
   return transaction.unionAll([attempts, acknowledgements], true).orderBy(['completedAt', 'sequence']);
 }
 
