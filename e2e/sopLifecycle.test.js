@@ -127,7 +127,11 @@ test('the next account on a phone finds no SOP or unsaved text of an expired ses
   const author = await createAuthor();
   const {email} = await createUser(stack.server, {password: PASSWORD});
   const page = await editStepTitle(author, 1, 'Unplug the kettle');
-  await author.user.api.post('/auth/logout');
+  // The session ends only when the save is sent, since any earlier request would close the editor.
+  await page.route('**/sops/*/steps', async (route) => {
+    await author.user.api.post('/auth/logout');
+    await route.fallback();
+  });
   await pressButton(page, 'Save');
 
   await page.getByLabel('E-mail', {exact: true}).fill(email);
