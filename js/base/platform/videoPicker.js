@@ -1,5 +1,5 @@
 /**
- * A copy of a video that the user chose. The app never has access to the original.
+ * A copy of a video that the user chose. The original is never moved.
  * @typedef {{fileName: string, extension: 'mov' | 'mp4', moveTo: (targetName: string) => Promise<void>}} PickedVideo
  */
 
@@ -12,20 +12,28 @@ const PICKER_OPTIONS = {
   shouldDownloadFromNetwork: true,
 };
 
-/** The system's picker, on expo-image-picker. It needs no permission, and copies each choice to the cache directory. */
+/** The system's picker, on expo-image-picker. It needs no permission, and copies each video to the cache directory. */
 export function createVideoPicker({launchImageLibraryAsync, fileSystem}) {
+  /** On Android, a choice of unknown `type` is not copied: its `uri` is the original's. */
+  async function moveCopy({uri, type}, targetName) {
+    if (type !== 'video') {
+      throw new Error(`picked asset has type "${type}"; expected "video"`);
+    }
+    await fileSystem.moveFromPath(uri, targetName);
+  }
+
   return {
-    /** @returns {Promise<PickedVideo[]>} Empty when the user cancels. Android can exceed a `maxCount` above 1. */
+    /** @returns {Promise<PickedVideo[]>} Empty when the user cancels. Android drops the choices beyond `maxCount`. */
     async pickVideos({maxCount}) {
       const {assets} = await launchImageLibraryAsync({
         ...PICKER_OPTIONS,
         allowsMultipleSelection: maxCount > 1,
         selectionLimit: Number.isFinite(maxCount) ? maxCount : 0,
       });
-      return (assets ?? []).map(({uri, fileName}) => ({
-        fileName: fileName ?? '',
-        extension: /\.mov$/i.test(uri) ? 'mov' : 'mp4',
-        moveTo: (targetName) => fileSystem.moveFromPath(uri, targetName),
+      return (assets ?? []).map((asset) => ({
+        fileName: asset.fileName ?? '',
+        extension: /\.mov$/i.test(asset.uri) ? 'mov' : 'mp4',
+        moveTo: (targetName) => moveCopy(asset, targetName),
       }));
     },
   };
