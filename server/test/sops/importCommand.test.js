@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {copyFile, mkdtemp, readFile, rm, writeFile} from 'node:fs/promises';
+import {copyFile, mkdtemp, readFile, rm, symlink, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {test} from 'node:test';
@@ -51,6 +51,19 @@ test('reports each refused file, and imports the others', async (context) => {
     '4/4 imported water-filter.mp4',
   ]);
   assert.equal((await listSops(user)).length, 1);
+});
+
+test('follows no symbolic link to a video, an outline or a directory', async (context) => {
+  const {directory, runImport} = await createFixture(context, ['flat-tire']);
+  await symlink(getSampleUrl('water-filter'), join(directory, 'water-filter.mp4'));
+  await symlink(new URL(import.meta.url), join(directory, 'flat-tire.txt'));
+  await symlink(new URL('.', getSampleUrl('flat-tire')), join(directory, 'samples'));
+  const {stdout} = await runImport().catch((error) => error);
+  assert.deepEqual(stdout.trim().split('\n'), [
+    '1/3 refused flat-tire.mp4: flat-tire.txt is a link or special file, not a regular file',
+    '2/3 refused samples: samples is a link or special file, not a regular file',
+    '3/3 refused water-filter.mp4: water-filter.mp4 is a link or special file, not a regular file',
+  ]);
 });
 
 test('imports no video twice, even under another name', async (context) => {

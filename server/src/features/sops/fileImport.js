@@ -1,7 +1,7 @@
 // Makes an SOP of a video file on the server's own disk, through the same steps as an upload from the app.
 import {createHash} from 'node:crypto';
 import {createReadStream} from 'node:fs';
-import {readFile, stat} from 'node:fs/promises';
+import {lstat, readFile} from 'node:fs/promises';
 import {parse} from 'node:path';
 import {pipeline} from 'node:stream/promises';
 import {ApiError} from '../../base/errors.js';
@@ -27,7 +27,17 @@ async function deriveId(workspaceId, path) {
   return hash.digest('hex').replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
 
+/** A symbolic link could publish a file from outside the directory, and reading a named pipe never ends. */
+async function statRegularFile(path) {
+  const stats = await lstat(path);
+  if (!stats.isFile()) {
+    throw new ApiError('invalid_request', `${parse(path).base} is a link or special file, not a regular file`);
+  }
+  return stats;
+}
+
 async function readOutline(path) {
+  await statRegularFile(path);
   const bytes = await readFile(path);
   try {
     return new TextDecoder('utf-8', {fatal: true}).decode(bytes);
@@ -44,7 +54,7 @@ async function readOutline(path) {
  */
 export async function importVideoFile(dependencies, member, {videoPath, outlinePath}) {
   const {knex} = dependencies;
-  const {size: sizeBytes} = await stat(videoPath);
+  const {size: sizeBytes} = await statRegularFile(videoPath);
   requireAllowedSize(sizeBytes);
   const id = await deriveId(member.workspaceId, videoPath);
   const sop = await knex('sops').where({id}).first('status', 'errorCode');
