@@ -28,9 +28,14 @@ async function createReplacement(user, sop, {video = NEW_VIDEO, markerSecs} = {}
   return (await user.api.post(`/sops/${sop.id}/replacements`).send(body).expect(201)).body;
 }
 
-async function replaceVideo(user, sop, {video = NEW_VIDEO, markerSecs} = {}) {
+async function sendReplacement(user, sop, {video = NEW_VIDEO, markerSecs} = {}) {
   const upload = await createReplacement(user, sop, {video, markerSecs});
   await sendChunk(user.api, upload, {offset: 0, body: video}).expect(200);
+  return upload;
+}
+
+async function replaceVideo(user, sop, options) {
+  const upload = await sendReplacement(user, sop, options);
   await server.drainJobs();
   return {upload: await fetchUpload(user, upload), sop: await fetchSop(user, sop)};
 }
@@ -89,6 +94,23 @@ test('a refused video leaves the SOP as it was', async () => {
   const replaced = await replaceVideo(user, sop, {video: createScriptedVideo({ingestionError: 'not_a_video'})});
   assert.deepEqual([replaced.upload.status, replaced.upload.errorCode], ['rejected', 'not_a_video']);
   assert.deepEqual({...replaced.sop, updatedAt: sop.updatedAt}, sop);
+});
+
+test('a refused video does not cancel the replacement that was waiting before it', async () => {
+  const {user, sop} = await createFixture();
+  await sendReplacement(user, sop);
+  await sendReplacement(user, sop, {video: createScriptedVideo({ingestionError: 'not_a_video'})});
+  await server.drainJobs();
+  assert.equal(await downloadText((await fetchSop(user, sop)).videoUrl), NEW_VIDEO.toString());
+});
+
+test('a refused video does not cancel the outline that was waiting before it', async () => {
+  const {user, sop} = await createFixture();
+  await user.api.post(`/sops/${sop.id}/outline`).send({outline: '1. Lift\n2. Swap'}).expect(202);
+  await sendReplacement(user, sop, {video: createScriptedVideo({ingestionError: 'not_a_video'})});
+  await server.drainJobs();
+  const titles = (await fetchSop(user, sop)).steps.map(({title}) => title);
+  assert.deepEqual(titles, ['Lift', 'Swap']);
 });
 
 test('when the alignment fails, the new video is kept and every step is flagged without a clip', async () => {

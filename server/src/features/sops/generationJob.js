@@ -67,7 +67,7 @@ async function settleFailedReplacement(transaction, sopId, errorCode) {
   }
   if (sop.videoId === null) {
     await rejectUpload(transaction, {kind: 'sop', parentId: sopId}, errorCode);
-    await cancelReplacement(transaction, latest);
+    await cancelReplacement(transaction, sop, latest.videoId);
   } else {
     const content = await getReplacedContent(transaction, latest);
     await saveContent(transaction, sop, {
