@@ -35,6 +35,14 @@ test('confirms every flagged step and publishes with one tap', async () => {
   expect(sop.steps.map((step) => step.needsReview)).toEqual([false, false, false]);
 });
 
+test('opens for a draft that has no flagged step', async () => {
+  const {pressButton} = await renderSop();
+
+  await pressButton('Check all steps');
+
+  expect(await screen.findAllByTestId('check-card')).toHaveLength(STEP_TITLES.length);
+});
+
 test('keeps the flag of an untouched step when another is edited and saved', async () => {
   const {sop, saveChanges} = await renderCheck();
 

@@ -51,6 +51,13 @@ function SopDetail({sop, onRefreshUrl, navigation}) {
     setSheetName(name);
   }
 
+  // A step without a flag can be wrong too, so every draft offers Check.
+  const checkAction = isInUse &&
+    sop.publishingState === 'draft' && {
+      label: getText('sops.check.open'),
+      icon: 'spellcheck',
+      onPress: () => openEditor({isCheck: true}),
+    };
   const assessmentAction = isInUse &&
     canManageTraining && {
       label: getText('sops.detail.createAssessment'),
@@ -106,6 +113,7 @@ function SopDetail({sop, onRefreshUrl, navigation}) {
               playback={playback}
               openEditor={isInUse ? openEditor : null}
             />
+            {checkAction && <Button variant="outline" {...checkAction} />}
             {assessmentAction && <Button variant="tonal" {...assessmentAction} />}
             <TrainingSection sop={sop} />
             <DocumentSection sop={sop} />
@@ -117,6 +125,7 @@ function SopDetail({sop, onRefreshUrl, navigation}) {
       <SopMenu
         sop={sop}
         actions={actions}
+        checkAction={checkAction}
         assessmentAction={assessmentAction}
         onPublish={() => openSheet('publish')}
         {...getSheetProps('menu')}

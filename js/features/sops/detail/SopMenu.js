@@ -5,8 +5,8 @@ import {useReplacementUpload} from '../../uploads/useUploads';
 import {useHasPermission} from '../../workspaces/useWorkspace';
 import {getPublicationMethod, hasUnwrittenSteps} from '../publishing/publication';
 
-/** `assessmentAction` is the `{label, icon, onPress}` of Create assessment, or false. */
-export function SopMenu({isVisible, onClose, sop, actions, assessmentAction, onPublish}) {
+/** `checkAction` and `assessmentAction` are each a `{label, icon, onPress}`, or false. */
+export function SopMenu({isVisible, onClose, sop, actions, checkAction, assessmentAction, onPublish}) {
   const navigation = useNavigation();
   const {getText} = useLocale();
   const hasSteps = sop.steps.length > 0;
@@ -16,6 +16,7 @@ export function SopMenu({isVisible, onClose, sop, actions, assessmentAction, onP
   const isPublishable = canChange && sop.publishingState === 'draft' && !hasUnwrittenSteps(sop);
   const publication = getPublicationMethod(sop.canPublish);
   const items = [
+    checkAction,
     isPublishable && {label: getText(publication.labelKey), icon: publication.icon, onPress: onPublish},
     assessmentAction,
     !sop.archivedAt && {

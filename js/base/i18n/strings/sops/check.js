@@ -1,6 +1,7 @@
 export default {
   en: {
     title: 'Check the steps',
+    open: 'Check all steps',
     hint: 'Read the steps, and tap any text to change it.',
     flaggedSteps: {one: 'Step {numbers} needs a close look.', other: 'Steps {numbers} need a close look.'},
     flaggedFirst: {one: 'To publish, first check step {numbers}.', other: 'To publish, first check steps {numbers}.'},
@@ -18,6 +19,7 @@ export default {
   },
   fr: {
     title: 'Relire les étapes',
+    open: 'Relire toutes les étapes',
     hint: 'Lisez les étapes et touchez un texte pour le modifier.',
     flaggedSteps: {one: 'L’étape {numbers} est à vérifier.', other: 'Les étapes {numbers} sont à vérifier.'},
     flaggedFirst: {
@@ -41,6 +43,7 @@ export default {
   },
   es: {
     title: 'Revisar los pasos',
+    open: 'Revisar todos los pasos',
     hint: 'Lee los pasos y toca un texto para cambiarlo.',
     flaggedSteps: {one: 'Revisa bien el paso {numbers}.', other: 'Revisa bien los pasos {numbers}.'},
     flaggedFirst: {
