@@ -78,6 +78,7 @@ for (const [sentences, title] of [
   [['Next, the chamber needs a scrub.'], 'Scrub the chamber'],
   [['Now open the red valve, no, the blue valve.'], 'Open the blue valve'],
   [['Now tighten the nut to thirty.', 'Sorry, I meant forty newton meters.'], 'Tighten the nut to 40 newton meters'],
+  [['Now lift the lid, I mean slide the lid off.'], 'Slide the lid off'],
   [['Now close the valve, okay?'], 'Close the valve'],
 ]) {
   test(`titles "${sentences.join(' ')}" as "${title}"`, () => {

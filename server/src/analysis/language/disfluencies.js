@@ -25,9 +25,13 @@ function countRepeatedTokens(fluentTokens, tokens, index) {
 }
 
 /** Returns the index in `fluentTokens` of the words that `repair` replaces, or -1: "to 50, sorry, 40" replaces "50". */
-function findRepairedIndex(fluentTokens, repair) {
+function findRepairedIndex(fluentTokens, [repair, next]) {
+  // The tagger takes many verbs for nouns, so a determiner decides: "lift the lid, I mean slide the lid".
+  const isVerb = repair?.form && next?.tag === 'DET';
+  const isSameClass = ({tag, form}, index) =>
+    isVerb ? form && fluentTokens[index - 1]?.tag !== 'DET' : tag === repair?.tag;
   const isRecent = (index) => index >= fluentTokens.length - MAX_REPAIR_WORD_COUNT;
-  let index = fluentTokens.findLastIndex(({tag}, tokenIndex) => tag === repair?.tag && isRecent(tokenIndex));
+  let index = fluentTokens.findLastIndex((token, tokenIndex) => isSameClass(token, tokenIndex) && isRecent(tokenIndex));
   while (repair?.tag === 'NUM' && fluentTokens[index - 1]?.tag === 'NUM') {
     index -= 1;
   }
@@ -61,7 +65,7 @@ export function removeDisfluencies(tokens) {
     const isRepair =
       editingCount > 0 &&
       (tokens[index + editingCount - 1].word !== 'that' || tokens[index + editingCount]?.tag === 'NUM');
-    const repairedIndex = isRepair ? findRepairedIndex(fluentTokens, tokens[index + editingCount]) : -1;
+    const repairedIndex = isRepair ? findRepairedIndex(fluentTokens, tokens.slice(index + editingCount)) : -1;
     if (fillerCount > 0) {
       index += fillerCount;
     } else if (repairedIndex >= 0) {
