@@ -88,12 +88,17 @@ export function listWordingExamples({template, verdict}, scripts) {
   });
 }
 
-/** Most steps are done in full, so the complete wordings count several times. */
+/**
+ * Most steps are done in full, so the complete wordings count several times, also joined into one sentence. One
+ * sentence of a complete wording is a further partial one, where the step has parts.
+ */
 export function listCoverageExamples({steps, source}) {
   const createExample = (sentences, profile, isPartial) =>
     createQuestion(assessCoverage(parseSentences(sentences), profile).features, isPartial, source);
   return steps.flatMap(({done, expert, partly, profile}) => [
     ...Array(5).fill(createExample(done, profile, false)),
+    ...Array(5).fill(createExample([done.join(' and ')], profile, false)),
+    ...(partly.length > 0 && done.length > 1 ? done.map((text) => createExample([text], profile, true)) : []),
     createExample(expert, profile, false),
     ...(partly.length > 0 ? [createExample(partly, profile, true)] : []),
   ]);

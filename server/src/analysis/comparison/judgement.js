@@ -3,9 +3,8 @@ import {joinTokens} from '../language/tokens.js';
 import {computeSigmoid, getMean} from '../statistics.js';
 
 // Scores and margins are natural logarithms of odds.
-const MIN_SAID_SCORE = -1.5;
-// A remark is quoted as a refusal only if it is likelier about the step than not.
-const MIN_REFUSAL_SCORE = 0;
+// A remark counts as a claim or a refusal only if it is likelier about the step than about none.
+const MIN_SAID_SCORE = 0;
 const MIN_SEEN_MARGIN = 2.5;
 const MIN_PARTIAL_PROBABILITY = 0.55;
 // A verdict from the narration needs review below this estimated probability of being right.
@@ -13,7 +12,7 @@ const MIN_CERTAINTY = 0.84;
 // People do more than they say. A step that is clearly seen is less likely to be partial than its words suggest.
 const CLEAR_MATCH_PARTIAL_FACTOR = 0.3;
 // A statement in the right place between other steps needs fewer matching words.
-const SCORE_BONUS = 1.5;
+const SCORE_BONUS = 1;
 const MIN_WORD_CONFIDENCE = 0.5;
 const MAX_QUOTE_LENGTH = 200;
 
@@ -133,7 +132,7 @@ function judgeUnspoken({location, visualMatch, isInReference}, sources) {
 function judgeEvidence(evidence, sources) {
   const {refusal, refusedPart, claims, score} = evidence.speechMatch;
   if (refusal && !refusedPart) {
-    return score >= MIN_REFUSAL_SCORE ? judgeRefusal(evidence) : judgeUnspoken(evidence, sources);
+    return score >= MIN_SAID_SCORE ? judgeRefusal(evidence) : judgeUnspoken(evidence, sources);
   }
   if (refusal) {
     return judgeClaim({...evidence, speechMatch: {...evidence.speechMatch, claims: [refusal]}}, sources);

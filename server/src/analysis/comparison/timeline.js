@@ -4,15 +4,12 @@ import {hasTimes} from './picture/scoredFrames.js';
 
 // Costs of skipping and of starting a step, in natural logarithms of odds.
 const SKIP_COST = 3.4;
-const MID_SENTENCE_COST = 3;
+const MID_SENTENCE_COST = 4.5;
 // The more a trainee talks, the likelier it is that some sentence fits a step by chance.
 const SENTENCE_COUNT_COST_WEIGHT = 1.5;
 // Every interval has frames, so a segment that starts at a frame is weaker evidence than one that starts at a sentence.
 const FRAME_COST = 2.5;
 
-// How long someone talks about a step says less than how long the picture shows it.
-const PICTURE_DURATION_WEIGHT = 1.5;
-const SPEECH_DURATION_WEIGHT = 0.7;
 // An attempt may be shorter because the trainee is quick or because steps are missing. This splits the difference.
 const PACE_EXPONENT = 0.5;
 
@@ -71,14 +68,7 @@ export function locateSteps({expectedSecs, recording, statements, scoredFrames, 
     stepCount: expectedSecs.length,
     durationSec: recording.durationSec,
   });
-  const durationWeight = scoredFrames.length > 0 ? PICTURE_DURATION_WEIGHT : SPEECH_DURATION_WEIGHT;
-  const table = createSegmentTable({
-    observations,
-    expectedSecs,
-    markerSecs: recording.markerSecs,
-    skipCost,
-    durationWeight,
-  });
+  const table = createSegmentTable({observations, expectedSecs, markerSecs: recording.markerSecs, skipCost});
   return alignSteps(table).map(({segment, margin}) => {
     const members = segment ? observations.slice(segment.start, segment.end) : [];
     return {

@@ -16,17 +16,17 @@ const MARKER_PATTERNS = Object.entries({
   omission:
     /\b(forg[eo]t|skip|omit|miss(ed|ing)|neglect|overlook|ignor|refus|avoid|bother|pass(ing)? on|a miss|putting off|le(ft|av\w+) out|g[ai]v\w+ up)/g,
   failure:
-    /\b(fail(ed|s)? to|unable|impossible|tried|attempted|stuck|seized|broken|too \w+ (to|for)|(ra|ru)n out|are out)\b/g,
+    /\b(fail(ed|s)? to|unable|impossible|tried|attempted|stuck|seized|broken|too \w+ (to|for)|(ra|ru)n out|are (all )?out)\b/g,
   needlessness:
     /\b(unnecessary|pointless|overkill|waste|enough|(have to|will) do$|(looks?|seems?|is|are) (fine|okay)|to me$)\b/g,
   hypothesis:
     /\b(would(?! better)|should|could|might|ought|supposed|meant|thought about|wanted|wish|pretend\w*|imagine|(was|were) (\w+ )?(going|about))\b/g,
   habit: /\b(normally|usually|ideally|used to|says? to|tells? \w+ to)\b/g,
   postponement:
-    /\b(later|tomorrow|afterwards|yet|(next|another|other) (time|day|week)|(can|to) wait|(come|get) back|plan|remind me|after (lunch|the break))\b/g,
+    /\b(later|tomorrow|afterwards|yet|(next|another|other) (time|day|week)|(can|to) wait|(come|get) back|plan|remind me|after (lunch|the break)|in the morning)\b/g,
   past: /\b(yesterday|earlier|already|last (time|night|week|month)|this morning)\b/g,
   delegation:
-    /\b(some(one|body)|(let|ask) (the|my) \w+|(?!(i|we|you|it|that|this|they|which)\b)\w+ (will|can|gets to|is going to))\b/g,
+    /\b(some(one|body)|colleagues?|co-?workers?|(let|ask)(ting|ing)? (the|my) \w+|(?!(i|we|you|it|that|this|they|which)\b)\w+ (will|can|gets to|is going to))\b/g,
   inaction: /\b(leav(e|ing)|left(?= (the|it|my|that|them))|stay\w*|still|alone|reus\w+|keep(ing)?)\b/g,
   approximation: /\b(almost|nearly)(?= \w+(ed|ot)\b)/g,
   uncertainty: /\b(probably|maybe|assum\w+|guess\w*|suppose|trust|think|hope\w*)\b/g,

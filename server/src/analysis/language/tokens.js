@@ -20,6 +20,8 @@ const TRAILING_PUNCTUATION = /[.,;:!?…。！？，—–-]+["”»)]?$/u;
 const SENTENCE_PAUSE_SEC = 0.55;
 const PUNCTUATED_SENTENCE_PAUSE_SEC = 2;
 const UNFINISHED_PHRASE = /^(the|a|your|my|of|to|and|not|never)$/;
+// The word after a pause that shows such a phrase to be complete: "I forgot to. I lift it".
+const NEW_SENTENCE = /^((to|not) (i|we)|to \w{4,}ing)$/;
 const MAX_HESITATION_SEC = 4;
 
 /** Returns the recognizer's words, or else spreads the words of the text evenly over the segment. */
@@ -53,6 +55,7 @@ function startsSentence(token, previous, {isSegmentStart, isPunctuated}) {
   const pauseSec = token.startSec - previous.endSec;
   if (
     UNFINISHED_PHRASE.test(previous.word) &&
+    !NEW_SENTENCE.test(`${previous.word} ${token.word}`) &&
     !hasFullStop(previous) &&
     pauseSec > 0 &&
     pauseSec < MAX_HESITATION_SEC

@@ -1,6 +1,7 @@
 import {getSegmentIndex} from './segmentation.js';
 
 // Scores and costs are natural logarithms of odds.
+const DURATION_WEIGHT = 1.5;
 const MAX_DURATION_COST = 4;
 const MARKER_TOLERANCE_SEC = 3;
 const UNMARKED_START_COST = 1;
@@ -9,11 +10,11 @@ const UNMARKED_START_COST = 1;
 const MAX_LENGTH_FACTOR = 4;
 const MIN_MAX_LENGTH = 40;
 
-function computeDurationCost(durationSec, expectedSec, durationWeight) {
+function computeDurationCost(durationSec, expectedSec) {
   if (expectedSec === null) {
     return 0;
   }
-  return Math.min(MAX_DURATION_COST, durationWeight * Math.log(durationSec / expectedSec) ** 2);
+  return Math.min(MAX_DURATION_COST, DURATION_WEIGHT * Math.log(durationSec / expectedSec) ** 2);
 }
 
 /** A marker adds no score. It only adds a cost to a start at another time, so it is never evidence of a step. */
@@ -32,10 +33,9 @@ function computeMarkerCost(startSec, markerSecs) {
  * @param {(?number)[]} input.expectedSecs Per step, its expected duration, or null to accept any.
  * @param {number[]} input.markerSecs
  * @param {number} input.skipCost
- * @param {number} input.durationWeight How much an unexpected duration costs.
  * @returns {import('./segmentation.js').SegmentTable}
  */
-export function createSegmentTable({observations, expectedSecs, markerSecs, skipCost, durationWeight}) {
+export function createSegmentTable({observations, expectedSecs, markerSecs, skipCost}) {
   const observationCount = observations.length;
   const meanLength = Math.ceil(observationCount / expectedSecs.length);
   const maxLength = Math.min(observationCount, Math.max(MIN_MAX_LENGTH, MAX_LENGTH_FACTOR * meanLength));
@@ -48,7 +48,7 @@ export function createSegmentTable({observations, expectedSecs, markerSecs, skip
         const {endSec, stepScores: observationScores} = observations[end - 1];
         total += observationScores[stepIndex];
         stepScores[getSegmentIndex(maxLength, start, end)] =
-          total - computeDurationCost(endSec - startSec, expectedSec, durationWeight);
+          total - computeDurationCost(endSec - startSec, expectedSec);
       }
     });
     return stepScores;

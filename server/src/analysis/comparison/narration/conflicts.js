@@ -2,6 +2,7 @@
 import {compareQuantities, isUnitWord, listQuantities} from '../../language/quantities.js';
 import {areOpposites, shareOpposite} from '../../language/relations.js';
 import {joinTokens, joinWords} from '../../language/tokens.js';
+import {getMean} from '../../statistics.js';
 import {extractTerms, getTokenStem, hasEquivalent, isParticle, listTermTokens} from './terms.js';
 
 /**
@@ -15,7 +16,9 @@ import {extractTerms, getTokenStem, hasEquivalent, isParticle, listTermTokens} f
 // A number without a unit or a noun is a value only after these words. Elsewhere it may be a name or a pronoun.
 const SETTING_PATTERN = /\b(to|at|for|on|reads?|shows?|says|is) (about )?$/i;
 const EXTENT_PATTERN =
-  /\b(half ?way|part ?way|partly|partially|(only|just) (one|some|half|part|a few)|(one|some|half) of the|half the)\b/;
+  /\b(half ?way|part ?way|partly|partially|(only|just) (one|some|half|part|a few)|(one|two|some|half) of the|half the|i (hardly|barely)|instead$)\b/;
+// Another word means something only among the step's own words. In a free paraphrase, most words differ.
+const MIN_VERBATIM_SHARE = 0.5;
 const LIGHT_VERB = /^(be|put|take|go|come|get|bring|turn|switch|flip|move|pull|push|slide|power|leave|keep)$/;
 
 const listTokens = (scopes) => scopes.flatMap(({tokens}) => tokens);
@@ -169,9 +172,37 @@ function findOtherAction(scopes, {title, terms, titleTerms, verbs}) {
   return namesObject && !hasDirection && createConflict('wording', said, {tokens: listTokens(title)});
 }
 
+/** Returns each word after the first two of a scope, with those two as its `prefix`. Determiners do not count. */
+function listContinuations(scope) {
+  const tokens = scope.tokens.filter(({tag}) => tag !== 'DET');
+  const stems = tokens.map(getTokenStem);
+  const continuations = stems.slice(2).map((term, index) => ({
+    prefix: stems.slice(index, index + 2),
+    term,
+    terms: extractTerms(tokens.slice(index + 2)),
+    tokens: scope.tokens.slice(scope.tokens.indexOf(tokens[index + 1])),
+  }));
+  return continuations.filter(({prefix}) => prefix.some((stem) => scope.terms.includes(stem)));
+}
+
+/** Finds "strap it below the knee" for "strap it above the knee": the step's own words that continue differently. */
+function findSubstitution(scopes, {instructions}) {
+  const [saidParts, stepParts] = [scopes, instructions].map((items) => items.flatMap(listContinuations));
+  const hasSamePrefix = (first, second) => first.prefix.join() === second.prefix.join();
+  const isAbsentFrom = (parts) => (part) =>
+    !parts.some((other) => hasSamePrefix(part, other) && hasEquivalent(part.term, [other.term]));
+  const pairs = listPairs(saidParts.filter(isAbsentFrom(stepParts)), stepParts.filter(isAbsentFrom(saidParts))).filter(
+    ([said, expected]) => hasSamePrefix(said, expected) && !shareOpposite(said.term, expected.term),
+  );
+  const hasOtherTerm = ({terms}, otherScopes) => terms.some((term) => !hasEquivalent(term, listTerms(otherScopes)));
+  const opposites = pairs.find(([said, expected]) => areOpposites(said.term, expected.term));
+  const pair = pairs.find(([said, expected]) => hasOtherTerm(said, instructions) && hasOtherTerm(expected, scopes));
+  return opposites ? createConflict('object', ...opposites) : pair && createConflict('wording', ...pair);
+}
+
 function findViolation(scopes, {prohibitions}) {
-  const isViolated = (said, {clauses: [{action, tokens}]}) => {
-    const terms = extractTerms(tokens.slice(tokens.indexOf(action.token)));
+  const isViolated = (said, {clauses: [clause], tokens}) => {
+    const terms = extractTerms(tokens.slice(Math.max(0, tokens.indexOf(clause?.action.token))));
     return terms.length > 1 && terms.every((term) => said.terms.includes(term));
   };
   const pair = listPairs(scopes, prohibitions).find(([said, prohibition]) => isViolated(said, prohibition));
@@ -191,6 +222,7 @@ const FINDERS = [
   findViolation,
   findLimitedExtent,
   findComplementConflict,
+  findSubstitution,
   findOtherAction,
 ];
 
@@ -201,5 +233,7 @@ const FINDERS = [
  */
 export function findConflict(scopes, profile) {
   const conflicts = FINDERS.map((find) => find(scopes, profile)).filter(Boolean);
-  return conflicts.find(({kind}) => kind !== 'wording') ?? conflicts[0] ?? null;
+  const saidTerms = listTerms(scopes.filter(({link}) => link === 'main'));
+  const isParaphrase = getMean(saidTerms.map((term) => profile.terms.includes(term))) < MIN_VERBATIM_SHARE;
+  return conflicts.find(({kind}) => kind !== 'wording') ?? conflicts.find(() => !isParaphrase) ?? null;
 }

@@ -7,14 +7,18 @@ import {findBest} from '../selection.js';
 import {extractTerms, getTermWeight, matchTerm, measureOverlap, sumMatchedWeight} from './terms.js';
 
 const MAX_MISSING_COVERAGE = 0.4;
+// "And" after these words lists no second thing: "nice and tight", "go ahead and".
+const PAIRED_WORD = /^(nice|good|ahead|go|try)$/;
 
+const countVerbs = (statements) =>
+  statements.flatMap(({tokens}) => tokens).filter(({tag, form}) => tag === 'VERB' || form === 'gerund').length;
 const sumTermWeights = (terms) => getSum(terms.map(getTermWeight));
 
 /** Returns each thing that `tokens` list: "the pin and the clip" has two. */
 function splitItems({tokens}) {
   const groups = [[]];
-  for (const token of tokens) {
-    const isConjunction = /^(and|then|plus)$/.test(token.word);
+  for (const [index, token] of tokens.entries()) {
+    const isConjunction = /^(and|then|plus)$/.test(token.word) && !PAIRED_WORD.test(tokens[index - 1]?.word);
     groups.at(-1).push(...(isConjunction ? [] : [token]));
     groups.push(...(isConjunction || token.punctuation ? [[]] : []));
   }
@@ -65,6 +69,8 @@ export function assessCoverage(claims, {title, titleTerms, actions}) {
     ...describeParts('item', measureParts(actions.flatMap(splitItems), spokenTerms), spokenItemCount),
     bias: 1,
     severalNamed: spokenItemCount > 1,
+    fewerVerbs: countVerbs(claims) < actions.length,
+    severalVerbs: countVerbs(claims) > 1,
     matchedShare: measureOverlap(spokenTerms, stepTerms),
     titleCoverage: measureOverlap(titleTerms, spokenTerms),
     sizeRatio: Math.log((1 + sumTermWeights(stepTerms)) / (1 + sumTermWeights(spokenTerms))),

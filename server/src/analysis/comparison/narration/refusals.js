@@ -49,7 +49,9 @@ function measureMatch({terms}, profile) {
 }
 
 function reportsStep(scope, profile) {
-  const isParaphrase = findReportVerb(scope) !== undefined && measureMatch(scope, profile) >= MIN_REPORT_MATCH;
+  const isInProgress =
+    findReportVerb(scope) !== undefined || /\b(go|com)(es?|ing)? (?!to)/.test(joinWords(scope.tokens));
+  const isParaphrase = isInProgress && measureMatch(scope, profile) >= MIN_REPORT_MATCH;
   return scope.markers.length === 0 && (isParaphrase || listStepVerbs(scope, profile).length > 0);
 }
 
@@ -138,6 +140,7 @@ function listFeatures(focus, context, profile) {
       ({markers, clauses}) =>
         markers.length === 0 && /^(do|does|doing)$/.test(clauses[0]?.action.token.word) && clauses[0].object.length > 0,
     ),
+    retracted: laterScopes.some(({tokens, terms}) => terms.length === 0 && tokens.at(-1).word === 'not'),
     oppositeState: kinds.includes('inaction') && focus.terms.some(isOpposite),
     markerOfStep: kinds.some((kind) =>
       profile.instructions.some(({markers}) => markers.some((marker) => marker.kind === kind)),

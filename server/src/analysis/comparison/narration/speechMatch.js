@@ -7,7 +7,7 @@ import {assessRefusal, isHarmless, listStepVerbs} from './refusals.js';
 import {measureOverlap} from './terms.js';
 
 const MIN_SUPPORT_SCORE = 0;
-const MIN_PART_SCORE = -1;
+const MIN_PART_SCORE = -3;
 const MIN_OUTLIER_SCORE = 3;
 const MIN_OUTLIER_LEAD = 2;
 const MIN_CORRECTION_OVERLAP = 0.5;

@@ -22,7 +22,8 @@ const ADVICE_TERM = /^(care|bewar|watch|mind|caution|warn|keep)$/;
 
 const listScopes = (statements) => statements.flatMap(({scopes}) => scopes);
 const listDistinct = (scopes, key) => [...new Set(scopes.flatMap((scope) => scope[key]))];
-const isProhibition = ({clauses, link}) => link !== 'result' && clauses[0]?.polarity === 'negative';
+const isProhibition = ({clauses, link, tokens}) =>
+  link !== 'result' && (clauses[0]?.polarity === 'negative' || /^(not|never)$/.test(tokens[0].word));
 
 function isAction({scopes: [scope]}) {
   const isAdvice = scope.markers.length > 0 || scope.terms.some((term) => ADVICE_TERM.test(term));

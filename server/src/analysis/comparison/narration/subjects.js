@@ -18,7 +18,6 @@ import {
 // Limits on what one statement can prove: its words may point to the wrong step, or be no work at all.
 const MISLEADING_SHARE = 0.05;
 const MIN_OTHER_PROBABILITY = 0.05;
-const SCORE_OFFSET = -0.5;
 
 // Talk about the whole job is likeliest among this many first and last statements.
 const OPENING_COUNT = 4;
@@ -101,9 +100,12 @@ export function listSubjectFeatures(statements, {profiles, background}) {
   return statements.map((statement, index) => {
     const stepFeatures = listMatchFeatures(statement, allProfiles, matchesByTerm);
     const backgroundFeatures = stepFeatures.pop();
+    const leadingTokens = statement.tokens.filter(({tag}) => !/CONJ|INTJ|ADV/.test(tag)).slice(0, 2);
     const jobFeatures = {
       ...backgroundFeatures,
+      ...createIndicators([`job ${joinWords(leadingTokens)}`]),
       job: 1,
+      jobFirstOrLast: statement.context === statements[0].context || statement.context === statements.at(-1).context,
       jobWording: OVERVIEW_PATTERN.test(joinWords(statement.tokens)),
       jobAtEdge: index < OPENING_COUNT || index >= statements.length - CLOSING_COUNT,
       jobMarker: statement.scopes.some(({markers}) => markers.length > 0),
@@ -124,7 +126,6 @@ export function scoreStatements(statements, procedure, model) {
     const workProbability = getSum(probabilities);
     const stepScores = probabilities.map(
       (probability) =>
-        SCORE_OFFSET +
         Math.log(stepCount * probability + MISLEADING_SHARE * workProbability + Number.EPSILON) -
         Math.log(1 - workProbability + MIN_OTHER_PROBABILITY),
     );
