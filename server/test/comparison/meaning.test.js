@@ -43,6 +43,22 @@ for (const [stepIndex, report, expected] of [
   });
 }
 
+test('names the opposite of a position', async () => {
+  const steps = STEPS.with(3, {...STEPS[3], title: 'Insert the new element above the spring'});
+
+  const verdicts = await compareReports(REPORTS.with(3, 'I insert the new element below the spring.'), {steps});
+
+  assert.match(verdicts[3].comment, /Said “element below the spring”; the step says “element above the spring”/);
+});
+
+test("requests review of the step's own words that end differently", async () => {
+  assert.equal((await compareReport(2, 'I rinse the bowl with brake fluid.')).needsReview, true);
+});
+
+test('marks a step as missed that the next sentence takes back', async () => {
+  assert.equal((await compareReport(1, "I close the inlet valve. Oh no, I didn't.")).verdict, 'missed');
+});
+
 test('marks a step that the trainee failed to do as missed', async () => {
   assert.equal((await compareReport(3, 'I failed to insert the new element.')).verdict, 'missed');
 });

@@ -4,7 +4,7 @@ import {hasTimes} from './picture/scoredFrames.js';
 
 // Costs of skipping and of starting a step, in natural logarithms of odds.
 const SKIP_COST = 3.4;
-const MID_SENTENCE_COST = 4.5;
+const MID_SENTENCE_COST = 3;
 // The more a trainee talks, the likelier it is that some sentence fits a step by chance.
 const SENTENCE_COUNT_COST_WEIGHT = 1.5;
 // Every interval has frames, so a segment that starts at a frame is weaker evidence than one that starts at a sentence.

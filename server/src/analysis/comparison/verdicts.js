@@ -3,13 +3,14 @@ import {findAmbiguousIndexes, findLongestIncreasingSubsequence} from './order.js
 
 const hasTime = (finding) => finding.completeness !== 'missed' && typeof finding.traineeSec === 'number';
 
-// When two orders explain the times equally well, a step that is already partial or flagged is the misordered one.
-const getOrderPriority = (finding) => (finding.completeness === 'done' ? 2 : 0) + (finding.needsReview ? 0 : 1);
+// When two orders explain the times equally well, a partial step is the misordered one, or else the step that came
+// late: people forget a step and make up for it more often than they anticipate one.
+const getOrderPriority = (findings, index) => (findings[index].completeness === 'done' ? findings.length : 0) + index;
 
 function analyzeOrder(findings) {
   const timedIndexes = [...findings.keys()].filter((index) => hasTime(findings[index]));
   const times = timedIndexes.map((index) => findings[index].traineeSec);
-  const priorities = timedIndexes.map((index) => getOrderPriority(findings[index]));
+  const priorities = timedIndexes.map((index) => getOrderPriority(findings, index));
   const toStepIndexes = (positions) => positions.map((position) => timedIndexes[position]);
   return {
     orderedIndexes: toStepIndexes(findLongestIncreasingSubsequence(times, priorities)),

@@ -2,7 +2,6 @@
 import {compareQuantities, isUnitWord, listQuantities} from '../../language/quantities.js';
 import {areOpposites, shareOpposite} from '../../language/relations.js';
 import {joinTokens, joinWords} from '../../language/tokens.js';
-import {getMean} from '../../statistics.js';
 import {extractTerms, getTokenStem, hasEquivalent, isParticle, listTermTokens} from './terms.js';
 
 /**
@@ -17,8 +16,9 @@ import {extractTerms, getTokenStem, hasEquivalent, isParticle, listTermTokens} f
 const SETTING_PATTERN = /\b(to|at|for|on|reads?|shows?|says|is) (about )?$/i;
 const EXTENT_PATTERN =
   /\b(half ?way|part ?way|partly|partially|(only|just) (one|some|half|part|a few)|(one|two|some|half) of the|half the|i (hardly|barely)|instead$)\b/;
-// Another word means something only among the step's own words. In a free paraphrase, most words differ.
-const MIN_VERBATIM_SHARE = 0.5;
+// Another word means something only among the step's own words. In a free paraphrase, many words differ.
+const MAX_NEW_TERM_COUNT = 1;
+const MAX_SUBSTITUTE_TERM_COUNT = 2;
 const LIGHT_VERB = /^(be|put|take|go|come|get|bring|turn|switch|flip|move|pull|push|slide|power|leave|keep)$/;
 
 const listTokens = (scopes) => scopes.flatMap(({tokens}) => tokens);
@@ -194,9 +194,10 @@ function findSubstitution(scopes, {instructions}) {
   const pairs = listPairs(saidParts.filter(isAbsentFrom(stepParts)), stepParts.filter(isAbsentFrom(saidParts))).filter(
     ([said, expected]) => hasSamePrefix(said, expected) && !shareOpposite(said.term, expected.term),
   );
-  const hasOtherTerm = ({terms}, otherScopes) => terms.some((term) => !hasEquivalent(term, listTerms(otherScopes)));
+  const isSubstitute = ({terms}, otherScopes) =>
+    terms.length <= MAX_SUBSTITUTE_TERM_COUNT && terms.some((term) => !hasEquivalent(term, listTerms(otherScopes)));
   const opposites = pairs.find(([said, expected]) => areOpposites(said.term, expected.term));
-  const pair = pairs.find(([said, expected]) => hasOtherTerm(said, instructions) && hasOtherTerm(expected, scopes));
+  const pair = pairs.find(([said, expected]) => isSubstitute(said, instructions) && isSubstitute(expected, scopes));
   return opposites ? createConflict('object', ...opposites) : pair && createConflict('wording', ...pair);
 }
 
@@ -234,6 +235,6 @@ const FINDERS = [
 export function findConflict(scopes, profile) {
   const conflicts = FINDERS.map((find) => find(scopes, profile)).filter(Boolean);
   const saidTerms = listTerms(scopes.filter(({link}) => link === 'main'));
-  const isParaphrase = getMean(saidTerms.map((term) => profile.terms.includes(term))) < MIN_VERBATIM_SHARE;
+  const isParaphrase = saidTerms.filter((term) => !hasEquivalent(term, profile.terms)).length > MAX_NEW_TERM_COUNT;
   return conflicts.find(({kind}) => kind !== 'wording') ?? conflicts.find(() => !isParaphrase) ?? null;
 }
