@@ -79,6 +79,7 @@ for (const [sentences, title] of [
   [['Now open the red valve, no, the blue valve.'], 'Open the blue valve'],
   [['Now tighten the nut to thirty.', 'Sorry, I meant forty newton meters.'], 'Tighten the nut to 40 newton meters'],
   [['Now lift the lid, I mean slide the lid off.'], 'Slide the lid off'],
+  [['The first step in removing the pump from the housing is to undo the clamp.'], 'Undo the clamp'],
   [['Now close the valve, okay?'], 'Close the valve'],
 ]) {
   test(`titles "${sentences.join(' ')}" as "${title}"`, () => {

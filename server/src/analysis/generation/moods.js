@@ -8,6 +8,8 @@ import {CAUSATIVE_VERBS, findVerbalNoun, hasLightVerb} from './verbClasses.js';
 const SCORES = {direct: 1, indirect: 0.9, state: 0.6, precondition: 0.5, elaboration: 0.45, remote: 0.3, none: 0};
 const DIRECTIVE = /\b(is|be) ((important|necessary|essential|best|better|easiest) )?to\b/;
 const ANNOUNCEMENT = /\b(step|stage|thing|job|task|do|time)\b/;
+// "The first step in removing the pump is …" names the goal before the step.
+const GOAL = /\b(step|stage|thing|job|task) in$/;
 const ADVICE = /\b(suggest|recommend|important|sure)( that)?$/;
 const HABIT = /\b(every (\w+ )?|times an? )(hours?|day|morning|night|shift|week|month|year)\b/;
 const REMOTE = /\b(could|may|might|yesterday|tomorrow|ago|later|(says?|said) to|(last|next) (time|week|month|year))\b/;
@@ -63,7 +65,8 @@ function scoreMainClause(clause) {
   }
   const isCompleted = action.token.form === 'past' && mood !== 'passive' && /\b(have|has|had|am|are)\b/.test(leadText);
   const isHabit = mood === 'personal' && HABIT.test(joinWords(tokens));
-  if (isCompleted || isHabit || REMOTE.test(leadText)) {
+  const isGoal = action.token.form === 'gerund' && GOAL.test(leadText);
+  if (isCompleted || isHabit || isGoal || REMOTE.test(leadText)) {
     return SCORES.remote;
   }
   // Without a time, a place or an obligation, a passive more often describes a state: "the valve is closed".
