@@ -20,6 +20,9 @@ async function openLinkPage(video) {
   const user = await createUser(stack.server);
   const sop = await createProcessingSop(user, {video});
   await expect.poll(async () => (await fetchSop(user, sop)).status).toBe('ready');
+  // An SOP is ready before its video is converted; the upload is `stored` only afterwards.
+  const findUpload = () => stack.server.knex('uploads').where({workspaceId: user.id}).first();
+  await expect.poll(async () => (await findUpload()).status).toBe('stored');
   return stack.openPage((await user.api.post(`/sops/${sop.id}/share`)).body.url);
 }
 
