@@ -18,7 +18,15 @@ import {waitUntil} from '../support/waitUntil.js';
 import {createProcessingAttempt} from './support.js';
 
 const VIDEO = createVideoBytes(100_000);
-const TABLES_WITHOUT_SOP_DATA = ['users', 'sessions', 'workspaces', 'members', 'rate_limits', 'worker_heartbeats'];
+const TABLES_WITHOUT_SOP_DATA = [
+  'users',
+  'sessions',
+  'workspaces',
+  'members',
+  'trainees',
+  'rate_limits',
+  'worker_heartbeats',
+];
 
 const DELETIONS = {
   'the SOP': (user, sop) => user.api.delete(`/sops/${sop.id}`).expect(204),

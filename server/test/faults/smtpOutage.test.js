@@ -7,9 +7,9 @@ import {startSmtpInbox} from '../../dev/smtpInbox.js';
 import {RATE_LIMITS} from '../../src/base/http/rateLimiter.js';
 import {assertError} from '../support/assertions.js';
 import {createDeployment} from '../support/deployment.js';
-import {createAssessedSop, createEmail, createScoredAttempt, createUser} from '../support/factories.js';
+import {createAssessedSop, createEmail, createUser} from '../support/factories.js';
 import {signInByCode} from '../support/signIn.js';
-import {retryJobsUntil} from './support.js';
+import {createProcessingAttempt, retryJobsUntil} from './support.js';
 
 /** Holds one port for the whole file, so that no other program can take it while the SMTP server is stopped. */
 async function startSwitchableSmtpServer() {
@@ -72,7 +72,7 @@ describe('a stopped SMTP server', () => {
     const {manager, assessment} = await createAssessedSop(deployment);
     const listMails = () => smtpServer.mails.filter((mail) => mail.to === manager.email);
     smtpServer.isStopped = true;
-    await createScoredAttempt(deployment, assessment);
+    await createProcessingAttempt(deployment, assessment);
     await serverProcess.waitForOutput('sendResultMail');
 
     smtpServer.isStopped = false;

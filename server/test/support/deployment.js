@@ -69,7 +69,7 @@ export async function createDeployment({databaseUrl, environment} = {}) {
     startWorker: (options) => startProcess({componentNames: ['worker'], hasStandInAnalysis: true, ...options}),
     getApi,
     request: (token) => getApi().request(token),
-    drainJobs: () => waitForJobs(knex),
+    drainJobs: (options) => waitForJobs(knex, options),
     listFiles: () => listFiles(mediaDirectory),
 
     async close() {

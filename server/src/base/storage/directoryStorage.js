@@ -81,7 +81,8 @@ export function createDirectoryStorage(rootDirectory) {
     getSize,
     list,
     delete: async (key) => rm(getPath(key), {force: true}),
-    deletePrefix: async (prefix) => rm(getPath(prefix), {recursive: true, force: true}),
+    // A job that is still writing under `prefix` causes ENOTEMPTY, which `rm` retries.
+    deletePrefix: async (prefix) => rm(getPath(prefix), {recursive: true, force: true, maxRetries: 5}),
     deleteIncompleteWrites: (cutoffDate) => deleteStaleEntries(temporaryDirectory, cutoffDate),
   };
 }
