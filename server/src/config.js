@@ -31,7 +31,7 @@ const SETTINGS = {
   SIGNING_SECRET: secret(),
   SMTP_URL: urlWithScheme('smtp', 'smtps')(),
   MAIL_FROM: nonEmptyText(),
-  // Addresses or subnets of the reverse proxies whose X-Forwarded-For is believed, in Express's notation.
+  // Addresses or subnets of the reverse proxies whose X-Forwarded-For is trusted, in Express's notation.
   TRUSTED_PROXIES: str({default: 'loopback'}),
   WORKER_CONCURRENCY: integerBetween(1, 64)({default: 2}),
   LOG_LEVEL: str({choices: ['debug', 'info', 'warn', 'error', 'silent'], default: 'info'}),

@@ -107,7 +107,7 @@ function judgeClaim(evidence, sources) {
 }
 
 function judgeUnspoken({location, visualMatch, isInReference}, sources) {
-  // A trainee who narrates the other steps and is silent on this one is believed only on a good match of the picture.
+  // A trainee who narrates the other steps and is silent on this one is credited only on a good match of the picture.
   if (visualMatch !== null && (visualMatch.isSeen || !sources.usesNarration)) {
     return {
       completeness: 'done',

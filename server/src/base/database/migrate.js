@@ -5,7 +5,7 @@ import {createDatabase} from './connection.js';
 
 export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../../migrations', import.meta.url));
 
-/** Brings the queue's schema and ours up to date. Processes that start together take turns. */
+/** Brings the queue's schema and ours up to date. A lock serializes processes that start together. */
 export async function migrateDatabase({config, logger}) {
   // A migration, and so the wait for another process's, can take longer than any request may.
   const knex = createDatabase(config.databaseUrl, {timeoutMs: 0, logger});

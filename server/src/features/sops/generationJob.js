@@ -19,8 +19,14 @@ async function alignSteps(analysis, steps, {recording, signal}) {
 
 /** A purpose and tools that the analysis wrote are not kept beside the author's own steps. */
 function getOutlinedContent({introduction, steps}, latest) {
-  const kept = latest.revision > 0 && !latest.isAiDraft ? latest : {purpose: '', tools: []};
-  return {source: 'outlined', isAiDraft: false, purpose: introduction || kept.purpose, tools: kept.tools, steps};
+  const previous = latest.revision > 0 && !latest.isAiDraft ? latest : {purpose: '', tools: []};
+  return {
+    source: 'outlined',
+    isAiDraft: false,
+    purpose: introduction || previous.purpose,
+    tools: previous.tools,
+    steps,
+  };
 }
 
 /** The latest revision without anything that belongs to its video. */

@@ -27,9 +27,9 @@ const listPairs = (firstItems, secondItems) =>
   firstItems.flatMap((first) => secondItems.map((second) => [first, second]));
 const isNominal = (token) => /NOUN|ADJ/.test(token?.tag) && !isParticle(token.word);
 const formatWords = (tokens) => joinTokens(tokens).replace(/^\p{Lu}(?=\p{Ll})/u, (letter) => letter.toLowerCase());
-const createConflict = (kind, said, expected) => ({
+const createConflict = (kind, spoken, expected) => ({
   kind,
-  said: formatWords(said.tokens),
+  said: formatWords(spoken.tokens),
   expected: formatWords(expected.tokens),
 });
 
@@ -56,14 +56,14 @@ function listValues({tokens}) {
 
 function findQuantityConflict(scopes, {instructions}) {
   const pairs = listPairs(scopes.flatMap(listValues), instructions.flatMap(listValues)).filter(
-    ([said, expected]) => said.noun === expected.noun,
+    ([spoken, expected]) => spoken.noun === expected.noun,
   );
   const matchedValues = pairs.filter((pair) => compareQuantities(...pair) === 'equal').flat();
-  const [said, expected] =
+  const [spoken, expected] =
     pairs.findLast(
       (pair) => compareQuantities(...pair) === 'conflict' && !pair.some((value) => matchedValues.includes(value)),
     ) ?? [];
-  return said && {kind: 'quantity', said: said.text, expected: expected.text};
+  return spoken && {kind: 'quantity', said: spoken.text, expected: expected.text};
 }
 
 /** Returns the words that give an action its direction: its verb, its particle, and adverbs such as "clockwise". */
@@ -78,16 +78,16 @@ function listDirections(scope) {
 }
 
 function findActionConflict(scopes, {title, instructions}) {
-  const saidDirections = scopes.flatMap(listDirections);
-  const saidTerms = [...saidDirections.map(({term}) => term), ...listTerms(scopes).filter(isParticle)];
-  const isSaid = ({term}) => hasEquivalent(term, saidTerms) || listTerms(scopes).includes(term);
+  const spokenDirections = scopes.flatMap(listDirections);
+  const spokenTerms = [...spokenDirections.map(({term}) => term), ...listTerms(scopes).filter(isParticle)];
+  const isSaid = ({term}) => hasEquivalent(term, spokenTerms) || listTerms(scopes).includes(term);
   const directions = [
     ...title.flatMap(listDirections),
     ...instructions.flatMap(listDirections).filter(({tag}) => tag === 'ADV'),
   ];
-  const [said, expected] =
+  const [spoken, expected] =
     listPairs(
-      saidDirections.filter(({term}) => !listTerms(instructions).includes(term)),
+      spokenDirections.filter(({term}) => !listTerms(instructions).includes(term)),
       directions.filter((direction) => !isSaid(direction)),
     ).find(
       ([first, second]) =>
@@ -95,8 +95,8 @@ function findActionConflict(scopes, {title, instructions}) {
         (isParticle(first.term) && isParticle(second.term) && first.verbs.some((verb) => second.verbs.includes(verb))),
     ) ?? [];
   const isOpposite =
-    said && areOpposites(said.term, expected.term) && said.terms.some((term) => expected.terms.includes(term));
-  return said && createConflict(isOpposite ? 'action' : 'wording', said, expected);
+    spoken && areOpposites(spoken.term, expected.term) && spoken.terms.some((term) => expected.terms.includes(term));
+  return spoken && createConflict(isOpposite ? 'action' : 'wording', spoken, expected);
 }
 
 /** Returns each word that qualifies a noun, with the nouns that follow it: "old" and "filter" in "old filter bowl". */
@@ -111,26 +111,26 @@ function listQualifiers({tokens}) {
 
 /** Finds "the outlet valve" for "the inlet valve". An unknown qualifier conflicts if all else repeats the title. */
 function findQualifierConflict(scopes, {instructions, terms, titleTerms}) {
-  const [saidStems, stepStems] = [scopes, instructions].map((items) => listTokens(items).map(getTokenStem));
+  const [spokenStems, stepStems] = [scopes, instructions].map((items) => listTokens(items).map(getTokenStem));
   const pairs = listPairs(
     scopes.flatMap(listQualifiers).filter(({term}) => !hasEquivalent(term, stepStems)),
-    instructions.flatMap(listQualifiers).filter(({term}) => !hasEquivalent(term, saidStems)),
-  ).filter(([said, expected]) => !shareOpposite(said.term, expected.term));
+    instructions.flatMap(listQualifiers).filter(({term}) => !hasEquivalent(term, spokenStems)),
+  ).filter(([spoken, expected]) => !shareOpposite(spoken.term, expected.term));
   const namesSameNoun = ({heads}, expected) =>
     heads.some((head) => hasEquivalent(head, expected.heads) || (head === 'one' && scopes.length === 1));
   const opposites = pairs.find(
-    ([said, expected]) => areOpposites(said.term, expected.term) && namesSameNoun(said, expected),
+    ([spoken, expected]) => areOpposites(spoken.term, expected.term) && namesSameNoun(spoken, expected),
   );
   if (opposites) {
     return createConflict('object', ...opposites);
   }
-  const [said, expected] =
+  const [spoken, expected] =
     pairs.find(
       ([first, second]) =>
         !terms.includes(first.term) && titleTerms.includes(second.term) && first.heads.join() === second.heads.join(),
     ) ?? [];
-  const isVerbatim = said && titleTerms.every((term) => term === expected.term || saidStems.includes(term));
-  return said && createConflict(isVerbatim ? 'object' : 'wording', said, expected);
+  const isVerbatim = spoken && titleTerms.every((term) => term === expected.term || spokenStems.includes(term));
+  return spoken && createConflict(isVerbatim ? 'object' : 'wording', spoken, expected);
 }
 
 /** Returns the object of each verb, and the noun phrase after each of its prepositions. */
@@ -148,28 +148,30 @@ function listComplements({clauses}) {
 
 /** Finds "drain it into the sink" for "drain it into the drum". It conflicts if all other words are the step's. */
 function findComplementConflict(scopes, {instructions, terms}) {
-  const saidTerms = listTerms(scopes);
+  const spokenTerms = listTerms(scopes);
   const isAbsentFrom = (otherTerms) => (part) => !part.terms.some((term) => hasEquivalent(term, otherTerms));
-  const [said, expected] =
+  const [spoken, expected] =
     listPairs(
       scopes.flatMap(listComplements).filter(isAbsentFrom(terms)),
-      instructions.flatMap(listComplements).filter(isAbsentFrom(saidTerms)),
+      instructions.flatMap(listComplements).filter(isAbsentFrom(spokenTerms)),
     ).find(([first, second]) => first.role === second.role) ?? [];
   const isVerbatim =
-    said && saidTerms.every((term) => extractTerms(said.tokens).includes(term) || terms.includes(term));
-  return said && createConflict(isVerbatim ? 'object' : 'wording', said, expected);
+    spoken && spokenTerms.every((term) => extractTerms(spoken.tokens).includes(term) || terms.includes(term));
+  return spoken && createConflict(isVerbatim ? 'object' : 'wording', spoken, expected);
 }
 
 /** Finds "I look at the valve" for "Close the valve": the step's object alone, with a verb that the step lacks. */
 function findOtherAction(scopes, {title, terms, titleTerms, verbs}) {
-  const saidTerms = listTerms(scopes);
-  const otherTerms = saidTerms.filter((term) => !terms.includes(term));
-  const hasDirection = saidTerms.some(
+  const spokenTerms = listTerms(scopes);
+  const otherTerms = spokenTerms.filter((term) => !terms.includes(term));
+  const hasDirection = spokenTerms.some(
     (term) => hasEquivalent(term, verbs) || (isParticle(term) && terms.includes(term)),
   );
-  const said = scopes.find((scope) => otherTerms.length === 1 && scope.verbs.includes(otherTerms[0]));
-  const namesObject = said?.clauses.some(({object}) => extractTerms(object).some((term) => titleTerms.includes(term)));
-  return namesObject && !hasDirection && createConflict('wording', said, {tokens: listTokens(title)});
+  const spoken = scopes.find((scope) => otherTerms.length === 1 && scope.verbs.includes(otherTerms[0]));
+  const namesObject = spoken?.clauses.some(({object}) =>
+    extractTerms(object).some((term) => titleTerms.includes(term)),
+  );
+  return namesObject && !hasDirection && createConflict('wording', spoken, {tokens: listTokens(title)});
 }
 
 /** Returns each word after the first two of a scope, with those two as its `prefix`. Determiners do not count. */
@@ -192,28 +194,28 @@ function findSubstitution(scopes, {instructions}) {
   const isAbsentFrom = (parts) => (part) =>
     !parts.some((other) => hasSamePrefix(part, other) && hasEquivalent(part.term, [other.term]));
   const pairs = listPairs(saidParts.filter(isAbsentFrom(stepParts)), stepParts.filter(isAbsentFrom(saidParts))).filter(
-    ([said, expected]) => hasSamePrefix(said, expected) && !shareOpposite(said.term, expected.term),
+    ([spoken, expected]) => hasSamePrefix(spoken, expected) && !shareOpposite(spoken.term, expected.term),
   );
   const isSubstitute = ({terms}, otherScopes) =>
     terms.length <= MAX_SUBSTITUTE_TERM_COUNT && terms.some((term) => !hasEquivalent(term, listTerms(otherScopes)));
-  const opposites = pairs.find(([said, expected]) => areOpposites(said.term, expected.term));
-  const pair = pairs.find(([said, expected]) => isSubstitute(said, instructions) && isSubstitute(expected, scopes));
+  const opposites = pairs.find(([spoken, expected]) => areOpposites(spoken.term, expected.term));
+  const pair = pairs.find(([spoken, expected]) => isSubstitute(spoken, instructions) && isSubstitute(expected, scopes));
   return opposites ? createConflict('object', ...opposites) : pair && createConflict('wording', ...pair);
 }
 
 function findViolation(scopes, {prohibitions}) {
-  const isViolated = (said, {clauses: [clause], tokens}) => {
+  const isViolated = (spoken, {clauses: [clause], tokens}) => {
     const terms = extractTerms(tokens.slice(Math.max(0, tokens.indexOf(clause?.action.token))));
-    return terms.length > 1 && terms.every((term) => said.terms.includes(term));
+    return terms.length > 1 && terms.every((term) => spoken.terms.includes(term));
   };
-  const pair = listPairs(scopes, prohibitions).find(([said, prohibition]) => isViolated(said, prohibition));
+  const pair = listPairs(scopes, prohibitions).find(([spoken, prohibition]) => isViolated(spoken, prohibition));
   return pair && createConflict('prohibition', ...pair);
 }
 
 function findLimitedExtent(scopes, {title, instructions}) {
   const hasLimit = ({tokens}) => EXTENT_PATTERN.test(joinWords(tokens));
-  const said = !instructions.some(hasLimit) && scopes.find(hasLimit);
-  return said && createConflict('extent', said, {tokens: listTokens(title)});
+  const spoken = !instructions.some(hasLimit) && scopes.find(hasLimit);
+  return spoken && createConflict('extent', spoken, {tokens: listTokens(title)});
 }
 
 const FINDERS = [
@@ -234,7 +236,7 @@ const FINDERS = [
  */
 export function findConflict(scopes, profile) {
   const conflicts = FINDERS.map((find) => find(scopes, profile)).filter(Boolean);
-  const saidTerms = listTerms(scopes.filter(({link}) => link === 'main'));
-  const isParaphrase = saidTerms.filter((term) => !hasEquivalent(term, profile.terms)).length > MAX_NEW_TERM_COUNT;
+  const spokenTerms = listTerms(scopes.filter(({link}) => link === 'main'));
+  const isParaphrase = spokenTerms.filter((term) => !hasEquivalent(term, profile.terms)).length > MAX_NEW_TERM_COUNT;
   return conflicts.find(({kind}) => kind !== 'wording') ?? conflicts.find(() => !isParaphrase) ?? null;
 }
