@@ -163,7 +163,8 @@ const findCurrentResult = (attempts) => attempts.find(({isCurrent}) => isCurrent
 const isConfirmedPass = (attempt) => attempt?.outcome === 'passed' && attempt.reviewedAt !== null;
 
 function summarizeAssessment({attempts, attemptLimit, sopTitle, acknowledgements, ...fields}) {
-  return {...fields, acknowledgedAt: null, attempt: findCurrentResult(attempts) ?? attempts[0] ?? null};
+  const attempt = findCurrentResult(attempts) ?? attempts.find(({status}) => status !== 'uploading') ?? attempts[0];
+  return {...fields, acknowledgedAt: null, attempt: attempt ?? null};
 }
 
 export function createAssessmentRoutes({user, sops, assessments, attempts}) {
