@@ -44,7 +44,7 @@ test('a trainee opens their link, follows the steps and acknowledges them', asyn
 
   await getButton(page, 'Follow step by step').click();
   for (let stepNumber = 1; stepNumber <= sop.steps.length; stepNumber += 1) {
-    await page.locator('[data-action="next-step"]').click();
+    await page.locator('[data-action="next-step"]:visible').click();
   }
   await expect(page.getByRole('checkbox')).toBeInViewport();
   await acknowledge(page);
