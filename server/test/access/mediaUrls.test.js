@@ -9,7 +9,7 @@ const server = useTestServer();
 
 /** Every distinct media URL in an HTML page or a JSON body. */
 function findMediaUrls(text) {
-  const paths = text.match(/\/media\/[\w/.-]+\?access=[\w.-]+/g) ?? [];
+  const paths = text.replaceAll('&amp;', '&').match(/\/media\/[\w/.-]+\?access=[\w.&=-]+/g) ?? [];
   return [...new Set(paths)].map((path) => server.url + path);
 }
 
